@@ -1,0 +1,106 @@
+import { z } from 'zod';
+
+import { SECTORS_DEG } from './compass';
+import { countCodePoints } from './text';
+
+export const SPORTS = [
+  'kitesurf',
+  'windsurf',
+  'wingfoil',
+  'surf',
+  'sup',
+  'kayak',
+  'sailing',
+  'hiking',
+] as const;
+export type Sport = (typeof SPORTS)[number];
+
+export const MAX_ACTIVITY_COUNT = 30;
+export const MAX_ACTIVITY_NAME_LENGTH = 24;
+export const DEFAULT_GUST_MARGIN_KT = 10;
+
+export const activitySchema = z
+  .object({
+    id: z.string().min(1),
+    /** Selects the icon, and the name while `name` is null. */
+    sport: z.enum(SPORTS),
+    /** Null shows the sport's name in the current language. */
+    name: z
+      .string()
+      .min(1)
+      .refine((name) => countCodePoints(name) <= MAX_ACTIVITY_NAME_LENGTH)
+      .nullable(),
+    windMinKt: z.number().min(0),
+    windMaxKt: z.number().min(0),
+    /** Null is no limit, here and in the next two fields. */
+    swellMinM: z.number().min(0).nullable(),
+    swellMaxM: z.number().min(0).nullable(),
+    swellPeriodMinS: z.number().min(0).nullable(),
+    rainMaxMmH: z.number().min(0),
+    /** Sectors that the wind may come from, without repeats. */
+    dirsAllowed: z
+      .array(z.literal(SECTORS_DEG))
+      .min(1)
+      .refine((sectors) => new Set(sectors).size === sectors.length),
+    daylightOnly: z.boolean(),
+    /** Gusts above `windMaxKt` plus this margin are a safety stop. Null turns the stop off. */
+    gustMarginKt: z.number().min(0).nullable(),
+    avoidsOffshore: z.boolean(),
+  })
+  .refine(({ windMinKt, windMaxKt }) => windMinKt <= windMaxKt, {
+    path: ['windMinKt'],
+    error: 'windMinKt exceeds windMaxKt',
+  })
+  .refine(({ swellMinM, swellMaxM }) => (swellMinM ?? 0) <= (swellMaxM ?? Infinity), {
+    path: ['swellMinM'],
+    error: 'swellMinM exceeds swellMaxM',
+  });
+export type Activity = z.infer<typeof activitySchema>;
+
+const STARTING_LIMITS = {
+  kitesurf: { windMinKt: 15, windMaxKt: 25, swellMaxM: 2 },
+  windsurf: { windMinKt: 14, windMaxKt: 25, swellMaxM: 2 },
+  wingfoil: { windMinKt: 12, windMaxKt: 25, swellMaxM: 1.5 },
+  surf: {
+    windMinKt: 0,
+    windMaxKt: 15,
+    swellMinM: 0.6,
+    swellMaxM: 1.8,
+    swellPeriodMinS: 6,
+    rainMaxMmH: 7.5,
+    avoidsOffshore: false,
+  },
+  sup: { windMinKt: 0, windMaxKt: 10, swellMaxM: 0.5 },
+  kayak: { windMinKt: 0, windMaxKt: 10, swellMaxM: 0.5 },
+  sailing: { windMinKt: 5, windMaxKt: 15, swellMaxM: 1 },
+  hiking: {
+    windMinKt: 0,
+    windMaxKt: 22,
+    swellMinM: null,
+    swellMaxM: null,
+    rainMaxMmH: 1,
+    avoidsOffshore: false,
+  },
+} satisfies Record<Sport, Partial<Activity>>;
+
+/** Returns the activity that a fresh install has for `sport`. Its id is the sport's key. */
+export function createStartingActivity(sport: Sport): Activity {
+  return {
+    id: sport,
+    sport,
+    name: null,
+    swellMinM: 0,
+    swellPeriodMinS: null,
+    rainMaxMmH: 2.5,
+    dirsAllowed: [...SECTORS_DEG],
+    daylightOnly: true,
+    gustMarginKt: DEFAULT_GUST_MARGIN_KT,
+    avoidsOffshore: true,
+    ...STARTING_LIMITS[sport],
+  };
+}
+
+/** Returns the members of `activities` that `activityIds` names, in the order of `activities`. */
+export function pickActivities(activities: Activity[], activityIds: string[]): Activity[] {
+  return activities.filter((activity) => activityIds.includes(activity.id));
+}

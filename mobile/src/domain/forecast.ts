@@ -1,0 +1,69 @@
+export const FORECAST_MODELS = ['mixed', 'arome', 'arpege', 'ecmwf', 'gfs'] as const;
+export type ForecastModel = (typeof FORECAST_MODELS)[number];
+
+export const FORECAST_DAY_COUNT = 12;
+
+/** Conditions from `time` to one hour later. A missing value is null, never 0. */
+export interface ForecastHour {
+  /** Start of the hour, in epoch milliseconds. */
+  time: number;
+  /** The model that supplied the weather values: 'mixed' past the requested model's horizon. */
+  model: ForecastModel;
+  windKt: number | null;
+  /** Never below `windKt`. */
+  gustKt: number | null;
+  /** Bearing that the wind comes from, 0 to under 360. */
+  dirDeg: number | null;
+  /** Total sea. 0 on flat water. */
+  swellM: number | null;
+  /** 0 on flat water. */
+  swellPeriodS: number | null;
+  /** Bearing that the waves come from. */
+  swellDirDeg: number | null;
+  seaLevelM: number | null;
+  waterTempC: number | null;
+  tempC: number | null;
+  cloudPct: number | null;
+  rainMmH: number | null;
+  /** True when both the start and the end of the hour are in daylight. */
+  isDay: boolean | null;
+  /** True with thunder in this hour or an adjacent one; null when this hour has no weather code. */
+  isThunderNear: boolean | null;
+}
+
+/** Epoch milliseconds. Polar days and nights have no entry. */
+export interface SunTimes {
+  sunrise: number;
+  sunset: number;
+}
+
+/**
+ * State of a spot's wave data. 'absent' is an answer that is null or 0 throughout;
+ * 'failed' is a failed request with no cache.
+ */
+export type SeaStatus = 'available' | 'flatWater' | 'loading' | 'absent' | 'failed';
+
+/** Weather and marine data of one spot, joined by hour. */
+export interface SpotForecast {
+  /** IANA time zone of the spot. */
+  timeZone: string;
+  /** Consecutive hours in time order, including past ones. */
+  hours: ForecastHour[];
+  sunTimes: SunTimes[];
+  /** False when the spot is outside the requested model's area and every hour is from Mixed. */
+  isModelCovered: boolean;
+  seaStatus: SeaStatus;
+  /** When the weather data was downloaded, in epoch milliseconds. */
+  fetchedAt: number;
+}
+
+/** One calendar day in the spot's time zone. */
+export interface ForecastDay {
+  /** Local midnight, in epoch milliseconds. */
+  start: number;
+  /** The next local midnight. */
+  end: number;
+  /** Every hour of the day (23 to 25); an hour without data has null values. */
+  hours: ForecastHour[];
+  sunTimes: SunTimes | null;
+}

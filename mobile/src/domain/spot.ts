@@ -1,0 +1,37 @@
+import { z } from 'zod';
+
+import { countCodePoints } from './text';
+
+export const MAX_SPOT_COUNT = 100;
+export const MAX_SPOT_NAME_LENGTH = 40;
+
+export const positionSchema = z.object({
+  lat: z.number().min(-90).max(90),
+  lon: z.number().min(-180).max(180),
+});
+export type Position = z.infer<typeof positionSchema>;
+
+export const spotSchema = positionSchema.extend({
+  id: z.string().min(1),
+  name: z
+    .string()
+    .min(1)
+    .refine((name) => countCodePoints(name) <= MAX_SPOT_NAME_LENGTH),
+  /** Bearing from the beach to the water. 0 is north; null is not set. */
+  orientationDeg: z.number().min(0).lt(360).nullable(),
+  isFlatWater: z.boolean(),
+  activityIds: z.array(z.string()),
+  favourite: z.boolean(),
+  /** Sort key within the spot's group (favourites or others). */
+  order: z.int(),
+  createdAt: z.iso.datetime(),
+});
+export type Spot = z.infer<typeof spotSchema>;
+
+/** The fields that the spot form edits. */
+export type SpotDetails = Omit<Spot, 'id' | 'favourite' | 'order' | 'createdAt'>;
+
+/** Returns `spots` in display order: favourites first, then by `order`. */
+export function sortSpots(spots: readonly Spot[]): Spot[] {
+  return [...spots].sort((a, b) => Number(b.favourite) - Number(a.favourite) || a.order - b.order);
+}

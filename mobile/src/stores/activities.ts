@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/shallow';
+
+import {
+  activitySchema,
+  createStartingActivity,
+  MAX_ACTIVITY_COUNT,
+  pickActivities,
+  SPORTS,
+  type Activity,
+} from '@/domain/activity';
+import type { Spot } from '@/domain/spot';
+
+import { Collection } from './collection';
+import { spotCollection } from './spots';
+
+export const activityCollection = new Collection<Activity[]>(
+  'activities',
+  { schema: z.array(activitySchema).max(MAX_ACTIVITY_COUNT), migrations: [] },
+  SPORTS.map(createStartingActivity),
+);
+
+export function useActivities(): Activity[] {
+  return useStore(activityCollection.store);
+}
+
+export function useSpotActivities(spot: Spot): Activity[] {
+  return useStore(
+    activityCollection.store,
+    useShallow((activities) => pickActivities(activities, spot.activityIds)),
+  );
+}
+
+/** Replaces the activity that has `activity.id`, or adds `activity` if there is none. */
+export function saveActivity(activity: Activity): void {
+  void activityCollection.update((activities) =>
+    activities.some(({ id }) => id === activity.id)
+      ? activities.map((stored) => (stored.id === activity.id ? activity : stored))
+      : [...activities, activity],
+  );
+}
+
+/** Deletes the activity and removes it from every spot. */
+export function deleteActivity(activityId: string): void {
+  void activityCollection.update((activities) => activities.filter(({ id }) => id !== activityId));
+  void spotCollection.update((spots) =>
+    spots.map((spot) =>
+      spot.activityIds.includes(activityId)
+        ? { ...spot, activityIds: spot.activityIds.filter((id) => id !== activityId) }
+        : spot,
+    ),
+  );
+}

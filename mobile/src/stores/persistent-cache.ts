@@ -1,0 +1,141 @@
+import { z } from 'zod';
+
+import type { KeyValueStorage } from '@/services/key-value-storage';
+
+export const CACHE_KEY_PREFIX = 'cache:';
+
+/** Half of AsyncStorage's default size on Android. The rest is left for the rider's data. */
+export const MAX_CACHE_BYTES = 3 * 1024 * 1024;
+
+/** Holds each entry's size, oldest write first, so that eviction reads no entries. */
+const INDEX_KEY = 'cache:index';
+
+const indexSchema = z.array(z.tuple([z.string(), z.number()]));
+const envelopeSchema = z.object({ version: z.int(), fetchedAt: z.number(), value: z.unknown() });
+
+export interface CacheEntry<Value> {
+  value: Value;
+  /** When `value` was downloaded, in epoch milliseconds. */
+  fetchedAt: number;
+}
+
+export interface CacheEntryDefinition<Value> {
+  key: string;
+  /** Increment when the meaning of `schema` changes. An entry of another version is a miss. */
+  version: number;
+  schema: z.ZodType<Value>;
+}
+
+/** Storage for data that can be downloaded again. */
+export interface PersistentCache {
+  /** Resolves to null for an entry that is absent, unreadable or invalid. */
+  read<Value>(definition: CacheEntryDefinition<Value>): Promise<CacheEntry<Value> | null>;
+  /** Stores `entry`, evicting the oldest writes to make room. Resolves to false if it failed. */
+  write<Value>(definition: CacheEntryDefinition<Value>, entry: CacheEntry<Value>): Promise<boolean>;
+  /** Removes every entry whose key starts with `keyPrefix`, including writes in progress. */
+  clear(keyPrefix?: string): Promise<void>;
+}
+
+function sumSizes(sizes: Map<string, number>): number {
+  let totalBytes = 0;
+  for (const size of sizes.values()) totalBytes += size;
+  return totalBytes;
+}
+
+export function createPersistentCache(
+  storage: KeyValueStorage,
+  maxBytes = MAX_CACHE_BYTES,
+): PersistentCache {
+  let loadedSizes: Map<string, number> | null = null;
+  let lastMutation: Promise<unknown> = Promise.resolve();
+
+  /** Runs mutations one at a time, because each one updates the index. */
+  function enqueueMutation<Result>(mutate: () => Promise<Result>): Promise<Result> {
+    const result = lastMutation.then(mutate);
+    lastMutation = Promise.allSettled([result]);
+    return result;
+  }
+
+  async function readJson<Value>(storageKey: string, schema: z.ZodType<Value>) {
+    try {
+      const text = await storage.getItem(storageKey);
+      return text === null ? null : schema.parse(JSON.parse(text));
+    } catch {
+      return null;
+    }
+  }
+
+  async function listStorageKeys(keyPrefix = ''): Promise<string[]> {
+    const storageKeys = await storage.getAllKeys();
+    return storageKeys.filter((key) => key.startsWith(CACHE_KEY_PREFIX + keyPrefix));
+  }
+
+  async function removeEntries(storageKeys: string[]): Promise<void> {
+    if (storageKeys.length > 0) await storage.multiRemove(storageKeys);
+    for (const key of storageKeys) loadedSizes?.delete(key);
+  }
+
+  /** Reads the index and removes the entries that it does not list, whose size is unknown. */
+  async function loadSizes(): Promise<Map<string, number>> {
+    const storageKeys = new Set(await listStorageKeys());
+    const index = (await readJson(INDEX_KEY, indexSchema)) ?? [];
+    const sizes = new Map(index.filter(([key]) => storageKeys.has(key)));
+    await removeEntries([...storageKeys].filter((key) => key !== INDEX_KEY && !sizes.has(key)));
+    return sizes;
+  }
+
+  async function evictOldest(sizes: Map<string, number>, targetBytes: number): Promise<void> {
+    const evictedKeys: string[] = [];
+    let totalBytes = sumSizes(sizes);
+    for (const [key, size] of sizes) {
+      if (totalBytes <= targetBytes) break;
+      evictedKeys.push(key);
+      totalBytes -= size;
+    }
+    await removeEntries(evictedKeys);
+  }
+
+  async function storeText(storageKey: string, text: string): Promise<boolean> {
+    const size = new TextEncoder().encode(storageKey + text).length;
+    if (size > maxBytes) return false;
+
+    loadedSizes ??= await loadSizes();
+    const sizes = new Map(loadedSizes);
+    sizes.delete(storageKey);
+    await evictOldest(sizes, maxBytes - size);
+
+    const index = [...loadedSizes].filter(([key]) => key !== storageKey);
+    index.push([storageKey, size]);
+    try {
+      await storage.multiSet([
+        [storageKey, text],
+        [INDEX_KEY, JSON.stringify(index)],
+      ]);
+      loadedSizes = new Map(index);
+      return true;
+    } catch {
+      // The storage is full: free half of the cache so that the rider's next write fits.
+      await evictOldest(loadedSizes, sumSizes(loadedSizes) / 2);
+      return false;
+    }
+  }
+
+  return {
+    async read({ key, version, schema }) {
+      await lastMutation;
+      const envelope = await readJson(CACHE_KEY_PREFIX + key, envelopeSchema);
+      if (envelope?.version !== version) return null;
+      const result = schema.safeParse(envelope.value);
+      return result.success ? { value: result.data, fetchedAt: envelope.fetchedAt } : null;
+    },
+
+    write({ key, version }, entry) {
+      const text = JSON.stringify({ version, ...entry });
+      return enqueueMutation(() => storeText(CACHE_KEY_PREFIX + key, text)).catch(() => false);
+    },
+
+    clear(keyPrefix) {
+      return enqueueMutation(async () => removeEntries(await listStorageKeys(keyPrefix)));
+    },
+  };
+}

@@ -1,0 +1,70 @@
+import { randomUUID } from 'expo-crypto';
+import { z } from 'zod';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/shallow';
+
+import { MAX_SPOT_COUNT, sortSpots, spotSchema, type Spot, type SpotDetails } from '@/domain/spot';
+
+import { Collection } from './collection';
+
+export const spotCollection = new Collection<Spot[]>(
+  'spots',
+  { schema: z.array(spotSchema).max(MAX_SPOT_COUNT), migrations: [] },
+  [],
+);
+
+/** Returns every spot in display order. */
+export function useSpots(): Spot[] {
+  return useStore(spotCollection.store, useShallow(sortSpots));
+}
+
+export function useSpot(spotId: string | null | undefined): Spot | undefined {
+  return useStore(spotCollection.store, (spots) => spots.find((spot) => spot.id === spotId));
+}
+
+/** Adds a spot at the end of the list and returns it. */
+export function addSpot(details: SpotDetails): Spot {
+  const spots = spotCollection.getValue();
+  if (spots.length >= MAX_SPOT_COUNT) {
+    throw new RangeError(`Spot count is at MAX_SPOT_COUNT (${MAX_SPOT_COUNT})`);
+  }
+  const spot: Spot = {
+    ...details,
+    id: randomUUID(),
+    favourite: false,
+    order: getNextOrder(spots),
+    createdAt: new Date().toISOString(),
+  };
+  void spotCollection.update(() => [...spots, spot]);
+  return spot;
+}
+
+export function updateSpot(spotId: string, changes: Partial<Omit<Spot, 'id'>>): void {
+  void spotCollection.update((spots) =>
+    spots.map((spot) => (spot.id === spotId ? { ...spot, ...changes } : spot)),
+  );
+}
+
+export function deleteSpot(spotId: string): void {
+  void spotCollection.update((spots) => spots.filter((spot) => spot.id !== spotId));
+}
+
+/** Moves `spot` to the end of the other group. */
+export function toggleFavourite(spot: Spot): void {
+  const order = getNextOrder(spotCollection.getValue());
+  updateSpot(spot.id, { favourite: !spot.favourite, order });
+}
+
+/** Orders the spots as in `spotIds`, which lists all of them. Each stays in its group. */
+export function reorderSpots(spotIds: string[]): void {
+  void spotCollection.update((spots) =>
+    spots.map((spot) => {
+      const order = spotIds.indexOf(spot.id);
+      return order === spot.order ? spot : { ...spot, order };
+    }),
+  );
+}
+
+function getNextOrder(spots: Spot[]): number {
+  return Math.max(-1, ...spots.map((spot) => spot.order)) + 1;
+}

@@ -1,0 +1,33 @@
+import { z } from 'zod';
+
+/** Converts the data of one format version to the next. */
+export type Migration = (data: unknown) => unknown;
+
+export interface StoredFormat<Value> {
+  schema: z.ZodType<Value>;
+  /** `migrations[0]` converts version 1 to 2, and so on. The current version is length + 1. */
+  migrations: Migration[];
+}
+
+export class NewerFormatError extends Error {}
+
+const envelopeSchema = z.object({ version: z.int().min(1), data: z.unknown() });
+
+/** Throws if `value` is invalid, so that nothing unreadable is ever stored. */
+export function encodeStoredValue<Value>(format: StoredFormat<Value>, value: Value): string {
+  return JSON.stringify({
+    version: format.migrations.length + 1,
+    data: format.schema.parse(value),
+  });
+}
+
+/** Parses, migrates and validates `text`. Throws if it is invalid or from a newer release. */
+export function decodeStoredValue<Value>(format: StoredFormat<Value>, text: string): Value {
+  const { version, data } = envelopeSchema.parse(JSON.parse(text));
+  const currentVersion = format.migrations.length + 1;
+  if (version > currentVersion) {
+    throw new NewerFormatError(`Stored version ${version} exceeds version ${currentVersion}`);
+  }
+  const pendingMigrations = format.migrations.slice(version - 1);
+  return format.schema.parse(pendingMigrations.reduce((value, migrate) => migrate(value), data));
+}
