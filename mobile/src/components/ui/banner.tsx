@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, SPACING, type ColorName } from '@/constants/theme';
+import { useColors } from '@/hooks/use-colors';
+
+import { AppText } from './app-text';
+import { TextButton } from './button';
+import { Icon, type IconName } from './icon';
+
+const TONES = {
+  warning: { fill: 'banner', text: 'onBanner', icon: 'warning-outline' },
+  error: { fill: 'no', text: 'onNo', icon: 'alert-circle-outline' },
+  info: { fill: 'brandTint', text: 'brand', icon: 'information-circle-outline' },
+} satisfies Record<string, { fill: ColorName; text: ColorName; icon: IconName }>;
+
+interface BannerProps {
+  message: string;
+  tone?: keyof typeof TONES;
+  icon?: IconName;
+  action?: { label: string; onPress: () => void };
+}
+
+export function Banner({ message, tone = 'warning', icon, action }: BannerProps) {
+  const colors = useColors();
+  const { fill, text, icon: toneIcon } = TONES[tone];
+  return (
+    <View style={[styles.banner, { backgroundColor: colors[fill] }]}>
+      <Icon name={icon ?? toneIcon} size={18} color={text} />
+      <AppText variant="caption" color={text} aria-live="polite" style={styles.message}>
+        {message}
+      </AppText>
+      {action && <TextButton color={text} style={styles.action} {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.md,
+  },
+  message: { flex: 1, paddingVertical: 10 },
+  action: { alignItems: 'flex-end', maxWidth: '40%' },
+});

@@ -1,0 +1,64 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { SPACING } from '@/constants/theme';
+import { useColors } from '@/hooks/use-colors';
+
+import { AppText } from './app-text';
+import { Button } from './button';
+import { Icon, type IconName } from './icon';
+
+const PICTURE_SIZE = 168;
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+/** Fills a screen that has nothing to list, or whose data failed to load. */
+export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
+  const colors = useColors();
+  return (
+    <ScrollView contentContainerStyle={styles.container}>
+      <View aria-hidden style={[styles.picture, { backgroundColor: colors.brandTint }]}>
+        <Svg width={PICTURE_SIZE} height={PICTURE_SIZE} style={StyleSheet.absoluteFill}>
+          <Path d="M0 108Q35 100 75 108T168 100V168H0Z" fill={colors.brand} opacity={0.25} />
+          <Path d="M0 124Q45 108 95 121T168 122V168H0Z" fill={colors.brand} opacity={0.25} />
+          <Path d="M0 130Q50 148 100 140T168 132V168H0Z" fill={colors.brand} opacity={0.3} />
+        </Svg>
+        <Icon name={icon} size={68} color="brand" />
+      </View>
+      <AppText variant="headline" role="heading" isCentered>
+        {title}
+      </AppText>
+      <AppText color="textSecondary" isCentered style={styles.message}>
+        {message}
+      </AppText>
+      {action && <Button style={styles.action} {...action} />}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    padding: SPACING.xl,
+    paddingBottom: 3 * SPACING.xxl,
+  },
+  picture: {
+    alignItems: 'center',
+    width: PICTURE_SIZE,
+    height: PICTURE_SIZE,
+    paddingTop: 34,
+    marginBottom: SPACING.sm,
+    borderRadius: PICTURE_SIZE / 2,
+    overflow: 'hidden',
+  },
+  message: { maxWidth: 320 },
+  action: { marginTop: SPACING.md },
+});

@@ -1,0 +1,145 @@
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+import { ON_HERO_COLOR, RADIUS, SPACING } from '@/constants/theme';
+import { useColors } from '@/hooks/use-colors';
+
+import { AppText } from './app-text';
+import { Card } from './card';
+import { Icon } from './icon';
+import { Touchable } from './touchable';
+
+export function Divider() {
+  const colors = useColors();
+  return <View style={[styles.divider, { backgroundColor: colors.border }]} />;
+}
+
+/** Puts a hairline between its children. */
+export function DividedList({ children }: { children: ReactNode }) {
+  return (
+    <View>
+      {Children.toArray(children).map((child, index) => (
+        <Fragment key={isValidElement(child) ? child.key : index}>
+          {index > 0 && <Divider />}
+          {child}
+        </Fragment>
+      ))}
+    </View>
+  );
+}
+
+/** A card of rows. */
+export function ListCard({ children }: { children: ReactNode }) {
+  return (
+    <Card style={styles.listCard}>
+      <DividedList>{children}</DividedList>
+    </Card>
+  );
+}
+
+/** The tinted square behind a row's icon, which is drawn in the brand colour. */
+export function IconTile({ children }: { children: ReactNode }) {
+  const colors = useColors();
+  return <View style={[styles.iconTile, { backgroundColor: colors.brandTint }]}>{children}</View>;
+}
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  /** A short value before the chevron. */
+  detail?: string;
+  icon?: ReactNode;
+  onPress: () => void;
+  /** Makes the row one choice of several: a tick replaces the chevron. */
+  isSelected?: boolean;
+}
+
+export function ListRow({ title, subtitle, detail, icon, onPress, isSelected }: ListRowProps) {
+  const isChoice = isSelected !== undefined;
+  return (
+    <Touchable
+      label={[title, subtitle, detail].filter(Boolean).join(', ')}
+      role={isChoice ? 'radio' : 'button'}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={styles.row}
+    >
+      {icon && <IconTile>{icon}</IconTile>}
+      <RowText title={title} subtitle={subtitle} />
+      {detail && (
+        <AppText variant="caption" color="textSecondary" style={styles.detail}>
+          {detail}
+        </AppText>
+      )}
+      {isSelected && <Icon name="checkmark" size={22} color="brand" />}
+      {!isChoice && <Icon name="chevron-forward" size={18} color="fieldBorder" />}
+    </Touchable>
+  );
+}
+
+interface SwitchRowProps {
+  title: string;
+  subtitle?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+/** The whole row is the target, for wet hands; the switch only shows the state. */
+export function SwitchRow({ title, subtitle, value, onChange }: SwitchRowProps) {
+  const colors = useColors();
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(value ? 20 : 0, { duration: 150 }) }],
+  }));
+  return (
+    <Touchable
+      label={title}
+      accessibilityHint={subtitle}
+      role="switch"
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
+      <RowText title={title} subtitle={subtitle} />
+      <View style={[styles.track, { backgroundColor: value ? colors.brand : colors.fieldBorder }]}>
+        <Animated.View style={[styles.thumb, thumbStyle]} />
+      </View>
+    </Touchable>
+  );
+}
+
+function RowText({ title, subtitle }: { title: string; subtitle?: string }) {
+  return (
+    <View style={styles.rowText}>
+      <AppText variant="rowTitle">{title}</AppText>
+      {subtitle && (
+        <AppText variant="caption" color="textSecondary">
+          {subtitle}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  divider: { height: 1 },
+  listCard: { paddingVertical: 0 },
+  iconTile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 36,
+    height: 36,
+    borderRadius: RADIUS.md,
+  },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: 52,
+    paddingVertical: SPACING.sm,
+  },
+  rowText: { flex: 1, gap: SPACING.xxs },
+  detail: { maxWidth: '45%', textAlign: 'right' },
+  track: { width: 50, padding: SPACING.xxs, borderRadius: RADIUS.pill },
+  thumb: { width: 26, height: 26, borderRadius: RADIUS.pill, backgroundColor: ON_HERO_COLOR },
+});

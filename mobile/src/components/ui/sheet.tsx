@@ -1,0 +1,108 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { RADIUS, SPACING } from '@/constants/theme';
+import { useColors } from '@/hooks/use-colors';
+
+import { AppText } from './app-text';
+
+const DISMISS_DISTANCE = 80;
+const ENTRY_OFFSET = 240;
+
+interface SheetProps {
+  title: string;
+  /** Drawn beside the title. */
+  accessory?: ReactNode;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A bottom sheet, open while it is mounted. iOS shows one modal at a time: never nest two. */
+export function Sheet({ title, accessory, onClose, children }: SheetProps) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const offsetY = useSharedValue(ENTRY_OFFSET);
+  const panelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
+  const dragGesture = Gesture.Pan()
+    .onUpdate((event) => offsetY.set(Math.max(0, event.translationY)))
+    .onEnd((event) => {
+      if (event.translationY > DISMISS_DISTANCE) scheduleOnRN(onClose);
+      else offsetY.set(withTiming(0));
+    });
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onShow={() => offsetY.set(withTiming(0, { duration: 200 }))}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={[styles.root, { backgroundColor: colors.backdrop }]}>
+        <KeyboardAvoidingView behavior="padding" style={styles.root}>
+          <Pressable
+            role="button"
+            aria-label={t('actions.close')}
+            onPress={onClose}
+            style={[styles.backdrop, { minHeight: insets.top + 2 * SPACING.xl }]}
+          />
+          <Animated.View style={[styles.panel, { backgroundColor: colors.card }, panelStyle]}>
+            <GestureDetector gesture={dragGesture}>
+              <View collapsable={false}>
+                <View style={[styles.handle, { backgroundColor: colors.fieldBorder }]} />
+                <View style={styles.header}>
+                  <AppText variant="title" role="heading" style={styles.title}>
+                    {title}
+                  </AppText>
+                  {accessory}
+                </View>
+              </View>
+            </GestureDetector>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[
+                styles.content,
+                { paddingBottom: insets.bottom + SPACING.lg },
+              ]}
+            >
+              {children}
+            </ScrollView>
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+  backdrop: { flexGrow: 1 },
+  panel: { flexShrink: 1, borderTopLeftRadius: RADIUS.xl, borderTopRightRadius: RADIUS.xl },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginTop: SPACING.sm,
+    borderRadius: RADIUS.pill,
+    opacity: 0.6,
+  },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  title: { flexShrink: 1 },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+});

@@ -1,0 +1,62 @@
+import { StyleSheet, View } from 'react-native';
+
+import { ON_WIND_COLOR, RADIUS, SPACING, type TextVariant } from '@/constants/theme';
+import { useColors } from '@/hooks/use-colors';
+import { getWindColor } from '@/lib/wind-color';
+
+import { AppText } from './app-text';
+
+export type TileSize = 'small' | 'large' | 'hero';
+export type TileSide = 'left' | 'right';
+
+const VALUE_VARIANTS: Record<TileSize, TextVariant> = {
+  small: 'value',
+  large: 'valueLarge',
+  hero: 'valueHero',
+};
+
+interface ValueTileProps {
+  value: string;
+  unit?: string;
+  /** Colours the tile from the wind scale. Without it the tile is grey. */
+  windKt?: number | null;
+  size?: TileSize;
+  /** The tile's side of a pair, whose outer corners are square. */
+  side?: TileSide;
+}
+
+/** A number on a tile that leans with the italic. */
+export function ValueTile({ value, unit, windKt = null, size = 'large', side }: ValueTileProps) {
+  const colors = useColors();
+  const backgroundColor = windKt === null ? colors.muted : getWindColor(windKt);
+  const textStyle = { color: windKt === null ? colors.text : ON_WIND_COLOR };
+  return (
+    <View style={[styles.tile, styles[size], side && styles[side], { backgroundColor }]}>
+      <AppText
+        variant={VALUE_VARIANTS[size]}
+        numberOfLines={1}
+        isDense
+        style={[styles.content, textStyle]}
+      >
+        {value}
+        {unit && (
+          <AppText variant="unit" isDense style={[textStyle, styles.unit]}>
+            {` ${unit}`}
+          </AppText>
+        )}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { alignItems: 'center', justifyContent: 'center', transform: [{ skewX: '-8deg' }] },
+  content: { paddingHorizontal: SPACING.xxs, transform: [{ skewX: '8deg' }] },
+  // A nested span inherits the number's line height, which a smaller one would replace on Android.
+  unit: { lineHeight: undefined },
+  small: { minWidth: 34, minHeight: 26, paddingHorizontal: SPACING.xxs, borderRadius: 5 },
+  large: { minWidth: 52, minHeight: 40, paddingHorizontal: SPACING.sm, borderRadius: RADIUS.md },
+  hero: { minWidth: 68, minHeight: 58, paddingHorizontal: 10, borderRadius: RADIUS.lg },
+  left: { borderTopLeftRadius: 0, borderBottomRightRadius: 0 },
+  right: { borderTopRightRadius: 0, borderBottomLeftRadius: 0 },
+});

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatter } from '@/hooks/use-formatter';
+
+import { ValueTile, type TileSize } from './value-tile';
+
+interface WindPairProps {
+  windKt: number | null;
+  gustKt: number | null;
+  /** Small tiles carry no unit. */
+  size?: TileSize;
+}
+
+/** Mean wind and gust, side by side, in the rider's unit. */
+export function WindPair({ windKt, gustKt, size = 'large' }: WindPairProps) {
+  const { t } = useTranslation();
+  const { formatSpeedValue, speedUnitLabel } = useFormatter();
+  const showsUnits = size !== 'small';
+  return (
+    <View style={styles.pair}>
+      <ValueTile
+        side="left"
+        size={size}
+        windKt={windKt}
+        value={formatSpeedValue(windKt)}
+        unit={showsUnits ? speedUnitLabel : undefined}
+      />
+      <ValueTile
+        side="right"
+        size={size}
+        windKt={gustKt}
+        value={formatSpeedValue(gustKt)}
+        unit={showsUnits ? t('wind.gust') : undefined}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', gap: 3 },
+});

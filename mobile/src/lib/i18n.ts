@@ -1,0 +1,24 @@
+import 'intl-pluralrules';
+
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import { en } from '@/locales/en';
+import { fr } from '@/locales/fr';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  resources: { en: { translation: en }, fr: { translation: fr } },
+  lng: 'en',
+  fallbackLng: 'en',
+  initAsync: false,
+  // React Native renders strings as text, so HTML escaping would only corrupt them.
+  interpolation: { escapeValue: false },
+});

@@ -1,0 +1,96 @@
+import type { common as english } from '../en/common';
+
+export const common: typeof english = {
+  actions: {
+    back: 'Retour',
+    cancel: 'Annuler',
+    close: 'Fermer',
+    delete: 'Supprimer',
+    dismiss: 'Masquer',
+    edit: 'Modifier',
+    retry: 'Réessayer',
+    save: 'Enregistrer',
+    moveUp: 'Monter',
+    moveDown: 'Descendre',
+    about: 'À propos : {{title}}',
+    gotIt: 'Compris',
+  },
+  tabs: { spots: 'Spots', forecast: 'Prévisions', more: 'Plus' },
+  loading: 'Chargement',
+  units: { kt: 'nd', kmh: 'km/h', ms: 'm/s' },
+  wind: {
+    gust: 'raf.',
+    pair: 'Vent {{wind}}, rafales {{gust}}',
+    alone: 'Vent {{wind}}',
+    from: 'de secteur {{direction}}',
+  },
+  compass: {
+    short: {
+      '0': 'N',
+      '45': 'NE',
+      '90': 'E',
+      '135': 'SE',
+      '180': 'S',
+      '225': 'SO',
+      '270': 'O',
+      '315': 'NO',
+    },
+    long: {
+      '0': 'nord',
+      '45': 'nord-est',
+      '90': 'est',
+      '135': 'sud-est',
+      '180': 'sud',
+      '225': 'sud-ouest',
+      '270': 'ouest',
+      '315': 'nord-ouest',
+    },
+  },
+  shoreAngles: {
+    onshore: 'onshore',
+    crossOn: 'side-on',
+    crossShore: 'side-shore',
+    crossOff: 'side-off',
+    offshore: 'offshore',
+  },
+  sports: {
+    kitesurf: 'Kitesurf',
+    windsurf: 'Windsurf',
+    wingfoil: 'Wingfoil',
+    surf: 'Surf',
+    sup: 'Paddle',
+    kayak: 'Kayak',
+    sailing: 'Voile',
+    hiking: 'Randonnée',
+  },
+  models: { mixed: 'Mixte', arome: 'AROME', arpege: 'ARPEGE', ecmwf: 'ECMWF', gfs: 'GFS' },
+  levels: { go: 'Go', marginal: 'Limite', no: 'Non', noData: 'Sans données' },
+  age: {
+    justNow: 'à l’instant',
+    minutes: 'il y a {{count}} min',
+    hours: 'il y a {{count}} h',
+    days_one: 'il y a {{count}} jour',
+    days_other: 'il y a {{count}} jours',
+  },
+  discard: {
+    title: 'Abandonner vos modifications ?',
+    message: 'Ce que vous avez saisi n’a pas été enregistré.',
+    confirm: 'Abandonner',
+    cancel: 'Continuer la saisie',
+  },
+  notFound: {
+    header: 'Introuvable',
+    title: 'Rien ici',
+    message: 'Cette page n’existe pas, ou son contenu a été supprimé.',
+    action: 'Voir mes spots',
+  },
+  storage: {
+    collections: { spots: 'spots', activities: 'activités', settings: 'réglages' },
+    setAside:
+      'Impossible de lire vos {{collection}}. Une copie reste sur ce téléphone et vos autres données sont intactes.',
+    locked:
+      'Impossible d’ouvrir vos {{collection}} : leurs modifications ne sont pas enregistrées. Relancez ou mettez à jour Shorecall.',
+    writeFailed:
+      'Impossible d’enregistrer vos {{collection}}. Libérez de l’espace sur votre téléphone, puis réessayez.',
+  },
+};
