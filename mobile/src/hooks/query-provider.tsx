@@ -1,0 +1,45 @@
+import {
+  focusManager,
+  onlineManager,
+  QueryClient,
+  QueryClientProvider,
+} from '@tanstack/react-query';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { AppState } from 'react-native';
+
+import { useServices } from '@/services/services';
+import { createPersistentCache, type PersistentCache } from '@/stores/persistent-cache';
+
+const PersistentCacheContext = createContext<PersistentCache | null>(null);
+
+/** Owns the query client and the persistent cache. Must be inside ServicesContext. */
+export function QueryProvider({ children }: { children: ReactNode }) {
+  const { storage, network } = useServices();
+  const [queryClient] = useState(() => new QueryClient());
+  const [cache] = useState(() => createPersistentCache(storage));
+
+  useEffect(() => {
+    onlineManager.setEventListener((setOnline) => network.subscribe(setOnline));
+  }, [network]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) =>
+      focusManager.setFocused(state === 'active'),
+    );
+    return () => subscription.remove();
+  }, []);
+
+  useEffect(() => () => queryClient.clear(), [queryClient]);
+
+  return (
+    <QueryClientProvider client={queryClient}>
+      <PersistentCacheContext value={cache}>{children}</PersistentCacheContext>
+    </QueryClientProvider>
+  );
+}
+
+export function usePersistentCache(): PersistentCache {
+  const cache = use(PersistentCacheContext);
+  if (!cache) throw new Error('usePersistentCache was called outside QueryProvider');
+  return cache;
+}

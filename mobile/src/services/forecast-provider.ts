@@ -1,0 +1,17 @@
+import type { ForecastModel } from '@/domain/forecast';
+import type { MarineSeries, WeatherSeries } from '@/domain/forecast-series';
+import type { Position } from '@/domain/spot';
+
+/** Requests reject with a ServiceError. Aborting `signal` cancels one that is still queued. */
+export interface ForecastProvider {
+  /** Resolves to null when `model` does not cover `position`. Mixed covers every position. */
+  fetchWeather(
+    position: Position,
+    model: ForecastModel,
+    signal?: AbortSignal,
+  ): Promise<WeatherSeries | null>;
+  /** Resolves to null when there is no sea data for `position`. */
+  fetchMarine(position: Position, signal?: AbortSignal): Promise<MarineSeries | null>;
+  /** Sends the requests for `position` first, queued ones too, until the result is called. */
+  prioritizePosition(position: Position): () => void;
+}

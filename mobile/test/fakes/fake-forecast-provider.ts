@@ -1,0 +1,45 @@
+import type { ForecastModel } from '@/domain/forecast';
+import { HOUR_MS } from '@/domain/time';
+import type { ForecastProvider } from '@/services/forecast-provider';
+
+import { getSunTimes, getTimeZone, isCoveredByArome, isInland } from './fake-geography';
+import { getFakeSea, getFakeWeather } from './fake-weather';
+import {
+  buildMarineSeries,
+  buildWeatherSeries,
+  getSeriesStartTime,
+  listDayTimes,
+  listHourTimes,
+} from './series-builders';
+
+const HORIZON_HOURS: Record<ForecastModel, number> = {
+  mixed: Infinity,
+  arome: 48,
+  arpege: 100,
+  ecmwf: Infinity,
+  gfs: Infinity,
+};
+
+/** A provider of plausible weather. A position, model and hour always give the same values. */
+export function createFakeForecastProvider(): ForecastProvider {
+  return {
+    async fetchWeather(position, model) {
+      if (model === 'arome' && !isCoveredByArome(position)) return null;
+      const timeZone = getTimeZone(position);
+      const startTime = getSeriesStartTime(timeZone);
+      const endTime = Date.now() + HORIZON_HOURS[model] * HOUR_MS;
+      const hours = listHourTimes(startTime)
+        .filter((time) => time < endTime)
+        .map((time) => getFakeWeather(position, model, time));
+      const sunTimes = listDayTimes(startTime).flatMap((day) => getSunTimes(position, day) ?? []);
+      return buildWeatherSeries(timeZone, startTime, hours, sunTimes);
+    },
+    async fetchMarine(position) {
+      if (isInland(position)) return null;
+      const startTime = getSeriesStartTime(getTimeZone(position));
+      const hours = listHourTimes(startTime).map((time) => getFakeSea(position, time));
+      return buildMarineSeries(startTime, hours);
+    },
+    prioritizePosition: () => () => undefined,
+  };
+}

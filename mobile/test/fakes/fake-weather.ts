@@ -1,0 +1,106 @@
+import { FORECAST_MODELS, type ForecastModel } from '@/domain/forecast';
+import type { Position } from '@/domain/spot';
+import { HOUR_MS } from '@/domain/time';
+
+import { getSeasonFactor, getSolarHour, isSunUp } from './fake-geography';
+import type { MarineConditions, WeatherConditions } from './series-builders';
+
+/** Each quantity reads its own noise sequence. The models take the seeds from `model` up. */
+const SEEDS = { wind: 1, front: 2, direction: 3, swell: 4, cloud: 5, gust: 6, model: 7 };
+
+const LUNAR_TIDE_PERIOD_HOURS = 12.42;
+const SOLAR_TIDE_PERIOD_HOURS = 12;
+
+/** Hashes two integers to a number from 0 to under 1. */
+function hashToUnit(seed: number, index: number): number {
+  let hash = Math.imul(seed, 0x9e3779b1) ^ Math.imul(index, 0x85ebca6b);
+  hash = Math.imul(hash ^ (hash >>> 16), 0x7feb352d);
+  hash = Math.imul(hash ^ (hash >>> 15), 0x846ca68b);
+  return ((hash ^ (hash >>> 16)) >>> 0) / 2 ** 32;
+}
+
+/** Smooth value noise from 0 to 1, with a new random level every `periodHours`. */
+function sampleNoise({ lat, lon }: Position, seed: number, time: number, periodHours: number) {
+  const positionSeed = Math.round(lat * 100) * 36_001 + Math.round(lon * 100);
+  const sequenceSeed = positionSeed * 16 + seed;
+  const offset = time / HOUR_MS / periodHours + hashToUnit(sequenceSeed, 0);
+  const index = Math.floor(offset);
+  const weight = (1 - Math.cos(Math.PI * (offset - index))) / 2;
+  return (
+    hashToUnit(sequenceSeed, index) * (1 - weight) + hashToUnit(sequenceSeed, index + 1) * weight
+  );
+}
+
+function clampToUnit(value: number): number {
+  return Math.max(0, Math.min(1, value));
+}
+
+function roundTo(value: number, decimalCount: number): number {
+  return Number(value.toFixed(decimalCount));
+}
+
+/** Returns 0 in settled weather and up to 1 while a front passes. */
+function getFrontStrength(position: Position, time: number): number {
+  return clampToUnit((sampleNoise(position, SEEDS.front, time, 16) - 0.7) / 0.25);
+}
+
+function getGradientWindKt(position: Position, time: number): number {
+  return (
+    2 + 21 * sampleNoise(position, SEEDS.wind, time, 34) + 10 * getFrontStrength(position, time)
+  );
+}
+
+/** Returns the mean air temperature for the latitude and season. */
+function getSeasonalTempC({ lat }: Position, time: number): number {
+  return 28 - lat ** 2 / 150 + (lat / 7.5) * getSeasonFactor(time);
+}
+
+export function getFakeWeather(
+  position: Position,
+  model: ForecastModel,
+  time: number,
+): WeatherConditions {
+  const front = getFrontStrength(position, time);
+  const modelSeed = SEEDS.model + FORECAST_MODELS.indexOf(model);
+  const modelError = sampleNoise(position, modelSeed, time, 7) - 0.5;
+  const cloud = clampToUnit(
+    1.2 * sampleNoise(position, SEEDS.cloud, time, 20) - 0.35 + 1.5 * front,
+  );
+  const gustiness = sampleNoise(position, SEEDS.gust, time, 2);
+
+  // Daytime heating peaks at 15:00 solar time and drives the sea breeze under a clear sky.
+  const heating = Math.cos((2 * Math.PI * (getSolarHour(position, time) - 15)) / 24);
+  const seaBreezeKt = 6 * Math.max(0, heating) ** 2 * (1 - cloud);
+  const windKt = (getGradientWindKt(position, time) + seaBreezeKt) * (1 + 0.2 * modelError);
+  const dirDeg = 160 + 200 * sampleNoise(position, SEEDS.direction, time, 40) - 35 * front;
+
+  return {
+    windKt: roundTo(windKt, 1),
+    gustKt: roundTo(windKt * (1.15 + 0.15 * gustiness + 0.2 * front) + 1, 1),
+    dirDeg: Math.round(dirDeg + 20 * modelError) % 360,
+    tempC: roundTo(getSeasonalTempC(position, time) + heating * (5 - 3.5 * cloud) + modelError, 1),
+    cloudPct: Math.round(100 * cloud),
+    rainMmH: roundTo(Math.max(0, front - 0.3) * (1 + 6 * gustiness), 1),
+    isDay: isSunUp(position, time) && isSunUp(position, time + HOUR_MS),
+    hasThunder: front > 0.85 && gustiness > 0.7,
+  };
+}
+
+export function getFakeSea(position: Position, time: number): MarineConditions {
+  const windSeaM = (getGradientWindKt(position, time - 3 * HOUR_MS) / 21) ** 2;
+  const groundSwell = sampleNoise(position, SEEDS.swell, time, 55);
+  const tideHours = time / HOUR_MS + position.lon / 4 + position.lat / 3;
+  const getTide = (periodHours: number) => Math.cos((2 * Math.PI * tideHours) / periodHours);
+
+  return {
+    swellM: roundTo(0.1 + Math.hypot(windSeaM, 1.6 * groundSwell ** 2), 2),
+    swellPeriodS: roundTo(4 + 8 * groundSwell, 1),
+    swellDirDeg: Math.round(235 + 55 * groundSwell),
+    // The two constituents drift in and out of phase, which gives spring and neap tides.
+    seaLevelM: roundTo(
+      1.5 * getTide(LUNAR_TIDE_PERIOD_HOURS) + 0.5 * getTide(SOLAR_TIDE_PERIOD_HOURS),
+      2,
+    ),
+    waterTempC: roundTo(Math.max(-1, 4 + 0.8 * getSeasonalTempC(position, time)), 1),
+  };
+}

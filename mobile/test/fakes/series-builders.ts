@@ -1,0 +1,68 @@
+import { TZDate } from '@date-fns/tz';
+import { startOfDay } from 'date-fns';
+
+import { FORECAST_DAY_COUNT, type ForecastHour, type SunTimes } from '@/domain/forecast';
+import type { MarineSeries, WeatherSeries } from '@/domain/forecast-series';
+import { DAY_MS, HOUR_MS } from '@/domain/time';
+
+export type WeatherConditions = Pick<
+  ForecastHour,
+  'windKt' | 'gustKt' | 'dirDeg' | 'tempC' | 'cloudPct' | 'rainMmH' | 'isDay'
+> & { hasThunder: boolean | null };
+
+export type MarineConditions = Pick<
+  ForecastHour,
+  'swellM' | 'swellPeriodS' | 'swellDirDeg' | 'seaLevelM' | 'waterTempC'
+>;
+
+/** Yesterday, the forecast days and one more, like the real adapter's requests. */
+const SERIES_DAY_COUNT = FORECAST_DAY_COUNT + 2;
+
+/** Returns the start of yesterday in `timeZone`. */
+export function getSeriesStartTime(timeZone: string): number {
+  return startOfDay(new TZDate(Date.now(), timeZone)).getTime() - DAY_MS;
+}
+
+export function listHourTimes(startTime: number): number[] {
+  return Array.from({ length: SERIES_DAY_COUNT * 24 }, (_, index) => startTime + index * HOUR_MS);
+}
+
+export function listDayTimes(startTime: number): number[] {
+  return Array.from({ length: SERIES_DAY_COUNT }, (_, index) => startTime + index * DAY_MS);
+}
+
+function convertFlag(flag: boolean | null): number | null {
+  return flag === null ? null : Number(flag);
+}
+
+export function buildWeatherSeries(
+  timeZone: string,
+  startTime: number,
+  hours: WeatherConditions[],
+  sunTimes: SunTimes[] = [],
+): WeatherSeries {
+  return {
+    timeZone,
+    startTime,
+    windKt: hours.map((hour) => hour.windKt),
+    gustKt: hours.map((hour) => hour.gustKt),
+    dirDeg: hours.map((hour) => hour.dirDeg),
+    tempC: hours.map((hour) => hour.tempC),
+    cloudPct: hours.map((hour) => hour.cloudPct),
+    rainMmH: hours.map((hour) => hour.rainMmH),
+    daylight: hours.map((hour) => convertFlag(hour.isDay)),
+    thunder: hours.map((hour) => convertFlag(hour.hasThunder)),
+    sunTimes,
+  };
+}
+
+export function buildMarineSeries(startTime: number, hours: MarineConditions[]): MarineSeries {
+  return {
+    startTime,
+    swellM: hours.map((hour) => hour.swellM),
+    swellPeriodS: hours.map((hour) => hour.swellPeriodS),
+    swellDirDeg: hours.map((hour) => hour.swellDirDeg),
+    seaLevelM: hours.map((hour) => hour.seaLevelM),
+    waterTempC: hours.map((hour) => hour.waterTempC),
+  };
+}
