@@ -1,0 +1,38 @@
+"""Create, migrate and drop the development and test databases."""
+
+from pathlib import Path
+
+from alembic import command
+from alembic.config import Config
+from sqlalchemy import URL, NullPool, create_engine
+from sqlalchemy.exc import OperationalError
+
+PYPROJECT_PATH = Path(__file__).resolve().parent.parent / "pyproject.toml"
+
+
+def create_alembic_config(database_url: URL) -> Config:
+    return Config(toml_file=PYPROJECT_PATH, attributes={"database_url": database_url})
+
+
+def prepare_database(database_url: URL) -> None:
+    """Create the database of `database_url` if it does not exist, and apply all migrations."""
+    _execute_ddl(database_url, "CREATE DATABASE IF NOT EXISTS {name} CHARACTER SET utf8mb4")
+    command.upgrade(create_alembic_config(database_url), "head")
+
+
+def drop_database(database_url: URL) -> None:
+    _execute_ddl(database_url, "DROP DATABASE {name}")
+
+
+def format_connection_error(database_url: URL, error: OperationalError) -> str:
+    return f"MySQL is unavailable at {database_url}: {error.orig}. Start it or set DATABASE_URL."
+
+
+def _execute_ddl(database_url: URL, statement_template: str) -> None:
+    """Execute `statement_template`, with the quoted database name substituted for `{name}`."""
+    if not database_url.database:
+        raise ValueError(f"DATABASE_URL has no database name: {database_url}")
+    engine = create_engine(database_url.set(database=""), poolclass=NullPool)
+    name = engine.dialect.identifier_preparer.quote(database_url.database)
+    with engine.begin() as connection:
+        connection.exec_driver_sql(statement_template.format(name=name))

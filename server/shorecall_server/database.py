@@ -1,0 +1,35 @@
+from sqlalchemy import Engine, MetaData, create_engine
+from sqlalchemy.orm import DeclarativeBase
+
+POOL_SIZE = 10
+TIMEOUT_SECONDS = 2
+
+
+class Base(DeclarativeBase):
+    """The base class of all models. Alembic compares its metadata with the database."""
+
+    metadata = MetaData(
+        naming_convention={
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+        }
+    )
+
+
+def create_database_engine(database_url: str) -> Engine:
+    """Create a fixed-size pool in which each blocking operation times out after TIMEOUT_SECONDS."""
+    return create_engine(
+        database_url,
+        pool_size=POOL_SIZE,
+        max_overflow=0,
+        pool_timeout=TIMEOUT_SECONDS,
+        pool_pre_ping=True,
+        connect_args={
+            "charset": "utf8mb4",
+            "connect_timeout": TIMEOUT_SECONDS,
+            "read_timeout": TIMEOUT_SECONDS,
+            "write_timeout": TIMEOUT_SECONDS,
+        },
+    )
