@@ -1,0 +1,68 @@
+/**
+ * Checks the privacy, storage and map settings of the generated native projects.
+ * Usage: check-native-projects.ts <directory in which `expo prebuild` ran>
+ */
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+const EXPECTED_ANDROID_PERMISSIONS = [
+  'ACCESS_COARSE_LOCATION',
+  'ACCESS_FINE_LOCATION',
+  'INTERNET',
+  'VIBRATE',
+];
+const EXPECTED_IOS_PERMISSIONS = ['NSLocationWhenInUseUsageDescription'];
+/** expo-dev-client adds this key, and a build phase that deletes it from release builds. */
+const DEBUG_IOS_PERMISSION = 'NSLocalNetworkUsageDescription';
+const DEFAULT_STORAGE_MEGABYTES = 6;
+
+function readProjectFile(relativePath: string): string {
+  const projectDirectory = process.argv[2];
+  assert(projectDirectory, 'Usage: check-native-projects.ts <project directory>');
+  return readFileSync(path.join(projectDirectory, relativePath), 'utf8');
+}
+
+function findSortedMatches(text: string, pattern: RegExp): string[] {
+  return [...(text.match(pattern) ?? [])].sort();
+}
+
+function checkAndroidProject(mapsApiKey: string): void {
+  const manifest = readProjectFile('android/app/src/main/AndroidManifest.xml');
+  assert(manifest.includes('android:allowBackup="false"'), 'android:allowBackup is not false.');
+  assert(manifest.includes(mapsApiKey), 'AndroidManifest.xml lacks GOOGLE_MAPS_API_KEY.');
+
+  const permissions = findSortedMatches(manifest, /<uses-permission [^>]*>/g)
+    .filter((element) => !element.includes('tools:node="remove"'))
+    .map((element) => /android:name="[^"]*\.(\w+)"/.exec(element)?.[1]);
+  assert.deepEqual(permissions, EXPECTED_ANDROID_PERMISSIONS);
+
+  const properties = readProjectFile('android/gradle.properties');
+  const storageMegabytes = Number(/^AsyncStorage_db_size_in_MB=(\d+)$/m.exec(properties)?.[1]);
+  assert(
+    storageMegabytes > DEFAULT_STORAGE_MEGABYTES,
+    `AsyncStorage_db_size_in_MB is ${storageMegabytes}, expected > ${DEFAULT_STORAGE_MEGABYTES}.`,
+  );
+}
+
+function checkIosProject(mapsApiKey: string): void {
+  const appDelegate = readProjectFile('ios/Shorecall/AppDelegate.swift');
+  assert(appDelegate.includes(mapsApiKey), 'AppDelegate.swift lacks GOOGLE_MAPS_API_KEY.');
+
+  const infoPlist = readProjectFile('ios/Shorecall/Info.plist');
+  assert(!infoPlist.includes('UIBackgroundModes'), 'Info.plist declares UIBackgroundModes.');
+
+  const frenchStrings = readProjectFile('ios/Shorecall/Supporting/fr.lproj/InfoPlist.strings');
+  for (const text of [infoPlist, frenchStrings]) {
+    const permissions = findSortedMatches(text, /NS\w+UsageDescription/g).filter(
+      (key) => key !== DEBUG_IOS_PERMISSION,
+    );
+    assert.deepEqual(permissions, EXPECTED_IOS_PERMISSIONS);
+  }
+}
+
+const mapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
+assert(mapsApiKey, 'GOOGLE_MAPS_API_KEY must have the value that prebuild used.');
+checkAndroidProject(mapsApiKey);
+checkIosProject(mapsApiKey);
+console.log('The Android and iOS projects have the expected settings.');
