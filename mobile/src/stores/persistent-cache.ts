@@ -135,7 +135,13 @@ export function createPersistentCache(
     },
 
     clear(keyPrefix) {
-      return enqueueMutation(async () => removeEntries(await listStorageKeys(keyPrefix)));
+      return enqueueMutation(async () => {
+        const sizes = (loadedSizes ??= await loadSizes());
+        await removeEntries(await listStorageKeys(keyPrefix));
+        // Keys can contain a spot's coordinates, so the removed ones also leave the index.
+        if (sizes.size > 0) await storage.setItem(INDEX_KEY, JSON.stringify([...sizes]));
+        else await storage.removeItem(INDEX_KEY);
+      });
     },
   };
 }

@@ -1,0 +1,149 @@
+import { createForecastProvider } from '@/api/forecast-provider';
+
+import { createMarineBody, createWeatherBody } from './forecast-bodies';
+import { startMockServer, type RequestHandler } from './mock-server';
+
+const POSITION = { lat: 47.6543, lon: -2.7589 };
+
+async function startProvider(handleRequest: RequestHandler, timeoutMs?: number) {
+  const server = await startMockServer(handleRequest);
+  const { origin } = server;
+  const provider = createForecastProvider({
+    forecastApiUrl: origin,
+    marineApiUrl: origin,
+    timeoutMs,
+  });
+  return { server, provider };
+}
+
+function respondWith(body: string, status = 200, headers = {}): RequestHandler {
+  return (_url, response) => response.writeHead(status, headers).end(body);
+}
+
+function respondByWaveModel(
+  defaultModel: RequestHandler,
+  longRange: RequestHandler,
+): RequestHandler {
+  return (url, response) =>
+    (url.searchParams.get('models') === 'ncep_gfswave025' ? longRange : defaultModel)(
+      url,
+      response,
+    );
+}
+
+describe('fetchWeather', () => {
+  it('requests one model in knots, with coordinates rounded to 2 decimals', async () => {
+    const { server, provider } = await startProvider(respondWith(createWeatherBody()));
+    await provider.fetchWeather(POSITION, 'gfs');
+    expect(server.requestUrls.map((url) => url.pathname)).toEqual(['/v1/forecast']);
+    expect(Object.fromEntries(server.requestUrls[0]?.searchParams ?? [])).toMatchObject({
+      latitude: '47.65',
+      longitude: '-2.76',
+      models: 'ncep_gfs_global',
+      wind_speed_unit: 'kn',
+      forecast_days: '13',
+    });
+  });
+
+  it.each([0, -0.001])('sends longitude %d as 0', async (lon) => {
+    const { server, provider } = await startProvider(respondWith(createWeatherBody()));
+    await provider.fetchWeather({ lat: 49.35, lon }, 'mixed');
+    expect(server.requestUrls[0]?.searchParams.get('longitude')).toBe('0');
+  });
+
+  it('resolves to null for the 400 response that means not covered', async () => {
+    const body = '{"error":true,"reason":"No data is available for this location"}';
+    const { provider } = await startProvider(respondWith(body, 400));
+    await expect(provider.fetchWeather(POSITION, 'arome')).resolves.toBeNull();
+  });
+
+  it('sends the prioritized position before others that were queued earlier', async () => {
+    const { server, provider } = await startProvider(respondWith(createWeatherBody()));
+    const requests = [1, 2, 3].map((lat) => provider.fetchWeather({ lat, lon: 0 }, 'mixed'));
+    provider.prioritizePosition({ lat: 3, lon: 0 });
+    await Promise.all(requests);
+    expect(server.requestUrls.map((url) => url.searchParams.get('latitude'))).toEqual([
+      '1',
+      '3',
+      '2',
+    ]);
+  });
+});
+
+describe('failures', () => {
+  const failures: [string, string, RequestHandler][] = [
+    ['status 429', 'rateLimited', respondWith('{}', 429)],
+    ['status 400', 'rejected', respondWith('{"error":true,"reason":"Invalid timezone"}', 400)],
+    ['status 403', 'rejected', respondWith('{}', 403)],
+    ['status 503', 'serverError', respondWith('', 503)],
+    ['HTML with status 200', 'invalidResponse', respondWith('<html>Log in to Wi-Fi</html>')],
+    ['truncated JSON', 'invalidResponse', respondWith(createWeatherBody().slice(0, 80))],
+    ['no wind from Mixed', 'invalidResponse', respondWith('{"latitude":null}')],
+    ['a dropped connection', 'unreachable', (_url, response) => response.destroy()],
+    [
+      'a connection dropped during the body',
+      'unreachable',
+      (_url, response) => response.write('{"latitude"', () => response.destroy()),
+    ],
+  ];
+
+  it.each(failures)('reports %s as %s', async (_name, kind, handleRequest) => {
+    const { provider } = await startProvider(handleRequest);
+    await expect(provider.fetchWeather(POSITION, 'mixed')).rejects.toMatchObject({ kind });
+  });
+
+  it('reports a server that does not respond as timeout', async () => {
+    const { provider } = await startProvider(() => undefined, 20);
+    await expect(provider.fetchWeather(POSITION, 'mixed')).rejects.toMatchObject({
+      kind: 'timeout',
+    });
+  });
+
+  it('sends nothing to either endpoint during the Retry-After delay', async () => {
+    const { server, provider } = await startProvider(
+      respondWith('{}', 429, { 'Retry-After': '600' }),
+    );
+    await expect(provider.fetchWeather(POSITION, 'mixed')).rejects.toMatchObject({
+      retryAfterMs: 600_000,
+    });
+    await expect(provider.fetchMarine(POSITION)).rejects.toMatchObject({ kind: 'rateLimited' });
+    expect(server.requestUrls).toHaveLength(1);
+  });
+});
+
+describe('fetchMarine', () => {
+  const shortRange = respondWith(
+    createMarineBody({ wave_height: [1, null, null], wave_period: [7, 7, null] }),
+  );
+  const longRange = respondWith(
+    createMarineBody({ wave_height: [2, 2, 2], wave_period: [9, 9, 9] }),
+  );
+
+  it('continues the waves from the long-range model', async () => {
+    const { provider } = await startProvider(respondByWaveModel(shortRange, longRange));
+    await expect(provider.fetchMarine(POSITION)).resolves.toMatchObject({
+      swellM: [1, 2, 2],
+      swellPeriodS: [7, 9, 9],
+    });
+  });
+
+  it.each([
+    ['fails', respondWith('', 500)],
+    ['is 0 throughout', respondWith(createMarineBody({ wave_height: [0, 0, 0] }))],
+  ])('keeps the default model alone when the long-range one %s', async (_name, handleRequest) => {
+    const { provider } = await startProvider(respondByWaveModel(shortRange, handleRequest));
+    await expect(provider.fetchMarine(POSITION)).resolves.toMatchObject({ swellM: [1] });
+  });
+
+  it('rejects when the default model fails', async () => {
+    const { provider } = await startProvider(respondByWaveModel(respondWith('', 500), longRange));
+    await expect(provider.fetchMarine(POSITION)).rejects.toMatchObject({ kind: 'serverError' });
+  });
+
+  it.each([null, 0])('resolves to null when the height is %s throughout', async (height) => {
+    const { provider } = await startProvider(
+      respondWith(createMarineBody({ wave_height: [height, height] })),
+    );
+    await expect(provider.fetchMarine(POSITION)).resolves.toBeNull();
+  });
+});

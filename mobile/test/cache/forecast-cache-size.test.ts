@@ -1,0 +1,94 @@
+import { parseMarineResponse } from '@/api/marine-response';
+import { parseWeatherResponse } from '@/api/weather-response';
+import { FORECAST_MODELS } from '@/domain/forecast';
+import { MAX_SPOT_COUNT } from '@/domain/spot';
+import type { CachedResource } from '@/hooks/cached-query-options';
+import { createMarineResource, createWeatherResource } from '@/hooks/forecast-resources';
+import { createPersistentCache, type PersistentCache } from '@/stores/persistent-cache';
+
+import { createMarineBody, createWeatherBody, START_SECONDS } from '../api/forecast-bodies';
+import { buildForecast } from '../domain/series-fixtures';
+import { createFakeForecastProvider } from '../fakes/fake-forecast-provider';
+import { createMemoryStorage } from '../fakes/memory-storage';
+
+const MAX_ENTRY_BYTES = 12_000;
+const MEGABYTE = 1024 * 1024;
+const POSITION = { lat: 47.65, lon: -2.76 };
+
+const provider = createFakeForecastProvider();
+
+async function downloadResource(cache: PersistentCache, resource: CachedResource<unknown>) {
+  const value = await resource.fetchValue(new AbortController().signal);
+  await cache.write(resource, { value, fetchedAt: Date.now() });
+}
+
+async function measureEntryBytes(resource: CachedResource<unknown>): Promise<number> {
+  const storage = createMemoryStorage();
+  await downloadResource(createPersistentCache(storage), resource);
+  return Buffer.byteLength((await storage.getItem(`cache:${resource.key}`)) ?? '') || Infinity;
+}
+
+const fillColumn = (value: number) => Array<number>(14 * 24).fill(value);
+
+it('stores 14 days of the widest weather values within 12 KB', async () => {
+  const daily = {
+    sunrise: Array(14).fill(START_SECONDS),
+    sunset: Array(14).fill(START_SECONDS + 1),
+  };
+  const columns = {
+    wind_speed_10m: fillColumn(45.55),
+    wind_gusts_10m: fillColumn(65.55),
+    wind_direction_10m: fillColumn(315.4),
+    temperature_2m: fillColumn(-12.34),
+    cloud_cover: fillColumn(100),
+    precipitation: fillColumn(12.3),
+    is_day: fillColumn(1),
+    weather_code: fillColumn(99),
+  };
+  const fetchValue = async () => parseWeatherResponse(createWeatherBody(columns, { daily }));
+  const resource = { ...createWeatherResource(provider, POSITION, 'mixed'), fetchValue };
+  expect(await measureEntryBytes(resource)).toBeLessThanOrEqual(MAX_ENTRY_BYTES);
+});
+
+it('stores 14 days of the widest marine values within 12 KB', async () => {
+  const columns = {
+    wave_height: fillColumn(12.345),
+    wave_period: fillColumn(14.555),
+    wave_direction: fillColumn(315),
+    sea_level_height_msl: fillColumn(-2.345),
+    sea_surface_temperature: fillColumn(12.34),
+  };
+  const fetchValue = async () => parseMarineResponse(createMarineBody(columns));
+  const resource = { ...createMarineResource(provider, POSITION), fetchValue };
+  expect(await measureEntryBytes(resource)).toBeLessThanOrEqual(MAX_ENTRY_BYTES);
+});
+
+it.each([
+  ['weather', createWeatherResource(provider, POSITION, 'mixed')],
+  ['marine', createMarineResource(provider, POSITION)],
+])('stores a %s entry in a fifth of the same hours as row objects', async (_name, resource) => {
+  const { hours } = buildForecast({
+    weather: await provider.fetchWeather(POSITION, 'mixed'),
+    sea: await provider.fetchMarine(POSITION),
+  });
+  expect(await measureEntryBytes(resource)).toBeLessThanOrEqual(JSON.stringify(hours).length / 5);
+});
+
+it("leaves room for the rider's data with 100 spots on all models in a 6 MB store", async () => {
+  const storage = createMemoryStorage({ maxBytes: 6 * MEGABYTE });
+  const riderData = 'x'.repeat(1.4 * MEGABYTE);
+  await storage.setItem('data:spots', riderData);
+
+  const cache = createPersistentCache(storage);
+  for (let index = 0; index < MAX_SPOT_COUNT; index++) {
+    const position = { ...POSITION, lat: 46 + index / 50 };
+    await downloadResource(cache, createMarineResource(provider, position));
+    for (const model of FORECAST_MODELS) {
+      await downloadResource(cache, createWeatherResource(provider, position, model));
+    }
+  }
+
+  await storage.setItem('data:sessions', riderData);
+  expect(await storage.getItem('data:spots')).toBe(riderData);
+  expect(await storage.getItem('data:sessions')).toBe(riderData);
+});

@@ -1,0 +1,101 @@
+import { z } from 'zod';
+
+import { createPersistentCache, type PersistentCache } from '@/stores/persistent-cache';
+
+import { createMemoryStorage } from '../fakes/memory-storage';
+
+/** An entry with its key takes a little over 1,000 bytes. */
+const ENTRY = { value: 'x'.repeat(1000), fetchedAt: 5 };
+
+const defineEntry = (key: string, version = 1) => ({ key, version, schema: z.string() });
+
+async function writeEntries(cache: PersistentCache, keys: string[]) {
+  await Promise.all(keys.map((key) => cache.write(defineEntry(key), ENTRY)));
+}
+
+async function filterStoredKeys(cache: PersistentCache, keys: string[]) {
+  const entries = await Promise.all(keys.map((key) => cache.read(defineEntry(key))));
+  return keys.filter((_, index) => entries[index] !== null);
+}
+
+describe('read', () => {
+  it('returns an entry after a restart, reading only its own key', async () => {
+    const storage = createMemoryStorage();
+    await writeEntries(createPersistentCache(storage), ['a', 'b']);
+    const getItem = jest.spyOn(storage, 'getItem');
+    await expect(createPersistentCache(storage).read(defineEntry('a'))).resolves.toEqual(ENTRY);
+    expect(getItem.mock.calls).toEqual([['cache:a']]);
+  });
+
+  it.each([
+    ['truncated JSON', '{"version":1,"fetch'],
+    ['another version', '{"version":2,"fetchedAt":5,"value":"x"}'],
+    ['a value that fails the schema', '{"version":1,"fetchedAt":5,"value":7}'],
+  ])('treats %s as a miss', async (_name, text) => {
+    const storage = createMemoryStorage();
+    await storage.setItem('cache:a', text);
+    await expect(createPersistentCache(storage).read(defineEntry('a'))).resolves.toBeNull();
+  });
+});
+
+describe('write', () => {
+  it('evicts the oldest write, counting entries from before a restart', async () => {
+    const storage = createMemoryStorage();
+    await writeEntries(createPersistentCache(storage, 3500), ['a', 'b', 'c', 'a']);
+    const cache = createPersistentCache(storage, 3500);
+    await writeEntries(cache, ['d']);
+    expect(await filterStoredKeys(cache, ['a', 'b', 'c', 'd'])).toEqual(['a', 'c', 'd']);
+  });
+
+  it('refuses an entry whose UTF-8 size is over the cap, and evicts nothing', async () => {
+    const cache = createPersistentCache(createMemoryStorage(), 1500);
+    await writeEntries(cache, ['a']);
+    await expect(
+      cache.write(defineEntry('b'), { ...ENTRY, value: 'é'.repeat(1000) }),
+    ).resolves.toBe(false);
+    expect(await filterStoredKeys(cache, ['a', 'b'])).toEqual(['a']);
+  });
+
+  it('removes entries of unknown size when the index is unreadable', async () => {
+    const storage = createMemoryStorage();
+    await writeEntries(createPersistentCache(storage), ['a']);
+    await storage.setItem('cache:index', '[');
+    const cache = createPersistentCache(storage);
+    await writeEntries(cache, ['b']);
+    expect(await filterStoredKeys(cache, ['a', 'b'])).toEqual(['b']);
+  });
+
+  it('frees half of the cache when the storage is full', async () => {
+    const cache = createPersistentCache(createMemoryStorage({ maxBytes: 4500 }));
+    const keys = ['a', 'b', 'c', 'd', 'e'];
+    await writeEntries(cache, keys);
+    expect(await filterStoredKeys(cache, keys)).toEqual(['c', 'd']);
+  });
+});
+
+describe('clear', () => {
+  it('removes only the entries with the prefix', async () => {
+    const cache = createPersistentCache(createMemoryStorage());
+    await writeEntries(cache, ['a:1', 'a:2', 'b:1']);
+    await cache.clear('a:');
+    expect(await filterStoredKeys(cache, ['a:1', 'a:2', 'b:1'])).toEqual(['b:1']);
+  });
+
+  it('leaves no trace of removed keys, which contain coordinates', async () => {
+    const storage = createMemoryStorage();
+    const cache = createPersistentCache(storage);
+    await writeEntries(cache, ['47.65:mixed', '51.05:mixed']);
+    await cache.clear('47.65:');
+    expect(JSON.stringify(await storage.multiGet(await storage.getAllKeys()))).not.toContain(
+      '47.65',
+    );
+  });
+
+  it("removes writes in progress and keeps the rider's data", async () => {
+    const storage = createMemoryStorage();
+    await storage.setItem('data:spots', '[]');
+    const cache = createPersistentCache(storage);
+    await Promise.all([writeEntries(cache, ['a']), cache.clear()]);
+    expect(await storage.getAllKeys()).toEqual(['data:spots']);
+  });
+});

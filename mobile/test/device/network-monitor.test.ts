@@ -1,0 +1,52 @@
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+
+import { networkMonitor } from '@/device/network-monitor';
+
+jest.mock('expo-network', () => ({
+  addNetworkStateListener: jest.fn(),
+  getNetworkStateAsync: jest.fn(),
+}));
+
+const flushPromises = () => new Promise((resolve) => setTimeout(resolve, 0));
+
+function subscribeWithInitialState(initialState: Promise<NetworkState>) {
+  const listener = jest.fn();
+  const remove = jest.fn();
+  jest.mocked(getNetworkStateAsync).mockReturnValue(initialState);
+  jest.mocked(addNetworkStateListener).mockReturnValue({ remove });
+  const unsubscribe = networkMonitor.subscribe(listener);
+  const emitState = jest.mocked(addNetworkStateListener).mock.lastCall?.[0];
+  return { listener, remove, unsubscribe, emitState };
+}
+
+it('reports the current state, then each change', async () => {
+  const { listener, emitState } = subscribeWithInitialState(
+    Promise.resolve({ isConnected: false }),
+  );
+  await flushPromises();
+  emitState?.({ isConnected: true });
+  expect(listener.mock.calls).toEqual([[false], [true]]);
+});
+
+it('ignores an initial state that arrives after a change', async () => {
+  const { listener, emitState } = subscribeWithInitialState(
+    Promise.resolve({ isConnected: false }),
+  );
+  emitState?.({ isConnected: true });
+  await flushPromises();
+  expect(listener.mock.calls).toEqual([[true]]);
+});
+
+it('reports online when the state cannot be read', async () => {
+  const { listener } = subscribeWithInitialState(Promise.reject(new Error('Unavailable')));
+  await flushPromises();
+  expect(listener.mock.calls).toEqual([[true]]);
+});
+
+it('reports nothing after unsubscribing', async () => {
+  const { listener, remove, unsubscribe } = subscribeWithInitialState(Promise.resolve({}));
+  unsubscribe();
+  await flushPromises();
+  expect(remove).toHaveBeenCalledTimes(1);
+  expect(listener).not.toHaveBeenCalled();
+});

@@ -1,0 +1,175 @@
+import { act } from '@testing-library/react-native';
+
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
+import { useClearCache } from '@/hooks/use-clear-cache';
+import { useDropSpotCache } from '@/hooks/use-drop-spot-cache';
+import { useSpotForecast } from '@/hooks/use-spot-forecast';
+import { useSpotForecasts } from '@/hooks/use-spot-forecasts';
+import { ServiceError } from '@/services/service-error';
+
+import { advanceTime, createHarness, delayResponses, SPOT, START_TIME } from './forecast-harness';
+
+const useMixedForecast = () => useSpotForecast(SPOT, 'mixed');
+
+/** Returns a harness whose storage has a forecast from START_TIME, `ageMs` ago. */
+async function createCachedHarness(ageMs: number) {
+  const harness = createHarness();
+  (await harness.launch(useMixedForecast)).unmount();
+  jest.setSystemTime(START_TIME + ageMs);
+  harness.fetchWeather.mockClear();
+  return harness;
+}
+
+describe('after a restart', () => {
+  it('uses a fresh cache without a request', async () => {
+    const harness = await createCachedHarness(59 * MINUTE_MS);
+    const { result } = await harness.launch(useMixedForecast);
+    expect(result.current.forecast?.fetchedAt).toBe(START_TIME);
+    expect(harness.fetchWeather).not.toHaveBeenCalled();
+  });
+
+  it('shows a stale cache before its refresh ends', async () => {
+    const harness = await createCachedHarness(HOUR_MS);
+    delayResponses(harness.fetchWeather, harness.provider.fetchWeather, 8000);
+    const { result } = await harness.launch(useMixedForecast);
+    expect(result.current).toMatchObject({
+      isRefreshing: true,
+      forecast: { fetchedAt: START_TIME },
+    });
+    await advanceTime(8000);
+    expect(result.current.forecast?.fetchedAt).toBeGreaterThan(START_TIME + HOUR_MS);
+  });
+
+  it('refreshes a cache that is dated in the future', async () => {
+    const harness = await createCachedHarness(-HOUR_MS);
+    await harness.launch(useMixedForecast);
+    expect(harness.fetchWeather).toHaveBeenCalledTimes(1);
+  });
+
+  it.each(['timeout', 'rateLimited', 'invalidResponse'] as const)(
+    'keeps the cache and its fetchedAt when the refresh fails with %s',
+    async (kind) => {
+      const harness = await createCachedHarness(2 * HOUR_MS);
+      harness.fetchWeather.mockRejectedValue(new ServiceError(kind, 'Request failed'));
+      (await harness.launch(useMixedForecast)).unmount();
+      const { result } = await harness.launch(useMixedForecast);
+      expect(result.current).toMatchObject({
+        status: 'ready',
+        hasRefreshFailed: true,
+        forecast: { fetchedAt: START_TIME },
+      });
+    },
+  );
+});
+
+describe('offline', () => {
+  it('shows a stale cache and sends no request', async () => {
+    const harness = await createCachedHarness(2 * DAY_MS);
+    await harness.setOnline(false);
+    const { result } = await harness.launch(useMixedForecast);
+    expect(result.current).toMatchObject({ status: 'ready', forecast: { fetchedAt: START_TIME } });
+    expect(harness.fetchWeather).not.toHaveBeenCalled();
+  });
+
+  it('has no forecast once its last hour passes', async () => {
+    const harness = await createCachedHarness(12 * DAY_MS + 13.5 * HOUR_MS);
+    await harness.setOnline(false);
+    const { result } = await harness.launch(useMixedForecast);
+    expect(result.current.status).toBe('ready');
+    await advanceTime(30 * MINUTE_MS);
+    expect(result.current).toMatchObject({ status: 'offline', forecast: undefined });
+  });
+
+  it('has no forecast without a cache, and loads it when the network returns', async () => {
+    const harness = createHarness();
+    await harness.setOnline(false);
+    const { result } = await harness.launch(useMixedForecast);
+    expect(result.current.status).toBe('offline');
+    await harness.setOnline(true);
+    expect(result.current.status).toBe('ready');
+  });
+});
+
+describe('refreshing', () => {
+  it('happens when the cache turns 60 minutes old', async () => {
+    const harness = await createCachedHarness(40 * MINUTE_MS);
+    await harness.launch(useMixedForecast);
+    await advanceTime(19 * MINUTE_MS);
+    expect(harness.fetchWeather).not.toHaveBeenCalled();
+    await advanceTime(MINUTE_MS);
+    expect(harness.fetchWeather).toHaveBeenCalledTimes(1);
+  });
+
+  it('waits for the return to the foreground', async () => {
+    const harness = await createCachedHarness(40 * MINUTE_MS);
+    await harness.launch(useMixedForecast);
+    await harness.setAppState('background');
+    await advanceTime(30 * MINUTE_MS);
+    expect(harness.fetchWeather).not.toHaveBeenCalled();
+    await harness.setAppState('active');
+    expect(harness.fetchWeather).toHaveBeenCalledTimes(1);
+  });
+
+  it('downloads a fresh forecast again on request', async () => {
+    const harness = await createCachedHarness(MINUTE_MS);
+    const { result } = await harness.launch(useMixedForecast);
+    await act(() => result.current.refresh());
+    await advanceTime();
+    expect(result.current.forecast?.fetchedAt).toBeGreaterThan(START_TIME);
+  });
+
+  it.each([
+    [new ServiceError('serverError', 'Status 500'), 15_000],
+    [new ServiceError('rateLimited', 'Status 429', 90_000), 90_000],
+  ])('retries after %s in %i ms', async (error, delayMs) => {
+    const harness = createHarness();
+    harness.fetchWeather.mockRejectedValueOnce(error);
+    const { result } = await harness.launch(useMixedForecast);
+    await advanceTime(delayMs - 1000);
+    expect(result.current.status).toBe('failed');
+    await advanceTime(1000);
+    expect(result.current).toMatchObject({ status: 'ready', hasRefreshFailed: false });
+  });
+
+  it('does not retry a rejected request', async () => {
+    const harness = createHarness();
+    harness.fetchWeather.mockRejectedValue(new ServiceError('rejected', 'Status 400'));
+    await harness.launch(useMixedForecast);
+    await advanceTime(HOUR_MS);
+    expect(harness.fetchWeather).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('removal', () => {
+  it("drops a moved spot's entries and keeps those of a spot nearby", async () => {
+    const harness = createHarness();
+    const nearbySpot = { ...SPOT, lon: -2.761 };
+    const useSpots = (spots: (typeof SPOT)[]) => {
+      useSpotForecasts(spots, 'mixed');
+      return useDropSpotCache();
+    };
+    const { result, rerender } = await harness.launch(useSpots, [SPOT, nearbySpot]);
+    act(() => {
+      rerender([nearbySpot]);
+      result.current(SPOT);
+    });
+    await advanceTime();
+    expect([...(await harness.storage.getAllKeys())].sort()).toEqual([
+      'cache:forecast:47.65,-2.761:marine',
+      'cache:forecast:47.65,-2.761:mixed',
+      'cache:index',
+    ]);
+  });
+
+  it('writes nothing back from a request in flight after the cache is cleared', async () => {
+    const harness = createHarness();
+    delayResponses(harness.fetchWeather, harness.provider.fetchWeather, 1000);
+    const { result } = await harness.launch(() => {
+      useMixedForecast();
+      return useClearCache();
+    });
+    await act(() => result.current());
+    await advanceTime(1000);
+    expect(await harness.storage.getAllKeys()).toEqual([]);
+  });
+});

@@ -1,0 +1,87 @@
+import { act, renderHook } from '@testing-library/react-native';
+import type { ReactNode } from 'react';
+import { AppState, type AppStateStatus } from 'react-native';
+
+import { QueryProvider } from '@/hooks/query-provider';
+import { ServicesContext, type Services } from '@/services/services';
+
+import { createConstantForecastProvider } from '../fakes/constant-forecast-provider';
+import { createMemoryStorage } from '../fakes/memory-storage';
+
+export const SPOT = { lat: 47.65, lon: -2.76, isFlatWater: false };
+export const START_TIME = Date.parse('2027-06-11T10:00:00+02:00');
+
+beforeEach(() => jest.useFakeTimers({ now: START_TIME }));
+afterEach(() => jest.useRealTimers());
+
+/** Advances the clock by `durationMs`, then lets dependent queries and their renders finish. */
+export async function advanceTime(durationMs = 0): Promise<void> {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+  for (let round = 0; round < 3; round++) await act(() => jest.advanceTimersByTimeAsync(1));
+}
+
+/** Makes `mock` resolve like `fetchValue`, `delayMs` after each call. */
+export function delayResponses<Value, Args extends unknown[]>(
+  mock: jest.Mock<Promise<Value>, Args>,
+  fetchValue: (...args: Args) => Promise<Value>,
+  delayMs: number,
+): void {
+  mock.mockImplementation(async (...args) => {
+    await new Promise((resolve) => setTimeout(resolve, delayMs));
+    return fetchValue(...args);
+  });
+}
+
+/** One phone: its storage outlasts each `launch`, and its network and app state can be set. */
+export function createHarness(provider = createConstantForecastProvider()) {
+  const forecast = {
+    fetchWeather: jest.fn(provider.fetchWeather),
+    fetchMarine: jest.fn(provider.fetchMarine),
+    prioritizePosition: jest.fn(provider.prioritizePosition),
+  };
+  const storage = createMemoryStorage();
+
+  let isOnline = true;
+  const networkListeners = new Set<(isOnline: boolean) => void>();
+  const network: Services['network'] = {
+    subscribe(listener) {
+      networkListeners.add(listener);
+      listener(isOnline);
+      return () => networkListeners.delete(listener);
+    },
+  };
+
+  const appStateListeners = new Set<(state: AppStateStatus) => void>();
+  jest.spyOn(AppState, 'addEventListener').mockImplementation((_type, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+
+  // The forecast hooks use no other service.
+  const services = { forecast, storage, network } as Partial<Services> as Services;
+  const wrapper = ({ children }: { children: ReactNode }) => (
+    <ServicesContext value={services}>
+      <QueryProvider>{children}</QueryProvider>
+    </ServicesContext>
+  );
+
+  return {
+    ...forecast,
+    provider,
+    storage,
+    async launch<Result, Props>(useHook: (props: Props) => Result, initialProps?: Props) {
+      const view = renderHook(useHook, { wrapper, initialProps });
+      await advanceTime();
+      return view;
+    },
+    async setOnline(value: boolean) {
+      isOnline = value;
+      act(() => networkListeners.forEach((listener) => listener(value)));
+      await advanceTime();
+    },
+    async setAppState(state: AppStateStatus) {
+      act(() => appStateListeners.forEach((listener) => listener(state)));
+      await advanceTime();
+    },
+  };
+}
