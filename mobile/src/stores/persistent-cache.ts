@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { createSerialExecutor } from '@/lib/serial-executor';
 import type { KeyValueStorage } from '@/services/key-value-storage';
 
 export const CACHE_KEY_PREFIX = 'cache:';
@@ -47,14 +48,9 @@ export function createPersistentCache(
   maxBytes = MAX_CACHE_BYTES,
 ): PersistentCache {
   let loadedSizes: Map<string, number> | null = null;
-  let lastMutation: Promise<unknown> = Promise.resolve();
-
-  /** Runs mutations one at a time, because each one updates the index. */
-  function enqueueMutation<Result>(mutate: () => Promise<Result>): Promise<Result> {
-    const result = lastMutation.then(mutate);
-    lastMutation = Promise.allSettled([result]);
-    return result;
-  }
+  // Mutations run one at a time, because each one updates the index.
+  const enqueueMutation = createSerialExecutor();
+  const waitForMutations = () => enqueueMutation(() => Promise.resolve());
 
   async function readJson<Value>(storageKey: string, schema: z.ZodType<Value>) {
     try {
@@ -122,7 +118,7 @@ export function createPersistentCache(
 
   return {
     async read({ key, version, schema }) {
-      await lastMutation;
+      await waitForMutations();
       const envelope = await readJson(CACHE_KEY_PREFIX + key, envelopeSchema);
       if (envelope?.version !== version) return null;
       const result = schema.safeParse(envelope.value);

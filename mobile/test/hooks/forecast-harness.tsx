@@ -69,7 +69,7 @@ export function createHarness(provider = createConstantForecastProvider()) {
     ...forecast,
     provider,
     storage,
-    async launch<Result, Props>(useHook: (props: Props) => Result, initialProps?: Props) {
+    async launch<Result, Props>(useHook: (props: Props) => Result, initialProps?: NoInfer<Props>) {
       const view = renderHook(useHook, { wrapper, initialProps });
       await advanceTime();
       return view;
