@@ -1,0 +1,38 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, useColorScheme, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { AppRoot } from '@/app-root';
+import { COLOR_SCHEMES } from '@/constants/theme';
+import { ColorsContext } from '@/hooks/use-colors';
+import { useSetting } from '@/stores/settings';
+
+import { devServices } from './dev-services';
+import { devStore } from './dev-store';
+import { DevPanel } from './panel/dev-panel';
+import { SampleDataStrip } from './panel/sample-data-strip';
+
+export function DevApp() {
+  const [isStateLoaded, setIsStateLoaded] = useState(false);
+  const [isPanelOpen, setIsPanelOpen] = useState(false);
+  const appearance = useSetting('appearance');
+  const systemScheme = useColorScheme();
+  const isDark = (appearance === 'system' ? systemScheme : appearance) === 'dark';
+
+  // The app's first request must already see the stored dev state.
+  useEffect(() => {
+    void Promise.resolve(devStore.persist.rehydrate()).then(() => setIsStateLoaded(true));
+  }, []);
+
+  return (
+    <SafeAreaProvider>
+      <ColorsContext value={isDark ? COLOR_SCHEMES.dark : COLOR_SCHEMES.light}>
+        <SampleDataStrip onPress={() => setIsPanelOpen(true)} />
+        <View style={styles.app}>{isStateLoaded && <AppRoot services={devServices} />}</View>
+        {isPanelOpen && <DevPanel onClose={() => setIsPanelOpen(false)} />}
+      </ColorsContext>
+    </SafeAreaProvider>
+  );
+}
+
+const styles = StyleSheet.create({ app: { flex: 1 } });

@@ -1,0 +1,36 @@
+import type { Position } from '@/domain/spot';
+
+import type { HourConditions } from '../test/fakes/constant-forecast-provider';
+
+/** Holds `{ "state": Partial<DevState>, "version": 0 }`. Browser tests preset it. */
+export const DEV_STATE_KEY = 'dev:state';
+
+export const SLOW_DELAY_MS = 8_000;
+
+/** The remote services that can be made slow or failing, with their labels in the dev panel. */
+export const REMOTE_SERVICE_LABELS = {
+  weather: 'Weather forecast',
+  marine: 'Marine forecast',
+};
+export type RemoteService = keyof typeof REMOTE_SERVICE_LABELS;
+
+export type ServiceMode = 'normal' | 'slow' | 'failing' | 'slowFailingOnce';
+
+export interface DevState {
+  isOffline: boolean;
+  /** A service without an entry is 'normal'. */
+  serviceModes: Partial<Record<RemoteService, ServiceMode>>;
+  /** Replaces the device's position. */
+  position: Position | null;
+  isLocationDenied: boolean;
+  /** Replaces the forecast with these values in every hour. */
+  constantWeather: Partial<HourConditions> | null;
+}
+
+export const DEFAULT_DEV_STATE: DevState = {
+  isOffline: false,
+  serviceModes: {},
+  position: null,
+  isLocationDenied: false,
+  constantWeather: null,
+};

@@ -1,0 +1,18 @@
+import { MAX_SPOT_COUNT } from '@/domain/spot';
+import { updateSettings } from '@/stores/settings';
+import { addSpot, spotCollection, updateSpot } from '@/stores/spots';
+
+import { SAMPLE_SPOTS } from './sample-spots';
+
+/** Adds the sample spots that are missing, up to the spot limit, and skips the first run. */
+export function loadSampleData(): void {
+  const storedNames = spotCollection.getValue().map((spot) => spot.name);
+  const missingSpots = SAMPLE_SPOTS.filter((spot) => !storedNames.includes(spot.name));
+  for (const { favourite, ...details } of missingSpots.slice(
+    0,
+    MAX_SPOT_COUNT - storedNames.length,
+  )) {
+    updateSpot(addSpot(details).id, { favourite });
+  }
+  updateSettings({ tutorialDone: true, disclaimerAccepted: true });
+}

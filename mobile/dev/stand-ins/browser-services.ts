@@ -1,0 +1,16 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { Services } from '@/services/services';
+
+import { createFixedLocationProvider } from '../../test/fakes/fixed-location-provider';
+import { createManualNetworkMonitor } from '../../test/fakes/manual-network-monitor';
+import { CoastMapView } from './coast-map-view';
+
+/** A browser's replacements for the services that a phone provides. */
+export const browserServices = {
+  storage: AsyncStorage,
+  network: createManualNetworkMonitor(),
+  location: createFixedLocationProvider(),
+  MapView: CoastMapView,
+  setSystemAppearance: () => undefined,
+} satisfies Partial<Services>;

@@ -1,0 +1,36 @@
+import { createStartingActivity, type Activity } from '@/domain/activity';
+import type { ForecastHour } from '@/domain/forecast';
+import type { Spot } from '@/domain/spot';
+
+import { createHourConditions } from '../fakes/constant-forecast-provider';
+
+/** The default clock of screen and browser tests: a Tuesday, 12:00 in Europe/Paris. */
+export const TEST_NOW = Date.parse('2026-06-16T10:00:00Z');
+
+/** Builds a west-facing kitesurf beach. Pass a distinct `id` for each spot of a list. */
+export function buildSpot(overrides: Partial<Spot> = {}): Spot {
+  return {
+    id: 'spot-1',
+    name: 'Penthièvre',
+    lat: 47.5561,
+    lon: -3.1372,
+    orientationDeg: 270,
+    isFlatWater: false,
+    activityIds: ['kitesurf'],
+    favourite: false,
+    order: 0,
+    createdAt: '2026-01-01T00:00:00.000Z',
+    ...overrides,
+  };
+}
+
+/** Builds the starting activity of `overrides.sport`, kitesurf by default. */
+export function buildActivity(overrides: Partial<Activity> = {}): Activity {
+  return { ...createStartingActivity(overrides.sport ?? 'kitesurf'), ...overrides };
+}
+
+/** Builds an hour that is Go for the default activity and spot. Gusts default to the wind + 5 kt. */
+export function buildHour(overrides: Partial<ForecastHour> = {}): ForecastHour {
+  const { hasThunder, ...conditions } = createHourConditions(overrides);
+  return { time: TEST_NOW, model: 'mixed', isThunderNear: hasThunder, ...conditions };
+}

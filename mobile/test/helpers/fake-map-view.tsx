@@ -1,0 +1,8 @@
+import { View } from 'react-native';
+
+import type { MapViewProps } from '@/services/map-view';
+
+/** Exposes its props on the element: `fireEvent(map, 'pickPosition', position)` drops a pin. */
+export function FakeMapView(props: MapViewProps) {
+  return <View testID="map" {...props} />;
+}

@@ -1,0 +1,92 @@
+import path from 'node:path';
+
+import { act, renderRouter, waitFor } from 'expo-router/testing-library';
+import type { ReactNode } from 'react';
+
+import type { Activity } from '@/domain/activity';
+import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
+import type { Spot } from '@/domain/spot';
+import { ServicesContext, type Services } from '@/services/services';
+import { activityCollection } from '@/stores/activities';
+import { loadCollections } from '@/stores/collections';
+import { usePendingConfirmation } from '@/stores/confirmation';
+import { settingsCollection } from '@/stores/settings';
+import { spotCollection } from '@/stores/spots';
+
+import { createConstantForecastProvider } from '../fakes/constant-forecast-provider';
+import { createFixedLocationProvider } from '../fakes/fixed-location-provider';
+import { createManualNetworkMonitor } from '../fakes/manual-network-monitor';
+import { createMemoryStorage } from '../fakes/memory-storage';
+import { TEST_NOW } from './builders';
+import { FakeMapView } from './fake-map-view';
+
+const ROUTES_DIRECTORY = path.resolve(__dirname, '../../src/app');
+
+export interface RenderAppOptions {
+  url?: string;
+  spots?: Spot[];
+  /** Defaults to the eight starting activities. */
+  activities?: Activity[];
+  /** The disclaimer is accepted unless this overrides it. */
+  settings?: Partial<Settings>;
+  services?: Partial<Services>;
+  /** The fake clock's start, in epoch milliseconds. */
+  now?: number;
+}
+
+export function createTestServices(overrides: Partial<Services> = {}): Services {
+  return {
+    forecast: createConstantForecastProvider(),
+    storage: createMemoryStorage(),
+    network: createManualNetworkMonitor(),
+    location: createFixedLocationProvider(),
+    MapView: FakeMapView,
+    setSystemAppearance: jest.fn(),
+    ...overrides,
+  };
+}
+
+/** Writes only the given collections, so that a storage from an earlier render keeps the others. */
+async function seedStorage(
+  { storage }: Services,
+  { spots, activities, settings }: RenderAppOptions,
+): Promise<void> {
+  const keys = await storage.getAllKeys();
+  const hasSettings = keys.includes('data:settings');
+  if (!spots && !activities && !settings && hasSettings) return;
+  await loadCollections(storage);
+  if (spots) await spotCollection.update(() => spots);
+  if (activities) await activityCollection.update(() => activities);
+  await settingsCollection.update((stored) => ({
+    ...(hasSettings
+      ? stored
+      : { ...DEFAULT_SETTINGS, tutorialDone: true, disclaimerAccepted: true }),
+    ...settings,
+  }));
+}
+
+/**
+ * Renders the real routes on fakes and fake timers, and resolves once the first screen is drawn.
+ * To simulate a restart, call `unmount` and render again with the returned `services`.
+ */
+export async function renderApp(options: RenderAppOptions = {}) {
+  const { url = '/', now = TEST_NOW } = options;
+  const services = createTestServices(options.services);
+  await seedStorage(services, options);
+  usePendingConfirmation.setState(null, true);
+
+  function ServicesProvider({ children }: { children: ReactNode }) {
+    return <ServicesContext value={services}>{children}</ServicesContext>;
+  }
+
+  jest.useFakeTimers({ now });
+  const view = renderRouter(ROUTES_DIRECTORY, { initialUrl: url, wrapper: ServicesProvider });
+  await advanceTime(0);
+  await waitFor(() => expect(view.queryAllByText(/./)).not.toHaveLength(0));
+  return Object.assign(view, { services });
+}
+
+/** Advances the fake clock, and runs the timers, promises and renders that become due. */
+export async function advanceTime(durationMs: number): Promise<void> {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
