@@ -68,3 +68,12 @@ export function reorderSpots(spotIds: string[]): void {
 function getNextOrder(spots: Spot[]): number {
   return Math.max(-1, ...spots.map((spot) => spot.order)) + 1;
 }
+
+/** Swaps a spot with its neighbour: -1 is up, 1 is down. At the edge of its group it stays. */
+export function moveSpot(spotId: string, step: -1 | 1): void {
+  const spotIds = sortSpots(spotCollection.getValue()).map((spot) => spot.id);
+  const index = spotIds.indexOf(spotId);
+  spotIds.splice(index, 1);
+  spotIds.splice(Math.max(0, index + step), 0, spotId);
+  reorderSpots(spotIds);
+}

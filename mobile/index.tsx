@@ -1,0 +1,23 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+
+import { createForecastProvider } from '@/api/forecast-provider';
+import { AppRoot } from '@/app-root';
+import { deviceServices } from '@/device/device-services';
+import type { Services } from '@/services/services';
+
+// app.config.ts refuses to build without these addresses.
+const services: Services = {
+  ...deviceServices,
+  forecast: createForecastProvider({
+    forecastApiUrl: process.env.EXPO_PUBLIC_FORECAST_API_URL!,
+    marineApiUrl: process.env.EXPO_PUBLIC_MARINE_API_URL!,
+  }),
+};
+
+function ProductionApp() {
+  return <AppRoot services={services} />;
+}
+
+registerRootComponent(ProductionApp);

@@ -1,0 +1,1 @@
+export { SpotsScreen as default } from '@/components/spots/spots-screen';

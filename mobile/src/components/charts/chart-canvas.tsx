@@ -1,0 +1,58 @@
+import { useState, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import Svg, { Text, type TextProps } from 'react-native-svg';
+
+import { SPACING, TEXT_VARIANTS, type ColorName } from '@/constants/theme';
+import { useColors } from '@/hooks/use-colors';
+
+/** Page padding, card padding and card border, on both sides. */
+const CARD_INSETS = 2 * (2 * SPACING.lg + 1);
+
+/** Measures a chart's width. It starts at a card's inner width, so the first frame is complete. */
+export function useChartWidth() {
+  const { width: windowWidth } = useWindowDimensions();
+  const [width, setWidth] = useState(windowWidth - CARD_INSETS);
+  return { width, onWidthChange: setWidth };
+}
+
+interface ChartCanvasProps extends ReturnType<typeof useChartWidth> {
+  height: number;
+  /** The chart's text equivalent. */
+  label: string;
+  children: ReactNode;
+}
+
+export function ChartCanvas({ width, onWidthChange, height, label, children }: ChartCanvasProps) {
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      collapsable={false}
+      onLayout={({ nativeEvent: { layout } }) => {
+        // A hidden screen lays out at zero width.
+        if (layout.width > 0) onWidthChange(layout.width);
+      }}
+    >
+      <Svg aria-hidden width={width} height={height}>
+        {children}
+      </Svg>
+    </View>
+  );
+}
+
+type ChartLabelProps = Omit<TextProps, 'color'> & { color?: ColorName };
+
+export function ChartLabel({ color = 'textSecondary', ...textProps }: ChartLabelProps) {
+  const colors = useColors();
+  const { fontFamily, fontSize } = TEXT_VARIANTS.micro;
+  return (
+    <Text
+      fontFamily={fontFamily}
+      fontSize={fontSize}
+      fill={colors[color]}
+      textAnchor="middle"
+      {...textProps}
+    />
+  );
+}

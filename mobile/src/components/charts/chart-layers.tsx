@@ -1,0 +1,87 @@
+import { Fragment } from 'react';
+import { Line, Path, Rect } from 'react-native-svg';
+
+import type { ForecastHour } from '@/domain/forecast';
+import { HOUR_MS } from '@/domain/time';
+import { convertFromKnots, convertToKnots } from '@/domain/units';
+import { useColors } from '@/hooks/use-colors';
+import { useFormatter } from '@/hooks/use-formatter';
+import { getWindColor } from '@/lib/wind-color';
+
+import { ChartLabel } from './chart-canvas';
+import { buildHourBlocksPath, type ChartScale } from './chart-scale';
+
+const MIN_BAR_HEIGHT = 3;
+const BAR_GAP = 2;
+const GRID_STEPS = [2, 5, 10, 20, 50, 100];
+const MAX_GRID_LINE_COUNT = 4;
+
+export interface LayerProps {
+  hours: ForecastHour[];
+  scale: ChartScale;
+}
+
+export function NightShading({ hours, scale }: LayerProps) {
+  const colors = useColors();
+  const nightHours = hours.filter((hour) => hour.isDay === false);
+  return (
+    <Path d={buildHourBlocksPath(nightHours, scale, scale.top, scale.bottom)} fill={colors.track} />
+  );
+}
+
+export function WindBars({ hours, scale }: LayerProps) {
+  return hours.map(({ time, windKt }) => {
+    if (windKt === null) return null;
+    const height = Math.max(MIN_BAR_HEIGHT, scale.bottom - scale.getY(windKt));
+    return (
+      <Rect
+        key={time}
+        x={scale.getX(time) + BAR_GAP / 2}
+        y={scale.bottom - height}
+        width={scale.hourWidth - BAR_GAP}
+        height={height}
+        rx={2}
+        fill={getWindColor(windKt)}
+      />
+    );
+  });
+}
+
+/** Grid lines at round speeds in the rider's unit, on a scale in knots up to `maxKt`. */
+export function SpeedGrid({ scale, maxKt }: { scale: ChartScale; maxKt: number }) {
+  const colors = useColors();
+  const { unit } = useFormatter();
+  const maxSpeed = convertFromKnots(maxKt, unit);
+  const step = GRID_STEPS.find((candidate) => maxSpeed / candidate <= MAX_GRID_LINE_COUNT) ?? 100;
+  return Array.from({ length: Math.floor(maxSpeed / step) }, (_, index) => {
+    const speed = (index + 1) * step;
+    const y = scale.getY(convertToKnots(speed, unit));
+    return (
+      <Fragment key={speed}>
+        <Line x1={scale.left} x2={scale.right} y1={y} y2={y} stroke={colors.border} />
+        <ChartLabel x={scale.left - 5} y={y + 4} textAnchor="end">
+          {speed}
+        </ChartLabel>
+      </Fragment>
+    );
+  });
+}
+
+/** Returns every third hour of a day: the ones that the time axis names. */
+export function getAxisHours(hours: ForecastHour[]): ForecastHour[] {
+  return hours.filter((_, index) => index % 3 === 0);
+}
+
+interface HourLabelsProps extends LayerProps {
+  y: number;
+  timeZone: string;
+}
+
+export function HourLabels({ hours, scale, y, timeZone }: HourLabelsProps) {
+  const { formatHour } = useFormatter();
+  return hours.map(({ time }) => (
+    <ChartLabel key={time} x={scale.getX(time + HOUR_MS / 2)} y={y}>
+      {formatHour(time, timeZone)}
+    </ChartLabel>
+  ));
+}

@@ -1,0 +1,69 @@
+import type { ForecastHour } from '@/domain/forecast';
+import { HOUR_MS } from '@/domain/time';
+
+/** Room for value labels. Every chart of a day leaves it, so that their time axes line up. */
+export const VALUE_AXIS_WIDTH = 24;
+
+interface ChartBounds {
+  left: number;
+  right: number;
+  top: number;
+  bottom: number;
+}
+
+export interface ChartScale extends ChartBounds {
+  hourWidth: number;
+  getX(time: number): number;
+  getY(value: number): number;
+}
+
+/** Maps the span of `hours` to the x axis, and `minValue` to `maxValue` to the y axis. */
+export function createChartScale(
+  hours: ForecastHour[],
+  bounds: ChartBounds,
+  minValue: number,
+  maxValue: number,
+): ChartScale {
+  const { left, right, top, bottom } = bounds;
+  const startTime = hours[0]?.time ?? 0;
+  const hourWidth = (right - left) / hours.length;
+  return {
+    ...bounds,
+    hourWidth,
+    getX: (time) => left + ((time - startTime) / HOUR_MS) * hourWidth,
+    getY: (value) => bottom - ((value - minValue) / (maxValue - minValue)) * (bottom - top),
+  };
+}
+
+/** Returns an SVG path through the middle of each hour, with a gap at each missing value. */
+export function buildHourlyLinePath(
+  hours: ForecastHour[],
+  getValue: (hour: ForecastHour) => number | null,
+  scale: ChartScale,
+): string {
+  let path = '';
+  let command = 'M';
+  for (const hour of hours) {
+    const value = getValue(hour);
+    if (value !== null) {
+      path += `${command}${scale.getX(hour.time + HOUR_MS / 2)} ${scale.getY(value)}`;
+    }
+    command = value === null ? 'M' : 'L';
+  }
+  return path;
+}
+
+/** Returns an SVG path of one full-width rectangle per hour, from `top` to `bottom`. */
+export function buildHourBlocksPath(
+  hours: ForecastHour[],
+  scale: ChartScale,
+  top: number,
+  bottom: number,
+): string {
+  return hours
+    .map(
+      ({ time }) =>
+        `M${scale.getX(time)} ${top}H${scale.getX(time + HOUR_MS)}V${bottom}H${scale.getX(time)}Z`,
+    )
+    .join('');
+}

@@ -1,0 +1,115 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Pill, PillStrip } from '@/components/ui/pill';
+import { ShoreDial } from '@/components/ui/shore-dial';
+import { Skeleton } from '@/components/ui/skeleton';
+import { WindPair } from '@/components/ui/wind-pair';
+import { SPACING } from '@/constants/theme';
+import { getShoreAngle } from '@/domain/compass';
+import { FORECAST_MODELS, type ForecastHour, type ForecastModel } from '@/domain/forecast';
+import { getHourAt } from '@/domain/forecast-days';
+import type { Spot } from '@/domain/spot';
+import { useColors } from '@/hooks/use-colors';
+import { useFormatter } from '@/hooks/use-formatter';
+import { HOUR_BOUNDARY_RESOLUTION_MS, useNow } from '@/hooks/use-now';
+import type { SpotForecastResult } from '@/hooks/use-spot-forecasts';
+import { updateForecastSelection } from '@/stores/forecast-selection';
+
+const DIAL_SIZE = 108;
+const SKELETON_BLOCKS = [
+  { height: 58, width: 170 },
+  { height: 32, width: 130 },
+];
+
+interface CurrentConditionsProps {
+  spot: Spot;
+  result: SpotForecastResult;
+  model: ForecastModel;
+}
+
+/** The white block at the top of Forecast: this hour on the shore dial, and the models. */
+export function CurrentConditions({ spot, result, model }: CurrentConditionsProps) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const now = useNow(HOUR_BOUNDARY_RESOLUTION_MS);
+  const hour = result.forecast && getHourAt(result.forecast, now);
+  return (
+    <View style={[styles.block, { backgroundColor: colors.card, borderColor: colors.border }]}>
+      <View testID="current-conditions" style={styles.conditions}>
+        <ShoreDial
+          size={DIAL_SIZE}
+          orientationDeg={spot.orientationDeg}
+          windDirDeg={hour?.dirDeg}
+        />
+        <View style={styles.values}>
+          {result.status === 'loading' ? (
+            <Skeleton blocks={SKELETON_BLOCKS} />
+          ) : (
+            <WindPair size="hero" windKt={hour?.windKt ?? null} gustKt={hour?.gustKt ?? null} />
+          )}
+          {hour && <ConditionLines spot={spot} hour={hour} />}
+        </View>
+      </View>
+      <PillStrip label={t('forecast.model')}>
+        {FORECAST_MODELS.map((option) => (
+          <Pill
+            key={option}
+            label={t(`models.${option}`)}
+            isSelected={option === model}
+            onPress={() => updateForecastSelection({ model: option })}
+          />
+        ))}
+      </PillStrip>
+    </View>
+  );
+}
+
+function ConditionLines({ spot, hour }: { spot: Spot; hour: ForecastHour }) {
+  const { t } = useTranslation();
+  const { formatDirection, formatQuantity, formatTemperature } = useFormatter();
+
+  const windParts = [formatDirection(hour.dirDeg)];
+  if (hour.dirDeg !== null && spot.orientationDeg !== null) {
+    windParts.push(t(`shoreAngles.${getShoreAngle(hour.dirDeg, spot.orientationDeg)}`));
+  }
+
+  function describeSea(): string {
+    if (spot.isFlatWater) return t('spots.flatWater');
+    if (hour.swellM === null) return t('forecast.current.noSwell');
+    return t('forecast.current.swell', {
+      height: formatQuantity(hour.swellM, 'm', 1),
+      period: formatQuantity(hour.swellPeriodS, 's'),
+    });
+  }
+
+  const details = [
+    describeSea(),
+    t('forecast.current.air', { temperature: formatTemperature(hour.tempC) }),
+  ];
+  if (hour.waterTempC !== null) {
+    details.push(t('forecast.current.water', { temperature: formatTemperature(hour.waterTempC) }));
+  }
+
+  return (
+    <View>
+      <AppText variant="strong">{windParts.join(', ')}</AppText>
+      <AppText variant="caption" color="textSecondary">
+        {details.join(' · ')}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { paddingBottom: SPACING.xs, borderBottomWidth: 1 },
+  conditions: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingTop: SPACING.sm,
+    paddingHorizontal: SPACING.sm,
+  },
+  values: { flex: 1, gap: 6, paddingTop: SPACING.xs },
+});

@@ -1,0 +1,130 @@
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Touchable } from '@/components/ui/touchable';
+import { ValueTile } from '@/components/ui/value-tile';
+import { VerdictBadge } from '@/components/ui/verdict';
+import { DENSE_FONT_SCALE_LIMIT, RADIUS, SPACING } from '@/constants/theme';
+import type { ForecastDay } from '@/domain/forecast';
+import { findBestHour, getPeakWindKt, getRemainingHours } from '@/domain/outlook';
+import { useColors } from '@/hooks/use-colors';
+import { useFormatter } from '@/hooks/use-formatter';
+import { HOUR_BOUNDARY_RESOLUTION_MS, useNow } from '@/hooks/use-now';
+import { updateForecastSelection } from '@/stores/forecast-selection';
+
+import { isFilledFromMixed, type ForecastView } from './forecast-view';
+
+const BASE_CELL_WIDTH = 54;
+const CELL_GAP = 6;
+
+export function DayStrip({ view, days }: { view: ForecastView; days: ForecastDay[] }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const scrollRef = useRef<ScrollView>(null);
+  const cellWidth = BASE_CELL_WIDTH * Math.min(Math.max(fontScale, 1), DENSE_FONT_SCALE_LIMIT);
+  const selectedIndex = days.indexOf(view.day);
+
+  useEffect(() => {
+    const cellCenter = SPACING.lg + selectedIndex * (cellWidth + CELL_GAP) + cellWidth / 2;
+    scrollRef.current?.scrollTo({ x: Math.max(0, cellCenter - windowWidth / 2) });
+  }, [selectedIndex, cellWidth, windowWidth]);
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      role="tablist"
+      aria-label={t('forecast.days.label')}
+      showsHorizontalScrollIndicator={false}
+      style={{ backgroundColor: colors.page }}
+      contentContainerStyle={styles.strip}
+    >
+      {days.map((day, index) => (
+        <DayCell key={day.start} view={view} day={day} isToday={index === 0} width={cellWidth} />
+      ))}
+    </ScrollView>
+  );
+}
+
+interface DayCellProps {
+  view: ForecastView;
+  day: ForecastDay;
+  isToday: boolean;
+  width: number;
+}
+
+/** A tap selects the day. A tap on the selected day explains its verdict. */
+function DayCell({ view, day, isToday, width }: DayCellProps) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { formatDate, formatSpeed, formatSpeedValue } = useFormatter();
+  const now = useNow(HOUR_BOUNDARY_RESOLUTION_MS);
+  const { spot, forecast, activity } = view;
+  const isSelected = day === view.day;
+  const hours = getRemainingHours(day.hours, now);
+  const windKt = getPeakWindKt(hours);
+  const best = activity && findBestHour(hours, activity, spot.orientationDeg);
+  const hasMixedHours = hours.some((hour) => isFilledFromMixed(hour, view));
+  const dateText = isToday
+    ? t('forecast.today')
+    : formatDate(day.start, 'EEE d', forecast.timeZone);
+  const label = t('forecast.days.day', {
+    date: dateText,
+    wind: formatSpeed(windKt),
+    level: t(`levels.${best?.level ?? 'noData'}`),
+  });
+
+  function handlePress(): void {
+    if (isSelected && best) view.explainHour(best.hour);
+    else updateForecastSelection({ dayTime: day.start });
+  }
+
+  return (
+    <Touchable
+      role="tab"
+      label={hasMixedHours ? `${label}, ${t('models.mixed')}` : label}
+      aria-selected={isSelected}
+      accessibilityHint={isSelected ? t('verdict.explainHint') : undefined}
+      onPress={handlePress}
+      style={[
+        styles.cell,
+        {
+          width,
+          backgroundColor: colors.card,
+          borderColor: isSelected ? colors.brand : colors.border,
+        },
+      ]}
+    >
+      <AppText
+        variant="micro"
+        color={isSelected ? 'brand' : 'textSecondary'}
+        numberOfLines={1}
+        isDense
+      >
+        {dateText}
+      </AppText>
+      <ValueTile size="small" windKt={windKt} value={formatSpeedValue(windKt)} />
+      {best && <VerdictBadge level={best.level} />}
+      {hasMixedHours && (
+        <AppText variant="micro" color="textSecondary" isDense>
+          {t('models.mixed')}
+        </AppText>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { gap: CELL_GAP, paddingHorizontal: SPACING.lg, paddingTop: 6, paddingBottom: SPACING.sm },
+  cell: {
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: SPACING.xs,
+    paddingVertical: 6,
+    borderWidth: 1.5,
+    borderRadius: RADIUS.md,
+  },
+});

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui/empty-state';
+import { Skeleton } from '@/components/ui/skeleton';
+import type { SpotForecastResult } from '@/hooks/use-spot-forecasts';
+
+const SKELETON_BLOCKS = [
+  { height: 32, width: '50%' as const },
+  { height: 88 },
+  { height: 220 },
+  { height: 160 },
+];
+
+/** Stands in for the day strip and the cards while there is no forecast to show. */
+export function ForecastPlaceholder({ result }: { result: SpotForecastResult }) {
+  const { t } = useTranslation();
+  const { status, refresh } = result;
+  if (status !== 'offline' && status !== 'failed') return <Skeleton blocks={SKELETON_BLOCKS} />;
+  return (
+    <EmptyState
+      icon={status === 'offline' ? 'cloud-offline' : 'thunderstorm'}
+      title={t(`forecast.${status}.title`)}
+      message={t(`forecast.${status}.message`)}
+      action={{ label: t('actions.retry'), onPress: () => void refresh() }}
+    />
+  );
+}

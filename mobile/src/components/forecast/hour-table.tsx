@@ -1,0 +1,115 @@
+import { Fragment, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Banner } from '@/components/ui/banner';
+import { TextButton } from '@/components/ui/button';
+import { Card, InfoButton, SectionTitle } from '@/components/ui/card';
+import { SPACING } from '@/constants/theme';
+import type { ForecastHour } from '@/domain/forecast';
+import { getRemainingHours } from '@/domain/outlook';
+import { useFormatter } from '@/hooks/use-formatter';
+import { HOUR_BOUNDARY_RESOLUTION_MS, useNow } from '@/hooks/use-now';
+
+import { isFilledFromMixed, type ForecastView } from './forecast-view';
+import { hourColumns, HourRow } from './hour-row';
+
+/** Today starts at the current hour. A later day starts at dawn until the rider asks for more. */
+export function HourTable({ view }: { view: ForecastView }) {
+  const { t } = useTranslation();
+  const { speedUnitLabel } = useFormatter();
+  const now = useNow(HOUR_BOUNDARY_RESOLUTION_MS);
+  const [showsEarlyHours, setShowsEarlyHours] = useState(false);
+  const remainingHours = getRemainingHours(view.day.hours, now);
+  const startsAtDawn = view.day.start > now && view.activity?.daylightOnly && !showsEarlyHours;
+  const dawnIndex = remainingHours.findIndex((hour) => hour.isDay) - 1;
+  const hiddenHourCount = startsAtDawn ? Math.max(0, dawnIndex) : 0;
+  const hours = remainingHours.slice(hiddenHourCount);
+  const firstMixedHour = hours.find((hour) => isFilledFromMixed(hour, view));
+  const title = t('forecast.hours.title');
+  const info = t('forecast.hours.info', { unit: speedUnitLabel });
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.title}>
+        <SectionTitle title={title} accessory={<InfoButton title={title} info={info} />} />
+      </View>
+      <ColumnHeadings />
+      {hiddenHourCount > 0 && (
+        <TextButton
+          label={t('forecast.hours.showEarly')}
+          onPress={() => setShowsEarlyHours(true)}
+          style={styles.showEarly}
+        />
+      )}
+      {hours.map((hour, index) => (
+        // The index as key lets a change of day update the rows instead of remounting them.
+        <Fragment key={index}>
+          {hour === firstMixedHour && (
+            <MixedNotice view={view} hour={hour} isFirstRow={index === 0} />
+          )}
+          <HourRow view={view} hour={hour} isCurrent={hour.time <= now} />
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+function ColumnHeadings() {
+  const { t } = useTranslation();
+  const headings = [
+    ['hour', ''],
+    ['wind', t('forecast.hours.columns.wind')],
+    ['from', t('forecast.hours.columns.from')],
+    ['swell', t('forecast.hours.columns.swell')],
+    ['temperature', '°C'],
+    ['cloud', t('forecast.hours.columns.cloud')],
+    ['rain', t('forecast.hours.columns.rain')],
+    ['verdict', ''],
+  ] as const;
+  return (
+    <View aria-hidden style={[hourColumns.row, styles.headings]}>
+      {headings.map(([column, heading]) => (
+        <AppText
+          key={column}
+          variant="micro"
+          color="textSecondary"
+          isCentered
+          maxFontSizeMultiplier={1}
+          style={hourColumns[column]}
+        >
+          {heading}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+interface MixedNoticeProps {
+  view: ForecastView;
+  hour: ForecastHour;
+  isFirstRow: boolean;
+}
+
+function MixedNotice({ view, hour, isFirstRow }: MixedNoticeProps) {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatter();
+  const message = t(isFirstRow ? 'forecast.dayFromMixed' : 'forecast.filledFromMixed', {
+    model: t(`models.${view.model}`),
+    time: formatTime(hour.time, view.forecast.timeZone),
+  });
+  return (
+    <View style={styles.mixedNotice}>
+      <Banner tone="info" message={message} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: 0, overflow: 'hidden' },
+  title: { padding: SPACING.lg, paddingBottom: SPACING.sm },
+  headings: { paddingBottom: 6 },
+  showEarly: { alignItems: 'center' },
+  mixedNotice: { padding: SPACING.sm },
+});

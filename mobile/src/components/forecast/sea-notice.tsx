@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/banner';
+import type { SeaStatus } from '@/domain/forecast';
+import { updateSpot } from '@/stores/spots';
+
+interface SeaNoticeProps {
+  spotId: string;
+  seaStatus: SeaStatus;
+  onRetry: () => unknown;
+}
+
+/** Says why a spot has no wave data, and offers the way out. */
+export function SeaNotice({ spotId, seaStatus, onRetry }: SeaNoticeProps) {
+  const { t } = useTranslation();
+  if (seaStatus === 'absent') {
+    return (
+      <Banner
+        tone="info"
+        icon="water-outline"
+        message={t('forecast.sea.absent')}
+        action={{
+          label: t('forecast.sea.confirmFlat'),
+          onPress: () => updateSpot(spotId, { isFlatWater: true }),
+        }}
+      />
+    );
+  }
+  if (seaStatus === 'failed') {
+    return (
+      <Banner
+        message={t('forecast.sea.failed')}
+        action={{ label: t('actions.retry'), onPress: () => void onRetry() }}
+      />
+    );
+  }
+  return null;
+}

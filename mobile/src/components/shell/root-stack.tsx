@@ -1,0 +1,25 @@
+import { Stack } from 'expo-router';
+
+import { useSetting } from '@/stores/settings';
+
+const FORM_OPTIONS = { animation: 'slide_from_bottom' } as const;
+
+/** Every screen but the first-run tutorial needs the accepted disclaimer, also by deep link. */
+export function RootStack() {
+  const isDisclaimerAccepted = useSetting('disclaimerAccepted');
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Protected guard={isDisclaimerAccepted}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="spot/new" options={FORM_OPTIONS} />
+        <Stack.Screen name="spot/[id]" options={FORM_OPTIONS} />
+        <Stack.Screen name="activity/new" options={FORM_OPTIONS} />
+        <Stack.Screen name="activity/[id]" options={FORM_OPTIONS} />
+        <Stack.Screen name="tutorial" options={FORM_OPTIONS} />
+      </Stack.Protected>
+      <Stack.Protected guard={!isDisclaimerAccepted}>
+        <Stack.Screen name="first-run" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

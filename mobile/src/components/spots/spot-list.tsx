@@ -1,0 +1,94 @@
+import { impactAsync } from 'expo-haptics';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
+import { RefreshControl } from 'react-native-gesture-handler';
+
+import { SectionTitle } from '@/components/ui/card';
+import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui/floating-button';
+import { SPACING } from '@/constants/theme';
+import type { Spot } from '@/domain/spot';
+import { useRefreshControl } from '@/hooks/use-refresh-control';
+import { reorderSpots } from '@/stores/spots';
+
+import { SpotCard } from './spot-card';
+
+type GroupName = 'favourites' | 'others' | 'all';
+type Row = Spot | GroupName;
+
+/** Leaves the first points of a swipe to scrolling and to pull to refresh. */
+const DRAG_ACTIVATION_DISTANCE = 20;
+
+interface SpotListProps {
+  /** In display order. */
+  spots: Spot[];
+  header: ReactElement;
+  onRefresh: () => Promise<void>;
+}
+
+export function SpotList({ spots, header, onRefresh }: SpotListProps) {
+  const refreshControlProps = useRefreshControl(onRefresh);
+  const [droppedRows, setDroppedRows] = useState<Row[] | null>(null);
+
+  // The list clears a row's drag offset only when that row moves. So it shows the order as
+  // dropped for one frame, also when a spot dropped in the other group returns to its own.
+  function handleDragEnd({ data }: { data: Row[] }): void {
+    setDroppedRows(data);
+    reorderSpots(data.flatMap((row) => (typeof row === 'string' ? [] : row.id)));
+    requestAnimationFrame(() => setDroppedRows(null));
+  }
+
+  return (
+    <DraggableFlatList
+      data={droppedRows ?? buildRows(spots)}
+      keyExtractor={getRowKey}
+      renderItem={renderRow}
+      onDragBegin={() => void impactAsync()}
+      onDragEnd={handleDragEnd}
+      activationDistance={DRAG_ACTIVATION_DISTANCE}
+      initialNumToRender={4}
+      maxToRenderPerBatch={3}
+      windowSize={5}
+      ListHeaderComponent={header}
+      refreshControl={<RefreshControl {...refreshControlProps} />}
+      containerStyle={styles.list}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+function buildRows(spots: Spot[]): Row[] {
+  const favourites = spots.filter((spot) => spot.favourite);
+  const others = spots.filter((spot) => !spot.favourite);
+  if (favourites.length === 0) return ['all', ...others];
+  if (others.length === 0) return ['favourites', ...favourites];
+  return ['favourites', ...favourites, 'others', ...others];
+}
+
+function getRowKey(row: Row): string {
+  return typeof row === 'string' ? `group:${row}` : row.id;
+}
+
+function renderRow({ item, drag, isActive }: RenderItemParams<Row>) {
+  return (
+    <View style={styles.row}>
+      {typeof item === 'string' ? (
+        <GroupTitle groupName={item} />
+      ) : (
+        <SpotCard spot={item} isDragged={isActive} onDragStart={drag} />
+      )}
+    </View>
+  );
+}
+
+function GroupTitle({ groupName }: { groupName: GroupName }) {
+  const { t } = useTranslation();
+  return <SectionTitle title={t(`spots.groups.${groupName}`)} />;
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  content: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  row: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+});

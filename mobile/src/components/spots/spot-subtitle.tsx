@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/app-text';
+import { getShoreAngle } from '@/domain/compass';
+import type { SpotForecast } from '@/domain/forecast';
+import { getHourAt } from '@/domain/forecast-days';
+import type { Spot } from '@/domain/spot';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useNow } from '@/hooks/use-now';
+import { capitalize } from '@/lib/capitalize';
+import { isForeignTimeZone } from '@/lib/time-zone';
+
+interface SpotSubtitleProps {
+  spot: Spot;
+  forecast: SpotForecast | undefined;
+}
+
+/** The line under a spot card's name. */
+export function SpotSubtitle({ spot, forecast }: SpotSubtitleProps) {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatter();
+  const now = useNow();
+  const dirDeg = (forecast && getHourAt(forecast, now)?.dirDeg) ?? null;
+
+  const parts: string[] = [];
+  if (dirDeg !== null && spot.orientationDeg !== null) {
+    parts.push(capitalize(t(`shoreAngles.${getShoreAngle(dirDeg, spot.orientationDeg)}`)));
+  }
+  if (forecast && isForeignTimeZone(forecast.timeZone, now)) {
+    parts.push(t('spots.localTime', { time: formatTime(now, forecast.timeZone) }));
+  }
+  if (parts.length === 0) return null;
+  return (
+    <AppText variant="caption" color="textSecondary">
+      {parts.join(' · ')}
+    </AppText>
+  );
+}

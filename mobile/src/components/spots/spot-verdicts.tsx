@@ -1,0 +1,123 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Icon } from '@/components/ui/icon';
+import { Touchable } from '@/components/ui/touchable';
+import { VerdictChip } from '@/components/ui/verdict';
+import { VerdictSheet } from '@/components/verdict/verdict-sheet';
+import { SPACING } from '@/constants/theme';
+import type { ForecastHour, SpotForecast } from '@/domain/forecast';
+import { findBestHour, listSafetyStops, type UpcomingStop } from '@/domain/outlook';
+import type { Spot } from '@/domain/spot';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useSpotActivities } from '@/stores/activities';
+
+import { NoActivitiesNotice } from './no-activities-notice';
+
+interface SpotVerdictsProps {
+  spot: Spot;
+  forecast: SpotForecast;
+  /** The hours that the card judges, starting with the current one. */
+  hours: ForecastHour[];
+}
+
+/** A chip with each activity's best verdict, then the safety stops in those hours. */
+export function SpotVerdicts({ spot, forecast, hours }: SpotVerdictsProps) {
+  const { t } = useTranslation();
+  const { formatActivityName, formatSpeed, formatTime } = useFormatter();
+  const activities = useSpotActivities(spot);
+  const [explainedActivityId, setExplainedActivityId] = useState<string | null>(null);
+  if (activities.length === 0) return <NoActivitiesNotice spotId={spot.id} />;
+
+  const outlooks = activities.flatMap((activity) => {
+    const best = findBestHour(hours, activity, spot.orientationDeg);
+    return best ? { activity, ...best } : [];
+  });
+  const explainedOutlook = outlooks.find(({ activity }) => activity.id === explainedActivityId);
+  const isOffshoreUnchecked =
+    spot.orientationDeg === null && activities.some((activity) => activity.avoidsOffshore);
+
+  function describeStop({ stop, hour, activities: stoppedActivities }: UpcomingStop): string {
+    const when =
+      hour === hours[0]
+        ? t('spots.stops.now')
+        : t('spots.stops.from', { time: formatTime(hour.time, forecast.timeZone) });
+    const text = t(`spots.stops.${stop}`, { when, gust: formatSpeed(hour.gustKt) });
+    if (stoppedActivities.length === activities.length) return text;
+    return `${text} (${stoppedActivities.map(formatActivityName).join(', ')})`;
+  }
+
+  return (
+    <>
+      <View style={styles.chips}>
+        {outlooks.map(({ activity, hour, level }) => {
+          const text = t(hour === hours[0] ? 'verdict.chip' : 'verdict.chipAt', {
+            activity: formatActivityName(activity),
+            level: t(`levels.${level}`),
+            time: formatTime(hour.time, forecast.timeZone),
+          });
+          return (
+            <Touchable
+              key={activity.id}
+              label={text}
+              accessibilityHint={t('verdict.explainHint')}
+              onPress={() => setExplainedActivityId(activity.id)}
+              style={styles.chip}
+            >
+              <VerdictChip level={level} sport={activity.sport} text={text} />
+            </Touchable>
+          );
+        })}
+      </View>
+      {listSafetyStops(hours, activities, spot.orientationDeg).map((upcomingStop) => (
+        <View key={upcomingStop.stop} style={styles.line}>
+          <Icon name="warning" size={15} color="onNo" />
+          <AppText variant="captionStrong" color="onNo" style={styles.lineText}>
+            {describeStop(upcomingStop)}
+          </AppText>
+        </View>
+      ))}
+      {isOffshoreUnchecked && <OffshoreUncheckedLink spotId={spot.id} />}
+      {explainedOutlook && (
+        <VerdictSheet
+          spot={spot}
+          forecast={forecast}
+          hour={explainedOutlook.hour}
+          activity={explainedOutlook.activity}
+          onClose={() => setExplainedActivityId(null)}
+        />
+      )}
+    </>
+  );
+}
+
+function OffshoreUncheckedLink({ spotId }: { spotId: string }) {
+  const { t } = useTranslation();
+  return (
+    <Touchable
+      label={`${t('spots.offshoreUnchecked')} ${t('spots.setOrientation')}`}
+      onPress={() => router.push(`/spot/${spotId}`)}
+      style={[styles.line, styles.link]}
+    >
+      <Icon name="compass-outline" size={15} />
+      <AppText variant="caption" color="textSecondary" style={styles.lineText}>
+        {t('spots.offshoreUnchecked')}{' '}
+        <AppText variant="captionStrong" color="brand">
+          {t('spots.setOrientation')}
+        </AppText>
+      </AppText>
+    </Touchable>
+  );
+}
+
+// Negative margins cancel the empty part of each 44-point target.
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginVertical: -SPACING.xs },
+  chip: { maxWidth: '100%', marginVertical: -SPACING.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  lineText: { flex: 1 },
+  link: { marginTop: -SPACING.sm, marginBottom: -SPACING.md },
+});

@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyState } from '@/components/ui/empty-state';
+import { FloatingButton } from '@/components/ui/floating-button';
+import { Screen } from '@/components/ui/screen';
+import { StaleDataBanner } from '@/components/ui/stale-data-banner';
+import { Wordmark } from '@/components/ui/wordmark';
+import { SPACING } from '@/constants/theme';
+import { useForecastSync } from '@/hooks/use-forecast-sync';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { useSetting } from '@/stores/settings';
+import { useSpots } from '@/stores/spots';
+
+import { SpotList } from './spot-list';
+
+export function SpotsScreen() {
+  const { t } = useTranslation();
+  const spots = useSpots();
+  const isOnline = useIsOnline();
+  const { oldestFetchedAt, hasRefreshFailed, refreshAll } = useForecastSync(
+    spots,
+    useSetting('defaultModel'),
+  );
+
+  const header = (
+    <View style={(hasRefreshFailed || !isOnline) && styles.header}>
+      <StaleDataBanner
+        fetchedAt={oldestFetchedAt}
+        hasRefreshFailed={hasRefreshFailed}
+        onRetry={refreshAll}
+      />
+    </View>
+  );
+
+  return (
+    <Screen title={<Wordmark />}>
+      {spots.length === 0 ? (
+        <EmptyState
+          icon="location"
+          title={t('spots.empty.title')}
+          message={t('spots.empty.message')}
+        />
+      ) : (
+        <SpotList spots={spots} header={header} onRefresh={refreshAll} />
+      )}
+      <FloatingButton label={t('spots.add')} onPress={() => router.push('/spot/new')} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+});

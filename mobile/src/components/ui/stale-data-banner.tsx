@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+
+import { DAY_MS } from '@/domain/time';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { useNow } from '@/hooks/use-now';
+
+import { Banner } from './banner';
+
+interface StaleDataBannerProps {
+  /** When the data on screen was downloaded; null when there is none. */
+  fetchedAt: number | null;
+  hasRefreshFailed: boolean;
+  onRetry: () => unknown;
+}
+
+/** Says how old the data on screen is, while offline or after a failed refresh. */
+export function StaleDataBanner({ fetchedAt, hasRefreshFailed, onRetry }: StaleDataBannerProps) {
+  const { t } = useTranslation();
+  const { formatAge, formatDate } = useFormatter();
+  const isOnline = useIsOnline();
+  const now = useNow();
+  if (isOnline && !hasRefreshFailed) return null;
+
+  const sentences: string[] = [
+    t(isOnline ? 'forecast.freshness.failed' : 'forecast.freshness.offline'),
+  ];
+  if (fetchedAt !== null) {
+    const time = formatDate(fetchedAt, now - fetchedAt < DAY_MS ? 'HH:mm' : 'EEE d MMM HH:mm');
+    sentences.push(t('forecast.freshness.lastUpdated', { time, age: formatAge(fetchedAt, now) }));
+  }
+  return (
+    <Banner
+      icon="cloud-offline-outline"
+      message={sentences.join(' ')}
+      action={{ label: t('actions.retry'), onPress: () => void onRetry() }}
+    />
+  );
+}

@@ -1,0 +1,17 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { Services } from '@/services/services';
+
+import { GoogleMapView } from './google-map-view';
+import { locationProvider } from './location-provider';
+import { networkMonitor } from './network-monitor';
+import { setSystemAppearance } from './system-appearance';
+
+/** The services that the phone itself provides. */
+export const deviceServices = {
+  storage: AsyncStorage,
+  network: networkMonitor,
+  location: locationProvider,
+  MapView: GoogleMapView,
+  setSystemAppearance,
+} satisfies Partial<Services>;

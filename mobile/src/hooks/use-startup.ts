@@ -1,0 +1,30 @@
+import { BarlowCondensed_700Bold_Italic } from '@expo-google-fonts/barlow-condensed/700Bold_Italic';
+import { WorkSans_400Regular } from '@expo-google-fonts/work-sans/400Regular';
+import { WorkSans_500Medium } from '@expo-google-fonts/work-sans/500Medium';
+import { WorkSans_500Medium_Italic } from '@expo-google-fonts/work-sans/500Medium_Italic';
+import { WorkSans_600SemiBold } from '@expo-google-fonts/work-sans/600SemiBold';
+import { useFonts } from 'expo-font';
+import { useEffect, useState } from 'react';
+
+import { useServices } from '@/services/services';
+import { createCacheEvictingStorage } from '@/stores/cache-evicting-storage';
+import { loadCollections } from '@/stores/collections';
+
+/** Loads the fonts and the rider's data. Returns true once the first screen can be drawn. */
+export function useStartup(): boolean {
+  const { storage } = useServices();
+  const [isDataLoaded, setIsDataLoaded] = useState(false);
+  const [areFontsLoaded, fontError] = useFonts({
+    BarlowCondensed_700Bold_Italic,
+    WorkSans_400Regular,
+    WorkSans_500Medium,
+    WorkSans_500Medium_Italic,
+    WorkSans_600SemiBold,
+  });
+
+  useEffect(() => {
+    void loadCollections(createCacheEvictingStorage(storage)).then(() => setIsDataLoaded(true));
+  }, [storage]);
+
+  return isDataLoaded && (areFontsLoaded || fontError !== null);
+}

@@ -1,0 +1,25 @@
+export const spots = {
+  add: 'Add a spot',
+  empty: {
+    title: 'Add your first spot',
+    message: "Drop a pin on your beach or type its coordinates, and see at once whether it's on.",
+  },
+  groups: { favourites: 'Favourites', others: 'Other spots', all: 'Your spots' },
+  openHint: 'Opens the forecast. Hold and drag to reorder.',
+  star: 'Add {{name}} to favourites',
+  unstar: 'Remove {{name}} from favourites',
+  localTime: 'Local time {{time}}',
+  flatWater: 'Flat water',
+  nextHours: 'Wind for the next 24 hours, from {{min}} to {{max}}',
+  noActivities: 'No activities chosen here.',
+  chooseActivities: 'Choose',
+  offshoreUnchecked: 'Offshore wind is not checked.',
+  setOrientation: 'Set the shore',
+  stops: {
+    thunder: 'Thunder {{when}}',
+    gusts: 'Gusts of {{gust}} {{when}}',
+    offshore: 'Offshore wind {{when}}',
+    now: 'now',
+    from: 'from {{time}}',
+  },
+};

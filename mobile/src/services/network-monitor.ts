@@ -1,0 +1,4 @@
+export interface NetworkMonitor {
+  /** Calls `listener` with the current state and on each change. Returns the unsubscribe function. */
+  subscribe(listener: (isOnline: boolean) => void): () => void;
+}

@@ -1,0 +1,28 @@
+import { createContext, use, type ComponentType } from 'react';
+
+import type { Settings } from '@/domain/settings';
+
+import type { ForecastProvider } from './forecast-provider';
+import type { KeyValueStorage } from './key-value-storage';
+import type { LocationProvider } from './location-provider';
+import type { MapViewProps } from './map-view';
+import type { NetworkMonitor } from './network-monitor';
+
+/** Everything outside the app's own code. Each entry point supplies its own implementations. */
+export interface Services {
+  forecast: ForecastProvider;
+  storage: KeyValueStorage;
+  network: NetworkMonitor;
+  location: LocationProvider;
+  MapView: ComponentType<MapViewProps>;
+  /** Makes the keyboard, pickers and other system controls follow the rider's setting. */
+  setSystemAppearance: (appearance: Settings['appearance']) => void;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('useServices was called outside ServicesContext');
+  return services;
+}
