@@ -11,3 +11,7 @@ export function parseDecimal(text: string): number | null {
   // Adding 0 converts -0 to 0.
   return Number.isFinite(value) ? value + 0 : null;
 }
+
+export function roundDecimal(value: number, decimals: number): number {
+  return Number(value.toFixed(decimals));
+}

@@ -9,7 +9,7 @@ import { AppText } from './app-text';
 export type TileSize = 'small' | 'large' | 'hero';
 export type TileSide = 'left' | 'right';
 
-const VALUE_VARIANTS: Record<TileSize, TextVariant> = {
+export const VALUE_VARIANTS: Record<TileSize, TextVariant> = {
   small: 'value',
   large: 'valueLarge',
   hero: 'valueHero',
@@ -25,22 +25,28 @@ interface ValueTileProps {
   side?: TileSide;
 }
 
+export function useTileColors(windKt: number | null): { backgroundColor: string; color: string } {
+  const colors = useColors();
+  if (windKt === null) return { backgroundColor: colors.muted, color: colors.text };
+  return { backgroundColor: getWindColor(windKt), color: ON_WIND_COLOR };
+}
+
 /** A number on a tile that leans with the italic. */
 export function ValueTile({ value, unit, windKt = null, size = 'large', side }: ValueTileProps) {
-  const colors = useColors();
-  const backgroundColor = windKt === null ? colors.muted : getWindColor(windKt);
-  const textStyle = { color: windKt === null ? colors.text : ON_WIND_COLOR };
+  const { backgroundColor, ...textStyle } = useTileColors(windKt);
   return (
-    <View style={[styles.tile, styles[size], side && styles[side], { backgroundColor }]}>
+    <View
+      style={[tileStyles.tile, tileStyles[size], side && tileStyles[side], { backgroundColor }]}
+    >
       <AppText
         variant={VALUE_VARIANTS[size]}
         numberOfLines={1}
         isDense
-        style={[styles.content, textStyle]}
+        style={[tileStyles.content, textStyle]}
       >
         {value}
         {unit && (
-          <AppText variant="unit" isDense style={[textStyle, styles.unit]}>
+          <AppText variant="unit" isDense style={[textStyle, tileStyles.unit]}>
             {` ${unit}`}
           </AppText>
         )}
@@ -49,7 +55,7 @@ export function ValueTile({ value, unit, windKt = null, size = 'large', side }: 
   );
 }
 
-const styles = StyleSheet.create({
+export const tileStyles = StyleSheet.create({
   tile: { alignItems: 'center', justifyContent: 'center', transform: [{ skewX: '-8deg' }] },
   content: { paddingHorizontal: SPACING.xxs, transform: [{ skewX: '8deg' }] },
   // A nested span inherits the number's line height, which a smaller one would replace on Android.

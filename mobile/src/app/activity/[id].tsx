@@ -1,0 +1,1 @@
+export { EditActivityScreen as default } from '@/components/activities/edit-activity-screen';

@@ -1,0 +1,1 @@
+export { NewActivityScreen as default } from '@/components/activities/new-activity-screen';

@@ -1,0 +1,1 @@
+export { TutorialReplayScreen as default } from '@/components/tutorial/tutorial-replay-screen';

@@ -1,0 +1,112 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { FormProvider, useForm, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { FormScreen } from '@/components/ui/form-screen';
+import { DividedList, ListCard } from '@/components/ui/list';
+import { FieldError } from '@/components/ui/text-field';
+import type { Activity } from '@/domain/activity';
+import {
+  activityFormSchema,
+  applyFormValues,
+  createFormValues,
+  type ActivityFormValues,
+} from '@/domain/activity-form';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useFormatter } from '@/hooks/use-formatter';
+import { deleteActivity, saveActivity } from '@/stores/activities';
+import { requestConfirmation } from '@/stores/confirmation';
+
+import { DirectionsCard } from './directions-card';
+import { IdentityCard } from './identity-card';
+import { NumberField, RangeFields } from './number-field';
+import { SwitchField } from './switch-field';
+import { WindCard } from './wind-card';
+
+interface ActivityFormProps {
+  activity: Activity;
+  /** True when `activity` is not stored yet and only supplies the initial values. */
+  isNew?: boolean;
+}
+
+export function ActivityForm({ activity, isNew = false }: ActivityFormProps) {
+  const { t } = useTranslation();
+  const { formatActivityName } = useFormatter();
+  const name = isNew ? '' : formatActivityName(activity);
+  const form = useForm({
+    resolver: zodResolver(activityFormSchema),
+    defaultValues: createFormValues(activity, name),
+    mode: 'onChange',
+  });
+  const { isDirty, isSubmitted, errors } = useFormState({ control: form.control });
+  const leaveForm = useDiscardGuard(isDirty);
+  const isRefused = isSubmitted && Object.keys(errors).length > 0;
+
+  function saveValues(values: ActivityFormValues): void {
+    saveActivity(applyFormValues(activity, values, t(`sports.${values.sport}`)));
+    leaveForm();
+  }
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('activities.deletion.title', { name }),
+      message: t('activities.deletion.message'),
+      confirmLabel: t('actions.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    deleteActivity(activity.id);
+    leaveForm();
+  }
+
+  return (
+    <FormProvider {...form}>
+      <FormScreen
+        title={isNew ? t('activities.form.newTitle') : name}
+        footer={
+          <>
+            {isRefused && <FieldError message={t('activities.errors.form')} />}
+            <Button label={t('activities.form.save')} onPress={form.handleSubmit(saveValues)} />
+          </>
+        }
+      >
+        {isNew && <IdentityCard />}
+        <Banner tone="info" message={t('activities.notSafetyLimits')} />
+        <WindCard />
+        <Card title={t('activities.form.swell')}>
+          <DividedList>
+            <SwitchField name="hasSwellLimits" dependentNames={['swellMinM', 'swellMaxM']}>
+              <RangeFields minName="swellMinM" maxName="swellMaxM" />
+            </SwitchField>
+            <SwitchField name="hasMinPeriod" dependentNames={['swellPeriodMinS']}>
+              <NumberField name="swellPeriodMinS" />
+            </SwitchField>
+          </DividedList>
+        </Card>
+        <DirectionsCard />
+        <ListCard>
+          <NumberField name="rainMaxMmH" />
+          <SwitchField name="hasGustMargin" dependentNames={['gustMarginKt']}>
+            <NumberField name="gustMarginKt" />
+          </SwitchField>
+          <SwitchField name="avoidsOffshore" />
+          <SwitchField name="daylightOnly" />
+        </ListCard>
+        {!isNew && (
+          <>
+            <IdentityCard />
+            <Button
+              variant="destructive"
+              icon="trash-outline"
+              label={t('activities.deletion.action')}
+              onPress={confirmDeletion}
+            />
+          </>
+        )}
+      </FormScreen>
+    </FormProvider>
+  );
+}

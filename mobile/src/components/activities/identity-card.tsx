@@ -1,0 +1,78 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/ui/card';
+import { SportIcon } from '@/components/ui/sport-icon';
+import { FieldLabel, TextField } from '@/components/ui/text-field';
+import { Touchable } from '@/components/ui/touchable';
+import { RADIUS, SPACING } from '@/constants/theme';
+import { MAX_ACTIVITY_NAME_LENGTH, SPORTS } from '@/domain/activity';
+import type { ActivityFormValues } from '@/domain/activity-form';
+import { useColors } from '@/hooks/use-colors';
+
+/** The activity's name and sport icon. */
+export function IdentityCard() {
+  return (
+    <Card>
+      <NameField />
+      <SportField />
+    </Card>
+  );
+}
+
+function NameField() {
+  const { t } = useTranslation();
+  const {
+    field: { value, onChange, ref },
+    fieldState: { error },
+  } = useController<ActivityFormValues, 'name'>({ name: 'name' });
+  const errorMessage =
+    error?.message === 'nameTooLong'
+      ? t('activities.errors.nameTooLong', { limit: MAX_ACTIVITY_NAME_LENGTH })
+      : t('activities.errors.nameMissing');
+  return (
+    <TextField
+      ref={ref}
+      label={t('activities.form.name')}
+      value={value}
+      onChangeText={onChange}
+      returnKeyType="done"
+      lengthLimit={MAX_ACTIVITY_NAME_LENGTH}
+      error={error && errorMessage}
+    />
+  );
+}
+
+function SportField() {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { field } = useController<ActivityFormValues, 'sport'>({ name: 'sport' });
+  return (
+    <>
+      <FieldLabel label={t('activities.form.icon')} />
+      <View role="radiogroup" aria-label={t('activities.form.icon')} style={styles.grid}>
+        {SPORTS.map((sport) => {
+          const isSelected = sport === field.value;
+          return (
+            <Touchable
+              key={sport}
+              role="radio"
+              label={t(`sports.${sport}`)}
+              aria-checked={isSelected}
+              onPress={() => field.onChange(sport)}
+              style={[styles.option, { backgroundColor: isSelected ? colors.brand : colors.muted }]}
+            >
+              <SportIcon sport={sport} size={24} color={isSelected ? 'onBrand' : 'textSecondary'} />
+            </Touchable>
+          );
+        })}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  option: { flexGrow: 1, flexBasis: '21%', alignItems: 'center', borderRadius: RADIUS.md },
+});

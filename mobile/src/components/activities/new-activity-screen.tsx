@@ -1,0 +1,28 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui/empty-state';
+import { BackButton, Screen } from '@/components/ui/screen';
+import { createStartingActivity, MAX_ACTIVITY_COUNT } from '@/domain/activity';
+import { activityCollection } from '@/stores/activities';
+
+import { ActivityForm } from './activity-form';
+
+export function NewActivityScreen() {
+  const { t } = useTranslation();
+  // Read once, so that saving the last allowed activity does not replace the closing form.
+  const [isAtLimit] = useState(() => activityCollection.getValue().length >= MAX_ACTIVITY_COUNT);
+  const [activity] = useState(() => ({ ...createStartingActivity('kitesurf'), id: randomUUID() }));
+
+  if (!isAtLimit) return <ActivityForm activity={activity} isNew />;
+  return (
+    <Screen title={t('activities.form.newTitle')} headerLeft={<BackButton />}>
+      <EmptyState
+        icon="options"
+        title={t('activities.limit.title')}
+        message={t('activities.limit.message', { limit: MAX_ACTIVITY_COUNT })}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,131 @@
+import { useController, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { getMaxSpeed, SpeedStepper } from '@/components/ui/speed-stepper';
+import { Stepper } from '@/components/ui/stepper';
+import { FieldError, FieldLabel } from '@/components/ui/text-field';
+import type { TileSide } from '@/components/ui/value-tile';
+import { SPACING } from '@/constants/theme';
+import {
+  FIELD_MAXIMUMS,
+  type ActivityFormValues,
+  type NumberFieldName,
+} from '@/domain/activity-form';
+import { useFormatter } from '@/hooks/use-formatter';
+
+/** The narrowest window, at the default text size, that fits two steppers side by side. */
+const TWO_COLUMN_WIDTH = 390;
+
+/** Fields that are not listed are speeds, in the rider's unit. */
+const FIXED_UNIT_SCALES: Partial<Record<NumberFieldName, { unit: string; step: number }>> = {
+  swellMinM: { unit: 'm', step: 0.1 },
+  swellMaxM: { unit: 'm', step: 0.1 },
+  swellPeriodMinS: { unit: 's', step: 1 },
+  rainMaxMmH: { unit: 'mm/h', step: 0.5 },
+};
+
+interface FieldStepperProps {
+  name: NumberFieldName;
+  /** The field's side of a range. A field outside a range is drawn small. */
+  side?: TileSide;
+  /** A field to validate again when this one changes. */
+  dependentName?: NumberFieldName;
+}
+
+function FieldStepper({ name, side, dependentName }: FieldStepperProps) {
+  const { t } = useTranslation();
+  const {
+    field: { value, onChange, ref },
+    fieldState,
+  } = useController<ActivityFormValues, NumberFieldName>({ name, rules: { deps: dependentName } });
+  const scale = FIXED_UNIT_SCALES[name];
+  const max = FIELD_MAXIMUMS[name];
+  const sharedProps = {
+    label: t(`activities.form.fields.${name}`),
+    size: side ? ('large' as const) : ('small' as const),
+    side,
+    hasError: fieldState.invalid,
+    onChange,
+  };
+  if (scale) return <Stepper ref={ref} value={value} max={max} {...scale} {...sharedProps} />;
+  return (
+    <SpeedStepper ref={ref} valueKt={value} maxKt={max} hasWindColor={!!side} {...sharedProps} />
+  );
+}
+
+function NumberFieldError({ name }: { name: NumberFieldName }) {
+  const { t } = useTranslation();
+  const { unit, speedUnitLabel, formatQuantity } = useFormatter();
+  const { errors } = useFormState<ActivityFormValues>({ name });
+  const error = errors[name];
+  if (!error) return null;
+  if (error.message === 'aboveMaximum') {
+    return <FieldError message={t('activities.errors.aboveMaximum')} />;
+  }
+  const scale = FIXED_UNIT_SCALES[name];
+  const limit = scale
+    ? formatQuantity(FIELD_MAXIMUMS[name], scale.unit)
+    : formatQuantity(getMaxSpeed(FIELD_MAXIMUMS[name], unit), speedUnitLabel);
+  return <FieldError message={t('activities.errors.outOfRange', { limit })} />;
+}
+
+/** A row with a title and a stepper. */
+export function NumberField({ name }: { name: NumberFieldName }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.field}>
+      <View style={styles.row}>
+        <AppText variant="rowTitle" style={styles.title}>
+          {t(`activities.form.fields.${name}`)}
+        </AppText>
+        <FieldStepper name={name} />
+      </View>
+      <NumberFieldError name={name} />
+    </View>
+  );
+}
+
+interface RangeFieldsProps {
+  minName: NumberFieldName;
+  maxName: NumberFieldName;
+}
+
+/** A minimum and a maximum, side by side where they fit. */
+export function RangeFields({ minName, maxName }: RangeFieldsProps) {
+  const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const hasTwoColumns = width / fontScale >= TWO_COLUMN_WIDTH;
+  const boundStyle = hasTwoColumns ? styles.column : styles.row;
+  return (
+    <View style={styles.field}>
+      <View style={hasTwoColumns ? styles.columns : styles.rows}>
+        <View style={boundStyle}>
+          <FieldLabel label={t('activities.form.minimum')} />
+          <FieldStepper name={minName} side="left" />
+        </View>
+        <View style={boundStyle}>
+          <FieldLabel label={t('activities.form.maximum')} />
+          <FieldStepper name={maxName} side="right" dependentName={minName} />
+        </View>
+      </View>
+      <NumberFieldError name={minName} />
+      <NumberFieldError name={maxName} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACING.xs, paddingVertical: SPACING.xs },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  rows: { gap: SPACING.xs },
+  columns: { flexDirection: 'row', marginHorizontal: -SPACING.sm },
+  column: { flex: 1, alignItems: 'center', gap: SPACING.xs },
+});

@@ -1,0 +1,76 @@
+import Constants from 'expo-constants';
+import { router, type Href } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/app-text';
+import { SectionTitle } from '@/components/ui/card';
+import { Icon, type IconName } from '@/components/ui/icon';
+import { ListCard, ListRow } from '@/components/ui/list';
+import { Screen, ScreenScroll } from '@/components/ui/screen';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useActivities } from '@/stores/activities';
+import { useSetting } from '@/stores/settings';
+
+export function MoreScreen() {
+  const { t } = useTranslation();
+  const { language, speedUnitLabel } = useFormatter();
+  const activityCount = useActivities().length;
+  const defaultModel = useSetting('defaultModel');
+  const settingsSummary = [
+    speedUnitLabel,
+    t(`models.${defaultModel}`),
+    t(`more.settings.languages.${language}`),
+  ].join(' · ');
+
+  return (
+    <Screen title={t('tabs.more')}>
+      <ScreenScroll>
+        <SectionTitle title={t('more.sections.riding')} />
+        <ListCard>
+          <LinkRow
+            href="/more/activities"
+            icon="options-outline"
+            title={t('activities.title')}
+            detail={String(activityCount)}
+          />
+        </ListCard>
+        <SectionTitle title={t('more.sections.app')} />
+        <ListCard>
+          <LinkRow
+            href="/more/settings"
+            icon="settings-outline"
+            title={t('more.settings.title')}
+            subtitle={settingsSummary}
+          />
+          <LinkRow href="/tutorial" icon="school-outline" title={t('more.tutorial')} />
+          <LinkRow
+            href="/more/disclaimer"
+            icon="help-buoy-outline"
+            title={t('more.disclaimer.title')}
+          />
+        </ListCard>
+        <AppText variant="caption" color="textSecondary" isCentered>
+          {t('more.version', { version: Constants.expoConfig?.version })}
+        </AppText>
+      </ScreenScroll>
+    </Screen>
+  );
+}
+
+interface LinkRowProps {
+  href: Href;
+  icon: IconName;
+  title: string;
+  subtitle?: string;
+  detail?: string;
+}
+
+function LinkRow({ href, icon, ...rowProps }: LinkRowProps) {
+  return (
+    <ListRow
+      icon={<Icon name={icon} color="brand" />}
+      onPress={() => router.push(href)}
+      {...rowProps}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import { useState } from 'react';
+
+import { roundDecimal } from '@/domain/decimal';
+import { convertFromKnots, convertToKnots, SPEED_DECIMALS, type SpeedUnit } from '@/domain/units';
+import { useFormatter } from '@/hooks/use-formatter';
+
+import { INPUT_DECIMALS } from './editable-tile';
+import { Stepper, type StepperProps } from './stepper';
+
+const SPEED_STEPS: Record<SpeedUnit, number> = { kt: 1, kmh: 1, ms: 0.5 };
+const FLOAT_TOLERANCE = 1e-9;
+
+interface SpeedStepperProps extends Omit<
+  StepperProps,
+  'value' | 'onChange' | 'unit' | 'step' | 'max' | 'windKt'
+> {
+  valueKt: number | null;
+  onChange: (valueKt: number | null) => void;
+  maxKt: number;
+  /** False for a speed difference, which the wind scale does not describe. */
+  hasWindColor?: boolean;
+}
+
+/** A stepper for a speed that is stored in knots and edited in the rider's unit. */
+export function SpeedStepper({
+  valueKt,
+  onChange,
+  maxKt,
+  hasWindColor = true,
+  ...stepperProps
+}: SpeedStepperProps) {
+  const { unit, speedUnitLabel } = useFormatter();
+  const [initialKt] = useState(valueKt);
+
+  function handleChange(speed: number | null): void {
+    if (speed === null) onChange(null);
+    // A return to the initial number restores the initial knots, free of rounding.
+    else if (speed === getDisplayedSpeed(initialKt, unit)) onChange(initialKt);
+    else onChange(convertToKnots(speed, unit));
+  }
+
+  return (
+    <Stepper
+      value={getDisplayedSpeed(valueKt, unit)}
+      onChange={handleChange}
+      unit={speedUnitLabel}
+      step={SPEED_STEPS[unit]}
+      max={getMaxSpeed(maxKt, unit)}
+      windKt={hasWindColor && valueKt !== null ? Math.max(valueKt, 0) : null}
+      {...stepperProps}
+    />
+  );
+}
+
+/** Returns the largest whole speed in `unit` that does not exceed `maxKt`. */
+export function getMaxSpeed(maxKt: number, unit: SpeedUnit): number {
+  return Math.floor(convertFromKnots(maxKt, unit));
+}
+
+/** Keeps the decimal of a speed typed in `unit`, and rounds any other as the rest of the app does. */
+function getDisplayedSpeed(speedKt: number | null, unit: SpeedUnit): number | null {
+  if (speedKt === null) return null;
+  const speed = convertFromKnots(speedKt, unit);
+  const isExact = Math.abs(speed - roundDecimal(speed, INPUT_DECIMALS)) < FLOAT_TOLERANCE;
+  return roundDecimal(speed, isExact ? INPUT_DECIMALS : SPEED_DECIMALS[unit]);
+}

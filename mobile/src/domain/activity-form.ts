@@ -1,0 +1,122 @@
+import { z } from 'zod';
+
+import {
+  activitySchema,
+  DEFAULT_GUST_MARGIN_KT,
+  MAX_ACTIVITY_NAME_LENGTH,
+  type Activity,
+} from './activity';
+import { SECTORS_DEG } from './compass';
+import { countCodePoints } from './text';
+
+/** The largest value of each number field. The smallest is 0. */
+export const FIELD_MAXIMUMS = {
+  windMinKt: 70,
+  windMaxKt: 70,
+  swellMinM: 15,
+  swellMaxM: 15,
+  swellPeriodMinS: 25,
+  rainMaxMmH: 50,
+  gustMarginKt: 40,
+};
+export type NumberFieldName = keyof typeof FIELD_MAXIMUMS;
+
+const DEFAULT_SWELL_MAX_M = 2;
+const DEFAULT_PERIOD_MIN_S = 6;
+
+/** Null while the typed text is not a number. */
+const numberFieldSchema = z.number().nullable();
+
+const fieldsSchema = z.object({
+  name: z
+    .string()
+    .trim()
+    .min(1, 'nameMissing')
+    .refine((name) => countCodePoints(name) <= MAX_ACTIVITY_NAME_LENGTH, 'nameTooLong'),
+  sport: activitySchema.shape.sport,
+  windMinKt: numberFieldSchema,
+  windMaxKt: numberFieldSchema,
+  hasSwellLimits: z.boolean(),
+  swellMinM: numberFieldSchema,
+  swellMaxM: numberFieldSchema,
+  hasMinPeriod: z.boolean(),
+  swellPeriodMinS: numberFieldSchema,
+  rainMaxMmH: numberFieldSchema,
+  hasGustMargin: z.boolean(),
+  gustMarginKt: numberFieldSchema,
+  dirsAllowed: z.array(z.literal(SECTORS_DEG)).min(1),
+  avoidsOffshore: z.boolean(),
+  daylightOnly: z.boolean(),
+});
+export type ActivityFormValues = z.infer<typeof fieldsSchema>;
+
+/** Returns the number fields that apply. A field whose switch is off is neither checked nor saved. */
+function pickEnabledNumbers(
+  values: ActivityFormValues,
+): Partial<Pick<ActivityFormValues, NumberFieldName>> {
+  return {
+    windMinKt: values.windMinKt,
+    windMaxKt: values.windMaxKt,
+    rainMaxMmH: values.rainMaxMmH,
+    ...(values.hasSwellLimits && { swellMinM: values.swellMinM, swellMaxM: values.swellMaxM }),
+    ...(values.hasMinPeriod && { swellPeriodMinS: values.swellPeriodMinS }),
+    ...(values.hasGustMargin && { gustMarginKt: values.gustMarginKt }),
+  };
+}
+
+const RANGE_FIELDS = [
+  ['windMinKt', 'windMaxKt'],
+  ['swellMinM', 'swellMaxM'],
+] as const;
+
+/** Issue messages are codes, which the form translates. */
+export const activityFormSchema = fieldsSchema.superRefine((values, context) => {
+  const numbers = pickEnabledNumbers(values);
+  for (const [name, value] of Object.entries(numbers)) {
+    if (value === null || value < 0 || value > FIELD_MAXIMUMS[name as NumberFieldName]) {
+      context.addIssue({ code: 'custom', path: [name], message: 'outOfRange' });
+    }
+  }
+  for (const [minName, maxName] of RANGE_FIELDS) {
+    if ((numbers[minName] ?? -Infinity) > (numbers[maxName] ?? Infinity)) {
+      context.addIssue({ code: 'custom', path: [minName], message: 'aboveMaximum' });
+    }
+  }
+});
+
+/** Gives each limit that is off a default, which shows when its switch is turned on. */
+export function createFormValues(activity: Activity, displayName: string): ActivityFormValues {
+  const { id, ...fields } = activity;
+  return {
+    ...fields,
+    name: displayName,
+    hasSwellLimits: activity.swellMinM !== null || activity.swellMaxM !== null,
+    swellMinM: activity.swellMinM ?? 0,
+    swellMaxM: activity.swellMaxM ?? DEFAULT_SWELL_MAX_M,
+    hasMinPeriod: activity.swellPeriodMinS !== null,
+    swellPeriodMinS: activity.swellPeriodMinS ?? DEFAULT_PERIOD_MIN_S,
+    hasGustMargin: activity.gustMarginKt !== null,
+    gustMarginKt: activity.gustMarginKt ?? DEFAULT_GUST_MARGIN_KT,
+  };
+}
+
+/**
+ * Returns `activity` with the validated `values` applied. `sportName` is the translated name of
+ * `values.sport`: a null name stays null while the form still shows it.
+ */
+export function applyFormValues(
+  activity: Activity,
+  values: ActivityFormValues,
+  sportName: string,
+): Activity {
+  return activitySchema.parse({
+    ...values,
+    id: activity.id,
+    name: activity.name === null && values.name === sportName ? null : values.name,
+    swellMinM: null,
+    swellMaxM: null,
+    swellPeriodMinS: null,
+    gustMarginKt: null,
+    ...pickEnabledNumbers(values),
+  });
+}

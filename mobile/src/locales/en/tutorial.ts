@@ -1,0 +1,38 @@
+export const tutorial = {
+  next: 'Next',
+  skip: 'Skip',
+  accept: 'I understand and accept',
+  start: 'Get started',
+  done: 'Done',
+  position: 'Card {{number}} of {{total}}',
+  cards: {
+    verdict: {
+      title: 'Know when to go',
+      text: 'Set the wind and swell you like. Every spot gets a clear answer for every sport: Go, Marginal or No.',
+    },
+    reasons: {
+      title: 'See the reason',
+      text: 'Tap any verdict to see what passed and what did not. Strong gusts, offshore wind or thunder turn an hour into a No.',
+    },
+    models: {
+      title: '12 days, five models',
+      text: 'Plan ahead hour by hour. Mixed picks the best model for your spot, and the other four are one tap away.',
+    },
+    privacy: {
+      title: 'Your spots stay yours',
+      text: 'No account and no tracking. Your spots and data stay on this phone, and forecasts need only rounded coordinates.',
+    },
+    disclaimer: {
+      title: 'The last call is yours',
+      text: 'Shorecall’s advice rests on weather models and riders’ reports. Both can be wrong. Always check conditions on site: your safety is your responsibility.',
+    },
+  },
+  pictures: {
+    beach: 'Your beach',
+    secretSpot: 'Secret spot',
+    lagoon: 'The lagoon',
+    wind: 'Wind',
+    swell: 'Swell',
+    rain: 'Rain',
+  },
+};

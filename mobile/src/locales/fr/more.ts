@@ -1,0 +1,45 @@
+import type { more as english } from '../en/more';
+
+export const more: typeof english = {
+  sections: { riding: 'Pratique', app: 'Application' },
+  tutorial: 'Tutoriel',
+  version: 'Shorecall {{version}} · Sans compte. Vos données restent sur ce téléphone.',
+  disclaimer: {
+    title: 'Avertissement',
+    points: {
+      models: {
+        title: 'Les modèles ne voient pas tout',
+        text: 'Grains, courants, shore break et dévents sont parfois trop locaux ou trop soudains pour une prévision.',
+      },
+      verdicts: {
+        title: 'Go ne veut pas dire sans danger',
+        text: 'Cela signifie que la prévision correspond à vos conditions. Elle ignore votre niveau et votre matériel.',
+      },
+      warnings: {
+        title: 'Les alertes officielles priment',
+        text: 'Suivez les bulletins marine, les drapeaux et les règles locales. Shorecall n’est pas une aide à la navigation.',
+      },
+    },
+  },
+  settings: {
+    title: 'Réglages',
+    units: 'Unité du vent',
+    unitNames: {
+      kt: 'Nœuds (nd)',
+      kmh: 'Kilomètres par heure (km/h)',
+      ms: 'Mètres par seconde (m/s)',
+    },
+    defaultModel: 'Modèle par défaut',
+    modelDescriptions: {
+      mixed: 'Choisit le meilleur modèle pour chaque spot. Recommandé.',
+      arome: 'Le plus fin de Météo-France, sur la France et ses abords. Environ 2 jours.',
+      arpege: 'Le modèle mondial de Météo-France. Environ 4 jours.',
+      ecmwf: 'Le modèle mondial européen. Les 12 jours.',
+      gfs: 'Le modèle mondial américain. Les 12 jours.',
+    },
+    language: 'Langue',
+    languages: { system: 'Comme le téléphone', en: 'English', fr: 'Français' },
+    appearance: 'Apparence',
+    appearances: { system: 'Comme le téléphone', light: 'Claire', dark: 'Sombre' },
+  },
+};

@@ -1,0 +1,40 @@
+import type { tutorial as english } from '../en/tutorial';
+
+export const tutorial: typeof english = {
+  next: 'Suivant',
+  skip: 'Passer',
+  accept: 'Je comprends et j’accepte',
+  start: 'Commencer',
+  done: 'Terminer',
+  position: 'Carte {{number}} sur {{total}}',
+  cards: {
+    verdict: {
+      title: 'Sachez quand y aller',
+      text: 'Réglez le vent et la houle que vous aimez. Chaque spot reçoit une réponse claire pour chaque sport : Go, Limite ou Non.',
+    },
+    reasons: {
+      title: 'Comprenez pourquoi',
+      text: 'Touchez un verdict pour voir ce qui passe et ce qui bloque. Fortes rafales, vent de terre ou orage : c’est Non.',
+    },
+    models: {
+      title: '12 jours, cinq modèles',
+      text: 'Anticipez heure par heure. Mixte choisit le meilleur modèle pour votre spot, et les quatre autres sont à portée de doigt.',
+    },
+    privacy: {
+      title: 'Vos spots restent à vous',
+      text: 'Ni compte ni pistage. Vos spots et vos données restent sur ce téléphone : des coordonnées arrondies suffisent aux prévisions.',
+    },
+    disclaimer: {
+      title: 'À vous de décider',
+      text: 'Les conseils de Shorecall reposent sur des modèles météo et des observations de pratiquants, qui peuvent se tromper. Vérifiez toujours les conditions sur place : vous êtes responsable de votre sécurité.',
+    },
+  },
+  pictures: {
+    beach: 'Votre plage',
+    secretSpot: 'Spot secret',
+    lagoon: 'La lagune',
+    wind: 'Vent',
+    swell: 'Houle',
+    rain: 'Pluie',
+  },
+};

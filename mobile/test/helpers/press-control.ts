@@ -1,0 +1,12 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { advanceTime } from './render-app';
+
+/** Presses the control with `role` and `name`, and runs the promises that the press starts. */
+export async function pressControl(
+  role: 'button' | 'checkbox' | 'radio' | 'switch',
+  name: string | RegExp,
+): Promise<void> {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime(0);
+}

@@ -1,0 +1,144 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import type { Activity } from '@/domain/activity';
+import type { SpeedUnit } from '@/domain/units';
+import { activityCollection } from '@/stores/activities';
+
+import { buildActivity } from '../helpers/builders';
+import { pressControl } from '../helpers/press-control';
+import { advanceTime, renderApp } from '../helpers/render-app';
+
+const RANGE_ERROR = 'The minimum cannot be above the maximum.';
+
+async function openForm(units: SpeedUnit = 'kt', activity = buildActivity()): Promise<void> {
+  await renderApp({ url: '/more/activities', settings: { units }, activities: [activity] });
+  await pressControl('button', /^Kitesurf/);
+}
+
+async function typeText(label: string, text: string): Promise<void> {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await advanceTime(0);
+}
+
+/** Presses Save and returns the activity that is stored afterwards. */
+async function saveForm(): Promise<Activity | undefined> {
+  await pressControl('button', 'Save conditions');
+  return activityCollection.getValue()[0];
+}
+
+describe('units', () => {
+  test.each(['kmh', 'ms'] as const)('saving unchanged in %s changes nothing', async (units) => {
+    await openForm(units);
+    expect(await saveForm()).toEqual(buildActivity());
+    expect(screen).toHavePathname('/more/activities');
+  });
+
+  test('a speed typed in km/h is stored in knots', async () => {
+    await openForm('kmh');
+    await typeText('Minimum wind', '37');
+    expect((await saveForm())?.windMinKt).toBeCloseTo(19.98);
+  });
+
+  test('a step up and back in km/h keeps the stored knots', async () => {
+    await openForm('kmh');
+    await pressControl('button', 'Increase: Minimum wind');
+    await pressControl('button', 'Decrease: Minimum wind');
+    expect((await saveForm())?.windMinKt).toBe(15);
+  });
+});
+
+describe('number fields', () => {
+  test('take a decimal comma', async () => {
+    await openForm();
+    await typeText('Maximum swell', '1,');
+    expect(screen.getByLabelText('Maximum swell')).toHaveDisplayValue('1,');
+    await typeText('Maximum swell', '1,4');
+    expect((await saveForm())?.swellMaxM).toBe(1.4);
+  });
+
+  test('refuse empty text instead of storing 0', async () => {
+    await openForm();
+    await typeText('Maximum rain', '');
+    expect(await saveForm()).toEqual(buildActivity());
+    expect(screen.getByText('Enter a number from 0 to 50 mm/h.')).toBeOnTheScreen();
+  });
+
+  test('do not step below 0', async () => {
+    await openForm();
+    await pressControl('button', 'Decrease: Minimum swell');
+    expect(screen.getByLabelText('Minimum swell')).toHaveDisplayValue('0');
+  });
+
+  test('repeat a step while the button is held, until it is released', async () => {
+    await openForm();
+    const button = screen.getByRole('button', { name: 'Increase: Maximum wind' });
+    fireEvent(button, 'longPress');
+    await advanceTime(100);
+    await advanceTime(100);
+    fireEvent(button, 'pressOut');
+    await advanceTime(1000);
+    expect(screen.getByLabelText('Maximum wind')).toHaveDisplayValue('28');
+  });
+
+  test('refuse a minimum above its maximum', async () => {
+    await openForm();
+    await typeText('Minimum wind', '30');
+    expect(await saveForm()).toEqual(buildActivity());
+    expect(screen.getByText(RANGE_ERROR)).toBeOnTheScreen();
+  });
+
+  test('clear the range error when the maximum is raised', async () => {
+    await openForm();
+    await typeText('Minimum wind', '30');
+    await typeText('Maximum wind', '35');
+    expect(screen.queryByText(RANGE_ERROR)).not.toBeOnTheScreen();
+  });
+});
+
+test.each<[string, Partial<Activity>]>([
+  ['Limit the swell', { swellMinM: null, swellMaxM: null }],
+  ['Require a wave period', { swellPeriodMinS: 6 }],
+  ['Limit the gusts', { gustMarginKt: null }],
+  ['Avoid offshore wind', { avoidsOffshore: false }],
+  ['Daylight only', { daylightOnly: false }],
+])('the switch "%s" stores %j', async (name, expectedChanges) => {
+  await openForm();
+  await pressControl('switch', name);
+  expect(await saveForm()).toEqual(buildActivity(expectedChanges));
+});
+
+describe('directions', () => {
+  test('are stored clockwise from north', async () => {
+    await openForm('kt', buildActivity({ dirsAllowed: [270] }));
+    await pressControl('checkbox', 'From the north');
+    expect((await saveForm())?.dirsAllowed).toEqual([0, 270]);
+  });
+
+  test('need at least one sector', async () => {
+    await openForm('kt', buildActivity({ dirsAllowed: [270] }));
+    await pressControl('checkbox', 'From the west');
+    expect((await saveForm())?.dirsAllowed).toEqual([270]);
+    expect(screen.getByText('Keep at least one direction.')).toBeOnTheScreen();
+  });
+});
+
+describe('name', () => {
+  test('is stored once it is changed', async () => {
+    await openForm();
+    await typeText('Name', 'Kite 9 m');
+    expect((await saveForm())?.name).toBe('Kite 9 m');
+  });
+
+  test('does not change with the icon', async () => {
+    await openForm();
+    await pressControl('radio', 'Kayak');
+    expect(await saveForm()).toMatchObject({ name: 'Kitesurf', sport: 'kayak' });
+  });
+});
+
+test('asks before discarding changes', async () => {
+  await openForm();
+  await pressControl('button', 'Increase: Minimum wind');
+  await pressControl('button', 'Cancel');
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
