@@ -68,7 +68,12 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.text }]}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            Boolean(accessory) && styles.besideAccessory,
+            { color: colors.text },
+          ]}
           {...inputProps}
         />
         {accessory}
@@ -120,5 +125,6 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  besideAccessory: { paddingRight: 0 },
   multiline: { minHeight: 88, textAlignVertical: 'top' },
 });

@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Svg, { Circle, Ellipse, G, Path } from 'react-native-svg';
+
+import type { Position } from '@/domain/spot';
+import { useColors } from '@/hooks/use-colors';
+import type { MapViewProps } from '@/services/map-view';
+
+import { CoastArtwork } from './coast-artwork';
+
+const DEFAULT_CENTER: Position = { lat: 47.553, lon: -3.134 };
+const LATITUDE_DEG_PER_POINT = 0.0001;
+const PIN_PATH = 'M0 0C-6-8-15-16-15-26A15 15 0 1 1 15-26C15-16 6-8 0 0Z';
+
+function getLongitudeDegPerPoint({ lat }: Position): number {
+  return LATITUDE_DEG_PER_POINT / Math.max(0.05, Math.cos((lat * Math.PI) / 180));
+}
+
+function wrapLongitude(lon: number): number {
+  return ((lon + 540) % 360) - 180;
+}
+
+/** `x` and `y` are points from the middle of the map. */
+function getPositionAt(origin: Position, x: number, y: number): Position {
+  return {
+    lat: Math.max(-90, Math.min(90, origin.lat - y * LATITUDE_DEG_PER_POINT)),
+    lon: wrapLongitude(origin.lon + x * getLongitudeDegPerPoint(origin)),
+  };
+}
+
+function getTranslation(origin: Position, { lat, lon }: Position): string {
+  const x = wrapLongitude(lon - origin.lon) / getLongitudeDegPerPoint(origin);
+  const y = (origin.lat - lat) / LATITUDE_DEG_PER_POINT;
+  return `translate(${x} ${y})`;
+}
+
+/** Stands in for the Google map in a browser: the same drawn coast around any `center`. */
+export function CoastMapView({ center, pin, onPickPosition, accessibilityLabel }: MapViewProps) {
+  const colors = useColors();
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const origin = center ?? DEFAULT_CENTER;
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .onStart(({ x, y }) => onPickPosition?.(getPositionAt(origin, x - width / 2, y - height / 2)));
+
+  return (
+    <GestureDetector gesture={tap} touchAction="pan-y">
+      <View
+        role="img"
+        aria-label={accessibilityLabel}
+        onLayout={(event) => setSize(event.nativeEvent.layout)}
+        style={StyleSheet.absoluteFill}
+      >
+        <Svg width={width} height={height}>
+          <G transform={`translate(${width / 2} ${height / 2})`}>
+            <CoastArtwork />
+            {pin && (
+              <G transform={getTranslation(origin, pin)}>
+                <Ellipse rx={7} ry={2.5} fill={colors.backdrop} opacity={0.5} />
+                <Path d={PIN_PATH} fill={colors.brand} stroke={colors.card} strokeWidth={2} />
+                <Circle cy={-26} r={5.5} fill={colors.card} />
+              </G>
+            )}
+          </G>
+        </Svg>
+      </View>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,1 @@
+export { AddSpotScreen as default } from '@/components/spot-form/add-spot-screen';

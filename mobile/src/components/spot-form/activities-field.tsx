@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ActivityPill } from '@/components/ui/activity-pill';
+import { TextButton } from '@/components/ui/button';
+import { PillWrap } from '@/components/ui/pill';
+import { FieldError, FieldLabel } from '@/components/ui/text-field';
+import { useActivities } from '@/stores/activities';
+
+import type { SpotFormValues } from './spot-form-schema';
+
+export function ActivitiesField() {
+  const { t } = useTranslation();
+  const activities = useActivities();
+  const { field, fieldState } = useController<SpotFormValues, 'activityIds'>({
+    name: 'activityIds',
+  });
+
+  function toggleActivity(activityId: string): void {
+    field.onChange(
+      field.value.includes(activityId)
+        ? field.value.filter((id) => id !== activityId)
+        : [...field.value, activityId],
+    );
+  }
+
+  return (
+    <View>
+      <FieldLabel label={t('spotForm.activities.label')} />
+      <FieldError message={fieldState.error?.message} />
+      <PillWrap label={t('spotForm.activities.label')}>
+        {activities.map((activity) => (
+          <ActivityPill
+            key={activity.id}
+            role="checkbox"
+            activity={activity}
+            isSelected={field.value.includes(activity.id)}
+            onPress={() => toggleActivity(activity.id)}
+          />
+        ))}
+        {activities.length === 0 && (
+          <TextButton
+            label={t('spotForm.activities.add')}
+            onPress={() => router.push('/activity/new')}
+          />
+        )}
+      </PillWrap>
+    </View>
+  );
+}

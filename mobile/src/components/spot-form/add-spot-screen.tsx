@@ -1,0 +1,27 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui/empty-state';
+import { BackButton, Screen } from '@/components/ui/screen';
+import { MAX_SPOT_COUNT } from '@/domain/spot';
+import { useSpots } from '@/stores/spots';
+
+import { SpotForm } from './spot-form';
+
+export function AddSpotScreen() {
+  const { t } = useTranslation();
+  // A snapshot, so that the saved spot triggers no limit or nearby warning during the transition.
+  const [spots] = useState(useSpots());
+  if (spots.length < MAX_SPOT_COUNT) return <SpotForm otherSpots={spots} />;
+  return (
+    <Screen title={t('spotForm.addTitle')} headerLeft={<BackButton />}>
+      <EmptyState
+        icon="location"
+        title={t('spotForm.limit.title')}
+        message={t('spotForm.limit.message', { limit: MAX_SPOT_COUNT })}
+        action={{ label: t('spotForm.limit.action'), onPress: () => router.dismissTo('/') }}
+      />
+    </Screen>
+  );
+}

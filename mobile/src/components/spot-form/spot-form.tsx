@@ -1,0 +1,156 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
+import { Controller, FormProvider, useForm, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import {
+  formatPositionText,
+  getSubmittedPosition,
+} from '@/components/position-picker/position-form';
+import { PositionPicker } from '@/components/position-picker/position-picker';
+import { Button } from '@/components/ui/button';
+import { FormScreen } from '@/components/ui/form-screen';
+import { ListCard, SwitchRow } from '@/components/ui/list';
+import { TextField } from '@/components/ui/text-field';
+import { MAX_SPOT_NAME_LENGTH, type Spot } from '@/domain/spot';
+import { getDefaultActivityIds } from '@/domain/spot-defaults';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useDropSpotCache } from '@/hooks/use-drop-spot-cache';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useActivities } from '@/stores/activities';
+import { requestConfirmation } from '@/stores/confirmation';
+import { addSpot, deleteSpot, spotCollection, updateSpot } from '@/stores/spots';
+
+import { ActivitiesField } from './activities-field';
+import { NearbySpotWarning } from './nearby-spot-warning';
+import { OrientationField } from './orientation-field';
+import { createSpotFormSchema } from './spot-form-schema';
+
+interface SpotFormProps {
+  /** The spot to edit. Without it, the form adds one. */
+  spot?: Spot;
+  /** Every other spot, in display order. */
+  otherSpots: Spot[];
+}
+
+function returnToSpots(): void {
+  router.dismissTo('/');
+}
+
+export function SpotForm({ spot, otherSpots }: SpotFormProps) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const activities = useActivities();
+  const dropSpotCache = useDropSpotCache();
+  const form = useForm({
+    resolver: zodResolver(createSpotFormSchema(t)),
+    defaultValues: {
+      ...formatPositionText(formatter, spot),
+      name: spot?.name ?? '',
+      activityIds: spot?.activityIds ?? getDefaultActivityIds(otherSpots, activities),
+      orientationDeg: spot?.orientationDeg ?? null,
+      isFlatWater: spot?.isFlatWater ?? false,
+    },
+  });
+  const { control, handleSubmit, setFocus } = form;
+  const { isDirty, dirtyFields, isSubmitting, isSubmitSuccessful } = useFormState({ control });
+  const leaveForm = useDiscardGuard(isDirty);
+
+  /** The cache is keyed by position, so it stays while any spot is at the former one. */
+  function dropUnusedCache(former: Spot): void {
+    const spots = spotCollection.getValue();
+    if (!spots.some(({ lat, lon }) => lat === former.lat && lon === former.lon)) {
+      dropSpotCache(former);
+    }
+  }
+
+  const saveSpot = handleSubmit(({ latitude, longitude, ...fields }) => {
+    const position = getSubmittedPosition({ latitude, longitude }, dirtyFields, spot);
+    if (spot) {
+      updateSpot(spot.id, { ...fields, ...position });
+      dropUnusedCache(spot);
+      leaveForm();
+    } else {
+      addSpot({ ...fields, ...position });
+      leaveForm(returnToSpots);
+    }
+  });
+
+  async function confirmDeletion(deletedSpot: Spot): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('spotForm.delete.title', { name: deletedSpot.name }),
+      message: t('spotForm.delete.message'),
+      confirmLabel: t('actions.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    deleteSpot(deletedSpot.id);
+    dropUnusedCache(deletedSpot);
+    leaveForm(returnToSpots);
+  }
+
+  return (
+    <FormProvider {...form}>
+      <FormScreen
+        title={t(spot ? 'spotForm.editTitle' : 'spotForm.addTitle')}
+        top={
+          <PositionPicker
+            fallbackCenter={otherSpots[0] ?? null}
+            onSubmitEditing={() => setFocus('name')}
+          />
+        }
+        footer={
+          <Button
+            label={t('spotForm.save')}
+            isBusy={isSubmitting || isSubmitSuccessful}
+            onPress={() => saveSpot()}
+          />
+        }
+      >
+        <NearbySpotWarning otherSpots={otherSpots} />
+        <Controller
+          control={control}
+          name="name"
+          render={({ field: { ref, value, onChange }, fieldState }) => (
+            <TextField
+              ref={ref}
+              label={t('spotForm.name.label')}
+              placeholder={t('spotForm.name.placeholder')}
+              value={value}
+              error={fieldState.error?.message}
+              lengthLimit={MAX_SPOT_NAME_LENGTH}
+              autoCapitalize="words"
+              autoCorrect={false}
+              returnKeyType="done"
+              onChangeText={onChange}
+            />
+          )}
+        />
+        <ActivitiesField />
+        <OrientationField />
+        <ListCard>
+          <Controller
+            control={control}
+            name="isFlatWater"
+            render={({ field: { value, onChange } }) => (
+              <SwitchRow
+                title={t('spotForm.flatWater.title')}
+                subtitle={t('spotForm.flatWater.subtitle')}
+                value={value}
+                onChange={onChange}
+              />
+            )}
+          />
+        </ListCard>
+        {spot && (
+          <Button
+            variant="destructive"
+            icon="trash-outline"
+            label={t('spotForm.delete.action')}
+            onPress={() => confirmDeletion(spot)}
+          />
+        )}
+      </FormScreen>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,71 @@
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet, useColorScheme } from 'react-native';
+import MapView, { Marker, PROVIDER_GOOGLE, type LatLng, type Region } from 'react-native-maps';
+
+import { COLOR_SCHEMES } from '@/constants/theme';
+import type { Position } from '@/domain/spot';
+import type { MapViewProps } from '@/services/map-view';
+
+const BEACH_SPAN_DEG = 0.02;
+const WESTERN_EUROPE: Region = {
+  latitude: 46,
+  longitude: 0,
+  latitudeDelta: 14,
+  longitudeDelta: 14,
+};
+
+function toLatLng({ lat, lon }: Position): LatLng {
+  return { latitude: lat, longitude: lon };
+}
+
+function getRegion(center: Position): Region {
+  return { ...toLatLng(center), latitudeDelta: BEACH_SPAN_DEG, longitudeDelta: BEACH_SPAN_DEG };
+}
+
+export function GoogleMapView({ center, pin, onPickPosition, accessibilityLabel }: MapViewProps) {
+  // setSystemAppearance makes this follow the app's appearance setting.
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const mapRef = useRef<MapView>(null);
+  const [isReady, setIsReady] = useState(false);
+
+  // The native map drops camera commands that arrive before onMapReady.
+  useEffect(() => {
+    if (isReady && center) mapRef.current?.animateToRegion(getRegion(center));
+  }, [isReady, center]);
+
+  function pickCoordinate({ nativeEvent }: { nativeEvent: { coordinate: LatLng } }): void {
+    const { latitude, longitude } = nativeEvent.coordinate;
+    onPickPosition?.({ lat: latitude, lon: longitude });
+  }
+
+  return (
+    <MapView
+      // Android reads userInterfaceStyle only when the map is created.
+      key={scheme}
+      ref={mapRef}
+      provider={PROVIDER_GOOGLE}
+      accessibilityLabel={accessibilityLabel}
+      userInterfaceStyle={scheme}
+      initialRegion={center ? getRegion(center) : WESTERN_EUROPE}
+      // North stays up, as on the shore dial.
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      onMapReady={() => setIsReady(true)}
+      onPress={pickCoordinate}
+      // A tap on a place label, such as a beach's name, fires this in place of onPress.
+      onPoiClick={pickCoordinate}
+      style={StyleSheet.absoluteFill}
+    >
+      {pin && (
+        <Marker
+          coordinate={toLatLng(pin)}
+          pinColor={COLOR_SCHEMES[scheme].brand}
+          draggable={onPickPosition !== undefined}
+          onDragEnd={pickCoordinate}
+        />
+      )}
+    </MapView>
+  );
+}

@@ -1,0 +1,24 @@
+import { getDistance } from 'geolib';
+
+import type { Position } from './spot';
+
+/** A position this close to a saved spot is probably the same beach. */
+export const NEARBY_SPOT_RADIUS_M = 200;
+
+/** Returns the great-circle distance, rounded to a metre. */
+export function getDistanceM(a: Position, b: Position): number {
+  return getDistance({ lat: a.lat, lon: a.lon }, { lat: b.lat, lon: b.lon });
+}
+
+/** Returns the nearest of `candidates` within `radiusM` (inclusive) of `position`, or null. */
+export function findNearest<Candidate extends Position>(
+  position: Position,
+  candidates: readonly Candidate[],
+  radiusM: number,
+): { candidate: Candidate; distanceM: number } | null {
+  const matches = candidates
+    .map((candidate) => ({ candidate, distanceM: getDistanceM(position, candidate) }))
+    .filter(({ distanceM }) => distanceM <= radiusM)
+    .sort((a, b) => a.distanceM - b.distanceM);
+  return matches[0] ?? null;
+}

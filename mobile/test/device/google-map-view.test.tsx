@@ -1,0 +1,87 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import * as ReactNative from 'react-native';
+import MapView, { Marker } from 'react-native-maps';
+
+import { GoogleMapView } from '@/device/google-map-view';
+import type { MapViewProps } from '@/services/map-view';
+
+// The library's own components run. Only its native module is absent under Jest.
+jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({}));
+// On iOS the library renders Google markers only if the SDK's view manager is registered.
+jest.mock('react-native-maps', () => {
+  const { UIManager } = jest.requireActual('react-native');
+  UIManager.hasViewManagerConfig = (name: string) => name === 'AIRGoogleMap';
+  return jest.requireActual('react-native-maps');
+});
+
+const BEACH = { lat: 47.65, lon: -2.76 };
+const BEACH_COORDINATE = { latitude: 47.65, longitude: -2.76 };
+const animateToRegion = jest.spyOn(MapView.prototype, 'animateToRegion');
+
+function createMap(props: Partial<MapViewProps> = {}) {
+  return <GoogleMapView center={null} accessibilityLabel="Map" {...props} />;
+}
+
+function getMapProps() {
+  return screen.UNSAFE_getByType(MapView).props;
+}
+
+function finishLoading(): void {
+  act(() => screen.getByLabelText('Map').props.onMapReady({ nativeEvent: {} }));
+}
+
+beforeEach(() => {
+  animateToRegion.mockReset().mockImplementation(() => {});
+});
+
+it('opens a Google map on the centre', () => {
+  render(createMap({ center: BEACH }));
+  expect(getMapProps()).toMatchObject({ provider: 'google', initialRegion: BEACH_COORDINATE });
+});
+
+it('uses the dark style in the dark scheme', () => {
+  jest.spyOn(ReactNative, 'useColorScheme').mockReturnValueOnce('dark');
+  render(createMap());
+  expect(screen.getByLabelText('Map')).toHaveProp('userInterfaceStyle', 'dark');
+});
+
+it.each(['press', 'poiClick'])('picks the coordinate of a %s event', (eventName) => {
+  const onPickPosition = jest.fn();
+  render(createMap({ onPickPosition }));
+  fireEvent(screen.getByLabelText('Map'), eventName, {
+    nativeEvent: { coordinate: BEACH_COORDINATE },
+  });
+  expect(onPickPosition).toHaveBeenCalledWith(BEACH);
+});
+
+it('draws the pin as a marker', () => {
+  render(createMap({ pin: BEACH }));
+  finishLoading();
+  expect(screen.UNSAFE_getByType(Marker).props.coordinate).toEqual(BEACH_COORDINATE);
+});
+
+it('picks the position that the pin is dragged to', () => {
+  const onPickPosition = jest.fn();
+  render(createMap({ pin: { lat: 0, lon: 0 }, onPickPosition }));
+  finishLoading();
+  fireEvent(screen.UNSAFE_getByType(Marker), 'dragEnd', {
+    nativeEvent: { coordinate: BEACH_COORDINATE },
+  });
+  expect(onPickPosition).toHaveBeenCalledWith(BEACH);
+});
+
+it('defers a move until the map is ready', () => {
+  render(createMap());
+  screen.rerender(createMap({ center: BEACH }));
+  expect(animateToRegion).not.toHaveBeenCalled();
+  finishLoading();
+  expect(animateToRegion).toHaveBeenCalledWith(expect.objectContaining(BEACH_COORDINATE));
+});
+
+it('keeps the camera still when only the pin changes', () => {
+  render(createMap({ center: BEACH }));
+  finishLoading();
+  animateToRegion.mockClear();
+  screen.rerender(createMap({ center: BEACH, pin: { lat: 47.66, lon: -2.77 } }));
+  expect(animateToRegion).not.toHaveBeenCalled();
+});

@@ -1,0 +1,70 @@
+import * as Location from 'expo-location';
+
+import { locationProvider, POSITION_TIMEOUT_MS } from '@/device/location-provider';
+
+jest.mock('expo-location', () => ({
+  ...jest.requireActual('expo-location'),
+  getCurrentPositionAsync: jest.fn(),
+  getForegroundPermissionsAsync: jest.fn(),
+  getLastKnownPositionAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn(),
+}));
+
+const native = jest.mocked(Location);
+const LOCATION = { coords: { latitude: 47.65, longitude: 0 } } as Location.LocationObject;
+
+function setPermission(granted: boolean): void {
+  const response = { granted } as Location.LocationPermissionResponse;
+  native.getForegroundPermissionsAsync.mockResolvedValue(response);
+  native.requestForegroundPermissionsAsync.mockReset().mockResolvedValue(response);
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  setPermission(true);
+  native.getCurrentPositionAsync.mockResolvedValue(LOCATION);
+  native.getLastKnownPositionAsync.mockResolvedValue(LOCATION);
+});
+
+describe('requestPosition', () => {
+  it('returns the current position', async () => {
+    expect(await locationProvider.requestPosition()).toEqual({
+      status: 'found',
+      position: { lat: 47.65, lon: 0 },
+    });
+  });
+
+  it('reports a denied permission', async () => {
+    setPermission(false);
+    expect(await locationProvider.requestPosition()).toEqual({ status: 'denied' });
+  });
+
+  it('reports disabled location services as unavailable', async () => {
+    native.getCurrentPositionAsync.mockRejectedValue(new Error('Location services are disabled'));
+    expect(await locationProvider.requestPosition()).toEqual({ status: 'unavailable' });
+  });
+
+  it('reports a timeout as unavailable', async () => {
+    native.getCurrentPositionAsync.mockReturnValue(new Promise(() => {}));
+    const result = locationProvider.requestPosition();
+    await jest.advanceTimersByTimeAsync(POSITION_TIMEOUT_MS);
+    expect(await result).toEqual({ status: 'unavailable' });
+  });
+});
+
+describe('getKnownPosition', () => {
+  it('returns the last known position', async () => {
+    expect(await locationProvider.getKnownPosition()).toEqual({ lat: 47.65, lon: 0 });
+  });
+
+  it('returns null without prompting when permission is missing', async () => {
+    setPermission(false);
+    expect(await locationProvider.getKnownPosition()).toBeNull();
+    expect(native.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+  });
+
+  it('returns null when the native call fails', async () => {
+    native.getLastKnownPositionAsync.mockRejectedValue(new Error('Location services are disabled'));
+    expect(await locationProvider.getKnownPosition()).toBeNull();
+  });
+});

@@ -1,0 +1,142 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { MAX_SPOT_COUNT } from '@/domain/spot';
+import { spotCollection } from '@/stores/spots';
+
+import { buildSpot } from '../helpers/builders';
+import { advanceTime, renderApp } from '../helpers/render-app';
+import { enterText, fillRequiredFields, pressControl } from '../helpers/spot-form';
+
+const url = '/spot/new';
+
+async function saveSpot() {
+  await pressControl('Save spot');
+  return spotCollection.getValue().at(-1);
+}
+
+async function adjustDial(actionName: string): Promise<void> {
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', { nativeEvent: { actionName } });
+  await advanceTime(0);
+}
+
+it('stores the spot and returns to Spots', async () => {
+  const app = await renderApp({ url });
+  await fillRequiredFields();
+  expect(await saveSpot()).toMatchObject({
+    name: 'Conleau',
+    lat: 47.65,
+    lon: -2.76,
+    activityIds: ['kitesurf'],
+    orientationDeg: null,
+    isFlatWater: false,
+  });
+  expect(app.getPathname()).toBe('/');
+});
+
+it('stores a spot at longitude 0', async () => {
+  await renderApp({ url });
+  await fillRequiredFields();
+  await enterText('Longitude', '0');
+  expect((await saveSpot())?.lon).toBe(0);
+});
+
+it('names each missing field and stores nothing', async () => {
+  await renderApp({ url });
+  await pressControl('Kitesurf', 'checkbox');
+  expect(await saveSpot()).toBeUndefined();
+  expect(screen.getAllByRole('alert').map((alert) => alert.props.children)).toEqual([
+    'Enter a latitude, or tap the map.',
+    'Enter a longitude, or tap the map.',
+    'Give this spot a name.',
+    'Choose at least one activity.',
+  ]);
+});
+
+it('refuses a name of 41 characters', async () => {
+  await renderApp({ url });
+  await fillRequiredFields();
+  await enterText('Name', 'a'.repeat(41));
+  expect(await saveSpot()).toBeUndefined();
+  expect(screen.getByText('Shorten the name to 40 characters or fewer.')).toBeOnTheScreen();
+});
+
+it('counts the name in code points', async () => {
+  await renderApp({ url });
+  await fillRequiredFields();
+  await enterText('Name', '🌊'.repeat(40));
+  expect((await saveSpot())?.name).toBe('🌊'.repeat(40));
+});
+
+it('preselects the activities of the last added spot', async () => {
+  const spots = [
+    buildSpot({ id: 'newer', activityIds: ['surf', 'sup'], createdAt: '2026-02-01T00:00:00.000Z' }),
+    buildSpot({ id: 'older', order: 1 }),
+  ];
+  await renderApp({ url, spots });
+  await fillRequiredFields();
+  expect((await saveSpot())?.activityIds).toEqual(['surf', 'sup']);
+});
+
+it('warns of a spot within 200 m and still saves', async () => {
+  await renderApp({ url, spots: [buildSpot({ lat: 47.6511, lon: -2.76 })] });
+  await fillRequiredFields();
+  expect(screen.getByText(/120\sm from your spot Penthièvre/)).toBeOnTheScreen();
+  expect((await saveSpot())?.name).toBe('Conleau');
+});
+
+it('stores the flat-water switch', async () => {
+  await renderApp({ url });
+  await fillRequiredFields();
+  await pressControl('Flat water', 'switch');
+  expect((await saveSpot())?.isFlatWater).toBe(true);
+});
+
+it('states the limit in place of the form when the list is full', async () => {
+  const spots = Array.from({ length: MAX_SPOT_COUNT }, (_, index) => buildSpot({ id: `${index}` }));
+  await renderApp({ url, spots });
+  expect(screen.getByText(/keeps up to 100 spots/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Name')).toBeNull();
+});
+
+it('asks before discarding entered text', async () => {
+  await renderApp({ url });
+  await enterText('Latitude', '47');
+  await pressControl('Cancel');
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+describe('shore dial', () => {
+  beforeEach(async () => {
+    await renderApp({ url });
+    await fillRequiredFields();
+  });
+
+  it('stores north as 0', async () => {
+    await adjustDial('increment');
+    expect(screen.getByText('Water to the N')).toBeOnTheScreen();
+    expect((await saveSpot())?.orientationDeg).toBe(0);
+  });
+
+  it('wraps around north', async () => {
+    await adjustDial('increment');
+    await adjustDial('decrement');
+    expect((await saveSpot())?.orientationDeg).toBe(345);
+  });
+
+  it('turns towards a tap', async () => {
+    await act(async () =>
+      fireGestureHandler(getByGestureTestId('orientation-tap'), [
+        { state: State.ACTIVE, x: 10, y: 60 },
+      ]),
+    );
+    expect((await saveSpot())?.orientationDeg).toBe(270);
+  });
+
+  it('can be cleared', async () => {
+    await adjustDial('increment');
+    await pressControl('Clear');
+    expect((await saveSpot())?.orientationDeg).toBeNull();
+  });
+});

@@ -1,0 +1,78 @@
+import { router } from 'expo-router';
+import { act, screen } from 'expo-router/testing-library';
+
+import { getForecastKeyPrefix } from '@/hooks/forecast-resources';
+import { spotCollection } from '@/stores/spots';
+
+import { buildSpot } from '../helpers/builders';
+import { advanceTime, renderApp } from '../helpers/render-app';
+import { enterText, pressControl } from '../helpers/spot-form';
+
+const spot = buildSpot({ lat: 47.123456789, lon: -3.987654321, orientationDeg: 0 });
+
+/** Opens the form from Spots, which has by then cached the spot's forecast. */
+async function openForm() {
+  const app = await renderApp({ spots: [spot] });
+  await advanceTime(1000);
+  await act(async () => router.push(`/spot/${spot.id}`));
+
+  async function hasCachedForecast(): Promise<boolean> {
+    await advanceTime(1000);
+    const keys = await app.services.storage.getAllKeys();
+    return keys.some((key) => key.includes(getForecastKeyPrefix(spot)));
+  }
+  return { app, hasCachedForecast };
+}
+
+it('changes only the name when only the name is edited', async () => {
+  await openForm();
+  await enterText('Name', 'Le Fort');
+  await pressControl('Save spot');
+  expect(spotCollection.getValue()).toEqual([{ ...spot, name: 'Le Fort' }]);
+});
+
+it('keeps the stored longitude when only the latitude is edited', async () => {
+  await openForm();
+  await enterText('Latitude', '48');
+  await pressControl('Save spot');
+  expect(spotCollection.getValue()).toEqual([{ ...spot, lat: 48 }]);
+});
+
+it('does not warn that the spot is near itself', async () => {
+  await openForm();
+  expect(screen.queryByText(/from your spot/)).toBeNull();
+});
+
+it('keeps the cache of a spot that has not moved', async () => {
+  const { hasCachedForecast } = await openForm();
+  await pressControl('Save spot');
+  expect(await hasCachedForecast()).toBe(true);
+});
+
+it('drops the cache of a moved spot', async () => {
+  const { hasCachedForecast } = await openForm();
+  await enterText('Latitude', '48');
+  await pressControl('Save spot');
+  expect(await hasCachedForecast()).toBe(false);
+});
+
+it('keeps the spot until its deletion is confirmed', async () => {
+  await openForm();
+  await pressControl('Delete spot');
+  expect(screen.getByText('Delete Penthièvre?')).toBeOnTheScreen();
+  expect(spotCollection.getValue()).toEqual([spot]);
+});
+
+it('deletes the spot with its cache and returns to Spots', async () => {
+  const { app, hasCachedForecast } = await openForm();
+  await pressControl('Delete spot');
+  await pressControl('Delete');
+  expect(spotCollection.getValue()).toEqual([]);
+  expect(await hasCachedForecast()).toBe(false);
+  expect(app.getPathname()).toBe('/');
+});
+
+it('shows Not found for an unknown id', async () => {
+  await renderApp({ url: '/spot/unknown', spots: [spot] });
+  expect(screen.getByText('Nothing here')).toBeOnTheScreen();
+});
