@@ -1,10 +1,5 @@
 export type ServiceErrorKind =
-  | 'unreachable'
-  | 'timeout'
-  | 'rateLimited'
-  | 'rejected'
-  | 'serverError'
-  | 'invalidResponse';
+  'unreachable' | 'timeout' | 'rateLimited' | 'rejected' | 'serverError' | 'invalidResponse';
 
 /** The failure of a remote call, as every network adapter reports it. */
 export class ServiceError extends Error {

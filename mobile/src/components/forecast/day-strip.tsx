@@ -91,6 +91,7 @@ function DayCell({ view, day, isToday, width }: DayCellProps) {
       onPress={handlePress}
       style={[
         styles.cell,
+        isSelected && { boxShadow: `0 0 0 1px ${colors.brand}` },
         {
           width,
           backgroundColor: colors.card,
@@ -124,7 +125,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-start',
     gap: SPACING.xs,
     paddingVertical: 6,
-    borderWidth: 1.5,
+    borderWidth: 1,
     borderRadius: RADIUS.md,
   },
 });

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Touchable } from '@/components/ui/touchable';
@@ -14,6 +14,8 @@ import { useFormatter } from '@/hooks/use-formatter';
 
 import type { ForecastView } from './forecast-view';
 
+const NARROW_WIDTH = 370;
+
 interface HourRowProps {
   view: ForecastView;
   hour: ForecastHour;
@@ -23,6 +25,7 @@ interface HourRowProps {
 export function HourRow({ view, hour, isCurrent }: HourRowProps) {
   const { t } = useTranslation();
   const colors = useColors();
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
   const formatter = useFormatter();
   const { formatNumber, formatQuantity, formatSpeed } = formatter;
   const { spot, forecast, activity } = view;
@@ -63,7 +66,7 @@ export function HourRow({ view, hour, isCurrent }: HourRowProps) {
       <View style={hourColumns.wind}>
         <WindPair size="small" windKt={hour.windKt} gustKt={hour.gustKt} />
       </View>
-      <View style={[hourColumns.from, styles.wrappingCell]}>
+      <View style={[hourColumns.from, styles.wrappingCell, isNarrow && styles.stackedCell]}>
         <WindArrow dirDeg={hour.dirDeg} size={14} />
         <AppText variant="caption" isDense>
           {direction}
@@ -121,4 +124,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     columnGap: 3,
   },
+  stackedCell: { flexDirection: 'column', flexWrap: 'nowrap' },
 });

@@ -47,7 +47,7 @@ export function SpotList({ spots, header, onRefresh }: SpotListProps) {
       onDragBegin={() => void impactAsync()}
       onDragEnd={handleDragEnd}
       activationDistance={DRAG_ACTIVATION_DISTANCE}
-      initialNumToRender={4}
+      initialNumToRender={5}
       maxToRenderPerBatch={3}
       windowSize={5}
       ListHeaderComponent={header}

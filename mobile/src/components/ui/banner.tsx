@@ -25,10 +25,12 @@ export function Banner({ message, tone = 'warning', icon, action }: BannerProps)
   const { fill, text, icon: toneIcon } = TONES[tone];
   return (
     <View style={[styles.banner, { backgroundColor: colors[fill] }]}>
-      <Icon name={icon ?? toneIcon} size={18} color={text} />
-      <AppText variant="caption" color={text} aria-live="polite" style={styles.message}>
-        {message}
-      </AppText>
+      <View style={styles.content}>
+        <Icon name={icon ?? toneIcon} size={18} color={text} />
+        <AppText variant="caption" color={text} aria-live="polite" style={styles.message}>
+          {message}
+        </AppText>
+      </View>
       {action && <TextButton color={text} style={styles.action} {...action} />}
     </View>
   );
@@ -37,11 +39,22 @@ export function Banner({ message, tone = 'warning', icon, action }: BannerProps)
 const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
-    gap: SPACING.sm,
+    columnGap: SPACING.sm,
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.md,
   },
+  // The action moves under the message when that leaves the message less than its basis.
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 170,
+  },
   message: { flex: 1, paddingVertical: 10 },
-  action: { alignItems: 'flex-end', maxWidth: '40%' },
+  action: { alignItems: 'flex-end', maxWidth: '100%' },
 });

@@ -36,8 +36,8 @@ export const forecast = {
   current: {
     swell: 'Swell {{height}}, {{period}}',
     noSwell: 'Swell –',
-    air: 'Air {{temperature}}',
-    water: 'Water {{temperature}}',
+    air: 'Air\u00A0{{temperature}}',
+    water: 'Water\u00A0{{temperature}}',
   },
   days: {
     label: 'Days',

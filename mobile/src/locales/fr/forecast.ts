@@ -38,8 +38,8 @@ export const forecast: typeof english = {
   current: {
     swell: 'Houle {{height}}, {{period}}',
     noSwell: 'Houle –',
-    air: 'Air {{temperature}}',
-    water: 'Eau {{temperature}}',
+    air: 'Air\u00A0{{temperature}}',
+    water: 'Eau\u00A0{{temperature}}',
   },
   days: {
     label: 'Jours',

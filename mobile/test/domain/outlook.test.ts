@@ -1,0 +1,44 @@
+import { findBestHour, getPeakWindKt, getRemainingHours, listSafetyStops } from '@/domain/outlook';
+import { HOUR_MS } from '@/domain/time';
+
+import { buildActivity, buildHour, TEST_NOW } from '../helpers/builders';
+
+const go = buildHour();
+const marginal = buildHour({ windKt: 27 });
+const noData = buildHour({ windKt: null });
+const no = buildHour({ windKt: 5 });
+
+test.each([
+  ['go', [no, noData, marginal, go]],
+  ['marginal', [no, noData, marginal]],
+  ['noData', [no, noData]],
+  ['no', [no]],
+])('the best level is %s', (expected, hours) => {
+  expect(findBestHour(hours, buildActivity(), null)?.level).toBe(expected);
+});
+
+test('the earliest of equally good hours is the best', () => {
+  expect(findBestHour([no, go, buildHour()], buildActivity(), null)?.hour).toBe(go);
+});
+
+test('the current hour is among the remaining hours', () => {
+  const previous = buildHour({ time: TEST_NOW - HOUR_MS });
+  expect(getRemainingHours([previous, go], TEST_NOW + HOUR_MS - 1)).toEqual([go]);
+});
+
+test('the peak wind ignores the night', () => {
+  expect(getPeakWindKt([buildHour({ windKt: 40, isDay: false }), go])).toBe(20);
+});
+
+test('the peak wind of hours without data is null', () => {
+  expect(getPeakWindKt([noData])).toBeNull();
+});
+
+test('a safety stop is listed once, at its first hour', () => {
+  const firstStorm = buildHour({ time: TEST_NOW + HOUR_MS, isThunderNear: true });
+  const secondStorm = buildHour({ time: TEST_NOW + 2 * HOUR_MS, isThunderNear: true });
+  const activities = [buildActivity()];
+  expect(listSafetyStops([go, firstStorm, secondStorm], activities, null)).toEqual([
+    { stop: 'thunder', hour: firstStorm, activities },
+  ]);
+});

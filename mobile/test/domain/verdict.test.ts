@@ -1,0 +1,207 @@
+import fc from 'fast-check';
+
+import { SPORTS, type Activity } from '@/domain/activity';
+import { SECTORS_DEG } from '@/domain/compass';
+import type { ForecastHour } from '@/domain/forecast';
+import { computeVerdict, isBetterLevel } from '@/domain/verdict';
+
+import { buildActivity, buildHour } from '../helpers/builders';
+
+function getLevel(
+  hour: Partial<ForecastHour>,
+  activity: Partial<Activity> = {},
+  orientationDeg: number | null = null,
+) {
+  return computeVerdict(buildHour(hour), buildActivity(activity), orientationDeg).level;
+}
+
+describe('measures', () => {
+  test.each([
+    [20, 'go'],
+    [15, 'go'],
+    [25, 'go'],
+    [27, 'marginal'],
+    [12.75, 'marginal'],
+    [28.75, 'marginal'],
+    [12.7, 'no'],
+    [28.8, 'no'],
+    [35, 'no'],
+  ])('%s kt against 15–25 kt is %s', (windKt, expected) => {
+    expect(getLevel({ windKt })).toBe(expected);
+  });
+
+  test('13.8 kt against a 12 kt maximum is marginal despite floating-point error', () => {
+    expect(getLevel({ windKt: 13.8 }, { windMinKt: 0, windMaxKt: 12 })).toBe('marginal');
+  });
+
+  test('two marginal measures are no', () => {
+    expect(getLevel({ windKt: 27, swellM: 2.1 })).toBe('no');
+  });
+
+  test.each([
+    [0.09, 'go'],
+    [0.1, 'no'],
+  ])('%s mm/h against a rain limit of 0 is %s', (rainMmH, expected) => {
+    expect(getLevel({ rainMmH }, { rainMaxMmH: 0 })).toBe(expected);
+  });
+
+  test.each([
+    [6, 'go'],
+    [5.1, 'marginal'],
+    [4, 'no'],
+  ])('a %s s period for surf is %s', (swellPeriodS, expected) => {
+    expect(getLevel({ windKt: 5, swellPeriodS }, { sport: 'surf' })).toBe(expected);
+  });
+});
+
+describe('direction and daylight', () => {
+  test.each([
+    [0, 'go'],
+    [360, 'go'],
+    [337.5, 'go'],
+    [22.4, 'go'],
+    [22.5, 'no'],
+    [337.4, 'no'],
+  ])('wind from %s° with only north allowed is %s', (dirDeg, expected) => {
+    expect(getLevel({ dirDeg }, { dirsAllowed: [0] })).toBe(expected);
+  });
+
+  test.each([
+    [3, 'go'],
+    [3.1, 'no'],
+  ])('%s kt from an excluded direction is %s', (windKt, expected) => {
+    expect(getLevel({ windKt, dirDeg: 180 }, { windMinKt: 0, dirsAllowed: [0] })).toBe(expected);
+  });
+
+  test.each([
+    [true, 'no'],
+    [false, 'go'],
+  ])('night with daylightOnly %s is %s', (daylightOnly, expected) => {
+    expect(getLevel({ isDay: false }, { daylightOnly })).toBe(expected);
+  });
+});
+
+describe('safety stops', () => {
+  test.each([
+    [18, 38, 'no'],
+    [27, 35, 'marginal'],
+  ])('%s kt gusting %s is %s', (windKt, gustKt, expected) => {
+    expect(getLevel({ windKt, gustKt })).toBe(expected);
+  });
+
+  test('a null gust margin turns the gust stop off', () => {
+    expect(getLevel({ windKt: 18, gustKt: 38 }, { gustMarginKt: null })).toBe('go');
+  });
+
+  test.each([
+    [0, 'no'],
+    [180, 'go'],
+    [67.5, 'no'],
+    [68, 'go'],
+  ])('20 kt from the south with the water towards %s° is %s', (orientationDeg, expected) => {
+    expect(getLevel({ dirDeg: 180 }, {}, orientationDeg)).toBe(expected);
+  });
+
+  test.each([
+    [6, 'go'],
+    [6.1, 'no'],
+  ])('%s kt offshore for SUP is %s', (windKt, expected) => {
+    expect(getLevel({ windKt, dirDeg: 180, swellM: 0 }, { sport: 'sup' }, 0)).toBe(expected);
+  });
+
+  test('offshore wind does not stop surf', () => {
+    expect(getLevel({ windKt: 12, dirDeg: 180 }, { sport: 'surf' }, 0)).toBe('go');
+  });
+
+  test('the offshore stop is skipped without an orientation', () => {
+    expect(computeVerdict(buildHour(), buildActivity(), null).offshore).toBe('skipped');
+  });
+
+  test.each(SPORTS)('thunder stops %s', (sport) => {
+    const verdict = computeVerdict(buildHour({ isThunderNear: true }), buildActivity({ sport }), 0);
+    expect(verdict).toMatchObject({ level: 'no', thunder: 'fail' });
+  });
+});
+
+describe('missing values', () => {
+  test.each(['windKt', 'swellM', 'rainMmH', 'isDay'])('a missing %s gives no verdict', (field) => {
+    expect(getLevel({ [field]: null })).toBe('noData');
+  });
+
+  test('a missing period gives no verdict for surf', () => {
+    expect(getLevel({ windKt: 5, swellPeriodS: null }, { sport: 'surf' })).toBe('noData');
+  });
+
+  test('a failed check outranks a missing value', () => {
+    expect(getLevel({ windKt: 5, swellM: null })).toBe('no');
+  });
+
+  test('a missing value outranks a marginal measure', () => {
+    expect(getLevel({ windKt: 27, swellM: null })).toBe('noData');
+  });
+
+  test('a missing direction gives no verdict when directions are limited', () => {
+    expect(getLevel({ dirDeg: null }, { dirsAllowed: [270] })).toBe('noData');
+  });
+
+  test('a missing direction gives no verdict where the offshore stop applies', () => {
+    expect(getLevel({ dirDeg: null }, {}, 270)).toBe('noData');
+  });
+
+  test('a missing direction is irrelevant when nothing limits it', () => {
+    expect(getLevel({ dirDeg: null })).toBe('go');
+  });
+
+  test('a missing gust and weather code skip their stops', () => {
+    const hour = buildHour({ gustKt: null, isThunderNear: null });
+    expect(computeVerdict(hour, buildActivity(), 270)).toMatchObject({
+      level: 'go',
+      gusts: 'skipped',
+      thunder: 'skipped',
+    });
+  });
+
+  test('hiking needs no swell', () => {
+    expect(getLevel({ swellM: null, swellPeriodS: null }, { sport: 'hiking' })).toBe('go');
+  });
+});
+
+test('widening the ranges of an activity never worsens a verdict', () => {
+  const tenths = (max: number) => fc.integer({ min: 0, max: max * 10 }).map((value) => value / 10);
+  const hours = fc.record({
+    windKt: fc.option(tenths(35)),
+    gustKt: fc.option(tenths(45)),
+    dirDeg: fc.option(tenths(359)),
+    swellM: fc.option(tenths(2.5)),
+    swellPeriodS: fc.option(tenths(12)),
+    rainMmH: fc.option(tenths(3)),
+  });
+  const increments = fc.record({ wind: tenths(8), swell: tenths(1), rain: tenths(2) });
+  const sectors = fc.subarray([...SECTORS_DEG], { minLength: 1 });
+
+  fc.assert(
+    fc.property(
+      hours,
+      fc.constantFrom(...SPORTS),
+      sectors,
+      increments,
+      fc.option(tenths(359)),
+      (hour, sport, dirsAllowed, { wind, swell, rain }, orientationDeg) => {
+        const narrow = buildActivity({ sport, dirsAllowed });
+        const lower = (limit: number | null) => limit && Math.max(0, limit - swell);
+        const wide = buildActivity({
+          sport,
+          windMinKt: Math.max(0, narrow.windMinKt - wind),
+          windMaxKt: narrow.windMaxKt + wind,
+          swellMinM: lower(narrow.swellMinM),
+          swellMaxM: narrow.swellMaxM && narrow.swellMaxM + swell,
+          swellPeriodMinS: lower(narrow.swellPeriodMinS),
+          rainMaxMmH: narrow.rainMaxMmH + rain,
+        });
+        const narrowLevel = getLevel(hour, narrow, orientationDeg);
+        expect(isBetterLevel(narrowLevel, getLevel(hour, wide, orientationDeg))).toBe(false);
+      },
+    ),
+    { seed: 1, numRuns: 2000 },
+  );
+});

@@ -1,0 +1,34 @@
+import type { ForecastHour } from '@/domain/forecast';
+import { computeVerdict } from '@/domain/verdict';
+import { createFormatter } from '@/lib/formatter';
+import { i18n } from '@/lib/i18n';
+import { listVerdictReasons } from '@/lib/verdict-reasons';
+
+import { buildActivity, buildHour } from '../helpers/builders';
+
+function explain(overrides: Partial<ForecastHour>): string {
+  const t = i18n.getFixedT('en');
+  const hour = buildHour(overrides);
+  const activity = buildActivity();
+  const verdict = computeVerdict(hour, activity, 270);
+  const formatter = createFormatter(t, 'en', 'kt');
+  return listVerdictReasons({ verdict, hour, activity, t, formatter })
+    .join(' ')
+    .replaceAll('\u00A0', ' ');
+}
+
+test.each([
+  [{}, 'Everything suits.'],
+  [{ windKt: 13 }, 'Wind is 2 kt under your minimum. Everything else suits.'],
+  [{ windKt: 25.2 }, 'Wind is 0.2 kt over your maximum. Everything else suits.'],
+  [{ gustKt: 38 }, 'Safety stop: gusts of 38 kt pass your limit of 35 kt.'],
+  [{ dirDeg: 90 }, 'Safety stop: the wind blows away from the shore.'],
+  [{ swellM: null }, 'There is no verdict, because the forecast lacks: swell.'],
+  [{ gustKt: null }, 'Everything suits. Not checked: gusts.'],
+  [
+    { windKt: 27, swellM: 2.1 },
+    'Wind is 2 kt over your maximum. Swell is 0.1 m over your maximum. More than one measure is out of range, so it is a No.',
+  ],
+])('%j is explained as "%s"', (hour, expected) => {
+  expect(explain(hour)).toBe(expected);
+});

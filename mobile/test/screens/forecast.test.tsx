@@ -1,0 +1,106 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { DAY_MS } from '@/domain/time';
+import { ServiceError } from '@/services/service-error';
+import { useForecastSelection } from '@/stores/forecast-selection';
+
+import { createConstantForecastProvider } from '../fakes/constant-forecast-provider';
+import { createManualNetworkMonitor } from '../fakes/manual-network-monitor';
+import { buildSpot, TEST_NOW } from '../helpers/builders';
+import { advanceTime, renderApp, type RenderAppOptions } from '../helpers/render-app';
+
+async function renderForecast(options: RenderAppOptions = {}) {
+  const view = await renderApp({ url: '/forecast', spots: [buildSpot()], ...options });
+  await advanceTime(100);
+  return view;
+}
+
+async function press(role: string, name: string | RegExp) {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime(100);
+}
+
+beforeEach(() => useForecastSelection.setState(useForecastSelection.getInitialState()));
+
+test('without spots the tab offers to add one', async () => {
+  await renderForecast({ spots: [] });
+  await press('button', 'Add a spot');
+  expect(screen).toHavePathname('/spot/new');
+});
+
+test('the strip has 12 days', async () => {
+  await renderForecast();
+  expect(screen.getAllByRole('tab', { name: /wind up to/ })).toHaveLength(12);
+});
+
+test("today's rows start at the current hour", async () => {
+  await renderForecast();
+  expect(screen.getAllByTestId('hour-row')[0]).toHaveAccessibleName(/^12:00/);
+});
+
+test('an hour row opens the explanation of its verdict', async () => {
+  await renderForecast();
+  await press('button', /^15:00/);
+  expect(screen.getByText('Tuesday 15:00')).toBeOnTheScreen();
+});
+
+test('the chart reads out the hour under the finger', async () => {
+  await renderForecast();
+  act(() =>
+    fireGestureHandler(getByGestureTestId('wind-chart-pan'), [{ x: 0 }, { x: 0 }, { x: 0 }]),
+  );
+  expect(screen.getByRole('button', { name: '00:00, Go' })).toBeOnTheScreen();
+});
+
+test('a model that does not cover the spot is named', async () => {
+  const forecast = createConstantForecastProvider({}, { uncoveredModels: ['arome'] });
+  await renderForecast({ services: { forecast } });
+  await press('radio', 'AROME');
+  expect(
+    await screen.findByText("AROME doesn't cover this spot. Showing Mixed."),
+  ).toBeOnTheScreen();
+});
+
+test('days past the horizon of a model are marked as Mixed', async () => {
+  const forecast = createConstantForecastProvider(
+    {},
+    {
+      getOverrides: (time, model) =>
+        model === 'arome' && time > TEST_NOW + 2 * DAY_MS ? { windKt: null } : undefined,
+    },
+  );
+  await renderForecast({ services: { forecast }, settings: { defaultModel: 'arome' } });
+  expect(await screen.findAllByRole('tab', { name: /Mixed$/ })).toHaveLength(10);
+});
+
+test('the tab remembers the chosen spot across a restart', async () => {
+  const spots = [buildSpot(), buildSpot({ id: 'spot-2', name: 'La Torche', order: 1 })];
+  const { services, unmount } = await renderForecast({ spots });
+  await press('button', /Change spot/);
+  await press('radio', 'La Torche');
+  unmount();
+  await renderApp({ url: '/forecast', services });
+  expect(screen.getByRole('button', { name: 'La Torche. Change spot' })).toBeOnTheScreen();
+});
+
+test('another time zone is labelled', async () => {
+  const forecast = createConstantForecastProvider({}, { timeZone: 'Pacific/Marquesas' });
+  await renderForecast({ services: { forecast } });
+  expect(screen.getByText(/Times are the spot's \(GMT-9:30\)/)).toBeOnTheScreen();
+});
+
+test('offline with no cache it says "No forecast offline"', async () => {
+  await renderForecast({ services: { network: createManualNetworkMonitor({ isOnline: false }) } });
+  expect(screen.getByText('No forecast offline')).toBeOnTheScreen();
+});
+
+test('a failed download can be retried', async () => {
+  const forecast = createConstantForecastProvider();
+  jest
+    .spyOn(forecast, 'fetchWeather')
+    .mockRejectedValueOnce(new ServiceError('timeout', 'Timeout'));
+  await renderForecast({ services: { forecast } });
+  await press('button', 'Retry');
+  expect(screen.getByText('Hour by hour')).toBeOnTheScreen();
+});

@@ -1,0 +1,115 @@
+import { fireEvent, screen, within } from 'expo-router/testing-library';
+
+import * as spotConditions from '@/components/spots/spot-conditions';
+import { HOUR_MS } from '@/domain/time';
+
+import {
+  createConstantForecastProvider,
+  type HourConditions,
+} from '../fakes/constant-forecast-provider';
+import { createMemoryStorage } from '../fakes/memory-storage';
+import { buildSpot, TEST_NOW } from '../helpers/builders';
+import { advanceTime, renderApp } from '../helpers/render-app';
+
+const THREE_SPOTS = ['A', 'B', 'C'].map((name, order) =>
+  buildSpot({ id: name, name, order, lat: 47 + order }),
+);
+
+/** Renders one spot whose weather is 5 kt until `hourOffset` hours from now, then `later`. */
+function renderChangingWeather(hourOffset: number, later: Partial<HourConditions>) {
+  const forecast = createConstantForecastProvider(
+    { windKt: 5 },
+    { getOverrides: (time) => (time >= TEST_NOW + hourOffset * HOUR_MS ? later : undefined) },
+  );
+  return renderApp({ spots: [buildSpot()], services: { forecast } });
+}
+
+function listCardNames() {
+  return screen
+    .getAllByTestId('spot-card')
+    .map((card) => within(card).getByText(/^[ABC]$/).children[0]);
+}
+
+test('a later Go hour is given with its time', async () => {
+  await renderChangingWeather(2, { windKt: 20 });
+  expect(await screen.findByText('Kitesurf · Go at 14:00')).toBeOnTheScreen();
+});
+
+test('a Go beyond the next two hours is not shown', async () => {
+  await renderChangingWeather(3, { windKt: 20 });
+  expect(await screen.findByText('Kitesurf · No')).toBeOnTheScreen();
+});
+
+test('the verdict moves on with the clock', async () => {
+  await renderChangingWeather(3, { windKt: 20 });
+  await screen.findByText('Kitesurf · No');
+  await advanceTime(HOUR_MS);
+  expect(await screen.findByText('Kitesurf · Go at 15:00')).toBeOnTheScreen();
+});
+
+test('a safety stop within the next hours is named on the card', async () => {
+  await renderChangingWeather(2, { windKt: 20, gustKt: 38 });
+  expect(await screen.findByText('Gusts of 38 kt from 14:00')).toBeOnTheScreen();
+});
+
+test('a spot without an orientation links to its form', async () => {
+  await renderApp({ spots: [buildSpot({ orientationDeg: null })] });
+  fireEvent.press(await screen.findByRole('button', { name: /Offshore wind is not checked/ }));
+  await advanceTime(0);
+  expect(screen).toHavePathname('/spot/spot-1');
+});
+
+test('one tap marks a spot without a sea forecast as flat water', async () => {
+  const forecast = { ...createConstantForecastProvider(), fetchMarine: async () => null };
+  await renderApp({ spots: [buildSpot()], services: { forecast } });
+  fireEvent.press(await screen.findByRole('button', { name: "Yes, it's flat" }));
+  expect(await screen.findByText('Kitesurf · Go')).toBeOnTheScreen();
+});
+
+test('a chip opens the explanation of its verdict', async () => {
+  const forecast = createConstantForecastProvider({ windKt: 13 });
+  await renderApp({ spots: [buildSpot()], services: { forecast } });
+  fireEvent.press(await screen.findByRole('button', { name: 'Kitesurf · Marginal' }));
+  expect(screen.getByText(/Wind is 2 kt under your minimum/)).toBeOnTheScreen();
+});
+
+test('starring a spot lists it first', async () => {
+  await renderApp({ spots: THREE_SPOTS });
+  fireEvent.press(screen.getByRole('button', { name: 'Add B to favourites' }));
+  await advanceTime(100);
+  expect(listCardNames()).toEqual(['B', 'A', 'C']);
+});
+
+test('starring a spot re-renders no other card', async () => {
+  const renderSpy = jest.spyOn(spotConditions, 'SpotConditions');
+  const spots = THREE_SPOTS.map((spot) => ({ ...spot, isFlatWater: spot.id === 'B' }));
+  await renderApp({ spots });
+  await advanceTime(1000);
+  expect(renderSpy).toHaveBeenCalled();
+  renderSpy.mockClear();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Add B to favourites' }));
+  await advanceTime(1000);
+
+  const otherCardRenders = renderSpy.mock.calls.filter(([props]) => !props.isFlatWater);
+  expect(otherCardRenders).toEqual([]);
+  renderSpy.mockRestore();
+});
+
+test('the move up action reorders a spot', async () => {
+  await renderApp({ spots: THREE_SPOTS });
+  fireEvent(screen.getByRole('button', { name: 'C' }), 'accessibilityAction', {
+    nativeEvent: { actionName: 'moveUp' },
+  });
+  await advanceTime(100);
+  expect(listCardNames()).toEqual(['A', 'C', 'B']);
+});
+
+test('unreadable spots are reported', async () => {
+  const storage = createMemoryStorage();
+  const { unmount } = await renderApp({ services: { storage } });
+  unmount();
+  await storage.setItem('data:spots', '{"version":1,"data":[{');
+  await renderApp({ services: { storage } });
+  expect(screen.getByText(/Your saved spots could not be read/)).toBeOnTheScreen();
+});
