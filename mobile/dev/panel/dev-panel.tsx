@@ -27,7 +27,7 @@ const MODE_OPTIONS: Record<string, ServiceMode> = {
   Normal: 'normal',
   [`Slow (${SLOW_DELAY_MS / 1000} s)`]: 'slow',
   Failing: 'failing',
-  'Slow, fails once': 'slowFailingOnce',
+  'Slow, 1 error': 'slowFailingOnce',
 };
 
 const WEATHER_OPTIONS: Record<string, DevState['constantWeather']> = {
@@ -92,7 +92,7 @@ export function DevPanel({ onClose }: { onClose: () => void }) {
               onChange={(constantWeather) => devStore.setState({ constantWeather })}
             />
             <AppText variant="caption" color="textSecondary">
-              Changes apply to the next request. Pull to refresh to send one.
+              Changes apply to the next request: a refresh, another model or a new spot.
             </AppText>
           </Card>
           <Card title="Location">

@@ -1,0 +1,59 @@
+import { expect, type Page } from '@playwright/test';
+
+import type { Activity } from '@/domain/activity';
+import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
+import type { Spot } from '@/domain/spot';
+
+import { DEV_STATE_KEY, type DevState } from '../../dev/dev-state';
+
+interface OpenAppOptions {
+  url?: string;
+  spots?: Spot[];
+  activities?: Activity[];
+  settings?: Partial<Settings>;
+  devState?: Partial<DevState>;
+}
+
+function encodeDevState(state: Partial<DevState>): string {
+  return JSON.stringify({ state, version: 0 });
+}
+
+/** Opens the app with the disclaimer accepted. A reload keeps what the app has stored since. */
+export async function openApp(page: Page, options: OpenAppOptions = {}): Promise<void> {
+  const { url = '/', spots, activities, devState = {} } = options;
+  const settings = {
+    ...DEFAULT_SETTINGS,
+    tutorialDone: true,
+    disclaimerAccepted: true,
+    ...options.settings,
+  };
+  const items: Record<string, string> = { [DEV_STATE_KEY]: encodeDevState(devState) };
+  for (const [name, data] of Object.entries({ spots, activities, settings })) {
+    if (data) items[`data:${name}`] = JSON.stringify({ version: 1, data });
+  }
+  await page.addInitScript((initialItems) => {
+    if (localStorage.length > 0) return;
+    for (const [key, value] of Object.entries(initialItems)) localStorage.setItem(key, value);
+  }, items);
+  await page.goto(url);
+}
+
+/** Starts the app again on its first screen. `devState`, if given, replaces the stored one. */
+export async function restartApp(page: Page, devState?: Partial<DevState>): Promise<void> {
+  if (devState) {
+    await page.evaluate(({ key, value }) => localStorage.setItem(key, value), {
+      key: DEV_STATE_KEY,
+      value: encodeDevState(devState),
+    });
+  }
+  await page.goto('/');
+}
+
+/** Waits until `spotCount` spots each have a stored weather entry and a stored marine entry. */
+export async function waitForCachedForecasts(page: Page, spotCount: number): Promise<void> {
+  const countEntries = () =>
+    page.evaluate(
+      () => Object.keys(localStorage).filter((key) => key.startsWith('cache:forecast:')).length,
+    );
+  await expect.poll(countEntries).toBe(2 * spotCount);
+}

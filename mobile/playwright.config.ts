@@ -1,0 +1,3 @@
+import { createBrowserConfig } from './e2e/support/browser-config';
+
+export default createBrowserConfig({ suiteName: 'app', defaultPort: 4173 });
