@@ -117,7 +117,7 @@ export function RangeFields({ minName, maxName }: RangeFieldsProps) {
 }
 
 const styles = StyleSheet.create({
-  field: { gap: SPACING.xs, paddingVertical: SPACING.xs },
+  field: { gap: SPACING.xs, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -14,8 +14,8 @@ import { ReasonsPicture, VerdictPicture } from './verdict-pictures';
 export const CARD_NAMES = ['verdict', 'reasons', 'models', 'privacy', 'disclaimer'] as const;
 type CardName = (typeof CARD_NAMES)[number];
 
-/** Room for the longest title and text on a narrow phone, at the default text size. */
-const TEXT_HEIGHT = 230;
+/** Room for the title and text at the default text size. Longer text scrolls. */
+const TEXT_HEIGHT = 210;
 const MIN_HERO_HEIGHT = 160;
 
 interface TutorialCardProps {

@@ -7,9 +7,9 @@ import { HERO_GRADIENT, ON_HERO_COLOR, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 
 const PICTURE_WIDTH = 310;
-const WAVES_HEIGHT_RATIO = 0.18;
+const WAVES_HEIGHT_RATIO = 0.2;
 
-const BREEZE_PATH = 'M18 34q60-16 120-2M236 14q64-16 130-2M40 290q46-14 92-2M272 304q50-16 100-3';
+const BREEZE_PATH = 'M18 44q60-16 120-2M236 24q64-16 130-2M40 290q46-14 92-2M272 304q50-16 100-3';
 /** Each wave starts and ends at the same height and slope, so that adjacent cards join up. */
 const BACK_WAVE_PATH = 'M0 14Q49 -6 97.5 14T195 14T292.5 14T390 14V80H0Z';
 const MIDDLE_WAVE_PATH = 'M0 34Q49 52 97.5 34T195 34T292.5 34T390 34V80H0Z';
@@ -57,11 +57,13 @@ export function TutorialHero({ width, height, children }: TutorialHeroProps) {
           {children}
         </View>
       </View>
-      <Svg width="100%" height={wavesHeight} viewBox="0 0 390 80" preserveAspectRatio="none">
-        <Path d={BACK_WAVE_PATH} fill={ON_HERO_COLOR} opacity={0.2} />
-        <Path d={MIDDLE_WAVE_PATH} fill={ON_HERO_COLOR} opacity={0.25} />
-        <Path d={FRONT_WAVE_PATH} fill={colors.card} />
-      </Svg>
+      <View>
+        <Svg width="100%" height={wavesHeight} viewBox="0 0 390 80" preserveAspectRatio="none">
+          <Path d={BACK_WAVE_PATH} fill={ON_HERO_COLOR} opacity={0.2} />
+          <Path d={MIDDLE_WAVE_PATH} fill={ON_HERO_COLOR} opacity={0.25} />
+          <Path d={FRONT_WAVE_PATH} fill={colors.card} />
+        </Svg>
+      </View>
     </View>
   );
 }

@@ -16,6 +16,8 @@ import { CARD_NAMES, TutorialCard } from './tutorial-card';
 const LAST_INDEX = CARD_NAMES.length - 1;
 /** A shorter horizontal drag is left to the card's vertical scrolling. */
 const SWIPE_THRESHOLD = 10;
+/** The release velocity is projected this far ahead to choose the card. */
+const SNAP_MOMENTUM_S = 0.15;
 
 interface TutorialProps {
   /** Replaces the page dots and Next on the last card, which is the disclaimer. */
@@ -45,7 +47,7 @@ export function Tutorial({ lastCardFooter }: TutorialProps) {
           Shorecall
         </HeroText>
         {!isLastCard && (
-          <Touchable label={t('tutorial.skip')} onPress={() => showCard(LAST_INDEX)}>
+          <Touchable role="button" label={t('tutorial.skip')} onPress={() => showCard(LAST_INDEX)}>
             <HeroText variant="action" isCentered isDense>
               {t('tutorial.skip')}
             </HeroText>
@@ -61,6 +63,9 @@ export function Tutorial({ lastCardFooter }: TutorialProps) {
           data={[...CARD_NAMES]}
           loop={false}
           overscrollEnabled={false}
+          // The default 'page' mode springs back from any drag that ends at rest.
+          snapMode="nearest"
+          snapMomentum={SNAP_MOMENTUM_S}
           itemSize={width}
           style={{ width, height: cardHeight }}
           onConfigurePanGesture={(gesture) =>
@@ -115,6 +120,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: SPACING.xl,
+    // Overlaps the cards, so that pixel rounding leaves no gap.
+    marginBottom: -1,
     backgroundColor: HERO_GRADIENT[0],
   },
   wordmark: { flex: 1, paddingVertical: SPACING.md },

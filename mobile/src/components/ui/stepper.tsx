@@ -71,6 +71,7 @@ function StepButton({ icon, label, onStep }: StepButtonProps) {
 
   return (
     <Touchable
+      role="button"
       label={label}
       delayLongPress={REPEAT_DELAY_MS}
       onPress={onStep}

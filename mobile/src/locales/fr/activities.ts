@@ -52,11 +52,11 @@ export const activities: typeof english = {
     outOfRange: 'Saisissez un nombre entre 0 et {{limit}}.',
     aboveMaximum: 'Le minimum ne peut pas dépasser le maximum.',
     noDirection: 'Gardez au moins une direction.',
-    form: 'Pas encore enregistré : corrigez ce qui est en rouge.',
+    form: 'Pas encore enregistré : corrigez ce qui est en rouge.',
   },
   deletion: {
     action: 'Supprimer l’activité',
-    title: 'Supprimer {{name}} ?',
+    title: 'Supprimer {{name}} ?',
     message: 'Ses conditions seront perdues et ses verdicts disparaîtront de tous vos spots.',
   },
 };

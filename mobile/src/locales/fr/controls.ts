@@ -1,6 +1,6 @@
 import type { controls as english } from '../en/controls';
 
 export const controls: typeof english = {
-  stepper: { decrease: 'Diminuer : {{label}}', increase: 'Augmenter : {{label}}' },
+  stepper: { decrease: 'Diminuer : {{label}}', increase: 'Augmenter : {{label}}' },
   rose: { centre: 'secteur', sector: 'Secteur {{direction}}' },
 };

@@ -10,23 +10,23 @@ export const tutorial: typeof english = {
   cards: {
     verdict: {
       title: 'Sachez quand y aller',
-      text: 'Réglez le vent et la houle que vous aimez. Chaque spot reçoit une réponse claire pour chaque sport : Go, Limite ou Non.',
+      text: 'Réglez le vent et la houle que vous aimez. Chaque spot reçoit une réponse claire pour chaque sport : Go, Limite ou Non.',
     },
     reasons: {
       title: 'Comprenez pourquoi',
-      text: 'Touchez un verdict pour voir ce qui passe et ce qui bloque. Fortes rafales, vent de terre ou orage : c’est Non.',
+      text: 'Touchez un verdict pour voir ce qui passe et ce qui bloque. Fortes rafales, vent de terre ou orage : c’est Non.',
     },
     models: {
       title: '12 jours, cinq modèles',
       text: 'Anticipez heure par heure. Mixte choisit le meilleur modèle pour votre spot, et les quatre autres sont à portée de doigt.',
     },
     privacy: {
-      title: 'Vos spots restent à vous',
-      text: 'Ni compte ni pistage. Vos spots et vos données restent sur ce téléphone : des coordonnées arrondies suffisent aux prévisions.',
+      title: 'Vos spots sont à vous',
+      text: 'Ni compte ni pistage. Vos spots et vos données restent sur ce téléphone : des coordonnées arrondies suffisent aux prévisions.',
     },
     disclaimer: {
       title: 'À vous de décider',
-      text: 'Les conseils de Shorecall reposent sur des modèles météo et des observations de pratiquants, qui peuvent se tromper. Vérifiez toujours les conditions sur place : vous êtes responsable de votre sécurité.',
+      text: 'Shorecall s’appuie sur des modèles météo et des observations, parfois faux. Vérifiez toujours les conditions sur place : vous êtes responsable de votre sécurité.',
     },
   },
   pictures: {
