@@ -76,7 +76,7 @@ module.exports = defineConfig([
         'error',
         {
           selector:
-            'JSXOpeningElement[name.name=/^(Pressable|Touchable.*)$/]' +
+            'JSXOpeningElement[name.name=/^(Pressable|Touchable.+)$/]' +
             ':not(:has(> JSXAttribute[name.name=/^(role|accessibilityRole|accessible)$/]))' +
             ':not(:has(> JSXSpreadAttribute))',
           message: 'A pressable element requires accessibilityRole, or accessible={false}.',
