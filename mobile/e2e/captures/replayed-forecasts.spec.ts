@@ -27,7 +27,8 @@ test('the card of 47.65, −2.76 shows the captured wind and swell', async ({ pa
   await addSite(page, COAST_SITE, ['Sailing'], NOON_INDEX);
 
   const card = getSpotCard(page, COAST_SITE.name);
-  const windKt = Math.round(windsKmh![rowIndex]! / KMH_PER_KNOT);
+  // The server converts to knots with one decimal, and the card rounds that.
+  const windKt = Math.round(Number((windsKmh![rowIndex]! / KMH_PER_KNOT).toFixed(1)));
   await expect(card).toContainText(new RegExp(`${COAST_SITE.name}${windKt}\\s*kt`));
   await expect(card).toContainText(`${Number(swellsM![rowIndex]!.toFixed(1))} m`);
 });
