@@ -12,7 +12,7 @@ export const common: typeof english = {
     save: 'Enregistrer',
     moveUp: 'Monter',
     moveDown: 'Descendre',
-    about: 'À propos : {{title}}',
+    about: 'À propos : {{title}}',
     gotIt: 'Compris',
   },
   tabs: { spots: 'Spots', forecast: 'Prévisions', more: 'Plus' },
@@ -73,7 +73,7 @@ export const common: typeof english = {
     days_other: 'il y a {{count}} jours',
   },
   discard: {
-    title: 'Abandonner vos modifications ?',
+    title: 'Abandonner vos modifications ?',
     message: 'Ce que vous avez saisi n’a pas été enregistré.',
     confirm: 'Abandonner',
     cancel: 'Continuer la saisie',
@@ -89,7 +89,7 @@ export const common: typeof english = {
     setAside:
       'Impossible de lire vos {{collection}}. Une copie reste sur ce téléphone et vos autres données sont intactes.',
     locked:
-      'Impossible d’ouvrir vos {{collection}} : leurs modifications ne sont pas enregistrées. Relancez ou mettez à jour Shorecall.',
+      'Impossible d’ouvrir vos {{collection}} : leurs modifications ne sont pas enregistrées. Relancez ou mettez à jour Shorecall.',
     writeFailed:
       'Impossible d’enregistrer vos {{collection}}. Libérez de l’espace sur votre téléphone, puis réessayez.',
   },

@@ -16,11 +16,11 @@ export const forecast: typeof english = {
   freshness: {
     offline: 'Vous êtes hors ligne.',
     failed: 'Actualisation impossible.',
-    lastUpdated: 'Dernière mise à jour : {{time}}, {{age}}.',
+    lastUpdated: 'Dernière mise à jour : {{time}}, {{age}}.',
     updated: 'Actualisé {{time}}',
   },
   sea: {
-    absent: 'Pas de prévision de mer ici. Est-ce de l’eau plate ?',
+    absent: 'Pas de prévision de mer ici. Est-ce de l’eau plate ?',
     confirmFlat: 'Oui, eau plate',
     failed: 'La prévision de mer ne s’est pas chargée.',
   },
@@ -66,7 +66,7 @@ export const forecast: typeof english = {
   },
   credits: {
     warning: 'Les prévisions peuvent se tromper. Vérifiez sur place.',
-    provider: 'Données météo : Open-Meteo.com',
+    provider: 'Données météo : Open-Meteo.com',
     title: 'Sources',
     weather:
       'Les prévisions viennent, via Open-Meteo, de Météo-France (AROME, ARPEGE), de l’ECMWF, de la NOAA (GFS) et, en Mixte, d’autres services nationaux comme le DWD, le KNMI, MET Norway et le Met Office (CC BY-SA).',

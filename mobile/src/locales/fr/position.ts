@@ -27,7 +27,7 @@ export const position: typeof english = {
   },
   problems: {
     noDigits: 'Il manque le nombre.',
-    ambiguous: 'Une coordonnée ou deux ? Écrivez 47,65 pour une, ou 47 ; 65 pour deux.',
+    ambiguous: 'Une coordonnée ou deux ? Écrivez 47,65 pour une, ou 47 ; 65 pour deux.',
     pair: 'Ce sont deux coordonnées. Mettez-en une par champ.',
     signAndHemisphere: 'Utilisez un signe ou une lettre, pas les deux.',
     minutesOutOfRange: 'Les minutes et les secondes doivent être inférieures à 60.',

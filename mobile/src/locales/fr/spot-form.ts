@@ -30,7 +30,7 @@ export const spotForm: typeof english = {
   },
   delete: {
     action: 'Supprimer le spot',
-    title: 'Supprimer {{name}} ?',
+    title: 'Supprimer {{name}} ?',
     message: 'Le spot et ses prévisions enregistrées seront retirés de ce téléphone.',
   },
   limit: {
