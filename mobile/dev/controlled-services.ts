@@ -2,6 +2,7 @@
 import type { ForecastProvider } from '@/services/forecast-provider';
 import type { LocationProvider } from '@/services/location-provider';
 import type { NetworkMonitor } from '@/services/network-monitor';
+import type { ReportsApi } from '@/services/reports-api';
 
 import { createConstantForecastProvider } from '../test/fakes/constant-forecast-provider';
 import { callService } from './call-service';
@@ -17,6 +18,34 @@ export function controlForecast(provider: ForecastProvider): ForecastProvider {
     fetchWeather: (...args) => callService('weather', () => selectProvider().fetchWeather(...args)),
     fetchMarine: (...args) => callService('marine', () => selectProvider().fetchMarine(...args)),
     prioritizePosition: (position) => provider.prioritizePosition(position),
+  };
+}
+
+export function controlReports(api: ReportsApi): ReportsApi {
+  return {
+    listReports: (...args) => callService('reports', () => api.listReports(...args)),
+    postReport: (...args) => callService('reports', () => api.postReport(...args)),
+
+    /** The live connection is down while the app is offline or the service has a fault. */
+    subscribeToReports(area, listener) {
+      let unsubscribeFromApi: (() => void) | undefined;
+      function updateSubscription(): void {
+        const { isOffline, serviceModes } = devStore.getState();
+        if (!isOffline && (serviceModes.reports ?? 'normal') === 'normal') {
+          unsubscribeFromApi ??= api.subscribeToReports(area, listener);
+          return;
+        }
+        unsubscribeFromApi?.();
+        unsubscribeFromApi = undefined;
+        listener.onLiveChange(false);
+      }
+      const unsubscribeFromStore = devStore.subscribe(updateSubscription);
+      updateSubscription();
+      return () => {
+        unsubscribeFromStore();
+        unsubscribeFromApi?.();
+      };
+    },
   };
 }
 

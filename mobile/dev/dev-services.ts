@@ -4,8 +4,14 @@ import { createForecastProvider } from '@/api/forecast-provider';
 import type { Services } from '@/services/services';
 
 import { createFakeForecastProvider } from '../test/fakes/fake-forecast-provider';
-import { controlForecast, controlLocation, controlNetwork } from './controlled-services';
+import {
+  controlForecast,
+  controlLocation,
+  controlNetwork,
+  controlReports,
+} from './controlled-services';
 import { browserServices } from './stand-ins/browser-services';
+import { createMemoryReportsApi } from './stand-ins/memory-reports-api';
 
 type DeviceServicesModule = typeof import('@/device/device-services');
 
@@ -28,6 +34,7 @@ export const isForecastLive = Boolean(forecastApiUrl && marineApiUrl);
 export const devServices: Services = {
   ...platformServices,
   forecast: controlForecast(forecast),
+  reports: controlReports(createMemoryReportsApi()),
   network: controlNetwork(platformServices.network),
   location: controlLocation(platformServices.location),
 };

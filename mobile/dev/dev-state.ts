@@ -11,6 +11,7 @@ export const SLOW_DELAY_MS = 8_000;
 export const REMOTE_SERVICE_LABELS = {
   weather: 'Weather forecast',
   marine: 'Marine forecast',
+  reports: 'Reports',
 };
 export type RemoteService = keyof typeof REMOTE_SERVICE_LABELS;
 

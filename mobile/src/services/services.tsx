@@ -7,10 +7,12 @@ import type { KeyValueStorage } from './key-value-storage';
 import type { LocationProvider } from './location-provider';
 import type { MapViewProps } from './map-view';
 import type { NetworkMonitor } from './network-monitor';
+import type { ReportsApi } from './reports-api';
 
 /** Everything outside the app's own code. Each entry point supplies its own implementations. */
 export interface Services {
   forecast: ForecastProvider;
+  reports: ReportsApi;
   storage: KeyValueStorage;
   network: NetworkMonitor;
   location: LocationProvider;

@@ -13,6 +13,7 @@ import { usePendingConfirmation } from '@/stores/confirmation';
 import { settingsCollection } from '@/stores/settings';
 import { spotCollection } from '@/stores/spots';
 
+import { createMemoryReportsApi } from '../../dev/stand-ins/memory-reports-api';
 import { createConstantForecastProvider } from '../fakes/constant-forecast-provider';
 import { createFixedLocationProvider } from '../fakes/fixed-location-provider';
 import { createManualNetworkMonitor } from '../fakes/manual-network-monitor';
@@ -37,6 +38,7 @@ export interface RenderAppOptions {
 export function createTestServices(overrides: Partial<Services> = {}): Services {
   return {
     forecast: createConstantForecastProvider(),
+    reports: createMemoryReportsApi(),
     storage: createMemoryStorage(),
     network: createManualNetworkMonitor(),
     location: createFixedLocationProvider(),
