@@ -22,6 +22,8 @@ def main() -> None:
     # The reloader runs the application in a subprocess, which reads these variables.
     os.environ["DATABASE_URL"] = str(settings.database_url)
     os.environ["REDIS_URL"] = str(settings.redis_url)
+    # The app's browser preview is served from another origin.
+    os.environ.setdefault("CORS_ORIGINS", '["*"]')
     uvicorn.run(
         "shorecall_server.app:create_app",
         factory=True,

@@ -4,6 +4,7 @@ from alembic import context
 from sqlalchemy import NullPool, create_engine
 
 from shorecall_server.database import Base
+from shorecall_server.reports import models  # noqa: F401 (registers the tables on Base)
 from shorecall_server.settings import DatabaseSettings
 
 database_url = context.config.attributes.get("database_url") or str(DatabaseSettings().database_url)

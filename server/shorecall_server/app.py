@@ -3,11 +3,17 @@ from contextlib import asynccontextmanager
 from importlib.metadata import version
 
 from fastapi import FastAPI
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+from starlette.middleware.cors import CORSMiddleware
 
 from shorecall_server import health
 from shorecall_server.database import create_database_engine
+from shorecall_server.errors import add_error_handler
 from shorecall_server.redis_client import create_redis_client
+from shorecall_server.reports import endpoints as report_endpoints
 from shorecall_server.settings import Settings
+
+MAX_BODY_BYTES = 4096
 
 
 def create_app(settings: Settings | None = None) -> FastAPI:
@@ -24,5 +30,16 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app = FastAPI(
         title="Shorecall API", version=version("shorecall-server"), lifespan=manage_connections
     )
+    app.state.settings = settings
+    add_error_handler(app)
+    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
+    if settings.cors_origins:
+        app.add_middleware(
+            CORSMiddleware,
+            allow_origins=settings.cors_origins,
+            allow_methods=["GET", "POST"],
+            expose_headers=["Retry-After"],
+        )
+    app.include_router(report_endpoints.router)
     app.include_router(health.router)
     return app

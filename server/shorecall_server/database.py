@@ -1,4 +1,7 @@
-from sqlalchemy import Engine, MetaData, create_engine
+from datetime import UTC, datetime
+
+from sqlalchemy import Dialect, Engine, MetaData, TypeDecorator, create_engine
+from sqlalchemy.dialects.mysql import DATETIME
 from sqlalchemy.orm import DeclarativeBase
 
 POOL_SIZE = 10
@@ -16,6 +19,19 @@ class Base(DeclarativeBase):
             "fk": "fk_%(table_name)s_%(column_0_N_name)s",
         }
     )
+
+
+class UtcDateTime(TypeDecorator[datetime]):
+    """An aware datetime, stored as UTC with millisecond precision."""
+
+    impl = DATETIME(fsp=3)
+    cache_ok = True
+
+    def process_bind_param(self, value: datetime | None, dialect: Dialect) -> datetime | None:
+        return value and value.astimezone(UTC).replace(tzinfo=None)
+
+    def process_result_value(self, value: datetime | None, dialect: Dialect) -> datetime | None:
+        return value and value.replace(tzinfo=UTC)
 
 
 def create_database_engine(database_url: str) -> Engine:

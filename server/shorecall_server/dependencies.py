@@ -6,6 +6,8 @@ from fastapi import Depends, Request
 from redis import Redis
 from sqlalchemy import Engine
 
+from shorecall_server.settings import Settings
+
 
 async def get_engine(request: Request) -> Engine:
     engine: Engine = request.state.engine
@@ -17,5 +19,11 @@ async def get_redis_client(request: Request) -> Redis:
     return redis_client
 
 
+async def get_settings(request: Request) -> Settings:
+    settings: Settings = request.app.state.settings
+    return settings
+
+
+SettingsDependency = Annotated[Settings, Depends(get_settings)]
 EngineDependency = Annotated[Engine, Depends(get_engine)]
 RedisDependency = Annotated[Redis, Depends(get_redis_client)]

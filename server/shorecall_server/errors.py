@@ -1,0 +1,72 @@
+"""The mapping from exceptions to HTTP error responses."""
+
+import logging
+from http import HTTPStatus
+from typing import Any
+
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from pydantic import BaseModel
+from sqlalchemy.exc import DBAPIError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+
+logger = logging.getLogger(__name__)
+
+
+class RateLimitError(Exception):
+    def __init__(self, limit_description: str, retry_after_seconds: int) -> None:
+        super().__init__(f"The limit is {limit_description}.")
+        self.retry_after_seconds = retry_after_seconds
+
+
+class FieldError(BaseModel):
+    loc: list[str | int]
+    msg: str
+    type: str
+
+
+class ErrorBody(BaseModel):
+    detail: str | list[FieldError]
+
+
+# Declaring 4XX removes FastAPI's default 422 response from the OpenAPI document.
+ERROR_RESPONSES: dict[int | str, dict[str, Any]] = {
+    400: {"model": ErrorBody, "description": "`detail` names each invalid field."},
+    "4XX": {"model": ErrorBody, "description": "The request is rejected."},
+    503: {"model": ErrorBody, "description": "MySQL is unavailable."},
+}
+RATE_LIMIT_RESPONSE: dict[int | str, dict[str, Any]] = {
+    429: {
+        "model": ErrorBody,
+        "description": "A rate limit is exceeded.",
+        "headers": {"Retry-After": {"description": "Seconds.", "schema": {"type": "integer"}}},
+    }
+}
+
+
+def add_error_handler(app: FastAPI) -> None:
+    for error_class in (RequestValidationError, RateLimitError, DBAPIError, PoolTimeoutError):
+        app.add_exception_handler(error_class, handle_error)
+
+
+async def handle_error(_request: Request, error: Exception) -> JSONResponse:
+    match error:
+        case RequestValidationError():
+            # FieldError omits the rejected input: NaN and lone surrogates are not serializable.
+            field_errors = [FieldError.model_validate(item) for item in error.errors()]
+            return _create_response(HTTPStatus.BAD_REQUEST, field_errors)
+        case RateLimitError():
+            response = _create_response(HTTPStatus.TOO_MANY_REQUESTS, str(error))
+            response.headers["Retry-After"] = str(error.retry_after_seconds)
+            return response
+        case _:
+            # The message of a database error can quote a comment or a spot key.
+            cause = error.orig if isinstance(error, DBAPIError) else None
+            error_code = cause.args[0] if cause and cause.args else None
+            logger.warning("MySQL request failed: %s, code %s", type(error).__name__, error_code)
+            return _create_response(HTTPStatus.SERVICE_UNAVAILABLE, "The database is unavailable.")
+
+
+def _create_response(status: HTTPStatus, detail: str | list[FieldError]) -> JSONResponse:
+    return JSONResponse(ErrorBody(detail=detail).model_dump(), status)

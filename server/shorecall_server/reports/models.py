@@ -1,0 +1,39 @@
+from datetime import datetime
+
+from sqlalchemy import BigInteger, Double, Index, SmallInteger, String
+from sqlalchemy.orm import Mapped, mapped_column
+
+from shorecall_server.database import Base, UtcDateTime
+from shorecall_server.reports.schemas import MAX_COMMENT_LENGTH
+
+TABLE_OPTIONS = {"mysql_charset": "utf8mb4", "mysql_collate": "utf8mb4_bin"}
+
+
+class ReportRecord(Base):
+    __tablename__ = "reports"
+    __table_args__ = (Index(None, "cell", "created_at", "spot_key"), TABLE_OPTIONS)
+
+    id: Mapped[int] = mapped_column(BigInteger, primary_key=True)
+    spot_key: Mapped[str] = mapped_column(String(16))
+    # The result of geo.compute_cell for spot_key.
+    cell: Mapped[int]
+    wind_kt: Mapped[float] = mapped_column(Double)
+    gust_kt: Mapped[float] = mapped_column(Double)
+    dir_deg: Mapped[float] = mapped_column(Double)
+    sea_state: Mapped[str] = mapped_column(String(6))
+    current_feel: Mapped[int] = mapped_column(SmallInteger)
+    comment: Mapped[str] = mapped_column(String(MAX_COMMENT_LENGTH))
+    created_at: Mapped[datetime] = mapped_column(UtcDateTime, index=True)
+
+
+class RateLimitRecord(Base):
+    """The number of accepted posts in a window that ends at `expires_at`."""
+
+    __tablename__ = "rate_limits"
+    __table_args__ = TABLE_OPTIONS
+
+    # "address:<hash>" or "device:<hash>". Every transaction locks rows in ascending key order,
+    # which prevents deadlocks. An index on expires_at would let a DELETE use another order.
+    counter_key: Mapped[str] = mapped_column(String(72), primary_key=True)
+    post_count: Mapped[int]
+    expires_at: Mapped[datetime] = mapped_column(UtcDateTime)

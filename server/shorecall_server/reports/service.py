@@ -1,0 +1,76 @@
+from collections.abc import Iterable
+from datetime import UTC, datetime, timedelta
+
+from sqlalchemy import Connection, Engine
+
+from shorecall_server.reports import rate_limits, repository
+from shorecall_server.reports.geo import Position, SearchArea
+from shorecall_server.reports.schemas import Report, ReportCreate
+from shorecall_server.settings import Settings
+
+MAX_REPORT_AGE = timedelta(hours=3)
+MAX_REPORT_COUNT = 200
+
+
+def get_current_time() -> datetime:
+    """Return the time truncated to milliseconds, the precision of MySQL columns and clients."""
+    now = datetime.now(UTC)
+    return now.replace(microsecond=now.microsecond // 1000 * 1000)
+
+
+def create_report(engine: Engine, draft: ReportCreate, address: str, settings: Settings) -> Report:
+    """Commit the report and its rate-limit counters in one transaction."""
+    limits = rate_limits.list_rate_limits(draft, address, settings)
+    with engine.connect() as connection:
+        now = get_current_time()
+        rate_limits.count_post(connection, limits, now)
+        report = repository.insert_report(connection, draft, now)
+        connection.commit()
+    return report
+
+
+def list_reports(engine: Engine, area: SearchArea, since: datetime | None) -> list[Report]:
+    """Return at most MAX_REPORT_COUNT unexpired reports in `area`, newest first."""
+    now = get_current_time()
+    oldest_time = now - MAX_REPORT_AGE
+    # The upper bound prevents an overflow when a time in year 9999 is converted to UTC.
+    since = min(max(since or oldest_time, oldest_time), now + MAX_REPORT_AGE)
+    with engine.connect() as connection:
+        reports = repository.list_reports_in_cells(
+            connection, area.cells, since, limit=MAX_REPORT_COUNT + 1
+        )
+        if len(reports) > MAX_REPORT_COUNT:
+            return _list_reports_in_busy_area(connection, area, since)
+    return _sort_newest_first(report for report in reports if area.contains(report.spot_key))
+
+
+def delete_expired_rows(engine: Engine) -> int:
+    """Delete expired reports and rate-limit counters. Return the row count."""
+    now = get_current_time()
+    return repository.delete_expired_rows(engine, report_cutoff=now - MAX_REPORT_AGE, now=now)
+
+
+def _list_reports_in_busy_area(
+    connection: Connection, area: SearchArea, since: datetime
+) -> list[Report]:
+    """Select the newest report of each requested spot, then of each spot key, then the rest."""
+    newest_per_center: dict[Position, Report] = {}
+    newest_per_key: dict[str, Report] = {}
+    for report in _sort_newest_first(
+        repository.list_newest_report_per_key(connection, area.cells, since)
+    ):
+        if center := area.find_nearest_center(report.spot_key):
+            newest_per_center.setdefault(center, report)
+            newest_per_key.setdefault(report.spot_key, report)
+
+    candidates = [*newest_per_center.values(), *newest_per_key.values()]
+    if len(newest_per_key) < MAX_REPORT_COUNT:
+        candidates += repository.list_newest_reports(
+            connection, newest_per_key, since, MAX_REPORT_COUNT
+        )
+    unique_candidates = list({report.id: report for report in candidates}.values())
+    return _sort_newest_first(unique_candidates[:MAX_REPORT_COUNT])
+
+
+def _sort_newest_first(reports: Iterable[Report]) -> list[Report]:
+    return sorted(reports, key=lambda report: (report.created_at, int(report.id)), reverse=True)

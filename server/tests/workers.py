@@ -1,0 +1,68 @@
+"""Run the API in real uvicorn processes."""
+
+import os
+import socket
+import subprocess
+import sys
+import time
+from collections.abc import Iterator, Mapping
+from contextlib import contextmanager
+from pathlib import Path
+from typing import NamedTuple, Protocol
+
+import httpx2
+
+SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
+STARTUP_TIMEOUT_SECONDS = 60
+
+
+class Worker(NamedTuple):
+    url: str
+    pid: int
+    log_path: Path
+
+
+class StartWorker(Protocol):
+    def __call__(self, **environment: str) -> Worker: ...
+
+
+@contextmanager
+def run_worker(
+    environment: Mapping[str, str],
+    log_path: Path,
+    factory: str = "shorecall_server.app:create_app",
+    options: tuple[str, ...] = (),
+) -> Iterator[Worker]:
+    """Run one worker on a free loopback port. Its stdout and stderr go to `log_path`."""
+    with socket.create_server(("127.0.0.1", 0)) as temporary_socket:
+        port = temporary_socket.getsockname()[1]
+    command = [sys.executable, "-m", "uvicorn", "--factory", factory, f"--port={port}", *options]
+    with (
+        log_path.open("w") as log_file,
+        subprocess.Popen(
+            command,
+            cwd=SERVER_DIRECTORY,
+            env={**os.environ, **environment},
+            stdout=log_file,
+            stderr=subprocess.STDOUT,
+        ) as process,
+    ):
+        try:
+            worker = Worker(f"http://127.0.0.1:{port}", process.pid, log_path)
+            _wait_until_listening(worker, process)
+            yield worker
+        finally:
+            process.kill()
+
+
+def _wait_until_listening(worker: Worker, process: subprocess.Popen[bytes]) -> None:
+    deadline = time.monotonic() + STARTUP_TIMEOUT_SECONDS
+    with httpx2.Client(trust_env=False, timeout=STARTUP_TIMEOUT_SECONDS) as client:
+        while process.poll() is None and time.monotonic() < deadline:
+            try:
+                client.get(f"{worker.url}/health")
+            except httpx2.ConnectError:
+                time.sleep(0.05)
+            else:
+                return
+    raise RuntimeError(f"uvicorn did not listen on {worker.url}:\n{worker.log_path.read_text()}")
