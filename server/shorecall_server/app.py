@@ -9,6 +9,10 @@ from starlette.middleware.cors import CORSMiddleware
 from shorecall_server import health
 from shorecall_server.database import create_database_engine
 from shorecall_server.errors import add_error_handler
+from shorecall_server.live import endpoints as live_endpoints
+from shorecall_server.live.channel import open_report_channel
+from shorecall_server.live.hub import LiveHub
+from shorecall_server.log_redaction import configure_log_redaction
 from shorecall_server.redis_client import create_redis_client
 from shorecall_server.reports import endpoints as report_endpoints
 from shorecall_server.settings import Settings
@@ -19,12 +23,20 @@ MAX_BODY_BYTES = 4096
 def create_app(settings: Settings | None = None) -> FastAPI:
     """Create the application. If `settings` is None, read them from the environment."""
     settings = settings or Settings()
+    configure_log_redaction()
 
     @asynccontextmanager
     async def manage_connections(_app: FastAPI) -> AsyncIterator[dict[str, object]]:
         engine = create_database_engine(str(settings.database_url))
+        live_hub = LiveHub()
         with create_redis_client(str(settings.redis_url)) as redis_client:
-            yield {"engine": engine, "redis_client": redis_client}
+            async with open_report_channel(settings, live_hub) as report_channel:
+                yield {
+                    "engine": engine,
+                    "redis_client": redis_client,
+                    "live_hub": live_hub,
+                    "report_channel": report_channel,
+                }
         engine.dispose()
 
     app = FastAPI(
@@ -41,5 +53,6 @@ def create_app(settings: Settings | None = None) -> FastAPI:
             expose_headers=["Retry-After"],
         )
     app.include_router(report_endpoints.router)
+    app.include_router(live_endpoints.router)
     app.include_router(health.router)
     return app

@@ -42,6 +42,8 @@ def create_database_engine(database_url: str) -> Engine:
         max_overflow=0,
         pool_timeout=TIMEOUT_SECONDS,
         pool_pre_ping=True,
+        # Exception messages would otherwise contain comments and spot keys.
+        hide_parameters=True,
         connect_args={
             "charset": "utf8mb4",
             "connect_timeout": TIMEOUT_SECONDS,

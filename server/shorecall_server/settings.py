@@ -20,3 +20,8 @@ class Settings(DatabaseSettings):
     hash_secret: SecretStr = SecretStr("")
     # A JSON array of the browser origins that may call the API. Phones do not need CORS.
     cors_origins: list[str] = []
+
+    @property
+    def redis_namespace(self) -> str:
+        """The prefix of Redis keys and channels. Pub/sub ignores the Redis database number."""
+        return f"shorecall:{(self.database_url.path or '').lstrip('/')}"

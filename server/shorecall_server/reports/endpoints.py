@@ -1,11 +1,12 @@
 from http import HTTPStatus
 from typing import Annotated
 
-from fastapi import APIRouter, Query, Request
+from fastapi import APIRouter, BackgroundTasks, Query, Request
 from pydantic import AwareDatetime
 
 from shorecall_server.dependencies import EngineDependency, SettingsDependency
 from shorecall_server.errors import ERROR_RESPONSES, RATE_LIMIT_RESPONSE
+from shorecall_server.live.dependencies import ReportChannelDependency
 from shorecall_server.reports import service
 from shorecall_server.reports.geo import SearchArea
 from shorecall_server.reports.schemas import RadiusKm, Report, ReportCreate, SpotKeyList
@@ -15,12 +16,19 @@ router = APIRouter(prefix="/reports", tags=["reports"], responses=ERROR_RESPONSE
 
 @router.post("", status_code=HTTPStatus.CREATED, responses=RATE_LIMIT_RESPONSE)
 def create_report(
-    draft: ReportCreate, request: Request, engine: EngineDependency, settings: SettingsDependency
+    draft: ReportCreate,
+    request: Request,
+    engine: EngineDependency,
+    settings: SettingsDependency,
+    channel: ReportChannelDependency,
+    background_tasks: BackgroundTasks,
 ) -> Report:
     """Store a report. The server sets `createdAt`."""
     # uvicorn takes the address from X-Forwarded-For if the peer is in FORWARDED_ALLOW_IPS.
     address = request.client.host if request.client else ""
-    return service.create_report(engine, draft, address, settings)
+    report = service.create_report(engine, draft, address, settings)
+    background_tasks.add_task(channel.publish_report, report)
+    return report
 
 
 @router.get("")

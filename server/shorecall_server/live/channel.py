@@ -1,0 +1,94 @@
+"""The Redis pub/sub channel that carries each new report to every worker."""
+
+import asyncio
+import logging
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from typing import Any
+
+from pydantic import ValidationError
+from redis import RedisError
+from redis.asyncio import Redis
+from redis.asyncio.client import PubSub
+
+from shorecall_server.live.hub import LiveHub
+from shorecall_server.live.messages import ReportMessage
+from shorecall_server.redis_client import create_async_redis_client
+from shorecall_server.reports.schemas import Report
+from shorecall_server.settings import Settings
+
+PING_INTERVAL_SECONDS = 2
+REPLY_TIMEOUT_SECONDS = 2
+RECONNECT_DELAY_SECONDS = 0.5
+
+logger = logging.getLogger(__name__)
+
+
+class ReportChannel:
+    def __init__(self, redis_client: Redis, name: str, hub: LiveHub) -> None:
+        self._redis_client = redis_client
+        self._name = name
+        self._hub = hub
+
+    async def publish_report(self, report: Report) -> None:
+        """A failure is only logged: `report` is already stored, and clients read it by polling."""
+        message = ReportMessage(report=report).model_dump_json()
+        try:
+            await self._redis_client.publish(self._name, message)
+        except RedisError as error:
+            logger.warning("Report %s was not published: %s", report.id, error)
+
+    async def relay_messages(self) -> None:
+        """Pass each message to the hub until cancelled, and reconnect after a Redis failure."""
+        while True:
+            try:
+                async with self._redis_client.pubsub() as pubsub:
+                    await self._consume_messages(pubsub)
+            except RedisError as error:
+                if self._hub.is_available:
+                    logger.warning("Live updates are suspended until Redis responds: %s", error)
+                self._hub.mark_unavailable()
+                await asyncio.sleep(RECONNECT_DELAY_SECONDS)
+
+    async def _consume_messages(self, pubsub: PubSub) -> None:
+        await pubsub.subscribe(self._name)
+        await receive_reply(pubsub)
+        self._hub.mark_available()
+        while True:
+            message = await pubsub.get_message(timeout=PING_INTERVAL_SECONDS)
+            if message is None:
+                # Only a PING distinguishes an idle channel from an unresponsive connection.
+                await pubsub.ping()
+                message = await receive_reply(pubsub)
+            if message["type"] == "message":
+                self._dispatch_payload(message["data"])
+            # Reading buffered messages does not yield, and the sockets must drain their queues.
+            await asyncio.sleep(0)
+
+    def _dispatch_payload(self, payload: bytes) -> None:
+        try:
+            message = ReportMessage.model_validate_json(payload)
+        except ValidationError:
+            logger.warning("Discarded an invalid message on Redis channel %s.", self._name)
+        else:
+            self._hub.dispatch_message(message)
+
+
+async def receive_reply(pubsub: PubSub) -> dict[str, Any]:
+    message: dict[str, Any] | None = await pubsub.get_message(timeout=REPLY_TIMEOUT_SECONDS)
+    if message is None:
+        raise RedisError(f"No reply within {REPLY_TIMEOUT_SECONDS} s.")
+    return message
+
+
+@asynccontextmanager
+async def open_report_channel(settings: Settings, hub: LiveHub) -> AsyncIterator[ReportChannel]:
+    """Relay the published reports to `hub` until the context exits."""
+    async with (
+        create_async_redis_client(str(settings.redis_url)) as redis_client,
+        asyncio.TaskGroup() as task_group,
+    ):
+        channel = ReportChannel(redis_client, f"{settings.redis_namespace}:reports", hub)
+        relay_task = task_group.create_task(channel.relay_messages())
+        yield channel
+        relay_task.cancel()

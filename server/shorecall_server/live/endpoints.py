@@ -1,0 +1,93 @@
+import asyncio
+from contextlib import suppress
+
+from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
+from pydantic import ValidationError
+
+from shorecall_server.live.client import CloseFrame, LiveClient
+from shorecall_server.live.dependencies import LiveHubDependency
+from shorecall_server.live.hub import LiveHub
+from shorecall_server.live.messages import HEARTBEAT_MESSAGE
+from shorecall_server.reports.geo import SearchArea
+from shorecall_server.reports.schemas import ReportArea
+
+MAX_MESSAGE_BYTES = 4096
+# RFC 6455 limits a close frame to 125 bytes, of which the code takes 2.
+MAX_CLOSE_REASON_BYTES = 123
+HEARTBEAT_INTERVAL_SECONDS = 25
+CLOSE_TIMEOUT_SECONDS = 2
+MESSAGE_TOO_BIG = CloseFrame(
+    status.WS_1009_MESSAGE_TOO_BIG, f"The message exceeds {MAX_MESSAGE_BYTES} bytes."
+)
+
+router = APIRouter()
+
+
+@router.websocket("/reports/live")
+async def stream_reports(websocket: WebSocket, hub: LiveHubDependency) -> None:
+    # A client that has stopped reading also blocks the close frame, which raises TimeoutError.
+    with suppress(WebSocketDisconnect, TimeoutError):
+        await websocket.accept()
+        with hub.register_client() as client:
+            close_frame = await serve_client(websocket, hub, client)
+        if close_frame:
+            async with asyncio.timeout(CLOSE_TIMEOUT_SECONDS):
+                await websocket.close(*close_frame)
+
+
+async def serve_client(websocket: WebSocket, hub: LiveHub, client: LiveClient) -> CloseFrame | None:
+    """Return the close frame to send, or None if the peer has disconnected."""
+    close_frame = None
+    try:
+        async with asyncio.TaskGroup() as task_group:
+            tasks = [
+                task_group.create_task(receive_subscriptions(websocket, hub, client)),
+                task_group.create_task(send_messages(websocket, client)),
+                task_group.create_task(enqueue_heartbeats(client)),
+            ]
+            close_frame = await client.close_frame
+            for task in tasks:
+                task.cancel()
+    except* WebSocketDisconnect:
+        close_frame = None
+    return close_frame
+
+
+async def receive_subscriptions(websocket: WebSocket, hub: LiveHub, client: LiveClient) -> None:
+    while len(payload := await receive_payload(websocket)) <= MAX_MESSAGE_BYTES:
+        try:
+            subscription = ReportArea.model_validate_json(payload)
+        except ValidationError as error:
+            client.request_close(create_rejection_frame(error))
+            return
+        await hub.subscribe_client(
+            client, SearchArea(subscription.spot_keys, subscription.radius_km)
+        )
+    client.request_close(MESSAGE_TOO_BIG)
+
+
+async def receive_payload(websocket: WebSocket) -> bytes:
+    """Return the next text or binary message. `receive_text` raises KeyError on a binary one."""
+    event = await websocket.receive()
+    if event["type"] == "websocket.disconnect":
+        raise WebSocketDisconnect(event["code"])
+    payload: bytes = event.get("bytes") or (event.get("text") or "").encode()
+    return payload
+
+
+def create_rejection_frame(error: ValidationError) -> CloseFrame:
+    first_error = error.errors()[0]
+    location = ".".join(map(str, first_error["loc"])) or "subscription"
+    reason = f"{location}: {first_error['msg']}".encode()[:MAX_CLOSE_REASON_BYTES]
+    return CloseFrame(status.WS_1008_POLICY_VIOLATION, reason.decode(errors="ignore"))
+
+
+async def send_messages(websocket: WebSocket, client: LiveClient) -> None:
+    while True:
+        await websocket.send_text(await client.queue.get())
+
+
+async def enqueue_heartbeats(client: LiveClient) -> None:
+    while True:
+        await asyncio.sleep(HEARTBEAT_INTERVAL_SECONDS)
+        client.enqueue_message(HEARTBEAT_MESSAGE)
