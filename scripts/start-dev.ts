@@ -1,4 +1,4 @@
-/** Runs the API server and the dev entry together. Arguments are forwarded to `expo start`. */
+/** Runs the API server, the job worker and the dev entry. Arguments are forwarded to `expo start`. */
 import { spawn, type ChildProcess } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
@@ -7,25 +7,26 @@ import { createInterface } from 'node:readline';
 const MOBILE_DIRECTORY = path.resolve(__dirname, '../mobile');
 const SERVER_DIRECTORY = path.resolve(__dirname, '../server');
 
-function logServerLine(line: string): void {
-  console.log(`[server] ${line}`);
-}
-
-/** A server failure is logged and does not stop Expo: the app works without the server. */
-function startServer(): ChildProcess | undefined {
-  if (!existsSync(path.join(SERVER_DIRECTORY, '.venv'))) {
-    logServerLine('Server not started. Install its packages: poetry -C server install');
-    return undefined;
-  }
-  const server = spawn('poetry', ['run', 'python', '-u', '-m', 'dev'], {
+function startPythonModule(moduleName: string, label: string): ChildProcess {
+  const logLine = (line: string) => console.log(`[${label}] ${line}`);
+  const child = spawn('poetry', ['run', 'python', '-u', '-m', moduleName], {
     cwd: SERVER_DIRECTORY,
     stdio: ['ignore', 'pipe', 'pipe'],
   });
-  server.on('error', (error) => logServerLine(`Server not started. ${error.message}`));
-  for (const input of [server.stdout, server.stderr]) {
-    createInterface({ input }).on('line', logServerLine);
+  child.on('error', (error) => logLine(`Not started. ${error.message}`));
+  for (const input of [child.stdout, child.stderr]) {
+    createInterface({ input }).on('line', logLine);
   }
-  return server;
+  return child;
+}
+
+/** A failure is logged and does not stop Expo: the app works without the server. */
+function startServerProcesses(): ChildProcess[] {
+  if (!existsSync(path.join(SERVER_DIRECTORY, '.venv'))) {
+    console.log('[server] Server not started. Install its packages: poetry -C server install');
+    return [];
+  }
+  return [startPythonModule('dev', 'server'), startPythonModule('dev.worker', 'jobs')];
 }
 
 /** Expo inherits the terminal, so it prints the QR code and receives all key presses. */
@@ -41,13 +42,13 @@ function startExpo(): ChildProcess {
   });
 }
 
-const server = startServer();
+const serverProcesses = startServerProcesses();
 const expo = startExpo();
 
 // With the terminal in raw mode, Ctrl-C reaches only Expo, as a key press.
 expo.on('exit', (exitCode) => {
   process.exitCode = exitCode ?? 0;
-  server?.kill();
+  for (const serverProcess of serverProcesses) serverProcess.kill();
 });
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'] as const) {
   process.on(signal, () => expo.kill());
