@@ -4,7 +4,11 @@ import { withAndroidManifest, withInfoPlist, type ConfigPlugin } from 'expo/conf
 import { version } from './package.json';
 
 const APPLICATION_ID = 'app.shorecall';
-const URL_SETTINGS = ['EXPO_PUBLIC_FORECAST_API_URL', 'EXPO_PUBLIC_MARINE_API_URL'];
+const URL_SETTINGS = [
+  'EXPO_PUBLIC_FORECAST_API_URL',
+  'EXPO_PUBLIC_MARINE_API_URL',
+  'EXPO_PUBLIC_REPORTS_API_URL',
+];
 const NATIVE_SETTINGS = ['GOOGLE_MAPS_API_KEY'];
 
 const LOCATION_PERMISSION = {

@@ -3,6 +3,7 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 
 import { createForecastProvider } from '@/api/forecast-provider';
+import { createReportsApi } from '@/api/reports-api';
 import { AppRoot } from '@/app-root';
 import { deviceServices } from '@/device/device-services';
 import type { Services } from '@/services/services';
@@ -14,6 +15,7 @@ const services: Services = {
     forecastApiUrl: process.env.EXPO_PUBLIC_FORECAST_API_URL!,
     marineApiUrl: process.env.EXPO_PUBLIC_MARINE_API_URL!,
   }),
+  reports: createReportsApi(process.env.EXPO_PUBLIC_REPORTS_API_URL!),
 };
 
 function ProductionApp() {

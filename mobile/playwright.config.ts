@@ -1,3 +1,72 @@
-import { createBrowserConfig } from './e2e/support/browser-config';
+import path from 'node:path';
 
-export default createBrowserConfig({ suiteName: 'app', defaultPort: 4173 });
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+const SUITE_NAMES = ['app', 'reports', 'captures'];
+
+function findChromium(): string {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    CHROMIUM_COMMANDS.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
+  if (!executablePath) {
+    throw new Error(`None of ${CHROMIUM_COMMANDS.join(', ')} is on PATH. Set CHROMIUM_PATH.`);
+  }
+  return executablePath;
+}
+
+/** Blanks the EXPO_PUBLIC_ values, which an export inlines and Metro's cache then retains. */
+function getExportEnvironment(): Record<string, string> {
+  const names = Object.keys(process.env).filter((name) => name.startsWith('EXPO_PUBLIC_'));
+  return { ...Object.fromEntries(names.map((name) => [name, ''])), EXPO_NO_DOTENV: '1' };
+}
+
+const port = Number(process.env.E2E_PORT ?? 4173);
+const outputDirectory = path.resolve(
+  process.env.E2E_OUTPUT_DIRECTORY ?? path.join(__dirname, 'test-results'),
+);
+const exportDirectory = path.join(outputDirectory, 'export');
+
+/** One minified web export serves every suite. Tests set service addresses in the dev state. */
+const exportServer = {
+  name: 'Export',
+  command:
+    `npx expo export --platform web --output-dir "${exportDirectory}" && ` +
+    `npx sirv "${exportDirectory}" --single --quiet --host 127.0.0.1 --port ${port}`,
+  cwd: path.join(__dirname, 'dev'),
+  env: getExportEnvironment(),
+  url: `http://127.0.0.1:${port}`,
+  timeout: 600_000,
+};
+
+const reportsServer = {
+  name: 'Server',
+  command: 'poetry run python -m dev.temporary_server',
+  cwd: path.join(__dirname, '../server'),
+  // Playwright stores the named group in the environment variable E2E_REPORTS_API_URL.
+  wait: { stdout: /Listening on (?<e2e_reports_api_url>\S+)/ },
+  // The default, SIGKILL, would leave the temporary database behind.
+  gracefulShutdown: { signal: 'SIGTERM' as const, timeout: 10_000 },
+};
+
+export default defineConfig({
+  projects: SUITE_NAMES.map((name) => ({ name, testDir: path.join(__dirname, 'e2e', name) })),
+  outputDir: path.join(outputDirectory, 'artifacts'),
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  webServer: process.env.E2E_BASE_URL ? [reportsServer] : [reportsServer, exportServer],
+  use: {
+    baseURL: process.env.E2E_BASE_URL ?? exportServer.url,
+    launchOptions: { executablePath: findChromium() },
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'Europe/Paris',
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+  },
+});

@@ -7,13 +7,14 @@ import { COLOR_SCHEMES } from '@/constants/theme';
 import { ColorsContext } from '@/hooks/use-colors';
 import { useSetting } from '@/stores/settings';
 
-import { devServices } from './dev-services';
+import { createDevServices, type DevServices } from './dev-services';
 import { devStore } from './dev-store';
 import { DevPanel } from './panel/dev-panel';
 import { SampleDataStrip } from './panel/sample-data-strip';
+import { getServiceUrls } from './service-urls';
 
 export function DevApp() {
-  const [isStateLoaded, setIsStateLoaded] = useState(false);
+  const [services, setServices] = useState<DevServices | null>(null);
   const [isPanelOpen, setIsPanelOpen] = useState(false);
   const appearance = useSetting('appearance');
   const systemScheme = useColorScheme();
@@ -21,15 +22,19 @@ export function DevApp() {
 
   // The app's first request must already see the stored dev state.
   useEffect(() => {
-    void Promise.resolve(devStore.persist.rehydrate()).then(() => setIsStateLoaded(true));
+    void Promise.resolve(devStore.persist.rehydrate()).then(() =>
+      setServices(createDevServices(getServiceUrls(devStore.getState()))),
+    );
   }, []);
 
   return (
     <SafeAreaProvider>
       <ColorsContext value={isDark ? COLOR_SCHEMES.dark : COLOR_SCHEMES.light}>
         <SampleDataStrip onPress={() => setIsPanelOpen(true)} />
-        <View style={styles.app}>{isStateLoaded && <AppRoot services={devServices} />}</View>
-        {isPanelOpen && <DevPanel onClose={() => setIsPanelOpen(false)} />}
+        <View style={styles.app}>{services && <AppRoot services={services} />}</View>
+        {services && isPanelOpen && (
+          <DevPanel services={services} onClose={() => setIsPanelOpen(false)} />
+        )}
       </ColorsContext>
     </SafeAreaProvider>
   );

@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 
 import { createForecastProvider } from '@/api/forecast-provider';
+import { createReportsApi } from '@/api/reports-api';
 import type { Services } from '@/services/services';
 
 import { createFakeForecastProvider } from '../test/fakes/fake-forecast-provider';
@@ -10,6 +11,8 @@ import {
   controlNetwork,
   controlReports,
 } from './controlled-services';
+import type { ServiceUrls } from './dev-state';
+import { loadSampleReports } from './sample-data/load-sample-reports';
 import { browserServices } from './stand-ins/browser-services';
 import { createMemoryReportsApi } from './stand-ins/memory-reports-api';
 
@@ -21,20 +24,26 @@ const platformServices =
     : // eslint-disable-next-line @typescript-eslint/no-require-imports -- react-native-maps throws when a browser evaluates it.
       (require('@/device/device-services') as DeviceServicesModule).deviceServices;
 
-const forecastApiUrl = process.env.EXPO_PUBLIC_FORECAST_API_URL;
-const marineApiUrl = process.env.EXPO_PUBLIC_MARINE_API_URL;
+export interface DevServices extends Services {
+  /** Bypasses the dev panel's network and service modes. */
+  loadSampleReports(): Promise<void>;
+}
 
-const forecast =
-  forecastApiUrl && marineApiUrl
-    ? createForecastProvider({ forecastApiUrl, marineApiUrl })
-    : createFakeForecastProvider();
+/** Uses the real adapter for each service that has an address, and its stand-in otherwise. */
+export function createDevServices(urls: ServiceUrls): DevServices {
+  const { forecastApiUrl, marineApiUrl, reportsApiUrl } = urls;
+  const forecast =
+    forecastApiUrl && marineApiUrl
+      ? createForecastProvider({ forecastApiUrl, marineApiUrl })
+      : createFakeForecastProvider();
+  const reports = reportsApiUrl ? createReportsApi(reportsApiUrl) : createMemoryReportsApi();
 
-export const isForecastLive = Boolean(forecastApiUrl && marineApiUrl);
-
-export const devServices: Services = {
-  ...platformServices,
-  forecast: controlForecast(forecast),
-  reports: controlReports(createMemoryReportsApi()),
-  network: controlNetwork(platformServices.network),
-  location: controlLocation(platformServices.location),
-};
+  return {
+    ...platformServices,
+    forecast: controlForecast(forecast),
+    reports: controlReports(reports),
+    network: controlNetwork(platformServices.network),
+    location: controlLocation(platformServices.location),
+    loadSampleReports: () => loadSampleReports(reports),
+  };
+}

@@ -17,7 +17,16 @@ export type RemoteService = keyof typeof REMOTE_SERVICE_LABELS;
 
 export type ServiceMode = 'normal' | 'slow' | 'failing' | 'slowFailingOnce';
 
+/** A service without an address uses its stand-in. */
+export interface ServiceUrls {
+  forecastApiUrl?: string;
+  marineApiUrl?: string;
+  reportsApiUrl?: string;
+}
+
 export interface DevState {
+  /** Replaces all of the configured addresses. Read once, at startup. */
+  serviceUrls: ServiceUrls | null;
   isOffline: boolean;
   /** A service without an entry is 'normal'. */
   serviceModes: Partial<Record<RemoteService, ServiceMode>>;
@@ -29,6 +38,7 @@ export interface DevState {
 }
 
 export const DEFAULT_DEV_STATE: DevState = {
+  serviceUrls: null,
   isOffline: false,
   serviceModes: {},
   position: null,

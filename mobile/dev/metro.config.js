@@ -11,11 +11,4 @@ config.watchFolders = [
   ...IMPORTED_DIRECTORIES.map((directory) => path.resolve(__dirname, directory)),
 ];
 
-// An export inlines EXPO_PUBLIC_ values, which Metro's cache key does not otherwise include.
-config.cacheVersion = JSON.stringify(
-  Object.entries(process.env)
-    .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
-    .sort(),
-);
-
 module.exports = config;

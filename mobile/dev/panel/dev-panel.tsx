@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Modal } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -10,6 +11,7 @@ import { Screen, ScreenScroll, screenStyles } from '@/components/ui/screen';
 import { SPACING } from '@/constants/theme';
 
 import { setServiceMode } from '../call-service';
+import type { DevServices } from '../dev-services';
 import {
   DEFAULT_DEV_STATE,
   REMOTE_SERVICE_LABELS,
@@ -44,13 +46,14 @@ const POSITION_OPTIONS: Record<string, DevState['position']> = {
   Paris: { lat: 48.8566, lon: 2.3522 },
 };
 
-export function DevPanel({ onClose }: { onClose: () => void }) {
+export function DevPanel({ services, onClose }: { services: DevServices; onClose: () => void }) {
   const insets = useSafeAreaInsets();
   const state = useStore(devStore);
+  const [loadError, setLoadError] = useState<Error | null>(null);
 
   function loadAndClose(): void {
-    loadSampleData();
-    onClose();
+    // The reports come first, so that the new spots' first request finds them.
+    services.loadSampleReports().finally(loadSampleData).then(onClose, setLoadError);
   }
 
   return (
@@ -70,6 +73,9 @@ export function DevPanel({ onClose }: { onClose: () => void }) {
       >
         <ScreenScroll contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.lg }}>
           <Button label="Load sample data" icon="download-outline" onPress={loadAndClose} />
+          {loadError && (
+            <AppText role="alert">{`The sample reports were not posted. ${loadError.message}`}</AppText>
+          )}
           <Card title="Network">
             <SwitchRow
               title="Go offline"

@@ -5,16 +5,18 @@ import { useStore } from 'zustand';
 import { SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 
-import { isForecastLive } from '../dev-services';
 import type { DevState } from '../dev-state';
 import { devStore } from '../dev-store';
+import { getServiceUrls } from '../service-urls';
 
 /** Lists the active overrides, so that a simulated fault is not mistaken for a real one. */
 function formatStripText(state: DevState): string {
+  const { forecastApiUrl, marineApiUrl, reportsApiUrl } = getServiceUrls(state);
   const hasFault = Object.values(state.serviceModes).some((mode) => mode !== 'normal');
   return [
     'Sample data',
-    isForecastLive && !state.constantWeather && 'live forecast',
+    forecastApiUrl && marineApiUrl && !state.constantWeather && 'live forecast',
+    reportsApiUrl && 'reports server',
     state.constantWeather && 'constant weather',
     state.isOffline && 'network off',
     hasFault && 'service fault',

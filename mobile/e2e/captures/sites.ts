@@ -7,7 +7,7 @@ import type { ForecastHour } from '@/domain/forecast';
 import { computeVerdict } from '@/domain/verdict';
 
 import { openApp } from '../support/app-state';
-import { fetchServedHours } from '../support/replay-server';
+import { fetchServedHours, getReplayServerUrl } from '../support/replay-server';
 import { addSpot, getButton, getHourRows, readLabels, selectDay } from '../support/screens';
 
 const LEVEL_LABELS = { go: 'Go', marginal: 'Marginal', no: 'No', noData: 'No data' };
@@ -31,7 +31,8 @@ type Site = typeof COAST_SITE;
 export async function addSite(page: Page, site: Site, activityNames: string[], hourIndex = 0) {
   const servedHours = await fetchServedHours(site);
   await page.clock.setSystemTime(servedHours[hourIndex]!.time);
-  await openApp(page);
+  const url = getReplayServerUrl();
+  await openApp(page, { devState: { serviceUrls: { forecastApiUrl: url, marineApiUrl: url } } });
   await addSpot(page, {
     name: site.name,
     latitude: String(site.lat),

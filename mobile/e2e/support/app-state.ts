@@ -14,8 +14,9 @@ interface OpenAppOptions {
   devState?: Partial<DevState>;
 }
 
+/** Every service uses its stand-in unless `state.serviceUrls` has its address. */
 function encodeDevState(state: Partial<DevState>): string {
-  return JSON.stringify({ state, version: 0 });
+  return JSON.stringify({ state: { serviceUrls: {}, ...state }, version: 0 });
 }
 
 /** Opens the app with the disclaimer accepted. A reload keeps what the app has stored since. */

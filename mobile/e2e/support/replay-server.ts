@@ -15,7 +15,7 @@ const MIN_THUNDER_CODE = 95;
 
 function getRequiredSetting(name: string, environment = process.env): string {
   const value = environment[name];
-  if (!value) throw new Error(`${name} is required by test:captures. See docs/testing.md.`);
+  if (!value) throw new Error(`${name} is required by the captures suite. See docs/testing.md.`);
   return value;
 }
 

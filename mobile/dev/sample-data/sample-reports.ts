@@ -1,0 +1,55 @@
+import { toSpotKey, type ReportDraft } from '@/domain/report';
+
+/** Each position is within 600 m of a sample spot, as another rider's pin would be. */
+export const SAMPLE_REPORTS: (ReportDraft & { ageMinutes: number })[] = [
+  {
+    ageMinutes: 141,
+    spotKey: toSpotKey({ lat: 47.844, lon: -4.352 }),
+    windKt: 12,
+    gustKt: 15,
+    dirDeg: 315,
+    seaState: 'medium',
+    currentFeel: 3,
+    comment: '',
+  },
+  {
+    ageMinutes: 84,
+    spotKey: toSpotKey({ lat: 47.61, lon: -3.172 }),
+    windKt: 15,
+    gustKt: 19,
+    dirDeg: 270,
+    seaState: 'flat',
+    currentFeel: 1,
+    comment: 'Flat behind the sandbank at low tide.',
+  },
+  {
+    ageMinutes: 52,
+    spotKey: toSpotKey({ lat: 47.561, lon: -3.138 }),
+    windKt: 16,
+    gustKt: 20,
+    dirDeg: 270,
+    seaState: 'chop',
+    currentFeel: 1,
+    comment: 'Filling in from the west. Weed along the shore.',
+  },
+  {
+    ageMinutes: 27,
+    spotKey: toSpotKey({ lat: 47.84, lon: -4.351 }),
+    windKt: 18,
+    gustKt: 25,
+    dirDeg: 315,
+    seaState: 'big',
+    currentFeel: 4,
+    comment: 'Sets over head high, strong rip along the rocks.',
+  },
+  {
+    ageMinutes: 6,
+    spotKey: toSpotKey({ lat: 47.558, lon: -3.138 }),
+    windKt: 21,
+    gustKt: 26,
+    dirDeg: 270,
+    seaState: 'chop',
+    currentFeel: 2,
+    comment: 'Steady now, well powered on a 9 m.',
+  },
+];

@@ -1,0 +1,36 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+
+const SERVER_DIRECTORY = path.resolve(__dirname, '../../../server');
+
+export interface ReportsServer {
+  url: string;
+  /** Stops the server and drops its database. */
+  stop(): Promise<void>;
+}
+
+/** Starts the real server on a temporary database. Rejects with its error output if it exits. */
+export function startReportsServer(): Promise<ReportsServer> {
+  const server = spawn('poetry', ['run', 'python', '-m', 'dev.temporary_server'], {
+    cwd: SERVER_DIRECTORY,
+  });
+  let errorOutput = '';
+  server.stderr.on('data', (chunk) => (errorOutput += chunk));
+
+  async function stop(): Promise<void> {
+    if (server.kill()) await once(server, 'close');
+  }
+
+  return new Promise((resolve, reject) => {
+    server.on('error', reject);
+    server.on('close', (exitCode) => {
+      reject(new Error(`dev.temporary_server exited with code ${exitCode}: ${errorOutput}`));
+    });
+    createInterface({ input: server.stdout }).on('line', (line) => {
+      const url = /^Listening on (\S+)/.exec(line)?.[1];
+      if (url) resolve({ url, stop });
+    });
+  });
+}
