@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-export type CollectionName = 'spots' | 'activities' | 'settings';
+export type CollectionName = 'spots' | 'activities' | 'settings' | 'reporter';
 
 /**
  * 'setAside': the stored value was invalid; a copy is kept and the collection starts empty.

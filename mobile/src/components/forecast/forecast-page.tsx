@@ -2,11 +2,13 @@ import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
+import { RiderReportsCard } from '@/components/community/rider-reports-card';
 import { screenStyles } from '@/components/ui/screen';
 import { VerdictSheet } from '@/components/verdict/verdict-sheet';
 import { SPACING } from '@/constants/theme';
 import { listForecastDays } from '@/domain/forecast-days';
 import type { Spot } from '@/domain/spot';
+import { useRefreshReports } from '@/hooks/reports-query';
 import { HOUR_BOUNDARY_RESOLUTION_MS, useNow } from '@/hooks/use-now';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
 import { useSpotForecast } from '@/hooks/use-spot-forecast';
@@ -31,7 +33,10 @@ export function ForecastPage({ spot }: { spot: Spot }) {
   const defaultModel = useSetting('defaultModel');
   const model = selection.model ?? defaultModel;
   const result = useSpotForecast(spot, model, { isOnScreen: useIsFocused() });
-  const refreshControlProps = useRefreshControl(result.refresh);
+  const refreshReports = useRefreshReports();
+  const refreshControlProps = useRefreshControl(() =>
+    Promise.all([result.refresh(), refreshReports()]),
+  );
   const activities = useSpotActivities(spot);
   const now = useNow(HOUR_BOUNDARY_RESOLUTION_MS);
   const [explainedTime, setExplainedTime] = useState<number | null>(null);
@@ -68,11 +73,12 @@ export function ForecastPage({ spot }: { spot: Spot }) {
             <>
               <WindCard view={view} />
               <HourTable view={view} />
-              <DataCredits />
             </>
           ) : (
             <ForecastPlaceholder result={result} />
           )}
+          <RiderReportsCard spotId={spot.id} />
+          {view && <DataCredits />}
         </View>
       </ScrollView>
       {forecast && activity && explainedHour && (

@@ -5,6 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { ConfirmationDialog } from '@/components/ui/confirmation-dialog';
 import { QueryProvider } from '@/hooks/query-provider';
+import { ReportsSync } from '@/hooks/reports-sync';
 import { useStartup } from '@/hooks/use-startup';
 
 import { AppearanceProvider } from './appearance-provider';
@@ -23,6 +24,7 @@ export function AppProviders({ children }: { children: ReactNode }) {
     <GestureHandlerRootView>
       <KeyboardProvider>
         <QueryProvider>
+          <ReportsSync />
           <LocaleProvider>
             <AppearanceProvider>
               {children}

@@ -11,6 +11,7 @@ const TAB_BAR_HEIGHT = 56;
 const TABS = [
   { route: '(spots)', labelKey: 'tabs.spots', icon: 'location' },
   { route: 'forecast', labelKey: 'tabs.forecast', icon: 'partly-sunny' },
+  { route: 'community', labelKey: 'tabs.community', icon: 'people' },
   { route: 'more', labelKey: 'tabs.more', icon: 'ellipsis-horizontal-circle' },
 ] as const satisfies { route: string; labelKey: string; icon: IconName }[];
 

@@ -15,6 +15,7 @@ export function RootStack() {
         <Stack.Screen name="spot/[id]" options={FORM_OPTIONS} />
         <Stack.Screen name="activity/new" options={FORM_OPTIONS} />
         <Stack.Screen name="activity/[id]" options={FORM_OPTIONS} />
+        <Stack.Screen name="report" options={FORM_OPTIONS} />
         <Stack.Screen name="tutorial" options={FORM_OPTIONS} />
       </Stack.Protected>
       <Stack.Protected guard={!isDisclaimerAccepted}>

@@ -9,6 +9,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 import { capitalize } from '@/lib/capitalize';
 import { isForeignTimeZone } from '@/lib/time-zone';
+import { useNewestReportDate } from '@/stores/report-feed';
 
 interface SpotSubtitleProps {
   spot: Spot;
@@ -18,8 +19,9 @@ interface SpotSubtitleProps {
 /** The line under a spot card's name. */
 export function SpotSubtitle({ spot, forecast }: SpotSubtitleProps) {
   const { t } = useTranslation();
-  const { formatTime } = useFormatter();
+  const { formatAge, formatTime } = useFormatter();
   const now = useNow();
+  const reportDate = useNewestReportDate(spot.id);
   const dirDeg = (forecast && getHourAt(forecast, now)?.dirDeg) ?? null;
 
   const parts: string[] = [];
@@ -28,6 +30,9 @@ export function SpotSubtitle({ spot, forecast }: SpotSubtitleProps) {
   }
   if (forecast && isForeignTimeZone(forecast.timeZone, now)) {
     parts.push(t('spots.localTime', { time: formatTime(now, forecast.timeZone) }));
+  }
+  if (reportDate) {
+    parts.push(t('community.newestReport', { age: formatAge(Date.parse(reportDate), now) }));
   }
   if (parts.length === 0) return null;
   return (

@@ -13,7 +13,7 @@ const TONES = {
   info: { fill: 'brandTint', text: 'brand', icon: 'information-circle-outline' },
 } satisfies Record<string, { fill: ColorName; text: ColorName; icon: IconName }>;
 
-interface BannerProps {
+export interface BannerProps {
   message: string;
   tone?: keyof typeof TONES;
   icon?: IconName;

@@ -13,7 +13,7 @@ export const common = {
     about: 'About {{title}}',
     gotIt: 'Got it',
   },
-  tabs: { spots: 'Spots', forecast: 'Forecast', more: 'More' },
+  tabs: { spots: 'Spots', forecast: 'Forecast', community: 'Community', more: 'More' },
   loading: 'Loading',
   units: { kt: 'kt', kmh: 'km/h', ms: 'm/s' },
   wind: {
@@ -83,7 +83,12 @@ export const common = {
     action: 'Go to my spots',
   },
   storage: {
-    collections: { spots: 'spots', activities: 'activities', settings: 'settings' },
+    collections: {
+      spots: 'spots',
+      activities: 'activities',
+      settings: 'settings',
+      reporter: 'report preferences',
+    },
     setAside:
       'Your saved {{collection}} could not be read. A copy is kept on this phone, and the rest of your data is intact.',
     locked:

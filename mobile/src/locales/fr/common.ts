@@ -15,7 +15,7 @@ export const common: typeof english = {
     about: 'À propos : {{title}}',
     gotIt: 'Compris',
   },
-  tabs: { spots: 'Spots', forecast: 'Prévisions', more: 'Plus' },
+  tabs: { spots: 'Spots', forecast: 'Prévisions', community: 'Communauté', more: 'Plus' },
   loading: 'Chargement',
   units: { kt: 'nd', kmh: 'km/h', ms: 'm/s' },
   wind: {
@@ -85,7 +85,12 @@ export const common: typeof english = {
     action: 'Voir mes spots',
   },
   storage: {
-    collections: { spots: 'spots', activities: 'activités', settings: 'réglages' },
+    collections: {
+      spots: 'spots',
+      activities: 'activités',
+      settings: 'réglages',
+      reporter: 'préférences de relevés',
+    },
     setAside:
       'Impossible de lire vos {{collection}}. Une copie reste sur ce téléphone et vos autres données sont intactes.',
     locked:

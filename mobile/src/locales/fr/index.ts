@@ -1,5 +1,7 @@
 import { activities } from './activities';
 import { common } from './common';
+import { community } from './community';
+import { reportForm } from './report-form';
 import { controls } from './controls';
 import { more } from './more';
 import { tutorial } from './tutorial';
@@ -12,6 +14,8 @@ import { spotForm } from './spot-form';
 export const fr = {
   ...common,
   activities,
+  community,
+  reportForm,
   controls,
   more,
   tutorial,

@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui/empty-state';
+import { Skeleton } from '@/components/ui/skeleton';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { useReportFeed } from '@/stores/report-feed';
+
+const SKELETON_BLOCKS = [{ height: 156 }, { height: 156 }, { height: 156 }];
+
+/** Explains an empty Community list. */
+export function CommunityPlaceholder({ hasFavourites }: { hasFavourites: boolean }) {
+  const { t } = useTranslation();
+  const { fetchedAt, hasRefreshFailed } = useReportFeed();
+  const isOnline = useIsOnline();
+
+  if (!hasFavourites) {
+    return (
+      <EmptyState
+        icon="star"
+        title={t('community.noFavourites.title')}
+        message={t('community.noFavourites.message')}
+        action={{ label: t('community.noFavourites.action'), onPress: () => router.navigate('/') }}
+      />
+    );
+  }
+  if (hasRefreshFailed || !isOnline) {
+    return (
+      <EmptyState
+        icon="cloud-offline"
+        title={t('community.unavailable.title')}
+        message={t('community.unavailable.message')}
+      />
+    );
+  }
+  if (fetchedAt === null) return <Skeleton blocks={SKELETON_BLOCKS} />;
+  return (
+    <EmptyState
+      icon="people"
+      title={t('community.noReports.title')}
+      message={t('community.noReports.message')}
+    />
+  );
+}

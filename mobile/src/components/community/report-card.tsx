@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { openForecast } from '@/components/forecast/open-forecast';
+import { AppText } from '@/components/ui/app-text';
+import { Card } from '@/components/ui/card';
+import { WavesIcon } from '@/components/ui/sport-icon';
+import { Touchable } from '@/components/ui/touchable';
+import { WindDirection } from '@/components/ui/wind-direction';
+import { WindPair } from '@/components/ui/wind-pair';
+import { SPACING } from '@/constants/theme';
+import { getHourAt } from '@/domain/forecast-days';
+import { getReportTime, type SpotReport } from '@/domain/report-feed';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useSpotForecast } from '@/hooks/use-spot-forecast';
+import { useSetting } from '@/stores/settings';
+
+import { CurrentMeter } from './current-meter';
+import { HideReportButton } from './hide-report-button';
+import { ReportOrigin } from './report-origin';
+
+export function ReportCard({ report, spot, distanceM }: SpotReport) {
+  const { t } = useTranslation();
+  const { formatSpeed } = useFormatter();
+  const { forecast } = useSpotForecast(spot, useSetting('defaultModel'));
+  const forecastWindKt = (forecast && getHourAt(forecast, getReportTime(report))?.windKt) ?? null;
+
+  return (
+    <Card testID="report-card">
+      <View style={[styles.row, styles.header]}>
+        <Touchable label={spot.name} onPress={() => openForecast(spot.id)} style={styles.name}>
+          <AppText variant="title">{spot.name}</AppText>
+        </Touchable>
+        <ReportOrigin report={report} distanceM={distanceM} />
+      </View>
+      <View style={styles.row}>
+        <WindPair windKt={report.windKt} gustKt={report.gustKt} />
+        <WindDirection dirDeg={report.dirDeg} />
+        <View style={styles.water}>
+          <View style={styles.seaState}>
+            <WavesIcon />
+            <AppText variant="strong" isDense>
+              {t(`community.seaStates.${report.seaState}`)}
+            </AppText>
+          </View>
+          <CurrentMeter level={report.currentFeel} />
+        </View>
+      </View>
+      {report.comment !== '' && <AppText>{report.comment}</AppText>}
+      <View style={styles.row}>
+        <AppText variant="caption" color="textSecondary" style={styles.forecast}>
+          {forecastWindKt !== null &&
+            t('community.forecastSaid', { wind: formatSpeed(forecastWindKt) })}
+        </AppText>
+        <HideReportButton report={report} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  header: { justifyContent: 'space-between', rowGap: 0 },
+  name: { flexShrink: 1, marginVertical: -SPACING.sm, paddingVertical: SPACING.sm },
+  water: { alignItems: 'flex-end', gap: SPACING.xxs, marginLeft: 'auto' },
+  seaState: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  forecast: { flex: 1 },
+});

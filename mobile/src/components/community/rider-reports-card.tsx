@@ -1,0 +1,99 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Button, TextButton } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { DividedList } from '@/components/ui/list';
+import { Skeleton } from '@/components/ui/skeleton';
+import { WindDirection } from '@/components/ui/wind-direction';
+import { WindPair } from '@/components/ui/wind-pair';
+import { SPACING } from '@/constants/theme';
+import type { SpotReport } from '@/domain/report-feed';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { useReportFeed } from '@/stores/report-feed';
+
+import { HideReportButton } from './hide-report-button';
+import { openReportForm } from './open-report-form';
+import { ReportOrigin } from './report-origin';
+
+const COLLAPSED_ROW_COUNT = 3;
+const SKELETON_BLOCKS = [{ height: 36 }];
+
+/** The reports of one spot, on Forecast. */
+export function RiderReportsCard({ spotId }: { spotId: string }) {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const spotReports = useReportFeed((feed) => feed.spotReports).filter(
+    ({ spot }) => spot.id === spotId,
+  );
+  const rows = isExpanded ? spotReports : spotReports.slice(0, COLLAPSED_ROW_COUNT);
+
+  return (
+    <Card title={t('community.card.title')}>
+      {rows.length === 0 ? (
+        <ReportsPlaceholder />
+      ) : (
+        <DividedList>
+          {rows.map((item) => (
+            <ReportRow key={item.report.id} {...item} />
+          ))}
+        </DividedList>
+      )}
+      {rows.length < spotReports.length && (
+        <TextButton
+          label={t('community.card.showAll', { count: spotReports.length })}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+      <Button
+        variant="secondary"
+        icon="megaphone-outline"
+        label={t('community.card.action')}
+        onPress={() => openReportForm(spotId)}
+      />
+    </Card>
+  );
+}
+
+function ReportsPlaceholder() {
+  const { t } = useTranslation();
+  const { fetchedAt, hasRefreshFailed } = useReportFeed();
+  const isUnavailable = !useIsOnline() || hasRefreshFailed;
+  if (fetchedAt === null && !isUnavailable) return <Skeleton blocks={SKELETON_BLOCKS} />;
+  return (
+    <AppText color="textSecondary">
+      {t(isUnavailable ? 'community.unavailable.message' : 'community.card.empty')}
+    </AppText>
+  );
+}
+
+function ReportRow({ report, distanceM }: SpotReport) {
+  const { t } = useTranslation();
+  const seaState = t(`community.seaStates.${report.seaState}`);
+  return (
+    <View testID="report-row" style={styles.row}>
+      <View style={styles.line}>
+        <View style={styles.summary}>
+          <AppText variant="strong">
+            {t('community.summary', { seaState, level: report.currentFeel })}
+          </AppText>
+          <ReportOrigin report={report} distanceM={distanceM} />
+        </View>
+        <View style={styles.line}>
+          <WindDirection dirDeg={report.dirDeg} />
+          <WindPair size="small" windKt={report.windKt} gustKt={report.gustKt} />
+          <HideReportButton report={report} />
+        </View>
+      </View>
+      {report.comment !== '' && <AppText>{report.comment}</AppText>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: SPACING.xs, paddingVertical: SPACING.sm },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  summary: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+});

@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/banner';
+import { REPORT_INTERVAL_MS } from '@/domain/report';
+import { MINUTE_MS } from '@/domain/time';
+import { ServiceError } from '@/services/service-error';
+
+export function PostErrorBanner({ error }: { error: Error }) {
+  const { t } = useTranslation();
+  const serviceError = error instanceof ServiceError ? error : null;
+  if (serviceError?.kind === 'rateLimited') {
+    const minutes = Math.ceil((serviceError.retryAfterMs ?? REPORT_INTERVAL_MS) / MINUTE_MS);
+    return <Banner icon="time-outline" message={t('reportForm.rateLimited', { minutes })} />;
+  }
+  const isRejected = serviceError?.kind === 'rejected';
+  return (
+    <Banner tone="error" message={t(isRejected ? 'reportForm.rejected' : 'reportForm.failed')} />
+  );
+}

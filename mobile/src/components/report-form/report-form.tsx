@@ -1,0 +1,112 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { Controller, FormProvider, useForm, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/app-text';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { FormScreen } from '@/components/ui/form-screen';
+import { FieldError, TextField } from '@/components/ui/text-field';
+import { findNearest, getDistanceM } from '@/domain/distance';
+import { getHourAt } from '@/domain/forecast-days';
+import { MAX_COMMENT_LENGTH, toSpotKey } from '@/domain/report';
+import { getInitialReportValues, reportFormSchema } from '@/domain/report-form';
+import type { Spot } from '@/domain/spot';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useNow } from '@/hooks/use-now';
+import { usePostReport } from '@/hooks/use-post-report';
+import { useReporterPosition } from '@/hooks/use-reporter-position';
+import { useSpotForecast } from '@/hooks/use-spot-forecast';
+import { useSetting } from '@/stores/settings';
+
+import { PostErrorBanner } from './post-error-banner';
+import { SpotField } from './spot-field';
+import { useReportRestriction } from './use-report-restriction';
+import { WaterFields } from './water-fields';
+import { WindFields } from './wind-fields';
+
+interface ReportFormProps {
+  spots: [Spot, ...Spot[]];
+  /** Without it, the spot nearest to the rider is selected. */
+  initialSpot: Spot | undefined;
+}
+
+export function ReportForm({ spots, initialSpot }: ReportFormProps) {
+  const { t } = useTranslation();
+  const location = useReporterPosition();
+  const { position } = location;
+  const [selectedSpot, setSelectedSpot] = useState(initialSpot);
+  const nearestSpot = position && findNearest(position, spots, Infinity)?.candidate;
+  const spot = selectedSpot ?? nearestSpot ?? spots[0];
+  const distanceM = position && location.status === 'found' ? getDistanceM(position, spot) : null;
+  const restriction = useReportRestriction(spot, distanceM, location);
+
+  // Fixed at opening, so that the values do not change on the hour.
+  const [openedAt] = useState(useNow());
+  const { forecast } = useSpotForecast(spot, useSetting('defaultModel'));
+  const initialValues = getInitialReportValues(forecast && getHourAt(forecast, openedAt));
+  const form = useForm({
+    resolver: zodResolver(reportFormSchema),
+    values: initialValues,
+    resetOptions: { keepDirtyValues: true },
+  });
+  const { control, handleSubmit } = form;
+  const { dirtyFields, errors } = useFormState({ control });
+  const leaveForm = useDiscardGuard(Object.keys(dirtyFields).length > 0);
+  const { postReport, isPosting, error, clearError } = usePostReport(() => leaveForm());
+  const submitReport = handleSubmit((values) =>
+    postReport({ ...values, spotKey: toSpotKey(spot) }),
+  );
+
+  function selectSpot(nextSpot: Spot): void {
+    setSelectedSpot(nextSpot);
+    clearError();
+  }
+
+  const footer = (
+    <>
+      {restriction && !isPosting && <Banner {...restriction} />}
+      {error && !restriction && <PostErrorBanner error={error} />}
+      {Object.keys(errors).length > 0 && <FieldError message={t('reportForm.errors.incomplete')} />}
+      <Button
+        label={t(error ? 'reportForm.retry' : 'reportForm.send')}
+        isBusy={isPosting}
+        disabled={restriction !== null && !isPosting}
+        onPress={() => submitReport()}
+      />
+    </>
+  );
+
+  return (
+    <FormProvider {...form}>
+      <FormScreen title={t('reportForm.title')} footer={footer}>
+        <SpotField spot={spot} distanceM={distanceM} onSelect={selectSpot} />
+        <WindFields isFromForecast={initialValues.windKt !== null} />
+        <WaterFields />
+        <Controller
+          control={control}
+          name="comment"
+          render={({ field: { ref, value, onChange }, fieldState }) => (
+            <TextField
+              ref={ref}
+              label={t('reportForm.comment')}
+              value={value}
+              error={
+                fieldState.error && t('reportForm.errors.comment', { limit: MAX_COMMENT_LENGTH })
+              }
+              lengthLimit={MAX_COMMENT_LENGTH}
+              multiline
+              returnKeyType="done"
+              submitBehavior="blurAndSubmit"
+              onChangeText={onChange}
+            />
+          )}
+        />
+        <AppText variant="caption" color="textSecondary" isCentered>
+          {t('reportForm.privacy')}
+        </AppText>
+      </FormScreen>
+    </FormProvider>
+  );
+}

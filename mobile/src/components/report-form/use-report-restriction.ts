@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+
+import type { BannerProps } from '@/components/ui/banner';
+import { MAX_REPORTER_DISTANCE_M, toSpotKey } from '@/domain/report';
+import { getCooldownMinutes } from '@/domain/reporter';
+import type { Spot } from '@/domain/spot';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useNow } from '@/hooks/use-now';
+import type { ReporterPosition } from '@/hooks/use-reporter-position';
+import { useReporter } from '@/stores/reporter';
+
+/** Returns the banner that says why the rider cannot report on `spot` now, or null if they can. */
+export function useReportRestriction(
+  spot: Spot,
+  distanceM: number | null,
+  { status, requestLocation, openSettings }: ReporterPosition,
+): BannerProps | null {
+  const { t } = useTranslation();
+  const { formatDistance } = useFormatter();
+  const minutes = getCooldownMinutes(useReporter(), toSpotKey(spot), useNow());
+  const icon = 'location-outline';
+
+  if (minutes > 0) return { icon: 'time-outline', message: t('reportForm.cooldown', { minutes }) };
+  if (status === 'denied') {
+    const action = { label: t('position.openSettings'), onPress: openSettings };
+    return { icon, message: t('reportForm.denied'), action };
+  }
+  const action = { label: t('reportForm.checkAgain'), onPress: () => void requestLocation() };
+  if (status === 'unavailable') return { icon, message: t('reportForm.unavailable'), action };
+  if (distanceM === null) return { icon, tone: 'info', message: t('reportForm.locating') };
+  if (distanceM <= MAX_REPORTER_DISTANCE_M) return null;
+  const message = t('reportForm.tooFar', {
+    name: spot.name,
+    // Rounded up, so that 5,020 m does not read as the 5 km limit.
+    distance: formatDistance(Math.max(distanceM, MAX_REPORTER_DISTANCE_M + 100)),
+    limit: formatDistance(MAX_REPORTER_DISTANCE_M),
+  });
+  return { icon, message, action };
+}

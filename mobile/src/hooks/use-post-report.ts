@@ -1,0 +1,41 @@
+import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
+
+import type { ReportDraft } from '@/domain/report';
+import { useServices } from '@/services/services';
+import { getOrCreateDeviceTag, recordOwnReport } from '@/stores/reporter';
+
+import { useAddReport } from './reports-query';
+
+/** Posts a report once. `onPosted` is not called if the caller has unmounted by then. */
+export function usePostReport(onPosted: () => void) {
+  const { reports: api } = useServices();
+  const addReport = useAddReport();
+  // A second tap can arrive before the pending state is rendered.
+  const isLockedRef = useRef(false);
+  const mutation = useMutation({
+    mutationFn: (draft: ReportDraft) => api.postReport(draft, getOrCreateDeviceTag()),
+    // The default mode would queue the post while offline.
+    networkMode: 'always',
+    async onSuccess(report) {
+      recordOwnReport(report);
+      await addReport(report);
+    },
+    onError() {
+      isLockedRef.current = false;
+    },
+  });
+
+  function postReport(draft: ReportDraft): void {
+    if (isLockedRef.current) return;
+    isLockedRef.current = true;
+    mutation.mutate(draft, { onSuccess: onPosted });
+  }
+
+  return {
+    postReport,
+    isPosting: mutation.isPending || mutation.isSuccess,
+    error: mutation.error,
+    clearError: () => mutation.isError && mutation.reset(),
+  };
+}

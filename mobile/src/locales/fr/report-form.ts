@@ -1,0 +1,40 @@
+import type { reportForm as english } from '../en/report-form';
+
+export const reportForm: typeof english = {
+  title: 'Relevé',
+  send: 'Envoyer le relevé',
+  retry: 'Réessayer',
+  spot: 'Spot : {{name}}',
+  distance: 'Vous êtes à {{distance}}',
+  locating: 'Recherche de votre position…',
+  fromForecast: 'Le vent part de la prévision. Ajustez-le à ce que vous observez.',
+  windKt: 'Vent',
+  gustKt: 'Rafales',
+  direction: 'Direction du vent',
+  seaState: 'État de la mer',
+  currentScale: { min: 'Nul', max: 'Très fort' },
+  comment: 'Commentaire (facultatif)',
+  privacy: 'Les relevés sont publics et anonymes. Votre position reste sur votre téléphone.',
+  errors: {
+    windKt: 'Indiquez le vent, de 0 à {{limit}}.',
+    gustKt: 'Indiquez les rafales, entre la vitesse du vent et {{limit}}.',
+    dirDeg: 'Choisissez d’où vient le vent.',
+    seaState: 'Choisissez l’état de la mer.',
+    currentFeel: 'Choisissez la force du courant.',
+    comment: 'Limitez le commentaire à {{limit}} caractères.',
+    incomplete: 'Vérifiez les champs indiqués en rouge.',
+  },
+  denied: 'Localisation nécessaire pour envoyer un relevé',
+  unavailable: 'Votre position est introuvable. Vérifiez que la localisation est activée.',
+  tooFar:
+    'Vous êtes à {{distance}} de {{name}}. Il faut être à {{limit}} au plus pour envoyer un relevé.',
+  checkAgain: 'Revérifier',
+  cooldown: 'Vous venez d’envoyer un relevé ici. Prochain relevé possible dans {{minutes}} min.',
+  rateLimited: 'Il est trop tôt. Prochain relevé possible dans {{minutes}} min.',
+  rejected: 'Votre relevé a été refusé. Vérifiez votre saisie ou mettez à jour Shorecall.',
+  failed: 'Votre relevé n’a pas été envoyé. Vérifiez votre connexion, puis réessayez.',
+  noSpots: {
+    title: 'Aucun spot',
+    message: 'Ajoutez le spot où vous êtes, puis signalez ses conditions.',
+  },
+};
