@@ -5,11 +5,15 @@ from pathlib import Path
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import URL, make_url
+from fastapi.testclient import TestClient
+from sqlalchemy import URL, Engine, delete, make_url
 from sqlalchemy.exc import OperationalError
 
 from dev.database import drop_database, format_connection_error, prepare_database
 from dev.settings import DevSettings
+from shorecall_server.app import create_app
+from shorecall_server.database import create_database_engine
+from shorecall_server.reports.models import RateLimitRecord, ReportRecord
 from shorecall_server.settings import Settings
 from tests.workers import StartWorker, Worker, run_worker
 
@@ -32,6 +36,23 @@ def settings(database_url: URL) -> Settings:
         database_url=database_url.render_as_string(hide_password=False),
         redis_url=DevSettings().redis_url,
     )
+
+
+@pytest.fixture(autouse=True)
+def engine(database_url: URL) -> Iterator[Engine]:
+    """An engine for the test database, whose tables are empty when the test starts."""
+    engine = create_database_engine(database_url.render_as_string(hide_password=False))
+    with engine.begin() as connection:
+        connection.execute(delete(ReportRecord))
+        connection.execute(delete(RateLimitRecord))
+    yield engine
+    engine.dispose()
+
+
+@pytest.fixture
+def client(settings: Settings) -> Iterator[TestClient]:
+    with TestClient(create_app(settings)) as client:
+        yield client
 
 
 @pytest.fixture

@@ -1,0 +1,72 @@
+import os
+import subprocess
+import sys
+from collections.abc import Iterator
+from datetime import UTC, datetime, timedelta
+
+import pytest
+from sqlalchemy import Engine, func, select
+
+from dev.worker import main
+from shorecall_server.redis_client import create_redis_client
+from shorecall_server.reports import repository
+from shorecall_server.reports.models import RateLimitRecord, ReportRecord
+from shorecall_server.reports.schemas import ReportCreate
+from shorecall_server.settings import Settings
+from tests.polling import wait_until
+from tests.reports.factories import build_body
+from tests.workers import SERVER_DIRECTORY
+
+WORKER_SCRIPT = """
+from dev.worker import main
+from shorecall_server import jobs
+
+jobs.CLEANUP_INTERVAL_SECONDS = 1
+main()
+"""
+
+
+@pytest.fixture
+def job_worker(settings: Settings) -> Iterator[None]:
+    """The development worker and scheduler, with an interval of 1 s."""
+    urls = {"DATABASE_URL": str(settings.database_url), "REDIS_URL": str(settings.redis_url)}
+    command = [sys.executable, "-c", WORKER_SCRIPT]
+    with subprocess.Popen(command, cwd=SERVER_DIRECTORY, env=os.environ | urls) as process:
+        yield
+        process.terminate()
+    with create_redis_client(urls["REDIS_URL"]) as redis_client:
+        for key in redis_client.scan_iter(f"{settings.redis_namespace}:*"):
+            redis_client.delete(key)
+
+
+def count_rows(engine: Engine) -> list[int | None]:
+    with engine.connect() as connection:
+        return [
+            connection.scalar(select(func.count()).select_from(model))
+            for model in (ReportRecord, RateLimitRecord)
+        ]
+
+
+@pytest.mark.usefixtures("job_worker")
+def test_scheduled_job_deletes_expired_reports_and_counters(engine: Engine) -> None:
+    now = datetime.now(UTC)
+    draft = ReportCreate.model_validate(build_body())
+    with engine.begin() as connection:
+        for age in (timedelta(hours=3, minutes=1), timedelta(hours=2, minutes=50)):
+            repository.insert_report(connection, draft, now - age)
+        repository.lock_counter(connection, "expired", now - timedelta(minutes=1))
+        repository.lock_counter(connection, "unexpired", now + timedelta(minutes=10))
+
+    wait_until(lambda: count_rows(engine) == [1, 1], "1 remaining report and 1 remaining counter")
+
+
+def test_dev_worker_exits_with_one_line_when_redis_is_unavailable(
+    monkeypatch: pytest.MonkeyPatch, closed_port: int
+) -> None:
+    monkeypatch.setenv("REDIS_URL", f"redis://:secret@127.0.0.1:{closed_port}/0")
+
+    with pytest.raises(SystemExit) as exit_info:
+        main()
+
+    [message] = str(exit_info.value).splitlines()
+    assert f"Redis is unavailable at 127.0.0.1:{closed_port}." in message
