@@ -12,6 +12,8 @@ const MAX_RETRY_DELAY_MS = 10 * MINUTE_MS;
 export interface CachedResource<Value> extends CacheEntryDefinition<Value> {
   /** How long a download stays fresh. */
   staleTimeMs: number;
+  /** Downloads the resource after its stored entry is restored, even if that entry is fresh. */
+  revalidatesOnRestore?: boolean;
   fetchValue(signal: AbortSignal): Promise<Value>;
 }
 
@@ -51,7 +53,8 @@ export function createCachedQueryOptions<Value>(
         const storedEntry = await cache.read(resource);
         if (signal.aborted) throw new Error(`Query ${key} was cancelled`);
         if (storedEntry) {
-          if (getRemainingFreshMs(storedEntry, staleTimeMs, Date.now()) > 0) return storedEntry;
+          const isFresh = getRemainingFreshMs(storedEntry, staleTimeMs, Date.now()) > 0;
+          if (isFresh && !resource.revalidatesOnRestore) return storedEntry;
           client.setQueryData(queryKey, storedEntry);
         }
       }

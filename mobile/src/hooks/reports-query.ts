@@ -33,6 +33,7 @@ export function createReportsResource(
   return {
     ...DEFINITION,
     staleTimeMs: isLive ? LIVE_STALE_TIME_MS : POLLING_INTERVAL_MS,
+    revalidatesOnRestore: true,
     async fetchValue(signal) {
       const previousIds = new Set(getEntry(queryClient)?.value.map(({ id }) => id));
       const listedReports = await api.listReports(area, signal);

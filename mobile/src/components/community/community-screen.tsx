@@ -41,7 +41,7 @@ export function CommunityScreen() {
   );
 
   return (
-    <Screen title={t('tabs.community')} headerRight={<BetaBadge />}>
+    <Screen title={t('community.title')} headerRight={<BetaBadge />}>
       <FlatList
         data={communityReports}
         keyExtractor={({ report }) => report.id}

@@ -62,7 +62,15 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   header: { justifyContent: 'space-between', rowGap: 0 },
   name: { flexShrink: 1, marginVertical: -SPACING.sm, paddingVertical: SPACING.sm },
-  water: { alignItems: 'flex-end', gap: SPACING.xxs, marginLeft: 'auto' },
+  water: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    flexGrow: 1,
+    flexBasis: 96,
+    columnGap: SPACING.xl,
+    rowGap: SPACING.xxs,
+  },
   seaState: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   forecast: { flex: 1 },
 });

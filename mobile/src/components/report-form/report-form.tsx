@@ -26,6 +26,8 @@ import { useReportRestriction } from './use-report-restriction';
 import { WaterFields } from './water-fields';
 import { WindFields } from './wind-fields';
 
+const FIELD_NAMES = reportFormSchema.keyof().options;
+
 interface ReportFormProps {
   spots: [Spot, ...Spot[]];
   /** Without it, the spot nearest to the rider is selected. */
@@ -64,11 +66,19 @@ export function ReportForm({ spots, initialSpot }: ReportFormProps) {
     clearError();
   }
 
+  // The fields themselves can be scrolled out of view.
+  const invalidLabels = FIELD_NAMES.filter((name) => errors[name]).map((name) =>
+    t(`reportForm.${name}`),
+  );
   const footer = (
     <>
       {restriction && !isPosting && <Banner {...restriction} />}
       {error && !restriction && <PostErrorBanner error={error} />}
-      {Object.keys(errors).length > 0 && <FieldError message={t('reportForm.errors.incomplete')} />}
+      {invalidLabels.length > 0 && (
+        <FieldError
+          message={t('reportForm.errors.incomplete', { fields: invalidLabels.join(', ') })}
+        />
+      )}
       <Button
         label={t(error ? 'reportForm.retry' : 'reportForm.send')}
         isBusy={isPosting}

@@ -24,7 +24,7 @@ export function WaterFields() {
   return (
     <Card title={t('reportForm.seaState')}>
       <SeaStateField />
-      <SectionTitle title={t('community.current')} />
+      <SectionTitle title={t('reportForm.currentFeel')} />
       <CurrentField />
     </Card>
   );
@@ -83,7 +83,7 @@ function CurrentField() {
   });
   return (
     <>
-      <View role="radiogroup" aria-label={t('community.current')} style={styles.options}>
+      <View role="radiogroup" aria-label={t('reportForm.currentFeel')} style={styles.options}>
         {CURRENT_FEELS.map((level) => {
           const isSelected = field.value === level;
           return (

@@ -41,7 +41,7 @@ export function WindFields({ isFromForecast }: { isFromForecast: boolean }) {
       </View>
       <DirectionRose
         mode="single"
-        label={t('reportForm.direction')}
+        label={t('reportForm.dirDeg')}
         value={field.value}
         onChange={field.onChange}
       />

@@ -1,4 +1,5 @@
 export const community = {
+  title: 'Community',
   beta: 'Beta',
   heading: 'Near your favourites · last 3 hours',
   live: 'Live',

@@ -15,7 +15,7 @@ export const common: typeof english = {
     about: 'À propos : {{title}}',
     gotIt: 'Compris',
   },
-  tabs: { spots: 'Spots', forecast: 'Prévisions', community: 'Communauté', more: 'Plus' },
+  tabs: { spots: 'Spots', forecast: 'Prévisions', community: 'Riders', more: 'Plus' },
   loading: 'Chargement',
   units: { kt: 'nd', kmh: 'km/h', ms: 'm/s' },
   wind: {

@@ -1,8 +1,9 @@
 import type { community as english } from '../en/community';
 
 export const community: typeof english = {
+  title: 'Communauté',
   beta: 'Bêta',
-  heading: 'Près de vos favoris · depuis 3 h',
+  heading: 'Près de vos favoris · depuis 3 h',
   live: 'En direct',
   report: 'Signaler',
   distance: 'à {{distance}}',
@@ -37,6 +38,6 @@ export const community: typeof english = {
     title: 'Relevés des riders',
     empty: 'Aucun relevé ici depuis 3 heures.',
     showAll: 'Voir les {{count}} relevés',
-    action: 'Signaler les conditions',
+    action: 'Faire un relevé',
   },
 };
