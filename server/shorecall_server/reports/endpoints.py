@@ -2,6 +2,7 @@ from http import HTTPStatus
 from typing import Annotated
 
 from fastapi import APIRouter, BackgroundTasks, Query, Request
+from fastapi.concurrency import run_in_threadpool
 from pydantic import AwareDatetime
 
 from shorecall_server.dependencies import EngineDependency, SettingsDependency
@@ -32,7 +33,7 @@ def create_report(
 
 
 @router.get("")
-def list_reports(
+async def list_reports(
     engine: EngineDependency,
     spot_keys: Annotated[
         SpotKeyList, Query(alias="spotKeys", description="1 to 100 comma-separated spot keys.")
@@ -41,4 +42,6 @@ def list_reports(
     since: AwareDatetime | None = None,
 ) -> list[Report]:
     """List at most 200 reports of the last 3 hours, newest first."""
-    return service.list_reports(engine, SearchArea(spot_keys.split(","), radius_km), since)
+    area = SearchArea(spot_keys.split(","), radius_km)
+    # A synchronous route would use the thread pool a second time, to validate the response.
+    return await run_in_threadpool(service.list_reports, engine, area, since)

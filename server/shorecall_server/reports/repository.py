@@ -76,8 +76,11 @@ def list_newest_reports(
 ) -> list[Report]:
     """Return the `limit` newest reports that have one of `spot_keys`."""
     cells_by_key = {key: compute_cell(parse_spot_key(key)) for key in spot_keys}
-    statement = _SELECT_IN_CELLS.where(_reports.c.spot_key.in_(cells_by_key)).order_by(
-        _reports.c.created_at.desc(), _reports.c.id.desc()
+    statement = (
+        _SELECT_IN_CELLS.where(_reports.c.spot_key.in_(cells_by_key))
+        .order_by(_reports.c.created_at.desc(), _reports.c.id.desc())
+        # To avoid the sort, the optimizer could scan the created_at index of the whole table.
+        .with_hint(_reports, "FORCE INDEX (ix_reports_cell_created_at_spot_key)")
     )
     parameters = {"cells": list(set(cells_by_key.values())), "since": since, "limit": limit}
     return _to_reports(connection.execute(statement, parameters))
