@@ -10,6 +10,7 @@ import { expect, test } from '../support/fixtures';
 import { getButton, getSpotCard, selectPill } from '../support/screens';
 
 // The server dates each report, so the browser's clock must agree with it.
+// eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured first parameter.
 test.use({ now: ({}, runTest) => runTest(Date.now()) });
 
 function moveNorth({ lat, lon }: Position, distanceM: number): Position {
