@@ -1,7 +1,9 @@
 from datetime import UTC, datetime
 
+from pymysql.constants.ER import LOCK_DEADLOCK
 from sqlalchemy import Dialect, Engine, MetaData, TypeDecorator, create_engine
 from sqlalchemy.dialects.mysql import DATETIME
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import DeclarativeBase
 
 POOL_SIZE = 10
@@ -51,3 +53,9 @@ def create_database_engine(database_url: str) -> Engine:
             "write_timeout": TIMEOUT_SECONDS,
         },
     )
+
+
+def is_deadlock(error: BaseException) -> bool:
+    """Return whether MySQL rolled back the transaction to resolve a deadlock."""
+    cause = error.orig if isinstance(error, OperationalError) else None
+    return cause is not None and cause.args[:1] == (LOCK_DEADLOCK,)

@@ -33,7 +33,7 @@ class RateLimitRecord(Base):
     __table_args__ = TABLE_OPTIONS
 
     # "address:<hash>" or "device:<hash>". Every transaction locks rows in ascending key order,
-    # which prevents deadlocks. An index on expires_at would let a DELETE use another order.
+    # to avoid deadlocks. An index on expires_at would let a DELETE use another order.
     counter_key: Mapped[str] = mapped_column(String(72), primary_key=True)
     post_count: Mapped[int]
     expires_at: Mapped[datetime] = mapped_column(UtcDateTime)

@@ -2,7 +2,9 @@ from collections.abc import Iterable
 from datetime import UTC, datetime, timedelta
 
 from sqlalchemy import Connection, Engine
+from tenacity import retry, retry_if_exception, stop_after_attempt
 
+from shorecall_server.database import is_deadlock
 from shorecall_server.reports import rate_limits, repository
 from shorecall_server.reports.geo import Position, SearchArea
 from shorecall_server.reports.schemas import Report, ReportCreate
@@ -18,6 +20,8 @@ def get_current_time() -> datetime:
     return now.replace(microsecond=now.microsecond // 1000 * 1000)
 
 
+# InnoDB turns the lock on a just-deleted counter into a gap lock, so two upserts can deadlock.
+@retry(retry=retry_if_exception(is_deadlock), stop=stop_after_attempt(3), reraise=True)
 def create_report(engine: Engine, draft: ReportCreate, address: str, settings: Settings) -> Report:
     """Commit the report and its rate-limit counters in one transaction."""
     limits = rate_limits.list_rate_limits(draft, address, settings)

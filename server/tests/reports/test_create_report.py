@@ -1,11 +1,15 @@
 import json
 from datetime import datetime
+from unittest.mock import DEFAULT, patch
 
+import pymysql
 import pytest
 from fastapi.testclient import TestClient
 from pydantic import MySQLDsn
+from sqlalchemy.exc import OperationalError
 
 from shorecall_server.app import create_app
+from shorecall_server.reports import repository
 from shorecall_server.reports.service import get_current_time
 from shorecall_server.settings import Settings
 from tests.reports.factories import SPOT_KEY, build_body, fetch_reports
@@ -137,3 +141,14 @@ def test_returns_503_when_mysql_is_unavailable(settings: Settings, closed_port: 
 
     assert response.status_code == 503
     assert response.json() == {"detail": "The database is unavailable."}
+
+
+def test_retries_transaction_after_deadlock(client: TestClient) -> None:
+    deadlock = OperationalError(None, None, pymysql.OperationalError(1213, "Deadlock found"))
+
+    with patch.object(
+        repository, "insert_report", wraps=repository.insert_report, side_effect=[deadlock, DEFAULT]
+    ):
+        response = client.post("/reports", json=build_body())
+
+    assert fetch_reports(client, SPOT_KEY) == [response.json()]
