@@ -20,6 +20,7 @@ from shorecall_server.settings import Settings
 PING_INTERVAL_SECONDS = 2
 REPLY_TIMEOUT_SECONDS = 2
 RECONNECT_DELAY_SECONDS = 0.5
+CANCEL_INTERVAL_SECONDS = 0.1
 
 logger = logging.getLogger(__name__)
 
@@ -81,6 +82,12 @@ async def receive_reply(pubsub: PubSub) -> dict[str, Any]:
     return message
 
 
+async def stop_task(task: asyncio.Task[None]) -> None:
+    """Cancel until `task` ends: on Python 3.11, redis-py's `wait_for` can lose a cancellation."""
+    while task.cancel():
+        await asyncio.wait([task], timeout=CANCEL_INTERVAL_SECONDS)
+
+
 @asynccontextmanager
 async def open_report_channel(settings: Settings, hub: LiveHub) -> AsyncIterator[ReportChannel]:
     """Relay the published reports to `hub` until the context exits."""
@@ -91,4 +98,4 @@ async def open_report_channel(settings: Settings, hub: LiveHub) -> AsyncIterator
         channel = ReportChannel(redis_client, f"{settings.redis_namespace}:reports", hub)
         relay_task = task_group.create_task(channel.relay_messages())
         yield channel
-        relay_task.cancel()
+        await stop_task(relay_task)
