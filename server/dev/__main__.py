@@ -8,7 +8,7 @@ from sqlalchemy import make_url
 from sqlalchemy.exc import OperationalError
 
 from dev.database import format_connection_error, prepare_database
-from dev.settings import DevSettings
+from dev.settings import DevSettings, build_environment
 
 
 def main() -> None:
@@ -20,8 +20,7 @@ def main() -> None:
         sys.exit(f"Server not started. {format_connection_error(database_url, error)}")
 
     # The reloader runs the application in a subprocess, which reads these variables.
-    os.environ["DATABASE_URL"] = str(settings.database_url)
-    os.environ["REDIS_URL"] = str(settings.redis_url)
+    os.environ.update(build_environment(database_url))
     # The app's browser preview is served from another origin.
     os.environ.setdefault("CORS_ORIGINS", '["*"]')
     uvicorn.run(

@@ -11,7 +11,7 @@ from sqlalchemy import make_url
 from sqlalchemy.exc import OperationalError
 
 from dev.database import drop_database, format_connection_error, prepare_database
-from dev.settings import DevSettings
+from dev.settings import DevSettings, build_environment
 
 
 def main() -> None:
@@ -23,8 +23,7 @@ def main() -> None:
     except OperationalError as error:
         sys.exit(format_connection_error(database_url, error))
 
-    os.environ["DATABASE_URL"] = database_url.render_as_string(hide_password=False)
-    os.environ["REDIS_URL"] = str(settings.redis_url)
+    os.environ.update(build_environment(database_url))
     os.environ["CORS_ORIGINS"] = '["*"]'
     # Uvicorn raises SIGTERM again after its shutdown. The default action would skip `finally`.
     signal.signal(signal.SIGTERM, lambda *_: sys.exit())

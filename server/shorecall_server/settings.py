@@ -1,4 +1,4 @@
-from pydantic import MySQLDsn, PositiveInt, RedisDsn, SecretStr
+from pydantic import Field, MySQLDsn, PositiveInt, RedisDsn, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -12,12 +12,12 @@ class DatabaseSettings(BaseSettings):
 
 
 class Settings(DatabaseSettings):
-    """The environment variables of the API. The URLs have no default."""
+    """The environment variables of the API. The URLs and the secret have no default."""
 
     redis_url: RedisDsn
     address_posts_per_hour: PositiveInt = 300
     # The HMAC key for client addresses and device tags. All workers must have the same value.
-    hash_secret: SecretStr = SecretStr("")
+    hash_secret: SecretStr = Field(min_length=16)
     # A JSON array of the browser origins that may call the API. Phones do not need CORS.
     cors_origins: list[str] = []
 

@@ -10,7 +10,7 @@ from sqlalchemy import URL, Engine, delete, make_url
 from sqlalchemy.exc import OperationalError
 
 from dev.database import drop_database, format_connection_error, prepare_database
-from dev.settings import DevSettings
+from dev.settings import DevSettings, build_environment
 from shorecall_server.app import create_app
 from shorecall_server.database import create_database_engine
 from shorecall_server.reports.models import RateLimitRecord, ReportRecord
@@ -32,10 +32,7 @@ def database_url() -> Iterator[URL]:
 
 @pytest.fixture
 def settings(database_url: URL) -> Settings:
-    return Settings(
-        database_url=database_url.render_as_string(hide_password=False),
-        redis_url=DevSettings().redis_url,
-    )
+    return DevSettings(database_url=database_url.render_as_string(hide_password=False))
 
 
 @pytest.fixture(autouse=True)
@@ -65,13 +62,13 @@ def closed_port() -> int:
 
 
 @pytest.fixture
-def start_worker(settings: Settings, tmp_path: Path) -> Iterator[StartWorker]:
+def start_worker(database_url: URL, tmp_path: Path) -> Iterator[StartWorker]:
     """Start a uvicorn worker on the test database. Keyword arguments set environment variables."""
-    urls = {"DATABASE_URL": str(settings.database_url), "REDIS_URL": str(settings.redis_url)}
+    defaults = build_environment(database_url)
     with ExitStack() as workers:
 
         def start_test_worker(**environment: str) -> Worker:
             log_path = tmp_path / f"worker-{uuid4().hex}.log"
-            return workers.enter_context(run_worker(urls | environment, log_path))
+            return workers.enter_context(run_worker(defaults | environment, log_path))
 
         yield start_test_worker

@@ -5,8 +5,9 @@ from collections.abc import Iterator
 from datetime import UTC, datetime, timedelta
 
 import pytest
-from sqlalchemy import Engine, func, select
+from sqlalchemy import URL, Engine, func, select
 
+from dev.settings import build_environment
 from dev.worker import main
 from shorecall_server.redis_client import create_redis_client
 from shorecall_server.reports import repository
@@ -27,14 +28,14 @@ main()
 
 
 @pytest.fixture
-def job_worker(settings: Settings) -> Iterator[None]:
+def job_worker(settings: Settings, database_url: URL) -> Iterator[None]:
     """The development worker and scheduler, with an interval of 1 s."""
-    urls = {"DATABASE_URL": str(settings.database_url), "REDIS_URL": str(settings.redis_url)}
+    environment = build_environment(database_url)
     command = [sys.executable, "-c", WORKER_SCRIPT]
-    with subprocess.Popen(command, cwd=SERVER_DIRECTORY, env=os.environ | urls) as process:
+    with subprocess.Popen(command, cwd=SERVER_DIRECTORY, env=os.environ | environment) as process:
         yield
         process.terminate()
-    with create_redis_client(urls["REDIS_URL"]) as redis_client:
+    with create_redis_client(str(settings.redis_url)) as redis_client:
         for key in redis_client.scan_iter(f"{settings.redis_namespace}:*"):
             redis_client.delete(key)
 

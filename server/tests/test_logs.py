@@ -10,8 +10,8 @@ from sqlalchemy import URL
 from websockets import ConnectionClosed
 from websockets.sync.client import connect
 
+from dev.settings import build_environment
 from shorecall_server.app import create_app
-from shorecall_server.settings import Settings
 from tests.live.sockets import get_live_url, receive_message
 from tests.polling import wait_until
 from tests.reports.factories import build_body
@@ -90,10 +90,10 @@ def test_websocket_log_omits_subscription(start_worker: StartWorker) -> None:
     assert not PRIVATE_PATTERN.search(read_log(worker, '"WebSocket /reports/live" [accepted]'))
 
 
-def test_traceback_omits_exception_message(settings: Settings, tmp_path: Path) -> None:
-    urls = {"DATABASE_URL": str(settings.database_url), "REDIS_URL": str(settings.redis_url)}
+def test_traceback_omits_exception_message(database_url: URL, tmp_path: Path) -> None:
+    environment = build_environment(database_url)
 
-    with run_worker(urls, tmp_path / "log", "tests.test_logs:create_failing_app") as worker:
+    with run_worker(environment, tmp_path / "log", "tests.test_logs:create_failing_app") as worker:
         httpx2.get(f"{worker.url}/failure", params={"value": SPOT_KEY}, trust_env=False)
 
         assert not PRIVATE_PATTERN.search(read_log(worker, "raise ValueError(value)\nValueError"))

@@ -8,6 +8,7 @@ from shorecall_server.settings import Settings
 def set_valid_environment(monkeypatch: pytest.MonkeyPatch) -> None:
     monkeypatch.setenv("DATABASE_URL", "mysql+pymysql://api:secret@mysql.invalid:3306/shorecall")
     monkeypatch.setenv("REDIS_URL", "redis://redis.invalid:6379/1")
+    monkeypatch.setenv("HASH_SECRET", "0123456789abcdef")
 
 
 def test_reads_urls_from_environment() -> None:
@@ -19,7 +20,7 @@ def test_reads_urls_from_environment() -> None:
     )
 
 
-@pytest.mark.parametrize("variable_name", ["DATABASE_URL", "REDIS_URL"])
+@pytest.mark.parametrize("variable_name", ["DATABASE_URL", "REDIS_URL", "HASH_SECRET"])
 def test_error_names_missing_variable(monkeypatch: pytest.MonkeyPatch, variable_name: str) -> None:
     monkeypatch.delenv(variable_name)
 
