@@ -17,7 +17,7 @@ interface BuiltForecast {
 const seaForecasts = new WeakMap<object, BuiltForecast>();
 const flatWaterForecasts = new WeakMap<object, BuiltForecast>();
 
-function getSeaInput({ marine }: ForecastQueries): SeaInput {
+export function getSeaInput({ marine }: ForecastQueries): SeaInput {
   if (!marine) return 'flatWater';
   if (marine.data) return marine.data.value;
   // Counting errors keeps the status at 'failed' during retries.

@@ -60,3 +60,8 @@ export function getFetchedAt({ weather, fill }: ForecastQueries): number | null 
 export function hasFailedQuery({ weather, fill, marine }: ForecastQueries): boolean {
   return Boolean(weather?.isError || fill?.isError || marine?.isRefetchError);
 }
+
+/** True once each query has data or has failed. Secondary requests wait for this. */
+export function hasSettled(queries: ForecastQueries): boolean {
+  return listQueries(queries).every((query) => query.data || query.errorUpdateCount > 0);
+}

@@ -1,0 +1,85 @@
+import { buildSpotForecast, type SeaInput } from '@/domain/build-spot-forecast';
+import type { ForecastModel, SpotForecast } from '@/domain/forecast';
+import type { WeatherSeries } from '@/domain/forecast-series';
+import { COMPARED_MODELS, type ComparedModel, type ModelForecasts } from '@/domain/model-agreement';
+import { useServices } from '@/services/services';
+import type { CacheEntry } from '@/stores/persistent-cache';
+import { useSetting } from '@/stores/settings';
+
+import { createWeatherResource } from './forecast-resources';
+import { getSeaInput } from './select-spot-forecast';
+import { refreshQueries, useCachedQueries, type CachedQuery } from './use-cached-queries';
+import { hasSettled, useForecastQueries, type ForecastSpot } from './use-forecast-queries';
+
+/** 'failed' is a failed request with no cache, including for lack of a network. */
+export type ModelStatus = 'loading' | 'ready' | 'notCovered' | 'failed';
+
+export interface ModelForecastsResult {
+  /** Each model's own hours, with no fill from Mixed. */
+  forecasts: ModelForecasts;
+  statuses: Record<ComparedModel, ModelStatus>;
+  /** True until every model has data or has failed. A count is incomplete until then. */
+  isLoading: boolean;
+  /** When the oldest of `forecasts` was downloaded; null when there is none. */
+  fetchedAt: number | null;
+  hasRefreshFailed: boolean;
+  /** Downloads the models again, even fresh ones. Never rejects. */
+  refresh(): Promise<void>;
+}
+
+type WeatherEntry = CacheEntry<WeatherSeries | null>;
+
+const builtForecasts = new WeakMap<WeatherEntry, { sea: SeaInput; forecast?: SpotForecast }>();
+
+function selectUnfilledForecast(entry: WeatherEntry, model: ComparedModel, sea: SeaInput) {
+  const previous = builtForecasts.get(entry);
+  if (previous?.sea === sea) return previous.forecast;
+  const { value: weather, fetchedAt } = entry;
+  const forecast = buildSpotForecast({ model, weather, fill: null, sea, fetchedAt });
+  builtForecasts.set(entry, { sea, forecast });
+  return forecast;
+}
+
+function getModelStatus(query: CachedQuery<WeatherSeries | null> | undefined): ModelStatus {
+  if (query?.data) return query.data.value ? 'ready' : 'notCovered';
+  // Counting errors keeps the status at 'failed' during retries.
+  return query && query.errorUpdateCount > 0 ? 'failed' : 'loading';
+}
+
+/**
+ * Returns the four compared models of `spot`. They are requested only after the weather and marine
+ * data of `selectedModel`, which defaults to the `defaultModel` setting.
+ */
+export function useModelForecasts(
+  spot: ForecastSpot,
+  selectedModel?: ForecastModel,
+): ModelForecastsResult {
+  const { forecast: provider } = useServices();
+  const defaultModel = useSetting('defaultModel');
+  const [selectedQueries = {}] = useForecastQueries([spot], selectedModel ?? defaultModel);
+  const isEnabled = hasSettled(selectedQueries);
+  const queries = useCachedQueries(
+    COMPARED_MODELS.map((model) =>
+      isEnabled ? createWeatherResource(provider, spot, model) : null,
+    ),
+  );
+
+  const sea = getSeaInput(selectedQueries);
+  const forecasts: ModelForecasts = {};
+  const statuses = {} as ModelForecastsResult['statuses'];
+  COMPARED_MODELS.forEach((model, index) => {
+    const entry = queries[index]?.data;
+    if (entry?.value) forecasts[model] = selectUnfilledForecast(entry, model, sea);
+    statuses[model] = getModelStatus(queries[index]);
+  });
+  const fetchTimes = Object.values(forecasts).map((forecast) => forecast.fetchedAt);
+
+  return {
+    forecasts,
+    statuses,
+    isLoading: Object.values(statuses).includes('loading'),
+    fetchedAt: fetchTimes.length > 0 ? Math.min(...fetchTimes) : null,
+    hasRefreshFailed: queries.some((query) => query?.isError),
+    refresh: () => refreshQueries(queries.filter((query) => query !== undefined)),
+  };
+}
