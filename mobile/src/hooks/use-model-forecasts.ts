@@ -2,6 +2,7 @@ import { buildSpotForecast, type SeaInput } from '@/domain/build-spot-forecast';
 import type { ForecastModel, SpotForecast } from '@/domain/forecast';
 import type { WeatherSeries } from '@/domain/forecast-series';
 import { COMPARED_MODELS, type ComparedModel, type ModelForecasts } from '@/domain/model-agreement';
+import { splitIntoChunks } from '@/lib/chunk';
 import { useServices } from '@/services/services';
 import type { CacheEntry } from '@/stores/persistent-cache';
 import { useSetting } from '@/stores/settings';
@@ -46,25 +47,10 @@ function getModelStatus(query: CachedQuery<WeatherSeries | null> | undefined): M
   return query && query.errorUpdateCount > 0 ? 'failed' : 'loading';
 }
 
-/**
- * Returns the four compared models of `spot`. They are requested only after the weather and marine
- * data of `selectedModel`, which defaults to the `defaultModel` setting.
- */
-export function useModelForecasts(
-  spot: ForecastSpot,
-  selectedModel?: ForecastModel,
+function selectModelForecasts(
+  queries: (CachedQuery<WeatherSeries | null> | undefined)[],
+  sea: SeaInput,
 ): ModelForecastsResult {
-  const { forecast: provider } = useServices();
-  const defaultModel = useSetting('defaultModel');
-  const [selectedQueries = {}] = useForecastQueries([spot], selectedModel ?? defaultModel);
-  const isEnabled = hasSettled(selectedQueries);
-  const queries = useCachedQueries(
-    COMPARED_MODELS.map((model) =>
-      isEnabled ? createWeatherResource(provider, spot, model) : null,
-    ),
-  );
-
-  const sea = getSeaInput(selectedQueries);
   const forecasts: ModelForecasts = {};
   const statuses = {} as ModelForecastsResult['statuses'];
   COMPARED_MODELS.forEach((model, index) => {
@@ -82,4 +68,37 @@ export function useModelForecasts(
     hasRefreshFailed: queries.some((query) => query?.isError),
     refresh: () => refreshQueries(queries.filter((query) => query !== undefined)),
   };
+}
+
+/**
+ * Returns the four compared models of each of `spots`. They are requested only after the weather
+ * and marine data of `selectedModel`, which defaults to the `defaultModel` setting.
+ */
+export function useModelForecastsOfSpots(
+  spots: readonly ForecastSpot[],
+  selectedModel?: ForecastModel,
+): ModelForecastsResult[] {
+  const { forecast: provider } = useServices();
+  const defaultModel = useSetting('defaultModel');
+  const spotQueries = useForecastQueries(spots, selectedModel ?? defaultModel);
+  const queries = useCachedQueries(
+    spots.flatMap((spot, index) => {
+      const isEnabled = hasSettled(spotQueries[index] ?? {});
+      return COMPARED_MODELS.map((model) =>
+        isEnabled ? createWeatherResource(provider, spot, model) : null,
+      );
+    }),
+  );
+  return splitIntoChunks(queries, COMPARED_MODELS.length).map((modelQueries, index) =>
+    selectModelForecasts(modelQueries, getSeaInput(spotQueries[index] ?? {})),
+  );
+}
+
+export function useModelForecasts(
+  spot: ForecastSpot,
+  selectedModel?: ForecastModel,
+): ModelForecastsResult {
+  const [result] = useModelForecastsOfSpots([spot], selectedModel);
+  if (!result) throw new Error('useModelForecastsOfSpots returned no result for one spot');
+  return result;
 }

@@ -12,7 +12,11 @@ const SKELETON_BLOCKS = [
 ];
 
 /** Stands in for the day strip and the cards while there is no forecast to show. */
-export function ForecastPlaceholder({ result }: { result: SpotForecastResult }) {
+export function ForecastPlaceholder({
+  result,
+}: {
+  result: Pick<SpotForecastResult, 'status' | 'refresh'>;
+}) {
   const { t } = useTranslation();
   const { status, refresh } = result;
   if (status !== 'offline' && status !== 'failed') return <Skeleton blocks={SKELETON_BLOCKS} />;

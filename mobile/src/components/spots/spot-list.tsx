@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 import { RefreshControl } from 'react-native-gesture-handler';
 
+import { DataCredits } from '@/components/forecast/data-credits';
 import { SectionTitle } from '@/components/ui/card';
 import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui/floating-button';
 import { SPACING } from '@/constants/theme';
@@ -51,6 +52,8 @@ export function SpotList({ spots, header, onRefresh }: SpotListProps) {
       maxToRenderPerBatch={3}
       windowSize={5}
       ListHeaderComponent={header}
+      ListFooterComponent={DataCredits}
+      ListFooterComponentStyle={styles.row}
       refreshControl={<RefreshControl {...refreshControlProps} />}
       containerStyle={styles.list}
       contentContainerStyle={styles.content}

@@ -2,6 +2,9 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { NextSessionCard } from '@/components/planner/next-session-card';
+import { openPlanner } from '@/components/planner/open-planner';
+import { IconButton } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { FloatingButton } from '@/components/ui/floating-button';
 import { Screen } from '@/components/ui/screen';
@@ -9,7 +12,6 @@ import { StaleDataBanner } from '@/components/ui/stale-data-banner';
 import { Wordmark } from '@/components/ui/wordmark';
 import { SPACING } from '@/constants/theme';
 import { useForecastSync } from '@/hooks/use-forecast-sync';
-import { useIsOnline } from '@/hooks/use-is-online';
 import { useSetting } from '@/stores/settings';
 import { useSpots } from '@/stores/spots';
 
@@ -18,24 +20,33 @@ import { SpotList } from './spot-list';
 export function SpotsScreen() {
   const { t } = useTranslation();
   const spots = useSpots();
-  const isOnline = useIsOnline();
   const { oldestFetchedAt, hasRefreshFailed, refreshAll } = useForecastSync(
     spots,
     useSetting('defaultModel'),
   );
 
   const header = (
-    <View style={(hasRefreshFailed || !isOnline) && styles.header}>
+    <View style={styles.header}>
       <StaleDataBanner
         fetchedAt={oldestFetchedAt}
         hasRefreshFailed={hasRefreshFailed}
         onRetry={refreshAll}
       />
+      <NextSessionCard />
     </View>
   );
 
   return (
-    <Screen title={<Wordmark />}>
+    <Screen
+      title={<Wordmark />}
+      headerLeft={
+        <IconButton
+          icon="calendar-outline"
+          label={t('planner.open')}
+          onPress={() => openPlanner()}
+        />
+      }
+    >
       {spots.length === 0 ? (
         <EmptyState
           icon="location"

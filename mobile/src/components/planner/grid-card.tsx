@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/ui/card';
+import { SPACING } from '@/constants/theme';
+import type { PlannerRowState } from '@/hooks/select-planner-rows';
+import { listCalendarDates } from '@/lib/calendar-dates';
+
+import { DateHeader } from './date-header';
+import { GridRow } from './grid-row';
+
+interface GridCardProps {
+  rows: PlannerRowState[];
+  now: number;
+  hasTitle: boolean;
+}
+
+/** A section of the grid. Each has the dates, so that they stay in view in a long grid. */
+export function GridCard({ rows, now, hasTitle }: GridCardProps) {
+  const { t } = useTranslation();
+  return (
+    <Card
+      title={hasTitle ? t('planner.grid.title') : undefined}
+      info={t('planner.grid.info')}
+      style={styles.card}
+    >
+      <DateHeader dates={listCalendarDates(now)} />
+      <View>
+        {rows.map((row) => (
+          <GridRow key={row.spot.id} now={now} {...row} />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: SPACING.sm },
+});

@@ -1,0 +1,105 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { openForecast } from '@/components/forecast/open-forecast';
+import { AppText } from '@/components/ui/app-text';
+import { Skeleton } from '@/components/ui/skeleton';
+import { Touchable } from '@/components/ui/touchable';
+import { LEVEL_COLORS, VerdictBadge } from '@/components/ui/verdict';
+import { MIN_TARGET_SIZE, RADIUS, SPACING } from '@/constants/theme';
+import type { DayPlan } from '@/domain/spot-plan';
+import type { PlannerRowState } from '@/hooks/select-planner-rows';
+import { useColors } from '@/hooks/use-colors';
+import { useFormatter } from '@/hooks/use-formatter';
+import { listCalendarDates } from '@/lib/calendar-dates';
+import { isForeignTimeZone } from '@/lib/time-zone';
+
+import { DateHeader } from './date-header';
+
+const TILE_HEIGHT = 32;
+
+/** Memoized, so that the arrival of one spot's forecast renders only that row. */
+export const GridRow = memo(function GridRow(props: PlannerRowState & { now: number }) {
+  const { spot, activity, plan, status, now } = props;
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const foreignTimeZone = plan && isForeignTimeZone(plan.timeZone, now) ? plan.timeZone : undefined;
+  const dates = listCalendarDates(now, foreignTimeZone);
+  const hasOwnDates = dates[0] !== listCalendarDates(now)[0];
+
+  function getCellLabel({ level, goHourCount }: DayPlan, dayIndex: number): string {
+    return t('planner.grid.cell', {
+      spot: spot.name,
+      date: formatDate(dates[dayIndex]!, 'EEEE d MMMM'),
+      verdict:
+        level === 'go' ? t('planner.grid.goHours', { count: goHourCount }) : t(`levels.${level}`),
+    });
+  }
+
+  return (
+    <View testID="planner-row">
+      <AppText variant="captionStrong">
+        {spot.name}
+        {foreignTimeZone && (
+          <AppText variant="caption" color="textSecondary">
+            {formatDate(now, ' · O', foreignTimeZone)}
+          </AppText>
+        )}
+      </AppText>
+      {hasOwnDates && <DateHeader dates={dates} />}
+      {plan ? (
+        <View style={styles.cells}>
+          {plan.days.map((day, dayIndex) => (
+            <Touchable
+              key={day.start}
+              label={getCellLabel(day, dayIndex)}
+              onPress={() => openForecast(spot.id, { activityId: activity.id, dayTime: day.start })}
+              style={styles.cell}
+            >
+              <DayTile day={day} />
+            </Touchable>
+          ))}
+        </View>
+      ) : (
+        <View style={styles.placeholder}>
+          {status === 'offline' || status === 'failed' ? (
+            <AppText variant="caption" color="textSecondary">
+              {t(`forecast.${status}.title`)}
+            </AppText>
+          ) : (
+            <Skeleton blocks={[{ height: TILE_HEIGHT }]} />
+          )}
+        </View>
+      )}
+    </View>
+  );
+});
+
+function DayTile({ day: { level, goHourCount } }: { day: DayPlan }) {
+  const colors = useColors();
+  return (
+    <View style={[styles.tile, { backgroundColor: colors[LEVEL_COLORS[level].fill] }]}>
+      {level === 'go' ? (
+        <AppText variant="value" color="onGo" numberOfLines={1} adjustsFontSizeToFit isDense>
+          {goHourCount}
+        </AppText>
+      ) : (
+        <VerdictBadge level={level} size={18} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cells: { flexDirection: 'row' },
+  // Twelve columns cannot each be MIN_TARGET_SIZE wide. The targets keep its height and touch.
+  cell: { flex: 1, minWidth: 0, paddingHorizontal: SPACING.xxs / 2 },
+  tile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    height: TILE_HEIGHT,
+    borderRadius: RADIUS.sm,
+  },
+  placeholder: { justifyContent: 'center', minHeight: MIN_TARGET_SIZE },
+});

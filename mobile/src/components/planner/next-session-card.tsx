@@ -1,0 +1,110 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { HeroCard, HeroText } from '@/components/ui/hero-card';
+import { Touchable } from '@/components/ui/touchable';
+import { ValueTile } from '@/components/ui/value-tile';
+import { SPACING } from '@/constants/theme';
+import type { SpotWindow } from '@/domain/planner';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useNextSession } from '@/hooks/use-next-session';
+
+import { openPlanner } from './open-planner';
+import { useWindowText } from './use-window-text';
+
+export function NextSessionCard() {
+  const { t } = useTranslation();
+  const session = useNextSession();
+  if (session.status === 'found') {
+    return <FoundSession spotWindow={session.spotWindow} isPartial={session.isPartial} />;
+  }
+  return (
+    <SessionLayout
+      heading={t('planner.nextSession.title')}
+      title={t(`planner.nextSession.${session.status}.title`)}
+      message={t(`planner.nextSession.${session.status}.message`)}
+    />
+  );
+}
+
+function FoundSession({ spotWindow, isPartial }: { spotWindow: SpotWindow; isPartial: boolean }) {
+  const { t } = useTranslation();
+  const { formatActivityName, formatSpeedValue, speedUnitLabel } = useFormatter();
+  const { timeText, shoreText, windText, windKt } = useWindowText(spotWindow);
+  const { spot, activity } = spotWindow;
+  return (
+    <SessionLayout
+      heading={t(isPartial ? 'planner.nextSession.partialTitle' : 'planner.nextSession.title')}
+      title={timeText}
+      message={t('planner.nextSession.location', {
+        activity: formatActivityName(activity),
+        spot: spot.name,
+      })}
+      note={shoreText}
+      tile={<ValueTile value={formatSpeedValue(windKt)} unit={speedUnitLabel} windKt={windKt} />}
+      tileLabel={windText}
+      activityId={activity.id}
+    />
+  );
+}
+
+interface SessionLayoutProps {
+  heading: string;
+  title: string;
+  message: string;
+  /** Follows `message`, and is never truncated. */
+  note?: string;
+  tile?: ReactNode;
+  tileLabel?: string;
+  activityId?: string;
+}
+
+/** Always three lines, so that the list below does not move when the state changes. */
+function SessionLayout(props: SessionLayoutProps) {
+  const { heading, title, message, note, tile, tileLabel, activityId } = props;
+  const { t } = useTranslation();
+  return (
+    <Touchable
+      label={[heading, title, message, note, tileLabel].filter(Boolean).join(', ')}
+      accessibilityHint={t('planner.open')}
+      onPress={() => openPlanner(activityId)}
+    >
+      <HeroCard style={styles.card}>
+        <View style={styles.top}>
+          <View style={styles.titles}>
+            <HeroText variant="overline" numberOfLines={1} isDense>
+              {heading}
+            </HeroText>
+            <HeroText variant="title" numberOfLines={1} adjustsFontSizeToFit isDense>
+              {title}
+            </HeroText>
+          </View>
+          {tile}
+        </View>
+        <View style={styles.bottom}>
+          <HeroText variant="caption" numberOfLines={1} isDense style={styles.message}>
+            {message}
+          </HeroText>
+          {note && (
+            <HeroText
+              variant="caption"
+              numberOfLines={1}
+              isDense
+              style={styles.note}
+            >{`\u00A0· ${note}`}</HeroText>
+          )}
+        </View>
+      </HeroCard>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.xs },
+  top: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  titles: { flex: 1, gap: SPACING.xxs },
+  bottom: { flexDirection: 'row' },
+  message: { flexShrink: 1 },
+  note: { flexShrink: 0 },
+});

@@ -1,0 +1,127 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, RefreshControl, StyleSheet, type ListRenderItemInfo } from 'react-native';
+
+import { DataCredits } from '@/components/forecast/data-credits';
+import { TextButton } from '@/components/ui/button';
+import { ListCard } from '@/components/ui/list';
+import { screenStyles } from '@/components/ui/screen';
+import { StaleDataBanner } from '@/components/ui/stale-data-banner';
+import { listWindows, pickBestWindows, type SpotWindow } from '@/domain/planner';
+import type { PlannerRowState } from '@/hooks/select-planner-rows';
+import { useIsOnline } from '@/hooks/use-is-online';
+import type { Planner } from '@/hooks/use-planner';
+import { useRefreshControl } from '@/hooks/use-refresh-control';
+import { splitIntoChunks } from '@/lib/chunk';
+
+import { GridCard } from './grid-card';
+import { WindowRow } from './window-row';
+import { WindowsHeader } from './windows-header';
+
+/** Cards are the unit of virtualization. */
+const SPOTS_PER_CARD = 6;
+const WINDOWS_PER_CARD = 12;
+/** Further spots are behind a button, so that the windows stay within reach. */
+const COLLAPSED_SPOT_COUNT = 12;
+
+type Item = { key: string } & (
+  | { kind: 'grid'; rows: PlannerRowState[] }
+  | { kind: 'windows'; spotWindows: SpotWindow[] }
+  | { kind: 'spotsToggle' | 'windowsHeader' | 'windowsToggle' }
+);
+
+export function PlannerList({ planner }: { planner: Planner }) {
+  const { rows, now, modelForecastsBySpotId, hasRefreshFailed, refreshAll } = planner;
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const refreshControlProps = useRefreshControl(refreshAll);
+  const [showsAllSpots, setShowsAllSpots] = useState(false);
+  const [showsAllWindows, setShowsAllWindows] = useState(false);
+  const allWindows = listWindows(rows, now);
+  const bestWindows = pickBestWindows(allWindows);
+
+  const items = splitIntoChunks(
+    showsAllSpots ? rows : rows.slice(0, COLLAPSED_SPOT_COUNT),
+    SPOTS_PER_CARD,
+  ).map((cardRows, index): Item => ({ kind: 'grid', key: `grid:${index}`, rows: cardRows }));
+  if (rows.length > COLLAPSED_SPOT_COUNT) items.push({ kind: 'spotsToggle', key: 'spotsToggle' });
+  items.push({ kind: 'windowsHeader', key: 'windowsHeader' });
+  splitIntoChunks(showsAllWindows ? allWindows : bestWindows, WINDOWS_PER_CARD).forEach(
+    (spotWindows, index) => items.push({ kind: 'windows', key: `windows:${index}`, spotWindows }),
+  );
+  if (allWindows.length > bestWindows.length) {
+    items.push({ kind: 'windowsToggle', key: 'windowsToggle' });
+  }
+
+  function renderItem({ item, index }: ListRenderItemInfo<Item>) {
+    switch (item.kind) {
+      case 'grid':
+        return <GridCard rows={item.rows} now={now} hasTitle={index === 0} />;
+      case 'spotsToggle':
+        return (
+          <TextButton
+            label={t(`planner.grid.${showsAllSpots ? 'showFewer' : 'showAll'}`, {
+              count: rows.length,
+            })}
+            onPress={() => setShowsAllSpots(!showsAllSpots)}
+            style={styles.toggle}
+          />
+        );
+      case 'windowsHeader':
+        return (
+          <WindowsHeader
+            title={t(`planner.windows.${showsAllWindows ? 'all' : 'best'}`)}
+            rows={rows}
+            hasWindows={allWindows.length > 0}
+          />
+        );
+      case 'windows':
+        return (
+          <ListCard>
+            {item.spotWindows.map((spotWindow) => (
+              <WindowRow
+                key={`${spotWindow.spot.id}:${spotWindow.window.start}`}
+                spotWindow={spotWindow}
+                modelForecasts={modelForecastsBySpotId.get(spotWindow.spot.id)}
+              />
+            ))}
+          </ListCard>
+        );
+      case 'windowsToggle':
+        return (
+          <TextButton
+            label={t(`planner.windows.${showsAllWindows ? 'showBest' : 'showAll'}`, {
+              count: allWindows.length,
+            })}
+            onPress={() => setShowsAllWindows(!showsAllWindows)}
+            style={styles.toggle}
+          />
+        );
+    }
+  }
+
+  const banner = (
+    <StaleDataBanner
+      fetchedAt={planner.oldestFetchedAt}
+      hasRefreshFailed={hasRefreshFailed}
+      onRetry={refreshAll}
+    />
+  );
+  return (
+    <FlatList
+      data={items}
+      renderItem={renderItem}
+      initialNumToRender={4}
+      maxToRenderPerBatch={2}
+      windowSize={5}
+      ListHeaderComponent={hasRefreshFailed || !isOnline ? banner : null}
+      ListFooterComponent={DataCredits}
+      refreshControl={<RefreshControl {...refreshControlProps} />}
+      contentContainerStyle={screenStyles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  toggle: { alignItems: 'center' },
+});

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+
+import { getShoreAngle } from '@/domain/compass';
+import type { SpotWindow } from '@/domain/planner';
+import { DAY_MS } from '@/domain/time';
+import { summarizeWindow, type WindowSummary } from '@/domain/windows';
+import { useFormatter } from '@/hooks/use-formatter';
+import { isForeignTimeZone } from '@/lib/time-zone';
+
+export interface WindowText extends WindowSummary {
+  /** Such as "Sun 16 · 10:00–16:00", in the spot's time. Names the zone if it is not the phone's. */
+  timeText: string;
+  /** The shore angle, or the warning that offshore wind is not checked. */
+  shoreText: string | undefined;
+  /** The strongest wind and gust, for screen readers. */
+  windText: string;
+}
+
+export function useWindowText(spotWindow: SpotWindow): WindowText {
+  const { t } = useTranslation();
+  const { formatDate, formatSpeed, formatTime } = useFormatter();
+  const { spot, activity, timeZone, dayIndex, window } = spotWindow;
+  const { start, end } = window;
+  const summary = summarizeWindow(window, activity, spot.orientationDeg);
+
+  const startDay =
+    dayIndex === 0 ? `${t('planner.windows.today')} ` : formatDate(start, 'EEE d · ', timeZone);
+  const endDay = end - start >= DAY_MS ? formatDate(end, 'EEE d · ', timeZone) : '';
+  const zone = isForeignTimeZone(timeZone, start) ? formatDate(start, ' O', timeZone) : '';
+  const startText = startDay + formatTime(start, timeZone);
+  const endText = endDay + formatTime(end, timeZone);
+
+  function getShoreText(): string | undefined {
+    if (summary.isOffshoreUnchecked) return t('planner.windows.offshoreUnchecked');
+    if (summary.dirDeg === null || spot.orientationDeg === null) return undefined;
+    return t(`shoreAngles.${getShoreAngle(summary.dirDeg, spot.orientationDeg)}`);
+  }
+
+  return {
+    ...summary,
+    timeText: `${startText}${endDay ? ' – ' : '–'}${endText}${zone}`,
+    shoreText: getShoreText(),
+    windText: t(summary.gustKt === null ? 'wind.alone' : 'wind.pair', {
+      wind: formatSpeed(summary.windKt),
+      gust: formatSpeed(summary.gustKt),
+    }),
+  };
+}

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '@/components/ui/banner';
+import { InfoButton, SectionTitle } from '@/components/ui/card';
+import { Skeleton } from '@/components/ui/skeleton';
+import { SPACING } from '@/constants/theme';
+import { MAX_COMPARED_SPOT_COUNT } from '@/domain/planner';
+import type { PlannerRowState } from '@/hooks/select-planner-rows';
+
+import { NoWindowCard } from './no-window-card';
+
+interface WindowsHeaderProps {
+  title: string;
+  rows: PlannerRowState[];
+  hasWindows: boolean;
+}
+
+/** Titles the list of windows, and says why it is incomplete or empty. */
+export function WindowsHeader({ title, rows, hasWindows }: WindowsHeaderProps) {
+  const { t } = useTranslation();
+  const loadingCount = rows.filter(({ status }) => status === 'loading').length;
+  const missingCount = rows.filter(({ plan }) => !plan).length - loadingCount;
+  const info = t('planner.windows.info', { count: MAX_COMPARED_SPOT_COUNT });
+  return (
+    <View style={styles.header}>
+      <SectionTitle title={title} accessory={<InfoButton title={title} info={info} />} />
+      {missingCount > 0 && <Banner message={t('planner.missingSpots', { count: missingCount })} />}
+      {hasWindows && loadingCount > 0 && (
+        <Banner tone="info" message={t('planner.loadingSpots', { count: loadingCount })} />
+      )}
+      {!hasWindows &&
+        (loadingCount > 0 ? <Skeleton blocks={[{ height: 88 }]} /> : <NoWindowCard rows={rows} />)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md },
+});

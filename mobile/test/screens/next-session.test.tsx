@@ -1,0 +1,72 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import * as spotPlan from '@/domain/spot-plan';
+import type { ForecastProvider } from '@/services/forecast-provider';
+import { ServiceError } from '@/services/service-error';
+
+import { createConstantForecastProvider } from '../fakes/constant-forecast-provider';
+import { buildSpot } from '../helpers/builders';
+import { createOneWindowProvider } from '../helpers/planner-forecast';
+import { advanceTime, renderApp } from '../helpers/render-app';
+
+const SPOTS = ['A', 'B'].map((name, order) =>
+  buildSpot({ id: name, name, order, lat: 47 + order }),
+);
+
+async function renderSpots(forecast: ForecastProvider, spots = SPOTS): Promise<void> {
+  await renderApp({ spots, services: { forecast } });
+  await advanceTime(100);
+}
+
+/** No wind at spot A. `fetchSecondSpot` answers for spot B. */
+function createCalmProvider(fetchSecondSpot: ForecastProvider['fetchWeather']): ForecastProvider {
+  const provider = createConstantForecastProvider({ windKt: 5 });
+  return {
+    ...provider,
+    fetchWeather: (position, model) =>
+      (position.lat === 48 ? fetchSecondSpot : provider.fetchWeather)(position, model),
+  };
+}
+
+test('the next session opens the planner on its activity', async () => {
+  const spots = [buildSpot({ activityIds: ['kitesurf', 'surf'] })];
+  await renderSpots(createOneWindowProvider(), spots);
+  fireEvent.press(await screen.findByRole('button', { name: /^Next session, Today 12:00/ }));
+  expect(await screen.findByRole('radio', { name: 'Surf' })).toBeChecked();
+});
+
+test('starring a spot wins it the tie without rebuilding any plan', async () => {
+  const buildSpy = jest.spyOn(spotPlan, 'buildSpotPlan');
+  await renderSpots(createOneWindowProvider());
+  await screen.findByText('Kitesurf at A');
+  expect(buildSpy).toHaveBeenCalledTimes(2);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Add B to favourites' }));
+  await advanceTime(100);
+
+  expect(screen.getByText('Kitesurf at B')).toBeOnTheScreen();
+  expect(buildSpy).toHaveBeenCalledTimes(2);
+  buildSpy.mockRestore();
+});
+
+test('complete forecasts without a window give "Nothing in the next 12 days"', async () => {
+  await renderSpots(createConstantForecastProvider({ windKt: 5 }));
+  expect(await screen.findByText('Nothing in the next 12 days')).toBeOnTheScreen();
+});
+
+test('nothing is claimed while a forecast is loading', async () => {
+  await renderSpots(createCalmProvider(() => new Promise(() => undefined)));
+  expect(screen.getByText('Checking your spots…')).toBeOnTheScreen();
+});
+
+test('nothing is claimed when a forecast has failed', async () => {
+  await renderSpots(
+    createCalmProvider(() => Promise.reject(new ServiceError('timeout', 'Timeout'))),
+  );
+  expect(await screen.findByText('Some forecasts are missing')).toBeOnTheScreen();
+});
+
+test('nothing is claimed when a missing swell hides the verdicts', async () => {
+  await renderSpots({ ...createConstantForecastProvider(), fetchMarine: async () => null });
+  expect(await screen.findByText('Some forecasts are missing')).toBeOnTheScreen();
+});

@@ -1,0 +1,127 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { HOUR_MS } from '@/domain/time';
+import { ServiceError } from '@/services/service-error';
+import { useForecastSelection } from '@/stores/forecast-selection';
+
+import { createConstantForecastProvider } from '../fakes/constant-forecast-provider';
+import { createManualNetworkMonitor } from '../fakes/manual-network-monitor';
+import { buildSpot, TEST_NOW } from '../helpers/builders';
+import { createOneWindowProvider } from '../helpers/planner-forecast';
+import { advanceTime, renderApp, type RenderAppOptions } from '../helpers/render-app';
+
+const THURSDAY_CELL = { name: 'Penthièvre, Thursday 18 June, 3 Go hours' };
+const SECOND_SPOT = buildSpot({ id: 'spot-2', name: 'La Torche', lat: 48, order: 1 });
+
+async function renderPlanner({ services, ...options }: RenderAppOptions = {}) {
+  const view = await renderApp({
+    url: '/planner',
+    spots: [buildSpot()],
+    services: { forecast: createOneWindowProvider(), ...services },
+    ...options,
+  });
+  await advanceTime(100);
+  return view;
+}
+
+async function selectActivity(name: string): Promise<void> {
+  fireEvent.press(screen.getByRole('radio', { name }));
+  await advanceTime(100);
+}
+
+test('a cell opens its spot on that day and activity', async () => {
+  await renderPlanner();
+  fireEvent.press(screen.getByRole('button', THURSDAY_CELL));
+  await advanceTime(100);
+  expect(screen).toHavePathname('/forecast');
+  expect(useForecastSelection.getState()).toMatchObject({
+    activityId: 'kitesurf',
+    dayTime: Date.parse('2026-06-18T00:00:00+02:00'),
+  });
+});
+
+test('a window has the count of the models that say Go', async () => {
+  await renderPlanner();
+  expect(await screen.findByText('Penthièvre · onshore · 3 of 4 models')).toBeOnTheScreen();
+});
+
+test('a window says that offshore wind is not checked without an orientation', async () => {
+  await renderPlanner({ spots: [buildSpot({ orientationDeg: null })] });
+  expect(screen.getByText(/Penthièvre · offshore not checked/)).toBeOnTheScreen();
+});
+
+test('a window in another time zone has the local time and its zone', async () => {
+  await renderPlanner({ services: { forecast: createOneWindowProvider('Pacific/Honolulu') } });
+  expect(screen.getByText('Thu 18 · 02:00–05:00 GMT-10')).toBeOnTheScreen();
+});
+
+test('changing the activity makes no request, even after a failed one', async () => {
+  const provider = createOneWindowProvider();
+  const fetchMarine = jest.fn(provider.fetchMarine);
+  const fetchWeather = jest.fn<
+    ReturnType<typeof provider.fetchWeather>,
+    Parameters<typeof provider.fetchWeather>
+  >(async (position, model) => {
+    if (model === 'arome') throw new ServiceError('timeout', 'No response');
+    return provider.fetchWeather(position, model);
+  });
+  await renderPlanner({
+    spots: [buildSpot(), { ...SECOND_SPOT, activityIds: ['surf'] }],
+    services: { forecast: { ...provider, fetchWeather, fetchMarine } },
+  });
+  await screen.findByText(/2 of 3 models/);
+  fetchWeather.mockClear();
+  fetchMarine.mockClear();
+
+  await selectActivity('Surf');
+  expect(screen.getAllByText(/La Torche.*3 of 3 models/)).not.toHaveLength(0);
+  await selectActivity('Kitesurf');
+
+  expect(fetchWeather).not.toHaveBeenCalled();
+  expect(fetchMarine).not.toHaveBeenCalled();
+});
+
+test('without a window, the main obstacle is named', async () => {
+  await renderPlanner({ services: { forecast: createConstantForecastProvider({ windKt: 5 }) } });
+  expect(screen.getByText('Not enough wind on 12 of 12 days')).toBeOnTheScreen();
+});
+
+test('offline, the grid comes from the cache with its age', async () => {
+  const { services, unmount } = await renderPlanner();
+  unmount();
+  const network = createManualNetworkMonitor({ isOnline: false });
+  await renderPlanner({ services: { ...services, network }, now: TEST_NOW + 2 * HOUR_MS });
+  expect(screen.getByRole('button', THURSDAY_CELL)).toBeOnTheScreen();
+  expect(screen.getByText(/You're offline. Last updated/)).toBeOnTheScreen();
+});
+
+test('a spot that is still loading is counted beside the windows', async () => {
+  const forecast = createOneWindowProvider();
+  const { fetchWeather } = forecast;
+  forecast.fetchWeather = (position, model) =>
+    position.lat === SECOND_SPOT.lat ? new Promise(() => undefined) : fetchWeather(position, model);
+  await renderPlanner({ spots: [buildSpot(), SECOND_SPOT], services: { forecast } });
+  expect(screen.getByText('Still loading 1 spot.')).toBeOnTheScreen();
+});
+
+test('Retry loads the grid after every forecast has failed', async () => {
+  const forecast = createOneWindowProvider();
+  const fetchSpy = jest
+    .spyOn(forecast, 'fetchWeather')
+    .mockRejectedValue(new ServiceError('timeout', 'Timeout'));
+  await renderPlanner({ services: { forecast } });
+  fetchSpy.mockRestore();
+  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  expect(await screen.findByRole('button', THURSDAY_CELL)).toBeOnTheScreen();
+});
+
+test('an activity that no spot has is explained', async () => {
+  await renderPlanner();
+  await selectActivity('Kayak');
+  expect(screen.getByText('No spot for Kayak')).toBeOnTheScreen();
+});
+
+test('without spots, the planner offers to add one', async () => {
+  await renderPlanner({ spots: [] });
+  expect(screen.getByRole('button', { name: 'Add a spot' })).toBeOnTheScreen();
+});
