@@ -1,55 +1,59 @@
-import { toSpotKey, type ReportDraft } from '@/domain/report';
+import { getSector } from '@/domain/compass';
+import { toSpotKey, type ReportDraft, type SeaState } from '@/domain/report';
+import type { Position } from '@/domain/spot';
+import { MINUTE_MS } from '@/domain/time';
+
+import { getFakeSea, getFakeWeather } from '../../test/fakes/fake-weather';
+
+type SampleReport = ReportDraft & { ageMinutes: number };
 
 /** Each position is within 600 m of a sample spot, as another rider's pin would be. */
-export const SAMPLE_REPORTS: (ReportDraft & { ageMinutes: number })[] = [
-  {
-    ageMinutes: 141,
-    spotKey: toSpotKey({ lat: 47.844, lon: -4.352 }),
-    windKt: 12,
-    gustKt: 15,
-    dirDeg: 315,
-    seaState: 'medium',
-    currentFeel: 3,
-    comment: '',
-  },
+const SAMPLES = [
+  { ageMinutes: 141, lat: 47.844, lon: -4.352, currentFeel: 3, comment: '' },
   {
     ageMinutes: 84,
-    spotKey: toSpotKey({ lat: 47.61, lon: -3.172 }),
-    windKt: 15,
-    gustKt: 19,
-    dirDeg: 270,
-    seaState: 'flat',
+    lat: 47.61,
+    lon: -3.172,
     currentFeel: 1,
-    comment: 'Flat behind the sandbank at low tide.',
+    comment: 'Smoother water behind the sandbank.',
   },
-  {
-    ageMinutes: 52,
-    spotKey: toSpotKey({ lat: 47.561, lon: -3.138 }),
-    windKt: 16,
-    gustKt: 20,
-    dirDeg: 270,
-    seaState: 'chop',
-    currentFeel: 1,
-    comment: 'Filling in from the west. Weed along the shore.',
-  },
+  { ageMinutes: 52, lat: 47.561, lon: -3.138, currentFeel: 1, comment: 'Weed along the shore.' },
   {
     ageMinutes: 27,
-    spotKey: toSpotKey({ lat: 47.84, lon: -4.351 }),
-    windKt: 18,
-    gustKt: 25,
-    dirDeg: 315,
-    seaState: 'big',
+    lat: 47.84,
+    lon: -4.351,
     currentFeel: 4,
-    comment: 'Sets over head high, strong rip along the rocks.',
+    comment: 'Strong rip along the rocks.',
   },
   {
     ageMinutes: 6,
-    spotKey: toSpotKey({ lat: 47.558, lon: -3.138 }),
-    windKt: 21,
-    gustKt: 26,
-    dirDeg: 270,
-    seaState: 'chop',
+    lat: 47.558,
+    lon: -3.138,
     currentFeel: 2,
-    comment: 'Steady now, well powered on a 9 m.',
+    comment: 'Plenty of room at the north end.',
   },
 ];
+
+function getSeaState(position: Position, time: number): SeaState {
+  const swellM = Number(getFakeSea(position, time).swellM);
+  if (swellM < 0.4) return 'flat';
+  if (swellM < 1) return 'chop';
+  return swellM < 1.8 ? 'medium' : 'big';
+}
+
+/** Returns reports that describe the fake weather `ageMinutes` before `now`. */
+export function listSampleReports(now: number): SampleReport[] {
+  return SAMPLES.map(({ lat, lon, ...sample }) => {
+    const position = { lat, lon };
+    const time = now - sample.ageMinutes * MINUTE_MS;
+    const { windKt, gustKt, dirDeg } = getFakeWeather(position, 'mixed', time);
+    return {
+      ...sample,
+      spotKey: toSpotKey(position),
+      windKt: Math.round(Number(windKt)),
+      gustKt: Math.round(Number(gustKt)),
+      dirDeg: getSector(Number(dirDeg)),
+      seaState: getSeaState(position, time),
+    };
+  });
+}

@@ -3,10 +3,12 @@ import type { Position } from '@/domain/spot';
 import { HOUR_MS } from '@/domain/time';
 
 import { getSeasonFactor, getSolarHour, isSunUp } from './fake-geography';
-import type { MarineConditions, WeatherConditions } from './series-builders';
+import type { LandConditions, MarineConditions, WeatherConditions } from './series-builders';
 
 /** Each quantity reads its own noise sequence. The models take the seeds from `model` up. */
 const SEEDS = { wind: 1, front: 2, direction: 3, swell: 4, cloud: 5, gust: 6, model: 7 };
+
+const DELAY_HOURS_PER_DEGREE = { east: 4, south: 6 };
 
 const LUNAR_TIDE_PERIOD_HOURS = 12.42;
 const SOLAR_TIDE_PERIOD_HOURS = 12;
@@ -19,16 +21,16 @@ function hashToUnit(seed: number, index: number): number {
   return ((hash ^ (hash >>> 16)) >>> 0) / 2 ** 32;
 }
 
-/** Smooth value noise from 0 to 1, with a new random level every `periodHours`. */
+/**
+ * Smooth value noise from 0 to 1, with a new random level every `periodHours`. Every position reads
+ * the same sequence with its own delay, so weather travels south-east and nearby positions agree.
+ */
 function sampleNoise({ lat, lon }: Position, seed: number, time: number, periodHours: number) {
-  const positionSeed = Math.round(lat * 100) * 36_001 + Math.round(lon * 100);
-  const sequenceSeed = positionSeed * 16 + seed;
-  const offset = time / HOUR_MS / periodHours + hashToUnit(sequenceSeed, 0);
+  const delayHours = lon * DELAY_HOURS_PER_DEGREE.east - lat * DELAY_HOURS_PER_DEGREE.south;
+  const offset = (time / HOUR_MS - delayHours) / periodHours + hashToUnit(seed, 0);
   const index = Math.floor(offset);
   const weight = (1 - Math.cos(Math.PI * (offset - index))) / 2;
-  return (
-    hashToUnit(sequenceSeed, index) * (1 - weight) + hashToUnit(sequenceSeed, index + 1) * weight
-  );
+  return hashToUnit(seed, index) * (1 - weight) + hashToUnit(seed, index + 1) * weight;
 }
 
 function clampToUnit(value: number): number {
@@ -42,6 +44,11 @@ function roundTo(value: number, decimalCount: number): number {
 /** Returns 0 in settled weather and up to 1 while a front passes. */
 function getFrontStrength(position: Position, time: number): number {
   return clampToUnit((sampleNoise(position, SEEDS.front, time, 16) - 0.7) / 0.25);
+}
+
+/** Returns the local wind as a fraction of the regional wind, from 0.9 to 1.1. */
+function getExposureFactor({ lat, lon }: Position): number {
+  return 1 + 0.1 * Math.sin(9 * lat + 7 * lon);
 }
 
 function getGradientWindKt(position: Position, time: number): number {
@@ -71,7 +78,10 @@ export function getFakeWeather(
   // Daytime heating peaks at 15:00 solar time and drives the sea breeze under a clear sky.
   const heating = Math.cos((2 * Math.PI * (getSolarHour(position, time) - 15)) / 24);
   const seaBreezeKt = 6 * Math.max(0, heating) ** 2 * (1 - cloud);
-  const windKt = (getGradientWindKt(position, time) + seaBreezeKt) * (1 + 0.2 * modelError);
+  const windKt =
+    (getGradientWindKt(position, time) + seaBreezeKt) *
+    getExposureFactor(position) *
+    (1 + 0.2 * modelError);
   const dirDeg = 160 + 200 * sampleNoise(position, SEEDS.direction, time, 40) - 35 * front;
 
   return {
@@ -84,6 +94,13 @@ export function getFakeWeather(
     isDay: isSunUp(position, time) && isSunUp(position, time + HOUR_MS),
     hasThunder: front > 0.85 && gustiness > 0.7,
   };
+}
+
+/** Land has the coast's sky and a wider daily temperature range. */
+export function getFakeLand(position: Position, time: number): LandConditions {
+  const { tempC, cloudPct } = getFakeWeather(position, 'mixed', time);
+  const meanTempC = getSeasonalTempC(position, time);
+  return { tempC: roundTo(meanTempC + 1.4 * ((tempC ?? meanTempC) - meanTempC), 1), cloudPct };
 }
 
 export function getFakeSea(position: Position, time: number): MarineConditions {
