@@ -9,6 +9,8 @@ const URL_SETTINGS = [
   'EXPO_PUBLIC_MARINE_API_URL',
   'EXPO_PUBLIC_REPORTS_API_URL',
 ];
+/** A production build requires at least one. */
+const BEACON_URL_SETTINGS = ['EXPO_PUBLIC_STATION_API_URL', 'EXPO_PUBLIC_METAR_API_URL'];
 const NATIVE_SETTINGS = ['GOOGLE_MAPS_API_KEY'];
 
 const LOCATION_PERMISSION = {
@@ -95,6 +97,14 @@ function requireHttpUrl(name: string, environment = process.env): void {
   }
 }
 
+function requireAnyHttpUrl(names: string[], environment = process.env): void {
+  const presentNames = names.filter((name) => environment[name]);
+  if (presentNames.length === 0) {
+    throw new Error(`Missing required setting: ${names.join(' or ')}. See .env.example.`);
+  }
+  presentNames.forEach((name) => requireHttpUrl(name, environment));
+}
+
 /** Prebuild writes NATIVE_SETTINGS into the native projects, and it runs in development mode. */
 const withRequiredNativeSettings: ConfigPlugin = (baseConfig) => {
   function checkSettings<ModConfig>(modConfig: ModConfig): ModConfig {
@@ -108,6 +118,7 @@ export default function createConfig(): ExpoConfig {
   if (process.env.NODE_ENV === 'production') {
     requireSettings([...URL_SETTINGS, ...NATIVE_SETTINGS]);
     URL_SETTINGS.forEach((name) => requireHttpUrl(name));
+    requireAnyHttpUrl(BEACON_URL_SETTINGS);
   }
   return withRequiredNativeSettings({ ...config });
 }

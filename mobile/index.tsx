@@ -2,18 +2,24 @@ import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
 
+import { createBeaconProvider } from '@/api/beacon-provider';
 import { createForecastProvider } from '@/api/forecast-provider';
 import { createReportsApi } from '@/api/reports-api';
 import { AppRoot } from '@/app-root';
 import { deviceServices } from '@/device/device-services';
 import type { Services } from '@/services/services';
 
-// app.config.ts refuses to build without these addresses.
+// app.config.ts refuses to build without these addresses. One beacon address is enough.
 const services: Services = {
   ...deviceServices,
   forecast: createForecastProvider({
     forecastApiUrl: process.env.EXPO_PUBLIC_FORECAST_API_URL!,
     marineApiUrl: process.env.EXPO_PUBLIC_MARINE_API_URL!,
+  }),
+  beacons: createBeaconProvider({
+    stationApiUrl: process.env.EXPO_PUBLIC_STATION_API_URL,
+    metarApiUrl: process.env.EXPO_PUBLIC_METAR_API_URL,
+    userAgent: 'Shorecall',
   }),
   reports: createReportsApi(process.env.EXPO_PUBLIC_REPORTS_API_URL!),
 };

@@ -1,4 +1,5 @@
 /** Wrappers that apply the dev panel's state to a real adapter or to a stand-in. */
+import type { BeaconProvider } from '@/services/beacon-provider';
 import type { ForecastProvider } from '@/services/forecast-provider';
 import type { LocationProvider } from '@/services/location-provider';
 import type { NetworkMonitor } from '@/services/network-monitor';
@@ -17,7 +18,17 @@ export function controlForecast(provider: ForecastProvider): ForecastProvider {
   return {
     fetchWeather: (...args) => callService('weather', () => selectProvider().fetchWeather(...args)),
     fetchMarine: (...args) => callService('marine', () => selectProvider().fetchMarine(...args)),
+    fetchLand: (...args) => callService('land', () => selectProvider().fetchLand(...args)),
     prioritizePosition: (position) => provider.prioritizePosition(position),
+  };
+}
+
+export function controlBeacons({ fetchStations, fetchAirfields }: BeaconProvider): BeaconProvider {
+  return {
+    fetchStations:
+      fetchStations && ((...args) => callService('stations', () => fetchStations(...args))),
+    fetchAirfields:
+      fetchAirfields && ((...args) => callService('airfields', () => fetchAirfields(...args))),
   };
 }
 

@@ -1,11 +1,14 @@
 import { Platform } from 'react-native';
 
+import { createBeaconProvider } from '@/api/beacon-provider';
 import { createForecastProvider } from '@/api/forecast-provider';
 import { createReportsApi } from '@/api/reports-api';
 import type { Services } from '@/services/services';
 
+import { createFakeBeaconProvider } from '../test/fakes/fake-beacon-provider';
 import { createFakeForecastProvider } from '../test/fakes/fake-forecast-provider';
 import {
+  controlBeacons,
   controlForecast,
   controlLocation,
   controlNetwork,
@@ -31,16 +34,21 @@ export interface DevServices extends Services {
 
 /** Uses the real adapter for each service that has an address, and its stand-in otherwise. */
 export function createDevServices(urls: ServiceUrls): DevServices {
-  const { forecastApiUrl, marineApiUrl, reportsApiUrl } = urls;
+  const { forecastApiUrl, marineApiUrl, stationApiUrl, metarApiUrl, reportsApiUrl } = urls;
   const forecast =
     forecastApiUrl && marineApiUrl
       ? createForecastProvider({ forecastApiUrl, marineApiUrl })
       : createFakeForecastProvider();
+  const beacons =
+    stationApiUrl || metarApiUrl
+      ? createBeaconProvider({ stationApiUrl, metarApiUrl })
+      : createFakeBeaconProvider();
   const reports = reportsApiUrl ? createReportsApi(reportsApiUrl) : createMemoryReportsApi();
 
   return {
     ...platformServices,
     forecast: controlForecast(forecast),
+    beacons: controlBeacons(beacons),
     reports: controlReports(reports),
     network: controlNetwork(platformServices.network),
     location: controlLocation(platformServices.location),

@@ -11,6 +11,9 @@ export const SLOW_DELAY_MS = 8_000;
 export const REMOTE_SERVICE_LABELS = {
   weather: 'Weather forecast',
   marine: 'Marine forecast',
+  land: 'Land temperature',
+  stations: 'Wind stations',
+  airfields: 'Airfields',
   reports: 'Reports',
 };
 export type RemoteService = keyof typeof REMOTE_SERVICE_LABELS;
@@ -21,6 +24,8 @@ export type ServiceMode = 'normal' | 'slow' | 'failing' | 'slowFailingOnce';
 export interface ServiceUrls {
   forecastApiUrl?: string;
   marineApiUrl?: string;
+  stationApiUrl?: string;
+  metarApiUrl?: string;
   reportsApiUrl?: string;
 }
 

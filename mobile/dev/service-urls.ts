@@ -15,6 +15,8 @@ export function getServiceUrls({ serviceUrls }: DevState): ServiceUrls {
     serviceUrls ?? {
       forecastApiUrl: process.env.EXPO_PUBLIC_FORECAST_API_URL,
       marineApiUrl: process.env.EXPO_PUBLIC_MARINE_API_URL,
+      stationApiUrl: process.env.EXPO_PUBLIC_STATION_API_URL,
+      metarApiUrl: process.env.EXPO_PUBLIC_METAR_API_URL,
       reportsApiUrl: process.env.EXPO_PUBLIC_REPORTS_API_URL || getLocalServerUrl(),
     }
   );

@@ -2,6 +2,7 @@ import { createContext, use, type ComponentType } from 'react';
 
 import type { Settings } from '@/domain/settings';
 
+import type { BeaconProvider } from './beacon-provider';
 import type { ForecastProvider } from './forecast-provider';
 import type { KeyValueStorage } from './key-value-storage';
 import type { LocationProvider } from './location-provider';
@@ -12,6 +13,7 @@ import type { ReportsApi } from './reports-api';
 /** Everything outside the app's own code. Each entry point supplies its own implementations. */
 export interface Services {
   forecast: ForecastProvider;
+  beacons: BeaconProvider;
   reports: ReportsApi;
   storage: KeyValueStorage;
   network: NetworkMonitor;

@@ -38,6 +38,7 @@ export interface RenderAppOptions {
 export function createTestServices(overrides: Partial<Services> = {}): Services {
   return {
     forecast: createConstantForecastProvider(),
+    beacons: { fetchStations: async () => [] },
     reports: createMemoryReportsApi(),
     storage: createMemoryStorage(),
     network: createManualNetworkMonitor(),

@@ -2,6 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
+import { BeaconsCard } from '@/components/beacons/beacons-card';
 import { RiderReportsCard } from '@/components/community/rider-reports-card';
 import { screenStyles } from '@/components/ui/screen';
 import { VerdictSheet } from '@/components/verdict/verdict-sheet';
@@ -9,6 +10,9 @@ import { SPACING } from '@/constants/theme';
 import { listForecastDays } from '@/domain/forecast-days';
 import type { Spot } from '@/domain/spot';
 import { useRefreshReports } from '@/hooks/reports-query';
+import { useRefreshBeacons } from '@/hooks/use-nearby-beacons';
+import { useLandForecast } from '@/hooks/use-land-forecast';
+import { useModelForecasts } from '@/hooks/use-model-forecasts';
 import { HOUR_BOUNDARY_RESOLUTION_MS, useNow } from '@/hooks/use-now';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
 import { useSpotForecast } from '@/hooks/use-spot-forecast';
@@ -24,6 +28,9 @@ import { ForecastNotices } from './forecast-notices';
 import { ForecastPlaceholder } from './forecast-placeholder';
 import type { ForecastView } from './forecast-view';
 import { HourTable } from './hour-table';
+import { ModelsCard } from './models-card';
+import { ThermalCard } from './thermal-card';
+import { TideCard } from './tide-card';
 import { WindCard } from './wind-card';
 
 const DAY_STRIP_INDEX = 1;
@@ -33,9 +40,18 @@ export function ForecastPage({ spot }: { spot: Spot }) {
   const defaultModel = useSetting('defaultModel');
   const model = selection.model ?? defaultModel;
   const result = useSpotForecast(spot, model, { isOnScreen: useIsFocused() });
+  const refreshBeacons = useRefreshBeacons();
+  const land = useLandForecast(spot, model);
+  const models = useModelForecasts(spot, model);
   const refreshReports = useRefreshReports();
   const refreshControlProps = useRefreshControl(() =>
-    Promise.all([result.refresh(), refreshReports()]),
+    Promise.all([
+      result.refresh(),
+      land.refresh(),
+      models.refresh(),
+      refreshBeacons(),
+      refreshReports(),
+    ]),
   );
   const activities = useSpotActivities(spot);
   const now = useNow(HOUR_BOUNDARY_RESOLUTION_MS);
@@ -67,16 +83,20 @@ export function ForecastPage({ spot }: { spot: Spot }) {
           {view && <ForecastNotices view={view} result={result} />}
           {view && <ActivityBar view={view} activities={activities} />}
         </View>
-        <View>{view && <DayStrip view={view} days={days} />}</View>
+        <View>{view && <DayStrip view={view} days={days} land={land.series} />}</View>
         <View style={[screenStyles.content, view && styles.cards]}>
           {view ? (
             <>
               <WindCard view={view} />
               <HourTable view={view} />
+              <TideCard view={view} onRetry={result.refresh} />
+              <ThermalCard view={view} land={land} />
+              <ModelsCard view={view} models={models} />
             </>
           ) : (
             <ForecastPlaceholder result={result} />
           )}
+          <BeaconsCard position={spot} forecast={forecast} />
           <RiderReportsCard spotId={spot.id} />
           {view && <DataCredits />}
         </View>

@@ -10,10 +10,12 @@ interface WindPairProps {
   gustKt: number | null;
   /** Small tiles carry no unit. */
   size?: TileSize;
+  /** Draws grey tiles, for an outdated reading. */
+  isMuted?: boolean;
 }
 
 /** Mean wind and gust, side by side, in the rider's unit. */
-export function WindPair({ windKt, gustKt, size = 'large' }: WindPairProps) {
+export function WindPair({ windKt, gustKt, size = 'large', isMuted }: WindPairProps) {
   const { t } = useTranslation();
   const { formatSpeedValue, speedUnitLabel } = useFormatter();
   const showsUnits = size !== 'small';
@@ -22,14 +24,14 @@ export function WindPair({ windKt, gustKt, size = 'large' }: WindPairProps) {
       <ValueTile
         side="left"
         size={size}
-        windKt={windKt}
+        windKt={isMuted ? null : windKt}
         value={formatSpeedValue(windKt)}
         unit={showsUnits ? speedUnitLabel : undefined}
       />
       <ValueTile
         side="right"
         size={size}
-        windKt={gustKt}
+        windKt={isMuted ? null : gustKt}
         value={formatSpeedValue(gustKt)}
         unit={showsUnits ? t('wind.gust') : undefined}
       />
