@@ -50,11 +50,13 @@ export async function restartApp(page: Page, devState?: Partial<DevState>): Prom
   await page.goto('/');
 }
 
-/** Waits until `spotCount` spots each have a stored weather entry and a stored marine entry. */
+/** Waits until `spotCount` spots each have a stored Mixed entry and a stored marine entry. */
 export async function waitForCachedForecasts(page: Page, spotCount: number): Promise<void> {
   const countEntries = () =>
     page.evaluate(
-      () => Object.keys(localStorage).filter((key) => key.startsWith('cache:forecast:')).length,
+      () =>
+        Object.keys(localStorage).filter((key) => /^cache:forecast:.+:(mixed|marine)$/.test(key))
+          .length,
     );
   await expect.poll(countEntries).toBe(2 * spotCount);
 }

@@ -1,9 +1,11 @@
 import { FORECAST_DAY_COUNT, type ForecastModel } from '@/domain/forecast';
 import type { Position } from '@/domain/spot';
+import { getInlandPosition } from '@/domain/thermal';
 import type { ForecastProvider } from '@/services/forecast-provider';
 import { ServiceError } from '@/services/service-error';
 
 import { REQUEST_TIMEOUT_MS, sendRequest } from './http';
+import { LAND_VARIABLES, parseLandResponse } from './land-response';
 import {
   extendWaves,
   MARINE_VARIABLES,
@@ -60,19 +62,23 @@ export function createForecastProvider({
   const forecastEndpoint = { baseURL: forecastApiUrl, url: '/v1/forecast' };
   const marineEndpoint = { baseURL: marineApiUrl, url: '/v1/marine' };
 
-  /** Resolves to the response body, or to null when the server refuses the position. */
+  /**
+   * Resolves to the response body for `point`, or to null when the server refuses it. The request
+   * is queued with the others of the spot at `position`.
+   */
   async function fetchBody(
     endpoint: { baseURL: string; url: string },
     position: Position,
     params: Record<string, string>,
     signal?: AbortSignal,
+    point = position,
   ): Promise<string | null> {
     const send = () =>
       sendRequest({
         ...endpoint,
         params: {
-          latitude: roundCoordinate(position.lat),
-          longitude: roundCoordinate(position.lon),
+          latitude: roundCoordinate(point.lat),
+          longitude: roundCoordinate(point.lon),
           ...COMMON_PARAMS,
           ...params,
         },
@@ -130,6 +136,19 @@ export function createForecastProvider({
       const series = defaultResult.value;
       const longRange = longRangeResult.status === 'fulfilled' ? longRangeResult.value : null;
       return series && longRange ? extendWaves(series, longRange) : (series ?? longRange);
+    },
+
+    async fetchLand(position, orientationDeg, signal) {
+      const params = {
+        models: MODEL_IDS.mixed,
+        hourly: LAND_VARIABLES.join(','),
+        cell_selection: 'land',
+      };
+      const point = getInlandPosition(position, orientationDeg);
+      const body = await fetchBody(forecastEndpoint, position, params, signal, point);
+      const series = body === null ? null : parseLandResponse(body);
+      if (series) return series;
+      throw new ServiceError('invalidResponse', `Model ${MODEL_IDS.mixed} returned no temperature`);
     },
 
     prioritizePosition: (position) => queue.prioritizeGroup(getQueueGroup(position)),

@@ -54,6 +54,14 @@ export const marineSeriesSchema = z.object({
 });
 export type MarineSeries = z.infer<typeof marineSeriesSchema>;
 
+/** The forecast a few kilometres inland of a spot, for its thermal potential. */
+export const landSeriesSchema = weatherSeriesSchema.pick({
+  startTime: true,
+  tempC: true,
+  cloudPct: true,
+});
+export type LandSeries = z.infer<typeof landSeriesSchema>;
+
 /** Returns the length of `column` without its trailing nulls. */
 export function getFilledLength(column: Column): number {
   let length = column.length;

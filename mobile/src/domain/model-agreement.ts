@@ -3,6 +3,7 @@ import type { ForecastHour, SpotForecast } from './forecast';
 import { getHourAt } from './forecast-days';
 import { HOUR_MS } from './time';
 import { computeVerdict } from './verdict';
+import { groupIntoWindows } from './windows';
 
 /** Mixed is left out, because it is assembled from these and other models. */
 export const COMPARED_MODELS = ['arome', 'arpege', 'ecmwf', 'gfs'] as const;
@@ -58,4 +59,51 @@ export function countAgreeingModels(
     if (reachesSpan && !disagrees) agreement.goCount++;
   }
   return agreement;
+}
+
+export interface SpanAgreement extends ModelAgreement {
+  span: HourSpan;
+}
+
+function getDuration({ start, end }: HourSpan): number {
+  return end - start;
+}
+
+/**
+ * Returns the span of `hours` that is most worth counting, with its count: the longest window of
+ * `hours` themselves, or else the span that the most models call Go, the longest and earliest
+ * first. Undefined when no model has a Go hour.
+ */
+export function findDayAgreement(
+  forecasts: ModelForecasts,
+  hours: ForecastHour[],
+  activity: Activity,
+  orientationDeg: number | null,
+): SpanAgreement | undefined {
+  const isGo = (hour: ForecastHour) =>
+    computeVerdict(hour, activity, orientationDeg).level === 'go';
+  const countSpan = ({ start, end }: HourSpan): SpanAgreement => ({
+    span: { start, end },
+    ...countAgreeingModels(forecasts, { start, end }, activity, orientationDeg),
+  });
+
+  const [longestWindow] = groupIntoWindows(hours.filter(isGo)).sort(
+    (a, b) => getDuration(b) - getDuration(a) || a.start - b.start,
+  );
+  if (longestWindow) return countSpan(longestWindow);
+
+  let best: SpanAgreement | undefined;
+  for (const [index, { time: start }] of hours.entries()) {
+    for (const { time } of hours.slice(index)) {
+      const candidate = countSpan({ start, end: time + HOUR_MS });
+      // A longer span from the same start cannot gain a model.
+      if (candidate.goCount < (best?.goCount ?? 1)) break;
+      const isBetter =
+        !best ||
+        candidate.goCount > best.goCount ||
+        getDuration(candidate.span) > getDuration(best.span);
+      if (isBetter) best = candidate;
+    }
+  }
+  return best;
 }

@@ -1,7 +1,9 @@
 import type { ForecastModel } from '@/domain/forecast';
 import {
+  landSeriesSchema,
   marineSeriesSchema,
   weatherSeriesSchema,
+  type LandSeries,
   type MarineSeries,
   type WeatherSeries,
 } from '@/domain/forecast-series';
@@ -45,5 +47,19 @@ export function createMarineResource(
     schema: cachedMarineSchema,
     staleTimeMs: FORECAST_STALE_TIME_MS,
     fetchValue: (signal) => provider.fetchMarine({ lat, lon }, signal),
+  };
+}
+
+export function createLandResource(
+  provider: ForecastProvider,
+  { lat, lon }: Position,
+  orientationDeg: number,
+): CachedResource<LandSeries> {
+  return {
+    key: `${getForecastKeyPrefix({ lat, lon })}land:${orientationDeg}`,
+    version: 1,
+    schema: landSeriesSchema,
+    staleTimeMs: FORECAST_STALE_TIME_MS,
+    fetchValue: (signal) => provider.fetchLand({ lat, lon }, orientationDeg, signal),
   };
 }

@@ -61,7 +61,8 @@ export function hasFailedQuery({ weather, fill, marine }: ForecastQueries): bool
   return Boolean(weather?.isError || fill?.isError || marine?.isRefetchError);
 }
 
-/** True once each query has data or has failed. Secondary requests wait for this. */
+/** True once the weather has data and each other query has data or has failed. */
 export function hasSettled(queries: ForecastQueries): boolean {
+  if (!queries.weather?.data) return false;
   return listQueries(queries).every((query) => query.data || query.errorUpdateCount > 0);
 }

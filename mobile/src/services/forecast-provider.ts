@@ -1,5 +1,5 @@
 import type { ForecastModel } from '@/domain/forecast';
-import type { MarineSeries, WeatherSeries } from '@/domain/forecast-series';
+import type { LandSeries, MarineSeries, WeatherSeries } from '@/domain/forecast-series';
 import type { Position } from '@/domain/spot';
 
 /** Requests reject with a ServiceError. Aborting `signal` cancels one that is still queued. */
@@ -12,6 +12,8 @@ export interface ForecastProvider {
   ): Promise<WeatherSeries | null>;
   /** Resolves to null when there is no sea data for `position`. */
   fetchMarine(position: Position, signal?: AbortSignal): Promise<MarineSeries | null>;
+  /** Resolves to the forecast inland of a beach at `position` that faces `orientationDeg`. */
+  fetchLand(position: Position, orientationDeg: number, signal?: AbortSignal): Promise<LandSeries>;
   /** Sends the requests for `position` first, queued ones too, until the result is called. */
   prioritizePosition(position: Position): () => void;
 }

@@ -147,3 +147,34 @@ describe('fetchMarine', () => {
     await expect(provider.fetchMarine(POSITION)).resolves.toBeNull();
   });
 });
+
+describe('fetchLand', () => {
+  const body = createWeatherBody({ temperature_2m: [12, 99, 19], cloud_cover: [10, null, 30] });
+
+  it('requests a land cell 4 km behind the beach, rounded to 2 decimals', async () => {
+    const { server, provider } = await startProvider(respondWith(body));
+    await provider.fetchLand(POSITION, 0);
+    expect(Object.fromEntries(server.requestUrls[0]?.searchParams ?? [])).toMatchObject({
+      latitude: '47.62',
+      longitude: '-2.76',
+      hourly: 'temperature_2m,cloud_cover',
+      cell_selection: 'land',
+    });
+  });
+
+  it('keeps missing and impossible values null', async () => {
+    const { provider } = await startProvider(respondWith(body));
+    await expect(provider.fetchLand(POSITION, 0)).resolves.toMatchObject({
+      tempC: [12, null, 19],
+      cloudPct: [10, null, 30],
+    });
+  });
+
+  it('rejects an answer without a temperature', async () => {
+    const emptyBody = createWeatherBody({ temperature_2m: [null, null, null] });
+    const { provider } = await startProvider(respondWith(emptyBody));
+    await expect(provider.fetchLand(POSITION, 0)).rejects.toMatchObject({
+      kind: 'invalidResponse',
+    });
+  });
+});

@@ -3,6 +3,7 @@ import { HOUR_MS } from '@/domain/time';
 import type { ForecastProvider } from '@/services/forecast-provider';
 
 import {
+  buildLandSeries,
   buildMarineSeries,
   buildWeatherSeries,
   getSeriesStartTime,
@@ -16,7 +17,7 @@ export type HourConditions = WeatherConditions & MarineConditions;
 
 export interface ConstantForecastOptions {
   timeZone?: string;
-  /** Returns the values that differ in the hour that starts at `time`. Marine data uses 'mixed'. */
+  /** Returns the values that differ in the hour that starts at `time`. Sea and land use 'mixed'. */
   getOverrides?: (time: number, model: ForecastModel) => Partial<HourConditions> | undefined;
   /** The models that do not cover any position. */
   uncoveredModels?: readonly ForecastModel[];
@@ -66,6 +67,10 @@ export function createConstantForecastProvider(
     async fetchMarine() {
       const startTime = getSeriesStartTime(timeZone);
       return buildMarineSeries(startTime, listHours(startTime, 'mixed'));
+    },
+    async fetchLand() {
+      const startTime = getSeriesStartTime(timeZone);
+      return buildLandSeries(startTime, listHours(startTime, 'mixed'));
     },
     prioritizePosition: () => () => undefined,
   };

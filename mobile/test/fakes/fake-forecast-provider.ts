@@ -3,8 +3,9 @@ import { HOUR_MS } from '@/domain/time';
 import type { ForecastProvider } from '@/services/forecast-provider';
 
 import { getSunTimes, getTimeZone, isCoveredByArome, isInland } from './fake-geography';
-import { getFakeSea, getFakeWeather } from './fake-weather';
+import { getFakeLand, getFakeSea, getFakeWeather } from './fake-weather';
 import {
+  buildLandSeries,
   buildMarineSeries,
   buildWeatherSeries,
   getSeriesStartTime,
@@ -39,6 +40,11 @@ export function createFakeForecastProvider(): ForecastProvider {
       const startTime = getSeriesStartTime(getTimeZone(position));
       const hours = listHourTimes(startTime).map((time) => getFakeSea(position, time));
       return buildMarineSeries(startTime, hours);
+    },
+    async fetchLand(position) {
+      const startTime = getSeriesStartTime(getTimeZone(position));
+      const hours = listHourTimes(startTime).map((time) => getFakeLand(position, time));
+      return buildLandSeries(startTime, hours);
     },
     prioritizePosition: () => () => undefined,
   };

@@ -2,13 +2,15 @@ import { TZDate } from '@date-fns/tz';
 import { startOfDay } from 'date-fns';
 
 import { FORECAST_DAY_COUNT, type ForecastHour, type SunTimes } from '@/domain/forecast';
-import type { MarineSeries, WeatherSeries } from '@/domain/forecast-series';
+import type { LandSeries, MarineSeries, WeatherSeries } from '@/domain/forecast-series';
 import { DAY_MS, HOUR_MS } from '@/domain/time';
 
 export type WeatherConditions = Pick<
   ForecastHour,
   'windKt' | 'gustKt' | 'dirDeg' | 'tempC' | 'cloudPct' | 'rainMmH' | 'isDay'
 > & { hasThunder: boolean | null };
+
+export type LandConditions = Pick<ForecastHour, 'tempC' | 'cloudPct'>;
 
 export type MarineConditions = Pick<
   ForecastHour,
@@ -64,5 +66,13 @@ export function buildMarineSeries(startTime: number, hours: MarineConditions[]):
     swellDirDeg: hours.map((hour) => hour.swellDirDeg),
     seaLevelM: hours.map((hour) => hour.seaLevelM),
     waterTempC: hours.map((hour) => hour.waterTempC),
+  };
+}
+
+export function buildLandSeries(startTime: number, hours: LandConditions[]): LandSeries {
+  return {
+    startTime,
+    tempC: hours.map((hour) => hour.tempC),
+    cloudPct: hours.map((hour) => hour.cloudPct),
   };
 }

@@ -37,6 +37,7 @@ export function createHarness(provider = createConstantForecastProvider()) {
   const forecast = {
     fetchWeather: jest.fn(provider.fetchWeather),
     fetchMarine: jest.fn(provider.fetchMarine),
+    fetchLand: jest.fn(provider.fetchLand),
     prioritizePosition: jest.fn(provider.prioritizePosition),
   };
   const storage = createMemoryStorage();

@@ -67,3 +67,17 @@ export function buildHourBlocksPath(
     )
     .join('');
 }
+
+/** Moves label centres `xs` (ascending) so that labels neither overlap nor leave the plot. */
+export function spreadLabels(
+  xs: number[],
+  labelWidth: number,
+  { left, right }: Pick<ChartBounds, 'left' | 'right'>,
+): number[] {
+  let previousX = left - labelWidth / 2;
+  return xs.map((x, index) => {
+    const maxX = right - (xs.length - index - 0.5) * labelWidth;
+    previousX = Math.min(Math.max(x, previousX + labelWidth), maxX);
+    return previousX;
+  });
+}

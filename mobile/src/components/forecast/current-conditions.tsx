@@ -78,10 +78,12 @@ function ConditionLines({ spot, hour }: { spot: Spot; hour: ForecastHour }) {
   function describeSea(): string {
     if (spot.isFlatWater) return t('spots.flatWater');
     if (hour.swellM === null) return t('forecast.current.noSwell');
-    return t('forecast.current.swell', {
+    const swell = t('forecast.current.swell', {
       height: formatQuantity(hour.swellM, 'm', 1),
       period: formatQuantity(hour.swellPeriodS, 's'),
     });
+    if (hour.swellDirDeg === null) return swell;
+    return t('forecast.current.swellFrom', { swell, direction: formatDirection(hour.swellDirDeg) });
   }
 
   const details = [

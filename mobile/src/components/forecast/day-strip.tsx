@@ -8,18 +8,27 @@ import { ValueTile } from '@/components/ui/value-tile';
 import { VerdictBadge } from '@/components/ui/verdict';
 import { DENSE_FONT_SCALE_LIMIT, RADIUS, SPACING } from '@/constants/theme';
 import type { ForecastDay } from '@/domain/forecast';
+import type { LandSeries } from '@/domain/forecast-series';
 import { findBestHour, getPeakWindKt, getRemainingHours } from '@/domain/outlook';
+import { computeThermalPotential } from '@/domain/thermal';
 import { useColors } from '@/hooks/use-colors';
 import { useFormatter } from '@/hooks/use-formatter';
 import { HOUR_BOUNDARY_RESOLUTION_MS, useNow } from '@/hooks/use-now';
 import { updateForecastSelection } from '@/stores/forecast-selection';
 
 import { isFilledFromMixed, type ForecastView } from './forecast-view';
+import { ThermalMark } from './thermal-meter';
 
 const BASE_CELL_WIDTH = 54;
 const CELL_GAP = 6;
 
-export function DayStrip({ view, days }: { view: ForecastView; days: ForecastDay[] }) {
+interface DayStripProps {
+  view: ForecastView;
+  days: ForecastDay[];
+  land: LandSeries | undefined;
+}
+
+export function DayStrip({ view, days, land }: DayStripProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const { width: windowWidth, fontScale } = useWindowDimensions();
@@ -43,7 +52,14 @@ export function DayStrip({ view, days }: { view: ForecastView; days: ForecastDay
       contentContainerStyle={styles.strip}
     >
       {days.map((day, index) => (
-        <DayCell key={day.start} view={view} day={day} isToday={index === 0} width={cellWidth} />
+        <DayCell
+          key={day.start}
+          view={view}
+          day={day}
+          land={land}
+          isToday={index === 0}
+          width={cellWidth}
+        />
       ))}
     </ScrollView>
   );
@@ -52,12 +68,13 @@ export function DayStrip({ view, days }: { view: ForecastView; days: ForecastDay
 interface DayCellProps {
   view: ForecastView;
   day: ForecastDay;
+  land: LandSeries | undefined;
   isToday: boolean;
   width: number;
 }
 
 /** A tap selects the day. A tap on the selected day explains its verdict. */
-function DayCell({ view, day, isToday, width }: DayCellProps) {
+function DayCell({ view, day, land, isToday, width }: DayCellProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const { formatDate, formatSpeed, formatSpeedValue } = useFormatter();
@@ -71,11 +88,18 @@ function DayCell({ view, day, isToday, width }: DayCellProps) {
   const dateText = isToday
     ? t('forecast.today')
     : formatDate(day.start, 'EEE d', forecast.timeZone);
-  const label = t('forecast.days.day', {
-    date: dateText,
-    wind: formatSpeed(windKt),
-    level: t(`levels.${best?.level ?? 'noData'}`),
-  });
+  const thermal = land && computeThermalPotential(land, day.start, forecast.timeZone);
+  const labelParts: string[] = [
+    t('forecast.days.day', {
+      date: dateText,
+      wind: formatSpeed(windKt),
+      level: t(`levels.${best?.level ?? 'noData'}`),
+    }),
+  ];
+  if (thermal && thermal.level !== 'none') {
+    labelParts.push(t(`forecastCards.thermal.marks.${thermal.level}`));
+  }
+  if (hasMixedHours) labelParts.push(t('models.mixed'));
 
   function handlePress(): void {
     if (isSelected && best) view.explainHour(best.hour);
@@ -85,7 +109,7 @@ function DayCell({ view, day, isToday, width }: DayCellProps) {
   return (
     <Touchable
       role="tab"
-      label={hasMixedHours ? `${label}, ${t('models.mixed')}` : label}
+      label={labelParts.join(', ')}
       aria-selected={isSelected}
       accessibilityHint={isSelected ? t('verdict.explainHint') : undefined}
       onPress={handlePress}
@@ -109,6 +133,7 @@ function DayCell({ view, day, isToday, width }: DayCellProps) {
       </AppText>
       <ValueTile size="small" windKt={windKt} value={formatSpeedValue(windKt)} />
       {best && <VerdictBadge level={best.level} />}
+      {spot.orientationDeg !== null && <ThermalMark score={thermal?.score ?? 0} />}
       {hasMixedHours && (
         <AppText variant="micro" color="textSecondary" isDense>
           {t('models.mixed')}

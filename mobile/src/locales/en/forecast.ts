@@ -35,6 +35,7 @@ export const forecast = {
   today: 'Today',
   current: {
     swell: 'Swell {{height}}, {{period}}',
+    swellFrom: '{{swell}} from\u00A0{{direction}}',
     noSwell: 'Swell –',
     air: 'Air\u00A0{{temperature}}',
     water: 'Water\u00A0{{temperature}}',

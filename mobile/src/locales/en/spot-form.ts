@@ -19,7 +19,7 @@ export const spotForm = {
     value: 'Water to the {{direction}}',
     spokenValue: 'Water to {{direction}}, {{degrees}}°',
     unset: 'Not set',
-    hint: 'Optional. Turn the handle to the water for offshore warnings.',
+    hint: 'Optional. Turn the handle to the water for offshore warnings and thermals.',
     clear: 'Clear',
   },
   flatWater: {

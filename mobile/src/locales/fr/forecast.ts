@@ -37,6 +37,7 @@ export const forecast: typeof english = {
   today: 'Auj.',
   current: {
     swell: 'Houle {{height}}, {{period}}',
+    swellFrom: '{{swell}}, secteur\u00A0{{direction}}',
     noSwell: 'Houle –',
     air: 'Air\u00A0{{temperature}}',
     water: 'Eau\u00A0{{temperature}}',

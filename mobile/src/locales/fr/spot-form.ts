@@ -21,7 +21,7 @@ export const spotForm: typeof english = {
     value: 'Eau côté {{direction}}',
     spokenValue: 'Eau côté {{direction}}, {{degrees}}°',
     unset: 'Non définie',
-    hint: 'Facultatif. Tournez la poignée vers l’eau pour être averti du vent de terre.',
+    hint: 'Facultatif. Tournez la poignée vers l’eau pour les alertes de vent de terre et les thermiques.',
     clear: 'Effacer',
   },
   flatWater: {

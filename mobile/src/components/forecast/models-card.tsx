@@ -1,0 +1,147 @@
+import { useTranslation } from 'react-i18next';
+
+import { ModelsChart, type ModelLine } from '@/components/charts/models-chart';
+import { AppText } from '@/components/ui/app-text';
+import { Card } from '@/components/ui/card';
+import { Skeleton } from '@/components/ui/skeleton';
+import type { ForecastHour } from '@/domain/forecast';
+import {
+  COMPARED_MODELS,
+  findDayAgreement,
+  getModelHour,
+  type ModelForecasts,
+  type SpanAgreement,
+} from '@/domain/model-agreement';
+import { getRemainingHours } from '@/domain/outlook';
+import { useFormatter } from '@/hooks/use-formatter';
+import type { ModelForecastsResult } from '@/hooks/use-model-forecasts';
+import { HOUR_BOUNDARY_RESOLUTION_MS, useNow } from '@/hooks/use-now';
+import { getExtent } from '@/lib/extent';
+
+import { CardAge, CardFailure } from './card-notices';
+import type { ForecastView } from './forecast-view';
+import { ModelsLegend } from './models-legend';
+
+const CHART_SKELETON_BLOCKS = [{ height: 136 }, { height: 16 }, { height: 20, width: 220 }];
+const SENTENCE_SKELETON_BLOCKS = [{ height: 20, width: 220 }];
+
+interface ModelsCardProps {
+  view: ForecastView;
+  models: ModelForecastsResult;
+}
+
+/** Returns a line for each model that has wind in any of `hours`. */
+function listModelLines(forecasts: ModelForecasts, hours: ForecastHour[]): ModelLine[] {
+  return COMPARED_MODELS.map((model) => ({
+    model,
+    hours: hours.map(
+      (hour) => getModelHour(forecasts, model, hour.time) ?? { ...hour, windKt: null },
+    ),
+  })).filter((line) => line.hours.some((hour) => hour.windKt !== null));
+}
+
+export function ModelsCard({ view, models }: ModelsCardProps) {
+  const { t } = useTranslation();
+  const { fetchedAt, isLoading } = models;
+  const hasData = fetchedAt !== null;
+  const hasFailedModel = Object.values(models.statuses).includes('failed');
+  return (
+    <Card
+      testID="models-card"
+      title={t('forecastCards.models.title')}
+      info={t('forecastCards.models.info')}
+    >
+      {!hasData && isLoading && <Skeleton blocks={CHART_SKELETON_BLOCKS} />}
+      {hasData && <DayModels view={view} models={models} />}
+      {!isLoading && hasFailedModel && (
+        <CardFailure
+          message={t(`forecastCards.models.${hasData ? 'partlyFailed' : 'failed'}`)}
+          onRetry={models.refresh}
+        />
+      )}
+      {hasData && models.hasRefreshFailed && !hasFailedModel && <CardAge fetchedAt={fetchedAt} />}
+    </Card>
+  );
+}
+
+function DayModels({ view, models }: ModelsCardProps) {
+  const { t } = useTranslation();
+  const { formatSpeed } = useFormatter();
+  const now = useNow(HOUR_BOUNDARY_RESOLUTION_MS);
+  const { spot, forecast, activity, day } = view;
+  const { forecasts, isLoading } = models;
+  const lines = listModelLines(forecasts, day.hours);
+  const agreement =
+    activity && !isLoading
+      ? findDayAgreement(
+          forecasts,
+          getRemainingHours(day.hours, now),
+          activity,
+          spot.orientationDeg,
+        )
+      : undefined;
+  const ranges = lines.map(({ model, hours }) => {
+    const { min, max } = getExtent(hours.map((hour) => hour.windKt));
+    return t('forecastCards.models.range', {
+      model: t(`models.${model}`),
+      min: formatSpeed(min),
+      max: formatSpeed(max),
+    });
+  });
+
+  return (
+    <>
+      {lines.length > 0 && (
+        <ModelsChart
+          hours={day.hours}
+          lines={lines}
+          highlightedSpan={agreement?.span}
+          timeZone={forecast.timeZone}
+          label={t('forecastCards.models.summary', { ranges: ranges.join(', ') })}
+        />
+      )}
+      <ModelsLegend drawnModels={lines.map(({ model }) => model)} statuses={models.statuses} />
+      {activity && isLoading && <Skeleton blocks={SENTENCE_SKELETON_BLOCKS} />}
+      {activity && !isLoading && lines.length > 0 && (
+        <AgreementSentence
+          agreement={agreement}
+          isToday={day.start <= now}
+          timeZone={forecast.timeZone}
+        />
+      )}
+    </>
+  );
+}
+
+interface AgreementSentenceProps {
+  agreement: SpanAgreement | undefined;
+  isToday: boolean;
+  timeZone: string;
+}
+
+function AgreementSentence({ agreement, isToday, timeZone }: AgreementSentenceProps) {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatter();
+
+  function describeCount(): string {
+    if (!agreement || agreement.goCount === 0) return t('forecastCards.models.noAgreement');
+    const { goCount, modelCount } = agreement;
+    if (modelCount === 1) return t('forecastCards.models.agreementOfOne');
+    return t('forecastCards.models.agreement', { count: goCount, total: modelCount });
+  }
+
+  function describePeriod(): string {
+    if (!agreement) return t(`forecastCards.models.${isToday ? 'restOfToday' : 'wholeDay'}`);
+    const { start, end } = agreement.span;
+    return t(`forecastCards.models.${agreement.goCount > 0 ? 'span' : 'wholeSpan'}`, {
+      start: formatTime(start, timeZone),
+      end: formatTime(end, timeZone).replace('00:00', '24:00'),
+    });
+  }
+
+  return (
+    <AppText>
+      <AppText variant="strong">{describeCount()}</AppText> {describePeriod()}
+    </AppText>
+  );
+}

@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Card } from '@/components/ui/card';
+import { Skeleton } from '@/components/ui/skeleton';
+import { SPACING } from '@/constants/theme';
+import type { LandSeries } from '@/domain/forecast-series';
+import { computeThermalPotential } from '@/domain/thermal';
+import { useFormatter } from '@/hooks/use-formatter';
+import type { LandForecastResult } from '@/hooks/use-land-forecast';
+
+import { CardAge, CardFailure } from './card-notices';
+import type { ForecastView } from './forecast-view';
+import { ThermalMeter } from './thermal-meter';
+
+const SKELETON_BLOCKS = [{ height: 27, width: 140 }, { height: 40 }];
+
+export function ThermalCard({ view, land }: { view: ForecastView; land: LandForecastResult }) {
+  const { t } = useTranslation();
+  if (view.spot.orientationDeg === null) return null;
+  const { series, fetchedAt, hasFailed } = land;
+  return (
+    <Card
+      testID="thermal-card"
+      title={t('forecastCards.thermal.title')}
+      info={t('forecastCards.thermal.info')}
+    >
+      {series && <DayThermal view={view} series={series} />}
+      {hasFailed && fetchedAt !== null && <CardAge fetchedAt={fetchedAt} />}
+      {!series && !hasFailed && <Skeleton blocks={SKELETON_BLOCKS} />}
+      {!series && hasFailed && (
+        <CardFailure message={t('forecastCards.thermal.failed')} onRetry={land.refresh} />
+      )}
+    </Card>
+  );
+}
+
+function DayThermal({ view, series }: { view: ForecastView; series: LandSeries }) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatter();
+  const thermal = computeThermalPotential(series, view.day.start, view.forecast.timeZone);
+  if (!thermal) return <AppText color="textSecondary">{t('forecastCards.thermal.noData')}</AppText>;
+
+  const warming =
+    thermal.riseC > 0
+      ? t('forecastCards.thermal.rise', { rise: formatNumber(thermal.riseC, 1) })
+      : t('forecastCards.thermal.noRise');
+  return (
+    <>
+      <View style={styles.levelRow}>
+        <AppText variant="title">{t(`forecastCards.thermal.levels.${thermal.level}`)}</AppText>
+        <ThermalMeter score={thermal.score} size="large" />
+      </View>
+      <AppText color="textSecondary">
+        {t(`forecastCards.thermal.reasons.${thermal.sky}`, { warming })}
+      </AppText>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  levelRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
+});

@@ -1,0 +1,166 @@
+import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+
+import type { Spot } from '@/domain/spot';
+import { DAY_MS, HOUR_MS } from '@/domain/time';
+import { ServiceError } from '@/services/service-error';
+import { updateForecastSelection, useForecastSelection } from '@/stores/forecast-selection';
+import { updateSpot } from '@/stores/spots';
+
+import { createConstantForecastProvider } from '../fakes/constant-forecast-provider';
+import { buildSpot, TEST_NOW } from '../helpers/builders';
+import { advanceTime, renderApp } from '../helpers/render-app';
+
+const TIMEOUT_ERROR = new ServiceError('timeout', 'No response');
+
+/** Today has a high water at 12:00 and a 7 °C rise. AROME and the sea level end within 2 days. */
+function createProvider() {
+  const provider = createConstantForecastProvider(
+    {},
+    {
+      uncoveredModels: ['arpege'],
+      getOverrides(time, model) {
+        const hasEnded = time > TEST_NOW + DAY_MS;
+        return {
+          tempC: time < TEST_NOW ? 12 : 19,
+          seaLevelM: hasEnded ? null : Math.cos((Math.PI * (time - TEST_NOW)) / (6 * HOUR_MS)),
+          windKt: model === 'gfs' ? 8 : model === 'arome' && hasEnded ? null : 20,
+        };
+      },
+    },
+  );
+  return jest.mocked({
+    ...provider,
+    fetchWeather: jest.fn(provider.fetchWeather),
+    fetchMarine: jest.fn(provider.fetchMarine),
+    fetchLand: jest.fn(provider.fetchLand),
+  });
+}
+
+async function renderForecast(spot: Partial<Spot> = {}, forecast = createProvider()) {
+  await renderApp({ url: '/forecast', spots: [buildSpot(spot)], services: { forecast } });
+  await advanceTime(100);
+  await advanceTime(100);
+  return forecast;
+}
+
+async function applyUpdate(update: () => unknown) {
+  await act(async () => void update());
+  await advanceTime(100);
+  await advanceTime(100);
+}
+
+const getCard = (name: string) => within(screen.getByTestId(`${name}-card`));
+const selectLaterDay = () =>
+  applyUpdate(() => updateForecastSelection({ dayTime: TEST_NOW + 4 * DAY_MS }));
+const pressRetry = (name: string) =>
+  applyUpdate(() => fireEvent.press(getCard(name).getByLabelText('Retry')));
+
+beforeEach(() => useForecastSelection.setState(useForecastSelection.getInitialState()));
+
+describe('tide', () => {
+  it('shows the turns, the water temperature and the warning', async () => {
+    await renderForecast();
+    const card = getCard('tide');
+    expect(card.getByLabelText(/Low 06:00, High 12:00, Low 18:00/)).toBeOnTheScreen();
+    expect(card.getByText('Water 15°')).toBeOnTheScreen();
+    expect(card.getByText(/Not for navigation/)).toBeOnTheScreen();
+  });
+
+  it('says when a day is past the data', async () => {
+    await renderForecast();
+    await selectLaterDay();
+    expect(screen.getByText("The tide forecast doesn't reach this day.")).toBeOnTheScreen();
+  });
+
+  it('is hidden on flat water', async () => {
+    await renderForecast({ isFlatWater: true });
+    expect(screen.queryByTestId('tide-card')).toBeNull();
+  });
+
+  it('can be retried after a failure', async () => {
+    const forecast = createProvider();
+    forecast.fetchMarine.mockRejectedValueOnce(TIMEOUT_ERROR);
+    await renderForecast({}, forecast);
+    await pressRetry('tide');
+    expect(getCard('tide').getByLabelText(/High 12:00/)).toBeOnTheScreen();
+  });
+});
+
+test('the current conditions name the direction of the swell', async () => {
+  await renderForecast();
+  expect(screen.getByText(/^Swell 1 m, 8 s from W/)).toBeOnTheScreen();
+});
+
+describe('thermal potential', () => {
+  it('shows for orientation 0, in the card and on the day', async () => {
+    await renderForecast({ orientationDeg: 0 });
+    expect(screen.getByText(/^Land warms by 7° .* under clear skies/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Today, .*, moderate thermal$/)).toBeOnTheScreen();
+  });
+
+  it('is neither shown nor requested without an orientation', async () => {
+    const forecast = await renderForecast({ orientationDeg: null });
+    expect(screen.queryByTestId('thermal-card')).toBeNull();
+    expect(forecast.fetchLand).not.toHaveBeenCalled();
+  });
+
+  it('is requested again when the orientation changes', async () => {
+    const forecast = await renderForecast();
+    await applyUpdate(() => updateSpot('spot-1', { orientationDeg: 180 }));
+    expect(forecast.fetchLand.mock.calls.map(([, degrees]) => degrees)).toEqual([270, 180]);
+  });
+
+  it('can be retried after a failure', async () => {
+    const forecast = createProvider();
+    forecast.fetchLand.mockRejectedValueOnce(TIMEOUT_ERROR);
+    await renderForecast({}, forecast);
+    await pressRetry('thermal');
+    expect(screen.getByText('Moderate')).toBeOnTheScreen();
+  });
+});
+
+describe('models', () => {
+  it('counts the models that cover the spot', async () => {
+    await renderForecast();
+    expect(screen.getByText('2 of 3 models say Go from 12:00 to 24:00.')).toBeOnTheScreen();
+    expect(screen.getByText("ARPEGE doesn't cover this spot")).toBeOnTheScreen();
+  });
+
+  it('leaves out a model that does not reach the day', async () => {
+    await renderForecast();
+    await selectLaterDay();
+    expect(screen.getByText('1 of 2 models says Go')).toBeOnTheScreen();
+    expect(screen.getByText("AROME doesn't reach this day")).toBeOnTheScreen();
+  });
+
+  it('names a model that failed and keeps the others', async () => {
+    const forecast = createProvider();
+    const { fetchWeather } = createProvider();
+    forecast.fetchWeather.mockImplementation((position, model) =>
+      model === 'ecmwf' ? Promise.reject(TIMEOUT_ERROR) : fetchWeather(position, model),
+    );
+    await renderForecast({}, forecast);
+    expect(screen.getByText("ECMWF didn't load")).toBeOnTheScreen();
+    expect(screen.getByText('1 of 2 models says Go')).toBeOnTheScreen();
+  });
+});
+
+describe('requests', () => {
+  it("wait for the selected model's weather and marine data", async () => {
+    const forecast = createProvider();
+    forecast.fetchMarine.mockReturnValue(new Promise(() => undefined));
+    await renderForecast({}, forecast);
+    expect(forecast.fetchWeather.mock.calls.map(([, model]) => model)).toEqual(['mixed']);
+    expect(forecast.fetchLand).not.toHaveBeenCalled();
+  });
+
+  it('are not made by a change of day or activity', async () => {
+    const { fetchWeather, fetchMarine, fetchLand } = await renderForecast({
+      activityIds: ['kitesurf', 'surf'],
+    });
+    await selectLaterDay();
+    await applyUpdate(() => fireEvent.press(screen.getByLabelText('Surf')));
+    const callCounts = [fetchWeather, fetchMarine, fetchLand].map(({ mock }) => mock.calls.length);
+    expect(callCounts).toEqual([5, 1, 1]);
+  });
+});
