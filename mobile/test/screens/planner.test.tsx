@@ -110,8 +110,9 @@ test('Retry loads the grid after every forecast has failed', async () => {
     .spyOn(forecast, 'fetchWeather')
     .mockRejectedValue(new ServiceError('timeout', 'Timeout'));
   await renderPlanner({ services: { forecast } });
+  const retryButton = await screen.findByRole('button', { name: 'Retry' });
   fetchSpy.mockRestore();
-  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  fireEvent.press(retryButton);
   expect(await screen.findByRole('button', THURSDAY_CELL)).toBeOnTheScreen();
 });
 
