@@ -44,7 +44,7 @@ test('acceptance 6: switching from Mixed to GFS reloads the forecast, still of 1
   }).toPass();
   await expect(getDayTabs(page)).toHaveCount(12);
   await expect(getDayTabs(page).last()).toHaveAccessibleName(
-    /wind up to \d+\skt, (Go|Marginal|No)$/,
+    /wind up to \d+\skt, (Go|Marginal|No)(, \w+ thermal)?$/,
   );
 });
 

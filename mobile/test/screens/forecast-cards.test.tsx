@@ -133,6 +133,13 @@ describe('models', () => {
     expect(screen.getByText("AROME doesn't reach this day")).toBeOnTheScreen();
   });
 
+  it('gives no count while the swell is missing', async () => {
+    const forecast = createProvider();
+    forecast.fetchMarine.mockRejectedValue(TIMEOUT_ERROR);
+    await renderForecast({}, forecast);
+    expect(screen.getByText('Not enough data for a verdict')).toBeOnTheScreen();
+  });
+
   it('names a model that failed and keeps the others', async () => {
     const forecast = createProvider();
     const { fetchWeather } = createProvider();

@@ -12,7 +12,7 @@ import {
   type ModelForecasts,
   type SpanAgreement,
 } from '@/domain/model-agreement';
-import { getRemainingHours } from '@/domain/outlook';
+import { findBestHour, getRemainingHours } from '@/domain/outlook';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { ModelForecastsResult } from '@/hooks/use-model-forecasts';
 import { HOUR_BOUNDARY_RESOLUTION_MS, useNow } from '@/hooks/use-now';
@@ -80,6 +80,9 @@ function DayModels({ view, models }: ModelsCardProps) {
           spot.orientationDeg,
         )
       : undefined;
+  const modelHours = lines.flatMap(({ hours }) => hours).filter((hour) => hour.windKt !== null);
+  const bestHour =
+    activity && findBestHour(getRemainingHours(modelHours, now), activity, spot.orientationDeg);
   const ranges = lines.map(({ model, hours }) => {
     const { min, max } = getExtent(hours.map((hour) => hour.windKt));
     return t('forecastCards.models.range', {
@@ -105,6 +108,7 @@ function DayModels({ view, models }: ModelsCardProps) {
       {activity && !isLoading && lines.length > 0 && (
         <AgreementSentence
           agreement={agreement}
+          hasVerdict={bestHour !== undefined && bestHour.level !== 'noData'}
           isToday={day.start <= now}
           timeZone={forecast.timeZone}
         />
@@ -115,15 +119,18 @@ function DayModels({ view, models }: ModelsCardProps) {
 
 interface AgreementSentenceProps {
   agreement: SpanAgreement | undefined;
+  /** False when a missing value, such as swell, may be all that keeps the models from Go. */
+  hasVerdict: boolean;
   isToday: boolean;
   timeZone: string;
 }
 
-function AgreementSentence({ agreement, isToday, timeZone }: AgreementSentenceProps) {
+function AgreementSentence({ agreement, hasVerdict, isToday, timeZone }: AgreementSentenceProps) {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
 
   function describeCount(): string {
+    if (!hasVerdict) return t('forecastCards.models.noVerdict');
     if (!agreement || agreement.goCount === 0) return t('forecastCards.models.noAgreement');
     const { goCount, modelCount } = agreement;
     if (modelCount === 1) return t('forecastCards.models.agreementOfOne');

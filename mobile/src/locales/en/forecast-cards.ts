@@ -43,6 +43,7 @@ export const forecastCards = {
     agreement_other: '{{count}} of {{total}} models say Go',
     agreementOfOne: 'The only model for these hours says Go',
     noAgreement: 'No model says Go',
+    noVerdict: 'Not enough data for a verdict',
     span: 'from {{start}} to {{end}}.',
     wholeSpan: 'all the way from {{start}} to {{end}}.',
     restOfToday: 'for the rest of today.',

@@ -45,6 +45,7 @@ export const forecastCards: typeof english = {
     agreement_other: '{{count}} modèles sur {{total}} disent Go',
     agreementOfOne: 'Le seul modèle pour ces heures dit Go',
     noAgreement: 'Aucun modèle ne dit Go',
+    noVerdict: 'Pas assez de données pour un verdict',
     span: 'de {{start}} à {{end}}.',
     wholeSpan: 'sans interruption de {{start}} à {{end}}.',
     restOfToday: 'd’ici la fin de la journée.',
