@@ -2,7 +2,15 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { KeyValueStorage } from '@/services/key-value-storage';
 
-import { setStorageProblem, useStorageProblems, type CollectionName } from './storage-problems';
+import {
+  DATA_KEY_PREFIX,
+  LockedStoreError,
+  runReportedWrite,
+  setEntryAside,
+  type DataStore,
+  type StorageEntry,
+} from './data-store';
+import { setStorageProblem, type CollectionName } from './storage-problems';
 import {
   decodeStoredValue,
   encodeStoredValue,
@@ -11,9 +19,10 @@ import {
 } from './stored-format';
 
 /** One kind of the rider's data: held in a zustand store, and written through to storage. */
-export class Collection<Value> {
+export class Collection<Value> implements DataStore<Value> {
   readonly store: StoreApi<Value>;
   private readonly key: string;
+  private storage: KeyValueStorage | null = null;
   /** Null until the stored value is safe to replace. */
   private writableStorage: KeyValueStorage | null = null;
 
@@ -22,7 +31,7 @@ export class Collection<Value> {
     readonly format: StoredFormat<Value>,
     private readonly defaultValue: Value,
   ) {
-    this.key = `data:${name}`;
+    this.key = DATA_KEY_PREFIX + name;
     this.store = createStore(() => defaultValue);
   }
 
@@ -32,6 +41,7 @@ export class Collection<Value> {
 
   /** Replaces the value with the stored one. Never rejects: a failure is a storage problem. */
   async load(storage: KeyValueStorage): Promise<void> {
+    this.storage = storage;
     this.writableStorage = null;
     setStorageProblem(this.name, undefined);
     try {
@@ -43,6 +53,20 @@ export class Collection<Value> {
     }
   }
 
+  async reload(): Promise<void> {
+    if (this.storage) await this.load(this.storage);
+  }
+
+  readAll(): Promise<Value> {
+    return this.writableStorage
+      ? Promise.resolve(this.getValue())
+      : Promise.reject(new LockedStoreError(this.name));
+  }
+
+  toStorageEntries(value: Value): StorageEntry[] {
+    return [[this.key, encodeStoredValue(this.format, value)]];
+  }
+
   /** Applies `change` at once, then stores the result. */
   update(change: (value: Value) => Value): Promise<void> {
     this.store.setState(change(this.getValue()), true);
@@ -50,19 +74,10 @@ export class Collection<Value> {
   }
 
   /** Stores the current value. Never rejects: a failure is a storage problem. */
-  async save(): Promise<void> {
-    if (!this.writableStorage) {
-      setStorageProblem(this.name, 'locked');
-      return;
-    }
-    try {
-      await this.writableStorage.setItem(this.key, encodeStoredValue(this.format, this.getValue()));
-      if (useStorageProblems.getState()[this.name] === 'writeFailed') {
-        setStorageProblem(this.name, undefined);
-      }
-    } catch {
-      setStorageProblem(this.name, 'writeFailed');
-    }
+  save(): Promise<void> {
+    return runReportedWrite(this.name, this.writableStorage, (storage) =>
+      storage.setItem(this.key, encodeStoredValue(this.format, this.getValue())),
+    );
   }
 
   private async readValue(storage: KeyValueStorage): Promise<Value> {
@@ -72,8 +87,7 @@ export class Collection<Value> {
       return decodeStoredValue(this.format, text);
     } catch (error) {
       if (error instanceof NewerFormatError) throw error;
-      await storage.setItem(`unreadable:${this.name}:${Date.now()}`, text);
-      await storage.removeItem(this.key);
+      await setEntryAside(storage, [this.key, text]);
       setStorageProblem(this.name, 'setAside');
       return this.defaultValue;
     }

@@ -1,15 +1,21 @@
 import type { KeyValueStorage } from '@/services/key-value-storage';
 
 import { activityCollection } from './activities';
+import { businessCollection } from './businesses';
+import { checklistCollection } from './checklists';
 import { reporterCollection } from './reporter';
+import { sessionStore } from './sessions';
 import { settingsCollection } from './settings';
 import { spotCollection } from './spots';
 
 export const COLLECTIONS = [
   spotCollection,
   activityCollection,
+  checklistCollection,
+  businessCollection,
   settingsCollection,
   reporterCollection,
+  sessionStore,
 ];
 
 /** Loads each collection separately, so that an unreadable one leaves the others intact. */

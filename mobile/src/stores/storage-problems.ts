@@ -1,14 +1,16 @@
 import { create } from 'zustand';
 
-export type CollectionName = 'spots' | 'activities' | 'settings' | 'reporter';
+export type CollectionName =
+  'spots' | 'activities' | 'checklists' | 'businesses' | 'settings' | 'reporter' | 'sessions';
 
 /**
  * 'setAside': the stored value was invalid; a copy is kept and the collection starts empty.
+ * 'recordSetAside': the same for some records of the collection; the others are intact.
  * 'locked': the stored value could not be read or copied, or is from a newer release, so
  * nothing is written over it.
  * 'writeFailed': the latest change exists only in memory.
  */
-export type StorageProblem = 'setAside' | 'locked' | 'writeFailed';
+export type StorageProblem = 'setAside' | 'recordSetAside' | 'locked' | 'writeFailed';
 
 export const useStorageProblems = create<Partial<Record<CollectionName, StorageProblem>>>(
   () => ({}),

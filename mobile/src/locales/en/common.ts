@@ -13,8 +13,10 @@ export const common = {
     about: 'About {{title}}',
     gotIt: 'Got it',
   },
-  tabs: { spots: 'Spots', forecast: 'Forecast', community: 'Community', more: 'More' },
+  tabs: { spots: 'Spots', forecast: 'Forecast', community: 'Community', log: 'Log', more: 'More' },
   loading: 'Loading',
+  stars_one: '{{count}} star out of 5',
+  stars_other: '{{count}} stars out of 5',
   units: { kt: 'kt', kmh: 'km/h', ms: 'm/s' },
   wind: {
     gust: 'gust',
@@ -87,10 +89,13 @@ export const common = {
       spots: 'spots',
       activities: 'activities',
       settings: 'settings',
+      sessions: 'sessions',
       reporter: 'report preferences',
     },
     setAside:
       'Your saved {{collection}} could not be read. A copy is kept on this phone, and the rest of your data is intact.',
+    recordSetAside:
+      'At least one of your {{collection}} could not be read. A copy is kept on this phone, and the others are intact.',
     locked:
       'Your saved {{collection}} could not be opened, so changes to them are not being saved. Restart or update Shorecall.',
     writeFailed: 'Your {{collection}} could not be saved. Free some space on your phone and retry.',

@@ -15,8 +15,16 @@ export const common: typeof english = {
     about: 'À propos : {{title}}',
     gotIt: 'Compris',
   },
-  tabs: { spots: 'Spots', forecast: 'Prévisions', community: 'Riders', more: 'Plus' },
+  tabs: {
+    spots: 'Spots',
+    forecast: 'Prévisions',
+    community: 'Riders',
+    log: 'Journal',
+    more: 'Plus',
+  },
   loading: 'Chargement',
+  stars_one: '{{count}} étoile sur 5',
+  stars_other: '{{count}} étoiles sur 5',
   units: { kt: 'nd', kmh: 'km/h', ms: 'm/s' },
   wind: {
     gust: 'raf.',
@@ -89,10 +97,13 @@ export const common: typeof english = {
       spots: 'spots',
       activities: 'activités',
       settings: 'réglages',
+      sessions: 'sessions',
       reporter: 'préférences de relevés',
     },
     setAside:
       'Impossible de lire vos {{collection}}. Une copie reste sur ce téléphone et vos autres données sont intactes.',
+    recordSetAside:
+      'Une partie de vos {{collection}} est illisible. Une copie reste sur ce téléphone et le reste est intact.',
     locked:
       'Impossible d’ouvrir vos {{collection}} : leurs modifications ne sont pas enregistrées. Relancez ou mettez à jour Shorecall.',
     writeFailed:

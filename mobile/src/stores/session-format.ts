@@ -1,0 +1,61 @@
+import { z } from 'zod';
+
+import type { ForecastHour } from '@/domain/forecast';
+import { sessionSchema, type Session } from '@/domain/session';
+
+import { DATA_KEY_PREFIX, type StorageEntry } from './data-store';
+import { decodeStoredValue, encodeStoredValue, type StoredFormat } from './stored-format';
+
+export const SESSION_KEY_PREFIX = `${DATA_KEY_PREFIX}sessions:`;
+
+/** A stored hour is an array of these fields. Changing the list requires a migration. */
+const HOUR_FIELDS = [
+  'time',
+  'model',
+  'windKt',
+  'gustKt',
+  'dirDeg',
+  'swellM',
+  'swellPeriodS',
+  'swellDirDeg',
+  'seaLevelM',
+  'waterTempC',
+  'tempC',
+  'cloudPct',
+  'rainMmH',
+  'isDay',
+  'isThunderNear',
+] satisfies (keyof ForecastHour)[];
+
+/** Checks only the packing; `sessionSchema` checks the values. */
+const recordSchema = z.looseObject({ snapshot: z.array(z.array(z.unknown())) });
+
+const RECORD_FORMAT: StoredFormat<z.infer<typeof recordSchema>> = {
+  schema: recordSchema,
+  migrations: [],
+};
+
+/** Throws if `session` is invalid. */
+export function encodeSession(session: Session): StorageEntry {
+  const { snapshot, ...fields } = sessionSchema.parse(session);
+  const rows = snapshot.map((hour) => HOUR_FIELDS.map((field) => hour[field]));
+  return [
+    SESSION_KEY_PREFIX + session.id,
+    encodeStoredValue(RECORD_FORMAT, { ...fields, snapshot: rows }),
+  ];
+}
+
+/** Throws if the entry is invalid or from a newer release. */
+export function decodeSession([key, text]: StorageEntry): Session {
+  const record = decodeStoredValue(RECORD_FORMAT, text);
+  const snapshot = record.snapshot.map((row) => {
+    const hour: Record<string, unknown> = {};
+    HOUR_FIELDS.forEach((field, index) => (hour[field] = row[index]));
+    return hour;
+  });
+  const session = sessionSchema.parse({ ...record, snapshot });
+  if (key !== SESSION_KEY_PREFIX + session.id) {
+    throw new Error(`Key ${key} holds session ${session.id}`);
+  }
+  return session;
+}

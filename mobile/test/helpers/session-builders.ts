@@ -1,0 +1,40 @@
+import type { ForecastHour } from '@/domain/forecast';
+import type { Session } from '@/domain/session';
+import { HOUR_MS } from '@/domain/time';
+
+import { buildHour, buildSpot } from './builders';
+
+/** Builds one hour with `conditions` for each hour that `start` to `end` overlaps. */
+export function buildSnapshot(
+  { start, end }: Pick<Session, 'start' | 'end'>,
+  conditions: Partial<ForecastHour> = {},
+): ForecastHour[] {
+  const firstHour = Math.floor(Date.parse(start) / HOUR_MS);
+  return Array.from({ length: Math.ceil(Date.parse(end) / HOUR_MS) - firstHour }, (_, index) =>
+    buildHour({ ...conditions, time: (firstHour + index) * HOUR_MS }),
+  );
+}
+
+/**
+ * Builds a kitesurf session at the default spot, from 14:00 to 16:00 on the day before TEST_NOW.
+ * `end` defaults to two hours after `start`, and `snapshot` to the hours between them.
+ */
+export function buildSession(overrides: Partial<Session> = {}): Session {
+  const { id, name, lat, lon, orientationDeg, isFlatWater } = buildSpot();
+  const start = overrides.start ?? '2026-06-15T12:00:00.000Z';
+  const end = overrides.end ?? new Date(Date.parse(start) + 2 * HOUR_MS).toISOString();
+  return {
+    id: 'session-1',
+    spotId: id,
+    spot: { name, lat, lon, orientationDeg, isFlatWater, timeZone: 'Europe/Paris' },
+    activityId: 'kitesurf',
+    activity: { name: null, sport: 'kitesurf' },
+    start,
+    end,
+    rating: 4,
+    gearNotes: '',
+    notes: '',
+    snapshot: buildSnapshot({ start, end }),
+    ...overrides,
+  };
+}
