@@ -12,6 +12,14 @@ const EXPECTED_ANDROID_PERMISSIONS = [
   'INTERNET',
   'VIBRATE',
 ];
+/** Libraries declare these, and Gradle merges them in unless the app's manifest removes them. */
+const REMOVED_ANDROID_PERMISSIONS = [
+  'READ_EXTERNAL_STORAGE',
+  'SYSTEM_ALERT_WINDOW',
+  'USE_BIOMETRIC',
+  'USE_FINGERPRINT',
+  'WRITE_EXTERNAL_STORAGE',
+];
 const EXPECTED_IOS_PERMISSIONS = ['NSLocationWhenInUseUsageDescription'];
 /** expo-dev-client adds this key, and a build phase that deletes it from release builds. */
 const DEBUG_IOS_PERMISSION = 'NSLocalNetworkUsageDescription';
@@ -27,15 +35,19 @@ function findSortedMatches(text: string, pattern: RegExp): string[] {
   return [...(text.match(pattern) ?? [])].sort();
 }
 
+function listPermissions(manifest: string, { isRemoved }: { isRemoved: boolean }) {
+  return findSortedMatches(manifest, /<uses-permission [^>]*>/g)
+    .filter((element) => element.includes('tools:node="remove"') === isRemoved)
+    .map((element) => /android:name="[^"]*\.(\w+)"/.exec(element)?.[1]);
+}
+
 function checkAndroidProject(mapsApiKey: string): void {
   const manifest = readProjectFile('android/app/src/main/AndroidManifest.xml');
   assert(manifest.includes('android:allowBackup="false"'), 'android:allowBackup is not false.');
   assert(manifest.includes(mapsApiKey), 'AndroidManifest.xml lacks GOOGLE_MAPS_API_KEY.');
 
-  const permissions = findSortedMatches(manifest, /<uses-permission [^>]*>/g)
-    .filter((element) => !element.includes('tools:node="remove"'))
-    .map((element) => /android:name="[^"]*\.(\w+)"/.exec(element)?.[1]);
-  assert.deepEqual(permissions, EXPECTED_ANDROID_PERMISSIONS);
+  assert.deepEqual(listPermissions(manifest, { isRemoved: false }), EXPECTED_ANDROID_PERMISSIONS);
+  assert.deepEqual(listPermissions(manifest, { isRemoved: true }), REMOVED_ANDROID_PERMISSIONS);
 
   const properties = readProjectFile('android/gradle.properties');
   const storageMegabytes = Number(/^AsyncStorage_db_size_in_MB=(\d+)$/m.exec(properties)?.[1]);

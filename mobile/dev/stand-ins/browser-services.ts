@@ -4,11 +4,15 @@ import type { Services } from '@/services/services';
 
 import { createFixedLocationProvider } from '../../test/fakes/fixed-location-provider';
 import { createManualNetworkMonitor } from '../../test/fakes/manual-network-monitor';
+import { createMemorySecretStorage } from '../../test/fakes/memory-secret-storage';
+import { browserFileExchange } from './browser-file-exchange';
 import { CoastMapView } from './coast-map-view';
 
 /** A browser's replacements for the services that a phone provides. */
 export const browserServices = {
   storage: AsyncStorage,
+  secrets: createMemorySecretStorage(),
+  files: browserFileExchange,
   network: createManualNetworkMonitor(),
   location: createFixedLocationProvider(),
   MapView: CoastMapView,

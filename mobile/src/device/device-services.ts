@@ -2,14 +2,18 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { Services } from '@/services/services';
 
+import { fileExchange } from './file-exchange';
 import { GoogleMapView } from './google-map-view';
 import { locationProvider } from './location-provider';
 import { networkMonitor } from './network-monitor';
+import { secretStorage } from './secret-storage';
 import { setSystemAppearance } from './system-appearance';
 
 /** The services that the phone itself provides. */
 export const deviceServices = {
   storage: AsyncStorage,
+  secrets: secretStorage,
+  files: fileExchange,
   network: networkMonitor,
   location: locationProvider,
   MapView: GoogleMapView,

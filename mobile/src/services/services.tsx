@@ -3,12 +3,14 @@ import { createContext, use, type ComponentType } from 'react';
 import type { Settings } from '@/domain/settings';
 
 import type { BeaconProvider } from './beacon-provider';
+import type { FileExchange } from './file-exchange';
 import type { ForecastProvider } from './forecast-provider';
 import type { KeyValueStorage } from './key-value-storage';
 import type { LocationProvider } from './location-provider';
 import type { MapViewProps } from './map-view';
 import type { NetworkMonitor } from './network-monitor';
 import type { ReportsApi } from './reports-api';
+import type { SecretStorage } from './secret-storage';
 
 /** Everything outside the app's own code. Each entry point supplies its own implementations. */
 export interface Services {
@@ -16,6 +18,8 @@ export interface Services {
   beacons: BeaconProvider;
   reports: ReportsApi;
   storage: KeyValueStorage;
+  secrets: SecretStorage;
+  files: FileExchange;
   network: NetworkMonitor;
   location: LocationProvider;
   MapView: ComponentType<MapViewProps>;

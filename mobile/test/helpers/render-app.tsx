@@ -17,6 +17,8 @@ import { createMemoryReportsApi } from '../../dev/stand-ins/memory-reports-api';
 import { createConstantForecastProvider } from '../fakes/constant-forecast-provider';
 import { createFixedLocationProvider } from '../fakes/fixed-location-provider';
 import { createManualNetworkMonitor } from '../fakes/manual-network-monitor';
+import { createMemoryFileExchange } from '../fakes/memory-file-exchange';
+import { createMemorySecretStorage } from '../fakes/memory-secret-storage';
 import { createMemoryStorage } from '../fakes/memory-storage';
 import { TEST_NOW } from './builders';
 import { FakeMapView } from './fake-map-view';
@@ -41,6 +43,8 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     beacons: { fetchStations: async () => [] },
     reports: createMemoryReportsApi(),
     storage: createMemoryStorage(),
+    secrets: createMemorySecretStorage(),
+    files: createMemoryFileExchange(),
     network: createManualNetworkMonitor(),
     location: createFixedLocationProvider(),
     MapView: FakeMapView,

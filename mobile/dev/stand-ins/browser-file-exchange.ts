@@ -1,0 +1,39 @@
+import type { FileExchange } from '@/services/file-exchange';
+
+let downloadUrl: string | null = null;
+
+function revokeDownloadUrl(): void {
+  if (downloadUrl) URL.revokeObjectURL(downloadUrl);
+  downloadUrl = null;
+}
+
+function chooseFile(): Promise<File | undefined> {
+  return new Promise((resolve) => {
+    const input = document.createElement('input');
+    input.type = 'file';
+    input.addEventListener('change', () => resolve(input.files?.[0]));
+    input.addEventListener('cancel', () => resolve(undefined));
+    input.click();
+  });
+}
+
+/** A download replaces the share sheet, and a file input replaces the document picker. */
+export const browserFileExchange: FileExchange = {
+  async shareJsonFile(fileName, json) {
+    revokeDownloadUrl();
+    downloadUrl = URL.createObjectURL(new Blob([json], { type: 'application/json' }));
+    const link = document.createElement('a');
+    link.href = downloadUrl;
+    link.download = fileName;
+    link.click();
+  },
+
+  async pickFile(maxBytes) {
+    const file = await chooseFile();
+    if (!file) return { status: 'cancelled' };
+    if (file.size > maxBytes) return { status: 'tooLarge' };
+    return { status: 'picked', bytes: new Uint8Array(await file.arrayBuffer()) };
+  },
+
+  deleteTemporaryFiles: async () => revokeDownloadUrl(),
+};

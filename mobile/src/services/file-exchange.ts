@@ -1,0 +1,12 @@
+export type PickedFile =
+  { status: 'picked'; bytes: Uint8Array } | { status: 'tooLarge' } | { status: 'cancelled' };
+
+/** Moves files between the app and the rest of the phone. */
+export interface FileExchange {
+  /** Offers `json` as a file on the share sheet. Also resolves when the rider cancels. */
+  shareJsonFile(fileName: string, json: string): Promise<void>;
+  /** Opens the file chooser. A file over `maxBytes` is not read. */
+  pickFile(maxBytes: number): Promise<PickedFile>;
+  /** Deletes the app's own copies of shared and picked files. */
+  deleteTemporaryFiles(): Promise<void>;
+}

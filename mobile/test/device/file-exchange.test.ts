@@ -1,0 +1,74 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import { fileExchange } from '@/device/file-exchange';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+const getSharedFile = () => new File(jest.mocked(shareAsync).mock.lastCall?.[0] ?? '');
+
+/** Copies a file into the cache as the picker does, from a provider that omits its size. */
+function mockPickedFile(text: string): File {
+  const directory = new Directory(Paths.cache, 'DocumentPicker');
+  directory.create();
+  const copy = new File(directory, 'copy.json');
+  copy.write(text);
+  jest.mocked(getDocumentAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: copy.uri, name: 'export.json', lastModified: 0 }],
+  });
+  return copy;
+}
+
+afterEach(async () => {
+  jest.restoreAllMocks();
+  await fileExchange.deleteTemporaryFiles();
+});
+
+it('shares a JSON file that outlives the share sheet', async () => {
+  await fileExchange.shareJsonFile('export.json', '{"name":"Penthièvre"}');
+
+  expect(shareAsync).toHaveBeenLastCalledWith(expect.stringMatching(/^file:.*\/export\.json$/), {
+    mimeType: 'application/json',
+    UTI: 'public.json',
+  });
+  expect(await getSharedFile().text()).toBe('{"name":"Penthièvre"}');
+});
+
+it('deletes the previous export before the next one', async () => {
+  await fileExchange.shareJsonFile('first.json', '{}');
+  const firstFile = getSharedFile();
+  await fileExchange.shareJsonFile('second.json', '{}');
+  expect(firstFile.exists).toBe(false);
+});
+
+it('reads a picked file of exactly maxBytes and deletes its copy', async () => {
+  const copy = mockPickedFile('{}');
+  const pickedFile = await fileExchange.pickFile(2);
+
+  expect(pickedFile.status === 'picked' && [...pickedFile.bytes]).toEqual([0x7b, 0x7d]);
+  expect(copy.exists).toBe(false);
+});
+
+it('does not read a file over maxBytes', async () => {
+  const copy = mockPickedFile('{ }');
+  const readBytes = jest.spyOn(File.prototype, 'bytes');
+
+  expect(await fileExchange.pickFile(2)).toEqual({ status: 'tooLarge' });
+  expect(readBytes).not.toHaveBeenCalled();
+  expect(copy.exists).toBe(false);
+});
+
+it('reports a cancelled chooser', async () => {
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
+  expect(await fileExchange.pickFile(2)).toEqual({ status: 'cancelled' });
+});
+
+it('deletes the exports and picked copies that were left behind', async () => {
+  await fileExchange.shareJsonFile('export.json', '{}');
+  const copy = mockPickedFile('{}');
+  await fileExchange.deleteTemporaryFiles();
+  expect([getSharedFile().exists, copy.exists]).toEqual([false, false]);
+});

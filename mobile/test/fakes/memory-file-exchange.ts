@@ -1,0 +1,25 @@
+import type { FileExchange } from '@/services/file-exchange';
+
+export interface MemoryFileExchange extends FileExchange {
+  /** The shared files that have not been deleted. */
+  sharedFiles: { fileName: string; json: string }[];
+}
+
+/** The chooser returns a file that contains `pickedText`. Without one, the rider cancels. */
+export function createMemoryFileExchange(pickedText?: string): MemoryFileExchange {
+  const sharedFiles: MemoryFileExchange['sharedFiles'] = [];
+  return {
+    sharedFiles,
+    async shareJsonFile(fileName, json) {
+      sharedFiles.push({ fileName, json });
+    },
+    async pickFile(maxBytes) {
+      if (pickedText === undefined) return { status: 'cancelled' };
+      const bytes = new TextEncoder().encode(pickedText);
+      return bytes.length > maxBytes ? { status: 'tooLarge' } : { status: 'picked', bytes };
+    },
+    async deleteTemporaryFiles() {
+      sharedFiles.length = 0;
+    },
+  };
+}
