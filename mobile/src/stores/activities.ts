@@ -14,6 +14,7 @@ import type { Spot } from '@/domain/spot';
 
 import { Collection } from './collection';
 import { spotCollection } from './spots';
+import { upsertRecord } from './upsert-record';
 
 export const activityCollection = new Collection<Activity[]>(
   'activities',
@@ -34,11 +35,7 @@ export function useSpotActivities(spot: Spot): Activity[] {
 
 /** Replaces the activity that has `activity.id`, or adds `activity` if there is none. */
 export function saveActivity(activity: Activity): void {
-  void activityCollection.update((activities) =>
-    activities.some(({ id }) => id === activity.id)
-      ? activities.map((stored) => (stored.id === activity.id ? activity : stored))
-      : [...activities, activity],
-  );
+  void activityCollection.update((activities) => upsertRecord(activities, activity));
 }
 
 /** Deletes the activity and removes it from every spot. */

@@ -1,4 +1,6 @@
 import { createStartingActivity, type Activity } from '@/domain/activity';
+import type { Business } from '@/domain/business';
+import type { Checklist } from '@/domain/checklist';
 import type { ForecastHour } from '@/domain/forecast';
 import type { Spot } from '@/domain/spot';
 
@@ -33,4 +35,30 @@ export function buildActivity(overrides: Partial<Activity> = {}): Activity {
 export function buildHour(overrides: Partial<ForecastHour> = {}): ForecastHour {
   const { hasThunder, ...conditions } = createHourConditions(overrides);
   return { time: TEST_NOW, model: 'mixed', isThunderNear: hasThunder, ...conditions };
+}
+
+/** Builds a checklist with one unticked item for each of `itemTexts`. */
+export function buildChecklist(
+  overrides: Partial<Checklist> = {},
+  itemTexts = ['Kite', 'Harness', 'Pump'],
+): Checklist {
+  return {
+    id: 'checklist-1',
+    name: 'Kite day',
+    items: itemTexts.map((text, order) => ({ id: `item-${order}`, text, done: false, order })),
+    ...overrides,
+  };
+}
+
+/** Builds a school 0.3 km from the default spot. Pass a distinct `id` for each one of a list. */
+export function buildBusiness(overrides: Partial<Business> = {}): Business {
+  return {
+    id: 'business-1',
+    name: 'Example Kite School',
+    category: 'schools',
+    lat: 47.5588,
+    lon: -3.1372,
+    note: '',
+    ...overrides,
+  };
 }

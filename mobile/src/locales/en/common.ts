@@ -88,6 +88,8 @@ export const common = {
     collections: {
       spots: 'spots',
       activities: 'activities',
+      checklists: 'checklists',
+      businesses: 'businesses',
       settings: 'settings',
       sessions: 'sessions',
       reporter: 'report preferences',

@@ -96,6 +96,8 @@ export const common: typeof english = {
     collections: {
       spots: 'spots',
       activities: 'activités',
+      checklists: 'checklists',
+      businesses: 'commerces',
       settings: 'réglages',
       sessions: 'sessions',
       reporter: 'préférences de relevés',
