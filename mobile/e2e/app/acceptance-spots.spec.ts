@@ -11,6 +11,9 @@ function buildSpots(names: string[]) {
   );
 }
 
+const LIST_TOP_Y = 80;
+const MIN_CARD_HEIGHT = 200;
+
 async function getBox(locator: Locator) {
   return (await locator.boundingBox())!;
 }
@@ -19,15 +22,18 @@ async function getBox(locator: Locator) {
 async function dragAbove(page: Page, source: Locator, target: Locator): Promise<void> {
   await source.hover();
   const sourceBox = await getBox(source);
-  const targetBox = await getBox(target);
   await page.mouse.down();
   await expect
     .poll(async () => (await getBox(source)).width, 'the held card grows')
     .toBeGreaterThan(sourceBox.width);
-  await page.mouse.move(targetBox.x + targetBox.width / 2, targetBox.y, { steps: 30 });
+  // At the top edge the list scrolls by itself.
+  await page.mouse.move(sourceBox.x + sourceBox.width / 2, LIST_TOP_Y, { steps: 30 });
   await expect
-    .poll(async () => (await getBox(target)).y, 'the target card moves down')
-    .toBeGreaterThan(targetBox.y + targetBox.height / 2);
+    .poll(
+      async () => (await getBox(target)).y - (await getBox(source)).y,
+      'the target card moves below the held card',
+    )
+    .toBeGreaterThan(MIN_CARD_HEIGHT);
   await page.mouse.up();
 }
 

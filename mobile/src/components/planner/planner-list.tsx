@@ -113,7 +113,7 @@ export function PlannerList({ planner }: { planner: Planner }) {
       renderItem={renderItem}
       initialNumToRender={4}
       maxToRenderPerBatch={2}
-      windowSize={5}
+      windowSize={3}
       ListHeaderComponent={hasRefreshFailed || !isOnline ? banner : null}
       ListFooterComponent={DataCredits}
       refreshControl={<RefreshControl {...refreshControlProps} />}

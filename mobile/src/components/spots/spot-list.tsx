@@ -20,6 +20,8 @@ type Row = Spot | GroupName;
 
 /** Leaves the first points of a swipe to scrolling and to pull to refresh. */
 const DRAG_ACTIVATION_DISTANCE = 20;
+/** Lifting a half-hidden card starts the automatic scroll, so it must be slow enough to react to. */
+const AUTOSCROLL_SPEED = 40;
 
 interface SpotListProps {
   /** In display order. */
@@ -48,6 +50,7 @@ export function SpotList({ spots, header, onRefresh }: SpotListProps) {
       onDragBegin={() => void impactAsync()}
       onDragEnd={handleDragEnd}
       activationDistance={DRAG_ACTIVATION_DISTANCE}
+      autoscrollSpeed={AUTOSCROLL_SPEED}
       initialNumToRender={5}
       maxToRenderPerBatch={3}
       windowSize={5}
