@@ -29,7 +29,7 @@ module.exports = {
       ...sharedConfig,
       displayName: 'node',
       testEnvironment: 'node',
-      testMatch: ['<rootDir>/test/{api,cache,domain,fakes,lib}/**/*.test.ts'],
+      testMatch: ['<rootDir>/test/{api,cache,data,domain,fakes,lib}/**/*.test.ts'],
     },
     createPhoneProject('ios'),
     createPhoneProject('android'),

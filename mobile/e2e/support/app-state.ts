@@ -1,17 +1,26 @@
 import { expect, type Page } from '@playwright/test';
 
 import type { Activity } from '@/domain/activity';
+import type { Business } from '@/domain/business';
+import type { Checklist } from '@/domain/checklist';
+import type { Session } from '@/domain/session';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 import type { Spot } from '@/domain/spot';
+import { encodeSession } from '@/stores/session-format';
 
 import { DEV_STATE_KEY, type DevState } from '../../dev/dev-state';
 
 interface OpenAppOptions {
   url?: string;
   spots?: Spot[];
+  sessions?: Session[];
   activities?: Activity[];
+  checklists?: Checklist[];
+  businesses?: Business[];
   settings?: Partial<Settings>;
   devState?: Partial<DevState>;
+  /** Stored values by key. They take precedence over the other options. */
+  storage?: Record<string, unknown>;
 }
 
 /** Every service uses its stand-in unless `state.serviceUrls` has its address. */
@@ -21,7 +30,7 @@ function encodeDevState(state: Partial<DevState>): string {
 
 /** Opens the app with the disclaimer accepted. A reload keeps what the app has stored since. */
 export async function openApp(page: Page, options: OpenAppOptions = {}): Promise<void> {
-  const { url = '/', spots, activities, devState = {} } = options;
+  const { url = '/', spots, activities, checklists, businesses, devState = {} } = options;
   const settings = {
     ...DEFAULT_SETTINGS,
     tutorialDone: true,
@@ -29,8 +38,18 @@ export async function openApp(page: Page, options: OpenAppOptions = {}): Promise
     ...options.settings,
   };
   const items: Record<string, string> = { [DEV_STATE_KEY]: encodeDevState(devState) };
-  for (const [name, data] of Object.entries({ spots, activities, settings })) {
+  for (const [name, data] of Object.entries({
+    spots,
+    activities,
+    checklists,
+    businesses,
+    settings,
+  })) {
     if (data) items[`data:${name}`] = JSON.stringify({ version: 1, data });
+  }
+  for (const [key, text] of options.sessions?.map(encodeSession) ?? []) items[key] = text;
+  for (const [key, value] of Object.entries(options.storage ?? {})) {
+    items[key] = JSON.stringify(value);
   }
   await page.addInitScript((initialItems) => {
     if (localStorage.length > 0) return;

@@ -4,19 +4,26 @@ import {
   QueryClient,
   QueryClientProvider,
 } from '@tanstack/react-query';
-import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { createContext, use, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
+import type { KeyValueStorage } from '@/services/key-value-storage';
 import { useServices } from '@/services/services';
 import { createPersistentCache, type PersistentCache } from '@/stores/persistent-cache';
 
 const PersistentCacheContext = createContext<PersistentCache | null>(null);
 
+interface QueryProviderProps {
+  /** Holds the persistent cache. */
+  storage: KeyValueStorage;
+  children: ReactNode;
+}
+
 /** Owns the query client and the persistent cache. Must be inside ServicesContext. */
-export function QueryProvider({ children }: { children: ReactNode }) {
-  const { storage, network } = useServices();
+export function QueryProvider({ storage, children }: QueryProviderProps) {
+  const { network } = useServices();
   const [queryClient] = useState(() => new QueryClient());
-  const [cache] = useState(() => createPersistentCache(storage));
+  const cache = useMemo(() => createPersistentCache(storage), [storage]);
 
   useEffect(() => {
     onlineManager.setEventListener((setOnline) => network.subscribe(setOnline));

@@ -3,7 +3,7 @@ import { useRef } from 'react';
 
 import type { ReportDraft } from '@/domain/report';
 import { useServices } from '@/services/services';
-import { getOrCreateDeviceTag, recordOwnReport } from '@/stores/reporter';
+import { getOrCreateDeviceTag, recordOwnReport, reporterCollection } from '@/stores/reporter';
 
 import { useAddReport } from './reports-query';
 
@@ -14,10 +14,15 @@ export function usePostReport(onPosted: () => void) {
   // A second tap can arrive before the pending state is rendered.
   const isLockedRef = useRef(false);
   const mutation = useMutation({
-    mutationFn: (draft: ReportDraft) => api.postReport(draft, getOrCreateDeviceTag()),
+    async mutationFn(draft: ReportDraft) {
+      const deviceTag = getOrCreateDeviceTag();
+      return { deviceTag, report: await api.postReport(draft, deviceTag) };
+    },
     // The default mode would queue the post while offline.
     networkMode: 'always',
-    async onSuccess(report) {
+    async onSuccess({ deviceTag, report }) {
+      const wasDataDeleted = reporterCollection.getValue().deviceTag !== deviceTag;
+      if (wasDataDeleted) return;
       recordOwnReport(report);
       await addReport(report);
     },

@@ -7,8 +7,7 @@ import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 
 import { useServices } from '@/services/services';
-import { createCacheEvictingStorage } from '@/stores/cache-evicting-storage';
-import { loadCollections } from '@/stores/collections';
+import { openStorage } from '@/stores/storage-handle';
 
 /** Loads the fonts and the rider's data. Returns true once the first screen can be drawn. */
 export function useStartup(): boolean {
@@ -23,7 +22,7 @@ export function useStartup(): boolean {
   });
 
   useEffect(() => {
-    void loadCollections(createCacheEvictingStorage(storage)).then(() => setIsDataLoaded(true));
+    void openStorage(storage).then(() => setIsDataLoaded(true));
   }, [storage]);
 
   return isDataLoaded && (areFontsLoaded || fontError !== null);

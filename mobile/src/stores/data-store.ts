@@ -3,6 +3,7 @@ import type { KeyValueStorage } from '@/services/key-value-storage';
 import { setStorageProblem, useStorageProblems, type CollectionName } from './storage-problems';
 
 export const DATA_KEY_PREFIX = 'data:';
+export const UNREADABLE_KEY_PREFIX = 'unreadable:';
 
 export type StorageEntry = readonly [key: string, text: string];
 
@@ -53,6 +54,9 @@ export async function setEntryAside(
   storage: KeyValueStorage,
   [key, text]: StorageEntry,
 ): Promise<void> {
-  await storage.setItem(`unreadable:${key.slice(DATA_KEY_PREFIX.length)}:${Date.now()}`, text);
+  await storage.setItem(
+    `${UNREADABLE_KEY_PREFIX}${key.slice(DATA_KEY_PREFIX.length)}:${Date.now()}`,
+    text,
+  );
   await storage.removeItem(key);
 }

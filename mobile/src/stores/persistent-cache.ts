@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { countUtf8Bytes } from '@/domain/text';
 import { createSerialExecutor } from '@/lib/serial-executor';
 import type { KeyValueStorage } from '@/services/key-value-storage';
 
@@ -92,7 +93,7 @@ export function createPersistentCache(
   }
 
   async function storeText(storageKey: string, text: string): Promise<boolean> {
-    const size = new TextEncoder().encode(storageKey + text).length;
+    const size = countUtf8Bytes(storageKey + text);
     if (size > maxBytes) return false;
 
     loadedSizes ??= await loadSizes();

@@ -4,7 +4,7 @@ import type { ForecastHour } from '@/domain/forecast';
 import { sessionSchema, type Session } from '@/domain/session';
 
 import { DATA_KEY_PREFIX, type StorageEntry } from './data-store';
-import { decodeStoredValue, encodeStoredValue, type StoredFormat } from './stored-format';
+import { createEnvelope, readEnvelope, type StoredFormat } from './stored-format';
 
 export const SESSION_KEY_PREFIX = `${DATA_KEY_PREFIX}sessions:`;
 
@@ -35,25 +35,30 @@ const RECORD_FORMAT: StoredFormat<z.infer<typeof recordSchema>> = {
   migrations: [],
 };
 
-/** Throws if `session` is invalid. */
-export function encodeSession(session: Session): StorageEntry {
+/** Returns the envelope that storage and export files hold. Throws if `session` is invalid. */
+export function packSession(session: Session) {
   const { snapshot, ...fields } = sessionSchema.parse(session);
   const rows = snapshot.map((hour) => HOUR_FIELDS.map((field) => hour[field]));
-  return [
-    SESSION_KEY_PREFIX + session.id,
-    encodeStoredValue(RECORD_FORMAT, { ...fields, snapshot: rows }),
-  ];
+  return createEnvelope(RECORD_FORMAT, { ...fields, snapshot: rows });
 }
 
-/** Throws if the entry is invalid or from a newer release. */
-export function decodeSession([key, text]: StorageEntry): Session {
-  const record = decodeStoredValue(RECORD_FORMAT, text);
+/** Throws if `envelope` is invalid or from a newer release. */
+export function unpackSession(envelope: unknown): Session {
+  const record = readEnvelope(RECORD_FORMAT, envelope);
   const snapshot = record.snapshot.map((row) => {
     const hour: Record<string, unknown> = {};
     HOUR_FIELDS.forEach((field, index) => (hour[field] = row[index]));
     return hour;
   });
-  const session = sessionSchema.parse({ ...record, snapshot });
+  return sessionSchema.parse({ ...record, snapshot });
+}
+
+export function encodeSession(session: Session): StorageEntry {
+  return [SESSION_KEY_PREFIX + session.id, JSON.stringify(packSession(session))];
+}
+
+export function decodeSession([key, text]: StorageEntry): Session {
+  const session = unpackSession(JSON.parse(text));
   if (key !== SESSION_KEY_PREFIX + session.id) {
     throw new Error(`Key ${key} holds session ${session.id}`);
   }

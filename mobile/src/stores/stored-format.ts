@@ -14,20 +14,25 @@ export class NewerFormatError extends Error {}
 const envelopeSchema = z.object({ version: z.int().min(1), data: z.unknown() });
 
 /** Throws if `value` is invalid, so that nothing unreadable is ever stored. */
-export function encodeStoredValue<Value>(format: StoredFormat<Value>, value: Value): string {
-  return JSON.stringify({
-    version: format.migrations.length + 1,
-    data: format.schema.parse(value),
-  });
+export function createEnvelope<Value>(format: StoredFormat<Value>, value: Value) {
+  return { version: format.migrations.length + 1, data: format.schema.parse(value) };
 }
 
-/** Parses, migrates and validates `text`. Throws if it is invalid or from a newer release. */
-export function decodeStoredValue<Value>(format: StoredFormat<Value>, text: string): Value {
-  const { version, data } = envelopeSchema.parse(JSON.parse(text));
+/** Migrates and validates `envelope`. Throws if it is invalid or from a newer release. */
+export function readEnvelope<Value>(format: StoredFormat<Value>, envelope: unknown): Value {
+  const { version, data } = envelopeSchema.parse(envelope);
   const currentVersion = format.migrations.length + 1;
   if (version > currentVersion) {
     throw new NewerFormatError(`Stored version ${version} exceeds version ${currentVersion}`);
   }
   const pendingMigrations = format.migrations.slice(version - 1);
   return format.schema.parse(pendingMigrations.reduce((value, migrate) => migrate(value), data));
+}
+
+export function encodeStoredValue<Value>(format: StoredFormat<Value>, value: Value): string {
+  return JSON.stringify(createEnvelope(format, value));
+}
+
+export function decodeStoredValue<Value>(format: StoredFormat<Value>, text: string): Value {
+  return readEnvelope(format, JSON.parse(text));
 }

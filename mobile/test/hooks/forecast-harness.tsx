@@ -38,6 +38,8 @@ export function createHarness(provider = createConstantForecastProvider()) {
     fetchWeather: jest.fn(provider.fetchWeather),
     fetchMarine: jest.fn(provider.fetchMarine),
     fetchLand: jest.fn(provider.fetchLand),
+    fetchPastWeather: jest.fn(provider.fetchPastWeather),
+    fetchPastMarine: jest.fn(provider.fetchPastMarine),
     prioritizePosition: jest.fn(provider.prioritizePosition),
   };
   const storage = createMemoryStorage();
@@ -62,7 +64,7 @@ export function createHarness(provider = createConstantForecastProvider()) {
   const services = { forecast, storage, network } as Partial<Services> as Services;
   const wrapper = ({ children }: { children: ReactNode }) => (
     <ServicesContext value={services}>
-      <QueryProvider>{children}</QueryProvider>
+      <QueryProvider storage={storage}>{children}</QueryProvider>
     </ServicesContext>
   );
 

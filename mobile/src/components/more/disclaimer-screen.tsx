@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { LifeRing } from '@/components/tutorial/life-ring';
-import { AppText } from '@/components/ui/app-text';
 import { HeroCard, HeroText } from '@/components/ui/hero-card';
-import { Icon } from '@/components/ui/icon';
-import { IconTile, ListCard } from '@/components/ui/list';
+import { ListCard } from '@/components/ui/list';
+import { PointRow } from '@/components/ui/point-row';
 import { BackButton, Screen, ScreenScroll } from '@/components/ui/screen';
 import { SPACING } from '@/constants/theme';
 
@@ -31,15 +30,12 @@ export function DisclaimerScreen() {
         </HeroCard>
         <ListCard>
           {POINTS.map(({ name, icon }) => (
-            <View key={name} style={styles.point}>
-              <IconTile>
-                <Icon name={icon} color="brand" />
-              </IconTile>
-              <View style={styles.pointText}>
-                <AppText variant="rowTitle">{t(`more.disclaimer.points.${name}.title`)}</AppText>
-                <AppText color="textSecondary">{t(`more.disclaimer.points.${name}.text`)}</AppText>
-              </View>
-            </View>
+            <PointRow
+              key={name}
+              icon={icon}
+              title={t(`more.disclaimer.points.${name}.title`)}
+              text={t(`more.disclaimer.points.${name}.text`)}
+            />
           ))}
         </ListCard>
       </ScreenScroll>
@@ -49,6 +45,4 @@ export function DisclaimerScreen() {
 
 const styles = StyleSheet.create({
   hero: { alignItems: 'center', gap: SPACING.sm, paddingBottom: SPACING.xl },
-  point: { flexDirection: 'row', gap: SPACING.md, paddingVertical: SPACING.md },
-  pointText: { flex: 1, gap: SPACING.xxs },
 });

@@ -9,12 +9,14 @@ import { ListCard, ListRow } from '@/components/ui/list';
 import { Screen, ScreenScroll } from '@/components/ui/screen';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useActivities } from '@/stores/activities';
+import { useChecklistCount } from '@/stores/checklists';
 import { useSetting } from '@/stores/settings';
 
 export function MoreScreen() {
   const { t } = useTranslation();
   const { language, speedUnitLabel } = useFormatter();
   const activityCount = useActivities().length;
+  const checklistCount = useChecklistCount();
   const defaultModel = useSetting('defaultModel');
   const settingsSummary = [
     speedUnitLabel,
@@ -33,6 +35,17 @@ export function MoreScreen() {
             title={t('activities.title')}
             detail={String(activityCount)}
           />
+          <LinkRow
+            href="/more/checklists"
+            icon="checkbox-outline"
+            title={t('checklists.title')}
+            detail={checklistCount > 0 ? String(checklistCount) : undefined}
+          />
+          <LinkRow
+            href="/more/businesses"
+            icon="storefront-outline"
+            title={t('businesses.title')}
+          />
         </ListCard>
         <SectionTitle title={t('more.sections.app')} />
         <ListCard>
@@ -48,6 +61,7 @@ export function MoreScreen() {
             icon="help-buoy-outline"
             title={t('more.disclaimer.title')}
           />
+          <LinkRow href="/more/data" icon="lock-closed-outline" title={t('data.link')} />
         </ListCard>
         <AppText variant="caption" color="textSecondary" isCentered>
           {t('more.version', { version: Constants.expoConfig?.version })}

@@ -1,9 +1,13 @@
 import { activities } from './activities';
 import { beacons } from './beacons';
+import { businesses } from './businesses';
+import { checklists } from './checklists';
 import { common } from './common';
 import { community } from './community';
 import { reportForm } from './report-form';
 import { controls } from './controls';
+import { log } from './log';
+import { data } from './data';
 import { more } from './more';
 import { tutorial } from './tutorial';
 import { forecast } from './forecast';
@@ -12,15 +16,20 @@ import { spots } from './spots';
 import { verdict } from './verdict';
 import { planner } from './planner';
 import { position } from './position';
+import { sessionForm } from './session-form';
 import { spotForm } from './spot-form';
 
 export const en = {
   ...common,
   activities,
   beacons,
+  businesses,
+  checklists,
   community,
   reportForm,
   controls,
+  log,
+  data,
   more,
   tutorial,
   forecast,
@@ -29,5 +38,6 @@ export const en = {
   verdict,
   planner,
   position,
+  sessionForm,
   spotForm,
 };

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/app-text';
+import { SectionTitle } from '@/components/ui/card';
+import { ListCard } from '@/components/ui/list';
+import { PointRow } from '@/components/ui/point-row';
+import { BackButton, Screen, ScreenScroll } from '@/components/ui/screen';
+
+import { DeleteCard } from './delete-card';
+import { ExportCard } from './export-card';
+import { ImportCard } from './import-card';
+
+/** One entry for each kind of request that the app makes. */
+const DISCLOSURES = [
+  { name: 'weather', icon: 'partly-sunny-outline' },
+  { name: 'readReports', icon: 'people-outline' },
+  { name: 'postReports', icon: 'megaphone-outline' },
+  { name: 'maps', icon: 'map-outline' },
+] as const;
+
+export function DataScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('data.title')} headerLeft={<BackButton />}>
+      <ScreenScroll>
+        <ExportCard />
+        <ImportCard />
+        <DeleteCard />
+        <SectionTitle title={t('data.privacy.title')} />
+        <ListCard>
+          {DISCLOSURES.map(({ name, icon }) => (
+            <PointRow
+              key={name}
+              icon={icon}
+              title={t(`data.privacy.disclosures.${name}.title`)}
+              text={t(`data.privacy.disclosures.${name}.text`)}
+            />
+          ))}
+        </ListCard>
+        <AppText variant="caption" color="textSecondary" isCentered>
+          {t('data.privacy.footer')}
+        </AppText>
+      </ScreenScroll>
+    </Screen>
+  );
+}

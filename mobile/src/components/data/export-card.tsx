@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/app-text';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { MAX_EXPORT_MEGABYTES } from '@/domain/personal-data';
+import { useDataExport } from '@/hooks/use-data-export';
+import type { CollectionName } from '@/stores/storage-problems';
+
+export function ExportCard() {
+  const { t } = useTranslation();
+  const { mutate: exportData, data: warnings, isPending, isError } = useDataExport();
+
+  function renderWarning(kind: 'locked' | 'setAside', names: CollectionName[] = []) {
+    if (names.length === 0) return null;
+    const collections = names.map((name) => t(`storage.collections.${name}`)).join(', ');
+    return <Banner message={t(`data.export.${kind}`, { collections })} />;
+  }
+
+  return (
+    <Card title={t('data.export.title')}>
+      <AppText color="textSecondary">{t('data.export.text')}</AppText>
+      {renderWarning('locked', warnings?.lockedNames)}
+      {renderWarning('setAside', warnings?.setAsideNames)}
+      {warnings?.isTooLargeToImport && (
+        <Banner message={t('data.export.tooLarge', { megabytes: MAX_EXPORT_MEGABYTES })} />
+      )}
+      {isError && <Banner tone="error" message={t('data.export.failed')} />}
+      <Button
+        icon="share-outline"
+        label={t(warnings ? 'data.export.anyway' : 'data.export.action')}
+        isBusy={isPending}
+        onPress={() => exportData({ acceptsWarnings: Boolean(warnings) })}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,70 @@
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/app-text';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { MAX_EXPORT_MEGABYTES } from '@/domain/personal-data';
+import { useDataImport, type ImportProblem } from '@/hooks/use-data-import';
+import { useFormatter } from '@/hooks/use-formatter';
+
+import { ImportPreviewTable } from './import-preview-table';
+
+function describeProblem(t: TFunction, problem: ImportProblem): string {
+  return t(`data.import.problems.${problem.kind}`, {
+    megabytes: MAX_EXPORT_MEGABYTES,
+    collection: 'collection' in problem ? t(`storage.collections.${problem.collection}`) : '',
+    recordNumber: 'recordNumber' in problem ? problem.recordNumber : '',
+  });
+}
+
+/** The preview is inline, because iOS cannot present a modal while its file chooser closes. */
+export function ImportCard() {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const { state, pickFile, confirmImport, cancelImport } = useDataImport();
+
+  if ('preview' in state) {
+    const { preview } = state;
+    const isWriting = state.status === 'writing';
+    const date = formatDate(Date.parse(preview.file.exportedAt), 'd MMMM yyyy, HH:mm');
+    return (
+      <Card title={t('data.import.title')}>
+        <AppText variant="rowTitle" aria-live="polite">
+          {t('data.import.exportedAt', { date })}
+        </AppText>
+        <ImportPreviewTable preview={preview} />
+        <Banner message={t('data.import.warning')} />
+        <Button
+          variant="destructive"
+          label={t('data.import.confirm')}
+          isBusy={isWriting}
+          onPress={() => confirmImport(preview)}
+        />
+        {!isWriting && (
+          <Button variant="secondary" label={t('actions.cancel')} onPress={cancelImport} />
+        )}
+      </Card>
+    );
+  }
+
+  return (
+    <Card title={t('data.import.title')}>
+      <AppText color="textSecondary">{t('data.import.text')}</AppText>
+      {state.status === 'failed' && (
+        <Banner tone="error" message={describeProblem(t, state.problem)} />
+      )}
+      {state.status === 'imported' && (
+        <Banner tone="info" icon="checkmark-circle-outline" message={t('data.import.done')} />
+      )}
+      <Button
+        variant="secondary"
+        icon="download-outline"
+        label={t('data.import.action')}
+        isBusy={state.status === 'reading'}
+        onPress={pickFile}
+      />
+    </Card>
+  );
+}

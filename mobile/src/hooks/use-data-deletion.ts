@@ -1,0 +1,20 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+
+import { useServices } from '@/services/services';
+import { deletePersonalData } from '@/stores/personal-data';
+
+/** Deletes everything that the app holds. Safe to repeat after a failure. */
+export function useDataDeletion() {
+  const { files, secrets } = useServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    networkMode: 'always',
+    async mutationFn() {
+      await secrets.deleteCredential();
+      await files.deleteTemporaryFiles();
+      // Last, because it opens the tutorial, where a failure could not be shown.
+      await deletePersonalData();
+      queryClient.clear();
+    },
+  });
+}

@@ -1,0 +1,86 @@
+export const data = {
+  link: 'Export or delete all data',
+  title: 'Your data',
+  export: {
+    title: 'Export',
+    text: 'Your spots, activities, sessions, checklists, businesses and settings live only on this phone. Save them as one file, to keep or to move to a new phone.',
+    action: 'Export my data',
+    anyway: 'Export anyway',
+    locked:
+      'The file will be incomplete. Some data could not be opened: {{collections}}. Restart or update Shorecall, then export again.',
+    setAside:
+      'The file will leave out damaged data that is kept aside on this phone: {{collections}}. Everything you can see in the app is included.',
+    tooLarge:
+      'The file will be over {{megabytes}} MB, too large to import. Keep it as an archive, then delete some old sessions and export again.',
+    failed: 'The export could not be created. Free some space on your phone and try again.',
+  },
+  import: {
+    title: 'Import',
+    text: 'Restore a Shorecall export. You see what it holds before anything changes.',
+    action: 'Import a file',
+    exportedAt: 'Exported on {{date}}',
+    onPhone: 'On this phone',
+    inFile: 'In the file',
+    row: '{{name}}: {{storedCount}} on this phone, {{fileCount}} in the file',
+    collections: {
+      spots: 'Spots',
+      activities: 'Activities',
+      sessions: 'Sessions',
+      checklists: 'Checklists',
+      businesses: 'Businesses',
+    },
+    warning:
+      'The file replaces everything on this phone, settings too. To keep what is here, export it first.',
+    confirm: 'Replace my data',
+    done: 'Your data has been imported.',
+    problems: {
+      empty: 'This file is empty. Nothing was changed.',
+      foreign:
+        'This file is not a Shorecall export. Choose the .json file just as Shorecall made it.',
+      damaged: 'This export is damaged or cut short. Nothing was changed. Try another copy.',
+      invalidCollection:
+        'This export is damaged: its {{collection}} are missing or unreadable. Nothing was changed.',
+      invalidRecord:
+        'This export is damaged: entry {{recordNumber}} of its {{collection}} is not valid. Nothing was changed.',
+      duplicateId:
+        'This export is damaged: the same entry appears twice in its {{collection}}. Nothing was changed.',
+      newer: 'This export comes from a newer version of Shorecall. Update the app, then import it.',
+      tooLarge: 'This file is over {{megabytes}} MB, the most that Shorecall can import.',
+      readFailed: 'This file could not be opened. Download it to your phone and try again.',
+      writeFailed:
+        'The import could not be saved, so nothing was changed. Free some space on your phone and try again.',
+      rollbackFailed:
+        'The import could not be saved. Your previous data is kept: free some space on your phone, then restart Shorecall.',
+    },
+  },
+  delete: {
+    title: 'Delete',
+    text: 'Erase everything Shorecall keeps on this phone and start again.',
+    action: 'Delete all data',
+    confirmTitle: 'Delete all data?',
+    confirmMessage:
+      'Your spots, activities, sessions, checklists, businesses and settings will be erased for good. Only an export saved outside Shorecall can bring them back.',
+    confirm: 'Delete everything',
+    failed: 'Some of your data could not be deleted. Try again.',
+  },
+  privacy: {
+    title: 'What leaves this phone',
+    disclosures: {
+      weather: {
+        title: 'Forecasts and beacons',
+        text: 'Your spots’ coordinates, rounded to about 1 km, go to the weather services.',
+      },
+      readReports: {
+        title: 'Reading reports',
+        text: 'Your spots’ coordinates, rounded to about 100 m, go to the Shorecall server. Their names do not.',
+      },
+      postReports: {
+        title: 'Reports you post',
+        text: 'Other riders see the report and its spot’s position, with no name. A random tag goes with it to limit spam, and is never shown.',
+      },
+      maps: { title: 'Maps', text: 'Google receives the area of each map you look at.' },
+    },
+    footer:
+      'No account and no analytics. Your sessions, notes and checklists are never sent, and the check that you are at a spot happens on this phone.',
+  },
+};

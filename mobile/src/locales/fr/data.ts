@@ -1,0 +1,91 @@
+import type { data as english } from '../en/data';
+
+export const data: typeof english = {
+  link: 'Exporter ou tout supprimer',
+  title: 'Vos données',
+  export: {
+    title: 'Exporter',
+    text: 'Vos spots, activités, sessions, checklists, commerces et réglages ne sont que sur ce téléphone. Enregistrez-les dans un fichier, à conserver ou pour changer de téléphone.',
+    action: 'Exporter mes données',
+    anyway: 'Exporter quand même',
+    locked:
+      'Le fichier sera incomplet. Des données n’ont pas pu être ouvertes : {{collections}}. Redémarrez ou mettez à jour Shorecall, puis recommencez.',
+    setAside:
+      'Le fichier ne contiendra pas les données endommagées mises de côté sur ce téléphone : {{collections}}. Tout ce que vous voyez dans l’app y sera.',
+    tooLarge:
+      'Le fichier dépassera {{megabytes}} Mo, trop pour être importé. Gardez-le comme archive, puis supprimez d’anciennes sessions et recommencez.',
+    failed: 'L’export n’a pas pu être créé. Libérez de l’espace sur votre téléphone et réessayez.',
+  },
+  import: {
+    title: 'Importer',
+    text: 'Restaurez un export Shorecall. Vous verrez son contenu avant tout changement.',
+    action: 'Importer un fichier',
+    exportedAt: 'Exporté le {{date}}',
+    onPhone: 'Sur ce téléphone',
+    inFile: 'Dans le fichier',
+    row: '{{name}} : {{storedCount}} sur ce téléphone, {{fileCount}} dans le fichier',
+    collections: {
+      spots: 'Spots',
+      activities: 'Activités',
+      sessions: 'Sessions',
+      checklists: 'Checklists',
+      businesses: 'Commerces',
+    },
+    warning:
+      'Le fichier remplace tout sur ce téléphone, réglages compris. Pour garder vos données actuelles, exportez-les d’abord.',
+    confirm: 'Remplacer mes données',
+    done: 'Vos données ont été importées.',
+    problems: {
+      empty: 'Ce fichier est vide. Rien n’a été modifié.',
+      foreign:
+        'Ce fichier n’est pas un export Shorecall. Choisissez le fichier .json tel que Shorecall l’a créé.',
+      damaged:
+        'Cet export est endommagé ou tronqué. Rien n’a été modifié. Essayez une autre copie.',
+      invalidCollection:
+        'Cet export est endommagé : la partie « {{collection}} » est absente ou illisible. Rien n’a été modifié.',
+      invalidRecord:
+        'Cet export est endommagé : l’entrée {{recordNumber}} de ses {{collection}} n’est pas valide. Rien n’a été modifié.',
+      duplicateId:
+        'Cet export est endommagé : une même entrée figure deux fois dans ses {{collection}}. Rien n’a été modifié.',
+      newer:
+        'Cet export vient d’une version plus récente de Shorecall. Mettez l’app à jour, puis importez-le.',
+      tooLarge: 'Ce fichier dépasse {{megabytes}} Mo, le maximum que Shorecall peut importer.',
+      readFailed:
+        'Ce fichier n’a pas pu être ouvert. Téléchargez-le sur votre téléphone et réessayez.',
+      writeFailed:
+        'L’import n’a pas pu être enregistré, donc rien n’a été modifié. Libérez de l’espace sur votre téléphone et réessayez.',
+      rollbackFailed:
+        'L’import n’a pas pu être enregistré. Vos données précédentes sont conservées : libérez de l’espace, puis redémarrez Shorecall.',
+    },
+  },
+  delete: {
+    title: 'Supprimer',
+    text: 'Effacez tout ce que Shorecall garde sur ce téléphone et repartez de zéro.',
+    action: 'Tout supprimer',
+    confirmTitle: 'Supprimer toutes les données ?',
+    confirmMessage:
+      'Vos spots, activités, sessions, checklists, commerces et réglages seront effacés pour de bon. Seul un export enregistré hors de Shorecall permet de les retrouver.',
+    confirm: 'Supprimer définitivement',
+    failed: 'Une partie de vos données n’a pas pu être supprimée. Réessayez.',
+  },
+  privacy: {
+    title: 'Ce qui quitte ce téléphone',
+    disclosures: {
+      weather: {
+        title: 'Prévisions et balises',
+        text: 'Les coordonnées de vos spots, arrondies à environ 1 km, vont aux services météo.',
+      },
+      readReports: {
+        title: 'Lecture des relevés',
+        text: 'Les coordonnées de vos spots, arrondies à environ 100 m, vont au serveur de Shorecall. Pas leurs noms.',
+      },
+      postReports: {
+        title: 'Vos relevés',
+        text: 'Les autres voient le relevé et la position de son spot, sans nom. Un identifiant aléatoire l’accompagne pour limiter les abus, et n’est jamais affiché.',
+      },
+      maps: { title: 'Cartes', text: 'Google reçoit la zone de chaque carte que vous affichez.' },
+    },
+    footer:
+      'Ni compte ni mesure d’audience. Vos sessions, notes et checklists ne sont jamais envoyées, et votre présence sur un spot est vérifiée sur ce téléphone.',
+  },
+};

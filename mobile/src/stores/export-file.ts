@@ -1,0 +1,134 @@
+import { z } from 'zod';
+
+import {
+  hasDuplicateIds,
+  RECORD_COLLECTION_NAMES,
+  type PersonalData,
+} from '@/domain/personal-data';
+import { reporterSchema } from '@/domain/reporter';
+
+import { activityCollection } from './activities';
+import { businessCollection } from './businesses';
+import { checklistCollection } from './checklists';
+import { reporterCollection } from './reporter';
+import { packSession, unpackSession } from './session-format';
+import { settingsCollection } from './settings';
+import { spotCollection } from './spots';
+import type { CollectionName } from './storage-problems';
+import { createEnvelope, NewerFormatError, readEnvelope, type StoredFormat } from './stored-format';
+
+const FORMAT_NAME = 'shorecall-export';
+const FORMAT_VERSION = 1;
+
+const REPORTER_FORMAT: StoredFormat<PersonalData['reporter']> = {
+  schema: reporterSchema.omit({ deviceTag: true }),
+  migrations: reporterCollection.format.migrations,
+};
+
+const signatureSchema = z.object({ format: z.literal(FORMAT_NAME) });
+const versionSchema = z.object({ version: z.int().min(1) });
+const bodySchema = z.object({
+  exportedAt: z.iso.datetime(),
+  collections: z.record(z.string(), z.unknown()),
+});
+
+export interface ExportFile {
+  exportedAt: string;
+  data: PersonalData;
+}
+
+export type ExportFileProblem =
+  | { kind: 'empty' | 'foreign' | 'damaged' | 'newer' }
+  /** `recordNumber` counts from 1. */
+  | { kind: 'invalidRecord'; collection: CollectionName; recordNumber: number }
+  | { kind: 'invalidCollection' | 'duplicateId'; collection: CollectionName };
+
+export class ExportFileError extends Error {
+  constructor(readonly problem: ExportFileProblem) {
+    super(`Invalid export file: ${JSON.stringify(problem)}`);
+  }
+}
+
+/** Each collection keeps its storage envelope, so that its migrations also apply to old files. */
+export function encodeExportFile({ exportedAt, data }: ExportFile): string {
+  const collections: Record<CollectionName, unknown> = {
+    spots: createEnvelope(spotCollection.format, data.spots),
+    activities: createEnvelope(activityCollection.format, data.activities),
+    sessions: data.sessions.map(packSession),
+    checklists: createEnvelope(checklistCollection.format, data.checklists),
+    businesses: createEnvelope(businessCollection.format, data.businesses),
+    settings: createEnvelope(settingsCollection.format, data.settings),
+    reporter: createEnvelope(REPORTER_FORMAT, data.reporter),
+  };
+  return JSON.stringify({ format: FORMAT_NAME, version: FORMAT_VERSION, exportedAt, collections });
+}
+
+function parseJson(bytes: Uint8Array): unknown {
+  try {
+    return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
+  } catch {
+    // FORMAT_NAME is an export's first value, so a truncated export still contains it.
+    const leadingText = new TextDecoder().decode(bytes.subarray(0, 256));
+    if (leadingText.trim() === '') throw new ExportFileError({ kind: 'empty' });
+    throw new ExportFileError({ kind: leadingText.includes(FORMAT_NAME) ? 'damaged' : 'foreign' });
+  }
+}
+
+/** Converts a failure of `read` to an ExportFileError. `index` is the record that it reads. */
+function readCollection<Value>(collection: CollectionName, read: () => Value, index?: number) {
+  try {
+    return read();
+  } catch (error) {
+    if (error instanceof NewerFormatError) throw new ExportFileError({ kind: 'newer' });
+    const recordIndex = index ?? (error instanceof z.ZodError ? error.issues[0]?.path[0] : null);
+    throw new ExportFileError(
+      typeof recordIndex === 'number'
+        ? { kind: 'invalidRecord', collection, recordNumber: recordIndex + 1 }
+        : { kind: 'invalidCollection', collection },
+    );
+  }
+}
+
+function readCollections(collections: Record<string, unknown>): PersonalData {
+  function readValue<Value>(name: CollectionName, format: StoredFormat<Value>): Value {
+    return readCollection(name, () => readEnvelope(format, collections[name]));
+  }
+  const sessionEnvelopes = readCollection('sessions', () =>
+    z.array(z.unknown()).parse(collections.sessions),
+  );
+  return {
+    spots: readValue('spots', spotCollection.format),
+    activities: readValue('activities', activityCollection.format),
+    sessions: sessionEnvelopes.map((envelope, index) =>
+      readCollection('sessions', () => unpackSession(envelope), index),
+    ),
+    checklists: readValue('checklists', checklistCollection.format),
+    businesses: readValue('businesses', businessCollection.format),
+    settings: readValue('settings', settingsCollection.format),
+    reporter: readValue('reporter', REPORTER_FORMAT),
+  };
+}
+
+function checkUniqueIds(data: PersonalData): void {
+  const collection = data.checklists.some(({ items }) => hasDuplicateIds(items))
+    ? 'checklists'
+    : RECORD_COLLECTION_NAMES.find((name) => hasDuplicateIds(data[name]));
+  if (collection) throw new ExportFileError({ kind: 'duplicateId', collection });
+}
+
+/** Validates the whole file. Throws an ExportFileError that names the first problem. */
+export function decodeExportFile(bytes: Uint8Array): ExportFile {
+  const json = parseJson(bytes);
+  if (!signatureSchema.safeParse(json).success) throw new ExportFileError({ kind: 'foreign' });
+  const version = versionSchema.safeParse(json).data?.version;
+  if (version && version > FORMAT_VERSION) throw new ExportFileError({ kind: 'newer' });
+  const body = bodySchema.safeParse(json).data;
+  if (!version || !body) throw new ExportFileError({ kind: 'damaged' });
+
+  const data = readCollections(body.collections);
+  // Importing without a collection that a later release added would lose its records.
+  const hasUnknownCollection = Object.keys(body.collections).some((name) => !(name in data));
+  if (hasUnknownCollection) throw new ExportFileError({ kind: 'newer' });
+  checkUniqueIds(data);
+  return { exportedAt: body.exportedAt, data };
+}

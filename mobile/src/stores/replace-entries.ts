@@ -1,0 +1,96 @@
+import { splitIntoChunks } from '@/lib/chunk';
+import type { KeyValueStorage } from '@/services/key-value-storage';
+
+import { DATA_KEY_PREFIX, type StorageEntry } from './data-store';
+
+/** Exists from the first change of a replacement to its last. */
+export const ROLLBACK_MARKER_KEY = 'rollback-pending';
+/** Followed by a data key, it holds the text that the key had before the replacement. */
+export const ROLLBACK_KEY_PREFIX = 'rollback:';
+/** The rollback text of a key that did not exist. */
+const ABSENT = 'absent';
+const BATCH_SIZE = 200;
+
+export async function listKeys(storage: KeyValueStorage, prefixes: string[]): Promise<string[]> {
+  const keys = await storage.getAllKeys();
+  return keys.filter((key) => prefixes.some((prefix) => key.startsWith(prefix)));
+}
+
+async function readEntries(storage: KeyValueStorage, prefix: string): Promise<Map<string, string>> {
+  const entries = new Map<string, string>();
+  for (const keys of splitIntoChunks(await listKeys(storage, [prefix]), BATCH_SIZE)) {
+    for (const [key, text] of await storage.multiGet(keys)) {
+      if (text !== null) entries.set(key, text);
+    }
+  }
+  return entries;
+}
+
+/** Removes the keys whose text is ABSENT, which frees space, then writes the others. */
+async function applyChanges(storage: KeyValueStorage, changes: StorageEntry[]): Promise<void> {
+  const removedKeys = changes.filter(([, text]) => text === ABSENT).map(([key]) => key);
+  if (removedKeys.length > 0) await storage.multiRemove(removedKeys);
+  const writtenEntries = changes.filter(([, text]) => text !== ABSENT);
+  for (const batch of splitIntoChunks(writtenEntries, BATCH_SIZE)) await storage.multiSet(batch);
+}
+
+async function removeRollbackEntries(storage: KeyValueStorage): Promise<void> {
+  const keys = await listKeys(storage, [ROLLBACK_KEY_PREFIX]);
+  if (keys.length > 0) await storage.multiRemove(keys);
+}
+
+/** Without the marker, rollback entries are ignored, so a failure here only wastes space. */
+async function reclaimRollbackSpace(storage: KeyValueStorage): Promise<void> {
+  await removeRollbackEntries(storage).catch(() => undefined);
+}
+
+/** Undoes a replacement that failed or was interrupted, if there is one. Safe to repeat. */
+export async function rollBackReplacement(storage: KeyValueStorage): Promise<void> {
+  if ((await storage.getItem(ROLLBACK_MARKER_KEY)) === null) return;
+  const currentEntries = await readEntries(storage, DATA_KEY_PREFIX);
+  const changes = [...(await readEntries(storage, ROLLBACK_KEY_PREFIX))]
+    .map(([key, text]): StorageEntry => [key.slice(ROLLBACK_KEY_PREFIX.length), text])
+    .filter(([key, text]) => text !== (currentEntries.get(key) ?? ABSENT));
+  await applyChanges(storage, changes);
+  await storage.removeItem(ROLLBACK_MARKER_KEY);
+  await reclaimRollbackSpace(storage);
+}
+
+/** The replacement failed, and the previous data stays in the rollback entries for now. */
+export class RollbackError extends Error {}
+
+/**
+ * Makes `entries` the only data entries, or rejects and leaves the previous ones. multiSet is not
+ * a transaction on iOS and the app can be killed, so the previous texts are first copied to storage.
+ */
+export async function replaceDataEntries(
+  storage: KeyValueStorage,
+  entries: StorageEntry[],
+): Promise<void> {
+  await rollBackReplacement(storage);
+  await removeRollbackEntries(storage);
+  const previousEntries = await readEntries(storage, DATA_KEY_PREFIX);
+  const nextEntries = new Map(entries);
+  const getPreviousText = (key: string) => previousEntries.get(key) ?? ABSENT;
+  const changes = [...new Set([...previousEntries.keys(), ...nextEntries.keys()])]
+    .map((key): StorageEntry => [key, nextEntries.get(key) ?? ABSENT])
+    .filter(([key, text]) => text !== getPreviousText(key));
+
+  try {
+    for (const batch of splitIntoChunks(changes, BATCH_SIZE)) {
+      await storage.multiSet(
+        batch.map(([key]) => [ROLLBACK_KEY_PREFIX + key, getPreviousText(key)]),
+      );
+    }
+    await storage.setItem(ROLLBACK_MARKER_KEY, 'true');
+    await applyChanges(storage, changes);
+    await storage.removeItem(ROLLBACK_MARKER_KEY);
+  } catch (error) {
+    await rollBackReplacement(storage).catch((cause: unknown) => {
+      throw new RollbackError('Rollback of the data entries failed', { cause });
+    });
+    await reclaimRollbackSpace(storage);
+    throw error;
+  }
+  await reclaimRollbackSpace(storage);
+}

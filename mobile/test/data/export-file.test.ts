@@ -1,0 +1,134 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import fc from 'fast-check';
+
+import { COLLECTIONS } from '@/stores/collections';
+import { decodeExportFile, encodeExportFile } from '@/stores/export-file';
+import { readPersonalData, replacePersonalData } from '@/stores/personal-data';
+import { reporterCollection } from '@/stores/reporter';
+import { openStorage } from '@/stores/storage-handle';
+
+import { createMemoryStorage } from '../fakes/memory-storage';
+import sampleData from '../fixtures/format-1/expected-data.json';
+import sampleStorage from '../fixtures/format-1/storage.json';
+import { personalDataArbitrary } from '../helpers/personal-data-arbitrary';
+import { buildPersonalData } from '../helpers/personal-data-builders';
+
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+
+const exportedAt = '2026-06-16T10:00:00.000Z';
+const DATA = buildPersonalData();
+const JSON_TEXT = encodeExportFile({ exportedAt, data: DATA });
+
+const decodeText = (text: string) => decodeExportFile(new TextEncoder().encode(text));
+const exportStores = async () =>
+  encodeExportFile({ exportedAt, data: (await readPersonalData()).data });
+
+test('export, then import on a new phone, is the identity', async () => {
+  await fc.assert(
+    fc.asyncProperty(personalDataArbitrary, async (data) => {
+      await openStorage(createMemoryStorage());
+      await replacePersonalData(data);
+      const json = await exportStores();
+
+      await openStorage(createMemoryStorage());
+      await replacePersonalData(decodeText(json).data);
+
+      expect(await readPersonalData()).toEqual({ data, lockedNames: [] });
+    }),
+    { seed: 1, numRuns: 60 },
+  );
+});
+
+test('an export omits the device tag', async () => {
+  await openStorage(createMemoryStorage());
+  await reporterCollection.update((reporter) => ({ ...reporter, deviceTag: 'secret-tag' }));
+  expect(await exportStores()).not.toMatch(/secret-tag|deviceTag/);
+});
+
+describe('the samples of format 1', () => {
+  test('the export file opens', () => {
+    const bytes = readFileSync(path.join(__dirname, '../fixtures/format-1/export.json'));
+    expect(decodeExportFile(bytes).data).toMatchObject(sampleData);
+  });
+
+  test.each(COLLECTIONS.map(({ name }) => name))('the storage has a key for %s', (name) => {
+    expect(Object.keys(sampleStorage)).toContainEqual(expect.stringMatching(`^data:${name}`));
+  });
+
+  test('the storage opens', async () => {
+    const storage = createMemoryStorage();
+    await storage.multiSet(
+      Object.entries(sampleStorage).map(([key, value]) => [key, JSON.stringify(value)]),
+    );
+    await openStorage(storage);
+    expect(await readPersonalData()).toMatchObject({ data: sampleData, lockedNames: [] });
+  });
+});
+
+describe('decodeExportFile', () => {
+  const indentedText = JSON.stringify(JSON.parse(JSON_TEXT), null, '\t');
+
+  test.each([
+    ['a BOM', `\uFEFF${JSON_TEXT}`],
+    ['indentation', indentedText],
+    ['CRLF', indentedText.replaceAll('\n', '\r\n')],
+  ])('reads a file with %s', (_description, text) => {
+    expect(decodeText(text)).toEqual({ exportedAt, data: DATA });
+  });
+
+  test.each([
+    ['an empty file', ' \n', { kind: 'empty' }],
+    ['a CSV file', 'name,lat\nLa Torche,47.8', { kind: 'foreign' }],
+    ['other JSON', '{"version":1,"spots":[]}', { kind: 'foreign' }],
+    ['JSON null', 'null', { kind: 'foreign' }],
+    ['a truncated export', JSON_TEXT.slice(0, -20), { kind: 'damaged' }],
+    ['a missing version', JSON_TEXT.replace('"version":1,', ''), { kind: 'damaged' }],
+    ['a newer file', '{"format":"shorecall-export","version":2}', { kind: 'newer' }],
+    [
+      'a newer collection',
+      JSON_TEXT.replace('"spots":{"version":1', '"spots":{"version":99'),
+      { kind: 'newer' },
+    ],
+    ['an unknown collection', JSON_TEXT.replace('"spots":', '"x":1,"spots":'), { kind: 'newer' }],
+    [
+      'a missing collection',
+      JSON_TEXT.replace('"sessions":', '"x":'),
+      { kind: 'invalidCollection', collection: 'sessions' },
+    ],
+    [
+      'an invalid spot',
+      JSON_TEXT.replace(/"lat":[\d.]+/, '"lat":91'),
+      { kind: 'invalidRecord', collection: 'spots', recordNumber: 1 },
+    ],
+    [
+      'an invalid session',
+      JSON_TEXT.replace('"rating":4', '"rating":6'),
+      { kind: 'invalidRecord', collection: 'sessions', recordNumber: 1 },
+    ],
+    [
+      'a repeated checklist item id',
+      JSON_TEXT.replace('item-1', 'item-0'),
+      { kind: 'duplicateId', collection: 'checklists' },
+    ],
+  ])('names the problem of %s', (_description, text, problem) => {
+    expect(() => decodeText(text)).toThrow(expect.objectContaining({ problem }));
+  });
+
+  test.each(['spots', 'activities', 'sessions', 'checklists', 'businesses'] as const)(
+    'rejects a repeated id in %s',
+    (collection) => {
+      const data = { ...DATA, [collection]: [...DATA[collection], ...DATA[collection]] };
+      expect(() => decodeText(encodeExportFile({ exportedAt, data }))).toThrow(
+        expect.objectContaining({ problem: { kind: 'duplicateId', collection } }),
+      );
+    },
+  );
+
+  test('rejects bytes that are not UTF-8', () => {
+    expect(() => decodeExportFile(Buffer.from(JSON_TEXT, 'latin1'))).toThrow(
+      expect.objectContaining({ problem: { kind: 'damaged' } }),
+    );
+  });
+});

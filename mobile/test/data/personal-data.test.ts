@@ -1,0 +1,146 @@
+import type { KeyValueStorage } from '@/services/key-value-storage';
+import { deletePersonalData, readPersonalData, replacePersonalData } from '@/stores/personal-data';
+import { RollbackError } from '@/stores/replace-entries';
+import { getOrCreateDeviceTag, reporterCollection } from '@/stores/reporter';
+import { saveSession } from '@/stores/sessions';
+import { spotCollection } from '@/stores/spots';
+import { getStorageHandle, openStorage } from '@/stores/storage-handle';
+
+import { createMemoryStorage } from '../fakes/memory-storage';
+import { buildSpot } from '../helpers/builders';
+import { buildPersonalData } from '../helpers/personal-data-builders';
+import { buildSession } from '../helpers/session-builders';
+import { readStorageContents } from '../helpers/storage-contents';
+
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+
+const PREVIOUS = buildPersonalData();
+const IMPORTED = buildPersonalData({
+  spots: [buildSpot({ name: 'Imported' })],
+  sessions: [buildSession({ id: 'imported' })],
+  businesses: [],
+});
+
+/** Changes one key at a time, as iOS does. Changes are numbered from 0. */
+function createFaultyStorage(storage: KeyValueStorage, shouldFail: (index: number) => boolean) {
+  let changeCount = 0;
+  async function changeKey(change: () => Promise<void>): Promise<void> {
+    if (shouldFail(changeCount++)) throw new Error('Write failed');
+    await change();
+  }
+  const faultyStorage: KeyValueStorage = {
+    ...storage,
+    setItem: (key, text) => changeKey(() => storage.setItem(key, text)),
+    removeItem: (key) => changeKey(() => storage.removeItem(key)),
+    async multiSet(entries) {
+      for (const [key, text] of entries) await faultyStorage.setItem(key, text);
+    },
+    async multiRemove(keys) {
+      for (const key of keys) await faultyStorage.removeItem(key);
+    },
+  };
+  return faultyStorage;
+}
+
+async function createFilledStorage(options?: { maxBytes: number }) {
+  const storage = createMemoryStorage(options);
+  await openStorage(storage);
+  await replacePersonalData(PREVIOUS);
+  return storage;
+}
+
+async function restartAndRead(storage: KeyValueStorage) {
+  await openStorage(storage);
+  return (await readPersonalData()).data;
+}
+
+describe('replacePersonalData', () => {
+  /** Four rollback entries, the marker, four data keys, and the marker's removal. */
+  const CHANGE_INDEXES = [...Array(10).keys()];
+
+  test('leaves only the imported records', async () => {
+    const storage = await createFilledStorage();
+    await replacePersonalData(IMPORTED);
+    expect(await restartAndRead(storage)).toEqual(IMPORTED);
+    expect(await readStorageContents(storage, 'rollback')).toEqual({});
+  });
+
+  test('keeps the device tag', async () => {
+    await createFilledStorage();
+    const deviceTag = getOrCreateDeviceTag();
+    await replacePersonalData(IMPORTED);
+    expect(reporterCollection.getValue().deviceTag).toBe(deviceTag);
+  });
+
+  test.each(CHANGE_INDEXES)('changes nothing when change %i fails', async (failingIndex) => {
+    const storage = await createFilledStorage();
+    const contents = await readStorageContents(storage);
+    await openStorage(createFaultyStorage(storage, (index) => index === failingIndex));
+
+    await expect(replacePersonalData(IMPORTED)).rejects.toThrow('Write failed');
+
+    expect(await readStorageContents(storage)).toEqual(contents);
+  });
+
+  test.each(CHANGE_INDEXES)('is undone on restart if it stops at change %i', async (lastIndex) => {
+    const storage = await createFilledStorage();
+    await openStorage(createFaultyStorage(storage, (index) => index >= lastIndex));
+    await expect(replacePersonalData(IMPORTED)).rejects.toThrow();
+    expect(await restartAndRead(storage)).toEqual(PREVIOUS);
+  });
+
+  test('a change made after a failed rollback survives a restart', async () => {
+    const storage = await createFilledStorage();
+    await openStorage(createFaultyStorage(storage, (index) => index === 8 || index === 9));
+    await expect(replacePersonalData(IMPORTED)).rejects.toThrow(RollbackError);
+
+    await spotCollection.update(() => []);
+
+    expect(await restartAndRead(storage)).toEqual({ ...PREVIOUS, spots: [] });
+  });
+
+  test('a rollback that fails at startup locks the stores', async () => {
+    const storage = await createFilledStorage();
+    await storage.setItem('rollback-pending', 'true');
+    await openStorage(createFaultyStorage(storage, () => true));
+    expect((await readPersonalData()).lockedNames).toContain('spots');
+  });
+
+  test('evicts the cache to make room', async () => {
+    const storage = await createFilledStorage({ maxBytes: 20_000 });
+    await storage.setItem('cache:forecast', 'x'.repeat(19_900 - storage.getUsedBytes()));
+    await replacePersonalData(IMPORTED);
+    expect(await restartAndRead(storage)).toEqual(IMPORTED);
+  });
+
+  test('rejects a value that Android could not read back', async () => {
+    await createFilledStorage();
+    const spots = [buildSpot({ id: 'x'.repeat(2_000_000) })];
+    await expect(replacePersonalData({ ...IMPORTED, spots })).rejects.toThrow(RangeError);
+  });
+});
+
+describe('deletePersonalData', () => {
+  test('removes the data, the caches, the set-aside copies and the rollback entries', async () => {
+    const storage = await createFilledStorage();
+    const keys = ['cache:index', 'unreadable:spots:1', 'rollback:data:spots', 'rollback-pending'];
+    await storage.multiSet(keys.map((key) => [key, '{}']));
+    await deletePersonalData();
+    expect(await storage.getAllKeys()).toEqual([]);
+  });
+
+  test('discards the writes that start while it runs', async () => {
+    const storage = await createFilledStorage();
+    await readPersonalData();
+    await Promise.all([deletePersonalData(), spotCollection.save(), saveSession(buildSession())]);
+    expect(await storage.getAllKeys()).toEqual([]);
+  });
+
+  test('discards a later write through the previous handle', async () => {
+    const storage = await createFilledStorage();
+    const previousHandle = getStorageHandle();
+    await deletePersonalData();
+    await previousHandle.setItem('cache:reports', '{}');
+    expect(await storage.getAllKeys()).toEqual([]);
+  });
+});

@@ -1,0 +1,147 @@
+import fc from 'fast-check';
+
+import { createStartingActivity, MAX_ACTIVITY_NAME_LENGTH, SPORTS } from '@/domain/activity';
+import {
+  BUSINESS_CATEGORIES,
+  MAX_BUSINESS_NAME_LENGTH,
+  MAX_BUSINESS_NOTE_LENGTH,
+} from '@/domain/business';
+import { MAX_CHECKLIST_ITEM_LENGTH, MAX_CHECKLIST_NAME_LENGTH } from '@/domain/checklist';
+import { SECTORS_DEG } from '@/domain/compass';
+import { FORECAST_MODELS } from '@/domain/forecast';
+import type { PersonalData } from '@/domain/personal-data';
+import {
+  compareSessions,
+  MAX_GEAR_NOTES_LENGTH,
+  MAX_NOTES_LENGTH,
+  MAX_RATING,
+  MAX_SESSION_DURATION_MS,
+} from '@/domain/session';
+import { settingsSchema } from '@/domain/settings';
+import { MAX_SPOT_NAME_LENGTH } from '@/domain/spot';
+import { SPEED_UNITS } from '@/domain/units';
+
+const createText = (maxLength: number, minLength = 1) =>
+  fc.string({ unit: 'binary', minLength, maxLength });
+/** Adding 0 turns -0, which JSON does not have, into 0. */
+const createNumber = (min: number, max: number) =>
+  fc.double({ min, max, noNaN: true }).map((value) => value + 0);
+const createRecords = <Value extends { id: string }>(record: fc.Arbitrary<Value>, minLength = 0) =>
+  fc.uniqueArray(record, { selector: ({ id }) => id, minLength, maxLength: 4 });
+
+const id = fc.uuid();
+const time = fc.integer({ min: 0, max: Date.UTC(2100, 0) });
+const instant = time.map((value) => new Date(value).toISOString());
+const measure = fc.option(createNumber(0, 100));
+const position = { lat: createNumber(-90, 90), lon: createNumber(-180, 180) };
+const spotDetails = {
+  ...position,
+  name: createText(MAX_SPOT_NAME_LENGTH),
+  orientationDeg: fc.option(createNumber(0, 359)),
+  isFlatWater: fc.boolean(),
+};
+const activityIdentity = {
+  sport: fc.constantFrom(...SPORTS),
+  name: fc.option(createText(MAX_ACTIVITY_NAME_LENGTH)),
+};
+
+const spot = fc.record({
+  ...spotDetails,
+  id,
+  activityIds: fc.array(id),
+  favourite: fc.boolean(),
+  order: fc.integer(),
+  createdAt: instant,
+});
+
+const activity = fc
+  .record({
+    ...activityIdentity,
+    id,
+    windMinKt: createNumber(0, 15),
+    windMaxKt: createNumber(15, 60),
+    swellPeriodMinS: measure,
+    gustMarginKt: measure,
+    dirsAllowed: fc.subarray([...SECTORS_DEG], { minLength: 1 }),
+    daylightOnly: fc.boolean(),
+  })
+  .map((fields) => ({ ...createStartingActivity(fields.sport), ...fields }));
+
+const hour = fc.record({
+  time,
+  model: fc.constantFrom(...FORECAST_MODELS),
+  windKt: measure,
+  gustKt: measure,
+  dirDeg: measure,
+  swellM: measure,
+  swellPeriodS: measure,
+  swellDirDeg: measure,
+  seaLevelM: measure,
+  waterTempC: measure,
+  tempC: measure,
+  cloudPct: measure,
+  rainMmH: measure,
+  isDay: fc.option(fc.boolean()),
+  isThunderNear: fc.option(fc.boolean()),
+});
+
+const session = fc
+  .record({
+    id,
+    spotId: id,
+    spot: fc.record({ ...spotDetails, timeZone: fc.constantFrom(null, 'Europe/Paris') }),
+    activityId: id,
+    activity: fc.record(activityIdentity),
+    start: instant,
+    durationMs: fc.integer({ min: 1, max: MAX_SESSION_DURATION_MS }),
+    rating: fc.integer({ min: 1, max: MAX_RATING }),
+    gearNotes: createText(MAX_GEAR_NOTES_LENGTH, 0),
+    notes: createText(MAX_NOTES_LENGTH, 0),
+    snapshot: fc.array(hour, { maxLength: 4 }),
+  })
+  .map(({ durationMs, ...fields }) => ({
+    ...fields,
+    end: new Date(Date.parse(fields.start) + durationMs).toISOString(),
+  }));
+
+const checklistItem = fc.record({
+  id,
+  text: createText(MAX_CHECKLIST_ITEM_LENGTH),
+  done: fc.boolean(),
+  order: fc.integer(),
+});
+
+const business = fc.record({
+  ...position,
+  id,
+  name: createText(MAX_BUSINESS_NAME_LENGTH),
+  category: fc.constantFrom(...BUSINESS_CATEGORIES),
+  note: createText(MAX_BUSINESS_NOTE_LENGTH, 0),
+});
+
+export const personalDataArbitrary: fc.Arbitrary<PersonalData> = fc.record({
+  spots: createRecords(spot),
+  activities: createRecords(activity),
+  sessions: createRecords(session).map((sessions) => sessions.sort(compareSessions)),
+  checklists: createRecords(
+    fc.record({
+      id,
+      name: createText(MAX_CHECKLIST_NAME_LENGTH),
+      items: createRecords(checklistItem, 1),
+    }),
+  ),
+  businesses: createRecords(business),
+  settings: fc.record({
+    units: fc.constantFrom(...SPEED_UNITS),
+    defaultModel: fc.constantFrom(...FORECAST_MODELS),
+    language: fc.constantFrom(...settingsSchema.shape.language.options),
+    appearance: fc.constantFrom(...settingsSchema.shape.appearance.options),
+    tutorialDone: fc.boolean(),
+    disclaimerAccepted: fc.boolean(),
+    lastSpotId: fc.option(id),
+  }),
+  reporter: fc.record({
+    hiddenReports: createRecords(fc.record({ id, createdAt: instant })),
+    ownReports: createRecords(fc.record({ id, createdAt: instant, spotKey: id, postedAt: time })),
+  }),
+});
