@@ -2,7 +2,6 @@ import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
 import { Banner } from '@/components/ui/banner';
 import { TextButton } from '@/components/ui/button';
 import { Card, InfoButton, SectionTitle } from '@/components/ui/card';
@@ -13,7 +12,8 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { HOUR_BOUNDARY_RESOLUTION_MS, useNow } from '@/hooks/use-now';
 
 import { isFilledFromMixed, type ForecastView } from './forecast-view';
-import { hourColumns, HourRow } from './hour-row';
+import { ColumnHeadings } from './hour-cells';
+import { HourRow } from './hour-row';
 
 /** Today starts at the current hour. A later day starts at dawn until the rider asks for more. */
 export function HourTable({ view }: { view: ForecastView }) {
@@ -35,7 +35,7 @@ export function HourTable({ view }: { view: ForecastView }) {
       <View style={styles.title}>
         <SectionTitle title={title} accessory={<InfoButton title={title} info={info} />} />
       </View>
-      <ColumnHeadings />
+      <ColumnHeadings hasVerdicts />
       {hiddenHourCount > 0 && (
         <TextButton
           label={t('forecast.hours.showEarly')}
@@ -53,36 +53,6 @@ export function HourTable({ view }: { view: ForecastView }) {
         </Fragment>
       ))}
     </Card>
-  );
-}
-
-function ColumnHeadings() {
-  const { t } = useTranslation();
-  const headings = [
-    ['hour', ''],
-    ['wind', t('forecast.hours.columns.wind')],
-    ['from', t('forecast.hours.columns.from')],
-    ['swell', t('forecast.hours.columns.swell')],
-    ['temperature', '°C'],
-    ['cloud', t('forecast.hours.columns.cloud')],
-    ['rain', t('forecast.hours.columns.rain')],
-    ['verdict', ''],
-  ] as const;
-  return (
-    <View aria-hidden style={[hourColumns.row, styles.headings]}>
-      {headings.map(([column, heading]) => (
-        <AppText
-          key={column}
-          variant="micro"
-          color="textSecondary"
-          isCentered
-          maxFontSizeMultiplier={1}
-          style={hourColumns[column]}
-        >
-          {heading}
-        </AppText>
-      ))}
-    </View>
   );
 }
 
@@ -109,7 +79,6 @@ function MixedNotice({ view, hour, isFirstRow }: MixedNoticeProps) {
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, overflow: 'hidden' },
   title: { padding: SPACING.lg, paddingBottom: SPACING.sm },
-  headings: { paddingBottom: 6 },
   showEarly: { alignItems: 'center' },
   mixedNotice: { padding: SPACING.sm },
 });

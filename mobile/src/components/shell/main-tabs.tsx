@@ -12,6 +12,7 @@ const TABS = [
   { route: '(spots)', labelKey: 'tabs.spots', icon: 'location' },
   { route: 'forecast', labelKey: 'tabs.forecast', icon: 'partly-sunny' },
   { route: 'community', labelKey: 'tabs.community', icon: 'people' },
+  { route: 'log', labelKey: 'tabs.log', icon: 'journal' },
   { route: 'more', labelKey: 'tabs.more', icon: 'ellipsis-horizontal-circle' },
 ] as const satisfies { route: string; labelKey: string; icon: IconName }[];
 

@@ -17,7 +17,7 @@ export const common: typeof english = {
   },
   tabs: {
     spots: 'Spots',
-    forecast: 'Prévisions',
+    forecast: 'Météo',
     community: 'Riders',
     log: 'Journal',
     more: 'Plus',

@@ -1,0 +1,3 @@
+export { TabStack as default } from '@/components/shell/tab-stack';
+
+export const unstable_settings = { anchor: 'index' };

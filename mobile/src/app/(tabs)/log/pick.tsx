@@ -1,0 +1,1 @@
+export { SessionPickerScreen as default } from '@/components/log/session-picker-screen';

@@ -1,0 +1,143 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { WindArrow } from '@/components/ui/wind-arrow';
+import { WindPair } from '@/components/ui/wind-pair';
+import { SPACING } from '@/constants/theme';
+import type { ForecastHour } from '@/domain/forecast';
+import { useFormatter } from '@/hooks/use-formatter';
+
+const NARROW_WIDTH = 370;
+
+/** Returns the text of an hour's cells, and the `description` that screen readers get. */
+export function useHourText(hour: ForecastHour, timeZone: string | undefined) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { formatNumber, formatQuantity, formatSpeed } = formatter;
+  const time = formatter.formatTime(hour.time, timeZone);
+  const direction = formatter.formatDirection(hour.dirDeg);
+  const swell = formatQuantity(hour.swellM, 'm', 1);
+  const period = formatQuantity(hour.swellPeriodS, 's');
+  const temperature = formatter.formatTemperature(hour.tempC);
+  const cloud = hour.cloudPct === null ? formatNumber(null) : `${formatNumber(hour.cloudPct)}%`;
+  const description = t('forecast.hours.row', {
+    time,
+    wind: t('wind.pair', { wind: formatSpeed(hour.windKt), gust: formatSpeed(hour.gustKt) }),
+    direction,
+    swell,
+    period,
+    temperature,
+    cloud,
+    rain: formatQuantity(hour.rainMmH, 'mm/h', 1),
+  });
+  const rain = formatNumber(hour.rainMmH, 1);
+  return { time, direction, swell, period, temperature, cloud, rain, description };
+}
+
+interface HourCellsProps {
+  hour: ForecastHour;
+  text: ReturnType<typeof useHourText>;
+}
+
+/** The measures of one hour, for a parent that has the `hourColumns.row` style. */
+export function HourCells({ hour, text }: HourCellsProps) {
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  const { time, direction, swell, period, temperature, cloud, rain } = text;
+  return (
+    <>
+      <AppText variant="value" color="textSecondary" isDense style={hourColumns.hour}>
+        {time.slice(0, 2)}
+      </AppText>
+      <View style={hourColumns.wind}>
+        <WindPair size="small" windKt={hour.windKt} gustKt={hour.gustKt} />
+      </View>
+      <View style={[hourColumns.from, styles.wrappingCell, isNarrow && styles.stackedCell]}>
+        <WindArrow dirDeg={hour.dirDeg} size={14} />
+        <AppText variant="caption" isDense>
+          {direction}
+        </AppText>
+      </View>
+      <View style={[hourColumns.swell, styles.wrappingCell]}>
+        <AppText variant="caption" isDense>
+          {swell}
+        </AppText>
+        {Boolean(hour.swellPeriodS) && (
+          <AppText variant="caption" color="textSecondary" isDense>
+            {period}
+          </AppText>
+        )}
+      </View>
+      <AppText variant="caption" isDense isCentered style={hourColumns.temperature}>
+        {temperature}
+      </AppText>
+      <AppText variant="micro" color="textSecondary" isDense isCentered style={hourColumns.cloud}>
+        {cloud}
+      </AppText>
+      <AppText
+        variant={hour.rainMmH ? 'captionStrong' : 'caption'}
+        color={hour.rainMmH ? 'brand' : 'textSecondary'}
+        isDense
+        isCentered
+        style={hourColumns.rain}
+      >
+        {rain}
+      </AppText>
+    </>
+  );
+}
+
+export function ColumnHeadings({ hasVerdicts }: { hasVerdicts: boolean }) {
+  const { t } = useTranslation();
+  const headings = [
+    ['hour', ''],
+    ['wind', t('forecast.hours.columns.wind')],
+    ['from', t('forecast.hours.columns.from')],
+    ['swell', t('forecast.hours.columns.swell')],
+    ['temperature', '°C'],
+    ['cloud', t('forecast.hours.columns.cloud')],
+    ['rain', t('forecast.hours.columns.rain')],
+  ] as const;
+  return (
+    <View aria-hidden style={[hourColumns.row, styles.headings]}>
+      {headings.map(([column, heading]) => (
+        <AppText
+          key={column}
+          variant="micro"
+          color="textSecondary"
+          isCentered
+          maxFontSizeMultiplier={1}
+          style={hourColumns[column]}
+        >
+          {heading}
+        </AppText>
+      ))}
+      {hasVerdicts && <View style={hourColumns.verdict} />}
+    </View>
+  );
+}
+
+/** On a narrow phone the two-part cells wrap. */
+export const hourColumns = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.sm },
+  hour: { flexBasis: 22, flexGrow: 1 },
+  wind: { flexBasis: 76, flexGrow: 0.5, alignItems: 'center' },
+  from: { flexBasis: 26, flexGrow: 5 },
+  swell: { flexBasis: 36, flexGrow: 8 },
+  temperature: { flexBasis: 26, flexGrow: 1 },
+  cloud: { flexBasis: 33, flexGrow: 1 },
+  rain: { flexBasis: 27, flexGrow: 1 },
+  verdict: { flexBasis: 24, flexGrow: 1, alignItems: 'flex-end' },
+});
+
+const styles = StyleSheet.create({
+  headings: { paddingBottom: 6 },
+  wrappingCell: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: 3,
+  },
+  stackedCell: { flexDirection: 'column', flexWrap: 'nowrap' },
+});

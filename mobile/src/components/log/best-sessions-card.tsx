@@ -1,0 +1,78 @@
+import { Trans, useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { TextButton } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { SPACING } from '@/constants/theme';
+import type { Session } from '@/domain/session';
+import {
+  listWindSuggestions,
+  MIN_BEST_SESSION_COUNT,
+  type WindSuggestion,
+} from '@/domain/session-log';
+import { useFormatter } from '@/hooks/use-formatter';
+import { saveActivity, useActivities } from '@/stores/activities';
+import { requestConfirmation } from '@/stores/confirmation';
+
+export function BestSessionsCard({ sessions }: { sessions: Session[] }) {
+  const { t } = useTranslation();
+  const suggestions = listWindSuggestions(sessions, useActivities());
+  if (suggestions.length === 0) return null;
+  return (
+    <Card
+      title={t('log.best.title')}
+      info={t('log.best.info', { count: MIN_BEST_SESSION_COUNT })}
+      style={styles.card}
+    >
+      {suggestions.map((suggestion) => (
+        <SuggestionRow key={suggestion.activity.id} {...suggestion} />
+      ))}
+    </Card>
+  );
+}
+
+function SuggestionRow({ activity, windMinKt, windMaxKt }: WindSuggestion) {
+  const { t } = useTranslation();
+  const { formatActivityName, formatSpeedRange } = useFormatter();
+  const activityName = formatActivityName(activity);
+  const range = formatSpeedRange(windMinKt, windMaxKt);
+
+  async function applySuggestion(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('log.best.confirmTitle'),
+      message: t('log.best.confirmMessage', {
+        activity: activityName,
+        currentRange: formatSpeedRange(activity.windMinKt, activity.windMaxKt),
+        newRange: range,
+      }),
+      confirmLabel: t('log.best.confirm', { range }),
+      isDestructive: false,
+    });
+    if (isConfirmed) saveActivity({ ...activity, windMinKt, windMaxKt });
+  }
+
+  return (
+    <View>
+      <AppText>
+        {/* Trans parses tags, so the rider's own activity name is escaped. */}
+        <Trans
+          i18nKey="log.best.range"
+          values={{ activity: activityName, range }}
+          components={{ strong: <AppText variant="strong" /> }}
+          tOptions={{ interpolation: { escapeValue: true } }}
+          shouldUnescape
+        />
+      </AppText>
+      <TextButton
+        label={t('log.best.apply')}
+        aria-label={t('log.best.applyFor', { activity: activityName })}
+        onPress={() => void applySuggestion()}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: SPACING.xs },
+});

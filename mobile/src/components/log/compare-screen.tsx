@@ -1,0 +1,91 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { DataCredits } from '@/components/forecast/data-credits';
+import { AppText } from '@/components/ui/app-text';
+import { Card } from '@/components/ui/card';
+import { NotFoundScreen } from '@/components/ui/not-found-screen';
+import { BackButton, Screen, screenStyles } from '@/components/ui/screen';
+import { Stars } from '@/components/ui/stars';
+import { SPACING } from '@/constants/theme';
+import type { Session } from '@/domain/session';
+import { useColors } from '@/hooks/use-colors';
+import { MISSING_VALUE } from '@/lib/formatter';
+import { useSession } from '@/stores/sessions';
+
+import { ComparisonCard } from './comparison-card';
+import { LogSkeleton } from './log-skeleton';
+import { SessionDial } from './session-dial';
+import { SessionNotes } from './session-notes';
+import { useSessionText } from './use-session-text';
+
+export function CompareScreen() {
+  const { t } = useTranslation();
+  const { firstId, secondId } = useLocalSearchParams<{ firstId?: string; secondId?: string }>();
+  const { session: first, isLoading } = useSession(firstId);
+  const { session: second } = useSession(secondId);
+  if (!isLoading && !(first && second)) return <NotFoundScreen />;
+  return (
+    <Screen title={t('log.compare.title')} headerLeft={<BackButton />}>
+      {first && second ? <Comparison first={first} second={second} /> : <LogSkeleton />}
+    </Screen>
+  );
+}
+
+function Comparison({ first, second }: { first: Session; second: Session }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  return (
+    <ScrollView>
+      <View
+        style={[
+          styles.columns,
+          styles.headings,
+          { backgroundColor: colors.card, borderColor: colors.border },
+        ]}
+      >
+        <SessionHeading session={first} />
+        <SessionHeading session={second} />
+      </View>
+      <View style={screenStyles.content}>
+        <ComparisonCard first={first} second={second} />
+        <Card title={t('log.gearAndNotes')}>
+          <View style={styles.columns}>
+            {[first, second].map((session, index) => (
+              <View key={index} style={styles.column}>
+                <SessionNotes session={session} emptyText={MISSING_VALUE} />
+              </View>
+            ))}
+          </View>
+        </Card>
+        <DataCredits />
+      </View>
+    </ScrollView>
+  );
+}
+
+function SessionHeading({ session }: { session: Session }) {
+  const text = useSessionText();
+  return (
+    <View style={[styles.column, styles.heading]}>
+      <AppText variant="title" role="heading" isCentered isDense style={styles.spotName}>
+        {text.getSpotName(session)}
+      </AppText>
+      <AppText variant="caption" color="textSecondary" isCentered>
+        {`${text.formatStart(session, 'EEE d MMM yyyy')}\n${text.formatStart(session, 'HH:mm')} · ${text.getActivityName(session)}`}
+      </AppText>
+      <Stars rating={session.rating} />
+      <SessionDial session={session} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', gap: SPACING.lg },
+  column: { flex: 1 },
+  headings: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, borderBottomWidth: 1 },
+  heading: { alignItems: 'center', gap: SPACING.xxs },
+  // Takes the spare height, which aligns both dials when only one name wraps.
+  spotName: { flexGrow: 1, alignSelf: 'stretch' },
+});

@@ -1,0 +1,112 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Icon } from '@/components/ui/icon';
+import { Divider, IconTile } from '@/components/ui/list';
+import { SportIcon } from '@/components/ui/sport-icon';
+import { Stars } from '@/components/ui/stars';
+import { Touchable } from '@/components/ui/touchable';
+import { WindPair } from '@/components/ui/wind-pair';
+import { RADIUS, SPACING } from '@/constants/theme';
+import type { Session } from '@/domain/session';
+import { summarizeSession } from '@/domain/session-summary';
+import { useColors } from '@/hooks/use-colors';
+import { useFormatter } from '@/hooks/use-formatter';
+
+import { useSessionText } from './use-session-text';
+
+interface SessionRowProps {
+  session: Session;
+  isFirst: boolean;
+  isLast: boolean;
+  /** Makes the row a checkbox. */
+  isSelected?: boolean;
+  onPress: (sessionId: string) => void;
+}
+
+/** One segment of its month's card, so that the row is the unit of virtualization. */
+export function SessionRow({ session, isFirst, isLast, isSelected, onPress }: SessionRowProps) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { formatSpeed } = useFormatter();
+  const text = useSessionText();
+  const { windKt, gustKt, durationMs } = summarizeSession(session);
+  const spotName = text.getSpotName(session);
+  const timeText = `${text.formatStart(session, 'EEE d · HH:mm')} · ${text.formatDuration(durationMs)}`;
+  const label = [
+    spotName,
+    text.getActivityName(session),
+    timeText,
+    t('stars', { count: session.rating }),
+    windKt === null
+      ? t('log.noConditions')
+      : t('wind.pair', { wind: formatSpeed(windKt), gust: formatSpeed(gustKt) }),
+  ].join(', ');
+
+  return (
+    <View
+      style={[
+        styles.segment,
+        isFirst && styles.firstSegment,
+        isLast && styles.lastSegment,
+        {
+          backgroundColor: isSelected ? colors.brandTint : colors.card,
+          borderColor: colors.border,
+        },
+      ]}
+    >
+      {!isFirst && <Divider />}
+      <Touchable
+        testID="session-row"
+        label={label}
+        role={isSelected === undefined ? 'button' : 'checkbox'}
+        aria-checked={isSelected}
+        onPress={() => onPress(session.id)}
+        style={styles.row}
+      >
+        <IconTile>
+          <SportIcon sport={text.getActivity(session).sport} size={20} />
+        </IconTile>
+        <View style={styles.text}>
+          <AppText variant="subtitle">{spotName}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {timeText}
+          </AppText>
+          <Stars rating={session.rating} />
+        </View>
+        <WindPair size="small" windKt={windKt} gustKt={gustKt} />
+        {isSelected === undefined ? (
+          <Icon name="chevron-forward" size={18} color="fieldBorder" />
+        ) : (
+          <Icon
+            name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+            size={24}
+            color={isSelected ? 'brand' : 'fieldBorder'}
+          />
+        )}
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  segment: {
+    marginHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.md,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+  },
+  firstSegment: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: RADIUS.lg,
+    borderTopRightRadius: RADIUS.lg,
+  },
+  lastSegment: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: RADIUS.lg,
+    borderBottomRightRadius: RADIUS.lg,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.md },
+  text: { flex: 1, alignItems: 'flex-start', gap: SPACING.xxs, marginLeft: SPACING.xs },
+});

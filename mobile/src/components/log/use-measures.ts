@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Session } from '@/domain/session';
+import { summarizeSession } from '@/domain/session-summary';
+import { MINUTE_MS } from '@/domain/time';
+import { useFormatter } from '@/hooks/use-formatter';
+
+export const MEASURE_NAMES = [
+  'windKt',
+  'gustKt',
+  'swellM',
+  'swellPeriodS',
+  'tempC',
+  'duration',
+] as const;
+export type MeasureName = (typeof MEASURE_NAMES)[number];
+
+export interface Measure {
+  /** In the stored unit. Null is missing. */
+  value: number | null;
+  /** The value and its unit, for screen readers. */
+  description: string;
+  /** The props of its `ValueTile`. */
+  tile: { value: string; unit?: string; windKt: number | null };
+}
+
+/** Returns the session's summary, ready to display. */
+export function useMeasures(session: Session): Record<MeasureName, Measure> {
+  const { t } = useTranslation();
+  const { formatNumber, formatSpeedValue, speedUnitLabel } = useFormatter();
+  const summary = summarizeSession(session);
+
+  function createMeasure(
+    value: number | null,
+    text: string,
+    unit: string,
+    isWind = false,
+  ): Measure {
+    if (value === null) {
+      return { value, description: t('levels.noData'), tile: { value: text, windKt: null } };
+    }
+    const tile = { value: text, unit, windKt: isWind ? value : null };
+    return { value, description: `${text} ${unit}`, tile };
+  }
+
+  const { windKt, gustKt, swellM, swellPeriodS, tempC } = summary;
+  const minutes = summary.durationMs / MINUTE_MS;
+  return {
+    windKt: createMeasure(windKt, formatSpeedValue(windKt), speedUnitLabel, true),
+    gustKt: createMeasure(gustKt, formatSpeedValue(gustKt), speedUnitLabel, true),
+    swellM: createMeasure(swellM, formatNumber(swellM, 1), 'm'),
+    swellPeriodS: createMeasure(swellPeriodS, formatNumber(swellPeriodS), 's'),
+    tempC: createMeasure(tempC, formatNumber(tempC), '°C'),
+    duration: createMeasure(minutes, formatNumber(minutes), 'min'),
+  };
+}

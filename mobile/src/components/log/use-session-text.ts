@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Session } from '@/domain/session';
+import { MINUTE_MS } from '@/domain/time';
+import { useFormatter } from '@/hooks/use-formatter';
+import { capitalize } from '@/lib/capitalize';
+import { useActivities } from '@/stores/activities';
+import { useSpots } from '@/stores/spots';
+
+/** Names follow a rename, and come from the session's own copies after a deletion. */
+export function useSessionText() {
+  const { t } = useTranslation();
+  const { formatDate, formatActivityName } = useFormatter();
+  const spots = useSpots();
+  const activities = useActivities();
+
+  function getSpotName({ spotId, spot }: Session): string {
+    return (spots.find(({ id }) => id === spotId) ?? spot).name;
+  }
+
+  function getActivity({ activityId, activity }: Session): Session['activity'] {
+    return activities.find(({ id }) => id === activityId) ?? activity;
+  }
+
+  function getActivityName(session: Session): string {
+    return formatActivityName(getActivity(session));
+  }
+
+  /** `pattern` is a date-fns pattern, applied in the spot's time zone. */
+  function formatStart({ start, spot }: Session, pattern: string): string {
+    return capitalize(formatDate(Date.parse(start), pattern, spot.timeZone ?? undefined));
+  }
+
+  /** Returns "45 min", "2 h" or "2 h 05". */
+  function formatDuration(durationMs: number): string {
+    const totalMinutes = Math.round(durationMs / MINUTE_MS);
+    const hours = Math.floor(totalMinutes / 60);
+    const minutes = totalMinutes % 60;
+    if (hours === 0) return t('log.duration.minutes', { minutes });
+    if (minutes === 0) return t('log.duration.hours', { hours });
+    return t('log.duration.both', { hours, minutes: String(minutes).padStart(2, '0') });
+  }
+
+  return { getSpotName, getActivity, getActivityName, formatStart, formatDuration };
+}

@@ -1,0 +1,80 @@
+export const log = {
+  title: 'Log',
+  add: 'Log a session',
+  duration: {
+    minutes: '{{minutes}}\u00A0min',
+    hours: '{{hours}}\u00A0h',
+    both: '{{hours}}\u00A0h\u00A0{{minutes}}',
+  },
+  empty: {
+    title: 'Log your first session',
+    message: 'Keep each outing with its wind and swell, and learn what suits you best.',
+    noSpotMessage: 'Add a spot, then keep each outing there with its wind and swell.',
+    addSpot: 'Add a spot',
+  },
+  totals: {
+    title: 'This year',
+    sessions_one: 'session',
+    sessions_other: 'sessions',
+    duration: 'on the water',
+    wind: 'average wind',
+  },
+  best: {
+    title: 'Your best sessions',
+    info: 'Once you have rated {{count}} sessions of an activity 4 or 5 stars, this shows the range of their average winds. The wind is the forecast saved with each session, not a measurement.',
+    range:
+      'Your 4 and 5 star {{activity}} sessions had an average wind of <strong>{{range}}</strong>.',
+    apply: 'Use as my ideal wind',
+    applyFor: 'Use as my ideal wind for {{activity}}',
+    confirmTitle: 'Change your ideal wind?',
+    confirmMessage:
+      '{{activity}} goes from {{currentRange}} to {{newRange}}. This changes its verdicts and its gust limit on every spot.',
+    confirm: 'Use {{range}}',
+  },
+  filters: {
+    activity: 'Filter by activity',
+    spot: 'Filter by spot',
+    allActivities: 'All activities',
+    allSpots: 'All spots',
+    noMatch: 'No session matches these filters.',
+    clear: 'Show all sessions',
+  },
+  noConditions: 'No conditions',
+  measures: {
+    windKt: 'Average wind',
+    gustKt: 'Strongest gust',
+    swellM: 'Swell',
+    swellPeriodS: 'Period',
+    tempC: 'Air',
+    duration: 'Duration',
+  },
+  conditions: {
+    title: 'Conditions',
+    info: 'These come from the forecast saved with each session, not from measurements. Values are averaged over the time of the session, except the gust, which is the strongest. A dash is a missing value.',
+  },
+  missing: {
+    message:
+      'This session is saved, but its conditions are missing. You can fetch them for {{dayCount}} days after it.',
+    offline: "You're offline. Try again once you have a connection.",
+    failed: 'The forecast service did not send them. Try again in a moment.',
+    tooOld: 'The conditions are missing: forecasts are only kept for {{dayCount}} days.',
+    fetch: 'Fetch now',
+  },
+  gearAndNotes: 'Gear and notes',
+  detail: {
+    title: 'Session',
+    spotTime: 'Times are local to the spot.',
+    noNotes: 'No gear or notes yet.',
+    compare: 'Compare with another',
+    delete: 'Delete session',
+    deleteTitle: 'Delete this session?',
+    deleteMessage: 'Your session at {{spot}} on {{date}} will be deleted. This cannot be undone.',
+  },
+  compare: {
+    title: 'Compare',
+    pickTitle: 'Pick sessions',
+    pickFirst: 'Pick two sessions to compare.',
+    pickSecond: 'Now pick one to compare with {{session}}.',
+    measure: '{{measure}}: {{first}} against {{second}}',
+  },
+};

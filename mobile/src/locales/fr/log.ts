@@ -1,0 +1,83 @@
+import type { log as english } from '../en/log';
+
+export const log: typeof english = {
+  title: 'Journal',
+  add: 'Noter une session',
+  duration: {
+    minutes: '{{minutes}}\u00A0min',
+    hours: '{{hours}}\u00A0h',
+    both: '{{hours}}\u00A0h\u00A0{{minutes}}',
+  },
+  empty: {
+    title: 'Notez votre première session',
+    message: 'Gardez chaque sortie avec son vent et sa houle, et découvrez ce qui vous réussit.',
+    noSpotMessage: 'Ajoutez un spot, puis gardez chaque sortie avec son vent et sa houle.',
+    addSpot: 'Ajouter un spot',
+  },
+  totals: {
+    title: 'Cette année',
+    sessions_one: 'session',
+    sessions_other: 'sessions',
+    duration: 'sur l’eau',
+    wind: 'vent moyen',
+  },
+  best: {
+    title: 'Vos meilleures sessions',
+    info: 'Dès que {{count}} sessions d’une activité ont 4 ou 5 étoiles, vous voyez ici la plage de leurs vents moyens. Le vent est celui de la prévision gardée avec chaque session, pas une mesure.',
+    range:
+      'Vos sessions {{activity}} à 4 et 5 étoiles avaient un vent moyen de <strong>{{range}}</strong>.',
+    apply: 'En faire mon vent idéal',
+    applyFor: 'En faire mon vent idéal pour {{activity}}',
+    confirmTitle: 'Changer votre vent idéal\u00A0?',
+    confirmMessage:
+      '{{activity}} passe de {{currentRange}} à {{newRange}}. Cela change ses verdicts et sa limite de rafales sur tous vos spots.',
+    confirm: 'Utiliser {{range}}',
+  },
+  filters: {
+    activity: 'Filtrer par activité',
+    spot: 'Filtrer par spot',
+    allActivities: 'Toutes les activités',
+    allSpots: 'Tous les spots',
+    noMatch: 'Aucune session ne correspond à ces filtres.',
+    clear: 'Afficher toutes les sessions',
+  },
+  noConditions: 'Sans conditions',
+  measures: {
+    windKt: 'Vent moyen',
+    gustKt: 'Rafale max.',
+    swellM: 'Houle',
+    swellPeriodS: 'Période',
+    tempC: 'Air',
+    duration: 'Durée',
+  },
+  conditions: {
+    title: 'Conditions',
+    info: 'Elles viennent de la prévision gardée avec chaque session, pas de mesures. Les valeurs sont des moyennes sur la durée de la session, sauf la rafale, qui est la plus forte. Un tiret signale une valeur manquante.',
+  },
+  missing: {
+    message:
+      'Cette session est enregistrée, mais ses conditions manquent. Vous pouvez les récupérer pendant {{dayCount}} jours.',
+    offline: 'Vous êtes hors ligne. Réessayez une fois la connexion revenue.',
+    failed: 'Le service de prévisions ne les a pas envoyées. Réessayez dans un instant.',
+    tooOld:
+      'Les conditions manquent\u00A0: les prévisions ne sont conservées que {{dayCount}} jours.',
+    fetch: 'Récupérer',
+  },
+  gearAndNotes: 'Matériel et notes',
+  detail: {
+    title: 'Session',
+    spotTime: 'Les heures sont celles du spot.',
+    noNotes: 'Pas encore de matériel ni de notes.',
+    compare: 'Comparer avec une autre',
+    delete: 'Supprimer la session',
+    deleteTitle: 'Supprimer cette session\u00A0?',
+    deleteMessage: 'Votre session du {{date}} à {{spot}} sera définitivement supprimée.',
+  },
+  compare: {
+    title: 'Comparer',
+    pickTitle: 'Sélection',
+    pickFirst: 'Choisissez deux sessions à comparer.',
+    pickSecond: 'Choisissez celle à comparer avec {{session}}.',
+    measure: '{{measure}}\u00A0: {{first}} contre {{second}}',
+  },
+};

@@ -1,0 +1,97 @@
+import type { Session } from '@/domain/session';
+import {
+  computeYearTotals,
+  filterSessions,
+  groupSessionsByMonth,
+  listWindSuggestions,
+} from '@/domain/session-log';
+import { HOUR_MS } from '@/domain/time';
+
+import { buildActivity } from '../helpers/builders';
+import { buildSessionWithWind } from '../helpers/log-builders';
+import { buildSession } from '../helpers/session-builders';
+
+describe('groupSessionsByMonth', () => {
+  function buildSessionInZone(start: string, timeZone: string): Session {
+    return buildSession({ start, spot: { ...buildSession().spot, timeZone } });
+  }
+
+  test.each([
+    ['2025-12-31T23:30:00.000Z', 'Europe/Paris', 2026, 0],
+    ['2026-01-01T08:00:00.000Z', 'Pacific/Honolulu', 2025, 11],
+    ['2026-05-31T10:00:00.000Z', 'Pacific/Kiritimati', 2026, 5],
+  ])('%s in %s is in year %d, month index %d', (start, timeZone, year, monthIndex) => {
+    const months = groupSessionsByMonth([buildSessionInZone(start, timeZone)]);
+    expect(months).toMatchObject([{ year, monthIndex }]);
+  });
+
+  test('lists each month once, newest first, when time zones interleave them', () => {
+    const months = groupSessionsByMonth([
+      buildSessionInZone('2026-06-01T03:00:00.000Z', 'Pacific/Honolulu'),
+      buildSessionInZone('2026-05-31T23:00:00.000Z', 'Europe/Paris'),
+      buildSessionInZone('2026-05-10T12:00:00.000Z', 'Europe/Paris'),
+    ]);
+    expect(months.map(({ monthIndex, sessions }) => [monthIndex, sessions.length])).toEqual([
+      [5, 1],
+      [4, 2],
+    ]);
+  });
+});
+
+test('filterSessions requires both the activity and the spot', () => {
+  const match = buildSession({ activityId: 'surf', spotId: 'reef' });
+  const sessions = [buildSession({ activityId: 'surf' }), match, buildSession({ spotId: 'reef' })];
+  expect(filterSessions(sessions, { activityId: 'surf', spotId: 'reef' })).toEqual([match]);
+});
+
+describe('computeYearTotals', () => {
+  const computeTotals = (sessions: Session[]) =>
+    computeYearTotals(groupSessionsByMonth(sessions), 2026);
+
+  test('excludes other years', () => {
+    const sessions = [buildSession({ start: '2025-06-15T12:00:00.000Z' })];
+    expect(computeTotals(sessions)).toEqual({ sessionCount: 0, durationMs: 0, windKt: null });
+  });
+
+  test('weights the wind by duration', () => {
+    const longSession = buildSessionWithWind(30, { end: '2026-06-15T18:00:00.000Z' });
+    expect(computeTotals([buildSessionWithWind(10), longSession]).windKt).toBe(25);
+  });
+
+  test('counts a session without conditions in everything but the wind', () => {
+    expect(computeTotals([buildSessionWithWind(20), buildSession({ snapshot: [] })])).toEqual({
+      sessionCount: 2,
+      durationMs: 4 * HOUR_MS,
+      windKt: 20,
+    });
+  });
+});
+
+describe('listWindSuggestions', () => {
+  const activity = buildActivity();
+  const twoSessions = [buildSessionWithWind(17.2), buildSessionWithWind(23.6, { rating: 5 })];
+  const threeSessions = [...twoSessions, buildSessionWithWind(20)];
+
+  test('gives the range of three well-rated sessions in whole knots', () => {
+    expect(listWindSuggestions(threeSessions, [activity])).toEqual([
+      { activity, windMinKt: 17, windMaxKt: 24 },
+    ]);
+  });
+
+  test.each([
+    ['is rated 3', buildSession({ rating: 3 })],
+    ['has no conditions', buildSession({ snapshot: [] })],
+    ['is of another activity', buildSession({ activityId: 'surf' })],
+  ])('gives none when the third session %s', (_, third) => {
+    expect(listWindSuggestions([...twoSessions, third], [activity])).toEqual([]);
+  });
+
+  test('gives none once the activity has that range', () => {
+    const updated = buildActivity({ windMinKt: 17, windMaxKt: 24 });
+    expect(listWindSuggestions(threeSessions, [updated])).toEqual([]);
+  });
+
+  test('gives none for a deleted activity', () => {
+    expect(listWindSuggestions(threeSessions, [buildActivity({ sport: 'surf' })])).toEqual([]);
+  });
+});

@@ -1,0 +1,90 @@
+import { screen } from 'expo-router/testing-library';
+
+import { activityCollection } from '@/stores/activities';
+
+import { buildActivity, buildSpot } from '../helpers/builders';
+import { buildSessionWithWind } from '../helpers/log-builders';
+import { pressControl } from '../helpers/press-control';
+import { renderApp } from '../helpers/render-app';
+import { buildSession } from '../helpers/session-builders';
+
+const url = '/log';
+const surfSession = buildSession({ activityId: 'surf', activity: { name: null, sport: 'surf' } });
+const reefSession = buildSessionWithWind(30, {
+  spotId: 'reef',
+  spot: { ...buildSession().spot, name: 'Reef' },
+  start: '2026-05-09T12:00:00.000Z',
+});
+
+test('an empty log leads to the session form', async () => {
+  await renderApp({ url, spots: [buildSpot()] });
+  await pressControl('button', 'Log a session');
+  expect(screen).toHavePathname('/session/new');
+});
+
+test("shows this year's totals", async () => {
+  await renderApp({ url, sessions: [surfSession, reefSession] });
+  for (const label of ['2 sessions', '4 h on the water', '25 kt average wind']) {
+    expect(screen.getByLabelText(label)).toBeOnTheScreen();
+  }
+});
+
+test("a row has the spot's current name, or the saved one once the spot is deleted", async () => {
+  const spots = [buildSpot({ name: 'Renamed' })];
+  await renderApp({ url, spots, sessions: [surfSession, reefSession] });
+  expect(screen.getByRole('button', { name: /^Renamed, Surf, Mon 15 · 14:00/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Reef, Kitesurf, Sat 9 · 14:00/ })).toBeOnTheScreen();
+});
+
+test('a filter leaves only the months of its sessions', async () => {
+  await renderApp({ url, sessions: [surfSession, reefSession] });
+  await pressControl('radio', 'Reef');
+  expect(screen.getByText('May 2026')).toBeOnTheScreen();
+  expect(screen.queryByText('June 2026')).toBeNull();
+});
+
+test('filters without a match can be cleared', async () => {
+  await renderApp({ url, sessions: [surfSession, reefSession] });
+  await pressControl('radio', 'Reef');
+  await pressControl('radio', 'Surf');
+  await pressControl('button', 'Show all sessions');
+  expect(screen.getAllByTestId('session-row')).toHaveLength(2);
+});
+
+describe('best sessions', () => {
+  const sessions = [17, 20, 24].map((windKt) => buildSessionWithWind(windKt));
+
+  test('asks with the old and the new range before changing the activity', async () => {
+    await renderApp({ url, sessions });
+    await pressControl('button', 'Use as my ideal wind for Kitesurf');
+    expect(screen.getByText(/from 15–25 kt to 17–24 kt/)).toBeOnTheScreen();
+    await pressControl('button', 'Cancel');
+    expect(activityCollection.getValue()[0]).toEqual(buildActivity());
+  });
+
+  test('a confirmed range becomes the ideal wind and hides the offer', async () => {
+    await renderApp({ url, sessions });
+    await pressControl('button', 'Use as my ideal wind for Kitesurf');
+    await pressControl('button', /^Use 17–24/);
+    expect(activityCollection.getValue()[0]).toMatchObject({ windMinKt: 17, windMaxKt: 24 });
+    expect(screen.queryByText('Your best sessions')).toBeNull();
+  });
+
+  test('shows an activity name with markup characters as typed', async () => {
+    await renderApp({ url, sessions, activities: [buildActivity({ name: "<b>Jo's & co/2" })] });
+    expect(screen.getByText(/star <b>Jo's & co\/2 sessions .* 17–24 kt\./)).toBeOnTheScreen();
+  });
+});
+
+test('a comparison has no value for a session without conditions', async () => {
+  await renderApp({ url, sessions: [buildSession({ snapshot: [] }), reefSession] });
+  await pressControl('button', 'Compare');
+  await pressControl('checkbox', /^Reef/);
+  await pressControl('checkbox', /^Penthièvre/);
+  expect(screen.getByLabelText('Average wind: 30 kt against No data')).toHaveTextContent(/–$/);
+});
+
+test('a comparison with an unknown session is not found', async () => {
+  await renderApp({ url: '/log/compare?firstId=session-1&secondId=x', sessions: [surfSession] });
+  expect(screen.getByText('Nothing here')).toBeOnTheScreen();
+});

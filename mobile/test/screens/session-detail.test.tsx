@@ -1,0 +1,59 @@
+import { screen } from 'expo-router/testing-library';
+
+import { createConstantForecastProvider } from '../fakes/constant-forecast-provider';
+import { buildSessionWithWind } from '../helpers/log-builders';
+import { pressControl } from '../helpers/press-control';
+import { renderApp } from '../helpers/render-app';
+import { buildSession } from '../helpers/session-builders';
+
+const url = '/log/session-1';
+
+test("lists the snapshot's hours in the spot's time zone", async () => {
+  const spot = { ...buildSession().spot, timeZone: 'Pacific/Honolulu' };
+  await renderApp({ url, sessions: [buildSession({ spot })] });
+  expect(screen.getByLabelText(/^02:00, Wind 20 kt/)).toBeOnTheScreen();
+  expect(screen.getByText('Times are local to the spot.')).toBeOnTheScreen();
+});
+
+test('an unknown id is not found', async () => {
+  await renderApp({ url });
+  expect(screen.getByText('Nothing here')).toBeOnTheScreen();
+});
+
+test('"Fetch now" fills missing conditions', async () => {
+  await renderApp({ url, sessions: [buildSession({ snapshot: [] })] });
+  await pressControl('button', 'Fetch now');
+  expect(await screen.findByLabelText('Average wind, 20 kt')).toBeOnTheScreen();
+});
+
+test('a failed fetch is reported', async () => {
+  const forecast = {
+    ...createConstantForecastProvider(),
+    fetchPastWeather: () => Promise.reject(new Error('Request failed')),
+  };
+  await renderApp({ url, sessions: [buildSession({ snapshot: [] })], services: { forecast } });
+  await pressControl('button', 'Fetch now');
+  expect(await screen.findByText(/did not send them/)).toBeOnTheScreen();
+});
+
+test('a session older than the past forecasts offers no fetch', async () => {
+  const sessions = [buildSession({ start: '2026-01-05T12:00:00.000Z', snapshot: [] })];
+  await renderApp({ url, sessions });
+  expect(screen.getByText(/only kept for 92 days/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Fetch now' })).toBeNull();
+});
+
+test('"Compare with another" needs only the second session', async () => {
+  await renderApp({ url, sessions: [buildSession(), buildSessionWithWind(30)] });
+  await pressControl('button', 'Compare with another');
+  await pressControl('checkbox', /Wind 30/);
+  expect(screen.getByLabelText('Average wind: 20 kt against 30 kt')).toBeOnTheScreen();
+});
+
+test('a confirmed deletion returns to the log without the session', async () => {
+  await renderApp({ url: '/log', sessions: [buildSession()] });
+  await pressControl('button', /^Penthièvre/);
+  await pressControl('button', 'Delete session');
+  await pressControl('button', 'Delete');
+  expect(screen.getByText('Log your first session')).toBeOnTheScreen();
+});
