@@ -19,6 +19,10 @@ export function controlForecast(provider: ForecastProvider): ForecastProvider {
     fetchWeather: (...args) => callService('weather', () => selectProvider().fetchWeather(...args)),
     fetchMarine: (...args) => callService('marine', () => selectProvider().fetchMarine(...args)),
     fetchLand: (...args) => callService('land', () => selectProvider().fetchLand(...args)),
+    fetchPastWeather: (...args) =>
+      callService('weather', () => selectProvider().fetchPastWeather(...args)),
+    fetchPastMarine: (...args) =>
+      callService('marine', () => selectProvider().fetchPastMarine(...args)),
     prioritizePosition: (position) => provider.prioritizePosition(position),
   };
 }

@@ -22,6 +22,7 @@ import {
 } from '../dev-state';
 import { devStore } from '../dev-store';
 import { loadSampleData } from '../sample-data/load-sample-data';
+import { loadSampleSessions } from '../sample-data/load-sample-sessions';
 import { SAMPLE_SPOTS } from '../sample-data/sample-spots';
 import { ChoiceRow } from './choice-row';
 
@@ -53,7 +54,11 @@ export function DevPanel({ services, onClose }: { services: DevServices; onClose
 
   function loadAndClose(): void {
     // The reports come first, so that the new spots' first request finds them.
-    services.loadSampleReports().finally(loadSampleData).then(onClose, setLoadError);
+    services
+      .loadSampleReports()
+      .finally(loadSampleData)
+      .finally(loadSampleSessions)
+      .then(onClose, setLoadError);
   }
 
   return (

@@ -5,6 +5,7 @@ import type { Services } from '@/services/services';
 import { createFixedLocationProvider } from '../../test/fakes/fixed-location-provider';
 import { createManualNetworkMonitor } from '../../test/fakes/manual-network-monitor';
 import { createMemorySecretStorage } from '../../test/fakes/memory-secret-storage';
+import { BrowserDateTimeInput } from './browser-date-time-input';
 import { browserFileExchange } from './browser-file-exchange';
 import { CoastMapView } from './coast-map-view';
 
@@ -15,6 +16,7 @@ export const browserServices = {
   files: browserFileExchange,
   network: createManualNetworkMonitor(),
   location: createFixedLocationProvider(),
+  DateTimeInput: BrowserDateTimeInput,
   MapView: CoastMapView,
   setSystemAppearance: () => undefined,
 } satisfies Partial<Services>;

@@ -1,6 +1,7 @@
 import { FORECAST_DAY_COUNT, type ForecastModel } from '@/domain/forecast';
 import type { Position } from '@/domain/spot';
 import { getInlandPosition } from '@/domain/thermal';
+import { HOUR_MS, type TimeRange } from '@/domain/time';
 import type { ForecastProvider } from '@/services/forecast-provider';
 import { ServiceError } from '@/services/service-error';
 
@@ -24,9 +25,17 @@ const MODEL_IDS: Record<ForecastModel, string> = {
 };
 const LONG_RANGE_WAVE_MODEL_ID = 'ncep_gfswave025';
 
-const COMMON_PARAMS = {
-  timeformat: 'unixtime',
-  timezone: 'auto',
+const COMMON_PARAMS = { timeformat: 'unixtime', timezone: 'auto' };
+
+const WEATHER_PARAMS = {
+  hourly: WEATHER_VARIABLES.join(','),
+  daily: 'sunrise,sunset',
+  wind_speed_unit: 'kn',
+  cell_selection: 'sea',
+};
+const MARINE_PARAMS = { hourly: MARINE_VARIABLES.join(',') };
+
+const FORECAST_PERIOD_PARAMS = {
   past_days: 1,
   // The extra day completes the last one across a clock change and has its final rain and gust.
   forecast_days: FORECAST_DAY_COUNT + 1,
@@ -45,6 +54,18 @@ export interface ForecastProviderOptions {
 /** Coordinates leave the phone with 2 decimals (about 1 km), because providers log them. */
 function roundCoordinate(degrees: number): number {
   return Number(degrees.toFixed(2));
+}
+
+/**
+ * The dates are in the spot's zone, which can be unknown and is UTC−12 to UTC+14. The end has two
+ * more hours: one completes the last hour, and the next holds its gust and rain.
+ */
+function getPastPeriodParams({ startTime, endTime }: TimeRange) {
+  const formatUtcDate = (time: number) => new Date(time).toISOString().slice(0, 10);
+  return {
+    start_date: formatUtcDate(startTime - 12 * HOUR_MS),
+    end_date: formatUtcDate(endTime + (14 + 2) * HOUR_MS),
+  };
 }
 
 function getQueueGroup({ lat, lon }: Position): string {
@@ -69,7 +90,7 @@ export function createForecastProvider({
   async function fetchBody(
     endpoint: { baseURL: string; url: string },
     position: Position,
-    params: Record<string, string>,
+    params: Record<string, string | number>,
     signal?: AbortSignal,
     point = position,
   ): Promise<string | null> {
@@ -96,7 +117,7 @@ export function createForecastProvider({
 
   async function fetchMarineSeries(
     position: Position,
-    params: Record<string, string>,
+    params: Record<string, string | number>,
     signal?: AbortSignal,
   ) {
     const body = await fetchBody(marineEndpoint, position, params, signal);
@@ -105,13 +126,7 @@ export function createForecastProvider({
 
   return {
     async fetchWeather(position, model, signal) {
-      const params = {
-        models: MODEL_IDS[model],
-        hourly: WEATHER_VARIABLES.join(','),
-        daily: 'sunrise,sunset',
-        wind_speed_unit: 'kn',
-        cell_selection: 'sea',
-      };
+      const params = { ...FORECAST_PERIOD_PARAMS, ...WEATHER_PARAMS, models: MODEL_IDS[model] };
       const body = await fetchBody(forecastEndpoint, position, params, signal);
       const series = body === null ? null : parseWeatherResponse(body);
       // Mixed is global, so an empty answer is a server fault and must not replace cached data.
@@ -123,11 +138,12 @@ export function createForecastProvider({
 
     async fetchMarine(position, signal) {
       const longRangeParams = {
+        ...FORECAST_PERIOD_PARAMS,
         models: LONG_RANGE_WAVE_MODEL_ID,
         hourly: WAVE_VARIABLES.join(','),
       };
       const [defaultResult, longRangeResult] = await Promise.allSettled([
-        fetchMarineSeries(position, { hourly: MARINE_VARIABLES.join(',') }, signal),
+        fetchMarineSeries(position, { ...FORECAST_PERIOD_PARAMS, ...MARINE_PARAMS }, signal),
         fetchMarineSeries(position, longRangeParams, signal),
       ]);
       if (defaultResult.status === 'rejected') throw defaultResult.reason;
@@ -140,6 +156,7 @@ export function createForecastProvider({
 
     async fetchLand(position, orientationDeg, signal) {
       const params = {
+        ...FORECAST_PERIOD_PARAMS,
         models: MODEL_IDS.mixed,
         hourly: LAND_VARIABLES.join(','),
         cell_selection: 'land',
@@ -150,6 +167,17 @@ export function createForecastProvider({
       if (series) return series;
       throw new ServiceError('invalidResponse', `Model ${MODEL_IDS.mixed} returned no temperature`);
     },
+
+    async fetchPastWeather(position, range) {
+      const params = { ...getPastPeriodParams(range), ...WEATHER_PARAMS, models: MODEL_IDS.mixed };
+      const body = await fetchBody(forecastEndpoint, position, params);
+      const series = body === null ? null : parseWeatherResponse(body);
+      if (series) return series;
+      throw new ServiceError('invalidResponse', `Model ${MODEL_IDS.mixed} returned no past wind`);
+    },
+
+    fetchPastMarine: (position, range) =>
+      fetchMarineSeries(position, { ...getPastPeriodParams(range), ...MARINE_PARAMS }),
 
     prioritizePosition: (position) => queue.prioritizeGroup(getQueueGroup(position)),
   };

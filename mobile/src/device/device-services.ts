@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { Services } from '@/services/services';
 
+import { NativeDateTimeInput } from './date-time-input';
 import { fileExchange } from './file-exchange';
 import { GoogleMapView } from './google-map-view';
 import { locationProvider } from './location-provider';
@@ -16,6 +17,7 @@ export const deviceServices = {
   files: fileExchange,
   network: networkMonitor,
   location: locationProvider,
+  DateTimeInput: NativeDateTimeInput,
   MapView: GoogleMapView,
   setSystemAppearance,
 } satisfies Partial<Services>;

@@ -3,6 +3,7 @@ import { createContext, use, type ComponentType } from 'react';
 import type { Settings } from '@/domain/settings';
 
 import type { BeaconProvider } from './beacon-provider';
+import type { DateTimeInputProps } from './date-time-input';
 import type { FileExchange } from './file-exchange';
 import type { ForecastProvider } from './forecast-provider';
 import type { KeyValueStorage } from './key-value-storage';
@@ -22,6 +23,7 @@ export interface Services {
   files: FileExchange;
   network: NetworkMonitor;
   location: LocationProvider;
+  DateTimeInput: ComponentType<DateTimeInputProps>;
   MapView: ComponentType<MapViewProps>;
   /** Makes the keyboard, pickers and other system controls follow the rider's setting. */
   setSystemAppearance: (appearance: Settings['appearance']) => void;

@@ -178,3 +178,24 @@ describe('fetchLand', () => {
     });
   });
 });
+
+describe('past hours', () => {
+  const range = {
+    startTime: Date.parse('2026-05-10T11:00:00Z'),
+    endTime: Date.parse('2026-05-10T13:00:00Z'),
+  };
+
+  it.each([
+    ['fetchPastWeather', '/v1/forecast', createWeatherBody()],
+    ['fetchPastMarine', '/v1/marine', createMarineBody()],
+  ] as const)('%s requests the dates of the range in every zone', async (method, path, body) => {
+    const { server, provider } = await startProvider(respondWith(body));
+    expect(await provider[method](POSITION, range)).not.toBeNull();
+    expect(server.requestUrls.map((url) => url.pathname)).toEqual([path]);
+    const params = Object.fromEntries(server.requestUrls[0]?.searchParams ?? []);
+    expect(params).toMatchObject({ start_date: '2026-05-09', end_date: '2026-05-11' });
+    // The server refuses dates together with a day count.
+    expect(params).not.toHaveProperty('past_days');
+    expect(params).not.toHaveProperty('forecast_days');
+  });
+});

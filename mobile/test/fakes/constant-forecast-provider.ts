@@ -72,6 +72,14 @@ export function createConstantForecastProvider(
       const startTime = getSeriesStartTime(timeZone);
       return buildLandSeries(startTime, listHours(startTime, 'mixed'));
     },
+    async fetchPastWeather(_position, range) {
+      const startTime = getSeriesStartTime(timeZone, range.startTime);
+      return buildWeatherSeries(timeZone, startTime, listHours(startTime, 'mixed'));
+    },
+    async fetchPastMarine(_position, range) {
+      const startTime = getSeriesStartTime(timeZone, range.startTime);
+      return buildMarineSeries(startTime, listHours(startTime, 'mixed'));
+    },
     prioritizePosition: () => () => undefined,
   };
 }

@@ -1,4 +1,6 @@
 import type { ForecastModel } from '@/domain/forecast';
+import type { MarineSeries } from '@/domain/forecast-series';
+import type { Position } from '@/domain/spot';
 import { HOUR_MS } from '@/domain/time';
 import type { ForecastProvider } from '@/services/forecast-provider';
 
@@ -21,6 +23,13 @@ const HORIZON_HOURS: Record<ForecastModel, number> = {
   gfs: Infinity,
 };
 
+function buildSeaAround(position: Position, time: number): MarineSeries | null {
+  if (isInland(position)) return null;
+  const startTime = getSeriesStartTime(getTimeZone(position), time);
+  const hours = listHourTimes(startTime).map((hourTime) => getFakeSea(position, hourTime));
+  return buildMarineSeries(startTime, hours);
+}
+
 /** A provider of plausible weather. A position, model and hour always give the same values. */
 export function createFakeForecastProvider(): ForecastProvider {
   return {
@@ -35,17 +44,19 @@ export function createFakeForecastProvider(): ForecastProvider {
       const sunTimes = listDayTimes(startTime).flatMap((day) => getSunTimes(position, day) ?? []);
       return buildWeatherSeries(timeZone, startTime, hours, sunTimes);
     },
-    async fetchMarine(position) {
-      if (isInland(position)) return null;
-      const startTime = getSeriesStartTime(getTimeZone(position));
-      const hours = listHourTimes(startTime).map((time) => getFakeSea(position, time));
-      return buildMarineSeries(startTime, hours);
-    },
+    fetchMarine: async (position) => buildSeaAround(position, Date.now()),
     async fetchLand(position) {
       const startTime = getSeriesStartTime(getTimeZone(position));
       const hours = listHourTimes(startTime).map((time) => getFakeLand(position, time));
       return buildLandSeries(startTime, hours);
     },
+    async fetchPastWeather(position, range) {
+      const timeZone = getTimeZone(position);
+      const startTime = getSeriesStartTime(timeZone, range.startTime);
+      const hours = listHourTimes(startTime).map((time) => getFakeWeather(position, 'mixed', time));
+      return buildWeatherSeries(timeZone, startTime, hours);
+    },
+    fetchPastMarine: async (position, range) => buildSeaAround(position, range.startTime),
     prioritizePosition: () => () => undefined,
   };
 }

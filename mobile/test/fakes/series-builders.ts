@@ -20,9 +20,9 @@ export type MarineConditions = Pick<
 /** Yesterday, the forecast days and one more, like the real adapter's requests. */
 const SERIES_DAY_COUNT = FORECAST_DAY_COUNT + 2;
 
-/** Returns the start of yesterday in `timeZone`. */
-export function getSeriesStartTime(timeZone: string): number {
-  return startOfDay(new TZDate(Date.now(), timeZone)).getTime() - DAY_MS;
+/** Returns the start of the day before `time` in `timeZone`. */
+export function getSeriesStartTime(timeZone: string, time = Date.now()): number {
+  return startOfDay(new TZDate(time, timeZone)).getTime() - DAY_MS;
 }
 
 export function listHourTimes(startTime: number): number[] {

@@ -4,12 +4,18 @@ import { act, renderRouter, waitFor } from 'expo-router/testing-library';
 import type { ReactNode } from 'react';
 
 import type { Activity } from '@/domain/activity';
+import type { Business } from '@/domain/business';
+import type { Checklist } from '@/domain/checklist';
+import type { Session } from '@/domain/session';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 import type { Spot } from '@/domain/spot';
 import { ServicesContext, type Services } from '@/services/services';
 import { activityCollection } from '@/stores/activities';
+import { businessCollection } from '@/stores/businesses';
+import { checklistCollection } from '@/stores/checklists';
 import { loadCollections } from '@/stores/collections';
 import { usePendingConfirmation } from '@/stores/confirmation';
+import { encodeSession } from '@/stores/session-format';
 import { settingsCollection } from '@/stores/settings';
 import { spotCollection } from '@/stores/spots';
 
@@ -21,6 +27,7 @@ import { createMemoryFileExchange } from '../fakes/memory-file-exchange';
 import { createMemorySecretStorage } from '../fakes/memory-secret-storage';
 import { createMemoryStorage } from '../fakes/memory-storage';
 import { TEST_NOW } from './builders';
+import { FakeDateTimeInput } from './fake-date-time-input';
 import { FakeMapView } from './fake-map-view';
 
 const ROUTES_DIRECTORY = path.resolve(__dirname, '../../src/app');
@@ -28,8 +35,11 @@ const ROUTES_DIRECTORY = path.resolve(__dirname, '../../src/app');
 export interface RenderAppOptions {
   url?: string;
   spots?: Spot[];
+  sessions?: Session[];
   /** Defaults to the eight starting activities. */
   activities?: Activity[];
+  checklists?: Checklist[];
+  businesses?: Business[];
   /** The disclaimer is accepted unless this overrides it. */
   settings?: Partial<Settings>;
   services?: Partial<Services>;
@@ -47,6 +57,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     files: createMemoryFileExchange(),
     network: createManualNetworkMonitor(),
     location: createFixedLocationProvider(),
+    DateTimeInput: FakeDateTimeInput,
     MapView: FakeMapView,
     setSystemAppearance: jest.fn(),
     ...overrides,
@@ -56,14 +67,16 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
 /** Writes only the given collections, so that a storage from an earlier render keeps the others. */
 async function seedStorage(
   { storage }: Services,
-  { spots, activities, settings }: RenderAppOptions,
+  { spots, activities, checklists, businesses, settings }: RenderAppOptions,
 ): Promise<void> {
   const keys = await storage.getAllKeys();
   const hasSettings = keys.includes('data:settings');
-  if (!spots && !activities && !settings && hasSettings) return;
+  if (!spots && !activities && !checklists && !businesses && !settings && hasSettings) return;
   await loadCollections(storage);
   if (spots) await spotCollection.update(() => spots);
   if (activities) await activityCollection.update(() => activities);
+  if (checklists) await checklistCollection.update(() => checklists);
+  if (businesses) await businessCollection.update(() => businesses);
   await settingsCollection.update((stored) => ({
     ...(hasSettings
       ? stored
@@ -80,6 +93,7 @@ export async function renderApp(options: RenderAppOptions = {}) {
   const { url = '/', now = TEST_NOW } = options;
   const services = createTestServices(options.services);
   await seedStorage(services, options);
+  if (options.sessions) await services.storage.multiSet(options.sessions.map(encodeSession));
   usePendingConfirmation.setState(null, true);
 
   function ServicesProvider({ children }: { children: ReactNode }) {

@@ -4,6 +4,7 @@ import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
 import { BeaconsCard } from '@/components/beacons/beacons-card';
 import { RiderReportsCard } from '@/components/community/rider-reports-card';
+import { LogSessionButton } from '@/components/session-form/log-session-button';
 import { screenStyles } from '@/components/ui/screen';
 import { VerdictSheet } from '@/components/verdict/verdict-sheet';
 import { SPACING } from '@/constants/theme';
@@ -98,6 +99,7 @@ export function ForecastPage({ spot }: { spot: Spot }) {
           )}
           <BeaconsCard position={spot} forecast={forecast} />
           <RiderReportsCard spotId={spot.id} />
+          <LogSessionButton spotId={spot.id} activityId={activity?.id} />
           {view && <DataCredits />}
         </View>
       </ScrollView>

@@ -15,6 +15,12 @@ export function RootStack() {
         <Stack.Screen name="spot/[id]" options={FORM_OPTIONS} />
         <Stack.Screen name="activity/new" options={FORM_OPTIONS} />
         <Stack.Screen name="activity/[id]" options={FORM_OPTIONS} />
+        <Stack.Screen name="session/new" options={FORM_OPTIONS} />
+        <Stack.Screen name="session/edit/[id]" options={FORM_OPTIONS} />
+        <Stack.Screen name="checklist/new" options={FORM_OPTIONS} />
+        <Stack.Screen name="checklist/[id]" options={FORM_OPTIONS} />
+        <Stack.Screen name="business/new" options={FORM_OPTIONS} />
+        <Stack.Screen name="business/[id]" options={FORM_OPTIONS} />
         <Stack.Screen name="report" options={FORM_OPTIONS} />
         <Stack.Screen name="tutorial" options={FORM_OPTIONS} />
       </Stack.Protected>

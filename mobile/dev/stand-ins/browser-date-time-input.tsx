@@ -1,0 +1,42 @@
+import { TZDate } from '@date-fns/tz';
+import { View } from 'react-native';
+
+import { DateTimeChip, useDateTimeText } from '@/components/ui/date-time-chip';
+import { useFormatter } from '@/hooks/use-formatter';
+import type { DateTimeInputProps } from '@/services/date-time-input';
+
+/** The browser's own date or time input, invisible over a chip in the app's format. */
+export function BrowserDateTimeInput(props: DateTimeInputProps) {
+  const { label, mode, value, timeZone, onChange } = props;
+  const chipText = useDateTimeText(props);
+  const { formatDate } = useFormatter();
+
+  function applyText(text: string): void {
+    if (text === '') return;
+    const [first = 0, second = 0, third = 0] = text.split(/[-:]/).map(Number);
+    const date = timeZone ? new TZDate(value, timeZone) : new Date(value);
+    if (mode === 'date') date.setFullYear(first, second - 1, third);
+    else date.setHours(first, second);
+    onChange(date.getTime());
+  }
+
+  return (
+    <View>
+      <DateTimeChip text={chipText} />
+      <input
+        type={mode}
+        aria-label={label}
+        value={formatDate(value, mode === 'date' ? 'yyyy-MM-dd' : 'HH:mm', timeZone)}
+        onClick={(event) => event.currentTarget.showPicker()}
+        onChange={(event) => applyText(event.target.value)}
+        style={{
+          position: 'absolute',
+          inset: 0,
+          boxSizing: 'border-box',
+          width: '100%',
+          opacity: 0,
+        }}
+      />
+    </View>
+  );
+}

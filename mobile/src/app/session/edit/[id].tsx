@@ -1,0 +1,1 @@
+export { EditSessionScreen as default } from '@/components/session-form/edit-session-screen';

@@ -1,0 +1,53 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui/empty-state';
+import { BackButton, Screen } from '@/components/ui/screen';
+import { createSessionValues } from '@/domain/session-form';
+import { useNow } from '@/hooks/use-now';
+import { useActivities } from '@/stores/activities';
+import { useSessions } from '@/stores/sessions';
+import { useSpots } from '@/stores/spots';
+
+import { LoadingSessionScreen } from './loading-session-screen';
+import { SessionForm } from './session-form';
+
+/** Returns the record of the first of `preferredIds` that exists, or else the first record. */
+function findPreferred<Item extends { id: string }>(
+  items: Item[],
+  preferredIds: (string | undefined)[],
+): Item | undefined {
+  return preferredIds.flatMap((id) => items.filter((item) => item.id === id))[0] ?? items[0];
+}
+
+/** Without parameters, the spot is that of the last session, and the activity the last one there. */
+export function NewSessionScreen() {
+  const { t } = useTranslation();
+  const params = useLocalSearchParams<{ spotId?: string; activityId?: string }>();
+  const { sessions, isLoading } = useSessions();
+  const now = useNow();
+  const spot = findPreferred(useSpots(), [params.spotId, sessions[0]?.spotId]);
+  const activity = findPreferred(useActivities(), [
+    params.activityId,
+    sessions.find(({ spotId }) => spotId === spot?.id)?.activityId,
+    ...(spot?.activityIds ?? []),
+  ]);
+
+  if (isLoading) return <LoadingSessionScreen title={t('sessionForm.newTitle')} />;
+  if (spot && activity) return <SessionForm values={createSessionValues(spot, activity, now)} />;
+
+  const missing = spot ? 'noActivities' : 'noSpots';
+  return (
+    <Screen title={t('sessionForm.newTitle')} headerLeft={<BackButton />}>
+      <EmptyState
+        icon="book"
+        title={t(`sessionForm.${missing}.title`)}
+        message={t(`sessionForm.${missing}.message`)}
+        action={{
+          label: t(spot ? 'spotForm.activities.add' : 'spots.add'),
+          onPress: () => router.replace(spot ? '/activity/new' : '/spot/new'),
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,111 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { randomUUID } from 'expo-crypto';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { FormProvider, useForm, useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { FormScreen } from '@/components/ui/form-screen';
+import { FieldError } from '@/components/ui/text-field';
+import type { Session } from '@/domain/session';
+import { sessionFormSchema, toSession, type SessionFormValues } from '@/domain/session-form';
+import { getSnapshotKey } from '@/domain/session-snapshot';
+import { useConfirmSessionDeletion } from '@/hooks/use-confirm-session-deletion';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useTakeSnapshot } from '@/hooks/use-session-snapshot';
+import { useSpotForecasts } from '@/hooks/use-spot-forecasts';
+import { deleteSession, saveSession, sessionStore } from '@/stores/sessions';
+import { useSetting } from '@/stores/settings';
+
+import { ActivityField } from './activity-field';
+import { NotesField } from './notes-field';
+import { RatingField } from './rating-field';
+import { SpotField } from './spot-field';
+import { TimeFields } from './time-fields';
+
+const FIELD_LABELS = [
+  ['startTime', 'sessionForm.startTime.label'],
+  ['endTime', 'sessionForm.endTime.label'],
+  ['rating', 'sessionForm.rating'],
+  ['gearNotes', 'sessionForm.gearNotes'],
+  ['notes', 'sessionForm.notes'],
+] as const;
+
+interface SessionFormProps {
+  /** Read once, when the form opens. */
+  values: SessionFormValues;
+  /** Absent for a new session. */
+  session?: Session;
+}
+
+export function SessionForm({ values, session }: SessionFormProps) {
+  const { t } = useTranslation();
+  const [initialValues] = useState(values);
+  const [sessionId] = useState(() => session?.id ?? randomUUID());
+  const form = useForm({ resolver: zodResolver(sessionFormSchema), defaultValues: initialValues });
+  const { control, handleSubmit } = form;
+  const { isDirty, errors } = useFormState({ control });
+  const leaveForm = useDiscardGuard(isDirty);
+  const startSnapshot = useTakeSnapshot();
+  const confirmDeletion = useConfirmSessionDeletion();
+
+  const spot = useWatch({ control, name: 'spot' });
+  const [result] = useSpotForecasts(spot.timeZone ? [] : [spot], useSetting('defaultModel'));
+  const timeZone = spot.timeZone ?? result?.forecast?.timeZone;
+
+  const submitSession = handleSubmit((submitted) => {
+    // A snapshot can have arrived since the form opened.
+    const previous = sessionStore.getSession(sessionId);
+    const spotWithZone = { ...submitted.spot, timeZone: timeZone ?? null };
+    const saved = toSession(sessionId, { ...submitted, spot: spotWithZone }, previous);
+    void saveSession(saved);
+    if (!previous || getSnapshotKey(previous) !== getSnapshotKey(saved)) startSnapshot(saved);
+    leaveForm(
+      session ? undefined : () => router.dismissTo(`/log/${sessionId}`, { withAnchor: true }),
+    );
+  });
+
+  async function requestDeletion(stored: Session): Promise<void> {
+    if (!(await confirmDeletion(stored))) return;
+    leaveForm(() => router.dismissTo('/log'));
+    await deleteSession(stored.id);
+  }
+
+  // The fields themselves can be scrolled out of view.
+  const invalidLabels = FIELD_LABELS.filter(([name]) => errors[name]).map(([, key]) => t(key));
+  const footer = (
+    <>
+      {invalidLabels.length > 0 && (
+        <FieldError
+          message={t('sessionForm.errors.incomplete', { fields: invalidLabels.join(', ') })}
+        />
+      )}
+      <Button label={t('sessionForm.save')} onPress={() => submitSession()} />
+    </>
+  );
+
+  return (
+    <FormProvider {...form}>
+      <FormScreen
+        title={t(session ? 'sessionForm.editTitle' : 'sessionForm.newTitle')}
+        footer={footer}
+      >
+        <SpotField initialValues={initialValues} />
+        <TimeFields timeZone={timeZone} />
+        <ActivityField initialChoice={initialValues} />
+        <RatingField />
+        <NotesField name="gearNotes" />
+        <NotesField name="notes" />
+        {session && (
+          <Button
+            variant="destructive"
+            icon="trash-outline"
+            label={t('log.detail.delete')}
+            onPress={() => requestDeletion(session)}
+          />
+        )}
+      </FormScreen>
+    </FormProvider>
+  );
+}

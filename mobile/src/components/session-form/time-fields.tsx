@@ -1,0 +1,96 @@
+import { useFormContext, useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { ListCard } from '@/components/ui/list';
+import { FieldError } from '@/components/ui/text-field';
+import { MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
+import { MAX_SESSION_HOURS } from '@/domain/session';
+import type { SessionFormValues, TimeProblem } from '@/domain/session-form';
+import { useFormatter } from '@/hooks/use-formatter';
+import { isForeignTimeZone } from '@/lib/time-zone';
+import { useServices } from '@/services/services';
+
+import { FormField } from './form-field';
+
+const FIELD_NAMES = ['startTime', 'endTime'] as const;
+const INPUT_MODES = ['date', 'time'] as const;
+
+/** Without `timeZone`, the times are in the phone's zone. */
+export function TimeFields({ timeZone }: { timeZone: string | undefined }) {
+  const { t } = useTranslation();
+  const { DateTimeInput } = useServices();
+  const { formatDate } = useFormatter();
+  const { control, setValue, trigger } = useFormContext<SessionFormValues>();
+  const { errors } = useFormState({ control });
+  const [startTime, endTime] = useWatch({ control, name: FIELD_NAMES });
+  const times = { startTime, endTime };
+
+  /** Moving the start keeps a valid duration, as in a calendar. */
+  function changeTime(name: keyof typeof times, time: number): void {
+    if (name === 'startTime' && !errors.endTime) {
+      setValue('endTime', time + endTime - startTime, { shouldDirty: true });
+    }
+    setValue(name, time, { shouldDirty: true });
+    void trigger(FIELD_NAMES);
+  }
+
+  return (
+    <FormField label={t('sessionForm.when')}>
+      <ListCard>
+        {FIELD_NAMES.map((name) => {
+          const problem = errors[name]?.message as TimeProblem | undefined;
+          return (
+            <View key={name} style={styles.field}>
+              <View style={styles.row}>
+                <AppText variant="rowTitle" color={problem ? 'onNo' : 'text'}>
+                  {t(`sessionForm.${name}.label`)}
+                </AppText>
+                <View style={styles.inputs}>
+                  {INPUT_MODES.map((mode) => (
+                    <DateTimeInput
+                      key={mode}
+                      label={t(`sessionForm.${name}.${mode}`)}
+                      mode={mode}
+                      value={times[name]}
+                      timeZone={timeZone}
+                      onChange={(time) => changeTime(name, time)}
+                    />
+                  ))}
+                </View>
+              </View>
+              <FieldError
+                message={
+                  problem && t(`sessionForm.errors.${problem}`, { limit: MAX_SESSION_HOURS })
+                }
+              />
+            </View>
+          );
+        })}
+      </ListCard>
+      {timeZone && isForeignTimeZone(timeZone, startTime) && (
+        <AppText variant="caption" color="textSecondary">
+          {t('sessionForm.timeZone', { zone: formatDate(startTime, 'O', timeZone) })}
+        </AppText>
+      )}
+    </FormField>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { paddingVertical: SPACING.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  inputs: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    minHeight: MIN_TARGET_SIZE,
+  },
+});

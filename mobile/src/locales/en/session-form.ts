@@ -1,0 +1,33 @@
+export const sessionForm = {
+  newTitle: 'Log a session',
+  editTitle: 'Edit session',
+  shortcut: 'Log a session here',
+  spot: 'Spot',
+  when: 'When',
+  startTime: { label: 'Start', date: 'Start date', time: 'Start time' },
+  endTime: { label: 'End', date: 'End date', time: 'End time' },
+  timeZone: "Times are the spot's ({{zone}}).",
+  activity: 'Activity',
+  rating: 'Rating',
+  gearNotes: 'Gear',
+  gearNotesPlaceholder: '9 m kite, 4/3 wetsuit',
+  notes: 'Notes',
+  notesPlaceholder: 'How did it go?',
+  save: 'Save session',
+  errors: {
+    startInFuture: 'The start is in the future. Log a session once it has begun.',
+    endNotAfterStart: 'The end must be after the start.',
+    tooLong: 'A session lasts {{limit}} hours at most. Check the end date.',
+    rating: 'Give this session 1 to 5 stars.',
+    textTooLong: 'Shorten this to {{limit}} characters or fewer.',
+    incomplete: 'Still to check: {{fields}}',
+  },
+  noSpots: {
+    title: 'Add a spot first',
+    message: 'A session is logged at one of your spots, with the conditions there.',
+  },
+  noActivities: {
+    title: 'Add an activity first',
+    message: 'A session is logged for one of your activities.',
+  },
+};

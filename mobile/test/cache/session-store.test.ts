@@ -1,0 +1,140 @@
+import { MAX_GEAR_NOTES_LENGTH, MAX_NOTES_LENGTH, type Session } from '@/domain/session';
+import { LockedStoreError } from '@/stores/data-store';
+import { MAX_CACHE_BYTES } from '@/stores/persistent-cache';
+import { SessionStore } from '@/stores/session-store';
+import { useStorageProblems } from '@/stores/storage-problems';
+
+import { createMemoryStorage } from '../fakes/memory-storage';
+import { addFakeSnapshot, buildRealisticSessions } from '../helpers/realistic-sessions';
+import { buildSession } from '../helpers/session-builders';
+
+const ANDROID_DEFAULT_TOTAL_BYTES = 6 * 1024 * 1024;
+
+const OLDER = buildSession({ id: 'older', start: '2026-06-01T12:00:00.000Z' });
+const NEWER = buildSession({ id: 'newer', start: '2026-06-10T12:00:00.000Z' });
+
+const VERSION_1_RECORD =
+  '{"version":1,"data":{"snapshot":[[1781524800000,"mixed",20,25,270,1,8,260,0,15,18,20,0,true,false]],"id":"session-1","spotId":"spot-1","spot":{"name":"Penthièvre","lat":47.5561,"lon":-3.1372,"orientationDeg":270,"isFlatWater":false,"timeZone":"Europe/Paris"},"activityId":"kitesurf","activity":{"name":null,"sport":"kitesurf"},"start":"2026-06-15T12:00:00.000Z","end":"2026-06-15T13:00:00.000Z","rating":4,"gearNotes":"","notes":""}}';
+
+async function openStore(sessions: Session[] = [], storage = createMemoryStorage()) {
+  const store = new SessionStore();
+  await storage.multiSet(store.toStorageEntries(sessions));
+  await store.load(storage);
+  return { store, storage };
+}
+
+async function readAfterRestart(store: SessionStore): Promise<Session[]> {
+  await store.reload();
+  return store.readAll();
+}
+
+function getProblem() {
+  return useStorageProblems.getState().sessions;
+}
+
+describe('reading', () => {
+  it('reads nothing until the sessions are needed', async () => {
+    const storage = createMemoryStorage();
+    const getAllKeys = jest.spyOn(storage, 'getAllKeys');
+    await openStore([OLDER], storage);
+    expect(getAllKeys).not.toHaveBeenCalled();
+  });
+
+  it('lists the stored sessions newest first', async () => {
+    const { store } = await openStore([OLDER, NEWER]);
+    expect(await store.readAll()).toEqual([NEWER, OLDER]);
+  });
+
+  it('opens a version 1 record', async () => {
+    const { store, storage } = await openStore();
+    await storage.setItem('data:sessions:session-1', VERSION_1_RECORD);
+    expect(await store.readAll()).toEqual([buildSession({ end: '2026-06-15T13:00:00.000Z' })]);
+  });
+
+  it('sets one unreadable record aside and keeps the others', async () => {
+    const { store, storage } = await openStore([OLDER]);
+    await storage.setItem('data:sessions:broken', '{"version":1,"da');
+    expect(await store.readAll()).toEqual([OLDER]);
+    expect(getProblem()).toBe('recordSetAside');
+    const [, copyKey = ''] = await storage.getAllKeys();
+    expect(copyKey).toMatch(/^unreadable:sessions:broken:/);
+    expect(await storage.getItem(copyKey)).toBe('{"version":1,"da');
+  });
+
+  it('locks the log and keeps a record from a newer release', async () => {
+    const { store, storage } = await openStore([OLDER]);
+    await storage.setItem('data:sessions:future', '{"version":2,"data":{}}');
+    await expect(store.readAll()).rejects.toThrow(LockedStoreError);
+    expect(getProblem()).toBe('locked');
+    expect(await storage.getAllKeys()).toContain('data:sessions:future');
+  });
+
+  it('discards a read that a reload interrupts', async () => {
+    const { store } = await openStore([OLDER]);
+    const reading = store.readAll();
+    await store.load(createMemoryStorage());
+    expect(await reading).toEqual([]);
+  });
+});
+
+describe('writing', () => {
+  it('keeps the stored sessions when one is saved before they are read', async () => {
+    const { store } = await openStore([OLDER]);
+    await store.setSession(NEWER.id, NEWER);
+    expect(await store.readAll()).toEqual([NEWER, OLDER]);
+  });
+
+  it('writes only the saved session', async () => {
+    const { store, storage } = await openStore([OLDER, NEWER]);
+    const multiSet = jest.spyOn(storage, 'multiSet');
+    await store.setSession(OLDER.id, { ...OLDER, rating: 1 });
+    expect(multiSet.mock.calls).toEqual([[[['data:sessions:older', expect.any(String)]]]]);
+  });
+
+  it('moves a session whose start changes', async () => {
+    const { store } = await openStore([OLDER, NEWER]);
+    const moved = buildSession({ id: OLDER.id, start: '2026-06-12T12:00:00.000Z' });
+    await store.setSession(moved.id, moved);
+    expect(await store.readAll()).toEqual([moved, NEWER]);
+  });
+
+  it('deletes one of two sessions with the same start', async () => {
+    const twin = { ...OLDER, id: 'twin' };
+    const { store } = await openStore([OLDER, twin]);
+    await store.setSession(twin.id, null);
+    expect(await store.readAll()).toEqual([OLDER]);
+    expect(await readAfterRestart(store)).toEqual([OLDER]);
+  });
+
+  it('reports a failed write, and stores the session on retry', async () => {
+    const { store, storage } = await openStore([OLDER]);
+    jest.spyOn(storage, 'multiSet').mockRejectedValueOnce(new Error('Storage is full'));
+    await store.setSession(NEWER.id, NEWER);
+    expect(getProblem()).toBe('writeFailed');
+    await store.save();
+    expect(getProblem()).toBeUndefined();
+    expect(await readAfterRestart(store)).toEqual([NEWER, OLDER]);
+  });
+});
+
+describe('size', () => {
+  it("fits 2,000 sessions beside a full cache in Android's default limit", async () => {
+    const { storage } = await openStore(await buildRealisticSessions(2000));
+    expect(storage.getUsedBytes()).toBeLessThan(ANDROID_DEFAULT_TOTAL_BYTES - MAX_CACHE_BYTES);
+  });
+
+  it('stores the longest session, with the longest notes, in under 12 KB', async () => {
+    // JSON writes a control character as six bytes, the most that a code point can take.
+    const session = await addFakeSnapshot(
+      buildSession({
+        start: '2026-06-14T12:30:00.000Z',
+        end: '2026-06-15T12:30:00.000Z',
+        gearNotes: '\u0001'.repeat(MAX_GEAR_NOTES_LENGTH),
+        notes: '\u0001'.repeat(MAX_NOTES_LENGTH),
+      }),
+    );
+    const { storage } = await openStore([session]);
+    expect(session.snapshot).toHaveLength(25);
+    expect(storage.getUsedBytes()).toBeLessThan(12_000);
+  });
+});

@@ -1,0 +1,79 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import type { TFunction } from 'i18next';
+import { Platform } from 'react-native';
+
+import { NativeDateTimeInput } from '@/device/date-time-input';
+import { FormatterContext } from '@/hooks/use-formatter';
+import { createFormatter } from '@/lib/formatter';
+
+const VALUE = Date.parse('2026-06-15T12:00:00Z');
+const PICKED_VALUE = Date.parse('2026-06-15T13:30:00Z');
+const TIME_ZONE = 'America/Martinique';
+
+const mockOpenDialog = jest.fn();
+
+// The library's JavaScript runs; only Android's native modules are replaced.
+jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => {
+  const registry = jest.requireActual('react-native/Libraries/TurboModule/TurboModuleRegistry');
+  const dialog = { open: (options: unknown) => mockOpenDialog(options) };
+  return {
+    ...registry,
+    getEnforcing: (name: string) =>
+      /^RNC.*Picker$/.test(name) ? dialog : registry.getEnforcing(name),
+  };
+});
+
+function renderInput(mode: 'date' | 'time') {
+  const onChange = jest.fn();
+  const formatter = createFormatter(String as unknown as TFunction, 'en', 'kt');
+  render(
+    <FormatterContext value={formatter}>
+      <NativeDateTimeInput
+        label="Start"
+        value={VALUE}
+        timeZone={TIME_ZONE}
+        {...{ mode, onChange }}
+      />
+    </FormatterContext>,
+  );
+  return onChange;
+}
+
+if (Platform.OS === 'ios') {
+  it.each(['date', 'time'] as const)('edits the %s in a compact picker', (mode) => {
+    const onChange = renderInput(mode);
+    const picker = screen.getByLabelText('Start');
+    expect(picker.props).toMatchObject({
+      mode,
+      date: VALUE,
+      timeZoneName: TIME_ZONE,
+      displayIOS: 'compact',
+    });
+    fireEvent(picker, 'change', { nativeEvent: { timestamp: PICKED_VALUE } });
+    expect(onChange.mock.calls).toEqual([[PICKED_VALUE]]);
+  });
+} else {
+  const pressInput = () => act(async () => fireEvent.press(screen.getByLabelText('Start')));
+
+  it.each(['date', 'time'] as const)('edits the %s in a dialog', async (mode) => {
+    mockOpenDialog.mockResolvedValue({ action: `${mode}SetAction`, timestamp: PICKED_VALUE });
+    const onChange = renderInput(mode);
+    await pressInput();
+    expect(mockOpenDialog).toHaveBeenLastCalledWith(
+      expect.objectContaining({ value: VALUE, timeZoneName: TIME_ZONE }),
+    );
+    expect(onChange.mock.calls).toEqual([[PICKED_VALUE]]);
+  });
+
+  it('keeps the value when the dialog is dismissed', async () => {
+    mockOpenDialog.mockResolvedValue({ action: 'dismissedAction' });
+    const onChange = renderInput('time');
+    await pressInput();
+    expect(onChange).not.toHaveBeenCalled();
+  });
+
+  it('shows the time in the given zone', () => {
+    renderInput('time');
+    expect(screen.getByText('08:00')).toBeOnTheScreen();
+  });
+}

@@ -1,0 +1,116 @@
+import { act } from '@testing-library/react-native';
+
+import type { Session } from '@/domain/session';
+import { DAY_MS } from '@/domain/time';
+import { useSessionSnapshot } from '@/hooks/use-session-snapshot';
+import { useSpotForecast } from '@/hooks/use-spot-forecast';
+import { deleteSession, saveSession, sessionStore, useSession } from '@/stores/sessions';
+
+import { createConstantForecastProvider } from '../fakes/constant-forecast-provider';
+import { createMemoryStorage } from '../fakes/memory-storage';
+import { buildSession, buildSnapshot } from '../helpers/session-builders';
+import { advanceTime, createHarness, delayResponses, START_TIME } from './forecast-harness';
+
+const RESPONSE_DELAY_MS = 1000;
+
+function buildPastSession(ageDays: number): Session {
+  return buildSession({
+    start: new Date(START_TIME - ageDays * DAY_MS).toISOString(),
+    snapshot: [],
+  });
+}
+
+/** Saves `session`, with its spot's current forecast in the cache. */
+async function launchWithSession(session: Session) {
+  const harness = createHarness();
+  const { fetchPastWeather } = createConstantForecastProvider();
+  delayResponses(harness.fetchPastWeather, fetchPastWeather, RESPONSE_DELAY_MS);
+  await sessionStore.load(createMemoryStorage());
+  await saveSession(session);
+  const { result } = await harness.launch(function useSavedSessionSnapshot() {
+    useSpotForecast(session.spot, 'mixed');
+    return useSessionSnapshot(useSession(session.id).session ?? session);
+  });
+  await advanceTime();
+
+  async function fetchSnapshot(durationMs = RESPONSE_DELAY_MS): Promise<void> {
+    act(() => result.current.fetchSnapshot());
+    await advanceTime(durationMs);
+  }
+  const getStored = () => sessionStore.getSession(session.id);
+  return { forecast: harness, result, fetchSnapshot, getStored };
+}
+
+it('copies cached hours without a request', async () => {
+  const session = buildPastSession(1);
+  const { forecast, fetchSnapshot, getStored } = await launchWithSession(session);
+  await fetchSnapshot();
+  expect(getStored()?.snapshot).toEqual(buildSnapshot(session));
+  expect(forecast.fetchPastWeather).not.toHaveBeenCalled();
+  expect(forecast.fetchPastMarine).not.toHaveBeenCalled();
+});
+
+it('fetches the hours that the cache lacks', async () => {
+  const session = buildPastSession(91);
+  const { result, fetchSnapshot, getStored } = await launchWithSession(session);
+  await fetchSnapshot(0);
+  expect(result.current.status).toBe('fetching');
+  await advanceTime(RESPONSE_DELAY_MS);
+  expect(getStored()?.snapshot).toEqual(buildSnapshot(session));
+});
+
+it('reports a failed fetch, which can be repeated', async () => {
+  const { forecast, result, fetchSnapshot } = await launchWithSession(buildPastSession(10));
+  forecast.fetchPastWeather.mockRejectedValueOnce(new Error('Timeout'));
+  await fetchSnapshot();
+  expect(result.current.status).toBe('failed');
+  await fetchSnapshot();
+  expect(result.current.status).toBe('available');
+});
+
+it('keeps the wind when only the sea request fails', async () => {
+  const { forecast, fetchSnapshot, getStored } = await launchWithSession(buildPastSession(10));
+  forecast.fetchPastMarine.mockRejectedValueOnce(new Error('Timeout'));
+  await fetchSnapshot();
+  expect(getStored()?.snapshot[0]).toMatchObject({ windKt: 20, swellM: null });
+});
+
+it('attaches nothing from a response for other dates', async () => {
+  const { forecast, result, fetchSnapshot } = await launchWithSession(buildPastSession(10));
+  const range = { startTime: START_TIME, endTime: START_TIME };
+  forecast.fetchPastWeather.mockImplementation((position) =>
+    createConstantForecastProvider().fetchPastWeather(position, range),
+  );
+  await fetchSnapshot();
+  expect(result.current.status).toBe('failed');
+});
+
+it('sends no request for a session over 92 days old', async () => {
+  const { forecast, result, fetchSnapshot } = await launchWithSession(buildPastSession(93));
+  await fetchSnapshot();
+  expect(result.current.status).toBe('tooOld');
+  expect(forecast.fetchPastWeather).not.toHaveBeenCalled();
+});
+
+describe('during a fetch', () => {
+  const session = buildPastSession(10);
+  const moved = buildPastSession(11);
+  const annotated = { ...session, notes: 'Gusty' };
+
+  it.each([
+    ['a change of time', () => saveSession(moved), moved],
+    [
+      'a change of notes',
+      () => saveSession(annotated),
+      { ...annotated, snapshot: buildSnapshot(session) },
+    ],
+    ['a deletion', () => deleteSession(session.id), undefined],
+    ['a wipe of all data', () => sessionStore.load(createMemoryStorage()), undefined],
+  ])('%s is not undone by the response', async (_name, applyChange, expected) => {
+    const { fetchSnapshot, getStored } = await launchWithSession(session);
+    await fetchSnapshot(0);
+    await act(applyChange);
+    await advanceTime(RESPONSE_DELAY_MS);
+    expect(getStored()).toEqual(expected);
+  });
+});

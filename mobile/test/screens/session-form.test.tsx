@@ -1,0 +1,136 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { DAY_MS, HOUR_MS } from '@/domain/time';
+import { sessionStore } from '@/stores/sessions';
+
+import { createConstantForecastProvider } from '../fakes/constant-forecast-provider';
+import { createMemoryStorage } from '../fakes/memory-storage';
+import { buildSpot, TEST_NOW } from '../helpers/builders';
+import { pressControl } from '../helpers/press-control';
+import { advanceTime, renderApp, type RenderAppOptions } from '../helpers/render-app';
+import { buildSession, buildSnapshot } from '../helpers/session-builders';
+
+const SESSION = buildSession();
+
+async function openNewForm(options: RenderAppOptions = {}) {
+  const view = await renderApp({ url: '/session/new', spots: [buildSpot()], ...options });
+  await advanceTime(10);
+  return view;
+}
+
+/** The provider now gives 30 kt, where the stored snapshot has 20 kt. */
+async function openEditForm(options: RenderAppOptions = {}): Promise<void> {
+  const storage = createMemoryStorage();
+  await storage.multiSet(sessionStore.toStorageEntries([SESSION]));
+  const forecast = createConstantForecastProvider({ windKt: 30 });
+  await openNewForm({
+    url: `/session/edit/${SESSION.id}`,
+    services: { storage, forecast },
+    ...options,
+  });
+}
+
+async function pickTime(label: string, time: number): Promise<void> {
+  fireEvent(screen.getByLabelText(label), 'change', time);
+  await advanceTime(0);
+}
+
+async function submitForm(): Promise<void> {
+  await pressControl('radio', '4 stars out of 5');
+  await pressControl('button', 'Save session');
+  await advanceTime(10);
+}
+
+it('saves the last two hours with their conditions, from the Forecast shortcut', async () => {
+  await openNewForm({ url: '/forecast', spots: [buildSpot({ activityIds: ['surf'] })] });
+  await pressControl('button', 'Log a session here');
+  await advanceTime(10);
+  await submitForm();
+  expect(await sessionStore.readAll()).toEqual([
+    buildSession({
+      id: expect.any(String),
+      start: new Date(TEST_NOW - 2 * HOUR_MS).toISOString(),
+      activityId: 'surf',
+      activity: { name: null, sport: 'surf' },
+    }),
+  ]);
+});
+
+it('saves the session while its conditions are still being fetched', async () => {
+  const forecast = createConstantForecastProvider();
+  forecast.fetchPastWeather = () => new Promise(() => undefined);
+  await openNewForm({ services: { forecast } });
+  await pickTime('Start date', TEST_NOW - 10 * DAY_MS);
+  await submitForm();
+  expect(await sessionStore.readAll()).toMatchObject([{ snapshot: [] }]);
+});
+
+it.each([
+  ['Start time', TEST_NOW + HOUR_MS, /The start is in the future/],
+  ['End time', TEST_NOW - 3 * HOUR_MS, /The end must be after the start/],
+  ['End date', TEST_NOW + DAY_MS, /24 hours at most/],
+])('refuses an impossible "%s"', async (label, time, message) => {
+  await openNewForm();
+  await pickTime(label, time);
+  await submitForm();
+  expect(screen.getByText(message)).toBeOnTheScreen();
+  expect(await sessionStore.readAll()).toEqual([]);
+});
+
+it("names the spot's zone when it differs from the phone's", async () => {
+  const forecast = createConstantForecastProvider({}, { timeZone: 'Pacific/Marquesas' });
+  await openNewForm({ services: { forecast } });
+  expect(screen.getByText("Times are the spot's (GMT-9:30).")).toBeOnTheScreen();
+});
+
+it('asks for a spot when there is none', async () => {
+  await openNewForm({ spots: [] });
+  expect(screen.getByText('Add a spot first')).toBeOnTheScreen();
+});
+
+it('reports a failed write, and stores the session on Retry', async () => {
+  const { services } = await openNewForm();
+  const multiSet = jest.spyOn(services.storage, 'multiSet').mockRejectedValue(new Error('Full'));
+  await submitForm();
+  expect(screen.getByText(/Your sessions could not be saved/)).toBeOnTheScreen();
+  multiSet.mockRestore();
+  await pressControl('button', 'Retry');
+  expect(await services.storage.getAllKeys()).toContainEqual(
+    expect.stringMatching(/^data:sessions:/),
+  );
+});
+
+it('keeps the snapshot when notes change, also after the spot and activity are deleted', async () => {
+  await openEditForm({ spots: [], activities: [] });
+  fireEvent.changeText(screen.getByLabelText('Notes'), 'Gusty');
+  await submitForm();
+  expect(await sessionStore.readAll()).toEqual([{ ...SESSION, notes: 'Gusty' }]);
+});
+
+it('retakes the snapshot when the time changes', async () => {
+  await openEditForm();
+  await pickTime('End time', Date.parse(SESSION.end) - HOUR_MS);
+  await submitForm();
+  const expected = buildSnapshot(SESSION, { windKt: 30 }).slice(0, 1);
+  expect(sessionStore.getSession(SESSION.id)?.snapshot).toEqual(expected);
+});
+
+it('retakes the snapshot when the spot changes', async () => {
+  await openEditForm({
+    spots: [buildSpot(), buildSpot({ id: 'spot-2', name: 'La Torche', lat: 47.84 })],
+  });
+  await pressControl('button', 'Penthièvre');
+  await pressControl('radio', 'La Torche');
+  await submitForm();
+  expect(sessionStore.getSession(SESSION.id)).toMatchObject({
+    spotId: 'spot-2',
+    snapshot: buildSnapshot(SESSION, { windKt: 30 }),
+  });
+});
+
+it('deletes the session after confirmation', async () => {
+  await openEditForm();
+  await pressControl('button', 'Delete session');
+  await pressControl('button', 'Delete');
+  expect(await sessionStore.readAll()).toEqual([]);
+});
