@@ -1,7 +1,11 @@
 import { MAX_SPOT_COUNT } from '@/domain/spot';
+import { businessCollection } from '@/stores/businesses';
+import { checklistCollection } from '@/stores/checklists';
 import { updateSettings } from '@/stores/settings';
 import { addSpot, spotCollection, updateSpot } from '@/stores/spots';
 
+import { SAMPLE_BUSINESSES } from './sample-businesses';
+import { SAMPLE_CHECKLISTS } from './sample-checklists';
 import { SAMPLE_SPOTS } from './sample-spots';
 
 /** Adds the sample spots that are missing, up to the spot limit, and skips the first run. */
@@ -14,5 +18,7 @@ export function loadSampleData(): void {
   )) {
     updateSpot(addSpot(details).id, { favourite });
   }
+  void checklistCollection.update((stored) => (stored.length > 0 ? stored : SAMPLE_CHECKLISTS));
+  void businessCollection.update((stored) => (stored.length > 0 ? stored : SAMPLE_BUSINESSES));
   updateSettings({ tutorialDone: true, disclaimerAccepted: true });
 }

@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, Ellipse, G, Path } from 'react-native-svg';
 
+import { Touchable } from '@/components/ui/touchable';
+import { fitMapArea, wrapLongitude, type MapArea } from '@/domain/map-area';
 import type { Position } from '@/domain/spot';
 import { useColors } from '@/hooks/use-colors';
 import type { MapViewProps } from '@/services/map-view';
@@ -17,10 +19,6 @@ function getLongitudeDegPerPoint({ lat }: Position): number {
   return LATITUDE_DEG_PER_POINT / Math.max(0.05, Math.cos((lat * Math.PI) / 180));
 }
 
-function wrapLongitude(lon: number): number {
-  return ((lon + 540) % 360) - 180;
-}
-
 /** `x` and `y` are points from the middle of the map. */
 function getPositionAt(origin: Position, x: number, y: number): Position {
   return {
@@ -29,42 +27,82 @@ function getPositionAt(origin: Position, x: number, y: number): Position {
   };
 }
 
-function getTranslation(origin: Position, { lat, lon }: Position): string {
+/** Returns points from the middle of the map, at `scale` times the beach scale. */
+function getOffset(origin: Position, { lat, lon }: Position, scale = 1): [number, number] {
   const x = wrapLongitude(lon - origin.lon) / getLongitudeDegPerPoint(origin);
   const y = (origin.lat - lat) / LATITUDE_DEG_PER_POINT;
-  return `translate(${x} ${y})`;
+  return [x * scale, y * scale];
+}
+
+function getFittingScale(area: MapArea, width: number, height: number): number {
+  return Math.min(
+    (width * getLongitudeDegPerPoint(area)) / area.lonSpanDeg,
+    (height * LATITUDE_DEG_PER_POINT) / area.latSpanDeg,
+  );
 }
 
 /** Stands in for the Google map in a browser: the same drawn coast around any `center`. */
-export function CoastMapView({ center, pin, onPickPosition, accessibilityLabel }: MapViewProps) {
+export function CoastMapView({
+  center,
+  pin,
+  onPickPosition,
+  markers = [],
+  onSelectMarker,
+  accessibilityLabel,
+}: MapViewProps) {
   const colors = useColors();
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
-  const origin = center ?? DEFAULT_CENTER;
+  const area = center ? null : fitMapArea(markers.map(({ position }) => position));
+  const origin = center ?? area ?? DEFAULT_CENTER;
+  const scale = area ? getFittingScale(area, width, height) : 1;
   const tap = Gesture.Tap()
     .runOnJS(true)
     .onStart(({ x, y }) => onPickPosition?.(getPositionAt(origin, x - width / 2, y - height / 2)));
 
   return (
-    <GestureDetector gesture={tap} touchAction="pan-y">
-      <View
-        role="img"
-        aria-label={accessibilityLabel}
-        onLayout={(event) => setSize(event.nativeEvent.layout)}
-        style={StyleSheet.absoluteFill}
-      >
-        <Svg width={width} height={height}>
-          <G transform={`translate(${width / 2} ${height / 2})`}>
-            <CoastArtwork />
-            {pin && (
-              <G transform={getTranslation(origin, pin)}>
-                <Ellipse rx={7} ry={2.5} fill={colors.backdrop} opacity={0.5} />
-                <Path d={PIN_PATH} fill={colors.brand} stroke={colors.card} strokeWidth={2} />
-                <Circle cy={-26} r={5.5} fill={colors.card} />
-              </G>
-            )}
-          </G>
-        </Svg>
-      </View>
-    </GestureDetector>
+    <>
+      <GestureDetector gesture={tap} touchAction="pan-y">
+        <View
+          role="img"
+          aria-label={accessibilityLabel}
+          onLayout={(event) => setSize(event.nativeEvent.layout)}
+          style={StyleSheet.absoluteFill}
+        >
+          <Svg width={width} height={height}>
+            <G transform={`translate(${width / 2} ${height / 2})`}>
+              <CoastArtwork />
+              {pin && (
+                <G transform={`translate(${getOffset(origin, pin).join(' ')})`}>
+                  <Ellipse rx={7} ry={2.5} fill={colors.backdrop} opacity={0.5} />
+                  <Path d={PIN_PATH} fill={colors.brand} stroke={colors.card} strokeWidth={2} />
+                  <Circle cy={-26} r={5.5} fill={colors.card} />
+                </G>
+              )}
+            </G>
+          </Svg>
+        </View>
+      </GestureDetector>
+      {markers.map(({ id, position, label, isSelected, content }) => {
+        const [x, y] = getOffset(origin, position, scale);
+        return (
+          <Touchable
+            key={id}
+            label={label}
+            aria-selected={isSelected}
+            onPress={() => onSelectMarker?.(id)}
+            style={[
+              styles.marker,
+              { left: width / 2 + x, bottom: height / 2 - y, zIndex: isSelected ? 1 : 0 },
+            ]}
+          >
+            {content}
+          </Touchable>
+        );
+      })}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  marker: { position: 'absolute', transform: [{ translateX: '-50%' }] },
+});

@@ -1,12 +1,14 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import MapView, { Marker, PROVIDER_GOOGLE, type LatLng, type Region } from 'react-native-maps';
 
 import { COLOR_SCHEMES } from '@/constants/theme';
+import { BEACH_SPAN_DEG, fitMapArea } from '@/domain/map-area';
 import type { Position } from '@/domain/spot';
-import type { MapViewProps } from '@/services/map-view';
+import type { MapMarker, MapViewProps } from '@/services/map-view';
 
-const BEACH_SPAN_DEG = 0.02;
+import { GoogleMarker } from './google-marker';
+
 const WESTERN_EUROPE: Region = {
   latitude: 46,
   longitude: 0,
@@ -22,7 +24,22 @@ function getRegion(center: Position): Region {
   return { ...toLatLng(center), latitudeDelta: BEACH_SPAN_DEG, longitudeDelta: BEACH_SPAN_DEG };
 }
 
-export function GoogleMapView({ center, pin, onPickPosition, accessibilityLabel }: MapViewProps) {
+/** fitToCoordinates has no minimum span, so it would show a single marker at maximum zoom. */
+function fitRegion(markers: MapMarker[]): Region | null {
+  const area = fitMapArea(markers.map(({ position }) => position));
+  return (
+    area && { ...toLatLng(area), latitudeDelta: area.latSpanDeg, longitudeDelta: area.lonSpanDeg }
+  );
+}
+
+export function GoogleMapView({
+  center,
+  pin,
+  onPickPosition,
+  markers = [],
+  onSelectMarker,
+  accessibilityLabel,
+}: MapViewProps) {
   // setSystemAppearance makes this follow the app's appearance setting.
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const mapRef = useRef<MapView>(null);
@@ -32,6 +49,16 @@ export function GoogleMapView({ center, pin, onPickPosition, accessibilityLabel 
   useEffect(() => {
     if (isReady && center) mapRef.current?.animateToRegion(getRegion(center));
   }, [isReady, center]);
+
+  // Compared by value, so that selecting a marker does not move the camera.
+  const fittedRegion = center ? null : fitRegion(markers);
+  const fittedRegionKey = JSON.stringify(fittedRegion);
+  const showFittedRegion = useEffectEvent(() => {
+    if (fittedRegion) mapRef.current?.animateToRegion(fittedRegion);
+  });
+  useEffect(() => {
+    if (isReady) showFittedRegion();
+  }, [isReady, fittedRegionKey]);
 
   function pickCoordinate({ nativeEvent }: { nativeEvent: { coordinate: LatLng } }): void {
     const { latitude, longitude } = nativeEvent.coordinate;
@@ -46,7 +73,7 @@ export function GoogleMapView({ center, pin, onPickPosition, accessibilityLabel 
       provider={PROVIDER_GOOGLE}
       accessibilityLabel={accessibilityLabel}
       userInterfaceStyle={scheme}
-      initialRegion={center ? getRegion(center) : WESTERN_EUROPE}
+      initialRegion={center ? getRegion(center) : (fittedRegion ?? WESTERN_EUROPE)}
       // North stays up, as on the shore dial.
       rotateEnabled={false}
       pitchEnabled={false}
@@ -66,6 +93,9 @@ export function GoogleMapView({ center, pin, onPickPosition, accessibilityLabel 
           onDragEnd={pickCoordinate}
         />
       )}
+      {markers.map(({ id, ...markerProps }) => (
+        <GoogleMarker key={id} onPress={() => onSelectMarker?.(id)} {...markerProps} />
+      ))}
     </MapView>
   );
 }

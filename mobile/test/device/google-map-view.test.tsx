@@ -3,7 +3,8 @@ import * as ReactNative from 'react-native';
 import MapView, { Marker } from 'react-native-maps';
 
 import { GoogleMapView } from '@/device/google-map-view';
-import type { MapViewProps } from '@/services/map-view';
+import { MARKER_TRACKING_DURATION_MS } from '@/device/google-marker';
+import type { MapMarker, MapViewProps } from '@/services/map-view';
 
 // The library's own components run. Only its native module is absent under Jest.
 jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({}));
@@ -84,4 +85,62 @@ it('keeps the camera still when only the pin changes', () => {
   animateToRegion.mockClear();
   screen.rerender(createMap({ center: BEACH, pin: { lat: 47.66, lon: -2.77 } }));
   expect(animateToRegion).not.toHaveBeenCalled();
+});
+
+describe('markers', () => {
+  function buildMarker(id: string, lat: number, isSelected = false): MapMarker {
+    return { id, label: id, position: { lat, lon: 1 }, isSelected, content: <ReactNative.View /> };
+  }
+
+  function renderMarkers(props: Partial<MapViewProps> = {}): void {
+    render(createMap({ markers: [buildMarker('south', 47), buildMarker('north', 48)], ...props }));
+    finishLoading();
+  }
+
+  function getMarkerProps() {
+    return screen.UNSAFE_getAllByType(Marker).map((marker) => marker.props);
+  }
+
+  beforeEach(() => jest.useFakeTimers());
+
+  it('fits every marker in the view', () => {
+    renderMarkers();
+    expect(animateToRegion).toHaveBeenCalledWith(
+      expect.objectContaining({ latitude: 47.7, longitude: 1, latitudeDelta: 1.9 }),
+    );
+  });
+
+  it('fits again when the markers change', () => {
+    renderMarkers();
+    screen.rerender(createMap({ markers: [buildMarker('north', 48)] }));
+    expect(animateToRegion).toHaveBeenLastCalledWith(expect.objectContaining({ latitude: 48 }));
+  });
+
+  it('prefers the centre to the fitted area', () => {
+    renderMarkers({ center: BEACH });
+    expect(animateToRegion.mock.calls).toEqual([[expect.objectContaining(BEACH_COORDINATE)]]);
+  });
+
+  it('raises a selected marker without moving the camera', () => {
+    renderMarkers();
+    screen.rerender(
+      createMap({ markers: [buildMarker('south', 47, true), buildMarker('north', 48)] }),
+    );
+    expect(getMarkerProps().map(({ zIndex }) => zIndex)).toEqual([1, 0]);
+    expect(animateToRegion).toHaveBeenCalledTimes(1);
+  });
+
+  it('reports the id of a pressed marker', () => {
+    const onSelectMarker = jest.fn();
+    renderMarkers({ onSelectMarker });
+    fireEvent(screen.UNSAFE_getAllByType(Marker)[1]!, 'press');
+    expect(onSelectMarker).toHaveBeenCalledWith('north');
+  });
+
+  it('stops tracking view changes once the content is drawn', () => {
+    renderMarkers();
+    expect(getMarkerProps()[0]).toMatchObject({ tracksViewChanges: true });
+    act(() => jest.advanceTimersByTime(MARKER_TRACKING_DURATION_MS));
+    expect(getMarkerProps()[0]).toMatchObject({ tracksViewChanges: false });
+  });
 });

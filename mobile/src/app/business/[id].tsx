@@ -1,0 +1,1 @@
+export { EditBusinessScreen as default } from '@/components/businesses/edit-business-screen';

@@ -1,0 +1,1 @@
+export { AddBusinessScreen as default } from '@/components/businesses/add-business-screen';

@@ -1,0 +1,1 @@
+export { EditChecklistScreen as default } from '@/components/checklists/edit-checklist-screen';

@@ -1,0 +1,1 @@
+export { AddChecklistScreen as default } from '@/components/checklists/add-checklist-screen';

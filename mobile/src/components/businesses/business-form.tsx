@@ -1,0 +1,111 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { randomUUID } from 'expo-crypto';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { FormProvider, useForm, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import {
+  formatPositionText,
+  getSubmittedPosition,
+} from '@/components/position-picker/position-form';
+import { PositionPicker } from '@/components/position-picker/position-picker';
+import { Button } from '@/components/ui/button';
+import { FormScreen } from '@/components/ui/form-screen';
+import { FormTextField } from '@/components/ui/form-text-field';
+import {
+  businessSchema,
+  MAX_BUSINESS_NAME_LENGTH,
+  MAX_BUSINESS_NOTE_LENGTH,
+  type Business,
+} from '@/domain/business';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useFormatter } from '@/hooks/use-formatter';
+import { deleteBusiness, saveBusiness } from '@/stores/businesses';
+import { requestConfirmation } from '@/stores/confirmation';
+import { useSpots } from '@/stores/spots';
+
+import { createBusinessFormSchema, type BusinessFormValues } from './business-form-schema';
+import { CategoryField } from './category-field';
+
+const categoryParamSchema = businessSchema.shape.category.catch('schools');
+
+/** Edits `business`, or adds one in the route's `category` if it is omitted. */
+export function BusinessForm({ business }: { business?: Business }) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const params = useLocalSearchParams<{ category?: string }>();
+  const [firstSpot = null] = useSpots();
+  const [id] = useState(() => business?.id ?? randomUUID());
+  const form = useForm({
+    resolver: zodResolver(createBusinessFormSchema(t)),
+    defaultValues: {
+      ...formatPositionText(formatter, business),
+      name: business?.name ?? '',
+      category: business?.category ?? categoryParamSchema.parse(params.category),
+      note: business?.note ?? '',
+    },
+  });
+  const { control, handleSubmit, setFocus } = form;
+  const { isDirty, dirtyFields, isSubmitSuccessful } = useFormState({ control });
+  const leaveForm = useDiscardGuard(isDirty);
+
+  const submitForm = handleSubmit(({ latitude, longitude, ...fields }) => {
+    const position = getSubmittedPosition({ latitude, longitude }, dirtyFields, business);
+    saveBusiness({ id, ...fields, ...position });
+    leaveForm();
+  });
+
+  async function confirmDeletion(name: string): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('businesses.delete.title', { name }),
+      message: t('businesses.delete.message'),
+      confirmLabel: t('actions.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    deleteBusiness(id);
+    leaveForm();
+  }
+
+  return (
+    <FormProvider {...form}>
+      <FormScreen
+        title={t(business ? 'businesses.form.editTitle' : 'businesses.form.addTitle')}
+        top={<PositionPicker fallbackCenter={firstSpot} onSubmitEditing={() => setFocus('name')} />}
+        footer={
+          <Button
+            label={t('businesses.form.save')}
+            isBusy={isSubmitSuccessful}
+            onPress={() => submitForm()}
+          />
+        }
+      >
+        <FormTextField<BusinessFormValues>
+          name="name"
+          label={t('businesses.form.name')}
+          lengthLimit={MAX_BUSINESS_NAME_LENGTH}
+          autoCapitalize="words"
+          autoCorrect={false}
+          returnKeyType="done"
+        />
+        <CategoryField />
+        <FormTextField<BusinessFormValues>
+          name="note"
+          label={t('businesses.form.note')}
+          placeholder={t('businesses.form.notePlaceholder')}
+          lengthLimit={MAX_BUSINESS_NOTE_LENGTH}
+          multiline
+        />
+        {business && (
+          <Button
+            variant="destructive"
+            icon="trash-outline"
+            label={t('businesses.delete.action')}
+            onPress={() => confirmDeletion(business.name)}
+          />
+        )}
+      </FormScreen>
+    </FormProvider>
+  );
+}

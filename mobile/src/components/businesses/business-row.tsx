@@ -1,0 +1,96 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { IconButton } from '@/components/ui/button';
+import { IconTile } from '@/components/ui/list';
+import { Touchable } from '@/components/ui/touchable';
+import { RADIUS, SPACING } from '@/constants/theme';
+import type { BusinessEntry } from '@/domain/business-groups';
+import { useColors } from '@/hooks/use-colors';
+import { useFormatter } from '@/hooks/use-formatter';
+
+import { CategoryIcon } from './category-icon';
+
+interface BusinessRowProps extends BusinessEntry {
+  /** The rows of a group are drawn as one card, which the first and the last close. */
+  isFirst: boolean;
+  isLast: boolean;
+  isSelected: boolean;
+  onSelect: (businessId: string) => void;
+}
+
+export function BusinessRow(props: BusinessRowProps) {
+  const { business, distance, isFirst, isLast, isSelected, onSelect } = props;
+  const { id, name, category, note } = business;
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { formatDistance } = useFormatter();
+  const distanceText =
+    distance &&
+    t(distance.spotName === null ? 'businesses.fromRider' : 'businesses.fromSpot', {
+      distance: formatDistance(distance.distanceM),
+      name: distance.spotName,
+    });
+
+  return (
+    <View
+      style={[
+        styles.row,
+        isFirst && styles.first,
+        isLast && styles.last,
+        {
+          backgroundColor: isSelected ? colors.brandTint : colors.card,
+          borderColor: colors.border,
+        },
+      ]}
+    >
+      <Touchable
+        label={[name, distanceText, note].filter(Boolean).join(', ')}
+        aria-selected={isSelected}
+        onPress={() => onSelect(id)}
+        style={styles.summary}
+      >
+        <IconTile>
+          <CategoryIcon category={category} color="brand" isFilled={isSelected} />
+        </IconTile>
+        <View style={styles.text}>
+          <AppText variant="rowTitle">{name}</AppText>
+          {distanceText && (
+            <AppText variant="caption" color="textSecondary">
+              {distanceText}
+            </AppText>
+          )}
+          {isSelected && note !== '' && <AppText>{note}</AppText>}
+        </View>
+      </Touchable>
+      <IconButton
+        icon="create-outline"
+        size={20}
+        label={t('businesses.edit', { name })}
+        onPress={() => router.push({ pathname: '/business/[id]', params: { id } })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
+    borderWidth: 1,
+    borderTopWidth: 0,
+  },
+  first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.lg, borderTopRightRadius: RADIUS.lg },
+  last: { borderBottomLeftRadius: RADIUS.lg, borderBottomRightRadius: RADIUS.lg },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
+  text: { flex: 1, gap: SPACING.xxs },
+});

@@ -1,0 +1,47 @@
+import type { Position } from './spot';
+
+/** The smallest span that a map shows: about 2 km. */
+export const BEACH_SPAN_DEG = 0.02;
+
+/** Leaves room around the outermost markers. */
+const MARGIN_FACTOR = 1.9;
+/** Markers are drawn above their positions, so the centre moves north by this share of the span. */
+const NORTH_SHIFT_RATIO = 0.2;
+const MAX_MERCATOR_LATITUDE = 85;
+const MAX_LONGITUDE_SPAN_DEG = 359;
+
+/** A centre and the spans around it. */
+export interface MapArea extends Position {
+  latSpanDeg: number;
+  lonSpanDeg: number;
+}
+
+export function wrapLongitude(lon: number): number {
+  return ((lon + 540) % 360) - 180;
+}
+
+function measureRange(values: number[]): { middle: number; span: number } {
+  const min = Math.min(...values);
+  const max = Math.max(...values);
+  return { middle: (min + max) / 2, span: max - min };
+}
+
+/** Returns an area that shows every position, across the antimeridian if that is narrower. */
+export function fitMapArea(positions: readonly Position[]): MapArea | null {
+  if (positions.length === 0) return null;
+  const latitudes = measureRange(positions.map(({ lat }) => lat));
+  const signed = measureRange(positions.map(({ lon }) => lon));
+  const unsigned = measureRange(positions.map(({ lon }) => (lon < 0 ? lon + 360 : lon)));
+  const longitudes = signed.span > 180 && unsigned.span < signed.span ? unsigned : signed;
+  const centerLat = latitudes.middle + NORTH_SHIFT_RATIO * latitudes.span;
+  const maxLatSpanDeg = 2 * (MAX_MERCATOR_LATITUDE - Math.abs(centerLat));
+  return {
+    lat: centerLat,
+    lon: longitudes.middle > 180 ? wrapLongitude(longitudes.middle) : longitudes.middle,
+    latSpanDeg: Math.max(BEACH_SPAN_DEG, Math.min(maxLatSpanDeg, latitudes.span * MARGIN_FACTOR)),
+    lonSpanDeg: Math.max(
+      BEACH_SPAN_DEG,
+      Math.min(MAX_LONGITUDE_SPAN_DEG, longitudes.span * MARGIN_FACTOR),
+    ),
+  };
+}

@@ -1,0 +1,47 @@
+export const businesses = {
+  title: 'Local businesses',
+  header: 'Businesses',
+  add: 'Add a business',
+  edit: 'Edit {{name}}',
+  map: 'Map of your businesses',
+  all: 'All',
+  category: 'Category',
+  categories: {
+    schools: 'Schools',
+    rental: 'Rental',
+    shops: 'Shops',
+    repairs: 'Repairs',
+    food: 'Food',
+  },
+  fromRider: '{{distance}} from you',
+  fromSpot: '{{distance}} from {{name}}',
+  offline: 'You’re offline, so the map may not load. Your list still works.',
+  empty: {
+    title: 'Keep your good addresses',
+    message: 'Pin the schools, shops and places to eat around your spots.',
+  },
+  emptyCategory: {
+    title: 'Nothing in {{category}} yet',
+    message: 'Add an address with the + button, or choose another category.',
+  },
+  limit: {
+    title: 'No room for another',
+    message: 'You have {{limit}} businesses, the most that Shorecall keeps. Delete one first.',
+  },
+  form: {
+    addTitle: 'Add business',
+    editTitle: 'Edit business',
+    name: 'Name',
+    nameEmpty: 'Give this business a name.',
+    nameTooLong: 'Shorten the name to {{limit}} characters.',
+    note: 'Note (optional)',
+    notePlaceholder: 'Opening hours, phone number, what they’re good at',
+    noteTooLong: 'Shorten the note to {{limit}} characters.',
+    save: 'Save business',
+  },
+  delete: {
+    action: 'Delete business',
+    title: 'Delete {{name}}?',
+    message: 'Its pin and note will be removed from this phone.',
+  },
+};

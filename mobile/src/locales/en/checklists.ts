@@ -1,0 +1,42 @@
+export const checklists = {
+  title: 'Checklists',
+  add: 'Add a checklist',
+  edit: 'Edit checklist',
+  empty: {
+    title: 'Leave nothing behind',
+    message: 'List your gear once, then tick it off before every session.',
+  },
+  limit: {
+    title: 'No room for another',
+    message: 'You have {{limit}} checklists, the most that Shorecall keeps. Delete one first.',
+  },
+  progress: '{{done}} of {{total}} packed',
+  allPacked: 'All packed',
+  resetTicks: 'Reset ticks',
+  dragHint: 'Hold and drag to reorder',
+  item: {
+    add: 'Add an item',
+    submit: 'Add',
+    label: 'Item {{number}}',
+    delete: 'Delete item {{number}}',
+    tooLong: 'Shorten this item to {{limit}} characters.',
+    limit: 'A checklist holds up to {{limit}} items.',
+    required: 'Add at least one item to save this checklist.',
+    last: 'A checklist needs at least one item. Add another before deleting this one.',
+  },
+  form: {
+    addTitle: 'New checklist',
+    editTitle: 'Edit checklist',
+    name: 'Name',
+    namePlaceholder: 'Kite day',
+    nameEmpty: 'Give this checklist a name.',
+    nameTooLong: 'Shorten the name to {{limit}} characters.',
+    items: 'Items',
+    save: 'Save checklist',
+  },
+  delete: {
+    action: 'Delete checklist',
+    title: 'Delete {{name}}?',
+    message: 'The checklist and its items will be removed from this phone.',
+  },
+};

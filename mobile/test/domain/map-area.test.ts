@@ -1,0 +1,32 @@
+import { BEACH_SPAN_DEG, fitMapArea } from '@/domain/map-area';
+
+it('has no area for no positions', () => {
+  expect(fitMapArea([])).toBeNull();
+});
+
+it('shows a single position at beach scale', () => {
+  expect(fitMapArea([{ lat: 47, lon: -3 }])).toEqual({
+    lat: 47,
+    lon: -3,
+    latSpanDeg: BEACH_SPAN_DEG,
+    lonSpanDeg: BEACH_SPAN_DEG,
+  });
+});
+
+it('crosses the antimeridian when that is narrower', () => {
+  const area = fitMapArea([
+    { lat: -17, lon: 179 },
+    { lat: -17, lon: -177 },
+  ]);
+  expect(area).toMatchObject({ lon: -179, lonSpanDeg: 7.6 });
+});
+
+it('keeps a worldwide area within the map', () => {
+  const area = fitMapArea([
+    { lat: 70, lon: -120 },
+    { lat: -50, lon: 0 },
+    { lat: 0, lon: 120 },
+  ])!;
+  expect(area.lat + area.latSpanDeg / 2).toBeLessThanOrEqual(85);
+  expect(area.lonSpanDeg).toBeLessThan(360);
+});
