@@ -1,14 +1,12 @@
 import { TZDate } from '@date-fns/tz';
 import { View } from 'react-native';
 
-import { DateTimeChip, useDateTimeText } from '@/components/ui/date-time-chip';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { DateTimeInputProps } from '@/services/date-time-input';
 
-/** The browser's own date or time input, invisible over a chip in the app's format. */
+/** The browser's own date or time input, invisible over `children`. */
 export function BrowserDateTimeInput(props: DateTimeInputProps) {
-  const { label, mode, value, timeZone, onChange } = props;
-  const chipText = useDateTimeText(props);
+  const { label, mode, value, timeZone, children, onChange } = props;
   const { formatDate } = useFormatter();
 
   function applyText(text: string): void {
@@ -22,7 +20,7 @@ export function BrowserDateTimeInput(props: DateTimeInputProps) {
 
   return (
     <View>
-      <DateTimeChip text={chipText} />
+      {children}
       <input
         type={mode}
         aria-label={label}

@@ -1,10 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { Platform } from 'react-native';
+import { Platform, Pressable, StyleSheet } from 'react-native';
 
-import { DateTimeChip, useDateTimeText } from '@/components/ui/date-time-chip';
-import { Touchable } from '@/components/ui/touchable';
-import { useColors } from '@/hooks/use-colors';
-import { useFormatter } from '@/hooks/use-formatter';
+import { MIN_TARGET_SIZE } from '@/constants/theme';
 import type { DateTimeInputProps } from '@/services/date-time-input';
 
 /** Both locales have the 24-hour clock that the rest of the app shows. */
@@ -21,14 +18,12 @@ function getPickerProps({ mode, value, timeZone, onChange }: DateTimeInputProps)
 
 /** The compact picker is its own button, and opens a popover. */
 function IosDateTimeInput(props: DateTimeInputProps) {
-  const colors = useColors();
-  const { language } = useFormatter();
   return (
     <DateTimePicker
       {...getPickerProps(props)}
       display="compact"
-      locale={IOS_LOCALES[language]}
-      accentColor={colors.brand}
+      locale={IOS_LOCALES[props.language]}
+      accentColor={props.accentColor}
       accessibilityLabel={props.label}
     />
   );
@@ -36,16 +31,22 @@ function IosDateTimeInput(props: DateTimeInputProps) {
 
 /** Android's pickers are dialogs. The library's component would reopen one on each render. */
 function AndroidDateTimeInput(props: DateTimeInputProps) {
-  const text = useDateTimeText(props);
   return (
-    <Touchable
-      label={props.label}
-      accessibilityValue={{ text }}
+    <Pressable
+      role="button"
+      aria-label={props.label}
+      aria-valuetext={props.valueText}
       onPress={() => DateTimePickerAndroid.open({ ...getPickerProps(props), is24Hour: true })}
+      style={({ pressed }) => [styles.button, pressed && styles.pressed]}
     >
-      <DateTimeChip text={text} />
-    </Touchable>
+      {props.children}
+    </Pressable>
   );
 }
 
 export const NativeDateTimeInput = Platform.OS === 'ios' ? IosDateTimeInput : AndroidDateTimeInput;
+
+const styles = StyleSheet.create({
+  button: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
+  pressed: { opacity: 0.6 },
+});

@@ -36,8 +36,11 @@ export function useTakeSnapshot(): (session: Session) => void {
   const model = useSetting('defaultModel');
   const { mutate } = useMutation({
     mutationKey: MUTATION_KEY,
-    mutationFn: async (session: Session) =>
-      attachSnapshot(session, await takeSnapshot(session, { provider, cache, model })),
+    mutationFn: async (session: Session) => {
+      const snapshot = await takeSnapshot(session, { provider, cache, model });
+      await attachSnapshot(session, snapshot);
+      if (snapshot.hasSeaFailed) throw new Error(`Sea request for session ${session.id} failed`);
+    },
     // The cache is also read offline.
     networkMode: 'always',
   });
@@ -46,6 +49,8 @@ export function useTakeSnapshot(): (session: Session) => void {
 
 export interface SessionSnapshotResult {
   status: SnapshotStatus;
+  /** True when the snapshot has no swell, and another fetch may supply it. */
+  isSeaMissing: boolean;
   fetchSnapshot: () => void;
 }
 
@@ -73,5 +78,11 @@ export function useSessionSnapshot(session: Session): SessionSnapshotResult {
     return lastAttempt?.status === 'error' ? 'failed' : 'missing';
   }
 
-  return { status: getStatus(), fetchSnapshot: () => startSnapshot(session) };
+  const isSeaMissing =
+    session.snapshot.length > 0 &&
+    session.snapshot.every(({ swellM }) => swellM === null) &&
+    !isTooOldToFetch(session, now) &&
+    (!lastAttempt || lastAttempt.status === 'error');
+
+  return { status: getStatus(), isSeaMissing, fetchSnapshot: () => startSnapshot(session) };
 }

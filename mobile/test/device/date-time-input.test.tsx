@@ -1,10 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import type { TFunction } from 'i18next';
-import { Platform } from 'react-native';
+import { Platform, Text } from 'react-native';
 
 import { NativeDateTimeInput } from '@/device/date-time-input';
-import { FormatterContext } from '@/hooks/use-formatter';
-import { createFormatter } from '@/lib/formatter';
 
 const VALUE = Date.parse('2026-06-15T12:00:00Z');
 const PICKED_VALUE = Date.parse('2026-06-15T13:30:00Z');
@@ -25,16 +22,19 @@ jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => {
 
 function renderInput(mode: 'date' | 'time') {
   const onChange = jest.fn();
-  const formatter = createFormatter(String as unknown as TFunction, 'en', 'kt');
   render(
-    <FormatterContext value={formatter}>
-      <NativeDateTimeInput
-        label="Start"
-        value={VALUE}
-        timeZone={TIME_ZONE}
-        {...{ mode, onChange }}
-      />
-    </FormatterContext>,
+    <NativeDateTimeInput
+      label="Start"
+      mode={mode}
+      value={VALUE}
+      valueText="08:00"
+      timeZone={TIME_ZONE}
+      language="en"
+      accentColor="blue"
+      onChange={onChange}
+    >
+      <Text>08:00</Text>
+    </NativeDateTimeInput>,
   );
   return onChange;
 }
@@ -72,8 +72,9 @@ if (Platform.OS === 'ios') {
     expect(onChange).not.toHaveBeenCalled();
   });
 
-  it('shows the time in the given zone', () => {
+  it('shows its face, and gives screen readers the value', () => {
     renderInput('time');
     expect(screen.getByText('08:00')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Start')).toHaveAccessibilityValue({ text: '08:00' });
   });
 }

@@ -75,6 +75,17 @@ it('keeps the wind when only the sea request fails', async () => {
   expect(getStored()?.snapshot[0]).toMatchObject({ windKt: 20, swellM: null });
 });
 
+it('offers the sea again after its request failed', async () => {
+  const { forecast, result, fetchSnapshot, getStored } = await launchWithSession(
+    buildPastSession(10),
+  );
+  forecast.fetchPastMarine.mockRejectedValueOnce(new Error('Timeout'));
+  await fetchSnapshot();
+  expect(result.current.isSeaMissing).toBe(true);
+  await fetchSnapshot();
+  expect(getStored()?.snapshot[0]?.swellM).toBe(1);
+});
+
 it('attaches nothing from a response for other dates', async () => {
   const { forecast, result, fetchSnapshot } = await launchWithSession(buildPastSession(10));
   const range = { startTime: START_TIME, endTime: START_TIME };

@@ -1,5 +1,4 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DataCredits } from '@/components/forecast/data-credits';
@@ -9,32 +8,22 @@ import { NotFoundScreen } from '@/components/ui/not-found-screen';
 import { BackButton, Screen, ScreenScroll, screenStyles } from '@/components/ui/screen';
 import type { Session } from '@/domain/session';
 import { useConfirmSessionDeletion } from '@/hooks/use-confirm-session-deletion';
-import { goBack } from '@/lib/navigation';
-import { deleteSession, useSession, useSessions } from '@/stores/sessions';
+import { deleteSession, useSessions } from '@/stores/sessions';
 
 import { openSessionPicker } from './log-navigation';
 import { LogSkeleton } from './log-skeleton';
 import { MissingConditionsCard } from './missing-conditions-card';
+import { MissingSeaBanner } from './missing-sea-banner';
 import { SessionNotes } from './session-notes';
 import { SessionConditionsCard, SessionSummaryCard } from './session-summary-card';
 import { SnapshotTable } from './snapshot-table';
+import { useDisplayedSession } from './use-displayed-session';
 
 export function SessionScreen() {
   const { t } = useTranslation();
-  const confirmDeletion = useConfirmSessionDeletion();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { session: storedSession, isLoading } = useSession(id);
-  // Kept so that a deletion does not replace the closing screen with NotFoundScreen.
-  const [deletedSession, setDeletedSession] = useState<Session>();
-  const session = storedSession ?? deletedSession;
+  const { session, isLoading } = useDisplayedSession(id);
   if (!session && !isLoading) return <NotFoundScreen />;
-
-  async function requestDeletion(target: Session): Promise<void> {
-    if (!(await confirmDeletion(target))) return;
-    setDeletedSession(target);
-    goBack();
-    await deleteSession(target.id);
-  }
 
   const editButton = session && (
     <TextButton
@@ -45,19 +34,21 @@ export function SessionScreen() {
   );
   return (
     <Screen title={t('log.detail.title')} headerLeft={<BackButton />} headerRight={editButton}>
-      {session ? (
-        <SessionDetails session={session} onDelete={() => void requestDeletion(session)} />
-      ) : (
-        <LogSkeleton />
-      )}
+      {session ? <SessionDetails session={session} /> : <LogSkeleton />}
     </Screen>
   );
 }
 
-function SessionDetails({ session, onDelete }: { session: Session; onDelete: () => void }) {
+function SessionDetails({ session }: { session: Session }) {
   const { t } = useTranslation();
+  const confirmDeletion = useConfirmSessionDeletion();
   const hasOtherSessions = useSessions().sessions.length > 1;
   const hasConditions = session.snapshot.length > 0;
+
+  async function requestDeletion(): Promise<void> {
+    if (await confirmDeletion(session)) await deleteSession(session.id);
+  }
+
   return (
     <ScreenScroll>
       <SessionSummaryCard session={session} />
@@ -66,6 +57,7 @@ function SessionDetails({ session, onDelete }: { session: Session; onDelete: () 
       ) : (
         <MissingConditionsCard session={session} />
       )}
+      <MissingSeaBanner session={session} />
       <Card title={t('log.gearAndNotes')}>
         <SessionNotes session={session} emptyText={t('log.detail.noNotes')} />
       </Card>
@@ -82,7 +74,7 @@ function SessionDetails({ session, onDelete }: { session: Session; onDelete: () 
         variant="destructive"
         icon="trash-outline"
         label={t('log.detail.delete')}
-        onPress={onDelete}
+        onPress={() => void requestDeletion()}
       />
       {hasConditions && <DataCredits />}
     </ScreenScroll>

@@ -10,8 +10,8 @@ import { MAX_SESSION_HOURS } from '@/domain/session';
 import type { SessionFormValues, TimeProblem } from '@/domain/session-form';
 import { useFormatter } from '@/hooks/use-formatter';
 import { isForeignTimeZone } from '@/lib/time-zone';
-import { useServices } from '@/services/services';
 
+import { DateTimeControl } from './date-time-control';
 import { FormField } from './form-field';
 
 const FIELD_NAMES = ['startTime', 'endTime'] as const;
@@ -20,7 +20,6 @@ const INPUT_MODES = ['date', 'time'] as const;
 /** Without `timeZone`, the times are in the phone's zone. */
 export function TimeFields({ timeZone }: { timeZone: string | undefined }) {
   const { t } = useTranslation();
-  const { DateTimeInput } = useServices();
   const { formatDate } = useFormatter();
   const { control, setValue, trigger } = useFormContext<SessionFormValues>();
   const { errors } = useFormState({ control });
@@ -49,7 +48,7 @@ export function TimeFields({ timeZone }: { timeZone: string | undefined }) {
                 </AppText>
                 <View style={styles.inputs}>
                   {INPUT_MODES.map((mode) => (
-                    <DateTimeInput
+                    <DateTimeControl
                       key={mode}
                       label={t(`sessionForm.${name}.${mode}`)}
                       mode={mode}

@@ -53,6 +53,7 @@ export const log = {
     info: 'These come from the forecast saved with each session, not from measurements. Values are averaged over the time of the session, except the gust, which is the strongest. A dash is a missing value.',
   },
   missing: {
+    sea: 'The swell is missing from this session.',
     message:
       'This session is saved, but its conditions are missing. You can fetch them for {{dayCount}} days after it.',
     offline: "You're offline. Try again once you have a connection.",

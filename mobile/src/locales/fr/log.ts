@@ -55,6 +55,7 @@ export const log: typeof english = {
     info: 'Elles viennent de la prévision gardée avec chaque session, pas de mesures. Les valeurs sont des moyennes sur la durée de la session, sauf la rafale, qui est la plus forte. Un tiret signale une valeur manquante.',
   },
   missing: {
+    sea: 'La houle manque pour cette session.',
     message:
       'Cette session est enregistrée, mais ses conditions manquent. Vous pouvez les récupérer pendant {{dayCount}} jours.',
     offline: 'Vous êtes hors ligne. Réessayez une fois la connexion revenue.',

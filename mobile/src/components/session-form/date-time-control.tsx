@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { RADIUS, SPACING } from '@/constants/theme';
+import { useColors } from '@/hooks/use-colors';
+import { useFormatter } from '@/hooks/use-formatter';
+import type { DateTimeInputProps } from '@/services/date-time-input';
+import { useServices } from '@/services/services';
+
+type DateTimeControlProps = Pick<
+  DateTimeInputProps,
+  'label' | 'mode' | 'value' | 'timeZone' | 'onChange'
+>;
+
+/** The phone's date or time input, in the app's language and colours. */
+export function DateTimeControl(props: DateTimeControlProps) {
+  const { mode, value, timeZone } = props;
+  const { DateTimeInput } = useServices();
+  const colors = useColors();
+  const { language, formatDate, formatTime } = useFormatter();
+  const text =
+    mode === 'date' ? formatDate(value, 'd MMM y', timeZone) : formatTime(value, timeZone);
+  return (
+    <DateTimeInput {...props} valueText={text} language={language} accentColor={colors.brand}>
+      <View style={[styles.chip, { backgroundColor: colors.muted }]}>
+        <AppText variant="rowTitle" isDense style={styles.text}>
+          {text}
+        </AppText>
+      </View>
+    </DateTimeInput>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: { padding: SPACING.sm, borderRadius: RADIUS.md },
+  text: { fontVariant: ['tabular-nums'] },
+});
