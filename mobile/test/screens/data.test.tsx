@@ -3,9 +3,11 @@ import { act, screen } from 'expo-router/testing-library';
 
 import { MAX_EXPORT_BYTES } from '@/domain/personal-data';
 import type { Services } from '@/services/services';
+import type { StorageEntry } from '@/stores/data-store';
 import { decodeExportFile, encodeExportFile } from '@/stores/export-file';
 import { readPersonalData, replacePersonalData } from '@/stores/personal-data';
 import { reporterCollection } from '@/stores/reporter';
+import { encodeSession } from '@/stores/session-format';
 import { openStorage } from '@/stores/storage-handle';
 
 import { createMemoryReportsApi } from '../../dev/stand-ins/memory-reports-api';
@@ -18,6 +20,7 @@ import { buildPersonalData } from '../helpers/personal-data-builders';
 import { pressControl } from '../helpers/press-control';
 import { advanceTime, renderApp } from '../helpers/render-app';
 import { buildReport } from '../helpers/report-builders';
+import { buildSession } from '../helpers/session-builders';
 import { readStorageContents } from '../helpers/storage-contents';
 
 const STORED = buildPersonalData();
@@ -29,7 +32,7 @@ interface OpenOptions {
   url?: string;
   pickedText?: string;
   /** Replaces entries of the stored data. */
-  entries?: [string, string][];
+  entries?: StorageEntry[];
   services?: Partial<Services>;
 }
 
@@ -148,6 +151,28 @@ describe('Delete all data', () => {
     await advanceTime(RESPONSE_DELAY_MS);
 
     expect(fetchWeather).toHaveBeenCalled();
+    expect(await storage.getAllKeys()).toEqual([]);
+  });
+
+  test('a session snapshot in flight writes nothing back', async () => {
+    const provider = createConstantForecastProvider();
+    const fetchPastWeather = jest.fn<
+      ReturnType<typeof provider.fetchPastWeather>,
+      Parameters<typeof provider.fetchPastWeather>
+    >((...args) => delayResponse().then(() => provider.fetchPastWeather(...args)));
+    const { storage } = await openApp({
+      url: '/log/session-1',
+      entries: [encodeSession(buildSession({ snapshot: [] }))],
+      services: { forecast: { ...provider, fetchPastWeather } },
+    });
+    await advanceTime(10);
+    await pressControl('button', /^Fetch/);
+    await advanceTime(10);
+    act(() => router.push('/more/data'));
+    await deleteAllData();
+    await advanceTime(RESPONSE_DELAY_MS);
+
+    expect(fetchPastWeather).toHaveBeenCalled();
     expect(await storage.getAllKeys()).toEqual([]);
   });
 

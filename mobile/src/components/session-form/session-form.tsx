@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { FormScreen } from '@/components/ui/form-screen';
 import { FieldError } from '@/components/ui/text-field';
+import { hasLogCapacity } from '@/domain/log-capacity';
 import type { Session } from '@/domain/session';
 import { sessionFormSchema, toSession, type SessionFormValues } from '@/domain/session-form';
 import { getSnapshotKey } from '@/domain/session-snapshot';
@@ -59,6 +60,10 @@ export function SessionForm({ values, session }: SessionFormProps) {
     const previous = sessionStore.getSession(sessionId);
     const spotWithZone = { ...submitted.spot, timeZone: timeZone ?? null };
     const saved = toSession(sessionId, { ...submitted, spot: spotWithZone }, previous);
+    if (!hasLogCapacity(sessionStore.store.getState().sessions, saved)) {
+      form.setError('root', { message: t('data.logFull') });
+      return;
+    }
     void saveSession(saved);
     if (!previous || getSnapshotKey(previous) !== getSnapshotKey(saved)) startSnapshot(saved);
     leaveForm(
@@ -81,6 +86,7 @@ export function SessionForm({ values, session }: SessionFormProps) {
           message={t('sessionForm.errors.incomplete', { fields: invalidLabels.join(', ') })}
         />
       )}
+      {errors.root?.message && <FieldError message={errors.root.message} />}
       <Button label={t('sessionForm.save')} onPress={() => submitSession()} />
     </>
   );

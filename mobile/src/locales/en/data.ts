@@ -1,6 +1,7 @@
 export const data = {
   link: 'Export or delete all data',
   title: 'Your data',
+  logFull: 'Your log is full. Export your data to keep it, then delete some old sessions.',
   export: {
     title: 'Export',
     text: 'Your spots, activities, sessions, checklists, businesses and settings live only on this phone. Save them as one file, to keep or to move to a new phone.',
@@ -68,11 +69,11 @@ export const data = {
     disclosures: {
       weather: {
         title: 'Forecasts and beacons',
-        text: 'Your spots’ coordinates, rounded to about 1 km, go to the weather services.',
+        text: 'Your spots’ coordinates, rounded to about 1\u00A0km, go to the weather services. So do the date and time of a session, when its conditions are downloaded.',
       },
       readReports: {
         title: 'Reading reports',
-        text: 'Your spots’ coordinates, rounded to about 100 m, go to the Shorecall server. Their names do not.',
+        text: 'Your spots’ coordinates, rounded to about 100\u00A0m, go to the Shorecall server. Their names do not.',
       },
       postReports: {
         title: 'Reports you post',
@@ -81,6 +82,6 @@ export const data = {
       maps: { title: 'Maps', text: 'Google receives the area of each map you look at.' },
     },
     footer:
-      'No account and no analytics. Your sessions, notes and checklists are never sent, and the check that you are at a spot happens on this phone.',
+      'No account and no analytics. Your notes, ratings and checklists are never sent, and the check that you are at a spot happens on this phone.',
   },
 };

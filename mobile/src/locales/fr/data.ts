@@ -3,6 +3,8 @@ import type { data as english } from '../en/data';
 export const data: typeof english = {
   link: 'Exporter ou tout supprimer',
   title: 'Vos données',
+  logFull:
+    'Votre journal est plein. Exportez vos données pour les garder, puis supprimez d’anciennes sessions.',
   export: {
     title: 'Exporter',
     text: 'Vos spots, activités, sessions, checklists, commerces et réglages ne sont que sur ce téléphone. Enregistrez-les dans un fichier, à conserver ou pour changer de téléphone.',
@@ -73,11 +75,11 @@ export const data: typeof english = {
     disclosures: {
       weather: {
         title: 'Prévisions et balises',
-        text: 'Les coordonnées de vos spots, arrondies à environ 1 km, vont aux services météo.',
+        text: 'Les coordonnées de vos spots, arrondies à environ 1\u00A0km, vont aux services météo. La date et l’heure d’une session aussi, quand ses conditions sont téléchargées.',
       },
       readReports: {
         title: 'Lecture des relevés',
-        text: 'Les coordonnées de vos spots, arrondies à environ 100 m, vont au serveur de Shorecall. Pas leurs noms.',
+        text: 'Les coordonnées de vos spots, arrondies à environ 100\u00A0m, vont au serveur de Shorecall. Pas leurs noms.',
       },
       postReports: {
         title: 'Vos relevés',
@@ -86,6 +88,6 @@ export const data: typeof english = {
       maps: { title: 'Cartes', text: 'Google reçoit la zone de chaque carte que vous affichez.' },
     },
     footer:
-      'Ni compte ni mesure d’audience. Vos sessions, notes et checklists ne sont jamais envoyées, et votre présence sur un spot est vérifiée sur ce téléphone.',
+      'Ni compte ni mesure d’audience. Vos notes, évaluations et checklists ne sont jamais envoyées, et votre présence sur un spot est vérifiée sur ce téléphone.',
   },
 };
