@@ -57,3 +57,15 @@ test('a confirmed deletion returns to the log without the session', async () => 
   await pressControl('button', 'Delete');
   expect(screen.getByText('Log your first session')).toBeOnTheScreen();
 });
+
+test('a deletion in the edit form leaves no detail screen in the stack', async () => {
+  await renderApp({ url: '/log', sessions: [buildSession()] });
+  await pressControl('button', /^Penthièvre/);
+  await pressControl('button', 'Edit');
+  await pressControl('button', 'Delete session');
+  await pressControl('button', 'Delete');
+  expect(
+    screen.getAllByText('Log your first session', { includeHiddenElements: true }),
+  ).toHaveLength(1);
+  expect(screen.queryByText('Nothing here', { includeHiddenElements: true })).toBeNull();
+});

@@ -15,6 +15,9 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { saveActivity, useActivities } from '@/stores/activities';
 import { requestConfirmation } from '@/stores/confirmation';
 
+/** A word joiner follows the dash, so that a range stays on one line. */
+const NO_BREAK_DASH = '–\u2060';
+
 export function BestSessionsCard({ sessions }: { sessions: Session[] }) {
   const { t } = useTranslation();
   const suggestions = listWindSuggestions(sessions, useActivities());
@@ -58,7 +61,7 @@ function SuggestionRow({ activity, windMinKt, windMaxKt }: WindSuggestion) {
         {/* Trans parses tags, so the rider's own activity name is escaped. */}
         <Trans
           i18nKey="log.best.range"
-          values={{ activity: activityName, range }}
+          values={{ activity: activityName, range: range.replace('–', NO_BREAK_DASH) }}
           components={{ strong: <AppText variant="strong" /> }}
           tOptions={{ interpolation: { escapeValue: true } }}
           shouldUnescape

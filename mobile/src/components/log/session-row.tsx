@@ -2,16 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { CardSegment } from '@/components/ui/card-segment';
 import { Icon } from '@/components/ui/icon';
 import { Divider, IconTile } from '@/components/ui/list';
 import { SportIcon } from '@/components/ui/sport-icon';
 import { Stars } from '@/components/ui/stars';
 import { Touchable } from '@/components/ui/touchable';
 import { WindPair } from '@/components/ui/wind-pair';
-import { RADIUS, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import type { Session } from '@/domain/session';
 import { summarizeSession } from '@/domain/session-summary';
-import { useColors } from '@/hooks/use-colors';
 import { useFormatter } from '@/hooks/use-formatter';
 
 import { useSessionText } from './use-session-text';
@@ -25,10 +25,8 @@ interface SessionRowProps {
   onPress: (sessionId: string) => void;
 }
 
-/** One segment of its month's card, so that the row is the unit of virtualization. */
 export function SessionRow({ session, isFirst, isLast, isSelected, onPress }: SessionRowProps) {
   const { t } = useTranslation();
-  const colors = useColors();
   const { formatSpeed } = useFormatter();
   const text = useSessionText();
   const { windKt, gustKt, durationMs } = summarizeSession(session);
@@ -45,17 +43,7 @@ export function SessionRow({ session, isFirst, isLast, isSelected, onPress }: Se
   ].join(', ');
 
   return (
-    <View
-      style={[
-        styles.segment,
-        isFirst && styles.firstSegment,
-        isLast && styles.lastSegment,
-        {
-          backgroundColor: isSelected ? colors.brandTint : colors.card,
-          borderColor: colors.border,
-        },
-      ]}
-    >
+    <CardSegment {...{ isFirst, isLast, isSelected }} style={styles.segment}>
       {!isFirst && <Divider />}
       <Touchable
         testID="session-row"
@@ -86,27 +74,12 @@ export function SessionRow({ session, isFirst, isLast, isSelected, onPress }: Se
           />
         )}
       </Touchable>
-    </View>
+    </CardSegment>
   );
 }
 
 const styles = StyleSheet.create({
-  segment: {
-    marginHorizontal: SPACING.lg,
-    paddingHorizontal: SPACING.md,
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-  },
-  firstSegment: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: RADIUS.lg,
-    borderTopRightRadius: RADIUS.lg,
-  },
-  lastSegment: {
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: RADIUS.lg,
-    borderBottomRightRadius: RADIUS.lg,
-  },
+  segment: { marginHorizontal: SPACING.lg, paddingHorizontal: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.md },
   text: { flex: 1, alignItems: 'flex-start', gap: SPACING.xxs, marginLeft: SPACING.xs },
 });
