@@ -1,9 +1,11 @@
 /** Wrappers that apply the dev panel's state to a real adapter or to a stand-in. */
 import type { BeaconProvider } from '@/services/beacon-provider';
+import { FeedError, type FeedReader } from '@/services/feed-reader';
 import type { ForecastProvider } from '@/services/forecast-provider';
 import type { LocationProvider } from '@/services/location-provider';
 import type { NetworkMonitor } from '@/services/network-monitor';
 import type { ReportsApi } from '@/services/reports-api';
+import { ServiceError } from '@/services/service-error';
 
 import { createConstantForecastProvider } from '../test/fakes/constant-forecast-provider';
 import { callService } from './call-service';
@@ -61,6 +63,22 @@ export function controlReports(api: ReportsApi): ReportsApi {
         unsubscribeFromApi?.();
       };
     },
+  };
+}
+
+function rethrowAsFeedError(error: unknown): never {
+  if (!(error instanceof ServiceError)) throw error;
+  throw error.kind === 'unreachable'
+    ? new FeedError('unreachable', error.message)
+    : new FeedError('httpError', error.message, 500);
+}
+
+export function controlFeeds(reader: FeedReader): FeedReader {
+  return {
+    fetchFeed: (...args) =>
+      callService('feeds', () => reader.fetchFeed(...args)).catch(rethrowAsFeedError),
+    findFeed: (...args) =>
+      callService('feeds', () => reader.findFeed(...args)).catch(rethrowAsFeedError),
   };
 }
 

@@ -9,6 +9,7 @@ import { createFakeBeaconProvider } from '../test/fakes/fake-beacon-provider';
 import { createFakeForecastProvider } from '../test/fakes/fake-forecast-provider';
 import {
   controlBeacons,
+  controlFeeds,
   controlForecast,
   controlLocation,
   controlNetwork,
@@ -18,6 +19,7 @@ import type { ServiceUrls } from './dev-state';
 import { loadSampleReports } from './sample-data/load-sample-reports';
 import { browserServices } from './stand-ins/browser-services';
 import { createMemoryReportsApi } from './stand-ins/memory-reports-api';
+import { sampleFeedReader } from './stand-ins/sample-feed-reader';
 
 type DeviceServicesModule = typeof import('@/device/device-services');
 
@@ -50,6 +52,7 @@ export function createDevServices(urls: ServiceUrls): DevServices {
     forecast: controlForecast(forecast),
     beacons: controlBeacons(beacons),
     reports: controlReports(reports),
+    feeds: controlFeeds(sampleFeedReader),
     network: controlNetwork(platformServices.network),
     location: controlLocation(platformServices.location),
     loadSampleReports: () => loadSampleReports(reports),

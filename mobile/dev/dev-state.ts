@@ -15,6 +15,7 @@ export const REMOTE_SERVICE_LABELS = {
   stations: 'Wind stations',
   airfields: 'Airfields',
   reports: 'Reports',
+  feeds: 'News feeds',
 };
 export type RemoteService = keyof typeof REMOTE_SERVICE_LABELS;
 

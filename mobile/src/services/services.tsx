@@ -4,6 +4,7 @@ import type { Settings } from '@/domain/settings';
 
 import type { BeaconProvider } from './beacon-provider';
 import type { DateTimeInputProps } from './date-time-input';
+import type { FeedReader } from './feed-reader';
 import type { FileExchange } from './file-exchange';
 import type { ForecastProvider } from './forecast-provider';
 import type { KeyValueStorage } from './key-value-storage';
@@ -18,6 +19,7 @@ export interface Services {
   forecast: ForecastProvider;
   beacons: BeaconProvider;
   reports: ReportsApi;
+  feeds: FeedReader;
   storage: KeyValueStorage;
   secrets: SecretStorage;
   files: FileExchange;

@@ -20,6 +20,7 @@ import { settingsCollection } from '@/stores/settings';
 import { spotCollection } from '@/stores/spots';
 
 import { createMemoryReportsApi } from '../../dev/stand-ins/memory-reports-api';
+import { sampleFeedReader } from '../../dev/stand-ins/sample-feed-reader';
 import { createConstantForecastProvider } from '../fakes/constant-forecast-provider';
 import { createFixedLocationProvider } from '../fakes/fixed-location-provider';
 import { createManualNetworkMonitor } from '../fakes/manual-network-monitor';
@@ -52,6 +53,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     forecast: createConstantForecastProvider(),
     beacons: { fetchStations: async () => [] },
     reports: createMemoryReportsApi(),
+    feeds: sampleFeedReader,
     storage: createMemoryStorage(),
     secrets: createMemorySecretStorage(),
     files: createMemoryFileExchange(),

@@ -1,0 +1,47 @@
+import { parseTypedAddress } from '@/api/feed-address';
+import { FeedError, type Feed, type FeedReader } from '@/services/feed-reader';
+
+import { SAMPLE_FEEDS, type SampleFeed } from '../sample-data/sample-feeds';
+
+const HOUR_MS = 3_600_000;
+
+function findSample(address: string): SampleFeed {
+  const hostname = parseTypedAddress(address).hostname.replace(/^www\./, '');
+  const sample = SAMPLE_FEEDS.find(({ url }) => new URL(url).hostname === hostname);
+  if (sample) return sample;
+  const reason = hostname === 'no-feed.example' ? 'notAFeed' : 'unreachable';
+  throw new FeedError(reason, `No sample feed has hostname ${hostname}`);
+}
+
+function buildFeed({ url, title, articles }: SampleFeed): Feed {
+  const currentHour = Math.floor(Date.now() / HOUR_MS);
+  const items = (articles ?? []).map(([ageHours, articleTitle, summary], index) => {
+    const link = new URL(`/articles/${index + 1}`, url).href;
+    const publishedAt = ageHours === null ? null : (currentHour - ageHours) * HOUR_MS;
+    return { id: link, title: articleTitle, link, publishedAt, summary };
+  });
+  return { title, items };
+}
+
+/** Serves SAMPLE_FEEDS by hostname. no-feed.example has no feed; other hosts are unreachable. */
+export const sampleFeedReader: FeedReader = {
+  async fetchFeed(url) {
+    const sample = findSample(url);
+    if (!sample.articles) throw new FeedError('httpError', `${url} returned status 503`, 503);
+    return buildFeed(sample);
+  },
+  async findFeed(typedAddress) {
+    const sample = findSample(typedAddress);
+    return { url: sample.url, feed: buildFeed(sample) };
+  },
+};
+
+/** Uses the sample feeds for addresses under .example, and `reader` for all others. */
+export function addSampleFeeds(reader: FeedReader): FeedReader {
+  const selectReader = (address: string) =>
+    parseTypedAddress(address).hostname.endsWith('.example') ? sampleFeedReader : reader;
+  return {
+    fetchFeed: async (url, signal) => selectReader(url).fetchFeed(url, signal),
+    findFeed: async (address, signal) => selectReader(address).findFeed(address, signal),
+  };
+}

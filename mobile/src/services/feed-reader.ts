@@ -1,0 +1,42 @@
+import type { NewsItem } from '@/domain/news-item';
+
+export interface Feed {
+  title: string | null;
+  /** In document order. */
+  items: NewsItem[];
+}
+
+export interface FoundFeed {
+  /** The feed's URL after discovery and redirects. */
+  url: string;
+  feed: Feed;
+}
+
+export type FeedErrorReason =
+  | 'invalidAddress'
+  | 'unreachable'
+  /** The address is plain http, which phones block, and its https form is unreachable. */
+  | 'insecureAddress'
+  | 'timeout'
+  | 'httpError'
+  | 'notAFeed'
+  | 'tooLarge';
+
+export class FeedError extends Error {
+  constructor(
+    readonly reason: FeedErrorReason,
+    message: string,
+    /** With 'httpError': the response's status code. */
+    readonly status: number | null = null,
+  ) {
+    super(message);
+    this.name = 'FeedError';
+  }
+}
+
+/** Both methods reject with a FeedError, unless `signal` was aborted. */
+export interface FeedReader {
+  fetchFeed(url: string, signal?: AbortSignal): Promise<Feed>;
+  /** `typedAddress` is a feed or a page that links to one, with or without a scheme. */
+  findFeed(typedAddress: string, signal?: AbortSignal): Promise<FoundFeed>;
+}
