@@ -1,10 +1,13 @@
 import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
+import { fetch } from 'expo/fetch';
 
 import { createBeaconProvider } from '@/api/beacon-provider';
+import { createFeedReader } from '@/api/feed-reader';
 import { createForecastProvider } from '@/api/forecast-provider';
 import { createReportsApi } from '@/api/reports-api';
+import { createChatCompletionsModel } from '@/api/summary-model';
 import { AppRoot } from '@/app-root';
 import { deviceServices } from '@/device/device-services';
 import type { Services } from '@/services/services';
@@ -21,7 +24,9 @@ const services: Services = {
     metarApiUrl: process.env.EXPO_PUBLIC_METAR_API_URL,
     userAgent: 'Shorecall',
   }),
+  summaryModel: createChatCompletionsModel({ fetch }),
   reports: createReportsApi(process.env.EXPO_PUBLIC_REPORTS_API_URL!),
+  feeds: createFeedReader(),
 };
 
 function ProductionApp() {

@@ -1,7 +1,17 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 /** Packages that ship only ES modules or untranspiled source. */
-const UNTRANSPILED_PACKAGES = ['p-queue', 'p-timeout'];
+const UNTRANSPILED_PACKAGES = [
+  'p-queue',
+  'p-timeout',
+  '@exodus/bytes',
+  'htmlparser2',
+  'entities',
+  'domelementtype',
+  'domhandler',
+  'domutils',
+  'dom-serializer',
+];
 
 const sharedConfig = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },

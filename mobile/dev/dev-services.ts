@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 
 import { createBeaconProvider } from '@/api/beacon-provider';
+import { createFeedReader } from '@/api/feed-reader';
 import { createForecastProvider } from '@/api/forecast-provider';
 import { createReportsApi } from '@/api/reports-api';
 import type { Services } from '@/services/services';
@@ -18,8 +19,9 @@ import {
 import type { ServiceUrls } from './dev-state';
 import { loadSampleReports } from './sample-data/load-sample-reports';
 import { browserServices } from './stand-ins/browser-services';
+import { fakeSummaryModel } from './stand-ins/fake-summary-model';
 import { createMemoryReportsApi } from './stand-ins/memory-reports-api';
-import { sampleFeedReader } from './stand-ins/sample-feed-reader';
+import { addSampleFeeds } from './stand-ins/sample-feed-reader';
 
 type DeviceServicesModule = typeof import('@/device/device-services');
 
@@ -52,7 +54,8 @@ export function createDevServices(urls: ServiceUrls): DevServices {
     forecast: controlForecast(forecast),
     beacons: controlBeacons(beacons),
     reports: controlReports(reports),
-    feeds: controlFeeds(sampleFeedReader),
+    feeds: controlFeeds(addSampleFeeds(createFeedReader())),
+    summaryModel: fakeSummaryModel,
     network: controlNetwork(platformServices.network),
     location: controlLocation(platformServices.location),
     loadSampleReports: () => loadSampleReports(reports),

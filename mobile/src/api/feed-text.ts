@@ -1,0 +1,48 @@
+import { Parser } from 'htmlparser2';
+
+/** Only this many code units of a field are read, which bounds the cost of a full article. */
+const MARKUP_LENGTH_LIMIT = 8000;
+
+const HIDDEN_TAG = /^(script|style)$/;
+const BLOCK_TAG = /^(p|br|hr|div|li|d[dt]|t[dh]|h[1-6]|blockquote|pre|figure|figcaption)$/;
+
+/** Removes tags and decodes entities. `xmlMode` also unwraps CDATA sections. */
+function extractText(markup: string, xmlMode: boolean): string {
+  const source = markup.slice(0, MARKUP_LENGTH_LIMIT);
+  if (!/[<&]/.test(source)) return source;
+  let text = '';
+  let isHidden = false;
+  const handleTag = (name: string, isOpening: boolean) => {
+    if (HIDDEN_TAG.test(name)) isHidden = isOpening;
+    else if (BLOCK_TAG.test(name)) text += ' ';
+  };
+  new Parser(
+    {
+      onopentagname: (name) => handleTag(name, true),
+      onclosetag: (name) => handleTag(name, false),
+      ontext(chunk) {
+        if (!isHidden) text += chunk;
+      },
+    },
+    { xmlMode },
+  ).end(source);
+  return text;
+}
+
+/** Returns the text of an element's raw content, or of a raw attribute value. */
+export function decodeXmlText(rawXml: string): string {
+  return extractText(rawXml, true).trim();
+}
+
+/** Returns one line of at most `lengthLimit` code units, or null if there is no text. */
+export function convertToPlainText(
+  rawXml: string,
+  isHtml: boolean,
+  lengthLimit: number,
+): string | null {
+  const content = decodeXmlText(rawXml);
+  const text = (isHtml ? extractText(content, false) : content).replace(/\s+/g, ' ').trim();
+  if (text.length <= lengthLimit) return text || null;
+  // The cut must not leave half of a surrogate pair.
+  return `${text.slice(0, lengthLimit - 1).replace(/[\s\uD800-\uDBFF]$/, '')}…`;
+}
