@@ -1,12 +1,20 @@
 import { MAX_SPOT_COUNT } from '@/domain/spot';
 import { businessCollection } from '@/stores/businesses';
 import { checklistCollection } from '@/stores/checklists';
+import { feedSourceCollection } from '@/stores/feed-sources';
 import { updateSettings } from '@/stores/settings';
 import { addSpot, spotCollection, updateSpot } from '@/stores/spots';
 
 import { SAMPLE_BUSINESSES } from './sample-businesses';
 import { SAMPLE_CHECKLISTS } from './sample-checklists';
+import { SAMPLE_FEEDS } from './sample-feeds';
 import { SAMPLE_SPOTS } from './sample-spots';
+
+const SAMPLE_SOURCES = SAMPLE_FEEDS.map(({ title, url }, index) => ({
+  id: `sample-source-${index}`,
+  title,
+  url,
+}));
 
 /** Adds the sample spots that are missing, up to the spot limit, and skips the first run. */
 export function loadSampleData(): void {
@@ -20,5 +28,6 @@ export function loadSampleData(): void {
   }
   void checklistCollection.update((stored) => (stored.length > 0 ? stored : SAMPLE_CHECKLISTS));
   void businessCollection.update((stored) => (stored.length > 0 ? stored : SAMPLE_BUSINESSES));
+  void feedSourceCollection.update((stored) => (stored.length > 0 ? stored : SAMPLE_SOURCES));
   updateSettings({ tutorialDone: true, disclaimerAccepted: true });
 }

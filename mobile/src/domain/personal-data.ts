@@ -1,6 +1,7 @@
 import type { Activity } from './activity';
 import type { Business } from './business';
 import type { Checklist } from './checklist';
+import type { FeedSource } from './feed-source';
 import type { Reporter } from './reporter';
 import type { Session } from './session';
 import type { Settings } from './settings';
@@ -16,6 +17,7 @@ export interface PersonalData {
   sessions: Session[];
   checklists: Checklist[];
   businesses: Business[];
+  feedSources: FeedSource[];
   settings: Settings;
   reporter: Omit<Reporter, 'deviceTag'>;
 }
@@ -27,6 +29,7 @@ export const RECORD_COLLECTION_NAMES = [
   'sessions',
   'checklists',
   'businesses',
+  'feedSources',
 ] as const satisfies (keyof PersonalData)[];
 
 export function hasDuplicateIds(records: readonly { id: string }[]): boolean {

@@ -28,6 +28,8 @@ export function useCachedQueries<Value>(
 }
 
 /** Downloads `queries` again, fresh or not, joining requests in progress. Never rejects. */
-export async function refreshQueries(queries: readonly CachedQuery<unknown>[]): Promise<void> {
+export async function refreshQueries(
+  queries: readonly Pick<CachedQuery<unknown>, 'refetch'>[],
+): Promise<void> {
   await Promise.all(queries.map((query) => query.refetch({ cancelRefetch: false })));
 }

@@ -3,6 +3,7 @@ import type { KeyValueStorage } from '@/services/key-value-storage';
 import { activityCollection } from './activities';
 import { businessCollection } from './businesses';
 import { checklistCollection } from './checklists';
+import { feedSourceCollection } from './feed-sources';
 import { reporterCollection } from './reporter';
 import { sessionStore } from './sessions';
 import { settingsCollection } from './settings';
@@ -13,6 +14,7 @@ export const COLLECTIONS = [
   activityCollection,
   checklistCollection,
   businessCollection,
+  feedSourceCollection,
   settingsCollection,
   reporterCollection,
   sessionStore,

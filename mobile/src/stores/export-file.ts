@@ -10,6 +10,7 @@ import { reporterSchema } from '@/domain/reporter';
 import { activityCollection } from './activities';
 import { businessCollection } from './businesses';
 import { checklistCollection } from './checklists';
+import { feedSourceCollection } from './feed-sources';
 import { reporterCollection } from './reporter';
 import { packSession, unpackSession } from './session-format';
 import { settingsCollection } from './settings';
@@ -57,6 +58,7 @@ export function encodeExportFile({ exportedAt, data }: ExportFile): string {
     sessions: data.sessions.map(packSession),
     checklists: createEnvelope(checklistCollection.format, data.checklists),
     businesses: createEnvelope(businessCollection.format, data.businesses),
+    feedSources: createEnvelope(feedSourceCollection.format, data.feedSources),
     settings: createEnvelope(settingsCollection.format, data.settings),
     reporter: createEnvelope(REPORTER_FORMAT, data.reporter),
   };
@@ -104,6 +106,9 @@ function readCollections(collections: Record<string, unknown>): PersonalData {
     ),
     checklists: readValue('checklists', checklistCollection.format),
     businesses: readValue('businesses', businessCollection.format),
+    // Files from releases without News have no feedSources.
+    feedSources:
+      'feedSources' in collections ? readValue('feedSources', feedSourceCollection.format) : [],
     settings: readValue('settings', settingsCollection.format),
     reporter: readValue('reporter', REPORTER_FORMAT),
   };

@@ -9,6 +9,10 @@ export const CACHE_KEY_PREFIX = 'cache:';
 /** Half of AsyncStorage's default size on Android. The rest is left for the rider's data. */
 export const MAX_CACHE_BYTES = 3 * 1024 * 1024;
 
+/** Entries with this key prefix have their own size limit, and evict only each other. */
+export const NEWS_KEY_PREFIX = 'news:';
+export const MAX_NEWS_CACHE_BYTES = 4 * 1024 * 1024;
+
 /** Holds each entry's size, oldest write first, so that eviction reads no entries. */
 const INDEX_KEY = 'cache:index';
 
@@ -44,9 +48,19 @@ function sumSizes(sizes: Map<string, number>): number {
   return totalBytes;
 }
 
+function isNewsKey(storageKey: string): boolean {
+  return storageKey.startsWith(CACHE_KEY_PREFIX + NEWS_KEY_PREFIX);
+}
+
+/** Returns the elements of `sizes` that share a size limit with `storageKey`. */
+function selectPartition(sizes: Map<string, number>, storageKey: string): Map<string, number> {
+  return new Map([...sizes].filter(([key]) => isNewsKey(key) === isNewsKey(storageKey)));
+}
+
 export function createPersistentCache(
   storage: KeyValueStorage,
   maxBytes = MAX_CACHE_BYTES,
+  maxNewsBytes = MAX_NEWS_CACHE_BYTES,
 ): PersistentCache {
   let loadedSizes: Map<string, number> | null = null;
   // Mutations run one at a time, because each one updates the index.
@@ -94,12 +108,13 @@ export function createPersistentCache(
 
   async function storeText(storageKey: string, text: string): Promise<boolean> {
     const size = countUtf8Bytes(storageKey + text);
-    if (size > maxBytes) return false;
+    const partitionBytes = isNewsKey(storageKey) ? maxNewsBytes : maxBytes;
+    if (size > partitionBytes) return false;
 
     loadedSizes ??= await loadSizes();
-    const sizes = new Map(loadedSizes);
+    const sizes = selectPartition(loadedSizes, storageKey);
     sizes.delete(storageKey);
-    await evictOldest(sizes, maxBytes - size);
+    await evictOldest(sizes, partitionBytes - size);
 
     const index = [...loadedSizes].filter(([key]) => key !== storageKey);
     index.push([storageKey, size]);
@@ -111,8 +126,9 @@ export function createPersistentCache(
       loadedSizes = new Map(index);
       return true;
     } catch {
-      // The storage is full: free half of the cache so that the rider's next write fits.
-      await evictOldest(loadedSizes, sumSizes(loadedSizes) / 2);
+      // The storage is full: free half of the partition so that the rider's next write fits.
+      const remainingSizes = selectPartition(loadedSizes, storageKey);
+      await evictOldest(remainingSizes, sumSizes(remainingSizes) / 2);
       return false;
     }
   }

@@ -13,6 +13,7 @@ import {
   type DataStore,
   type StorageEntry,
 } from './data-store';
+import { feedSourceCollection } from './feed-sources';
 import { useForecastSelection } from './forecast-selection';
 import { CACHE_KEY_PREFIX } from './persistent-cache';
 import {
@@ -58,6 +59,7 @@ export async function readPersonalData(): Promise<StoredPersonalData> {
     sessions: await readStore(sessionStore, sessionStore.store.getState().sessions),
     checklists: await readStore(checklistCollection, []),
     businesses: await readStore(businessCollection, []),
+    feedSources: await readStore(feedSourceCollection, []),
     settings: await readStore(settingsCollection, DEFAULT_SETTINGS),
     reporter: { hiddenReports, ownReports },
   };
@@ -80,6 +82,7 @@ function createStorageEntries(data: PersonalData): StorageEntry[] {
     sessions: sessionStore.toStorageEntries(data.sessions),
     checklists: checklistCollection.toStorageEntries(data.checklists),
     businesses: businessCollection.toStorageEntries(data.businesses),
+    feedSources: feedSourceCollection.toStorageEntries(data.feedSources),
     settings: settingsCollection.toStorageEntries(data.settings),
     reporter: reporterCollection.toStorageEntries({ ...data.reporter, deviceTag }),
   };

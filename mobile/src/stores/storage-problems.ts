@@ -1,7 +1,14 @@
 import { create } from 'zustand';
 
 export type CollectionName =
-  'spots' | 'activities' | 'checklists' | 'businesses' | 'settings' | 'reporter' | 'sessions';
+  | 'spots'
+  | 'activities'
+  | 'checklists'
+  | 'businesses'
+  | 'feedSources'
+  | 'settings'
+  | 'reporter'
+  | 'sessions';
 
 /**
  * 'setAside': the stored value was invalid; a copy is kept and the collection starts empty.

@@ -39,6 +39,13 @@ describe('read', () => {
 });
 
 describe('write', () => {
+  it('evicts only news to make room for news', async () => {
+    const cache = createPersistentCache(createMemoryStorage(), 2500, 2500);
+    const keys = ['a', 'b', 'news:1', 'news:2', 'news:3'];
+    await writeEntries(cache, keys);
+    expect(await filterStoredKeys(cache, keys)).toEqual(['a', 'b', 'news:2', 'news:3']);
+  });
+
   it('evicts the oldest write, counting entries from before a restart', async () => {
     const storage = createMemoryStorage();
     await writeEntries(createPersistentCache(storage, 3500), ['a', 'b', 'c', 'a']);

@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import fc from 'fast-check';
 
+import { RECORD_COLLECTION_NAMES } from '@/domain/personal-data';
 import { COLLECTIONS } from '@/stores/collections';
 import { decodeExportFile, encodeExportFile } from '@/stores/export-file';
 import { readPersonalData, replacePersonalData } from '@/stores/personal-data';
@@ -11,7 +12,8 @@ import { openStorage } from '@/stores/storage-handle';
 
 import { createMemoryStorage } from '../fakes/memory-storage';
 import sampleData from '../fixtures/format-1/expected-data.json';
-import sampleStorage from '../fixtures/format-1/storage.json';
+import feedSourcesStorage from '../fixtures/format-1/feed-sources-storage.json';
+import initialStorage from '../fixtures/format-1/storage.json';
 import { personalDataArbitrary } from '../helpers/personal-data-arbitrary';
 import { buildPersonalData } from '../helpers/personal-data-builders';
 
@@ -48,9 +50,11 @@ test('an export omits the device tag', async () => {
 });
 
 describe('the samples of format 1', () => {
-  test('the export file opens', () => {
+  const sampleStorage = { ...initialStorage, ...feedSourcesStorage };
+
+  test('the export file opens, although it has no feed sources', () => {
     const bytes = readFileSync(path.join(__dirname, '../fixtures/format-1/export.json'));
-    expect(decodeExportFile(bytes).data).toMatchObject(sampleData);
+    expect(decodeExportFile(bytes).data).toMatchObject({ ...sampleData, feedSources: [] });
   });
 
   test.each(COLLECTIONS.map(({ name }) => name))('the storage has a key for %s', (name) => {
@@ -63,7 +67,10 @@ describe('the samples of format 1', () => {
       Object.entries(sampleStorage).map(([key, value]) => [key, JSON.stringify(value)]),
     );
     await openStorage(storage);
-    expect(await readPersonalData()).toMatchObject({ data: sampleData, lockedNames: [] });
+    expect(await readPersonalData()).toMatchObject({
+      data: { ...sampleData, feedSources: feedSourcesStorage['data:feedSources'].data },
+      lockedNames: [],
+    });
   });
 });
 
@@ -116,15 +123,12 @@ describe('decodeExportFile', () => {
     expect(() => decodeText(text)).toThrow(expect.objectContaining({ problem }));
   });
 
-  test.each(['spots', 'activities', 'sessions', 'checklists', 'businesses'] as const)(
-    'rejects a repeated id in %s',
-    (collection) => {
-      const data = { ...DATA, [collection]: [...DATA[collection], ...DATA[collection]] };
-      expect(() => decodeText(encodeExportFile({ exportedAt, data }))).toThrow(
-        expect.objectContaining({ problem: { kind: 'duplicateId', collection } }),
-      );
-    },
-  );
+  test.each(RECORD_COLLECTION_NAMES)('rejects a repeated id in %s', (collection) => {
+    const data = { ...DATA, [collection]: [...DATA[collection], ...DATA[collection]] };
+    expect(() => decodeText(encodeExportFile({ exportedAt, data }))).toThrow(
+      expect.objectContaining({ problem: { kind: 'duplicateId', collection } }),
+    );
+  });
 
   test('rejects bytes that are not UTF-8', () => {
     expect(() => decodeExportFile(Buffer.from(JSON_TEXT, 'latin1'))).toThrow(

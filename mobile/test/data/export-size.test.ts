@@ -6,6 +6,7 @@ import {
   MAX_CHECKLIST_ITEM_COUNT,
   MAX_CHECKLIST_ITEM_LENGTH,
 } from '@/domain/checklist';
+import { MAX_FEED_SOURCE_COUNT, MAX_FEED_URL_LENGTH } from '@/domain/feed-source';
 import {
   estimateSessionBytes,
   GUARANTEED_SESSION_COUNT,
@@ -18,7 +19,7 @@ import { MAX_SPOT_COUNT } from '@/domain/spot';
 import { countUtf8Bytes } from '@/domain/text';
 import { encodeExportFile } from '@/stores/export-file';
 
-import { buildBusiness, buildChecklist, buildSpot } from '../helpers/builders';
+import { buildBusiness, buildChecklist, buildFeedSource, buildSpot } from '../helpers/builders';
 import { buildPersonalData } from '../helpers/personal-data-builders';
 import { buildSession } from '../helpers/session-builders';
 
@@ -69,6 +70,10 @@ test('a full log and full lists fit the import limit', () => {
     checklists: repeatRecord(
       buildChecklist({ items: repeatRecord(item, MAX_CHECKLIST_ITEM_COUNT) }),
       MAX_CHECKLIST_COUNT,
+    ),
+    feedSources: repeatRecord(
+      buildFeedSource({ url: 'https://kite.example/'.padEnd(MAX_FEED_URL_LENGTH, 'x') }),
+      MAX_FEED_SOURCE_COUNT,
     ),
     businesses: repeatRecord(
       buildBusiness({ note: createFourByteText(MAX_BUSINESS_NOTE_LENGTH) }),

@@ -2,6 +2,7 @@ import { createStartingActivity, type Activity } from '@/domain/activity';
 import type { Business } from '@/domain/business';
 import type { Checklist } from '@/domain/checklist';
 import type { ForecastHour } from '@/domain/forecast';
+import type { FeedSource } from '@/domain/feed-source';
 import type { Spot } from '@/domain/spot';
 
 import { createHourConditions } from '../fakes/constant-forecast-provider';
@@ -61,4 +62,8 @@ export function buildBusiness(overrides: Partial<Business> = {}): Business {
     note: '',
     ...overrides,
   };
+}
+
+export function buildFeedSource(overrides: Partial<FeedSource> = {}): FeedSource {
+  return { id: 'source-1', title: 'Kite Journal', url: 'https://kite.example/feed', ...overrides };
 }

@@ -8,6 +8,7 @@ import {
 } from '@/domain/business';
 import { MAX_CHECKLIST_ITEM_LENGTH, MAX_CHECKLIST_NAME_LENGTH } from '@/domain/checklist';
 import { SECTORS_DEG } from '@/domain/compass';
+import { MAX_FEED_TITLE_LENGTH } from '@/domain/feed-source';
 import { FORECAST_MODELS } from '@/domain/forecast';
 import type { PersonalData } from '@/domain/personal-data';
 import {
@@ -131,6 +132,9 @@ export const personalDataArbitrary: fc.Arbitrary<PersonalData> = fc.record({
     }),
   ),
   businesses: createRecords(business),
+  feedSources: createRecords(
+    fc.record({ id, title: createText(MAX_FEED_TITLE_LENGTH), url: fc.webUrl() }),
+  ),
   settings: fc.record({
     units: fc.constantFrom(...SPEED_UNITS),
     defaultModel: fc.constantFrom(...FORECAST_MODELS),

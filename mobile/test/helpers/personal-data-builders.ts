@@ -2,7 +2,7 @@ import { createStartingActivity } from '@/domain/activity';
 import type { PersonalData } from '@/domain/personal-data';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 
-import { buildBusiness, buildChecklist, buildSpot, TEST_NOW } from './builders';
+import { buildBusiness, buildChecklist, buildFeedSource, buildSpot, TEST_NOW } from './builders';
 import { buildSession } from './session-builders';
 
 /** Builds data in which no collection has its first-run value. */
@@ -14,6 +14,7 @@ export function buildPersonalData(overrides: Partial<PersonalData> = {}): Person
     sessions: [buildSession({ gearNotes: '9 m', notes: 'Glassy, "perfect"\nà refaire 🪁' })],
     checklists: [buildChecklist()],
     businesses: [buildBusiness()],
+    feedSources: [buildFeedSource()],
     settings: { ...DEFAULT_SETTINGS, units: 'kmh', tutorialDone: true, disclaimerAccepted: true },
     reporter: {
       hiddenReports: [{ id: 'report-1', createdAt }],

@@ -4,7 +4,7 @@ import { advanceTime } from './render-app';
 
 /** Presses the control with `role` and `name`, and runs the promises that the press starts. */
 export async function pressControl(
-  role: 'button' | 'checkbox' | 'radio' | 'switch',
+  role: 'button' | 'checkbox' | 'link' | 'radio' | 'switch',
   name: string | RegExp,
 ): Promise<void> {
   fireEvent.press(screen.getByRole(role, { name }));

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import type { Activity } from '@/domain/activity';
 import type { Business } from '@/domain/business';
 import type { Checklist } from '@/domain/checklist';
+import type { FeedSource } from '@/domain/feed-source';
 import type { Session } from '@/domain/session';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 import type { Spot } from '@/domain/spot';
@@ -15,10 +16,12 @@ import { businessCollection } from '@/stores/businesses';
 import { checklistCollection } from '@/stores/checklists';
 import { loadCollections } from '@/stores/collections';
 import { usePendingConfirmation } from '@/stores/confirmation';
+import { feedSourceCollection } from '@/stores/feed-sources';
 import { encodeSession } from '@/stores/session-format';
 import { settingsCollection } from '@/stores/settings';
 import { spotCollection } from '@/stores/spots';
 
+import { fakeSummaryModel } from '../../dev/stand-ins/fake-summary-model';
 import { createMemoryReportsApi } from '../../dev/stand-ins/memory-reports-api';
 import { sampleFeedReader } from '../../dev/stand-ins/sample-feed-reader';
 import { createConstantForecastProvider } from '../fakes/constant-forecast-provider';
@@ -27,6 +30,7 @@ import { createManualNetworkMonitor } from '../fakes/manual-network-monitor';
 import { createMemoryFileExchange } from '../fakes/memory-file-exchange';
 import { createMemorySecretStorage } from '../fakes/memory-secret-storage';
 import { createMemoryStorage } from '../fakes/memory-storage';
+import { createRecordingSpeech } from '../fakes/recording-speech';
 import { TEST_NOW } from './builders';
 import { FakeDateTimeInput } from './fake-date-time-input';
 import { FakeMapView } from './fake-map-view';
@@ -41,6 +45,7 @@ export interface RenderAppOptions {
   activities?: Activity[];
   checklists?: Checklist[];
   businesses?: Business[];
+  feedSources?: FeedSource[];
   /** The disclaimer is accepted unless this overrides it. */
   settings?: Partial<Settings>;
   services?: Partial<Services>;
@@ -54,6 +59,8 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     beacons: { fetchStations: async () => [] },
     reports: createMemoryReportsApi(),
     feeds: sampleFeedReader,
+    summaryModel: fakeSummaryModel,
+    speech: createRecordingSpeech(),
     storage: createMemoryStorage(),
     secrets: createMemorySecretStorage(),
     files: createMemoryFileExchange(),
@@ -69,16 +76,26 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
 /** Writes only the given collections, so that a storage from an earlier render keeps the others. */
 async function seedStorage(
   { storage }: Services,
-  { spots, activities, checklists, businesses, settings }: RenderAppOptions,
+  { spots, activities, checklists, businesses, feedSources, settings }: RenderAppOptions,
 ): Promise<void> {
   const keys = await storage.getAllKeys();
   const hasSettings = keys.includes('data:settings');
-  if (!spots && !activities && !checklists && !businesses && !settings && hasSettings) return;
+  if (
+    !spots &&
+    !activities &&
+    !checklists &&
+    !businesses &&
+    !feedSources &&
+    !settings &&
+    hasSettings
+  )
+    return;
   await loadCollections(storage);
   if (spots) await spotCollection.update(() => spots);
   if (activities) await activityCollection.update(() => activities);
   if (checklists) await checklistCollection.update(() => checklists);
   if (businesses) await businessCollection.update(() => businesses);
+  if (feedSources) await feedSourceCollection.update(() => feedSources);
   await settingsCollection.update((stored) => ({
     ...(hasSettings
       ? stored

@@ -15,7 +15,9 @@ const DISCLOSURES = [
   { name: 'weather', icon: 'partly-sunny-outline' },
   { name: 'readReports', icon: 'people-outline' },
   { name: 'postReports', icon: 'megaphone-outline' },
+  { name: 'feeds', icon: 'newspaper-outline' },
   { name: 'maps', icon: 'map-outline' },
+  { name: 'assistant', icon: 'volume-high-outline' },
 ] as const;
 
 export function DataScreen() {

@@ -21,6 +21,10 @@ export function RootStack() {
         <Stack.Screen name="checklist/[id]" options={FORM_OPTIONS} />
         <Stack.Screen name="business/new" options={FORM_OPTIONS} />
         <Stack.Screen name="business/[id]" options={FORM_OPTIONS} />
+        <Stack.Screen name="feed-source/new" options={FORM_OPTIONS} />
+        <Stack.Screen name="feed-source/[id]" options={FORM_OPTIONS} />
+        <Stack.Screen name="assistant/index" />
+        <Stack.Screen name="assistant/key" options={FORM_OPTIONS} />
         <Stack.Screen name="report" options={FORM_OPTIONS} />
         <Stack.Screen name="tutorial" options={FORM_OPTIONS} />
       </Stack.Protected>

@@ -47,6 +47,8 @@ export function IconTile({ children }: { children: ReactNode }) {
 interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** A problem with the row's record, shown under the subtitle. */
+  error?: string;
   /** A short value before the chevron. */
   detail?: string;
   icon?: ReactNode;
@@ -55,18 +57,26 @@ interface ListRowProps {
   isSelected?: boolean;
 }
 
-export function ListRow({ title, subtitle, detail, icon, onPress, isSelected }: ListRowProps) {
+export function ListRow({
+  title,
+  subtitle,
+  error,
+  detail,
+  icon,
+  onPress,
+  isSelected,
+}: ListRowProps) {
   const isChoice = isSelected !== undefined;
   return (
     <Touchable
-      label={[title, subtitle, detail].filter(Boolean).join(', ')}
+      label={[title, subtitle, error, detail].filter(Boolean).join(', ')}
       role={isChoice ? 'radio' : 'button'}
       aria-checked={isSelected}
       onPress={onPress}
       style={styles.row}
     >
       {icon && <IconTile>{icon}</IconTile>}
-      <RowText title={title} subtitle={subtitle} />
+      <RowText title={title} subtitle={subtitle} error={error} />
       {detail && (
         <AppText variant="caption" color="textSecondary" style={styles.detail}>
           {detail}
@@ -108,13 +118,18 @@ export function SwitchRow({ title, subtitle, value, onChange }: SwitchRowProps) 
   );
 }
 
-function RowText({ title, subtitle }: { title: string; subtitle?: string }) {
+function RowText({ title, subtitle, error }: Pick<ListRowProps, 'title' | 'subtitle' | 'error'>) {
   return (
     <View style={styles.rowText}>
       <AppText variant="rowTitle">{title}</AppText>
       {subtitle && (
         <AppText variant="caption" color="textSecondary">
           {subtitle}
+        </AppText>
+      )}
+      {error && (
+        <AppText variant="caption" color="onNo">
+          {error}
         </AppText>
       )}
     </View>

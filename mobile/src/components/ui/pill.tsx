@@ -5,6 +5,7 @@ import { RADIUS, SPACING, type ColorName } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 
 import { AppText } from './app-text';
+import { Icon } from './icon';
 import { Touchable } from './touchable';
 
 interface PillProps {
@@ -14,18 +15,41 @@ interface PillProps {
   /** 'checkbox' where several pills can be selected. */
   role?: 'radio' | 'checkbox';
   renderIcon?: (color: ColorName) => ReactNode;
+  /** Shows a badge. Screen readers read this text after the label. */
+  error?: string;
+  /** A longer label is truncated. */
+  maxWidth?: number;
 }
 
-export function Pill({ label, isSelected, onPress, role = 'radio', renderIcon }: PillProps) {
+export function Pill({
+  label,
+  isSelected,
+  onPress,
+  role = 'radio',
+  renderIcon,
+  error,
+  maxWidth,
+}: PillProps) {
   const colors = useColors();
   const textColor = isSelected ? 'onSelected' : 'textSecondary';
   return (
-    <Touchable label={label} role={role} aria-checked={isSelected} onPress={onPress}>
-      <View style={[styles.pill, { backgroundColor: isSelected ? colors.selected : colors.muted }]}>
+    <Touchable
+      label={error ? `${label}, ${error}` : label}
+      role={role}
+      aria-checked={isSelected}
+      onPress={onPress}
+    >
+      <View
+        style={[
+          styles.pill,
+          { maxWidth, backgroundColor: isSelected ? colors.selected : colors.muted },
+        ]}
+      >
         {renderIcon?.(textColor)}
-        <AppText variant="caption" color={textColor} numberOfLines={1} isDense>
+        <AppText variant="caption" color={textColor} numberOfLines={1} isDense style={styles.label}>
           {label}
         </AppText>
+        {error && <Icon name="alert-circle" size={16} color={isSelected ? textColor : 'onNo'} />}
       </View>
     </Touchable>
   );
@@ -73,6 +97,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.pill,
   },
+  label: { flexShrink: 1 },
   strip: { flexGrow: 0, flexShrink: 0 },
   stripContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },

@@ -90,6 +90,7 @@ export const common = {
       activities: 'activities',
       checklists: 'checklists',
       businesses: 'businesses',
+      feedSources: 'news sources',
       settings: 'settings',
       sessions: 'sessions',
       reporter: 'report preferences',

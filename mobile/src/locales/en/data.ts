@@ -4,7 +4,7 @@ export const data = {
   logFull: 'Your log is full. Export your data to keep it, then delete some old sessions.',
   export: {
     title: 'Export',
-    text: 'Your spots, activities, sessions, checklists, businesses and settings live only on this phone. Save them as one file, to keep or to move to a new phone.',
+    text: 'Your spots, activities, sessions, checklists, businesses, news sources and settings live only on this phone. Save them as one file, to keep or to move to a new phone.',
     action: 'Export my data',
     anyway: 'Export anyway',
     locked:
@@ -29,6 +29,7 @@ export const data = {
       sessions: 'Sessions',
       checklists: 'Checklists',
       businesses: 'Businesses',
+      feedSources: 'News sources',
     },
     warning:
       'The file replaces everything on this phone, settings too. To keep what is here, export it first.',
@@ -60,7 +61,7 @@ export const data = {
     action: 'Delete all data',
     confirmTitle: 'Delete all data?',
     confirmMessage:
-      'Your spots, activities, sessions, checklists, businesses and settings will be erased for good. Only an export saved outside Shorecall can bring them back.',
+      'Your spots, activities, sessions, checklists, businesses, news sources and settings will be erased for good. Only an export saved outside Shorecall can bring them back.',
     confirm: 'Delete everything',
     failed: 'Some of your data could not be deleted. Try again.',
   },
@@ -78,6 +79,14 @@ export const data = {
       postReports: {
         title: 'Reports you post',
         text: 'Other riders see the report and its spot’s position, with no name. A random tag goes with it to limit spam, and is never shown.',
+      },
+      feeds: {
+        title: 'News',
+        text: 'When you open News or add a source, each of your sites receives a request for its feed, as if you had visited it. Nothing about your spots goes with it.',
+      },
+      assistant: {
+        title: 'Assistant',
+        text: 'Only when you tap “Summarise my day”, the AI provider you chose gets your key and the day’s conditions and verdicts. It gets no spot names, coordinates, notes or sessions.',
       },
       maps: { title: 'Maps', text: 'Google receives the area of each map you look at.' },
     },

@@ -1,4 +1,5 @@
 import { activities } from './activities';
+import { assistant } from './assistant';
 import { beacons } from './beacons';
 import { businesses } from './businesses';
 import { checklists } from './checklists';
@@ -9,10 +10,12 @@ import { controls } from './controls';
 import { log } from './log';
 import { data } from './data';
 import { more } from './more';
+import { news } from './news';
 import { tutorial } from './tutorial';
 import { forecast } from './forecast';
 import { forecastCards } from './forecast-cards';
 import { spots } from './spots';
+import { summary } from './summary';
 import { verdict } from './verdict';
 import { planner } from './planner';
 import { position } from './position';
@@ -22,6 +25,7 @@ import { spotForm } from './spot-form';
 export const en = {
   ...common,
   activities,
+  assistant,
   beacons,
   businesses,
   checklists,
@@ -31,10 +35,12 @@ export const en = {
   log,
   data,
   more,
+  news,
   tutorial,
   forecast,
   forecastCards,
   spots,
+  summary,
   verdict,
   planner,
   position,

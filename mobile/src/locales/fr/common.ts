@@ -98,6 +98,7 @@ export const common: typeof english = {
       activities: 'activités',
       checklists: 'checklists',
       businesses: 'commerces',
+      feedSources: 'sources d’actualités',
       settings: 'réglages',
       sessions: 'sessions',
       reporter: 'préférences de relevés',

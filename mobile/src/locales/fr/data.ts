@@ -7,7 +7,7 @@ export const data: typeof english = {
     'Votre journal est plein. Exportez vos données pour les garder, puis supprimez d’anciennes sessions.',
   export: {
     title: 'Exporter',
-    text: 'Vos spots, activités, sessions, checklists, commerces et réglages ne sont que sur ce téléphone. Enregistrez-les dans un fichier, à conserver ou pour changer de téléphone.',
+    text: 'Vos spots, activités, sessions, checklists, commerces, sources d’actualités et réglages ne sont que sur ce téléphone. Enregistrez-les dans un fichier, à conserver ou pour changer de téléphone.',
     action: 'Exporter mes données',
     anyway: 'Exporter quand même',
     locked:
@@ -32,6 +32,7 @@ export const data: typeof english = {
       sessions: 'Sessions',
       checklists: 'Checklists',
       businesses: 'Commerces',
+      feedSources: 'Sources d’actualités',
     },
     warning:
       'Le fichier remplace tout sur ce téléphone, réglages compris. Pour garder vos données actuelles, exportez-les d’abord.',
@@ -66,7 +67,7 @@ export const data: typeof english = {
     action: 'Tout supprimer',
     confirmTitle: 'Supprimer toutes les données ?',
     confirmMessage:
-      'Vos spots, activités, sessions, checklists, commerces et réglages seront effacés pour de bon. Seul un export enregistré hors de Shorecall permet de les retrouver.',
+      'Vos spots, activités, sessions, checklists, commerces, sources d’actualités et réglages seront effacés pour de bon. Seul un export enregistré hors de Shorecall permet de les retrouver.',
     confirm: 'Supprimer définitivement',
     failed: 'Une partie de vos données n’a pas pu être supprimée. Réessayez.',
   },
@@ -84,6 +85,14 @@ export const data: typeof english = {
       postReports: {
         title: 'Vos relevés',
         text: 'Les autres voient le relevé et la position de son spot, sans nom. Un identifiant aléatoire l’accompagne pour limiter les abus, et n’est jamais affiché.',
+      },
+      feeds: {
+        title: 'Actualités',
+        text: 'Quand vous ouvrez les actualités ou ajoutez une source, chacun de vos sites reçoit une demande pour son flux, comme lors d’une visite. Rien sur vos spots ne l’accompagne.',
+      },
+      assistant: {
+        title: 'Assistant',
+        text: 'Seulement quand vous touchez «\u00A0Résumer ma journée\u00A0», le fournisseur d’IA choisi reçoit votre clé, ainsi que les conditions et verdicts du jour. Il ne reçoit ni noms de spots, ni coordonnées, ni notes, ni sessions.',
       },
       maps: { title: 'Cartes', text: 'Google reçoit la zone de chaque carte que vous affichez.' },
     },

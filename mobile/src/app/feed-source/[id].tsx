@@ -1,0 +1,1 @@
+export { EditSourceScreen as default } from '@/components/news/edit-source-screen';

@@ -1,0 +1,1 @@
+export { AddSourceScreen as default } from '@/components/news/add-source-screen';

@@ -1,0 +1,90 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { FormProvider, useForm, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
+import { FormScreen } from '@/components/ui/form-screen';
+import { FormTextField } from '@/components/ui/form-text-field';
+import { LimitScreen } from '@/components/ui/limit-screen';
+import { MAX_FEED_SOURCE_COUNT, MAX_FEED_URL_LENGTH } from '@/domain/feed-source';
+import { createTextFieldSchema } from '@/domain/text';
+import { useAddFeedSource } from '@/hooks/use-add-feed-source';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { useFeedSources } from '@/stores/feed-sources';
+
+import { describeFeedError } from './describe-feed-error';
+
+export function AddSourceScreen() {
+  const { t } = useTranslation();
+  // A snapshot, so that the saved source does not trigger the limit during the transition.
+  const [sourceCount] = useState(useFeedSources().length);
+  if (sourceCount < MAX_FEED_SOURCE_COUNT) return <AddSourceForm />;
+  return (
+    <LimitScreen
+      header={t('news.add.title')}
+      icon="newspaper"
+      title={t('news.limit.title')}
+      message={t('news.limit.message', { limit: MAX_FEED_SOURCE_COUNT })}
+    />
+  );
+}
+
+function AddSourceForm() {
+  const { t } = useTranslation();
+  const addSource = useAddFeedSource();
+  const isOnline = useIsOnline();
+  const addressSchema = createTextFieldSchema(MAX_FEED_URL_LENGTH, t('news.add.addressTooLong'));
+  const form = useForm({
+    resolver: zodResolver(z.object({ address: addressSchema.min(1, t('news.add.addressEmpty')) })),
+    defaultValues: { address: '' },
+  });
+  const { control, handleSubmit, setError } = form;
+  const { isDirty, isSubmitting } = useFormState({ control });
+  const leaveForm = useDiscardGuard(isDirty);
+
+  const showError = (message: string) => setError('address', { message });
+  const submitForm = handleSubmit(async ({ address }) => {
+    if (!isOnline) return showError(t('news.add.offline'));
+    await addSource(address).then(
+      (result) => {
+        if (result.status === 'added') leaveForm();
+        if (result.status === 'duplicate') {
+          showError(t('news.add.duplicate', { title: result.existingSource.title }));
+        }
+      },
+      (error: unknown) => showError(describeFeedError(t, error)),
+    );
+  });
+
+  return (
+    <FormProvider {...form}>
+      <FormScreen
+        title={t('news.add.title')}
+        footer={
+          <Button
+            label={t(isSubmitting ? 'news.add.checking' : 'news.add.submit')}
+            isBusy={isSubmitting}
+            onPress={() => submitForm()}
+          />
+        }
+      >
+        <FormTextField<{ address: string }>
+          name="address"
+          label={t('news.add.address')}
+          placeholder="example.com"
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+          autoFocus
+          returnKeyType="go"
+          onSubmitEditing={isSubmitting ? undefined : () => submitForm()}
+        />
+        <AppText color="textSecondary">{t('news.add.hint')}</AppText>
+      </FormScreen>
+    </FormProvider>
+  );
+}

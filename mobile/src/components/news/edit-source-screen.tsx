@@ -1,0 +1,95 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { FormProvider, useForm, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { FormScreen } from '@/components/ui/form-screen';
+import { FormTextField } from '@/components/ui/form-text-field';
+import { NotFoundScreen } from '@/components/ui/not-found-screen';
+import { MAX_FEED_TITLE_LENGTH, type FeedSource } from '@/domain/feed-source';
+import { createTextFieldSchema } from '@/domain/text';
+import { getFeedKey } from '@/hooks/feed-resource';
+import { useClearCache } from '@/hooks/use-clear-cache';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { requestConfirmation } from '@/stores/confirmation';
+import { deleteFeedSource, saveFeedSource, useFeedSources } from '@/stores/feed-sources';
+
+export function EditSourceScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  // A snapshot, so that a removed source's form stays on screen during the transition.
+  const [sources] = useState(useFeedSources());
+  const source = sources.find((candidate) => candidate.id === id);
+  return source ? <EditSourceForm key={id} source={source} /> : <NotFoundScreen />;
+}
+
+function EditSourceForm({ source }: { source: FeedSource }) {
+  const { t } = useTranslation();
+  const clearCache = useClearCache();
+  const titleSchema = createTextFieldSchema(
+    MAX_FEED_TITLE_LENGTH,
+    t('news.edit.nameTooLong', { limit: MAX_FEED_TITLE_LENGTH }),
+  );
+  const form = useForm({
+    resolver: zodResolver(z.object({ title: titleSchema.min(1, t('news.edit.nameEmpty')) })),
+    defaultValues: { title: source.title },
+  });
+  const { control, handleSubmit } = form;
+  const { isDirty, isSubmitSuccessful } = useFormState({ control });
+  const leaveForm = useDiscardGuard(isDirty);
+
+  const submitForm = handleSubmit(({ title }) => {
+    saveFeedSource({ ...source, title });
+    leaveForm();
+  });
+
+  async function confirmRemoval(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('news.remove.title', { title: source.title }),
+      message: t('news.remove.message'),
+      confirmLabel: t('news.remove.confirm'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    deleteFeedSource(source.id);
+    // An entry that could not be removed is never read again and is evicted in time.
+    clearCache(getFeedKey(source)).catch(() => undefined);
+    leaveForm();
+  }
+
+  return (
+    <FormProvider {...form}>
+      <FormScreen
+        title={t('news.edit.title')}
+        footer={
+          <Button
+            label={t('news.edit.save')}
+            isBusy={isSubmitSuccessful}
+            onPress={() => submitForm()}
+          />
+        }
+      >
+        <FormTextField<{ title: string }>
+          name="title"
+          label={t('news.edit.name')}
+          lengthLimit={MAX_FEED_TITLE_LENGTH}
+          autoCorrect={false}
+          returnKeyType="done"
+        />
+        <Card title={t('news.edit.address')}>
+          <AppText selectable>{source.url}</AppText>
+        </Card>
+        <Button
+          variant="destructive"
+          icon="trash-outline"
+          label={t('news.remove.action')}
+          onPress={confirmRemoval}
+        />
+      </FormScreen>
+    </FormProvider>
+  );
+}
