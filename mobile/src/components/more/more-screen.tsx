@@ -41,13 +41,13 @@ export function MoreScreen() {
             title={t('checklists.title')}
             detail={checklistCount > 0 ? String(checklistCount) : undefined}
           />
+          <LinkRow href="/assistant" icon="volume-high-outline" title={t('assistant.title')} />
           <LinkRow href="/more/news" icon="newspaper-outline" title={t('news.title')} />
           <LinkRow
             href="/more/businesses"
             icon="storefront-outline"
             title={t('businesses.title')}
           />
-          <LinkRow href="/assistant" icon="volume-high-outline" title={t('assistant.title')} />
         </ListCard>
         <SectionTitle title={t('more.sections.app')} />
         <ListCard>
