@@ -7,12 +7,14 @@ import { createManualNetworkMonitor } from '../../test/fakes/manual-network-moni
 import { createMemorySecretStorage } from '../../test/fakes/memory-secret-storage';
 import { BrowserDateTimeInput } from './browser-date-time-input';
 import { browserFileExchange } from './browser-file-exchange';
+import { browserSpeech } from './browser-speech';
 import { CoastMapView } from './coast-map-view';
 
 /** A browser's replacements for the services that a phone provides. */
 export const browserServices = {
   storage: AsyncStorage,
   secrets: createMemorySecretStorage(),
+  speech: browserSpeech,
   files: browserFileExchange,
   network: createManualNetworkMonitor(),
   location: createFixedLocationProvider(),

@@ -8,12 +8,14 @@ import { GoogleMapView } from './google-map-view';
 import { locationProvider } from './location-provider';
 import { networkMonitor } from './network-monitor';
 import { secretStorage } from './secret-storage';
+import { speech } from './speech';
 import { setSystemAppearance } from './system-appearance';
 
 /** The services that the phone itself provides. */
 export const deviceServices = {
   storage: AsyncStorage,
   secrets: secretStorage,
+  speech,
   files: fileExchange,
   network: networkMonitor,
   location: locationProvider,

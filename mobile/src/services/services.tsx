@@ -13,6 +13,8 @@ import type { MapViewProps } from './map-view';
 import type { NetworkMonitor } from './network-monitor';
 import type { ReportsApi } from './reports-api';
 import type { SecretStorage } from './secret-storage';
+import type { Speech } from './speech';
+import type { SummaryModel } from './summary-model';
 
 /** Everything outside the app's own code. Each entry point supplies its own implementations. */
 export interface Services {
@@ -20,6 +22,8 @@ export interface Services {
   beacons: BeaconProvider;
   reports: ReportsApi;
   feeds: FeedReader;
+  summaryModel: SummaryModel;
+  speech: Speech;
   storage: KeyValueStorage;
   secrets: SecretStorage;
   files: FileExchange;

@@ -24,10 +24,11 @@ function respondByWaveModel(
   defaultModel: RequestHandler,
   longRange: RequestHandler,
 ): RequestHandler {
-  return (url, response) =>
+  return (url, response, request) =>
     (url.searchParams.get('models') === 'ncep_gfswave025' ? longRange : defaultModel)(
       url,
       response,
+      request,
     );
 }
 

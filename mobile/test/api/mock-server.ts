@@ -1,8 +1,8 @@
 import { once } from 'node:events';
-import { createServer, type ServerResponse } from 'node:http';
+import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
-export type RequestHandler = (url: URL, response: ServerResponse) => void;
+export type RequestHandler = (url: URL, response: ServerResponse, request: IncomingMessage) => void;
 
 export interface MockServer {
   origin: string;
@@ -20,7 +20,7 @@ export async function startMockServer(handleRequest: RequestHandler): Promise<Mo
   const httpServer = createServer((request, response) => {
     const url = new URL(request.url ?? '/', server.origin);
     server.requestUrls.push(url);
-    handleRequest(url, response);
+    handleRequest(url, response, request);
   });
   await once(httpServer.listen(0, '127.0.0.1'), 'listening');
 

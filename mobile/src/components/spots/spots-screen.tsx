@@ -46,6 +46,13 @@ export function SpotsScreen() {
           onPress={() => openPlanner()}
         />
       }
+      headerRight={
+        <IconButton
+          icon="volume-high-outline"
+          label={t('assistant.title')}
+          onPress={() => router.push('/assistant')}
+        />
+      }
     >
       {spots.length === 0 ? (
         <EmptyState

@@ -1,0 +1,165 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { FormScreen } from '@/components/ui/form-screen';
+import { FormTextField } from '@/components/ui/form-text-field';
+import { Pill, PillWrap } from '@/components/ui/pill';
+import { BackButton, Screen } from '@/components/ui/screen';
+import { FieldLabel } from '@/components/ui/text-field';
+import {
+  AI_PROVIDER_DEFAULTS,
+  AI_PROVIDERS,
+  canReuseKey,
+  createCredentialFormSchema,
+  MAX_CREDENTIAL_FIELD_LENGTH,
+  type AiCredential,
+  type AiEndpoint,
+  type AiProvider,
+} from '@/domain/ai-credential';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useServices } from '@/services/services';
+import { readEndpoint, saveCredential } from '@/stores/ai-credential';
+import { requestConfirmation } from '@/stores/confirmation';
+
+const VERBATIM_INPUT_PROPS = {
+  autoCapitalize: 'none',
+  autoCorrect: false,
+  autoComplete: 'off',
+} as const;
+
+export function KeyScreen() {
+  const { t } = useTranslation();
+  const { secrets } = useServices();
+  const { data, isFetchedAfterMount } = useQuery({
+    queryKey: ['aiEndpoint'],
+    queryFn: () => readEndpoint(secrets),
+    networkMode: 'always',
+    retry: false,
+    gcTime: 0,
+  });
+  if (isFetchedAfterMount) return <KeyForm saved={data ?? null} />;
+  return (
+    <Screen title={t('assistant.setup.title')} headerLeft={<BackButton />}>
+      {null}
+    </Screen>
+  );
+}
+
+function KeyForm({ saved }: { saved: AiEndpoint | null }) {
+  const { t } = useTranslation();
+  const { secrets } = useServices();
+  const [hasWriteFailed, setHasWriteFailed] = useState(false);
+  const form = useForm<AiCredential>({
+    defaultValues: { provider: 'openai', ...AI_PROVIDER_DEFAULTS.openai, ...saved, apiKey: '' },
+    resolver: zodResolver(
+      createCredentialFormSchema(saved, (problem) =>
+        t(`assistant.setup.problems.${problem}`, { limit: MAX_CREDENTIAL_FIELD_LENGTH }),
+      ),
+    ),
+  });
+  const { isDirty, isSubmitting } = form.formState;
+  const [provider, baseUrl] = useWatch({ control: form.control, name: ['provider', 'baseUrl'] });
+  const leaveForm = useDiscardGuard(isDirty);
+
+  function selectProvider(nextProvider: AiProvider): void {
+    if (nextProvider === provider) return;
+    const endpoint = saved?.provider === nextProvider ? saved : AI_PROVIDER_DEFAULTS[nextProvider];
+    form.setValue('provider', nextProvider, { shouldDirty: true });
+    form.setValue('baseUrl', endpoint.baseUrl, { shouldDirty: true });
+    form.setValue('model', endpoint.model, { shouldDirty: true });
+    form.clearErrors();
+  }
+
+  // Not a mutation, whose variables would put the key in the query client's cache.
+  function leaveAfterWrite(write: Promise<void>): Promise<void> {
+    return write.then(
+      () => leaveForm(),
+      () => setHasWriteFailed(true),
+    );
+  }
+
+  async function removeKey(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('assistant.setup.removeTitle'),
+      message: t('assistant.setup.removeMessage'),
+      confirmLabel: t('actions.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await leaveAfterWrite(secrets.deleteCredential());
+  }
+
+  const footer = (
+    <>
+      {hasWriteFailed && <Banner tone="error" message={t('assistant.setup.writeFailed')} />}
+      <Button
+        label={t('assistant.setup.save')}
+        isBusy={isSubmitting}
+        onPress={() =>
+          form.handleSubmit((values) => leaveAfterWrite(saveCredential(secrets, values)))()
+        }
+      />
+    </>
+  );
+
+  return (
+    <FormProvider {...form}>
+      <FormScreen title={t('assistant.setup.title')} footer={footer}>
+        <Card title={saved ? undefined : t('assistant.setup.promptTitle')}>
+          <AppText>{t('assistant.setup.prompt')}</AppText>
+        </Card>
+        <View>
+          <FieldLabel label={t('assistant.setup.provider')} />
+          <PillWrap label={t('assistant.setup.provider')}>
+            {AI_PROVIDERS.map((option) => (
+              <Pill
+                key={option}
+                label={t(`assistant.setup.providers.${option}`)}
+                isSelected={option === provider}
+                onPress={() => selectProvider(option)}
+              />
+            ))}
+          </PillWrap>
+        </View>
+        {provider === 'other' && (
+          <>
+            <FormTextField<AiCredential>
+              name="baseUrl"
+              label={t('assistant.setup.address')}
+              placeholder="https://example.com/v1"
+              keyboardType="url"
+              {...VERBATIM_INPUT_PROPS}
+            />
+            <AppText variant="caption" color="textSecondary">
+              {t('assistant.setup.addressHint')}
+            </AppText>
+          </>
+        )}
+        <FormTextField<AiCredential>
+          name="apiKey"
+          label={t('assistant.setup.key')}
+          placeholder={
+            canReuseKey(saved, { provider, baseUrl }) ? t('assistant.setup.keySaved') : undefined
+          }
+          secureTextEntry
+          {...VERBATIM_INPUT_PROPS}
+        />
+        <FormTextField<AiCredential>
+          name="model"
+          label={t('assistant.setup.model')}
+          {...VERBATIM_INPUT_PROPS}
+        />
+        {saved && (
+          <Button variant="destructive" label={t('assistant.setup.remove')} onPress={removeKey} />
+        )}
+      </FormScreen>
+    </FormProvider>
+  );
+}

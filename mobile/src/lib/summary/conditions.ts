@@ -1,0 +1,126 @@
+import {
+  lacksForecast,
+  type ActivityFacts,
+  type DayFacts,
+  type SpotFacts,
+} from '@/domain/day-facts';
+import { DAY_MS } from '@/domain/time';
+
+import { mergeSentences, type Wording } from './wording';
+
+const MAX_OTHER_SPOT_NAME_COUNT = 3;
+
+function describeHeadline(
+  { day, bestWindow, nextWindow, spots }: DayFacts,
+  wording: Wording,
+): string[] {
+  const { t, formatSpot, formatActivities, formatSpan } = wording;
+  const dayName = t(`summary.days.${day}`);
+  const sentences: string[] = day === 'tomorrow' ? [t('summary.todayOver')] : [];
+  if (!bestWindow) {
+    const isIncomplete = spots.some(
+      (spotFacts) =>
+        lacksForecast(spotFacts) || spotFacts.activities.some((facts) => facts.hasMissingData),
+    );
+    sentences.push(
+      t(isIncomplete ? 'summary.noKnownWindow' : 'summary.noWindow', { day: dayName }),
+    );
+  }
+
+  const spotWindow = bestWindow ?? nextWindow;
+  if (!spotWindow) return sentences;
+  const { spot, activity, window, timeZone, dayIndex } = spotWindow;
+  const values = {
+    spot: formatSpot(spot),
+    activity: formatActivities([activity]),
+    span: formatSpan(window, timeZone),
+  };
+  if (bestWindow) {
+    return [
+      ...sentences,
+      t('summary.best', { ...values, day: dayName, wind: wording.formatWind(window.hours) }),
+    ];
+  }
+  const datePattern = window.start - wording.now < 6 * DAY_MS ? 'EEEE' : 'EEEE d MMMM';
+  const date = wording.formatDate(window.start, datePattern, timeZone);
+  const dayKey = (['today', 'tomorrow'] as const)[dayIndex] ?? 'later';
+  return [
+    ...sentences,
+    t('summary.next', { ...values, day: t(`summary.days.${dayKey}`, { date }) }),
+  ];
+}
+
+function describeVerdict(
+  { level, window, bestTime, obstacle }: ActivityFacts,
+  activities: string,
+  timeZone: string | undefined,
+  { t, formatSpan, formatTime }: Wording,
+): string {
+  if (window)
+    return t('summary.verdicts.window', { activities, span: formatSpan(window, timeZone) });
+  if (level === 'noData') return t('summary.verdicts.noData', { activities });
+  if (level !== 'no' && bestTime !== undefined) {
+    return t(`summary.verdicts.${level}`, { activities, time: formatTime(bestTime, timeZone) });
+  }
+  const reason = obstacle ? t(`planner.obstacles.${obstacle}`) : t('summary.verdicts.dark');
+  return t('summary.verdicts.no', { activities, reason: reason.toLowerCase() });
+}
+
+function describeSpot(
+  { spot, timeZone, activities }: SpotFacts,
+  { bestWindow }: DayFacts,
+  wording: Wording,
+): string[] {
+  const { t } = wording;
+  const name = wording.formatSpot(spot);
+  if (spot.activityIds.length === 0) return [t('summary.noActivities', { spots: name })];
+  if (activities.length === 0) return [t('summary.noForecast', { spots: name })];
+
+  const isBestSpot = spot.id === bestWindow?.spot.id;
+  const verdicts = mergeSentences(
+    activities
+      .filter(({ activity }) => !isBestSpot || activity.id !== bestWindow.activity.id)
+      .map((facts) => ({
+        activity: facts.activity,
+        formatSentence: (names) => describeVerdict(facts, names, timeZone, wording),
+      })),
+    wording,
+  );
+  if (isBestSpot) return verdicts;
+  const wind = wording.formatWind(activities.flatMap(({ hours }) => hours));
+  return [t(wind ? 'summary.spot' : 'summary.spotWithoutWind', { spot: name, wind }), ...verdicts];
+}
+
+function describeOtherWindows(
+  { spots }: DayFacts,
+  { t, formatSpot, formatList }: Wording,
+): string[] {
+  const otherSpots = spots.filter(
+    ({ isFeatured, activities }) => !isFeatured && activities.some(({ window }) => window),
+  );
+  if (otherSpots.length === 0) return [];
+  const names = otherSpots.slice(0, MAX_OTHER_SPOT_NAME_COUNT).map(({ spot }) => formatSpot(spot));
+  const count = otherSpots.length - names.length;
+  if (count > 0) names.push(t('summary.moreSpots', { count }));
+  return [t('summary.otherWindows', { spots: formatList(names) })];
+}
+
+/** Words the best window and each featured spot, one paragraph each, with placeholders for names. */
+export function describeConditions(facts: DayFacts, wording: Wording): string {
+  const featuredSpots = facts.spots.filter(({ isFeatured }) => isFeatured);
+  const bestSpot = featuredSpots.find(({ spot }) => spot.id === facts.bestWindow?.spot.id);
+  const paragraphs = [
+    [
+      ...describeHeadline(facts, wording),
+      ...(bestSpot ? describeSpot(bestSpot, facts, wording) : []),
+    ],
+    ...featuredSpots
+      .filter((spotFacts) => spotFacts !== bestSpot)
+      .map((spotFacts) => describeSpot(spotFacts, facts, wording)),
+    describeOtherWindows(facts, wording),
+  ];
+  return paragraphs
+    .map((sentences) => sentences.join(' '))
+    .filter(Boolean)
+    .join('\n');
+}

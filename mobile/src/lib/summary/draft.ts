@@ -1,0 +1,71 @@
+import type { DayFacts } from '@/domain/day-facts';
+import type { SummaryPrompt } from '@/domain/summary-prompt';
+
+import { describeConditions } from './conditions';
+import { validateAnswer } from './model-answer';
+import { describeClosing, listSafetyWarnings } from './safety';
+import type { Wording } from './wording';
+
+export interface Summary {
+  source: 'model' | 'local';
+  facts: DayFacts;
+  /** The only part that a model words. */
+  paragraphs: string[];
+  warnings: string[];
+  closing: string;
+  spokenText: string;
+}
+
+export interface SummaryDraft {
+  prompt: SummaryPrompt;
+  localSummary: Summary;
+  /** Returns null when `answer` fails validation. */
+  applyAnswer(answer: string): Summary | null;
+}
+
+function buildInstructions(languageName: string, maxLength: number): string {
+  return [
+    'Reword the facts of this wind-sports forecast as a friendly briefing to be read aloud.',
+    `Write in ${languageName}, as plain sentences without Markdown, lists or emoji, in at most ${maxLength} characters.`,
+    'Keep every verdict as it is given. Add no fact, advice, greeting or safety reminder.',
+    'Words in braces stand for names: use each one, exactly as written, with its braces.',
+    'Copy numbers and times exactly, in digits, with their units as words. Do not convert or round.',
+  ].join('\n');
+}
+
+/** `fetchedAt` is the download time of the oldest forecast behind `facts`. */
+export function createSummaryDraft(
+  facts: DayFacts,
+  fetchedAt: number | null,
+  wording: Wording,
+): SummaryDraft {
+  const { t, restoreNames } = wording;
+  const conditions = describeConditions(facts, wording);
+  const warnings = listSafetyWarnings(facts, wording).map(restoreNames);
+  const closing = describeClosing(facts, fetchedAt, wording);
+  const hasGo = facts.spots.some(({ activities }) =>
+    activities.some(({ level }) => level === 'go'),
+  );
+
+  function buildSummary(source: Summary['source'], text: string): Summary {
+    const paragraphs = text.split('\n').map(restoreNames);
+    if (source === 'model' && !hasGo) {
+      paragraphs.push(t('summary.nothingGo', { day: t(`summary.days.${facts.day}`) }));
+    }
+    const opening = source === 'local' ? [t('summary.local')] : [];
+    const spokenText = [...opening, ...paragraphs, ...warnings, closing].join('\n');
+    return { source, facts, paragraphs, warnings, closing, spokenText };
+  }
+
+  return {
+    prompt: {
+      instructions: buildInstructions(t('summary.languageName'), conditions.length + 100),
+      facts: conditions,
+    },
+    localSummary: buildSummary('local', conditions),
+    applyAnswer(answer) {
+      const text = validateAnswer(answer, conditions);
+      return text === null ? null : buildSummary('model', text);
+    },
+  };
+}

@@ -1,0 +1,120 @@
+import {
+  lacksForecast,
+  type ActivityFacts,
+  type DayFacts,
+  type SpotFacts,
+} from '@/domain/day-facts';
+import type { Spot } from '@/domain/spot';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
+import { computeVerdict, SAFETY_STOPS } from '@/domain/verdict';
+
+import { getExtent } from '../extent';
+import { isForeignTimeZone } from '../time-zone';
+import { mergeSentences, type Wording } from './wording';
+
+const OLD_FORECAST_AGE_MS = 3 * HOUR_MS;
+
+function describeSpotStops({ spot, timeZone, activities }: SpotFacts, wording: Wording): string[] {
+  const { t, formatTime } = wording;
+  const sentences = activities.flatMap(({ activity, stops }) =>
+    stops.map(({ stop, hours }) => {
+      const times = hours.map((hour) => hour.time);
+      const gustKt = getExtent(hours.map((hour) => hour.gustKt)).max;
+      const values = {
+        spot: wording.formatSpot(spot),
+        hazard:
+          stop === 'gusts' && gustKt !== null
+            ? t('summary.gustHazard', { gust: wording.formatSpeed(gustKt) })
+            : t(`summary.hazards.${stop}`),
+        start: formatTime(Math.min(...times), timeZone),
+        end: formatTime(Math.max(...times) + HOUR_MS, timeZone),
+      };
+      return {
+        activity,
+        formatSentence: (names: string) => t('summary.stop', { ...values, activities: names }),
+      };
+    }),
+  );
+  return mergeSentences(sentences, wording);
+}
+
+function formatMatchingSpots(
+  spots: SpotFacts[],
+  isMatch: (facts: ActivityFacts, spot: Spot) => boolean,
+  wording: Wording,
+): string {
+  return wording.formatList(
+    spots
+      .filter(({ spot, activities }) => activities.some((facts) => isMatch(facts, spot)))
+      .map(({ spot }) => wording.formatSpot(spot)),
+  );
+}
+
+/** Words every safety stop, in full at featured spots, and the stops that could not be checked. */
+export function listSafetyWarnings({ spots, nextWindow }: DayFacts, wording: Wording): string[] {
+  const { t } = wording;
+  const otherSpots = spots.filter(({ isFeatured }) => !isFeatured);
+  const unforecastNames = otherSpots
+    .filter(lacksForecast)
+    .map(({ spot }) => wording.formatSpot(spot));
+  return [
+    ...spots.flatMap((facts) => (facts.isFeatured ? describeSpotStops(facts, wording) : [])),
+    ...SAFETY_STOPS.flatMap((stop) => {
+      const names = formatMatchingSpots(
+        otherSpots,
+        ({ stops }) => stops.some((entry) => entry.stop === stop),
+        wording,
+      );
+      return names
+        ? [t('summary.otherStops', { hazard: t(`summary.hazards.${stop}`), spots: names })]
+        : [];
+    }),
+    ...SAFETY_STOPS.flatMap((stop) => {
+      const isNextWindowUnchecked = nextWindow?.window.hours.some(
+        (hour) =>
+          computeVerdict(hour, nextWindow.activity, nextWindow.spot.orientationDeg)[stop] ===
+          'skipped',
+      );
+      const names = formatMatchingSpots(
+        spots,
+        ({ uncheckedStops }, spot) =>
+          uncheckedStops.includes(stop) ||
+          (isNextWindowUnchecked === true && spot.id === nextWindow?.spot.id),
+        wording,
+      );
+      return names ? [t(`summary.unchecked.${stop}`, { spots: names })] : [];
+    }),
+    ...(unforecastNames.length > 0
+      ? [t('summary.noForecast', { spots: wording.formatList(unforecastNames) })]
+      : []),
+  ];
+}
+
+function formatSpokenAge(ageMs: number, { t }: Wording): string {
+  if (ageMs < MINUTE_MS) return t('summary.age.justNow');
+  if (ageMs >= DAY_MS) return t('age.days', { count: Math.floor(ageMs / DAY_MS) });
+  const [unit, unitMs] =
+    ageMs < HOUR_MS ? (['minutes', MINUTE_MS] as const) : (['hours', HOUR_MS] as const);
+  return t(`summary.age.${unit}`, { count: Math.floor(ageMs / unitMs) });
+}
+
+/** Words the forecast's age and the reminder. `fetchedAt` is that of the oldest forecast in use. */
+export function describeClosing(
+  { spots }: DayFacts,
+  fetchedAt: number | null,
+  wording: Wording,
+): string {
+  const { t, now } = wording;
+  const sentences: string[] = [];
+  if (spots.some(({ timeZone }) => timeZone && isForeignTimeZone(timeZone, now))) {
+    sentences.push(t('summary.localTimes'));
+  }
+  if (fetchedAt !== null) {
+    const ageMs = now - fetchedAt;
+    const age = formatSpokenAge(ageMs, wording);
+    sentences.push(
+      t(ageMs >= OLD_FORECAST_AGE_MS ? 'summary.age.old' : 'summary.age.fresh', { age }),
+    );
+  }
+  return [...sentences, t('summary.reminder')].join(' ');
+}

@@ -1,0 +1,129 @@
+import type { TFunction } from 'i18next';
+
+import type { Activity } from '@/domain/activity';
+import { getSector } from '@/domain/compass';
+import type { ForecastHour } from '@/domain/forecast';
+import type { Spot } from '@/domain/spot';
+import type { GoWindow } from '@/domain/windows';
+
+import { getExtent } from '../extent';
+import type { Formatter } from '../formatter';
+
+export const PLACEHOLDER_PATTERN = /\{(?:SPOT|ACTIVITY)\d+\}/g;
+
+export type Wording = ReturnType<typeof createWording>;
+
+/** Formats values for speech. Text that the rider typed becomes a placeholder until `restoreNames`. */
+export function createWording(t: TFunction, formatter: Formatter, now: number) {
+  const idsByKind = { SPOT: [] as string[], ACTIVITY: [] as string[] };
+  const namesByPlaceholder = new Map<string, string>();
+
+  function getPlaceholder(kind: keyof typeof idsByKind, id: string, name: string): string {
+    const ids = idsByKind[kind];
+    if (!ids.includes(id)) ids.push(id);
+    const placeholder = `{${kind}${ids.indexOf(id) + 1}}`;
+    namesByPlaceholder.set(placeholder, name);
+    return placeholder;
+  }
+
+  function restoreNames(text: string): string {
+    return text.replace(
+      PLACEHOLDER_PATTERN,
+      (placeholder) => namesByPlaceholder.get(placeholder) ?? placeholder,
+    );
+  }
+
+  function formatSpot({ id, name }: Spot): string {
+    return getPlaceholder('SPOT', id, name);
+  }
+
+  function formatList(items: string[]): string {
+    if (items.length < 2) return items.join('');
+    return t('summary.list', { head: items.slice(0, -1).join(', '), last: items.at(-1) });
+  }
+
+  function formatActivities(activities: Activity[]): string {
+    return formatList(
+      activities.map(({ id, name, sport }) =>
+        name === null ? t(`sports.${sport}`) : getPlaceholder('ACTIVITY', id, name),
+      ),
+    );
+  }
+
+  function formatSpeed(maxKt: number, minKt = maxKt): string {
+    const min = formatter.formatSpeedValue(minKt);
+    const max = formatter.formatSpeedValue(maxKt);
+    return t(`summary.speed.${formatter.unit}`, {
+      count: Number(max.replace(',', '.')),
+      value: min === max ? max : t('summary.range', { min, max }),
+    });
+  }
+
+  /** Returns undefined when none of `hours` has a wind speed. */
+  function formatWind(hours: ForecastHour[]): string | undefined {
+    const { min, max } = getExtent(hours.map((hour) => hour.windKt));
+    if (min === null || max === null) return undefined;
+    const dirDeg = hours.find((hour) => hour.windKt === max)?.dirDeg ?? null;
+    const gustKt = getExtent(hours.map((hour) => hour.gustKt)).max;
+    let wind: string = t('summary.wind.speed', { speed: formatSpeed(max, min) });
+    if (dirDeg !== null) {
+      wind = t('summary.wind.direction', {
+        wind,
+        direction: t(`compass.long.${getSector(dirDeg)}`),
+      });
+    }
+    return gustKt === null ? wind : t('summary.wind.gusts', { wind, gust: formatSpeed(gustKt) });
+  }
+
+  function formatTime(time: number, timeZone: string | undefined): string {
+    if (time <= now) return t('summary.time.now');
+    const clockTime = formatter.formatTime(time, timeZone);
+    if (clockTime === '12:00') return t('summary.time.noon');
+    if (clockTime === '00:00') return t('summary.time.midnight');
+    const wholeHourPattern = clockTime === '01:00' ? 'oneOClockPattern' : 'hourPattern';
+    const pattern = clockTime.endsWith(':00') ? wholeHourPattern : 'minutePattern';
+    return formatter.formatDate(time, t(`summary.time.${pattern}`), timeZone);
+  }
+
+  function formatSpan({ start, end }: GoWindow, timeZone: string | undefined): string {
+    return t('summary.time.span', {
+      start: formatTime(start, timeZone),
+      end: formatTime(end, timeZone),
+    });
+  }
+
+  return {
+    t,
+    now,
+    formatDate: formatter.formatDate,
+    restoreNames,
+    formatSpot,
+    formatList,
+    formatActivities,
+    formatSpeed,
+    formatWind,
+    formatTime,
+    formatSpan,
+  };
+}
+
+/** A sentence about one activity, which `formatSentence` can also word for several. */
+export interface ActivitySentence {
+  activity: Activity;
+  formatSentence(activities: string): string;
+}
+
+/** Words `sentences`, merging those that differ only in their activity. */
+export function mergeSentences(sentences: ActivitySentence[], wording: Wording): string[] {
+  const groups = new Map<string, ActivitySentence & { activities: Activity[] }>();
+  for (const sentence of sentences) {
+    const key = sentence.formatSentence('');
+    groups.set(key, {
+      ...sentence,
+      activities: [...(groups.get(key)?.activities ?? []), sentence.activity],
+    });
+  }
+  return [...groups.values()].map(({ activities, formatSentence }) =>
+    formatSentence(wording.formatActivities(activities)),
+  );
+}

@@ -1,0 +1,46 @@
+import {
+  aiCredentialSchema,
+  canReuseKey,
+  type AiCredential,
+  type AiEndpoint,
+} from '@/domain/ai-credential';
+import type { SecretStorage } from '@/services/secret-storage';
+
+/** Returns null when no valid credential is stored. */
+export async function readCredential(secrets: SecretStorage): Promise<AiCredential | null> {
+  const text = await secrets.getCredential();
+  try {
+    return text === null ? null : aiCredentialSchema.parse(JSON.parse(text));
+  } catch {
+    // The parser's message can quote the key.
+    return null;
+  }
+}
+
+/** Returns the stored credential without its key. */
+export async function readEndpoint(secrets: SecretStorage): Promise<AiEndpoint | null> {
+  const credential = await readCredential(secrets);
+  return (
+    credential && {
+      provider: credential.provider,
+      baseUrl: credential.baseUrl,
+      model: credential.model,
+    }
+  );
+}
+
+/** An empty `credential.apiKey` keeps the stored key, if the provider and address are unchanged. */
+export async function saveCredential(
+  secrets: SecretStorage,
+  credential: AiCredential,
+): Promise<void> {
+  let { apiKey } = credential;
+  if (apiKey === '') {
+    const saved = await readCredential(secrets);
+    if (!saved || !canReuseKey(saved, credential)) {
+      throw new Error('apiKey is required when provider or baseUrl changes');
+    }
+    apiKey = saved.apiKey;
+  }
+  await secrets.setCredential(JSON.stringify({ ...credential, apiKey }));
+}

@@ -1,0 +1,56 @@
+import type { Activity } from '@/domain/activity';
+import { buildDayFacts } from '@/domain/day-facts';
+import type { ForecastHour } from '@/domain/forecast';
+import type { Language } from '@/domain/settings';
+import type { Spot } from '@/domain/spot';
+import { buildSpotPlan } from '@/domain/spot-plan';
+import type { SpeedUnit } from '@/domain/units';
+import { createFormatter } from '@/lib/formatter';
+import { i18n } from '@/lib/i18n';
+import { createSummaryDraft, type SummaryDraft } from '@/lib/summary/draft';
+import { createWording } from '@/lib/summary/wording';
+
+import { buildHourlyForecast } from '../domain/planner-fixtures';
+import { buildActivity, buildSpot, TEST_NOW } from './builders';
+
+export interface SpotScenario extends Partial<Spot> {
+  /** Daylight hours by hour of the day, today and tomorrow. Null is a spot without a forecast. */
+  getHour?: ((hourOfDay: number) => Partial<ForecastHour>) | null;
+}
+
+interface DraftOptions {
+  activities?: Activity[];
+  language?: Language;
+  unit?: SpeedUnit;
+  now?: number;
+}
+
+/** Summarises forecasts fetched at TEST_NOW, with daylight from 07:00 to 21:00. */
+export function buildDraft(scenarios: SpotScenario[], options: DraftOptions = {}): SummaryDraft {
+  const { activities = [buildActivity()], language = 'en', unit = 'kt', now = TEST_NOW } = options;
+  const entries = scenarios.map(({ getHour, ...overrides }, order) => {
+    const spot = buildSpot({ id: `spot-${order}`, order, ...overrides });
+    const hours = Array.from({ length: 36 }, (_, index) => {
+      const hourOfDay = (12 + index) % 24;
+      return { isDay: hourOfDay >= 7 && hourOfDay < 21, ...getHour?.(hourOfDay) };
+    });
+    const forecast = getHour === null ? undefined : buildHourlyForecast(hours);
+    const rows = activities.map((activity) => ({
+      spot,
+      activity,
+      plan: forecast && buildSpotPlan(forecast, activity, spot.orientationDeg, now),
+    }));
+    return { spot, rows };
+  });
+  const facts = buildDayFacts(
+    entries.map(({ spot }) => spot),
+    entries.flatMap(({ rows }) => rows),
+    now,
+  );
+  const t = i18n.getFixedT(language);
+  return createSummaryDraft(
+    facts,
+    TEST_NOW,
+    createWording(t, createFormatter(t, language, unit), now),
+  );
+}

@@ -1,0 +1,143 @@
+import { HOUR_MS } from '@/domain/time';
+
+import { buildActivity, TEST_NOW } from '../helpers/builders';
+import { buildDraft, type SpotScenario } from '../helpers/summary-builders';
+
+const buildLocalText = (...args: Parameters<typeof buildDraft>) =>
+  buildDraft(...args).localSummary.spokenText;
+const CALM_SPOT: SpotScenario = { getHour: () => ({ windKt: 5 }) };
+const GUSTY_SPOT: SpotScenario = {
+  name: 'La Torche',
+  getHour: (hour) => (hour >= 14 && hour < 17 ? { gustKt: 38 } : {}),
+};
+
+describe('the local summary', () => {
+  test('says that it is local, then gives the best window, and ends with the reminder', () => {
+    expect(buildLocalText([{}])).toMatch(
+      /^Here is the local summary\.\nPenthièvre is the pick today: Kitesurf is on from now until 9 pm, with wind of 20 knots from the [a-z-]+, gusting to 25 knots\.\n.*on site before you go out\.$/,
+    );
+  });
+
+  test.each([
+    ['en', 'kmh', '37 kilometres per hour'],
+    ['en', 'ms', '10.3 metres per second'],
+    ['fr', 'kt', 'de maintenant à 21 heures, avec un vent de 20 nœuds'],
+    ['fr', 'ms', '10,3 mètres par seconde'],
+  ] as const)('speaks units as words in %s and %s', (language, unit, expected) => {
+    expect(buildLocalText([{}], { language, unit })).toContain(expected);
+  });
+
+  test('describes each favourite, and no other spot without a window or a stop', () => {
+    const text = buildLocalText([
+      {},
+      { ...CALM_SPOT, name: 'Bay', favourite: true },
+      { ...CALM_SPOT, name: 'Lake' },
+    ]);
+    expect(text).toMatch(/At Bay, expect wind of 5 knots.* No for Kitesurf: not enough wind\./);
+    expect(text).not.toContain('Lake');
+  });
+
+  test('stays short with 100 spots and no favourite', () => {
+    const text = buildLocalText(Array.from({ length: 100 }, (_, index) => ({ name: `S${index}` })));
+    expect(text).toContain('There is also a window at S3, S4, S5 and 94 other spots.');
+    expect(text.length).toBeLessThan(700);
+  });
+
+  test('gives the next window when today has none', () => {
+    expect(buildLocalText([{ getHour: (hour) => (hour < 10 ? {} : { windKt: 5 }) }])).toContain(
+      'None of your spots has a good window today. The next one is tomorrow: Kitesurf at Penthièvre, from 7 am until 10 am.',
+    );
+  });
+
+  test('describes tomorrow after dark', () => {
+    expect(buildLocalText([{}], { now: TEST_NOW + 10 * HOUR_MS })).toContain(
+      'so here is tomorrow. Penthièvre is the pick tomorrow: Kitesurf is on from 7 am until 9 pm',
+    );
+  });
+
+  test.each<[string, SpotScenario, string]>([
+    ['no forecast', { getHour: null }, 'missing.\nThere is no forecast for Penthièvre.'],
+    ['no swell', { getHour: () => ({ swellM: null }) }, 'No verdict for Kitesurf'],
+    ['no orientation', { orientationDeg: null }, 'Offshore wind is not checked at Penthièvre'],
+    [
+      'no orientation and a window tomorrow',
+      { orientationDeg: null, getHour: (hour) => (hour < 10 ? {} : { windKt: 5 }) },
+      'Offshore wind is not checked',
+    ],
+    ['no gusts', { getHour: () => ({ gustKt: null }) }, 'Gusts are not checked at Penthièvre'],
+    ['a marginal wind', { getHour: () => ({ windKt: 27 }) }, 'Marginal at best for Kitesurf'],
+  ])('reports a spot with %s', (_, scenario, expected) => {
+    expect(buildLocalText([scenario])).toContain(expected);
+  });
+
+  test('calls a forecast of three hours old', () => {
+    expect(buildLocalText([{}], { now: TEST_NOW + 3 * HOUR_MS })).toContain(
+      'this forecast is old: it was updated 3 hours ago',
+    );
+  });
+
+  test('keeps a later stop of one activity beside an earlier stop of another', () => {
+    const activities = [buildActivity({ sport: 'sup' }), buildActivity()];
+    expect(buildDraft([GUSTY_SPOT], { activities }).localSummary.warnings).toEqual([
+      'Safety stop at La Torche for SUP: gusts up to 38 knots between now and 9 pm.',
+      'Safety stop at La Torche for Kitesurf: gusts up to 38 knots between 2 pm and 5 pm.',
+    ]);
+  });
+
+  test('names a spot that is not featured and has no forecast', () => {
+    expect(buildLocalText([{ favourite: true }, { name: 'Bay', getHour: null }])).toContain(
+      'There is no forecast for Bay.',
+    );
+  });
+
+  test('names the stops of spots that are not featured', () => {
+    const text = buildLocalText([
+      { favourite: true },
+      { name: 'Bay', getHour: () => ({ isThunderNear: true }) },
+    ]);
+    expect(text).toContain('Safety stop for thunder at Bay.');
+  });
+});
+
+describe('a model answer', () => {
+  const draft = buildDraft([GUSTY_SPOT]);
+
+  test('gets the names back, then the stops, the age and the reminder', () => {
+    expect(draft.applyAnswer('## Today\n- Ride **{SPOT1}** in _20 knots_.')?.spokenText).toMatch(
+      /^Today\nRide La Torche in 20 knots\.\nSafety stop at La Torche.*\n.*updated just now\. Check conditions on site/,
+    );
+  });
+
+  test.each([
+    ['is empty', ' \n**'],
+    ['is far too long', `{SPOT1} ${'is fine. '.repeat(200)}`],
+    ['has an unknown placeholder', '{SPOT1} and {SPOT2} are on.'],
+    ['has a malformed placeholder', '{SPOT1} is on, like SPOT1.'],
+    ['omits a spot', 'It blows 20 knots.'],
+    ['has an unknown number', '{SPOT1} has 18 knots.'],
+    ['spells a speed out', '{SPOT1} has eighteen knots.'],
+  ])('is refused when it %s', (_, answer) => {
+    expect(draft.applyAnswer(answer)).toBeNull();
+  });
+
+  test.each(['en', 'fr'] as const)('is accepted when it repeats the facts in %s', (language) => {
+    const { prompt, applyAnswer, localSummary } = buildDraft([{}, CALM_SPOT], {
+      language,
+      unit: 'ms',
+    });
+    expect(applyAnswer(prompt.facts)?.paragraphs).toEqual(localSummary.paragraphs);
+  });
+
+  test('is followed by the real verdict when nothing is Go', () => {
+    expect(buildDraft([CALM_SPOT]).applyAnswer('{SPOT1} is great.')?.spokenText).toContain(
+      'Nothing is rated Go today.',
+    );
+  });
+
+  test('keeps a name that resembles a placeholder or Markdown', () => {
+    const name = '*{SPOT2}* $& {{x}}';
+    expect(buildDraft([{ name }]).applyAnswer('Try {SPOT1}.')?.paragraphs).toEqual([
+      `Try ${name}.`,
+    ]);
+  });
+});

@@ -1,0 +1,116 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { AI_PROVIDER_DEFAULTS } from '@/domain/ai-credential';
+import { HOUR_MS, MINUTE_MS } from '@/domain/time';
+import type { Services } from '@/services/services';
+import type { SummaryResult } from '@/services/summary-model';
+import { readCredential, saveCredential } from '@/stores/ai-credential';
+
+import { TEST_API_KEY } from '../../dev/stand-ins/fake-summary-model';
+import { createConstantForecastProvider } from '../fakes/constant-forecast-provider';
+import { createManualNetworkMonitor } from '../fakes/manual-network-monitor';
+import { createMemorySecretStorage } from '../fakes/memory-secret-storage';
+import { createRecordingSpeech } from '../fakes/recording-speech';
+import { buildSpot, TEST_NOW } from '../helpers/builders';
+import { advanceTime, renderApp } from '../helpers/render-app';
+
+async function pressButton(name: string): Promise<void> {
+  fireEvent.press(await screen.findByRole('button', { name }));
+  await advanceTime(100);
+}
+
+async function openAssistant(apiKey = TEST_API_KEY, services: Partial<Services> = {}) {
+  const secrets = createMemorySecretStorage();
+  const speech = createRecordingSpeech();
+  await saveCredential(secrets, { provider: 'openai', ...AI_PROVIDER_DEFAULTS.openai, apiKey });
+  await renderApp({
+    url: '/more',
+    spots: [buildSpot()],
+    services: { secrets, speech, ...services },
+  });
+  await pressButton('Assistant');
+  return { secrets, utterances: speech.utterances };
+}
+
+test('Stop ends the speech, Replay repeats it, and leaving ends it again', async () => {
+  const { utterances } = await openAssistant();
+  await pressButton('Summarise my day');
+  expect(screen.getByText('Kitesurf · Go')).toBeOnTheScreen();
+  await pressButton('Stop');
+  await pressButton('Replay');
+  expect(utterances.map(({ signal }) => signal.aborted)).toEqual([true, false]);
+  expect(utterances[1]?.text).toMatch(/^Penthièvre is the pick today/);
+  await pressButton('Back');
+  expect(utterances[1]?.signal.aborted).toBe(true);
+});
+
+test.each([
+  ['unknown', /^Key invalid/],
+  ['test-wrong-answer', /did not match the forecast/],
+])('the key %s gives its message and the local summary', async (apiKey, expected) => {
+  const { utterances } = await openAssistant(apiKey);
+  await pressButton('Summarise my day');
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+  expect(utterances[0]?.text).toMatch(/^Here is the local summary/);
+});
+
+test('offline, it reads the local summary without a request', async () => {
+  const writeSummary = jest.fn();
+  const network = createManualNetworkMonitor({ isOnline: false });
+  const { utterances } = await openAssistant(TEST_API_KEY, {
+    network,
+    summaryModel: { writeSummary },
+  });
+  await pressButton('Summarise my day');
+  expect(utterances[0]?.text).toMatch(/^Here is the local summary/);
+  expect(writeSummary).not.toHaveBeenCalled();
+});
+
+test('an answer that arrives after Stop is not spoken', async () => {
+  const writeSummary = () =>
+    new Promise<SummaryResult>((resolve) => setTimeout(resolve, 5000, { text: '{SPOT1}.' }));
+  const { utterances } = await openAssistant(TEST_API_KEY, { summaryModel: { writeSummary } });
+  await pressButton('Summarise my day');
+  await pressButton('Stop');
+  await advanceTime(5000);
+  expect(utterances).toEqual([]);
+});
+
+test('the chip gives the time of a later Go, and the transcript expires', async () => {
+  const getOverrides = (time: number) => (time < TEST_NOW + 2 * HOUR_MS ? { windKt: 5 } : {});
+  await openAssistant(TEST_API_KEY, {
+    forecast: createConstantForecastProvider({}, { getOverrides }),
+  });
+  await pressButton('Read the local summary');
+  await pressButton('Stop');
+  expect(screen.getByText('Kitesurf · Go at 14:00')).toBeOnTheScreen();
+  jest.setSystemTime(TEST_NOW + 31 * MINUTE_MS);
+  await advanceTime(MINUTE_MS);
+  expect(screen.queryByRole('button', { name: 'Replay' })).toBeNull();
+});
+
+test('a speech failure keeps the transcript', async () => {
+  await openAssistant(TEST_API_KEY, {
+    speech: { speakText: () => Promise.reject(new Error('No engine')) },
+  });
+  await pressButton('Summarise my day');
+  expect(screen.getByText(/could not speak/)).toBeOnTheScreen();
+  expect(screen.getByText(/is the pick today/)).toBeOnTheScreen();
+});
+
+test('another provider needs its own key', async () => {
+  const { secrets } = await openAssistant();
+  await pressButton('AI key');
+  fireEvent.press(screen.getByRole('radio', { name: 'Mistral' }));
+  await pressButton('Save key');
+  expect(screen.getByText('Paste your key for this provider.')).toBeOnTheScreen();
+  expect(await readCredential(secrets)).toMatchObject({ provider: 'openai' });
+});
+
+test('Remove key erases the credential', async () => {
+  const { secrets } = await openAssistant();
+  await pressButton('AI key');
+  await pressButton('Remove key');
+  await pressButton('Delete');
+  expect(await secrets.getCredential()).toBeNull();
+});
