@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { buildDayFacts } from '@/domain/day-facts';
+import { getExtent } from '@/domain/extent';
 import type { Spot } from '@/domain/spot';
-import { getExtent } from '@/lib/extent';
 import { createSummaryDraft, type SummaryDraft } from '@/lib/summary/draft';
 import { createWording } from '@/lib/summary/wording';
 import { useActivities } from '@/stores/activities';

@@ -1,1 +1,1 @@
-export { NewActivityScreen as default } from '@/components/activities/new-activity-screen';
+export { AddActivityScreen as default } from '@/components/activities/add-activity-screen';

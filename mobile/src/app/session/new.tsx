@@ -1,1 +1,1 @@
-export { NewSessionScreen as default } from '@/components/session-form/new-session-screen';
+export { AddSessionScreen as default } from '@/components/session-form/add-session-screen';

@@ -1,9 +1,9 @@
 import { Circle, Path } from 'react-native-svg';
 
+import { getExtent } from '@/domain/extent';
 import type { ForecastHour } from '@/domain/forecast';
 import { getLevelAt, type TideExtremum, type TidePoint } from '@/domain/tides';
 import { useColors } from '@/hooks/use-colors';
-import { getExtent } from '@/lib/extent';
 
 import { ChartCanvas, ChartLabel, useChartWidth } from './chart-canvas';
 import { getAxisHours, HourLabels, NightShading } from './chart-layers';

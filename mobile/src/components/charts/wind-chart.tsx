@@ -5,12 +5,12 @@ import { Line, Path, Rect } from 'react-native-svg';
 
 import { LEVEL_COLORS } from '@/components/ui/verdict';
 import { WIND_ARROW_PATH } from '@/components/ui/wind-arrow';
+import { getExtent } from '@/domain/extent';
 import type { ForecastHour } from '@/domain/forecast';
 import { HOUR_MS } from '@/domain/time';
 import type { VerdictLevel } from '@/domain/verdict';
 import { useColors } from '@/hooks/use-colors';
 import { useFormatter } from '@/hooks/use-formatter';
-import { getExtent } from '@/lib/extent';
 
 import { ChartCanvas, ChartLabel, useChartWidth } from './chart-canvas';
 import {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { getExtent } from '@/domain/extent';
 import type { ForecastHour } from '@/domain/forecast';
 import { useFormatter } from '@/hooks/use-formatter';
-import { getExtent } from '@/lib/extent';
 
 import { ChartCanvas, ChartLabel, useChartWidth } from './chart-canvas';
 import { HourLabels, NightShading, WindBars } from './chart-layers';

@@ -5,10 +5,10 @@ import { NoActivitiesNotice } from '@/components/spots/no-activities-notice';
 import { Banner } from '@/components/ui/banner';
 import { StaleDataBanner } from '@/components/ui/stale-data-banner';
 import { SPACING } from '@/constants/theme';
+import { isForeignTimeZone } from '@/domain/time-zone';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 import type { SpotForecastResult } from '@/hooks/use-spot-forecasts';
-import { isForeignTimeZone } from '@/lib/time-zone';
 
 import type { ForecastView } from './forecast-view';
 import { SeaNotice } from './sea-notice';

@@ -4,6 +4,7 @@ import { ModelsChart, type ModelLine } from '@/components/charts/models-chart';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { Skeleton } from '@/components/ui/skeleton';
+import { getExtent } from '@/domain/extent';
 import type { ForecastHour } from '@/domain/forecast';
 import {
   COMPARED_MODELS,
@@ -16,7 +17,6 @@ import { findBestHour, getRemainingHours } from '@/domain/outlook';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { ModelForecastsResult } from '@/hooks/use-model-forecasts';
 import { HOUR_BOUNDARY_RESOLUTION_MS, useNow } from '@/hooks/use-now';
-import { getExtent } from '@/lib/extent';
 
 import { CardAge, CardFailure } from './card-notices';
 import type { ForecastView } from './forecast-view';

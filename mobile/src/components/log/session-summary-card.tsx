@@ -8,8 +8,8 @@ import { Stars } from '@/components/ui/stars';
 import { ValueTile } from '@/components/ui/value-tile';
 import { SPACING } from '@/constants/theme';
 import { getSessionDurationMs, type Session } from '@/domain/session';
+import { isForeignTimeZone } from '@/domain/time-zone';
 import { useFormatter } from '@/hooks/use-formatter';
-import { isForeignTimeZone } from '@/lib/time-zone';
 
 import { SessionDial } from './session-dial';
 import { MEASURE_NAMES, useMeasures } from './use-measures';

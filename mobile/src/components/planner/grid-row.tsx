@@ -9,11 +9,11 @@ import { Touchable } from '@/components/ui/touchable';
 import { LEVEL_COLORS, VerdictBadge } from '@/components/ui/verdict';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '@/constants/theme';
 import type { DayPlan } from '@/domain/spot-plan';
+import { isForeignTimeZone } from '@/domain/time-zone';
 import type { PlannerRowState } from '@/hooks/select-planner-rows';
 import { useColors } from '@/hooks/use-colors';
 import { useFormatter } from '@/hooks/use-formatter';
 import { listCalendarDates } from '@/lib/calendar-dates';
-import { isForeignTimeZone } from '@/lib/time-zone';
 
 import { DateHeader } from './date-header';
 

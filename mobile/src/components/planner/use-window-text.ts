@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { getShoreAngle } from '@/domain/compass';
 import type { SpotWindow } from '@/domain/planner';
 import { DAY_MS } from '@/domain/time';
+import { isForeignTimeZone } from '@/domain/time-zone';
 import { summarizeWindow, type WindowSummary } from '@/domain/windows';
 import { useFormatter } from '@/hooks/use-formatter';
-import { isForeignTimeZone } from '@/lib/time-zone';
 
 export interface WindowText extends WindowSummary {
   /** Such as "Sun 16 · 10:00–16:00", in the spot's time. Names the zone if it is not the phone's. */

@@ -8,8 +8,8 @@ import { FieldError } from '@/components/ui/text-field';
 import { MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
 import { MAX_SESSION_HOURS } from '@/domain/session';
 import type { SessionFormValues, TimeProblem } from '@/domain/session-form';
+import { isForeignTimeZone } from '@/domain/time-zone';
 import { useFormatter } from '@/hooks/use-formatter';
-import { isForeignTimeZone } from '@/lib/time-zone';
 
 import { DateTimeControl } from './date-time-control';
 import { FormField } from './form-field';

@@ -5,10 +5,10 @@ import { getShoreAngle } from '@/domain/compass';
 import type { SpotForecast } from '@/domain/forecast';
 import { getHourAt } from '@/domain/forecast-days';
 import type { Spot } from '@/domain/spot';
+import { isForeignTimeZone } from '@/domain/time-zone';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 import { capitalize } from '@/lib/capitalize';
-import { isForeignTimeZone } from '@/lib/time-zone';
 import { useNewestReportDate } from '@/stores/report-feed';
 
 interface SpotSubtitleProps {

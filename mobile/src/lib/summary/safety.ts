@@ -4,12 +4,12 @@ import {
   type DayFacts,
   type SpotFacts,
 } from '@/domain/day-facts';
+import { getExtent } from '@/domain/extent';
 import type { Spot } from '@/domain/spot';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
+import { isForeignTimeZone } from '@/domain/time-zone';
 import { computeVerdict, SAFETY_STOPS } from '@/domain/verdict';
 
-import { getExtent } from '../extent';
-import { isForeignTimeZone } from '../time-zone';
 import { mergeSentences, type Wording } from './wording';
 
 const OLD_FORECAST_AGE_MS = 3 * HOUR_MS;

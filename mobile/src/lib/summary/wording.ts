@@ -2,11 +2,11 @@ import type { TFunction } from 'i18next';
 
 import type { Activity } from '@/domain/activity';
 import { getSector } from '@/domain/compass';
+import { getExtent } from '@/domain/extent';
 import type { ForecastHour } from '@/domain/forecast';
 import type { Spot } from '@/domain/spot';
 import type { GoWindow } from '@/domain/windows';
 
-import { getExtent } from '../extent';
 import type { Formatter } from '../formatter';
 
 export const PLACEHOLDER_PATTERN = /\{(?:SPOT|ACTIVITY)\d+\}/g;

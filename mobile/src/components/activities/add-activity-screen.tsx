@@ -9,7 +9,7 @@ import { activityCollection } from '@/stores/activities';
 
 import { ActivityForm } from './activity-form';
 
-export function NewActivityScreen() {
+export function AddActivityScreen() {
   const { t } = useTranslation();
   // Read once, so that saving the last allowed activity does not replace the closing form.
   const [isAtLimit] = useState(() => activityCollection.getValue().length >= MAX_ACTIVITY_COUNT);

@@ -21,7 +21,7 @@ function findPreferred<Item extends { id: string }>(
 }
 
 /** Without parameters, the spot is that of the last session, and the activity the last one there. */
-export function NewSessionScreen() {
+export function AddSessionScreen() {
   const { t } = useTranslation();
   const params = useLocalSearchParams<{ spotId?: string; activityId?: string }>();
   const { sessions, isLoading } = useSessions();
