@@ -63,7 +63,7 @@ test('acceptance 7: offline, a cached spot shows its forecast and "last updated"
   await openForecast(page, spot.name);
 
   await expect(
-    page.getByText("You're offline. Last updated 12:00, 2 h ago.").last(),
+    page.getByText('You’re offline. Last updated 12:00, 2 h ago.').last(),
   ).toBeInViewport();
   await expect(getHourRows(page).first()).toHaveAccessibleName(/^14:00, Wind 20\skt/);
 });

@@ -45,7 +45,7 @@ test('a failing marine service leaves the wind usable', async ({ page }) => {
 
   await addSpot(page, { name: 'Conleau', latitude: '47.65', longitude: '-2.76' });
 
-  await expect(getSpotCard(page, 'Conleau')).toContainText("The sea forecast didn't load.");
+  await expect(getSpotCard(page, 'Conleau')).toContainText('The sea forecast didn’t load.');
   await expect(getSpotCard(page, 'Conleau')).toContainText(/20\s*kt/);
 });
 

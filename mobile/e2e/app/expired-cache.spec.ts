@@ -56,7 +56,7 @@ test('17 expired spots show and respond before any request ends', async ({ page,
 });
 
 test('the spot whose request fails keeps its cache until the retry succeeds', async ({ page }) => {
-  const failureNotice = page.getByText("Couldn't refresh. Last updated");
+  const failureNotice = page.getByText('Couldn’t refresh. Last updated');
   const firstCard = getSpotCard(page, 'Beach 1');
   await advanceUntilVisible(page, getButton(firstCard, 'Kitesurf · Go'));
 

@@ -17,7 +17,7 @@ test('the Dunkerque site shows its high and low waters', async ({ page }) => {
   );
   await expect(card).toContainText('Water 9°');
   await selectDay(page, 3);
-  await expect(card).toContainText("The tide forecast doesn't reach this day.");
+  await expect(card).toContainText('The tide forecast doesn’t reach this day.');
 });
 
 test('a north-facing beach takes its thermal from the land to its south', async ({ page }) => {

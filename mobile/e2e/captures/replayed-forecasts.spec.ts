@@ -77,7 +77,7 @@ test("AROME's later days are filled from Mixed and marked", async ({ page }) => 
   await expect(getDayTabs(page)).toHaveCount(FORECAST_DAY_COUNT);
   await expectDayRows(page, { site: COAST_SITE, hours: aromeHours, sport: 'sailing' }, 1);
   await expectDayRows(page, { site: COAST_SITE, hours: mixedHours, sport: 'sailing' }, 4);
-  await expect(page.getByText("AROME doesn't reach this day. Showing Mixed.")).toBeVisible();
+  await expect(page.getByText('AROME doesn’t reach this day. Showing Mixed.')).toBeVisible();
 });
 
 test('the inland site asks about flat water, and has verdicts after one tap', async ({ page }) => {
@@ -86,7 +86,7 @@ test('the inland site asks about flat water, and has verdicts after one tap', as
   await expect(card).toContainText('No sea forecast here. Is this flat water?');
   await expect(getButton(card, /^SUP · No data/)).toBeVisible();
 
-  await getButton(card, "Yes, it's flat").click();
+  await getButton(card, 'Yes, it’s flat').click();
 
   await expect(getButton(card, /^SUP · (Go|Marginal|No)( at .+)?$/)).toBeVisible();
   await openForecast(page, INLAND_SITE.name);
@@ -125,6 +125,6 @@ test('AROME says that it does not cover the Argentine site, and shows Mixed', as
 
   await selectPill(page, 'AROME');
 
-  await expect(page.getByText("AROME doesn't cover this spot. Showing Mixed.")).toBeVisible();
+  await expect(page.getByText('AROME doesn’t cover this spot. Showing Mixed.')).toBeVisible();
   await expectDayRows(page, { site: ARGENTINE_SITE, hours, sport: 'sailing' }, 1);
 });

@@ -38,7 +38,7 @@ async function openCommunity(page: Page, spot: Spot, riderDistanceM = 0): Promis
 
 async function sendReport(page: Page, comment = ''): Promise<void> {
   await getButton(page, 'Report').click();
-  await expect(page.getByText('The wind starts from the forecast.')).toBeVisible();
+  await expect(page.getByText('Filled in from the forecast.')).toBeVisible();
   await getButton(page, 'Increase: Wind').click();
   await selectPill(page, 'Chop');
   await selectPill(page, 'Current 2 of 5');

@@ -21,7 +21,7 @@ test.each([
   [{}, 'Everything suits.'],
   [{ windKt: 13 }, 'Wind is 2 kt under your minimum. Everything else suits.'],
   [{ windKt: 25.2 }, 'Wind is 0.2 kt over your maximum. Everything else suits.'],
-  [{ gustKt: 38 }, 'Safety stop: gusts of 38 kt pass your limit of 35 kt.'],
+  [{ gustKt: 38 }, 'Safety stop: gusts of 38 kt exceed your limit of 35 kt.'],
   [{ dirDeg: 90 }, 'Safety stop: the wind blows away from the shore.'],
   [{ swellM: null }, 'There is no verdict, because the forecast lacks: swell.'],
   [{ gustKt: null }, 'Everything suits. Not checked: gusts.'],

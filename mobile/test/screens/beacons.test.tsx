@@ -61,7 +61,7 @@ test('the card is loading until every source has answered', async () => {
 test('one failed source leaves the other, and Refresh adds it', async () => {
   const fetchStations = createSource(buildBeacon()).mockImplementationOnce(rejectRequest);
   await renderBeacons({ fetchStations, fetchAirfields: createSource(AIRFIELD) });
-  expect(getCard().getByText("The wind stations didn't answer.")).toBeOnTheScreen();
+  expect(getCard().getByText('The wind stations didn’t answer.')).toBeOnTheScreen();
   expect(screen.getByTestId('beacon-row')).toHaveAccessibleName(/^Vannes/);
 
   fireEvent.press(getCard().getByRole('button', { name: 'Refresh' }));
@@ -75,7 +75,7 @@ test('a failure after a restart shows the cache with its age', async () => {
   unmount();
   const now = TEST_NOW + 2.5 * HOUR_MS;
   await renderBeacons({ fetchStations: rejectRequest }, { services, now });
-  expect(getCard().getByText("The beacons didn't answer. Last updated 2 h ago.")).toBeOnTheScreen();
+  expect(getCard().getByText('The beacons didn’t answer. Last updated 2 h ago.')).toBeOnTheScreen();
   expect(getCard().getByText('Isthme')).toBeOnTheScreen();
 });
 

@@ -35,7 +35,7 @@ function getMapProps(): MapViewProps {
 describe('the list', () => {
   it('invites the rider to add a first business', async () => {
     await openBusinesses({ businesses: [] });
-    expect(screen.getByText('Keep your good addresses')).toBeOnTheScreen();
+    expect(screen.getByText('Keep your local places')).toBeOnTheScreen();
   });
 
   it('says that a distance is from the rider', async () => {

@@ -117,7 +117,7 @@ test('a failing server leaves the stored list and a banner, also with changed sp
   api.listReports.mockRejectedValue(SERVER_ERROR);
   await renderApp({ url: '/community', spots: [FAVOURITE, OTHER_SPOT], services: view.services });
   expect(await screen.findByText('Steady')).toBeOnTheScreen();
-  expect(await screen.findByText(/Couldn't refresh. Last updated/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Couldn’t refresh. Last updated/)).toBeOnTheScreen();
 });
 
 test('a hidden report stays hidden after a restart', async () => {

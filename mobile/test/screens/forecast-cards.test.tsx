@@ -69,7 +69,7 @@ describe('tide', () => {
   it('says when a day is past the data', async () => {
     await renderForecast();
     await selectLaterDay();
-    expect(screen.getByText("The tide forecast doesn't reach this day.")).toBeOnTheScreen();
+    expect(screen.getByText('The tide forecast doesn’t reach this day.')).toBeOnTheScreen();
   });
 
   it('is hidden on flat water', async () => {
@@ -123,14 +123,14 @@ describe('models', () => {
   it('counts the models that cover the spot', async () => {
     await renderForecast();
     expect(screen.getByText('2 of 3 models say Go from 12:00 to 24:00.')).toBeOnTheScreen();
-    expect(screen.getByText("ARPEGE doesn't cover this spot")).toBeOnTheScreen();
+    expect(screen.getByText('ARPEGE doesn’t cover this spot')).toBeOnTheScreen();
   });
 
   it('leaves out a model that does not reach the day', async () => {
     await renderForecast();
     await selectLaterDay();
     expect(screen.getByText('1 of 2 models says Go')).toBeOnTheScreen();
-    expect(screen.getByText("AROME doesn't reach this day")).toBeOnTheScreen();
+    expect(screen.getByText('AROME doesn’t reach this day')).toBeOnTheScreen();
   });
 
   it('gives no count while the swell is missing', async () => {
@@ -147,7 +147,7 @@ describe('models', () => {
       model === 'ecmwf' ? Promise.reject(TIMEOUT_ERROR) : fetchWeather(position, model),
     );
     await renderForecast({}, forecast);
-    expect(screen.getByText("ECMWF didn't load")).toBeOnTheScreen();
+    expect(screen.getByText('ECMWF didn’t load')).toBeOnTheScreen();
     expect(screen.getByText('1 of 2 models says Go')).toBeOnTheScreen();
   });
 });

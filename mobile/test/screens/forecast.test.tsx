@@ -58,7 +58,7 @@ test('a model that does not cover the spot is named', async () => {
   await renderForecast({ services: { forecast } });
   await press('radio', 'AROME');
   expect(
-    await screen.findByText("AROME doesn't cover this spot. Showing Mixed."),
+    await screen.findByText('AROME doesn’t cover this spot. Showing Mixed.'),
   ).toBeOnTheScreen();
 });
 
@@ -87,7 +87,7 @@ test('the tab remembers the chosen spot across a restart', async () => {
 test('another time zone is labelled', async () => {
   const forecast = createConstantForecastProvider({}, { timeZone: 'Pacific/Marquesas' });
   await renderForecast({ services: { forecast } });
-  expect(screen.getByText(/Times are the spot's \(GMT-9:30\)/)).toBeOnTheScreen();
+  expect(screen.getByText(/Times are the spot’s \(GMT-9:30\)/)).toBeOnTheScreen();
 });
 
 test('offline with no cache it says "No forecast offline"', async () => {

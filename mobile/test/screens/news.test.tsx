@@ -84,7 +84,7 @@ it('reads the cache offline after a restart', async () => {
   });
   await advanceTime(10);
   expect(readRows()).toContain('Swell');
-  expect(screen.getByText(/^You're offline\. Last updated/)).toBeOnTheScreen();
+  expect(screen.getByText(/^You’re offline\. Last updated/)).toBeOnTheScreen();
 });
 
 it('opens an item in the in-app browser', async () => {

@@ -92,7 +92,7 @@ test('offline, the grid comes from the cache with its age', async () => {
   const network = createManualNetworkMonitor({ isOnline: false });
   await renderPlanner({ services: { ...services, network }, now: TEST_NOW + 2 * HOUR_MS });
   expect(screen.getByRole('button', THURSDAY_CELL)).toBeOnTheScreen();
-  expect(screen.getByText(/You're offline. Last updated/)).toBeOnTheScreen();
+  expect(screen.getByText(/You’re offline. Last updated/)).toBeOnTheScreen();
 });
 
 test('a spot that is still loading is counted beside the windows', async () => {

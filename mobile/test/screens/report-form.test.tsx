@@ -54,7 +54,7 @@ test("the report holds the nearest spot's key and the entered values", async () 
 test('an untouched form names the source of its wind, and is not sent', async () => {
   const postReport = await openForm();
   await pressControl('button', 'Send report');
-  expect(screen.getByText(/The wind starts from the forecast/)).toBeOnTheScreen();
+  expect(screen.getByText(/Filled in from the forecast/)).toBeOnTheScreen();
   expect(screen.getByText('Still to check: Sea state, Current')).toBeOnTheScreen();
   expect(postReport).not.toHaveBeenCalled();
 });
@@ -118,7 +118,7 @@ test('a rider over 5 km away is told the distance and cannot send', async () => 
   await openForm(
     createFixedLocationProvider({ status: 'found', position: { lat: 47.5, lon: -3.1372 } }),
   );
-  expect(screen.getByText(/You're 6.2 km from Penthièvre/)).toBeOnTheScreen();
+  expect(screen.getByText(/You’re 6.2 km from Penthièvre/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Send report' })).toBeDisabled();
 });
 

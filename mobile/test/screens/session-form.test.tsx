@@ -80,7 +80,7 @@ it.each([
 it("names the spot's zone when it differs from the phone's", async () => {
   const forecast = createConstantForecastProvider({}, { timeZone: 'Pacific/Marquesas' });
   await openNewForm({ services: { forecast } });
-  expect(screen.getByText("Times are the spot's (GMT-9:30).")).toBeOnTheScreen();
+  expect(screen.getByText('Times are the spot’s (GMT-9:30).')).toBeOnTheScreen();
 });
 
 it('asks for a spot when there is none', async () => {

@@ -62,7 +62,7 @@ test('a spot without an orientation links to its form', async () => {
 test('one tap marks a spot without a sea forecast as flat water', async () => {
   const forecast = { ...createConstantForecastProvider(), fetchMarine: async () => null };
   await renderApp({ spots: [buildSpot()], services: { forecast } });
-  fireEvent.press(await screen.findByRole('button', { name: "Yes, it's flat" }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Yes, it’s flat' }));
   expect(await screen.findByText('Kitesurf · Go')).toBeOnTheScreen();
 });
 

@@ -55,6 +55,7 @@ export const activities = {
   deletion: {
     action: 'Delete activity',
     title: 'Delete {{name}}?',
-    message: 'Its conditions will be lost, and its verdicts will leave all your spots.',
+    message:
+      'Its conditions and verdicts will be removed from all your spots. Your sessions are kept.',
   },
 };

@@ -17,15 +17,15 @@ export const businesses = {
   fromSpot: '{{distance}} from {{name}}',
   offline: 'You’re offline, so the map may not load. Your list still works.',
   empty: {
-    title: 'Keep your good addresses',
+    title: 'Keep your local places',
     message: 'Pin the schools, shops and places to eat around your spots.',
   },
   emptyCategory: {
     title: 'Nothing in {{category}} yet',
-    message: 'Add an address with the + button, or choose another category.',
+    message: 'Add a business with the + button, or choose another category.',
   },
   limit: {
-    title: 'No room for another',
+    title: 'Your list is full',
     message: 'You have {{limit}} businesses, the most that Shorecall keeps. Delete one first.',
   },
   form: {

@@ -7,7 +7,7 @@ export const checklists = {
     message: 'List your gear once, then tick it off before every session.',
   },
   limit: {
-    title: 'No room for another',
+    title: 'Your list is full',
     message: 'You have {{limit}} checklists, the most that Shorecall keeps. Delete one first.',
   },
   progress: '{{done}} of {{total}} packed',

@@ -61,7 +61,7 @@ export const data = {
     action: 'Delete all data',
     confirmTitle: 'Delete all data?',
     confirmMessage:
-      'Your spots, activities, sessions, checklists, businesses, news sources and settings will be erased for good. Only an export saved outside Shorecall can bring them back.',
+      'Your spots, activities, sessions, checklists, businesses, news sources, settings and AI key will be erased for good. To keep your data, export it first.',
     confirm: 'Delete everything',
     failed: 'Some of your data could not be deleted. Try again.',
   },

@@ -1,6 +1,6 @@
 export const forecast = {
   empty: {
-    title: 'No spot yet',
+    title: 'No spots yet',
     message: 'Add a spot to see its wind, swell and verdicts for the next 12 days.',
   },
   offline: {
@@ -12,25 +12,25 @@ export const forecast = {
     message: 'The weather service did not answer. Try again in a moment.',
   },
   freshness: {
-    offline: "You're offline.",
-    failed: "Couldn't refresh.",
+    offline: 'You’re offline.',
+    failed: 'Couldn’t refresh.',
     lastUpdated: 'Last updated {{time}}, {{age}}.',
     updated: 'Updated {{time}}',
   },
   sea: {
     absent: 'No sea forecast here. Is this flat water?',
-    confirmFlat: "Yes, it's flat",
-    failed: "The sea forecast didn't load.",
+    confirmFlat: 'Yes, it’s flat',
+    failed: 'The sea forecast didn’t load.',
   },
   switchSpot: '{{name}}. Change spot',
   chooseSpot: 'Choose a spot',
   editSpot: 'Edit spot',
   model: 'Forecast model',
   activity: 'Activity',
-  notCovered: "{{model}} doesn't cover this spot. Showing Mixed.",
+  notCovered: '{{model}} doesn’t cover this spot. Showing Mixed.',
   filledFromMixed: '{{model}} ends here. Mixed from {{time}}.',
-  dayFromMixed: "{{model}} doesn't reach this day. Showing Mixed.",
-  timeZone: "Times are the spot's ({{zone}}), where it is now {{time}}.",
+  dayFromMixed: '{{model}} doesn’t reach this day. Showing Mixed.',
+  timeZone: 'Times are the spot’s ({{zone}}), where it is now {{time}}.',
   now: 'Now',
   today: 'Today',
   current: {
@@ -58,7 +58,7 @@ export const forecast = {
   },
   hours: {
     title: 'Hour by hour',
-    info: "Each row covers one hour from the time shown. Wind and gusts are in {{unit}}, swell is the whole sea's height and period, and rain is in mm per hour. A dash is a missing value. Tap a row to see the reasons for its verdict.",
+    info: 'Each row covers one hour from the time shown. Wind and gusts are in {{unit}}, swell is the whole sea’s height and period, and rain is in mm per hour. A dash is a missing value. Tap a row to see the reasons for its verdict.',
     columns: { wind: 'Wind · gust', from: 'From', swell: 'Swell', cloud: 'Cloud', rain: 'Rain' },
     showEarly: 'Show the hours before dawn',
     row: '{{time}}, {{wind}}, from {{direction}}, swell {{swell}}, {{period}}, {{temperature}}, cloud {{cloud}}, rain {{rain}}',

@@ -56,7 +56,7 @@ export const log = {
     sea: 'The swell is missing from this session.',
     message:
       'This session is saved, but its conditions are missing. You can fetch them for {{dayCount}} days after it.',
-    offline: "You're offline. Try again once you have a connection.",
+    offline: 'You’re offline. Try again once you have a connection.',
     failed: 'The forecast service did not send them. Try again in a moment.',
     tooOld: 'The conditions are missing: forecasts are only kept for {{dayCount}} days.',
     fetch: 'Fetch now',

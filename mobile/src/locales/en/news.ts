@@ -37,7 +37,7 @@ export const news = {
   },
   sources: { title: 'Sources', add: 'Add a source' },
   limit: {
-    title: 'No room for another',
+    title: 'Your list is full',
     message: 'You have {{limit}} sources, the most that Shorecall keeps. Remove one first.',
   },
   add: {
@@ -62,7 +62,7 @@ export const news = {
   remove: {
     action: 'Remove source',
     title: 'Remove {{title}}?',
-    message: 'Its articles will leave your news. You can add it again at any time.',
+    message: 'Its articles will be removed from News. You can add it again at any time.',
     confirm: 'Remove',
   },
 };

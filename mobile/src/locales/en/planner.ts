@@ -13,7 +13,7 @@ export const planner = {
   windows: {
     best: 'Best windows',
     all: 'All windows',
-    info: "A window is two or more Go hours in a row, and a day's best is its longest. The tiles are its strongest wind and gust. The model count says how many of the models that reach it also say Go. It is loaded for the spots with the best windows, up to {{count}} spots.",
+    info: 'A window is two or more Go hours in a row, and a day’s best is its longest. The tiles are its strongest wind and gust. The model count says how many of the models that reach it also say Go. It is loaded for the spots with the best windows, up to {{count}} spots.',
     showAll: 'Show all {{count}} windows',
     showBest: 'Show only the best of each day',
     today: 'Today',
@@ -49,7 +49,7 @@ export const planner = {
   },
   noActivities: {
     title: 'No activities',
-    message: 'Choose an activity to see when it is on.',
+    message: 'Add an activity to see when it is on.',
     action: 'Add an activity',
   },
   nextSession: {

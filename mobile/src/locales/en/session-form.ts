@@ -6,7 +6,7 @@ export const sessionForm = {
   when: 'When',
   startTime: { label: 'Start', date: 'Start date', time: 'Start time' },
   endTime: { label: 'End', date: 'End date', time: 'End time' },
-  timeZone: "Times are the spot's ({{zone}}).",
+  timeZone: 'Times are the spot’s ({{zone}}).',
   activity: 'Activity',
   rating: 'Rating',
   gearNotes: 'Gear',

@@ -29,7 +29,8 @@ export const spotForm = {
   delete: {
     action: 'Delete spot',
     title: 'Delete {{name}}?',
-    message: 'The spot and its saved forecast will be removed from this phone.',
+    message:
+      'The spot and its saved forecast will be removed from this phone. Your sessions there are kept.',
   },
   limit: {
     title: 'Your list is full',

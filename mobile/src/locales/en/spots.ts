@@ -2,7 +2,7 @@ export const spots = {
   add: 'Add a spot',
   empty: {
     title: 'Add your first spot',
-    message: "Drop a pin on your beach or type its coordinates, and see at once whether it's on.",
+    message: 'Drop a pin on your beach or type its coordinates, and see at once whether it’s on.',
   },
   groups: { favourites: 'Favourites', others: 'Other spots', all: 'Your spots' },
   openHint: 'Opens the forecast. Hold and drag to reorder.',
@@ -14,7 +14,7 @@ export const spots = {
   noActivities: 'No activities chosen here.',
   chooseActivities: 'Choose',
   offshoreUnchecked: 'Offshore wind is not checked.',
-  setOrientation: 'Set the shore',
+  setOrientation: 'Set the orientation',
   stops: {
     thunder: 'Thunder {{when}}',
     gusts: 'Gusts of {{gust}} {{when}}',

@@ -36,7 +36,10 @@ export const activities: typeof english = {
       gustMarginKt: 'Rafales au-delà de mon maximum',
     },
     switches: {
-      hasSwellLimits: { title: 'Limiter la houle', hint: 'À couper si les vagues importent peu.' },
+      hasSwellLimits: {
+        title: 'Limiter la houle',
+        hint: 'À désactiver si les vagues importent peu.',
+      },
       hasMinPeriod: { title: 'Exiger une période', hint: 'Écarte le clapot court.' },
       hasGustMargin: { title: 'Limiter les rafales', hint: 'Au-delà, le verdict est Non.' },
       avoidsOffshore: {
@@ -57,6 +60,7 @@ export const activities: typeof english = {
   deletion: {
     action: 'Supprimer l’activité',
     title: 'Supprimer {{name}} ?',
-    message: 'Ses conditions seront perdues et ses verdicts disparaîtront de tous vos spots.',
+    message:
+      'Ses conditions seront perdues et ses verdicts disparaîtront de tous vos spots. Vos sessions sont conservées.',
   },
 };

@@ -10,7 +10,7 @@ export const assistant: typeof english = {
   statuses: { idle: 'Prêt', thinking: 'Réflexion', speaking: 'Lecture' },
   intro: {
     title: 'Votre journée, à voix haute',
-    text: 'Écoutez le meilleur créneau du jour, l’état de chaque favori et tous les arrêts de sécurité. Une IA les met en mots avec votre propre clé. Le résumé local se passe de clé et fonctionne hors ligne.',
+    text: 'Écoutez le meilleur créneau du jour, l’état de chaque favori et toutes les alertes de sécurité. Une IA les met en mots avec votre propre clé. Le résumé local se passe de clé et fonctionne hors ligne.',
   },
   empty: {
     title: 'Rien à résumer',
@@ -55,7 +55,7 @@ export const assistant: typeof english = {
     model: 'Modèle',
     save: 'Enregistrer la clé',
     remove: 'Supprimer la clé',
-    removeTitle: 'Supprimer votre clé ?',
+    removeTitle: 'Supprimer votre clé ?',
     removeMessage: 'Elle sera effacée de ce téléphone. Le résumé local fonctionne sans elle.',
     writeFailed: 'La modification n’a pas pu être enregistrée sur ce téléphone. Réessayez.',
     problems: {

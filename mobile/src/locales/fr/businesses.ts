@@ -27,7 +27,7 @@ export const businesses: typeof english = {
     message: 'Ajoutez une adresse avec le bouton +, ou choisissez une autre catégorie.',
   },
   limit: {
-    title: 'Limite atteinte',
+    title: 'Votre liste est pleine',
     message: 'Vous avez {{limit}} commerces, le maximum. Supprimez-en un d’abord.',
   },
   form: {
@@ -36,7 +36,7 @@ export const businesses: typeof english = {
     name: 'Nom',
     nameEmpty: 'Donnez un nom à ce commerce.',
     nameTooLong: 'Raccourcissez le nom à {{limit}} caractères.',
-    note: 'Note (facultatif)',
+    note: 'Note (facultative)',
     notePlaceholder: 'Horaires, téléphone, spécialités',
     noteTooLong: 'Raccourcissez la note à {{limit}} caractères.',
     save: 'Enregistrer le commerce',

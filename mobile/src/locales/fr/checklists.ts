@@ -9,7 +9,7 @@ export const checklists: typeof english = {
     message: 'Listez votre matériel une fois, puis cochez-le avant chaque session.',
   },
   limit: {
-    title: 'Limite atteinte',
+    title: 'Votre liste est pleine',
     message: 'Vous avez {{limit}} checklists, le maximum. Supprimez-en une d’abord.',
   },
   progress: 'Prêt : {{done}} sur {{total}}',

@@ -5,7 +5,7 @@ export const community: typeof english = {
   beta: 'Bêta',
   heading: 'Près de vos favoris · depuis 3 h',
   live: 'En direct',
-  report: 'Signaler',
+  report: 'Faire un relevé',
   distance: 'à {{distance}}',
   ownReport: 'Votre relevé',
   forecastSaid: 'Prévision : {{wind}}',

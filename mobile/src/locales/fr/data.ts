@@ -11,9 +11,9 @@ export const data: typeof english = {
     action: 'Exporter mes données',
     anyway: 'Exporter quand même',
     locked:
-      'Le fichier sera incomplet. Des données n’ont pas pu être ouvertes : {{collections}}. Redémarrez ou mettez à jour Shorecall, puis recommencez.',
+      'Le fichier sera incomplet. Des données n’ont pas pu être ouvertes : {{collections}}. Redémarrez ou mettez à jour Shorecall, puis recommencez.',
     setAside:
-      'Le fichier ne contiendra pas les données endommagées mises de côté sur ce téléphone : {{collections}}. Tout ce que vous voyez dans l’app y sera.',
+      'Le fichier ne contiendra pas les données endommagées mises de côté sur ce téléphone : {{collections}}. Tout ce que vous voyez dans l’app y sera.',
     tooLarge:
       'Le fichier dépassera {{megabytes}} Mo, trop pour être importé. Gardez-le comme archive, puis supprimez d’anciennes sessions et recommencez.',
     failed: 'L’export n’a pas pu être créé. Libérez de l’espace sur votre téléphone et réessayez.',
@@ -25,7 +25,7 @@ export const data: typeof english = {
     exportedAt: 'Exporté le {{date}}',
     onPhone: 'Sur ce téléphone',
     inFile: 'Dans le fichier',
-    row: '{{name}} : {{storedCount}} sur ce téléphone, {{fileCount}} dans le fichier',
+    row: '{{name}} : {{storedCount}} sur ce téléphone, {{fileCount}} dans le fichier',
     collections: {
       spots: 'Spots',
       activities: 'Activités',
@@ -45,11 +45,11 @@ export const data: typeof english = {
       damaged:
         'Cet export est endommagé ou tronqué. Rien n’a été modifié. Essayez une autre copie.',
       invalidCollection:
-        'Cet export est endommagé : la partie « {{collection}} » est absente ou illisible. Rien n’a été modifié.',
+        'Cet export est endommagé : la partie « {{collection}} » est absente ou illisible. Rien n’a été modifié.',
       invalidRecord:
-        'Cet export est endommagé : l’entrée {{recordNumber}} de ses {{collection}} n’est pas valide. Rien n’a été modifié.',
+        'Cet export est endommagé : l’entrée {{recordNumber}} de ses {{collection}} n’est pas valide. Rien n’a été modifié.',
       duplicateId:
-        'Cet export est endommagé : une même entrée figure deux fois dans ses {{collection}}. Rien n’a été modifié.',
+        'Cet export est endommagé : une même entrée figure deux fois dans ses {{collection}}. Rien n’a été modifié.',
       newer:
         'Cet export vient d’une version plus récente de Shorecall. Mettez l’app à jour, puis importez-le.',
       tooLarge: 'Ce fichier dépasse {{megabytes}} Mo, le maximum que Shorecall peut importer.',
@@ -58,16 +58,16 @@ export const data: typeof english = {
       writeFailed:
         'L’import n’a pas pu être enregistré, donc rien n’a été modifié. Libérez de l’espace sur votre téléphone et réessayez.',
       rollbackFailed:
-        'L’import n’a pas pu être enregistré. Vos données précédentes sont conservées : libérez de l’espace, puis redémarrez Shorecall.',
+        'L’import n’a pas pu être enregistré. Vos données précédentes sont conservées : libérez de l’espace, puis redémarrez Shorecall.',
     },
   },
   delete: {
     title: 'Supprimer',
     text: 'Effacez tout ce que Shorecall garde sur ce téléphone et repartez de zéro.',
     action: 'Tout supprimer',
-    confirmTitle: 'Supprimer toutes les données ?',
+    confirmTitle: 'Supprimer toutes les données ?',
     confirmMessage:
-      'Vos spots, activités, sessions, checklists, commerces, sources d’actualités et réglages seront effacés pour de bon. Seul un export enregistré hors de Shorecall permet de les retrouver.',
+      'Vos spots, activités, sessions, checklists, commerces, sources d’actualités, réglages et clé d’IA seront effacés pour de bon. Pour garder vos données, exportez-les d’abord.',
     confirm: 'Supprimer définitivement',
     failed: 'Une partie de vos données n’a pas pu être supprimée. Réessayez.',
   },

@@ -2,13 +2,13 @@ import type { forecastCards as english } from '../en/forecast-cards';
 
 export const forecastCards: typeof english = {
   offline: 'Rien d’enregistré sur ce téléphone. Le chargement reprendra au retour du réseau.',
-  stale: 'Actualisation impossible. Dernière mise à jour : {{age}}.',
+  stale: 'Actualisation impossible. Dernière mise à jour : {{age}}.',
   tide: {
     title: 'Marée',
     info: 'La courbe est le niveau de la mer prévu par un modèle près de ce spot, et le point marque l’instant présent. Les heures de pleine et de basse mer sont estimées et peuvent être très décalées dans les baies et les estuaires. Pour naviguer, consultez l’annuaire officiel des marées.',
     high: 'Haute {{time}}',
     low: 'Basse {{time}}',
-    summary: 'Marée : {{extrema}}',
+    summary: 'Marée : {{extrema}}',
     noExtrema: 'ni pleine ni basse mer ce jour-là',
     warning: 'Approximatif. Ne pas utiliser pour la navigation.',
     pastData: 'La prévision de marée n’atteint pas ce jour.',
@@ -32,8 +32,8 @@ export const forecastCards: typeof english = {
   },
   models: {
     title: 'Modèles',
-    info: 'Chaque ligne est le vent moyen d’un modèle météo. Plus elles sont proches, plus la prévision est fiable. Un modèle dit Go seulement si chaque heure de la période est Go pour votre activité. AROME voit à environ 2 jours et ARPEGE à environ 4 : ils ne comptent pas au-delà.',
-    summary: 'Vent par modèle : {{ranges}}',
+    info: 'Chaque ligne est le vent moyen d’un modèle météo. Plus elles sont proches, plus la prévision est fiable. Un modèle dit Go seulement si chaque heure de la période est Go pour votre activité. AROME voit à environ 2 jours et ARPEGE à environ 4 : ils ne comptent pas au-delà.',
+    summary: 'Vent par modèle : {{ranges}}',
     range: '{{model}} de {{min}} à {{max}}',
     notes: {
       loading: '{{model}} se charge',

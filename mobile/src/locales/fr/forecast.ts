@@ -17,7 +17,7 @@ export const forecast: typeof english = {
     offline: 'Vous êtes hors ligne.',
     failed: 'Actualisation impossible.',
     lastUpdated: 'Dernière mise à jour : {{time}}, {{age}}.',
-    updated: 'Actualisé {{time}}',
+    updated: 'Actualisé : {{time}}',
   },
   sea: {
     absent: 'Pas de prévision de mer ici. Est-ce de l’eau plate ?',
@@ -63,7 +63,7 @@ export const forecast: typeof english = {
     info: 'Chaque ligne couvre une heure à partir de l’heure indiquée. Le vent et les rafales sont en {{unit}}, la houle donne la hauteur et la période de la mer totale, et la pluie est en mm par heure. Un tiret signale une valeur manquante. Touchez une ligne pour connaître les raisons de son verdict.',
     columns: { wind: 'Vent · raf.', from: 'Dir.', swell: 'Houle', cloud: 'Ciel', rain: 'Pluie' },
     showEarly: 'Afficher les heures avant l’aube',
-    row: '{{time}}, {{wind}}, de {{direction}}, houle {{swell}}, {{period}}, {{temperature}}, nuages {{cloud}}, pluie {{rain}}',
+    row: '{{time}}, {{wind}}, secteur {{direction}}, houle {{swell}}, {{period}}, {{temperature}}, nuages {{cloud}}, pluie {{rain}}',
   },
   credits: {
     warning: 'Les prévisions peuvent se tromper. Vérifiez sur place.',

@@ -9,7 +9,7 @@ export const more: typeof english = {
     points: {
       models: {
         title: 'Les modèles ne voient pas tout',
-        text: 'Grains, courants, shore break et dévents sont parfois trop locaux ou trop soudains pour une prévision.',
+        text: 'Grains, courants, shore break et zones déventées sont parfois trop locaux ou trop soudains pour une prévision.',
       },
       verdicts: {
         title: 'Go ne veut pas dire sans danger',
@@ -17,7 +17,7 @@ export const more: typeof english = {
       },
       warnings: {
         title: 'Les alertes officielles priment',
-        text: 'Suivez les bulletins marine, les drapeaux et les règles locales. Shorecall n’est pas une aide à la navigation.',
+        text: 'Suivez les bulletins météo marine, les drapeaux et les règles locales. Shorecall n’est pas une aide à la navigation.',
       },
     },
   },

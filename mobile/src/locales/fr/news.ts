@@ -19,7 +19,7 @@ export const news: typeof english = {
   empty: { title: 'Pas encore d’article', message: 'Rien n’a été publié ici. Revenez plus tard.' },
   offline: {
     title: 'Aucun article hors ligne',
-    message: 'Connectez-vous une fois : les titres resteront sur votre téléphone.',
+    message: 'Connectez-vous une fois : les titres resteront sur votre téléphone.',
   },
   failed: {
     title: 'Chargement impossible',
@@ -30,22 +30,22 @@ export const news: typeof english = {
     invalidAddress: 'Ce n’est pas une adresse web. Vérifiez votre saisie.',
     unreachable: 'Le site est injoignable. Vérifiez son adresse et votre connexion.',
     insecureAddress:
-      'Le site n’a pas d’adresse sécurisée (https) : votre téléphone ne peut pas le lire.',
+      'Le site n’a pas d’adresse sécurisée (https) : votre téléphone ne peut pas le lire.',
     timeout: 'Le site a mis trop de temps à répondre. Réessayez plus tard.',
     notFound: 'Le site n’a rien à cette adresse. Le flux a peut-être été déplacé.',
     httpError: 'Le site a répondu par l’erreur {{status}}. Réessayez plus tard.',
     notAFeed: 'Il n’y a pas de flux à cette adresse. Cherchez un lien RSS sur le site.',
-    tooLarge: 'Le flux dépasse 5\u00A0Mo : il est trop lourd pour être lu.',
+    tooLarge: 'Le flux dépasse 5\u00A0Mo : il est trop lourd pour être lu.',
   },
   sources: { title: 'Sources', add: 'Ajouter une source' },
   limit: {
-    title: 'Plus de place',
+    title: 'Votre liste est pleine',
     message: 'Vous avez {{limit}} sources, le maximum dans Shorecall. Retirez-en une d’abord.',
   },
   add: {
     title: 'Ajouter',
     address: 'Adresse du site ou du flux',
-    hint: 'Collez l’adresse d’un site : Shorecall trouve son flux d’actualités. Un lien RSS ou Atom convient aussi.',
+    hint: 'Collez l’adresse d’un site : Shorecall trouve son flux d’actualités. Un lien RSS ou Atom convient aussi.',
     addressEmpty: 'Saisissez l’adresse d’un site ou d’un flux.',
     addressTooLong: 'Cette adresse est trop longue. Essayez la page d’accueil du site.',
     offline: 'Vous êtes hors ligne. Connectez-vous pour que Shorecall vérifie cette adresse.',
@@ -64,7 +64,8 @@ export const news: typeof english = {
   remove: {
     action: 'Retirer la source',
     title: 'Retirer {{title}}\u00A0?',
-    message: 'Ses articles quitteront vos actualités. Vous pourrez la rajouter à tout moment.',
+    message:
+      'Ses articles seront retirés de vos actualités. Vous pourrez la rajouter à tout moment.',
     confirm: 'Retirer',
   },
 };

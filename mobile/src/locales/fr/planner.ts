@@ -19,8 +19,8 @@ export const planner: typeof english = {
     showAll: 'Voir les {{count}} créneaux',
     showBest: 'Voir le meilleur de chaque jour',
     today: 'Auj.',
-    models_one: '{{goCount}}\u00A0sur\u00A0{{count}}\u00A0modèle',
-    models_other: '{{goCount}}\u00A0sur\u00A0{{count}}\u00A0modèles',
+    models_one: '{{goCount}}/{{count}}\u00A0modèle',
+    models_other: '{{goCount}}/{{count}}\u00A0modèles',
     offshoreUnchecked: 'vent de terre non vérifié',
   },
   loadingSpots_one: 'Encore {{count}} spot à charger.',
@@ -29,7 +29,7 @@ export const planner: typeof english = {
   missingSpots_other: '{{count}} spots sans prévisions ne sont pas pris en compte.',
   noWindow: {
     title: 'Aucun créneau trouvé',
-    reason: '{{obstacle}} : {{count}} j sur 12',
+    reason: '{{obstacle}} : {{count}} j sur 12',
     noReason: 'Jamais deux heures Go de suite',
   },
   obstacles: {
@@ -46,12 +46,12 @@ export const planner: typeof english = {
     noData: 'Prévisions incomplètes',
   },
   noSpotForActivity: {
-    title: '{{activity}} : aucun spot',
+    title: '{{activity}} : aucun spot',
     message: 'Ajoutez cette activité à l’un de vos spots, ou créez un spot pour elle.',
   },
   noActivities: {
     title: 'Aucune activité',
-    message: 'Choisissez une activité pour voir quand ça marche.',
+    message: 'Ajoutez une activité pour voir quand ça marche.',
     action: 'Ajouter une activité',
   },
   nextSession: {

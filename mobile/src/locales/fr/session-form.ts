@@ -14,7 +14,7 @@ export const sessionForm: typeof english = {
   gearNotes: 'Matériel',
   gearNotesPlaceholder: 'Aile de 9 m, combinaison 4/3',
   notes: 'Notes',
-  notesPlaceholder: 'Comment ça s’est passé ?',
+  notesPlaceholder: 'Comment ça s’est passé ?',
   save: 'Enregistrer la session',
   errors: {
     startInFuture: 'Le début est dans le futur. Notez une session une fois commencée.',
@@ -22,7 +22,7 @@ export const sessionForm: typeof english = {
     tooLong: 'Une session dure {{limit}} heures au plus. Vérifiez la date de fin.',
     rating: 'Donnez de 1 à 5 étoiles à cette session.',
     textTooLong: 'Raccourcissez ce texte à {{limit}} caractères au plus.',
-    incomplete: 'À vérifier : {{fields}}',
+    incomplete: 'À vérifier : {{fields}}',
   },
   noSpots: {
     title: 'Ajoutez d’abord un spot',

@@ -31,7 +31,8 @@ export const spotForm: typeof english = {
   delete: {
     action: 'Supprimer le spot',
     title: 'Supprimer {{name}} ?',
-    message: 'Le spot et ses prévisions enregistrées seront retirés de ce téléphone.',
+    message:
+      'Le spot et ses prévisions enregistrées seront retirés de ce téléphone. Vos sessions sont conservées.',
   },
   limit: {
     title: 'Votre liste est pleine',

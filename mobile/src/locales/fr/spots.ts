@@ -17,7 +17,7 @@ export const spots: typeof english = {
   noActivities: 'Aucune activité choisie ici.',
   chooseActivities: 'Choisir',
   offshoreUnchecked: 'Vent de terre non vérifié.',
-  setOrientation: 'Orienter',
+  setOrientation: 'Orienter le spot',
   stops: {
     thunder: 'Orage {{when}}',
     gusts: 'Rafales à {{gust}} {{when}}',

@@ -6,7 +6,7 @@ export const tutorial: typeof english = {
   accept: 'Je comprends et j’accepte',
   start: 'Commencer',
   done: 'Terminer',
-  position: 'Carte {{number}} sur {{total}}',
+  position: 'Étape {{number}} sur {{total}}',
   cards: {
     verdict: {
       title: 'Sachez quand y aller',
@@ -26,7 +26,7 @@ export const tutorial: typeof english = {
     },
     disclaimer: {
       title: 'À vous de décider',
-      text: 'Shorecall s’appuie sur des modèles météo et des observations, parfois faux. Vérifiez toujours les conditions sur place : vous êtes responsable de votre sécurité.',
+      text: 'Shorecall s’appuie sur des modèles météo et des relevés de riders, qui peuvent se tromper. Vérifiez toujours les conditions sur place : vous êtes responsable de votre sécurité.',
     },
   },
   pictures: {
