@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { DeleteButton } from '@/components/ui/delete-button';
 import { FormScreen } from '@/components/ui/form-screen';
 import { DividedList, ListCard } from '@/components/ui/list';
 import { FieldError } from '@/components/ui/text-field';
@@ -18,7 +19,6 @@ import {
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useFormatter } from '@/hooks/use-formatter';
 import { deleteActivity, saveActivity } from '@/stores/activities';
-import { requestConfirmation } from '@/stores/confirmation';
 
 import { DirectionsCard } from './directions-card';
 import { IdentityCard } from './identity-card';
@@ -43,21 +43,14 @@ export function ActivityForm({ activity, isNew = false }: ActivityFormProps) {
   });
   const { isDirty, isSubmitted, errors } = useFormState({ control: form.control });
   const leaveForm = useDiscardGuard(isDirty);
-  const isRefused = isSubmitted && Object.keys(errors).length > 0;
+  const hasSubmitErrors = isSubmitted && Object.keys(errors).length > 0;
 
   function saveValues(values: ActivityFormValues): void {
     saveActivity(applyFormValues(activity, values, t(`sports.${values.sport}`)));
     leaveForm();
   }
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('activities.deletion.title', { name }),
-      message: t('activities.deletion.message'),
-      confirmLabel: t('actions.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
+  function deleteAndLeave(): void {
     deleteActivity(activity.id);
     leaveForm();
   }
@@ -68,7 +61,7 @@ export function ActivityForm({ activity, isNew = false }: ActivityFormProps) {
         title={isNew ? t('activities.form.newTitle') : name}
         footer={
           <>
-            {isRefused && <FieldError message={t('activities.errors.form')} />}
+            {hasSubmitErrors && <FieldError message={t('activities.errors.form')} />}
             <Button label={t('activities.form.save')} onPress={form.handleSubmit(saveValues)} />
           </>
         }
@@ -98,11 +91,13 @@ export function ActivityForm({ activity, isNew = false }: ActivityFormProps) {
         {!isNew && (
           <>
             <IdentityCard />
-            <Button
-              variant="destructive"
-              icon="trash-outline"
+            <DeleteButton
               label={t('activities.deletion.action')}
-              onPress={confirmDeletion}
+              confirmation={{
+                title: t('activities.deletion.title', { name }),
+                message: t('activities.deletion.message'),
+              }}
+              onConfirm={deleteAndLeave}
             />
           </>
         )}

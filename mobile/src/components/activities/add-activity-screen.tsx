@@ -2,8 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/ui/empty-state';
-import { BackButton, Screen } from '@/components/ui/screen';
+import { LimitScreen } from '@/components/ui/limit-screen';
 import { createStartingActivity, MAX_ACTIVITY_COUNT } from '@/domain/activity';
 import { activityCollection } from '@/stores/activities';
 
@@ -17,12 +16,11 @@ export function AddActivityScreen() {
 
   if (!isAtLimit) return <ActivityForm activity={activity} isNew />;
   return (
-    <Screen title={t('activities.form.newTitle')} headerLeft={<BackButton />}>
-      <EmptyState
-        icon="options"
-        title={t('activities.limit.title')}
-        message={t('activities.limit.message', { limit: MAX_ACTIVITY_COUNT })}
-      />
-    </Screen>
+    <LimitScreen
+      header={t('activities.form.newTitle')}
+      icon="options"
+      title={t('activities.limit.title')}
+      message={t('activities.limit.message', { limit: MAX_ACTIVITY_COUNT })}
+    />
   );
 }

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
+import { FormTextField } from '@/components/ui/form-text-field';
 import { SportIcon } from '@/components/ui/sport-icon';
-import { FieldLabel, TextField } from '@/components/ui/text-field';
+import { FieldLabel } from '@/components/ui/text-field';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { MAX_ACTIVITY_NAME_LENGTH, SPORTS } from '@/domain/activity';
@@ -23,23 +24,17 @@ export function IdentityCard() {
 
 function NameField() {
   const { t } = useTranslation();
-  const {
-    field: { value, onChange, ref },
-    fieldState: { error },
-  } = useController<ActivityFormValues, 'name'>({ name: 'name' });
-  const errorMessage =
-    error?.message === 'nameTooLong'
-      ? t('activities.errors.nameTooLong', { limit: MAX_ACTIVITY_NAME_LENGTH })
-      : t('activities.errors.nameMissing');
   return (
-    <TextField
-      ref={ref}
+    <FormTextField<ActivityFormValues>
+      name="name"
       label={t('activities.form.name')}
-      value={value}
-      onChangeText={onChange}
       returnKeyType="done"
       lengthLimit={MAX_ACTIVITY_NAME_LENGTH}
-      error={error && errorMessage}
+      formatError={(code) =>
+        code === 'nameTooLong'
+          ? t('activities.errors.nameTooLong', { limit: MAX_ACTIVITY_NAME_LENGTH })
+          : t('activities.errors.nameMissing')
+      }
     />
   );
 }

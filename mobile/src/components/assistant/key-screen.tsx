@@ -9,6 +9,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { DeleteButton } from '@/components/ui/delete-button';
 import { FormScreen } from '@/components/ui/form-screen';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { Pill, PillWrap } from '@/components/ui/pill';
@@ -27,7 +28,6 @@ import {
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useServices } from '@/services/services';
 import { readEndpoint, saveCredential } from '@/stores/ai-credential';
-import { requestConfirmation } from '@/stores/confirmation';
 
 const VERBATIM_INPUT_PROPS = {
   autoCapitalize: 'none',
@@ -84,16 +84,6 @@ function KeyForm({ saved }: { saved: AiEndpoint | null }) {
       () => leaveForm(),
       () => setHasWriteFailed(true),
     );
-  }
-
-  async function removeKey(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('assistant.setup.removeTitle'),
-      message: t('assistant.setup.removeMessage'),
-      confirmLabel: t('actions.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await leaveAfterWrite(secrets.deleteCredential());
   }
 
   const footer = (
@@ -157,7 +147,14 @@ function KeyForm({ saved }: { saved: AiEndpoint | null }) {
           {...VERBATIM_INPUT_PROPS}
         />
         {saved && (
-          <Button variant="destructive" label={t('assistant.setup.remove')} onPress={removeKey} />
+          <DeleteButton
+            label={t('assistant.setup.remove')}
+            confirmation={{
+              title: t('assistant.setup.removeTitle'),
+              message: t('assistant.setup.removeMessage'),
+            }}
+            onConfirm={() => leaveAfterWrite(secrets.deleteCredential())}
+          />
         )}
       </FormScreen>
     </FormProvider>

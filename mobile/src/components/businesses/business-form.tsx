@@ -11,6 +11,7 @@ import {
 } from '@/components/position-picker/position-form';
 import { PositionPicker } from '@/components/position-picker/position-picker';
 import { Button } from '@/components/ui/button';
+import { DeleteButton } from '@/components/ui/delete-button';
 import { FormScreen } from '@/components/ui/form-screen';
 import { FormTextField } from '@/components/ui/form-text-field';
 import {
@@ -22,7 +23,6 @@ import {
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useFormatter } from '@/hooks/use-formatter';
 import { deleteBusiness, saveBusiness } from '@/stores/businesses';
-import { requestConfirmation } from '@/stores/confirmation';
 import { useSpots } from '@/stores/spots';
 
 import { createBusinessFormSchema, type BusinessFormValues } from './business-form-schema';
@@ -56,14 +56,7 @@ export function BusinessForm({ business }: { business?: Business }) {
     leaveForm();
   });
 
-  async function confirmDeletion(name: string): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('businesses.delete.title', { name }),
-      message: t('businesses.delete.message'),
-      confirmLabel: t('actions.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
+  function deleteAndLeave(): void {
     deleteBusiness(id);
     leaveForm();
   }
@@ -98,11 +91,13 @@ export function BusinessForm({ business }: { business?: Business }) {
           multiline
         />
         {business && (
-          <Button
-            variant="destructive"
-            icon="trash-outline"
+          <DeleteButton
             label={t('businesses.delete.action')}
-            onPress={() => confirmDeletion(business.name)}
+            confirmation={{
+              title: t('businesses.delete.title', { name: business.name }),
+              message: t('businesses.delete.message'),
+            }}
+            onConfirm={deleteAndLeave}
           />
         )}
       </FormScreen>

@@ -4,17 +4,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/button';
+import { CardSegment } from '@/components/ui/card-segment';
 import { IconTile } from '@/components/ui/list';
 import { Touchable } from '@/components/ui/touchable';
-import { RADIUS, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import type { BusinessEntry } from '@/domain/business-groups';
-import { useColors } from '@/hooks/use-colors';
 import { useFormatter } from '@/hooks/use-formatter';
 
 import { CategoryIcon } from './category-icon';
 
 interface BusinessRowProps extends BusinessEntry {
-  /** The rows of a group are drawn as one card, which the first and the last close. */
   isFirst: boolean;
   isLast: boolean;
   isSelected: boolean;
@@ -25,7 +24,6 @@ export function BusinessRow(props: BusinessRowProps) {
   const { business, distance, isFirst, isLast, isSelected, onSelect } = props;
   const { id, name, category, note } = business;
   const { t } = useTranslation();
-  const colors = useColors();
   const { formatDistance } = useFormatter();
   const distanceText =
     distance &&
@@ -35,17 +33,7 @@ export function BusinessRow(props: BusinessRowProps) {
     });
 
   return (
-    <View
-      style={[
-        styles.row,
-        isFirst && styles.first,
-        isLast && styles.last,
-        {
-          backgroundColor: isSelected ? colors.brandTint : colors.card,
-          borderColor: colors.border,
-        },
-      ]}
-    >
+    <CardSegment {...{ isFirst, isLast, isSelected }} style={styles.row}>
       <Touchable
         label={[name, distanceText, note].filter(Boolean).join(', ')}
         aria-selected={isSelected}
@@ -71,7 +59,7 @@ export function BusinessRow(props: BusinessRowProps) {
         label={t('businesses.edit', { name })}
         onPress={() => router.push({ pathname: '/business/[id]', params: { id } })}
       />
-    </View>
+    </CardSegment>
   );
 }
 
@@ -80,11 +68,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.xs,
-    borderWidth: 1,
-    borderTopWidth: 0,
+    borderBottomWidth: 1,
   },
-  first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.lg, borderTopRightRadius: RADIUS.lg },
-  last: { borderBottomLeftRadius: RADIUS.lg, borderBottomRightRadius: RADIUS.lg },
   summary: {
     flex: 1,
     flexDirection: 'row',

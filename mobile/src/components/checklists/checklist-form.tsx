@@ -5,6 +5,7 @@ import { FormProvider, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
+import { DeleteButton } from '@/components/ui/delete-button';
 import { FormScreen } from '@/components/ui/form-screen';
 import { FormTextField } from '@/components/ui/form-text-field';
 import {
@@ -15,7 +16,6 @@ import {
 } from '@/domain/checklist';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { deleteChecklist, saveChecklist } from '@/stores/checklists';
-import { requestConfirmation } from '@/stores/confirmation';
 
 import { createChecklistFormSchema, type ChecklistFormValues } from './checklist-form-schema';
 import { createBlankItem, ItemFields } from './item-fields';
@@ -40,14 +40,7 @@ export function ChecklistForm({ checklist }: { checklist?: Checklist }) {
     leaveForm();
   });
 
-  async function confirmDeletion(name: string): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('checklists.delete.title', { name }),
-      message: t('checklists.delete.message'),
-      confirmLabel: t('actions.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
+  function deleteAndLeave(): void {
     deleteChecklist(id);
     leaveForm();
   }
@@ -76,11 +69,13 @@ export function ChecklistForm({ checklist }: { checklist?: Checklist }) {
         />
         <ItemFields />
         {checklist && (
-          <Button
-            variant="destructive"
-            icon="trash-outline"
+          <DeleteButton
             label={t('checklists.delete.action')}
-            onPress={() => confirmDeletion(checklist.name)}
+            confirmation={{
+              title: t('checklists.delete.title', { name: checklist.name }),
+              message: t('checklists.delete.message'),
+            }}
+            onConfirm={deleteAndLeave}
           />
         )}
       </FormScreen>

@@ -2,35 +2,27 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/app-text';
 import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { DeleteButton } from '@/components/ui/delete-button';
 import { useDataDeletion } from '@/hooks/use-data-deletion';
-import { requestConfirmation } from '@/stores/confirmation';
 
 export function DeleteCard() {
   const { t } = useTranslation();
   const { mutate: deleteAllData, isPending, isError } = useDataDeletion();
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('data.delete.confirmTitle'),
-      message: t('data.delete.confirmMessage'),
-      confirmLabel: t('data.delete.confirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) deleteAllData();
-  }
-
   return (
     <Card title={t('data.delete.title')}>
       <AppText color="textSecondary">{t('data.delete.text')}</AppText>
       {isError && <Banner tone="error" message={t('data.delete.failed')} />}
-      <Button
-        variant="destructive"
-        icon="trash-outline"
+      <DeleteButton
         label={t('data.delete.action')}
+        confirmation={{
+          title: t('data.delete.confirmTitle'),
+          message: t('data.delete.confirmMessage'),
+          confirmLabel: t('data.delete.confirm'),
+        }}
         isBusy={isPending}
-        onPress={() => void confirmDeletion()}
+        onConfirm={() => deleteAllData()}
       />
     </Card>
   );

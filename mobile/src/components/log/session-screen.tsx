@@ -7,15 +7,16 @@ import { Card } from '@/components/ui/card';
 import { NotFoundScreen } from '@/components/ui/not-found-screen';
 import { BackButton, Screen, ScreenScroll, screenStyles } from '@/components/ui/screen';
 import type { Session } from '@/domain/session';
-import { useConfirmSessionDeletion } from '@/hooks/use-confirm-session-deletion';
 import { deleteSession, useSessions } from '@/stores/sessions';
 
+import { DeleteSessionButton } from './delete-session-button';
 import { openSessionPicker } from './log-navigation';
 import { LogSkeleton } from './log-skeleton';
 import { MissingConditionsCard } from './missing-conditions-card';
 import { MissingSeaBanner } from './missing-sea-banner';
+import { SessionConditionsCard } from './session-conditions-card';
 import { SessionNotes } from './session-notes';
-import { SessionConditionsCard, SessionSummaryCard } from './session-summary-card';
+import { SessionSummaryCard } from './session-summary-card';
 import { SnapshotTable } from './snapshot-table';
 import { useDisplayedSession } from './use-displayed-session';
 
@@ -41,13 +42,8 @@ export function SessionScreen() {
 
 function SessionDetails({ session }: { session: Session }) {
   const { t } = useTranslation();
-  const confirmDeletion = useConfirmSessionDeletion();
   const hasOtherSessions = useSessions().sessions.length > 1;
   const hasConditions = session.snapshot.length > 0;
-
-  async function requestDeletion(): Promise<void> {
-    if (await confirmDeletion(session)) await deleteSession(session.id);
-  }
 
   return (
     <ScreenScroll>
@@ -70,12 +66,7 @@ function SessionDetails({ session }: { session: Session }) {
           onPress={() => openSessionPicker(session.id)}
         />
       )}
-      <Button
-        variant="destructive"
-        icon="trash-outline"
-        label={t('log.detail.delete')}
-        onPress={() => void requestDeletion()}
-      />
+      <DeleteSessionButton session={session} onConfirm={() => deleteSession(session.id)} />
       {hasConditions && <DataCredits />}
     </ScreenScroll>
   );

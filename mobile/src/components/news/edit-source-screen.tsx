@@ -1,6 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 import { FormProvider, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -8,6 +6,7 @@ import { z } from 'zod';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { DeleteButton } from '@/components/ui/delete-button';
 import { FormScreen } from '@/components/ui/form-screen';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { NotFoundScreen } from '@/components/ui/not-found-screen';
@@ -16,15 +15,12 @@ import { createTextFieldSchema } from '@/domain/text';
 import { getFeedKey } from '@/hooks/feed-resource';
 import { useClearCache } from '@/hooks/use-clear-cache';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
-import { requestConfirmation } from '@/stores/confirmation';
+import { useRouteRecord } from '@/hooks/use-route-record';
 import { deleteFeedSource, saveFeedSource, useFeedSources } from '@/stores/feed-sources';
 
 export function EditSourceScreen() {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  // A snapshot, so that a removed source's form stays on screen during the transition.
-  const [sources] = useState(useFeedSources());
-  const source = sources.find((candidate) => candidate.id === id);
-  return source ? <EditSourceForm key={id} source={source} /> : <NotFoundScreen />;
+  const source = useRouteRecord(useFeedSources());
+  return source ? <EditSourceForm key={source.id} source={source} /> : <NotFoundScreen />;
 }
 
 function EditSourceForm({ source }: { source: FeedSource }) {
@@ -47,14 +43,7 @@ function EditSourceForm({ source }: { source: FeedSource }) {
     leaveForm();
   });
 
-  async function confirmRemoval(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('news.remove.title', { title: source.title }),
-      message: t('news.remove.message'),
-      confirmLabel: t('news.remove.confirm'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
+  function deleteAndLeave(): void {
     deleteFeedSource(source.id);
     // An entry that could not be removed is never read again and is evicted in time.
     clearCache(getFeedKey(source)).catch(() => undefined);
@@ -83,11 +72,14 @@ function EditSourceForm({ source }: { source: FeedSource }) {
         <Card title={t('news.edit.address')}>
           <AppText selectable>{source.url}</AppText>
         </Card>
-        <Button
-          variant="destructive"
-          icon="trash-outline"
+        <DeleteButton
           label={t('news.remove.action')}
-          onPress={confirmRemoval}
+          confirmation={{
+            title: t('news.remove.title', { title: source.title }),
+            message: t('news.remove.message'),
+            confirmLabel: t('news.remove.confirm'),
+          }}
+          onConfirm={deleteAndLeave}
         />
       </FormScreen>
     </FormProvider>

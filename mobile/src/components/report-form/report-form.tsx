@@ -1,17 +1,22 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { Controller, FormProvider, useForm, useFormState } from 'react-hook-form';
+import { FormProvider, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/app-text';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { FormScreen } from '@/components/ui/form-screen';
-import { FieldError, TextField } from '@/components/ui/text-field';
+import { FormTextField } from '@/components/ui/form-text-field';
+import { FieldError } from '@/components/ui/text-field';
 import { findNearest, getDistanceM } from '@/domain/distance';
 import { getHourAt } from '@/domain/forecast-days';
 import { MAX_COMMENT_LENGTH, toSpotKey } from '@/domain/report';
-import { getInitialReportValues, reportFormSchema } from '@/domain/report-form';
+import {
+  getInitialReportValues,
+  reportFormSchema,
+  type ReportFormValues,
+} from '@/domain/report-form';
 import type { Spot } from '@/domain/spot';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useNow } from '@/hooks/use-now';
@@ -94,24 +99,14 @@ export function ReportForm({ spots, initialSpot }: ReportFormProps) {
         <SpotField spot={spot} distanceM={distanceM} onSelect={selectSpot} />
         <WindFields isFromForecast={initialValues.windKt !== null} />
         <WaterFields />
-        <Controller
-          control={control}
+        <FormTextField<ReportFormValues>
           name="comment"
-          render={({ field: { ref, value, onChange }, fieldState }) => (
-            <TextField
-              ref={ref}
-              label={t('reportForm.comment')}
-              value={value}
-              error={
-                fieldState.error && t('reportForm.errors.comment', { limit: MAX_COMMENT_LENGTH })
-              }
-              lengthLimit={MAX_COMMENT_LENGTH}
-              multiline
-              returnKeyType="done"
-              submitBehavior="blurAndSubmit"
-              onChangeText={onChange}
-            />
-          )}
+          label={t('reportForm.comment')}
+          formatError={() => t('reportForm.errors.comment', { limit: MAX_COMMENT_LENGTH })}
+          lengthLimit={MAX_COMMENT_LENGTH}
+          multiline
+          returnKeyType="done"
+          submitBehavior="blurAndSubmit"
         />
         <AppText variant="caption" color="textSecondary" isCentered>
           {t('reportForm.privacy')}

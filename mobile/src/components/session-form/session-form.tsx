@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { FormProvider, useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { DeleteSessionButton } from '@/components/log/delete-session-button';
 import { Button } from '@/components/ui/button';
 import { FormScreen } from '@/components/ui/form-screen';
 import { FieldError } from '@/components/ui/text-field';
@@ -12,7 +13,6 @@ import { hasLogCapacity } from '@/domain/log-capacity';
 import type { Session } from '@/domain/session';
 import { sessionFormSchema, toSession, type SessionFormValues } from '@/domain/session-form';
 import { getSnapshotKey } from '@/domain/session-snapshot';
-import { useConfirmSessionDeletion } from '@/hooks/use-confirm-session-deletion';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useTakeSnapshot } from '@/hooks/use-session-snapshot';
 import { useSpotForecasts } from '@/hooks/use-spot-forecasts';
@@ -49,8 +49,6 @@ export function SessionForm({ values, session }: SessionFormProps) {
   const { isDirty, errors } = useFormState({ control });
   const leaveForm = useDiscardGuard(isDirty);
   const startSnapshot = useTakeSnapshot();
-  const confirmDeletion = useConfirmSessionDeletion();
-
   const spot = useWatch({ control, name: 'spot' });
   const [result] = useSpotForecasts(spot.timeZone ? [] : [spot], useSetting('defaultModel'));
   const timeZone = spot.timeZone ?? result?.forecast?.timeZone;
@@ -71,10 +69,9 @@ export function SessionForm({ values, session }: SessionFormProps) {
     );
   });
 
-  async function requestDeletion(stored: Session): Promise<void> {
-    if (!(await confirmDeletion(stored))) return;
+  function deleteAndLeave(): void {
     leaveForm(() => router.dismissTo('/log'));
-    await deleteSession(stored.id);
+    void deleteSession(sessionId);
   }
 
   // The fields themselves can be scrolled out of view.
@@ -103,14 +100,7 @@ export function SessionForm({ values, session }: SessionFormProps) {
         <RatingField />
         <NotesField name="gearNotes" />
         <NotesField name="notes" />
-        {session && (
-          <Button
-            variant="destructive"
-            icon="trash-outline"
-            label={t('log.detail.delete')}
-            onPress={() => requestDeletion(session)}
-          />
-        )}
+        {session && <DeleteSessionButton session={session} onConfirm={deleteAndLeave} />}
       </FormScreen>
     </FormProvider>
   );

@@ -2,8 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/ui/empty-state';
-import { BackButton, Screen } from '@/components/ui/screen';
+import { LimitScreen } from '@/components/ui/limit-screen';
 import { MAX_SPOT_COUNT } from '@/domain/spot';
 import { useSpots } from '@/stores/spots';
 
@@ -15,13 +14,12 @@ export function AddSpotScreen() {
   const [spots] = useState(useSpots());
   if (spots.length < MAX_SPOT_COUNT) return <SpotForm otherSpots={spots} />;
   return (
-    <Screen title={t('spotForm.addTitle')} headerLeft={<BackButton />}>
-      <EmptyState
-        icon="location"
-        title={t('spotForm.limit.title')}
-        message={t('spotForm.limit.message', { limit: MAX_SPOT_COUNT })}
-        action={{ label: t('spotForm.limit.action'), onPress: () => router.dismissTo('/') }}
-      />
-    </Screen>
+    <LimitScreen
+      header={t('spotForm.addTitle')}
+      icon="location"
+      title={t('spotForm.limit.title')}
+      message={t('spotForm.limit.message', { limit: MAX_SPOT_COUNT })}
+      action={{ label: t('spotForm.limit.action'), onPress: () => router.dismissTo('/') }}
+    />
   );
 }

@@ -9,22 +9,22 @@ import {
 } from '@/components/position-picker/position-form';
 import { PositionPicker } from '@/components/position-picker/position-picker';
 import { Button } from '@/components/ui/button';
+import { DeleteButton } from '@/components/ui/delete-button';
 import { FormScreen } from '@/components/ui/form-screen';
+import { FormTextField } from '@/components/ui/form-text-field';
 import { ListCard, SwitchRow } from '@/components/ui/list';
-import { TextField } from '@/components/ui/text-field';
 import { MAX_SPOT_NAME_LENGTH, type Spot } from '@/domain/spot';
 import { getDefaultActivityIds } from '@/domain/spot-defaults';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useDropSpotCache } from '@/hooks/use-drop-spot-cache';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useActivities } from '@/stores/activities';
-import { requestConfirmation } from '@/stores/confirmation';
 import { addSpot, deleteSpot, spotCollection, updateSpot } from '@/stores/spots';
 
 import { ActivitiesField } from './activities-field';
 import { NearbySpotWarning } from './nearby-spot-warning';
 import { OrientationField } from './orientation-field';
-import { createSpotFormSchema } from './spot-form-schema';
+import { createSpotFormSchema, type SpotFormValues } from './spot-form-schema';
 
 interface SpotFormProps {
   /** The spot to edit. Without it, the form adds one. */
@@ -76,14 +76,7 @@ export function SpotForm({ spot, otherSpots }: SpotFormProps) {
     }
   });
 
-  async function confirmDeletion(deletedSpot: Spot): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('spotForm.delete.title', { name: deletedSpot.name }),
-      message: t('spotForm.delete.message'),
-      confirmLabel: t('actions.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
+  function deleteAndLeave(deletedSpot: Spot): void {
     deleteSpot(deletedSpot.id);
     dropUnusedCache(deletedSpot);
     leaveForm(returnToSpots);
@@ -108,23 +101,14 @@ export function SpotForm({ spot, otherSpots }: SpotFormProps) {
         }
       >
         <NearbySpotWarning otherSpots={otherSpots} />
-        <Controller
-          control={control}
+        <FormTextField<SpotFormValues>
           name="name"
-          render={({ field: { ref, value, onChange }, fieldState }) => (
-            <TextField
-              ref={ref}
-              label={t('spotForm.name.label')}
-              placeholder={t('spotForm.name.placeholder')}
-              value={value}
-              error={fieldState.error?.message}
-              lengthLimit={MAX_SPOT_NAME_LENGTH}
-              autoCapitalize="words"
-              autoCorrect={false}
-              returnKeyType="done"
-              onChangeText={onChange}
-            />
-          )}
+          label={t('spotForm.name.label')}
+          placeholder={t('spotForm.name.placeholder')}
+          lengthLimit={MAX_SPOT_NAME_LENGTH}
+          autoCapitalize="words"
+          autoCorrect={false}
+          returnKeyType="done"
         />
         <ActivitiesField />
         <OrientationField />
@@ -143,11 +127,13 @@ export function SpotForm({ spot, otherSpots }: SpotFormProps) {
           />
         </ListCard>
         {spot && (
-          <Button
-            variant="destructive"
-            icon="trash-outline"
+          <DeleteButton
             label={t('spotForm.delete.action')}
-            onPress={() => confirmDeletion(spot)}
+            confirmation={{
+              title: t('spotForm.delete.title', { name: spot.name }),
+              message: t('spotForm.delete.message'),
+            }}
+            onConfirm={() => deleteAndLeave(spot)}
           />
         )}
       </FormScreen>

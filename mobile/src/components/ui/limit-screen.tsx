@@ -1,16 +1,13 @@
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { goBack } from '@/lib/navigation';
 
 import { EmptyState } from './empty-state';
-import type { IconName } from './icon';
 import { BackButton, Screen } from './screen';
 
-interface LimitScreenProps {
+interface LimitScreenProps extends ComponentProps<typeof EmptyState> {
   header: string;
-  icon: IconName;
-  title: string;
-  message: string;
 }
 
 /** Replaces the form for a new record when its collection is full. */
