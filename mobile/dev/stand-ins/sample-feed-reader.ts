@@ -1,9 +1,8 @@
 import { parseTypedAddress } from '@/api/feed-address';
+import { HOUR_MS } from '@/domain/time';
 import { FeedError, type Feed, type FeedReader } from '@/services/feed-reader';
 
 import { SAMPLE_FEEDS, type SampleFeed } from '../sample-data/sample-feeds';
-
-const HOUR_MS = 3_600_000;
 
 function findSample(address: string): SampleFeed {
   const hostname = parseTypedAddress(address).hostname.replace(/^www\./, '');

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
 import type { Beacon } from '@/domain/beacon';
+import { roundDecimal } from '@/domain/decimal';
+import { positionSchema } from '@/domain/spot';
 import { convertToKnots } from '@/domain/units';
 
 import { parseJsonBody } from './http';
@@ -12,12 +14,11 @@ const MAX_EPOCH_SECONDS = 253_402_300_799;
 /** Matches the region and country codes in "Vannes/Meucon Arpt, BR, FR". */
 const AIRFIELD_SUFFIX_PATTERN = /( Arpt)?, [^,]*, [A-Z]{2}$/;
 
-const latitudeSchema = z.number().min(-90).max(90);
-const longitudeSchema = z.number().min(-180).max(180);
+const { lat: latitudeSchema, lon: longitudeSchema } = positionSchema.shape;
 const knotsSchema = z.number().min(0).max(MAX_SPEED_KT);
 const kmhAsKnotsSchema = z
   .number()
-  .transform((speed) => Number(convertToKnots(speed, 'kmh').toFixed(2)))
+  .transform((speed) => roundDecimal(convertToKnots(speed, 'kmh'), 2))
   .pipe(knotsSchema);
 const bearingSchema = z
   .number()

@@ -1,3 +1,4 @@
+import { roundDecimal } from '@/domain/decimal';
 import { FORECAST_DAY_COUNT, type ForecastModel } from '@/domain/forecast';
 import type { Position } from '@/domain/spot';
 import { getInlandPosition } from '@/domain/thermal';
@@ -52,9 +53,7 @@ export interface ForecastProviderOptions {
 }
 
 /** Coordinates leave the phone with 2 decimals (about 1 km), because providers log them. */
-function roundCoordinate(degrees: number): number {
-  return Number(degrees.toFixed(2));
-}
+const COORDINATE_DECIMALS = 2;
 
 /**
  * The dates are in the spot's zone, which can be unknown and is UTC−12 to UTC+14. The end has two
@@ -98,8 +97,8 @@ export function createForecastProvider({
       sendRequest({
         ...endpoint,
         params: {
-          latitude: roundCoordinate(point.lat),
-          longitude: roundCoordinate(point.lon),
+          latitude: roundDecimal(point.lat, COORDINATE_DECIMALS),
+          longitude: roundDecimal(point.lon, COORDINATE_DECIMALS),
           ...COMMON_PARAMS,
           ...params,
         },

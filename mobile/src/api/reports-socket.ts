@@ -7,7 +7,7 @@ import { parseJsonBody, REQUEST_TIMEOUT_MS } from './http';
 
 /** The server sends a heartbeat every 25 s, so this allows for one to be late. */
 export const HEARTBEAT_TIMEOUT_MS = 60_000;
-export const MIN_RECONNECT_DELAY_MS = 1000;
+const MIN_RECONNECT_DELAY_MS = 1000;
 export const MAX_RECONNECT_DELAY_MS = 30_000;
 
 const messageSchema = z.discriminatedUnion('type', [

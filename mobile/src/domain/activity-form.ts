@@ -7,7 +7,7 @@ import {
   type Activity,
 } from './activity';
 import { SECTORS_DEG } from './compass';
-import { countCodePoints } from './text';
+import { createTextFieldSchema } from './text';
 
 /** The largest value of each number field. The smallest is 0. */
 export const FIELD_MAXIMUMS = {
@@ -28,11 +28,7 @@ const DEFAULT_PERIOD_MIN_S = 6;
 const numberFieldSchema = z.number().nullable();
 
 const fieldsSchema = z.object({
-  name: z
-    .string()
-    .trim()
-    .min(1, 'nameMissing')
-    .refine((name) => countCodePoints(name) <= MAX_ACTIVITY_NAME_LENGTH, 'nameTooLong'),
+  name: createTextFieldSchema(MAX_ACTIVITY_NAME_LENGTH, 'nameTooLong').min(1, 'nameMissing'),
   sport: activitySchema.shape.sport,
   windMinKt: numberFieldSchema,
   windMaxKt: numberFieldSchema,

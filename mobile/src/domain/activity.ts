@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { SECTORS_DEG } from './compass';
-import { countCodePoints } from './text';
+import { createTextSchema } from './text';
 
 export const SPORTS = [
   'kitesurf',
@@ -25,11 +25,7 @@ export const activitySchema = z
     /** Selects the icon, and the name while `name` is null. */
     sport: z.enum(SPORTS),
     /** Null shows the sport's name in the current language. */
-    name: z
-      .string()
-      .min(1)
-      .refine((name) => countCodePoints(name) <= MAX_ACTIVITY_NAME_LENGTH)
-      .nullable(),
+    name: createTextSchema(MAX_ACTIVITY_NAME_LENGTH).min(1).nullable(),
     windMinKt: z.number().min(0),
     windMaxKt: z.number().min(0),
     /** Null is no limit, here and in the next two fields. */

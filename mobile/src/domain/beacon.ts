@@ -1,11 +1,12 @@
 import { z } from 'zod';
 
+import { roundDecimal } from './decimal';
 import { getDistanceM } from './distance';
 import type { Position } from './spot';
 import { HOUR_MS, MINUTE_MS } from './time';
 import { convertFromKnots, SPEED_DECIMALS, type SpeedUnit } from './units';
 
-export const BEACON_KINDS = ['station', 'airfield'] as const;
+const BEACON_KINDS = ['station', 'airfield'] as const;
 export type BeaconKind = (typeof BEACON_KINDS)[number];
 
 export const BEACON_RADIUS_KM = 30;
@@ -70,7 +71,7 @@ export function getSpeedDifference(
   forecastKt: number,
   unit: SpeedUnit,
 ): number {
-  const roundSpeed = (speed: number) => Number(speed.toFixed(SPEED_DECIMALS[unit]));
+  const roundSpeed = (speed: number) => roundDecimal(speed, SPEED_DECIMALS[unit]);
   return roundSpeed(
     roundSpeed(convertFromKnots(measuredKt, unit)) - roundSpeed(convertFromKnots(forecastKt, unit)),
   );

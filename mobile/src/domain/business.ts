@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { positionSchema } from './spot';
-import { countCodePoints } from './text';
+import { createTextSchema } from './text';
 
 export const MAX_BUSINESS_COUNT = 200;
 export const MAX_BUSINESS_NAME_LENGTH = 60;
@@ -13,11 +13,8 @@ export type BusinessCategory = (typeof BUSINESS_CATEGORIES)[number];
 
 export const businessSchema = positionSchema.extend({
   id: z.string().min(1),
-  name: z
-    .string()
-    .min(1)
-    .refine((name) => countCodePoints(name) <= MAX_BUSINESS_NAME_LENGTH),
+  name: createTextSchema(MAX_BUSINESS_NAME_LENGTH).min(1),
   category: z.enum(BUSINESS_CATEGORIES),
-  note: z.string().refine((note) => countCodePoints(note) <= MAX_BUSINESS_NOTE_LENGTH),
+  note: createTextSchema(MAX_BUSINESS_NOTE_LENGTH),
 });
 export type Business = z.infer<typeof businessSchema>;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { countCodePoints } from './text';
+import { createTextSchema } from './text';
 
 /** At all four limits the stored value stays under the 2 MB that Android can read. */
 export const MAX_CHECKLIST_COUNT = 30;
@@ -8,12 +8,9 @@ export const MAX_CHECKLIST_ITEM_COUNT = 100;
 export const MAX_CHECKLIST_NAME_LENGTH = 40;
 export const MAX_CHECKLIST_ITEM_LENGTH = 80;
 
-export const checklistItemSchema = z.object({
+const checklistItemSchema = z.object({
   id: z.string().min(1),
-  text: z
-    .string()
-    .min(1)
-    .refine((text) => countCodePoints(text) <= MAX_CHECKLIST_ITEM_LENGTH),
+  text: createTextSchema(MAX_CHECKLIST_ITEM_LENGTH).min(1),
   done: z.boolean(),
   /** Sort key within the checklist. */
   order: z.int(),
@@ -22,10 +19,7 @@ export type ChecklistItem = z.infer<typeof checklistItemSchema>;
 
 export const checklistSchema = z.object({
   id: z.string().min(1),
-  name: z
-    .string()
-    .min(1)
-    .refine((name) => countCodePoints(name) <= MAX_CHECKLIST_NAME_LENGTH),
+  name: createTextSchema(MAX_CHECKLIST_NAME_LENGTH).min(1),
   items: z.array(checklistItemSchema).min(1).max(MAX_CHECKLIST_ITEM_COUNT),
 });
 export type Checklist = z.infer<typeof checklistSchema>;

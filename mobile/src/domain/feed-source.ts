@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { countCodePoints } from './text';
+import { createTextSchema } from './text';
 
 export const MAX_FEED_SOURCE_COUNT = 50;
 export const MAX_FEED_TITLE_LENGTH = 60;
@@ -8,10 +8,7 @@ export const MAX_FEED_URL_LENGTH = 2000;
 
 export const feedSourceSchema = z.object({
   id: z.string().min(1),
-  title: z
-    .string()
-    .min(1)
-    .refine((title) => countCodePoints(title) <= MAX_FEED_TITLE_LENGTH),
+  title: createTextSchema(MAX_FEED_TITLE_LENGTH).min(1),
   url: z
     .string()
     .max(MAX_FEED_URL_LENGTH)

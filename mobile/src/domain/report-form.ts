@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { getSector, SECTORS_DEG } from './compass';
 import type { ForecastHour } from './forecast';
 import { MAX_COMMENT_LENGTH, MAX_REPORT_GUST_KT, MAX_REPORT_WIND_KT, SEA_STATES } from './report';
-import { countCodePoints } from './text';
+import { createTextFieldSchema } from './text';
 
 export const CURRENT_FEELS = [1, 2, 3, 4, 5] as const;
 
@@ -19,10 +19,7 @@ export const reportFormSchema = z
     dirDeg: createRequiredSchema(z.literal(SECTORS_DEG)),
     seaState: createRequiredSchema(z.enum(SEA_STATES)),
     currentFeel: createRequiredSchema(z.literal(CURRENT_FEELS)),
-    comment: z
-      .string()
-      .trim()
-      .refine((comment) => countCodePoints(comment) <= MAX_COMMENT_LENGTH),
+    comment: createTextFieldSchema(MAX_COMMENT_LENGTH),
   })
   .refine(({ windKt, gustKt }) => gustKt >= windKt, { path: ['gustKt'] });
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { roundDecimal } from './decimal';
 import type { Position } from './spot';
 import { HOUR_MS, MINUTE_MS } from './time';
 
@@ -35,7 +36,7 @@ export type ReportDraft = Omit<Report, 'id' | 'createdAt'>;
 
 /** Returns `<lat>_<lon>` with exactly 3 decimals each, never "-0.000". */
 export function toSpotKey({ lat, lon }: Position): string {
-  return [lat, lon].map((degrees) => Number(degrees.toFixed(3)).toFixed(3)).join('_');
+  return [lat, lon].map((degrees) => roundDecimal(degrees, 3).toFixed(3)).join('_');
 }
 
 export function parseSpotKey(spotKey: string): Position {

@@ -1,9 +1,8 @@
-import { tzOffset } from '@date-fns/tz';
-
 import type { Activity } from './activity';
 import { getSessionDurationMs, type Session } from './session';
 import { computeMeanWindKt, computeWeightedMean } from './session-summary';
-import { HOUR_MS, MINUTE_MS } from './time';
+import { HOUR_MS } from './time';
+import { getUtcOffsetMs } from './time-zone';
 
 export const MIN_BEST_SESSION_COUNT = 3;
 const MIN_BEST_RATING = 4;
@@ -29,9 +28,7 @@ function getMonthOrdinal({ start, spot }: Session): number {
   const time = Date.parse(start);
   const earliestOrdinal = getUtcMonthOrdinal(time - MAX_UTC_OFFSET_MS);
   if (earliestOrdinal === getUtcMonthOrdinal(time + MAX_UTC_OFFSET_MS)) return earliestOrdinal;
-  const date = new Date(time);
-  const offsetMinutes = spot.timeZone ? tzOffset(spot.timeZone, date) : -date.getTimezoneOffset();
-  return getUtcMonthOrdinal(time + offsetMinutes * MINUTE_MS);
+  return getUtcMonthOrdinal(time + getUtcOffsetMs(time, spot.timeZone));
 }
 
 /** Returns the months newest first. Each keeps the order of `sessions`. */

@@ -1,3 +1,4 @@
+import { getExtent } from './extent';
 import type { ForecastHour } from './forecast';
 import { getSessionDurationMs, type Session } from './session';
 import { HOUR_MS } from './time';
@@ -57,7 +58,7 @@ export function summarizeSession(session: Session): SessionSummary {
   const periodSamples = listSamples(session, 'swellPeriodS').filter(({ value }) => value > 0);
   return {
     windKt: computeMeanWindKt(session),
-    gustKt: gustsKt.length > 0 ? Math.max(...gustsKt) : null,
+    gustKt: getExtent(gustsKt).max,
     dirDeg: computeMeanBearing(listSamples(session, 'dirDeg')),
     swellM: computeWeightedMean(listSamples(session, 'swellM')),
     swellPeriodS: computeWeightedMean(periodSamples),

@@ -4,7 +4,7 @@ import { activitySchema } from './activity';
 import { FORECAST_MODELS, type ForecastHour } from './forecast';
 import { timeZoneSchema } from './forecast-series';
 import { spotSchema } from './spot';
-import { countCodePoints } from './text';
+import { createTextSchema } from './text';
 import { HOUR_MS } from './time';
 
 export const MAX_SESSION_HOURS = 24;
@@ -15,7 +15,7 @@ export const MAX_NOTES_LENGTH = 1000;
 
 const measureSchema = z.number().nullable();
 
-export const snapshotHourSchema = z.object({
+const snapshotHourSchema = z.object({
   time: z.number(),
   model: z.enum(FORECAST_MODELS),
   windKt: measureSchema,
@@ -32,12 +32,6 @@ export const snapshotHourSchema = z.object({
   isDay: z.boolean().nullable(),
   isThunderNear: z.boolean().nullable(),
 }) satisfies z.ZodType<ForecastHour>;
-
-function createTextSchema(maxLength: number) {
-  return z
-    .string()
-    .refine((text) => countCodePoints(text) <= maxLength, `Text exceeds ${maxLength} code points`);
-}
 
 export const sessionSchema = z
   .object({
@@ -69,7 +63,6 @@ export const sessionSchema = z
     { path: ['end'], error: `end must be after start, by at most ${MAX_SESSION_HOURS} hours` },
   );
 export type Session = z.infer<typeof sessionSchema>;
-export type SessionSpot = Session['spot'];
 
 export function getSessionDurationMs({ start, end }: { start: string; end: string }): number {
   return Date.parse(end) - Date.parse(start);

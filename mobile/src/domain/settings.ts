@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { FORECAST_MODELS } from './forecast';
 import { SPEED_UNITS } from './units';
 
-export const LANGUAGES = ['en', 'fr'] as const;
+const LANGUAGES = ['en', 'fr'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
 export const settingsSchema = z.object({

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { countCodePoints } from './text';
+import { createTextSchema } from './text';
 
 export const MAX_SPOT_COUNT = 100;
 export const MAX_SPOT_NAME_LENGTH = 40;
@@ -13,10 +13,7 @@ export type Position = z.infer<typeof positionSchema>;
 
 export const spotSchema = positionSchema.extend({
   id: z.string().min(1),
-  name: z
-    .string()
-    .min(1)
-    .refine((name) => countCodePoints(name) <= MAX_SPOT_NAME_LENGTH),
+  name: createTextSchema(MAX_SPOT_NAME_LENGTH).min(1),
   /** Bearing from the beach to the water. 0 is north; null is not set. */
   orientationDeg: z.number().min(0).lt(360).nullable(),
   isFlatWater: z.boolean(),

@@ -6,8 +6,8 @@ import type { Position } from './spot';
 import { HOUR_MS } from './time';
 
 /** Indexed by score. */
-export const THERMAL_LEVELS = ['none', 'weak', 'moderate', 'strong'] as const;
-export type ThermalLevel = (typeof THERMAL_LEVELS)[number];
+const THERMAL_LEVELS = ['none', 'weak', 'moderate', 'strong'] as const;
+type ThermalLevel = (typeof THERMAL_LEVELS)[number];
 
 const INLAND_DISTANCE_M = 4000;
 const MORNING_HOURS = [6, 7, 8, 9];

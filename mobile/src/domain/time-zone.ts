@@ -1,7 +1,14 @@
 import { tzOffset } from '@date-fns/tz';
 
+import { MINUTE_MS } from './time';
+
+/** Returns the offset east of UTC at `time`. Without `timeZone`, the phone's zone applies. */
+export function getUtcOffsetMs(time: number, timeZone?: string | null): number {
+  const date = new Date(time);
+  return (timeZone ? tzOffset(timeZone, date) : -date.getTimezoneOffset()) * MINUTE_MS;
+}
+
 /** True when the clocks in `timeZone` differ from the phone's at `time`. */
 export function isForeignTimeZone(timeZone: string, time: number): boolean {
-  const date = new Date(time);
-  return tzOffset(timeZone, date) !== -date.getTimezoneOffset();
+  return getUtcOffsetMs(time, timeZone) !== getUtcOffsetMs(time);
 }

@@ -26,7 +26,7 @@ const MARGINAL_RATIO = 0.15;
 /** Absorbs floating-point error, so that a value exactly on a boundary counts as inside. */
 const EPSILON = 1e-9;
 const DRY_BELOW_MM_H = 0.1;
-export const CALM_MAX_KT = 3;
+const CALM_MAX_KT = 3;
 export const OFFSHORE_STOP_ABOVE_KT = 6;
 
 const LEVEL_RANKS: Record<VerdictLevel, number> = { go: 3, marginal: 2, noData: 1, no: 0 };

@@ -1,3 +1,4 @@
+import { getExtent } from '@/domain/extent';
 import type { ForecastModel } from '@/domain/forecast';
 import { needsMixedFill, type MarineSeries, type WeatherSeries } from '@/domain/forecast-series';
 import type { Spot } from '@/domain/spot';
@@ -53,7 +54,7 @@ export function getFetchedAt({ weather, fill }: ForecastQueries): number | null 
   const times = [weather?.data, fill?.data].flatMap((entry) =>
     entry?.value ? entry.fetchedAt : [],
   );
-  return times.length > 0 ? Math.min(...times) : null;
+  return getExtent(times).min;
 }
 
 /** A marine failure with no cached data is reported through `seaStatus` instead. */

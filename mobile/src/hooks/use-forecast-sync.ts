@@ -1,5 +1,6 @@
 import { useDeferredValue } from 'react';
 
+import { getExtent } from '@/domain/extent';
 import type { ForecastModel } from '@/domain/forecast';
 
 import { refreshQueries } from './use-cached-queries';
@@ -27,10 +28,8 @@ export function useForecastSync(
   // Starts after the first render, so that the visible cards load first however many spots exist.
   const isStarted = useDeferredValue(true, false);
   const spotQueries = useForecastQueries(isStarted ? spots : [], model);
-  const fetchTimes = spotQueries.map(getFetchedAt).filter((time) => time !== null);
-
   return {
-    oldestFetchedAt: fetchTimes.length > 0 ? Math.min(...fetchTimes) : null,
+    oldestFetchedAt: getExtent(spotQueries.map(getFetchedAt)).min,
     hasRefreshFailed: spotQueries.some(hasFailedQuery),
     refreshAll: () => refreshQueries(spotQueries.flatMap(listQueries)),
   };

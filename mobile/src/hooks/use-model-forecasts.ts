@@ -1,4 +1,5 @@
 import { buildSpotForecast, type SeaInput } from '@/domain/build-spot-forecast';
+import { getExtent } from '@/domain/extent';
 import type { ForecastModel, SpotForecast } from '@/domain/forecast';
 import type { WeatherSeries } from '@/domain/forecast-series';
 import { COMPARED_MODELS, type ComparedModel, type ModelForecasts } from '@/domain/model-agreement';
@@ -13,7 +14,7 @@ import { refreshQueries, useCachedQueries, type CachedQuery } from './use-cached
 import { hasSettled, useForecastQueries, type ForecastSpot } from './use-forecast-queries';
 
 /** 'failed' is a failed request with no cache, including for lack of a network. */
-export type ModelStatus = 'loading' | 'ready' | 'notCovered' | 'failed';
+type ModelStatus = 'loading' | 'ready' | 'notCovered' | 'failed';
 
 export interface ModelForecastsResult {
   /** Each model's own hours, with no fill from Mixed. */
@@ -64,7 +65,7 @@ function selectModelForecasts(
     forecasts,
     statuses,
     isLoading: Object.values(statuses).includes('loading'),
-    fetchedAt: fetchTimes.length > 0 ? Math.min(...fetchTimes) : null,
+    fetchedAt: getExtent(fetchTimes).min,
     hasRefreshFailed: queries.some((query) => query?.isError),
     refresh: () => refreshQueries(queries.filter((query) => query !== undefined)),
   };

@@ -9,6 +9,7 @@ import {
   type NearbyBeacon,
 } from '@/domain/beacon';
 import { getBeaconTile } from '@/domain/beacon-tile';
+import { getExtent } from '@/domain/extent';
 import type { Position } from '@/domain/spot';
 import { MINUTE_MS } from '@/domain/time';
 import type { BeaconProvider } from '@/services/beacon-provider';
@@ -85,7 +86,7 @@ export function useNearbyBeacons(position: Position, isOnScreen: boolean): Nearb
     nearbyBeacons: selectNearbyBeacons(beacons, position, now),
     kinds,
     failedKinds: kinds.filter((_, index) => queries[index]?.isError),
-    fallbackFetchedAt: fallbackTimes.length > 0 ? Math.min(...fallbackTimes) : null,
+    fallbackFetchedAt: getExtent(fallbackTimes).min,
     isLoading: queries.some((query) => query.isFetching && !hasRecentData(query, now)),
   };
 }

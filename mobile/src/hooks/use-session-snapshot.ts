@@ -14,7 +14,7 @@ import { useNow } from './use-now';
 const MUTATION_KEY = ['sessionSnapshot'];
 
 /** 'missing' has had no attempt lately; 'tooOld' precedes the provider's past data. */
-export type SnapshotStatus = 'available' | 'fetching' | 'missing' | 'failed' | 'tooOld';
+type SnapshotStatus = 'available' | 'fetching' | 'missing' | 'failed' | 'tooOld';
 
 /** Does nothing if the session was deleted, or its time or spot changed, since `requested`. */
 async function attachSnapshot(requested: Session, snapshot: Snapshot): Promise<void> {

@@ -1,13 +1,15 @@
-import { TZDate, tzOffset } from '@date-fns/tz';
+import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { fr } from 'date-fns/locale/fr';
 import type { TFunction } from 'i18next';
 
 import type { Activity } from '@/domain/activity';
-import { getSector } from '@/domain/compass';
+import { getSector, getShoreAngle } from '@/domain/compass';
+import { roundDecimal } from '@/domain/decimal';
 import type { Language } from '@/domain/settings';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
+import { getUtcOffsetMs } from '@/domain/time-zone';
 import { convertFromKnots, SPEED_DECIMALS, type SpeedUnit } from '@/domain/units';
 
 export const MISSING_VALUE = '–';
@@ -24,7 +26,7 @@ export function createFormatter(t: TFunction, language: Language, unit: SpeedUni
   /** Rounds to at most `decimals` decimals, and never shows a negative zero. */
   function formatNumber(value: number | null, decimals = 0): string {
     if (value === null) return MISSING_VALUE;
-    return String(Number(value.toFixed(decimals)))
+    return String(roundDecimal(value, decimals))
       .replace('.', DECIMAL_SEPARATORS[language])
       .replace('-', '−');
   }
@@ -48,6 +50,14 @@ export function createFormatter(t: TFunction, language: Language, unit: SpeedUni
     return `${formatSpeedValue(minKt)}–${formatSpeed(maxKt)}`;
   }
 
+  /** Returns the mean wind, followed by the gust if it is known. */
+  function formatWindAndGust(windKt: number | null, gustKt: number | null): string {
+    return t(gustKt === null ? 'wind.alone' : 'wind.pair', {
+      wind: formatSpeed(windKt),
+      gust: formatSpeed(gustKt),
+    });
+  }
+
   function formatTemperature(tempC: number | null): string {
     return tempC === null ? MISSING_VALUE : `${formatNumber(tempC)}°`;
   }
@@ -62,6 +72,20 @@ export function createFormatter(t: TFunction, language: Language, unit: SpeedUni
     return bearingDeg === null ? MISSING_VALUE : t(`compass.short.${getSector(bearingDeg)}`);
   }
 
+  /** Returns the compass point in full, for speech and for sentences. */
+  function formatDirectionName(bearingDeg: number): string {
+    return t(`compass.long.${getSector(bearingDeg)}`);
+  }
+
+  /** Returns "cross-shore" or the like. Undefined without both bearings. */
+  function formatShoreAngle(
+    windFromDeg: number | null,
+    orientationDeg: number | null,
+  ): string | undefined {
+    if (windFromDeg === null || orientationDeg === null) return undefined;
+    return t(`shoreAngles.${getShoreAngle(windFromDeg, orientationDeg)}`);
+  }
+
   /** `pattern` is a date-fns pattern. Without `timeZone`, the phone's zone applies. */
   function formatDate(time: number, pattern: string, timeZone?: string): string {
     const date = timeZone ? new TZDate(time, timeZone) : time;
@@ -70,9 +94,7 @@ export function createFormatter(t: TFunction, language: Language, unit: SpeedUni
 
   /** Returns "14:05". Tables call this for each row, so it avoids building a TZDate. */
   function formatTime(time: number, timeZone?: string): string {
-    const date = new Date(time);
-    const offsetMinutes = timeZone ? tzOffset(timeZone, date) : -date.getTimezoneOffset();
-    return new Date(time + offsetMinutes * MINUTE_MS).toISOString().slice(11, 16);
+    return new Date(time + getUtcOffsetMs(time, timeZone)).toISOString().slice(11, 16);
   }
 
   /** Returns "14". */
@@ -101,9 +123,12 @@ export function createFormatter(t: TFunction, language: Language, unit: SpeedUni
     formatSpeedValue,
     formatSpeed,
     formatSpeedRange,
+    formatWindAndGust,
     formatTemperature,
     formatDistance,
     formatDirection,
+    formatDirectionName,
+    formatShoreAngle,
     formatDate,
     formatTime,
     formatHour,

@@ -1,4 +1,4 @@
-import { getShoreAngle, SECTORS_DEG } from '@/domain/compass';
+import { SECTORS_DEG } from '@/domain/compass';
 import type { SunTimes } from '@/domain/forecast';
 import {
   getGustLimitKt,
@@ -81,10 +81,7 @@ function describeOffshore({ hour, orientationDeg, t, formatter }: CheckContext):
   }
   return {
     check: 'offshore',
-    value:
-      hour.dirDeg === null
-        ? MISSING_VALUE
-        : t(`shoreAngles.${getShoreAngle(hour.dirDeg, orientationDeg)}`),
+    value: formatter.formatShoreAngle(hour.dirDeg, orientationDeg) ?? MISSING_VALUE,
     note: t('verdict.notes.offshoreAbove', {
       limit: formatter.formatSpeed(OFFSHORE_STOP_ABOVE_KT),
     }),

@@ -1,7 +1,6 @@
 import type { TFunction } from 'i18next';
 
 import type { Activity } from '@/domain/activity';
-import { getSector } from '@/domain/compass';
 import type { ForecastHour } from '@/domain/forecast';
 import {
   getGustLimitKt,
@@ -95,7 +94,7 @@ function listFailures({ verdict, hour, activity, t, formatter }: VerdictContext)
   if (verdict.offshore === 'fail') failures.push(t('verdict.reasons.offshore'));
   if (verdict.daylight === 'fail') failures.push(t('verdict.reasons.daylight'));
   if (verdict.direction === 'fail' && hour.dirDeg !== null) {
-    const direction = t(`compass.long.${getSector(hour.dirDeg)}`);
+    const direction = formatter.formatDirectionName(hour.dirDeg);
     failures.push(t('verdict.reasons.direction', { direction }));
   }
   return failures;

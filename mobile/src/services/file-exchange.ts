@@ -1,4 +1,4 @@
-export type PickedFile =
+type PickedFile =
   { status: 'picked'; bytes: Uint8Array } | { status: 'tooLarge' } | { status: 'cancelled' };
 
 /** Moves files between the app and the rest of the phone. */

@@ -11,7 +11,7 @@ export const MAX_CACHE_BYTES = 3 * 1024 * 1024;
 
 /** Entries with this key prefix have their own size limit, and evict only each other. */
 export const NEWS_KEY_PREFIX = 'news:';
-export const MAX_NEWS_CACHE_BYTES = 4 * 1024 * 1024;
+const MAX_NEWS_CACHE_BYTES = 4 * 1024 * 1024;
 
 /** Holds each entry's size, oldest write first, so that eviction reads no entries. */
 const INDEX_KEY = 'cache:index';

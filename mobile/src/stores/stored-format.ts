@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** Converts the data of one format version to the next. */
-export type Migration = (data: unknown) => unknown;
+type Migration = (data: unknown) => unknown;
 
 export interface StoredFormat<Value> {
   schema: z.ZodType<Value>;

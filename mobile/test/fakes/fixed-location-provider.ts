@@ -1,7 +1,7 @@
 import type { LocationProvider, LocationResult } from '@/services/location-provider';
 
 /** The beach of Penthièvre, on the Quiberon peninsula. */
-export const DEFAULT_POSITION = { lat: 47.5561, lon: -3.1372 };
+const DEFAULT_POSITION = { lat: 47.5561, lon: -3.1372 };
 
 /** A provider that answers every request with `result`. */
 export function createFixedLocationProvider(

@@ -6,7 +6,6 @@ import { WindDirection } from '@/components/ui/wind-direction';
 import { WindPair } from '@/components/ui/wind-pair';
 import { SPACING } from '@/constants/theme';
 import { getSpeedDifference, isCalm, type Beacon, type NearbyBeacon } from '@/domain/beacon';
-import { getSector } from '@/domain/compass';
 import type { SpotForecast } from '@/domain/forecast';
 import { getHourAt } from '@/domain/forecast-days';
 import { SPEED_DECIMALS } from '@/domain/units';
@@ -71,18 +70,14 @@ export function BeaconRow({ beacon, distanceM, isLive, forecast }: BeaconRowProp
 /** Returns the reading as a screen reader says it. */
 function useWindLabel(beacon: Beacon): string {
   const { t } = useTranslation();
-  const { formatSpeed } = useFormatter();
+  const { formatDirectionName, formatWindAndGust } = useFormatter();
   const { windKt, gustKt, dirDeg, isVariable } = beacon;
-  const wind = formatSpeed(windKt);
-  const speeds =
-    gustKt === null
-      ? t('wind.alone', { wind })
-      : t('wind.pair', { wind, gust: formatSpeed(gustKt) });
+  const speeds = formatWindAndGust(windKt, gustKt);
 
   if (isCalm(beacon)) return `${speeds}, ${t('beacons.calm')}`;
   if (isVariable) return `${speeds}, ${t('beacons.variableLong')}`;
   if (dirDeg === null) return speeds;
-  return `${speeds}, ${t('wind.from', { direction: t(`compass.long.${getSector(dirDeg)}`) })}`;
+  return `${speeds}, ${t('wind.from', { direction: formatDirectionName(dirDeg) })}`;
 }
 
 /** Returns null when `forecast` has no wind for the hour of the reading. */

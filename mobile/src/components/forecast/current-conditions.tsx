@@ -7,7 +7,6 @@ import { ShoreDial } from '@/components/ui/shore-dial';
 import { Skeleton } from '@/components/ui/skeleton';
 import { WindPair } from '@/components/ui/wind-pair';
 import { SPACING } from '@/constants/theme';
-import { getShoreAngle } from '@/domain/compass';
 import { FORECAST_MODELS, type ForecastHour, type ForecastModel } from '@/domain/forecast';
 import { getHourAt } from '@/domain/forecast-days';
 import type { Spot } from '@/domain/spot';
@@ -68,12 +67,12 @@ export function CurrentConditions({ spot, result, model }: CurrentConditionsProp
 
 function ConditionLines({ spot, hour }: { spot: Spot; hour: ForecastHour }) {
   const { t } = useTranslation();
-  const { formatDirection, formatQuantity, formatTemperature } = useFormatter();
+  const { formatDirection, formatQuantity, formatShoreAngle, formatTemperature } = useFormatter();
 
-  const windParts = [formatDirection(hour.dirDeg)];
-  if (hour.dirDeg !== null && spot.orientationDeg !== null) {
-    windParts.push(t(`shoreAngles.${getShoreAngle(hour.dirDeg, spot.orientationDeg)}`));
-  }
+  const windParts = [
+    formatDirection(hour.dirDeg),
+    formatShoreAngle(hour.dirDeg, spot.orientationDeg),
+  ];
 
   function describeSea(): string {
     if (spot.isFlatWater) return t('spots.flatWater');
@@ -96,7 +95,7 @@ function ConditionLines({ spot, hour }: { spot: Spot; hour: ForecastHour }) {
 
   return (
     <View>
-      <AppText variant="strong">{windParts.join(', ')}</AppText>
+      <AppText variant="strong">{windParts.filter(Boolean).join(', ')}</AppText>
       <AppText variant="caption" color="textSecondary">
         {details.join(' · ')}
       </AppText>

@@ -1,23 +1,17 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { ShoreDial } from '@/components/ui/shore-dial';
-import { getShoreAngle } from '@/domain/compass';
 import type { Session } from '@/domain/session';
 import { summarizeSession } from '@/domain/session-summary';
 import { useFormatter } from '@/hooks/use-formatter';
 
 /** The session's mean wind direction against the shore. */
 export function SessionDial({ session }: { session: Session }) {
-  const { t } = useTranslation();
-  const { formatDirection } = useFormatter();
+  const { formatDirection, formatShoreAngle } = useFormatter();
   const { dirDeg } = summarizeSession(session);
   const { orientationDeg } = session.spot;
-  const shoreText =
-    dirDeg !== null &&
-    orientationDeg !== null &&
-    t(`shoreAngles.${getShoreAngle(dirDeg, orientationDeg)}`);
+  const shoreText = formatShoreAngle(dirDeg, orientationDeg);
   return (
     <View style={styles.dial}>
       <ShoreDial size={88} orientationDeg={orientationDeg} windDirDeg={dirDeg} />

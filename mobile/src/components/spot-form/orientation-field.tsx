@@ -6,7 +6,6 @@ import { AppText } from '@/components/ui/app-text';
 import { TextButton } from '@/components/ui/button';
 import { Card, SectionTitle } from '@/components/ui/card';
 import { SPACING } from '@/constants/theme';
-import { getSector } from '@/domain/compass';
 import { useFormatter } from '@/hooks/use-formatter';
 
 import { OrientationDial } from './orientation-dial';
@@ -14,14 +13,14 @@ import type { SpotFormValues } from './spot-form-schema';
 
 export function OrientationField() {
   const { t } = useTranslation();
-  const { formatDirection } = useFormatter();
+  const { formatDirection, formatDirectionName } = useFormatter();
   const { field } = useController<SpotFormValues, 'orientationDeg'>({ name: 'orientationDeg' });
   const orientationDeg = field.value;
   const spokenValue =
     orientationDeg === null
       ? t('spotForm.orientation.unset')
       : t('spotForm.orientation.spokenValue', {
-          direction: t(`compass.long.${getSector(orientationDeg)}`),
+          direction: formatDirectionName(orientationDeg),
           degrees: orientationDeg,
         });
 

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/app-text';
-import { getShoreAngle } from '@/domain/compass';
 import type { SpotForecast } from '@/domain/forecast';
 import { getHourAt } from '@/domain/forecast-days';
 import type { Spot } from '@/domain/spot';
@@ -19,15 +18,14 @@ interface SpotSubtitleProps {
 /** The line under a spot card's name. */
 export function SpotSubtitle({ spot, forecast }: SpotSubtitleProps) {
   const { t } = useTranslation();
-  const { formatAge, formatTime } = useFormatter();
+  const { formatAge, formatShoreAngle, formatTime } = useFormatter();
   const now = useNow();
   const reportDate = useNewestReportDate(spot.id);
   const dirDeg = (forecast && getHourAt(forecast, now)?.dirDeg) ?? null;
 
-  const parts: string[] = [];
-  if (dirDeg !== null && spot.orientationDeg !== null) {
-    parts.push(capitalize(t(`shoreAngles.${getShoreAngle(dirDeg, spot.orientationDeg)}`)));
-  }
+  const shoreText = formatShoreAngle(dirDeg, spot.orientationDeg);
+
+  const parts = shoreText ? [capitalize(shoreText)] : [];
   if (forecast && isForeignTimeZone(forecast.timeZone, now)) {
     parts.push(t('spots.localTime', { time: formatTime(now, forecast.timeZone) }));
   }

@@ -1,7 +1,6 @@
 import type { TFunction } from 'i18next';
 
 import type { Activity } from '@/domain/activity';
-import { getSector } from '@/domain/compass';
 import { getExtent } from '@/domain/extent';
 import type { ForecastHour } from '@/domain/forecast';
 import type { Spot } from '@/domain/spot';
@@ -69,7 +68,7 @@ export function createWording(t: TFunction, formatter: Formatter, now: number) {
     if (dirDeg !== null) {
       wind = t('summary.wind.direction', {
         wind,
-        direction: t(`compass.long.${getSector(dirDeg)}`),
+        direction: formatter.formatDirectionName(dirDeg),
       });
     }
     return gustKt === null ? wind : t('summary.wind.gusts', { wind, gust: formatSpeed(gustKt) });
