@@ -1,7 +1,7 @@
 import type { Activity } from './activity';
 import type { ForecastHour } from './forecast';
 import { findMainObstacle, type Obstacle } from './obstacles';
-import { findBestHour } from './outlook';
+import { findBestHour, listSkippedStops } from './outlook';
 import {
   findNextWindow,
   listWindows,
@@ -80,7 +80,6 @@ function buildActivityFacts(row: PlannedRow, now: number): ActivityFacts {
   const { spot, activity } = row;
   const hours = listRideableHours(row, 0);
   const verdicts = hours.map((hour) => computeVerdict(hour, activity, spot.orientationDeg));
-  const positiveVerdicts = verdicts.filter(({ level }) => level === 'go' || level === 'marginal');
   const bestHour = findBestHour(hours, activity, spot.orientationDeg);
   return {
     activity,
@@ -92,9 +91,7 @@ function buildActivityFacts(row: PlannedRow, now: number): ActivityFacts {
       stop,
       hours: hours.filter((_, index) => verdicts[index]?.[stop] === 'fail'),
     })).filter((entry) => entry.hours.length > 0),
-    uncheckedStops: SAFETY_STOPS.filter((stop) =>
-      positiveVerdicts.some((verdict) => verdict[stop] === 'skipped'),
-    ),
+    uncheckedStops: listSkippedStops(hours, [activity], spot.orientationDeg),
     hours,
     hasMissingData: verdicts.some(({ level }) => level === 'noData'),
   };

@@ -1,7 +1,8 @@
 import type { Activity } from './activity';
 import type { ForecastHour } from './forecast';
+import { listSkippedStops } from './outlook';
 import { HOUR_MS } from './time';
-import { computeVerdict } from './verdict';
+import type { SafetyStop } from './verdict';
 
 const MIN_WINDOW_HOUR_COUNT = 2;
 
@@ -35,8 +36,8 @@ export interface WindowSummary {
   gustKt: number | null;
   /** The direction in the hour of the strongest mean wind. */
   dirDeg: number | null;
-  /** True when the activity avoids offshore wind and `orientationDeg` is null. */
-  isOffshoreUnchecked: boolean;
+  /** The safety stops that lack their input in any hour. */
+  skippedStops: SafetyStop[];
 }
 
 export function summarizeWindow(
@@ -52,6 +53,6 @@ export function summarizeWindow(
     windKt: peakHour.windKt,
     gustKt: gustsKt.length > 0 ? Math.max(...gustsKt) : null,
     dirDeg: peakHour.dirDeg,
-    isOffshoreUnchecked: computeVerdict(peakHour, activity, orientationDeg).offshore === 'skipped',
+    skippedStops: listSkippedStops(hours, [activity], orientationDeg),
   };
 }

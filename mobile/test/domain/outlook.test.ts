@@ -1,4 +1,10 @@
-import { findBestHour, getPeakWindKt, getRemainingHours, listSafetyStops } from '@/domain/outlook';
+import {
+  findBestHour,
+  getPeakWindKt,
+  getRemainingHours,
+  listSafetyStops,
+  listSkippedStops,
+} from '@/domain/outlook';
 import { HOUR_MS } from '@/domain/time';
 
 import { buildActivity, buildHour, TEST_NOW } from '../helpers/builders';
@@ -39,6 +45,23 @@ test('a safety stop is listed once, at its first hour', () => {
   const secondStorm = buildHour({ time: TEST_NOW + 2 * HOUR_MS, isThunderNear: true });
   const activities = [buildActivity()];
   expect(listSafetyStops([go, firstStorm, secondStorm], activities, null)).toEqual([
-    { stop: 'thunder', hour: firstStorm, activities },
+    { stop: 'thunder', hour: firstStorm, hours: [firstStorm, secondStorm], activities },
   ]);
+});
+
+test('an earlier gust stop of one activity does not hide a later one of another', () => {
+  const squall = buildHour({ time: TEST_NOW + HOUR_MS, gustKt: 45 });
+  const activities = [buildActivity({ sport: 'sup' }), buildActivity()];
+  expect(listSafetyStops([go, squall], activities, 270)).toMatchObject([
+    { stop: 'gusts', hour: go, activities: [{ sport: 'sup' }] },
+    { stop: 'gusts', hour: squall, activities: [{ sport: 'kitesurf' }] },
+  ]);
+});
+
+test.each([
+  [20, ['thunder']],
+  [5, []],
+])('at %d kt, a missing weather code skips %j', (windKt, expected) => {
+  const hours = [buildHour({ windKt, isThunderNear: null })];
+  expect(listSkippedStops(hours, [buildActivity()], 270)).toEqual(expected);
 });

@@ -80,11 +80,16 @@ describe('summarizeWindow', () => {
   });
 
   test.each([
-    ['kitesurf', null, true],
-    ['kitesurf', 0, false],
-    ['hiking', null, false],
-  ] as const)('%s with orientation %s: isOffshoreUnchecked is %s', (sport, bearing, expected) => {
+    ['kitesurf', null, ['offshore']],
+    ['kitesurf', 0, []],
+    ['hiking', null, []],
+  ] as const)('%s with orientation %s skips %j', (sport, bearing, expected) => {
     const summary = summarizeWindow(window, buildActivity({ sport }), bearing);
-    expect(summary.isOffshoreUnchecked).toBe(expected);
+    expect(summary.skippedStops).toEqual(expected);
+  });
+
+  test('one hour without a gust skips the gust stop', () => {
+    const partialWindow = { ...window, hours: [...hours, buildHour({ gustKt: null })] };
+    expect(summarizeWindow(partialWindow, buildActivity(), 270).skippedStops).toEqual(['gusts']);
   });
 });

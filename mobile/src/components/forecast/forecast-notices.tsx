@@ -5,6 +5,7 @@ import { NoActivitiesNotice } from '@/components/spots/no-activities-notice';
 import { Banner } from '@/components/ui/banner';
 import { StaleDataBanner } from '@/components/ui/stale-data-banner';
 import { SPACING } from '@/constants/theme';
+import { isForecastOutdated } from '@/domain/outlook';
 import { isForeignTimeZone } from '@/domain/time-zone';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
@@ -29,6 +30,7 @@ export function ForecastNotices({ view, result }: ForecastNoticesProps) {
     <View style={styles.notices}>
       <StaleDataBanner
         fetchedAt={forecast.fetchedAt}
+        isOutdated={isForecastOutdated(forecast.fetchedAt, now)}
         hasRefreshFailed={result.hasRefreshFailed}
         onRetry={result.refresh}
       />

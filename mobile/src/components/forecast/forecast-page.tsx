@@ -25,6 +25,7 @@ import { ActivityBar } from './activity-bar';
 import { CurrentConditions } from './current-conditions';
 import { DataCredits } from './data-credits';
 import { DayStrip } from './day-strip';
+import { DayWarnings } from './day-warnings';
 import { ForecastNotices } from './forecast-notices';
 import { ForecastPlaceholder } from './forecast-placeholder';
 import type { ForecastView } from './forecast-view';
@@ -88,6 +89,7 @@ export function ForecastPage({ spot }: { spot: Spot }) {
         <View style={[screenStyles.content, view && styles.cards]}>
           {view ? (
             <>
+              <DayWarnings view={view} />
               <WindCard view={view} />
               <HourTable view={view} />
               <TideCard view={view} onRetry={result.refresh} />

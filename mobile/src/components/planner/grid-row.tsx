@@ -46,6 +46,11 @@ export const GridRow = memo(function GridRow(props: PlannerRowState & { now: num
             {formatDate(now, ' · O', foreignTimeZone)}
           </AppText>
         )}
+        {activity.avoidsOffshore && spot.orientationDeg === null && (
+          <AppText variant="caption" color="textSecondary">
+            {` · ${t('planner.windows.skippedStops.offshore')}`}
+          </AppText>
+        )}
       </AppText>
       {hasOwnDates && <DateHeader dates={dates} />}
       {plan ? (

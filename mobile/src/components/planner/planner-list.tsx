@@ -7,6 +7,7 @@ import { TextButton } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/list';
 import { screenStyles } from '@/components/ui/screen';
 import { StaleDataBanner } from '@/components/ui/stale-data-banner';
+import { isForecastOutdated } from '@/domain/outlook';
 import { listWindows, pickBestWindows, type SpotWindow } from '@/domain/planner';
 import type { PlannerRowState } from '@/hooks/select-planner-rows';
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -100,9 +101,11 @@ export function PlannerList({ planner }: { planner: Planner }) {
     }
   }
 
+  const isOutdated = isForecastOutdated(planner.oldestFetchedAt, now);
   const banner = (
     <StaleDataBanner
       fetchedAt={planner.oldestFetchedAt}
+      isOutdated={isOutdated}
       hasRefreshFailed={hasRefreshFailed}
       onRetry={refreshAll}
     />
@@ -114,7 +117,7 @@ export function PlannerList({ planner }: { planner: Planner }) {
       initialNumToRender={4}
       maxToRenderPerBatch={2}
       windowSize={3}
-      ListHeaderComponent={hasRefreshFailed || !isOnline ? banner : null}
+      ListHeaderComponent={hasRefreshFailed || !isOnline || isOutdated ? banner : null}
       ListFooterComponent={DataCredits}
       refreshControl={<RefreshControl {...refreshControlProps} />}
       contentContainerStyle={screenStyles.content}

@@ -10,7 +10,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 export interface WindowText extends WindowSummary {
   /** Such as "Sun 16 · 10:00–16:00", in the spot's time. Names the zone if it is not the phone's. */
   timeText: string;
-  /** The shore angle, or the warning that offshore wind is not checked. */
+  /** The shore angle, or the warning that a safety stop is not checked. */
   shoreText: string | undefined;
   /** The strongest wind and gust, for screen readers. */
   windText: string;
@@ -31,7 +31,12 @@ export function useWindowText(spotWindow: SpotWindow): WindowText {
   const endText = endDay + formatTime(end, timeZone);
 
   function getShoreText(): string | undefined {
-    if (summary.isOffshoreUnchecked) return t('planner.windows.offshoreUnchecked');
+    const [skippedStop, ...otherSkippedStops] = summary.skippedStops;
+    if (skippedStop) {
+      return t(
+        `planner.windows.skippedStops.${otherSkippedStops.length > 0 ? 'several' : skippedStop}`,
+      );
+    }
     if (summary.dirDeg === null || spot.orientationDeg === null) return undefined;
     return t(`shoreAngles.${getShoreAngle(summary.dirDeg, spot.orientationDeg)}`);
   }

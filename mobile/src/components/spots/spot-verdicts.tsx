@@ -1,12 +1,10 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
-import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
 import { VerdictChip } from '@/components/ui/verdict';
+import { SafetyStopLine, SkippedStopLines } from '@/components/verdict/safety-notes';
 import { VerdictSheet } from '@/components/verdict/verdict-sheet';
 import { SPACING } from '@/constants/theme';
 import type { ForecastHour, SpotForecast } from '@/domain/forecast';
@@ -37,8 +35,6 @@ export function SpotVerdicts({ spot, forecast, hours }: SpotVerdictsProps) {
     return best ? { activity, ...best } : [];
   });
   const explainedOutlook = outlooks.find(({ activity }) => activity.id === explainedActivityId);
-  const isOffshoreUnchecked =
-    spot.orientationDeg === null && activities.some((activity) => activity.avoidsOffshore);
 
   function describeStop({ stop, hour, activities: stoppedActivities }: UpcomingStop): string {
     const when =
@@ -73,14 +69,12 @@ export function SpotVerdicts({ spot, forecast, hours }: SpotVerdictsProps) {
         })}
       </View>
       {listSafetyStops(hours, activities, spot.orientationDeg).map((upcomingStop) => (
-        <View key={upcomingStop.stop} style={styles.line}>
-          <Icon name="warning" size={15} color="onNo" />
-          <AppText variant="captionStrong" color="onNo" style={styles.lineText}>
-            {describeStop(upcomingStop)}
-          </AppText>
-        </View>
+        <SafetyStopLine
+          key={`${upcomingStop.stop}:${upcomingStop.hour.time}`}
+          text={describeStop(upcomingStop)}
+        />
       ))}
-      {isOffshoreUnchecked && <OffshoreUncheckedLink spotId={spot.id} />}
+      <SkippedStopLines spot={spot} hours={hours} activities={activities} />
       {explainedOutlook && (
         <VerdictSheet
           spot={spot}
@@ -94,30 +88,8 @@ export function SpotVerdicts({ spot, forecast, hours }: SpotVerdictsProps) {
   );
 }
 
-function OffshoreUncheckedLink({ spotId }: { spotId: string }) {
-  const { t } = useTranslation();
-  return (
-    <Touchable
-      label={`${t('spots.offshoreUnchecked')} ${t('spots.setOrientation')}`}
-      onPress={() => router.push(`/spot/${spotId}`)}
-      style={[styles.line, styles.link]}
-    >
-      <Icon name="compass-outline" size={15} />
-      <AppText variant="caption" color="textSecondary" style={styles.lineText}>
-        {t('spots.offshoreUnchecked')}{' '}
-        <AppText variant="captionStrong" color="brand">
-          {t('spots.setOrientation')}
-        </AppText>
-      </AppText>
-    </Touchable>
-  );
-}
-
 // Negative margins cancel the empty part of each 44-point target.
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginVertical: -SPACING.xs },
   chip: { maxWidth: '100%', marginVertical: -SPACING.xs },
-  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  lineText: { flex: 1 },
-  link: { marginTop: -SPACING.sm, marginBottom: -SPACING.md },
 });

@@ -11,7 +11,9 @@ import { Screen } from '@/components/ui/screen';
 import { StaleDataBanner } from '@/components/ui/stale-data-banner';
 import { Wordmark } from '@/components/ui/wordmark';
 import { SPACING } from '@/constants/theme';
+import { isForecastOutdated } from '@/domain/outlook';
 import { useForecastSync } from '@/hooks/use-forecast-sync';
+import { HOUR_BOUNDARY_RESOLUTION_MS, useNow } from '@/hooks/use-now';
 import { useSetting } from '@/stores/settings';
 import { useSpots } from '@/stores/spots';
 
@@ -20,6 +22,7 @@ import { SpotList } from './spot-list';
 export function SpotsScreen() {
   const { t } = useTranslation();
   const spots = useSpots();
+  const now = useNow(HOUR_BOUNDARY_RESOLUTION_MS);
   const { oldestFetchedAt, hasRefreshFailed, refreshAll } = useForecastSync(
     spots,
     useSetting('defaultModel'),
@@ -29,6 +32,7 @@ export function SpotsScreen() {
     <View style={styles.header}>
       <StaleDataBanner
         fetchedAt={oldestFetchedAt}
+        isOutdated={isForecastOutdated(oldestFetchedAt, now)}
         hasRefreshFailed={hasRefreshFailed}
         onRetry={refreshAll}
       />

@@ -11,24 +11,28 @@ interface StaleDataBannerProps {
   /** When the data on screen was downloaded; null when there is none. */
   fetchedAt: number | null;
   hasRefreshFailed: boolean;
+  /** Also shows the banner while a refresh is pending. */
+  isOutdated?: boolean;
   onRetry: () => unknown;
 }
 
 /** Says how old the data on screen is, while offline or after a failed refresh. */
-export function StaleDataBanner({ fetchedAt, hasRefreshFailed, onRetry }: StaleDataBannerProps) {
+export function StaleDataBanner(props: StaleDataBannerProps) {
+  const { fetchedAt, hasRefreshFailed, isOutdated = false, onRetry } = props;
   const { t } = useTranslation();
   const { formatAge, formatDate } = useFormatter();
   const isOnline = useIsOnline();
   const now = useNow();
-  if (isOnline && !hasRefreshFailed) return null;
+  const isPending = isOnline && !hasRefreshFailed;
+  if (isPending && !isOutdated) return null;
 
-  const sentences: string[] = [
-    t(isOnline ? 'forecast.freshness.failed' : 'forecast.freshness.offline'),
-  ];
+  const failure = isOnline ? 'failed' : 'offline';
+  const sentences: string[] = [t(`forecast.freshness.${isPending ? 'refreshing' : failure}`)];
   if (fetchedAt !== null) {
     const time = formatDate(fetchedAt, now - fetchedAt < DAY_MS ? 'HH:mm' : 'EEE d MMM HH:mm');
     sentences.push(t('forecast.freshness.lastUpdated', { time, age: formatAge(fetchedAt, now) }));
   }
+  if (isPending) return <Banner icon="time-outline" message={sentences.join(' ')} />;
   return (
     <Banner
       icon="cloud-offline-outline"

@@ -107,6 +107,9 @@ function describeOtherWindows(
 
 /** Words the best window and each featured spot, one paragraph each, with placeholders for names. */
 export function describeConditions(facts: DayFacts, wording: Wording): string {
+  if (facts.spots.every(lacksForecast)) {
+    return wording.t('summary.noForecastAtAll');
+  }
   const featuredSpots = facts.spots.filter(({ isFeatured }) => isFeatured);
   const bestSpot = featuredSpots.find(({ spot }) => spot.id === facts.bestWindow?.spot.id);
   const paragraphs = [

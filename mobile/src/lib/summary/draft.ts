@@ -3,13 +3,13 @@ import type { SummaryPrompt } from '@/domain/summary-prompt';
 
 import { describeConditions } from './conditions';
 import { validateAnswer } from './model-answer';
-import { describeClosing, listSafetyWarnings } from './safety';
+import { describeClosing, listAgeWarnings, listSafetyWarnings } from './safety';
 import type { Wording } from './wording';
 
 export interface Summary {
   source: 'model' | 'local';
   facts: DayFacts;
-  /** The only part that a model words. */
+  /** The conditions, which a model may word, after any warning that the forecast is old. */
   paragraphs: string[];
   warnings: string[];
   closing: string;
@@ -48,7 +48,10 @@ export function createSummaryDraft(
   );
 
   function buildSummary(source: Summary['source'], text: string): Summary {
-    const paragraphs = text.split('\n').map(restoreNames);
+    const paragraphs = [
+      ...listAgeWarnings(fetchedAt, wording),
+      ...text.split('\n').map(restoreNames),
+    ];
     if (source === 'model' && !hasGo) {
       paragraphs.push(t('summary.nothingGo', { day: t(`summary.days.${facts.day}`) }));
     }

@@ -5,10 +5,11 @@ import {
   type SpotFacts,
 } from '@/domain/day-facts';
 import { getExtent } from '@/domain/extent';
+import { listSkippedStops } from '@/domain/outlook';
 import type { Spot } from '@/domain/spot';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { isForeignTimeZone } from '@/domain/time-zone';
-import { computeVerdict, SAFETY_STOPS } from '@/domain/verdict';
+import { SAFETY_STOPS } from '@/domain/verdict';
 
 import { mergeSentences, type Wording } from './wording';
 
@@ -54,6 +55,8 @@ function formatMatchingSpots(
 export function listSafetyWarnings({ spots, nextWindow }: DayFacts, wording: Wording): string[] {
   const { t } = wording;
   const otherSpots = spots.filter(({ isFeatured }) => !isFeatured);
+  // The conditions already say so when no spot has a forecast.
+  if (spots.every(lacksForecast)) return [];
   const unforecastNames = otherSpots
     .filter(lacksForecast)
     .map(({ spot }) => wording.formatSpot(spot));
@@ -70,11 +73,13 @@ export function listSafetyWarnings({ spots, nextWindow }: DayFacts, wording: Wor
         : [];
     }),
     ...SAFETY_STOPS.flatMap((stop) => {
-      const isNextWindowUnchecked = nextWindow?.window.hours.some(
-        (hour) =>
-          computeVerdict(hour, nextWindow.activity, nextWindow.spot.orientationDeg)[stop] ===
-          'skipped',
-      );
+      const isNextWindowUnchecked =
+        nextWindow &&
+        listSkippedStops(
+          nextWindow.window.hours,
+          [nextWindow.activity],
+          nextWindow.spot.orientationDeg,
+        ).includes(stop);
       const names = formatMatchingSpots(
         spots,
         ({ uncheckedStops }, spot) =>
@@ -98,7 +103,14 @@ function formatSpokenAge(ageMs: number, { t }: Wording): string {
   return t(`summary.age.${unit}`, { count: Math.floor(ageMs / unitMs) });
 }
 
-/** Words the forecast's age and the reminder. `fetchedAt` is that of the oldest forecast in use. */
+/** Returns the warning that precedes the verdicts of an old forecast, or none. */
+export function listAgeWarnings(fetchedAt: number | null, wording: Wording): string[] {
+  const { t, now } = wording;
+  if (fetchedAt === null || now - fetchedAt < OLD_FORECAST_AGE_MS) return [];
+  return [t('summary.age.old', { age: formatSpokenAge(now - fetchedAt, wording) })];
+}
+
+/** Words a recent forecast's age and the reminder. `fetchedAt` is that of the oldest forecast in use. */
 export function describeClosing(
   { spots }: DayFacts,
   fetchedAt: number | null,
@@ -109,12 +121,8 @@ export function describeClosing(
   if (spots.some(({ timeZone }) => timeZone && isForeignTimeZone(timeZone, now))) {
     sentences.push(t('summary.localTimes'));
   }
-  if (fetchedAt !== null) {
-    const ageMs = now - fetchedAt;
-    const age = formatSpokenAge(ageMs, wording);
-    sentences.push(
-      t(ageMs >= OLD_FORECAST_AGE_MS ? 'summary.age.old' : 'summary.age.fresh', { age }),
-    );
+  if (fetchedAt !== null && now - fetchedAt < OLD_FORECAST_AGE_MS) {
+    sentences.push(t('summary.age.fresh', { age: formatSpokenAge(now - fetchedAt, wording) }));
   }
   return [...sentences, t('summary.reminder')].join(' ');
 }

@@ -14,11 +14,13 @@ export const forecast = {
   freshness: {
     offline: 'You’re offline.',
     failed: 'Couldn’t refresh.',
+    refreshing: 'Updating.',
     lastUpdated: 'Last updated {{time}}, {{age}}.',
     updated: 'Updated {{time}}',
   },
   sea: {
     absent: 'No sea forecast here. Is this flat water?',
+    pastData: 'The sea forecast has run out. Hours without swell cannot be Go.',
     confirmFlat: 'Yes, it’s flat',
     failed: 'The sea forecast didn’t load.',
   },
@@ -34,6 +36,7 @@ export const forecast = {
   now: 'Now',
   today: 'Today',
   current: {
+    wind: 'Now: {{wind}}',
     swell: 'Swell {{height}}, {{period}}',
     swellFrom: '{{swell}} from\u00A0{{direction}}',
     noSwell: 'Swell –',

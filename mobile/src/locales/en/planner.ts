@@ -19,7 +19,12 @@ export const planner = {
     today: 'Today',
     models_one: '{{goCount}}\u00A0of\u00A0{{count}}\u00A0model',
     models_other: '{{goCount}}\u00A0of\u00A0{{count}}\u00A0models',
-    offshoreUnchecked: 'offshore not checked',
+    skippedStops: {
+      offshore: 'offshore not checked',
+      gusts: 'gusts not checked',
+      thunder: 'thunder not checked',
+      several: 'safety checks incomplete',
+    },
   },
   loadingSpots_one: 'Still loading {{count}} spot.',
   loadingSpots_other: 'Still loading {{count}} spots.',

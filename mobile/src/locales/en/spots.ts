@@ -15,11 +15,16 @@ export const spots = {
   chooseActivities: 'Choose',
   offshoreUnchecked: 'Offshore wind is not checked.',
   setOrientation: 'Set the orientation',
+  skippedStops: {
+    gusts: 'Gusts are not checked: the forecast lacks them.',
+    thunder: 'Thunder is not checked: the forecast lacks it.',
+  },
   stops: {
     thunder: 'Thunder {{when}}',
     gusts: 'Gusts of {{gust}} {{when}}',
     offshore: 'Offshore wind {{when}}',
     now: 'now',
+    between: 'between {{start}} and {{end}}',
     from: 'from {{time}}',
   },
 };

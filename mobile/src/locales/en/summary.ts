@@ -34,6 +34,7 @@ export const summary = {
   spot: 'At {{spot}}, expect {{wind}}.',
   spotWithoutWind: 'At {{spot}}, there is no wind forecast for the hours you ride.',
   noForecast: 'There is no forecast for {{spots}}.',
+  noForecastAtAll: 'None of your spots has a forecast. Check your connection, then try again.',
   noActivities: 'No activity is chosen for {{spots}}.',
   otherWindows: 'There is also a window at {{spots}}.',
   moreSpots_one: '{{count}} other spot',

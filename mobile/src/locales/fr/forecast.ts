@@ -16,11 +16,13 @@ export const forecast: typeof english = {
   freshness: {
     offline: 'Vous êtes hors ligne.',
     failed: 'Actualisation impossible.',
+    refreshing: 'Actualisation en cours.',
     lastUpdated: 'Dernière mise à jour : {{time}}, {{age}}.',
     updated: 'Actualisé : {{time}}',
   },
   sea: {
     absent: 'Pas de prévision de mer ici. Est-ce de l’eau plate ?',
+    pastData: 'La prévision de mer ne va pas jusque-là. Sans houle connue, pas de Go.',
     confirmFlat: 'Oui, eau plate',
     failed: 'La prévision de mer ne s’est pas chargée.',
   },
@@ -36,6 +38,7 @@ export const forecast: typeof english = {
   now: 'Maint.',
   today: 'Auj.',
   current: {
+    wind: 'En ce moment : {{wind}}',
     swell: 'Houle {{height}}, {{period}}',
     swellFrom: '{{swell}}, secteur\u00A0{{direction}}',
     noSwell: 'Houle –',

@@ -21,7 +21,12 @@ export const planner: typeof english = {
     today: 'Auj.',
     models_one: '{{goCount}}/{{count}}\u00A0modèle',
     models_other: '{{goCount}}/{{count}}\u00A0modèles',
-    offshoreUnchecked: 'vent de terre non vérifié',
+    skippedStops: {
+      offshore: 'vent de terre non vérifié',
+      gusts: 'rafales non vérifiées',
+      thunder: 'orage non vérifié',
+      several: 'sécurité vérifiée en partie',
+    },
   },
   loadingSpots_one: 'Encore {{count}} spot à charger.',
   loadingSpots_other: 'Encore {{count}} spots à charger.',

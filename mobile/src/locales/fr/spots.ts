@@ -18,11 +18,16 @@ export const spots: typeof english = {
   chooseActivities: 'Choisir',
   offshoreUnchecked: 'Vent de terre non vérifié.',
   setOrientation: 'Orienter le spot',
+  skippedStops: {
+    gusts: 'Rafales non vérifiées, faute de prévision.',
+    thunder: 'Orage non vérifié, faute de prévision.',
+  },
   stops: {
     thunder: 'Orage {{when}}',
     gusts: 'Rafales à {{gust}} {{when}}',
     offshore: 'Vent de terre {{when}}',
     now: 'en ce moment',
+    between: 'entre {{start}} et {{end}}',
     from: 'dès {{time}}',
   },
 };

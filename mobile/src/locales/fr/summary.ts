@@ -35,6 +35,7 @@ export const summary: typeof english = {
   spot: 'À {{spot}}, prévoyez {{wind}}.',
   spotWithoutWind: 'À {{spot}}, pas de prévision de vent pour vos heures de sortie.',
   noForecast: 'Pas de prévision pour {{spots}}.',
+  noForecastAtAll: 'Aucun de vos spots n’a de prévision. Vérifiez votre connexion, puis réessayez.',
   noActivities: 'Aucune activité n’est choisie pour {{spots}}.',
   otherWindows: 'Il y a aussi un créneau à {{spots}}.',
   moreSpots_one: '{{count}} autre spot',

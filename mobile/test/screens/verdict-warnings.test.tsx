@@ -1,0 +1,47 @@
+import { screen } from 'expo-router/testing-library';
+
+import { DAY_MS, HOUR_MS } from '@/domain/time';
+import type { ForecastProvider } from '@/services/forecast-provider';
+
+import { createConstantForecastProvider } from '../fakes/constant-forecast-provider';
+import { buildSpot, TEST_NOW } from '../helpers/builders';
+import { advanceTime, renderApp } from '../helpers/render-app';
+
+async function renderSpot(url: string, forecast: ForecastProvider, spot = buildSpot()) {
+  const view = await renderApp({ url, spots: [spot], services: { forecast } });
+  await advanceTime(100);
+  return view;
+}
+
+test('a card and the next session say that a Go lacks gusts', async () => {
+  await renderSpot('/', createConstantForecastProvider({ gustKt: null }));
+  expect(await screen.findByText(/^Gusts are not checked/)).toBeOnTheScreen();
+  expect(await screen.findByText(/· gusts not checked/)).toBeOnTheScreen();
+});
+
+test('Forecast links to the orientation of a spot that has none', async () => {
+  const spot = buildSpot({ orientationDeg: null });
+  await renderSpot('/forecast', createConstantForecastProvider(), spot);
+  expect(screen.getByRole('button', { name: /^Offshore wind is not checked/ })).toBeOnTheScreen();
+});
+
+test('Forecast names a safety stop on a Go day', async () => {
+  const getOverrides = (time: number) => ({ hasThunder: time === TEST_NOW + 4 * HOUR_MS });
+  await renderSpot('/forecast', createConstantForecastProvider({}, { getOverrides }));
+  expect(screen.getByText('Thunder between 15:00 and 18:00')).toBeOnTheScreen();
+});
+
+test('Forecast says that the sea forecast has run out', async () => {
+  const getOverrides = (time: number) => (time > TEST_NOW ? { swellM: null } : undefined);
+  await renderSpot('/forecast', createConstantForecastProvider({}, { getOverrides }));
+  expect(screen.getByText(/^The sea forecast has run out/)).toBeOnTheScreen();
+});
+
+test('an outdated forecast shows its age while the refresh is pending', async () => {
+  const { services, unmount } = await renderSpot('/', createConstantForecastProvider());
+  await advanceTime(5000);
+  unmount();
+  const forecast = { ...services.forecast, fetchWeather: () => new Promise<null>(() => undefined) };
+  await renderApp({ services: { ...services, forecast }, now: TEST_NOW + 3.5 * DAY_MS });
+  expect(await screen.findByText(/^Updating\. Last updated .* 3 days ago\./)).toBeOnTheScreen();
+});
