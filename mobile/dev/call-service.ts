@@ -15,6 +15,7 @@ export async function callService<Result>(
   const { isOffline, serviceModes } = devStore.getState();
   const mode = serviceModes[service];
   if (isOffline) throw new ServiceError('unreachable', `Service ${service}: isOffline is true`);
+  if (mode === 'pending') return new Promise(() => undefined);
   if (mode === 'slowFailingOnce') setServiceMode(service, 'slow');
   if (mode === 'slow' || mode === 'slowFailingOnce') {
     await new Promise((resolve) => setTimeout(resolve, SLOW_DELAY_MS));

@@ -22,9 +22,12 @@ export function DevApp() {
 
   // The app's first request must already see the stored dev state.
   useEffect(() => {
-    void Promise.resolve(devStore.persist.rehydrate()).then(() =>
-      setServices(createDevServices(getServiceUrls(devStore.getState()))),
-    );
+    void Promise.resolve(devStore.persist.rehydrate()).then(async () => {
+      const state = devStore.getState();
+      const devServices = createDevServices(getServiceUrls(state));
+      if (state.hasSampleReports) await devServices.loadSampleReports();
+      setServices(devServices);
+    });
   }, []);
 
   return (

@@ -19,7 +19,7 @@ export const REMOTE_SERVICE_LABELS = {
 };
 export type RemoteService = keyof typeof REMOTE_SERVICE_LABELS;
 
-export type ServiceMode = 'normal' | 'slow' | 'failing' | 'slowFailingOnce';
+export type ServiceMode = 'normal' | 'slow' | 'failing' | 'slowFailingOnce' | 'pending';
 
 /** A service without an address uses its stand-in. */
 export interface ServiceUrls {
@@ -33,6 +33,8 @@ export interface ServiceUrls {
 export interface DevState {
   /** Replaces all of the configured addresses. Read once, at startup. */
   serviceUrls: ServiceUrls | null;
+  /** Loads the sample reports at startup, since the stand-in keeps none across a reload. */
+  hasSampleReports: boolean;
   isOffline: boolean;
   /** A service without an entry is 'normal'. */
   serviceModes: Partial<Record<RemoteService, ServiceMode>>;
@@ -45,6 +47,7 @@ export interface DevState {
 
 export const DEFAULT_DEV_STATE: DevState = {
   serviceUrls: null,
+  hasSampleReports: false,
   isOffline: false,
   serviceModes: {},
   position: null,

@@ -7,14 +7,8 @@ import { addSpot, spotCollection, updateSpot } from '@/stores/spots';
 
 import { SAMPLE_BUSINESSES } from './sample-businesses';
 import { SAMPLE_CHECKLISTS } from './sample-checklists';
-import { SAMPLE_FEEDS } from './sample-feeds';
+import { SAMPLE_SOURCES } from './sample-feeds';
 import { SAMPLE_SPOTS } from './sample-spots';
-
-const SAMPLE_SOURCES = SAMPLE_FEEDS.map(({ title, url }, index) => ({
-  id: `sample-source-${index}`,
-  title,
-  url,
-}));
 
 /** Adds the sample spots that are missing, up to the spot limit, and skips the first run. */
 export function loadSampleData(): void {

@@ -72,3 +72,9 @@ export const SAMPLE_FEEDS: SampleFeed[] = [
   },
   { url: 'https://harbournotices.example/feed', title: 'Harbour Notices', articles: null },
 ];
+
+export const SAMPLE_SOURCES = SAMPLE_FEEDS.map(({ title, url }, index) => ({
+  id: `sample-source-${index}`,
+  title,
+  url,
+}));

@@ -10,7 +10,7 @@ import { encodeSession } from '@/stores/session-format';
 
 import { DEV_STATE_KEY, type DevState } from '../../dev/dev-state';
 
-interface OpenAppOptions {
+export interface OpenAppOptions {
   url?: string;
   spots?: Spot[];
   sessions?: Session[];

@@ -121,7 +121,11 @@ const styles = StyleSheet.create({
     width: '100%',
     height: '100%',
     padding: 0,
+    // In a single-line input, iOS offsets text that has a line height, and Android pads the font.
+    lineHeight: undefined,
+    includeFontPadding: false,
     textAlign: 'center',
+    textAlignVertical: 'center',
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
