@@ -55,7 +55,8 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    'expo-router',
+    // The route list is a developer screen, which shorecall://_sitemap would open in a release.
+    ['expo-router', { sitemap: false }],
     ['expo-localization', { supportedLocales: Object.keys(LOCATION_PERMISSION) }],
     [
       'expo-location',

@@ -2,13 +2,16 @@ import { Stack } from 'expo-router';
 
 import { useSetting } from '@/stores/settings';
 
-const FORM_OPTIONS = { animation: 'slide_from_bottom' } as const;
+import { RecoveryScreen } from './recovery-screen';
+
+/** From iOS 26, a swipe anywhere goes back, which competes with the map, dial and carousel. */
+const FORM_OPTIONS = { animation: 'slide_from_bottom', fullScreenGestureEnabled: false } as const;
 
 /** Every screen but the first-run tutorial needs the accepted disclaimer, also by deep link. */
 export function RootStack() {
   const isDisclaimerAccepted = useSetting('disclaimerAccepted');
   return (
-    <Stack screenOptions={{ headerShown: false }}>
+    <Stack screenOptions={{ headerShown: false }} unstable_screenErrorBoundary={RecoveryScreen}>
       <Stack.Protected guard={isDisclaimerAccepted}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="spot/new" options={FORM_OPTIONS} />
@@ -27,6 +30,7 @@ export function RootStack() {
         <Stack.Screen name="assistant/key" options={FORM_OPTIONS} />
         <Stack.Screen name="report" options={FORM_OPTIONS} />
         <Stack.Screen name="tutorial" options={FORM_OPTIONS} />
+        <Stack.Screen name="+not-found" />
       </Stack.Protected>
       <Stack.Protected guard={!isDisclaimerAccepted}>
         <Stack.Screen name="first-run" />

@@ -5,6 +5,7 @@ import { businesses } from './businesses';
 import { checklists } from './checklists';
 import { common } from './common';
 import { community } from './community';
+import { recovery } from './recovery';
 import { reportForm } from './report-form';
 import { controls } from './controls';
 import { log } from './log';
@@ -30,6 +31,7 @@ export const fr = {
   businesses,
   checklists,
   community,
+  recovery,
   reportForm,
   controls,
   log,

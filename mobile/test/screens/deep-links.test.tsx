@@ -1,0 +1,41 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { advanceTime, renderApp } from '../helpers/render-app';
+
+const FIRST_RUN_SETTINGS = { tutorialDone: false, disclaimerAccepted: false };
+
+describe('a link that launches the app', () => {
+  it.each([
+    '/spot/deleted',
+    '/activity/deleted',
+    '/business/deleted',
+    '/checklist/deleted',
+    '/feed-source/deleted',
+    '/session/edit/deleted',
+    '/log/deleted',
+    '/log/compare?firstId=deleted&secondId=deleted',
+    '/more/checklists/deleted',
+  ])('says that the record of %s no longer exists', async (url) => {
+    await renderApp({ url });
+
+    expect(await screen.findByText('Nothing here')).toBeOnTheScreen();
+  });
+
+  it('opens Spots when its form is cancelled', async () => {
+    await renderApp({ url: '/spot/new' });
+
+    fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+    await advanceTime(0);
+
+    expect(screen).toHavePathname('/');
+  });
+
+  it.each(['/forecast', '/spot/new', '/more/data', '/unknown'])(
+    'shows the tutorial instead of %s before the disclaimer is accepted',
+    async (url) => {
+      await renderApp({ url, settings: FIRST_RUN_SETTINGS });
+
+      expect(screen.getByRole('button', { name: 'Skip' })).toBeOnTheScreen();
+    },
+  );
+});
