@@ -109,7 +109,12 @@ export const FONTS = {
   semibold: 'WorkSans_600SemiBold',
 } as const;
 
-const uppercaseDisplay = { fontFamily: FONTS.display, textTransform: 'uppercase' } as const;
+/** The last italic capital overhangs by up to 0.06 em, which iOS clips unless there is padding. */
+const uppercaseDisplay = {
+  fontFamily: FONTS.display,
+  textTransform: 'uppercase',
+  paddingRight: SPACING.xxs,
+} as const;
 
 export const TEXT_VARIANTS = {
   headline: { ...uppercaseDisplay, fontSize: 28, lineHeight: 34 },

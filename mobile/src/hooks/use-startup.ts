@@ -3,6 +3,7 @@ import { WorkSans_400Regular } from '@expo-google-fonts/work-sans/400Regular';
 import { WorkSans_500Medium } from '@expo-google-fonts/work-sans/500Medium';
 import { WorkSans_500Medium_Italic } from '@expo-google-fonts/work-sans/500Medium_Italic';
 import { WorkSans_600SemiBold } from '@expo-google-fonts/work-sans/600SemiBold';
+import Ionicons from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf';
 import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 
@@ -15,6 +16,8 @@ export function useStartup(): boolean {
   const [isDataLoaded, setIsDataLoaded] = useState(false);
   const [areFontsLoaded, fontError] = useFonts({
     BarlowCondensed_700Bold_Italic,
+    // Otherwise each icon is blank until it has loaded this font, after the splash screen.
+    Ionicons,
     WorkSans_400Regular,
     WorkSans_500Medium,
     WorkSans_500Medium_Italic,

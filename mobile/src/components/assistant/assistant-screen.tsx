@@ -82,7 +82,7 @@ function Conversation({ spots }: { spots: Spot[] }) {
         )}
         {transcript?.failure && <FailureBanner failure={transcript.failure} />}
         {hasSpeechFailed && (
-          <Banner icon="volume-mute-outline" message={t('assistant.speechFailed')} />
+          <Banner isAnnounced icon="volume-mute-outline" message={t('assistant.speechFailed')} />
         )}
         {transcript && (
           <TranscriptCard

@@ -7,6 +7,7 @@ import { TextButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { countDoneItems } from '@/domain/checklist';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useColors } from '@/hooks/use-colors';
 import { resetChecklistTicks, useChecklistValue } from '@/stores/checklists';
 
@@ -15,16 +16,19 @@ export function ProgressCard({ checklistId }: { checklistId: string }) {
   const colors = useColors();
   const doneCount = useChecklistValue(checklistId, ({ items }) => countDoneItems(items)) ?? 0;
   const itemCount = useChecklistValue(checklistId, ({ items }) => items.length) ?? 1;
+  const progressText =
+    doneCount === itemCount
+      ? t('checklists.allPacked')
+      : t('checklists.progress', { done: doneCount, total: itemCount });
+  useAnnouncement(progressText, { skipsInitial: true });
   const fillStyle = useAnimatedStyle(() => ({
     width: withTiming(`${(100 * doneCount) / itemCount}%`, { duration: 200 }),
   }));
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <AppText variant="title" isDense aria-live="polite" style={styles.title}>
-          {doneCount === itemCount
-            ? t('checklists.allPacked')
-            : t('checklists.progress', { done: doneCount, total: itemCount })}
+        <AppText variant="title" isDense style={styles.title}>
+          {progressText}
         </AppText>
         <TextButton
           label={t('checklists.resetTicks')}

@@ -15,7 +15,7 @@ export function ExportCard() {
   function renderWarning(kind: 'locked' | 'setAside', names: CollectionName[] = []) {
     if (names.length === 0) return null;
     const collections = names.map((name) => t(`storage.collections.${name}`)).join(', ');
-    return <Banner message={t(`data.export.${kind}`, { collections })} />;
+    return <Banner isAnnounced message={t(`data.export.${kind}`, { collections })} />;
   }
 
   return (
@@ -24,7 +24,10 @@ export function ExportCard() {
       {renderWarning('locked', warnings?.lockedNames)}
       {renderWarning('setAside', warnings?.setAsideNames)}
       {warnings?.isTooLargeToImport && (
-        <Banner message={t('data.export.tooLarge', { megabytes: MAX_EXPORT_MEGABYTES })} />
+        <Banner
+          isAnnounced
+          message={t('data.export.tooLarge', { megabytes: MAX_EXPORT_MEGABYTES })}
+        />
       )}
       {isError && <Banner tone="error" message={t('data.export.failed')} />}
       <Button

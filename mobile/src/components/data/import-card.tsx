@@ -31,11 +31,9 @@ export function ImportCard() {
     const date = formatDate(Date.parse(preview.file.exportedAt), 'd MMMM yyyy, HH:mm');
     return (
       <Card title={t('data.import.title')}>
-        <AppText variant="rowTitle" aria-live="polite">
-          {t('data.import.exportedAt', { date })}
-        </AppText>
+        <AppText variant="rowTitle">{t('data.import.exportedAt', { date })}</AppText>
         <ImportPreviewTable preview={preview} />
-        <Banner message={t('data.import.warning')} />
+        <Banner isAnnounced message={t('data.import.warning')} />
         <Button
           variant="destructive"
           label={t('data.import.confirm')}
@@ -56,7 +54,12 @@ export function ImportCard() {
         <Banner tone="error" message={describeProblem(t, state.problem)} />
       )}
       {state.status === 'imported' && (
-        <Banner tone="info" icon="checkmark-circle-outline" message={t('data.import.done')} />
+        <Banner
+          isAnnounced
+          tone="info"
+          icon="checkmark-circle-outline"
+          message={t('data.import.done')}
+        />
       )}
       <Button
         variant="secondary"

@@ -76,11 +76,12 @@ export function PositionPicker({ fallbackCenter, onSubmitEditing }: PositionPick
       <View style={styles.fields}>
         {status === 'denied' && (
           <Banner
+            isAnnounced
             message={t('position.denied')}
             action={{ label: t('position.openSettings'), onPress: () => Linking.openSettings() }}
           />
         )}
-        {status === 'unavailable' && <Banner message={t('position.unavailable')} />}
+        {status === 'unavailable' && <Banner isAnnounced message={t('position.unavailable')} />}
         <View style={styles.row}>
           <CoordinateField
             axis="latitude"

@@ -10,7 +10,9 @@ export function PostErrorBanner({ error }: { error: Error }) {
   const serviceError = error instanceof ServiceError ? error : null;
   if (serviceError?.kind === 'rateLimited') {
     const minutes = Math.ceil((serviceError.retryAfterMs ?? REPORT_INTERVAL_MS) / MINUTE_MS);
-    return <Banner icon="time-outline" message={t('reportForm.rateLimited', { minutes })} />;
+    return (
+      <Banner isAnnounced icon="time-outline" message={t('reportForm.rateLimited', { minutes })} />
+    );
   }
   const isRejected = serviceError?.kind === 'rejected';
   return (

@@ -15,6 +15,7 @@ export function NearbySpotWarning({ otherSpots }: { otherSpots: Spot[] }) {
   if (!nearest) return null;
   return (
     <Banner
+      isAnnounced
       message={t('spotForm.nearby', {
         distance: formatDistance(nearest.distanceM),
         name: nearest.candidate.name,

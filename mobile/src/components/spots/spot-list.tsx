@@ -33,10 +33,17 @@ interface SpotListProps {
 export function SpotList({ spots, header, onRefresh }: SpotListProps) {
   const refreshControlProps = useRefreshControl(onRefresh);
   const [droppedRows, setDroppedRows] = useState<Row[] | null>(null);
+  const [isDragging, setIsDragging] = useState(false);
+
+  function handleDragBegin(): void {
+    void impactAsync();
+    setIsDragging(true);
+  }
 
   // The list clears a row's drag offset only when that row moves. So it shows the order as
   // dropped for one frame, also when a spot dropped in the other group returns to its own.
   function handleDragEnd({ data }: { data: Row[] }): void {
+    setIsDragging(false);
     setDroppedRows(data);
     reorderSpots(data.flatMap((row) => (typeof row === 'string' ? [] : row.id)));
     requestAnimationFrame(() => setDroppedRows(null));
@@ -47,7 +54,7 @@ export function SpotList({ spots, header, onRefresh }: SpotListProps) {
       data={droppedRows ?? buildRows(spots)}
       keyExtractor={getRowKey}
       renderItem={renderRow}
-      onDragBegin={() => void impactAsync()}
+      onDragBegin={handleDragBegin}
       onDragEnd={handleDragEnd}
       activationDistance={DRAG_ACTIVATION_DISTANCE}
       autoscrollSpeed={AUTOSCROLL_SPEED}
@@ -57,7 +64,8 @@ export function SpotList({ spots, header, onRefresh }: SpotListProps) {
       ListHeaderComponent={header}
       ListFooterComponent={DataCredits}
       ListFooterComponentStyle={styles.row}
-      refreshControl={<RefreshControl {...refreshControlProps} />}
+      // On Android, pull to refresh would take over a downward drag at the top of the list.
+      refreshControl={<RefreshControl enabled={!isDragging} {...refreshControlProps} />}
       containerStyle={styles.list}
       contentContainerStyle={styles.content}
     />

@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/button';
 import { HeroText } from '@/components/ui/hero-card';
 import { Touchable } from '@/components/ui/touchable';
 import { HERO_GRADIENT, MIN_TARGET_SIZE, RADIUS, SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useColors } from '@/hooks/use-colors';
 
 import { CARD_NAMES, TutorialCard } from './tutorial-card';
@@ -33,6 +34,7 @@ export function Tutorial({ lastCardFooter }: TutorialProps) {
   const [cardHeight, setCardHeight] = useState(windowHeight);
   const [cardIndex, setCardIndex] = useState(0);
   const isLastCard = cardIndex === LAST_INDEX;
+  useAnnouncement(t(`tutorial.cards.${CARD_NAMES[cardIndex]!}.title`), { skipsInitial: true });
 
   function showCard(index: number): void {
     setCardIndex(index);
@@ -96,7 +98,6 @@ function PageDots({ cardIndex }: { cardIndex: number }) {
     <View
       accessible
       role="img"
-      aria-live="polite"
       aria-label={t('tutorial.position', { number: cardIndex + 1, total: CARD_NAMES.length })}
       style={styles.dots}
     >

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING, type ColorName } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useColors } from '@/hooks/use-colors';
 
 import { AppText } from './app-text';
@@ -17,17 +18,20 @@ export interface BannerProps {
   message: string;
   tone?: keyof typeof TONES;
   icon?: IconName;
+  /** Makes screen readers speak the message when it appears. Defaults to true for an error. */
+  isAnnounced?: boolean;
   action?: { label: string; onPress: () => void };
 }
 
-export function Banner({ message, tone = 'warning', icon, action }: BannerProps) {
+export function Banner({ message, tone = 'warning', icon, isAnnounced, action }: BannerProps) {
+  useAnnouncement((isAnnounced ?? tone === 'error') ? message : undefined);
   const colors = useColors();
   const { fill, text, icon: toneIcon } = TONES[tone];
   return (
     <View style={[styles.banner, { backgroundColor: colors[fill] }]}>
       <View style={styles.content}>
         <Icon name={icon ?? toneIcon} size={18} color={text} />
-        <AppText variant="caption" color={text} aria-live="polite" style={styles.message}>
+        <AppText variant="caption" color={text} style={styles.message}>
           {message}
         </AppText>
       </View>

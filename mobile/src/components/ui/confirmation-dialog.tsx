@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
@@ -13,6 +14,7 @@ import { Card } from './card';
 export function ConfirmationDialog() {
   const { t } = useTranslation();
   const colors = useColors();
+  const insets = useSafeAreaInsets();
   const confirmation = usePendingConfirmation();
   if (!confirmation) return null;
   const { title, message, confirmLabel, cancelLabel, isDestructive, respond } = confirmation;
@@ -27,9 +29,12 @@ export function ConfirmationDialog() {
     >
       <ScrollView
         style={{ backgroundColor: colors.backdrop }}
-        contentContainerStyle={styles.backdrop}
+        contentContainerStyle={[
+          styles.backdrop,
+          { paddingTop: insets.top + SPACING.xl, paddingBottom: insets.bottom + SPACING.xl },
+        ]}
       >
-        <Card style={styles.dialog}>
+        <Card onAccessibilityEscape={() => respond(false)} style={styles.dialog}>
           <AppText variant="title" role="heading" isCentered>
             {title}
           </AppText>
@@ -53,7 +58,12 @@ export function ConfirmationDialog() {
 }
 
 const styles = StyleSheet.create({
-  backdrop: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.xl },
+  backdrop: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.xl,
+  },
   dialog: { width: '100%', maxWidth: 360, padding: SPACING.xl, borderRadius: RADIUS.xl },
   message: { marginBottom: SPACING.sm },
 });

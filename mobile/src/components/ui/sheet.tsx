@@ -52,9 +52,13 @@ export function Sheet({ title, accessory, onClose, children }: SheetProps) {
             role="button"
             aria-label={t('actions.close')}
             onPress={onClose}
+            onAccessibilityEscape={onClose}
             style={[styles.backdrop, { minHeight: insets.top + 2 * SPACING.xl }]}
           />
-          <Animated.View style={[styles.panel, { backgroundColor: colors.card }, panelStyle]}>
+          <Animated.View
+            onAccessibilityEscape={onClose}
+            style={[styles.panel, { backgroundColor: colors.card }, panelStyle]}
+          >
             <GestureDetector gesture={dragGesture}>
               <View collapsable={false}>
                 <View style={[styles.handle, { backgroundColor: colors.fieldBorder }]} />

@@ -10,6 +10,7 @@ import {
 
 import { FONTS, RADIUS, SPACING, TEXT_VARIANTS } from '@/constants/theme';
 import { countCodePoints } from '@/domain/text';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useColors } from '@/hooks/use-colors';
 
 import { AppText } from './app-text';
@@ -58,6 +59,7 @@ export function TextField({
       >
         <TextInput
           aria-label={label}
+          accessibilityHint={error}
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.textSecondary}
           onFocus={(event) => {
@@ -92,9 +94,10 @@ export function FieldLabel({ label }: { label: string }) {
 }
 
 export function FieldError({ message }: { message: string | undefined }) {
+  useAnnouncement(message);
   if (!message) return null;
   return (
-    <AppText variant="caption" color="onNo" role="alert" aria-live="polite">
+    <AppText variant="caption" color="onNo" role="alert">
       {message}
     </AppText>
   );
