@@ -2,8 +2,6 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 /** Packages that ship only ES modules or untranspiled source. */
 const UNTRANSPILED_PACKAGES = [
-  'p-queue',
-  'p-timeout',
   '@exodus/bytes',
   'htmlparser2',
   'entities',

@@ -1,5 +1,7 @@
 import { FeedError } from '@/services/feed-reader';
 
+import { startRequestTimeout } from './request-timeout';
+
 export const FEED_BYTE_LIMIT = 5 * 1024 * 1024;
 
 const ACCEPTED_TYPES = 'application/rss+xml, application/atom+xml, application/xml, */*;q=0.8';
@@ -43,16 +45,12 @@ async function requestBytes(
   timeoutMs: number,
   signal?: AbortSignal,
 ): Promise<Download> {
-  const controller = new AbortController();
-  const abortRequest = () => controller.abort();
-  const timer = setTimeout(abortRequest, timeoutMs);
-  signal?.addEventListener('abort', abortRequest);
-  if (signal?.aborted) abortRequest();
+  const timeout = startRequestTimeout(timeoutMs, signal);
   try {
     const response = await fetch(url, {
       headers: { Accept: ACCEPTED_TYPES },
       credentials: 'omit',
-      signal: controller.signal,
+      signal: timeout.signal,
     });
     const { ok, status, headers } = response;
     if (!ok) throw new FeedError('httpError', `${url} returned status ${status}`, status);
@@ -60,13 +58,10 @@ async function requestBytes(
     return { url: response.url || url, contentType: headers.get('content-type'), bytes };
   } catch (error) {
     if (error instanceof FeedError || signal?.aborted) throw error;
-    const reason = controller.signal.aborted ? 'timeout' : 'unreachable';
+    const reason = timeout.signal.aborted ? 'timeout' : 'unreachable';
     throw new FeedError(reason, `Request to ${url} failed: ${String(error)}`);
   } finally {
-    clearTimeout(timer);
-    signal?.removeEventListener('abort', abortRequest);
-    // Stops the transfer of a refused body.
-    abortRequest();
+    timeout.dispose();
   }
 }
 

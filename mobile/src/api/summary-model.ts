@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { SummaryFailure, SummaryModel, SummaryResult } from '@/services/summary-model';
 
 import { parseJsonBody } from './http';
+import { startRequestTimeout } from './request-timeout';
 
 const SUMMARY_TIMEOUT_MS = 20_000;
 
@@ -62,10 +63,7 @@ export function createChatCompletionsModel({
 }: ChatCompletionsOptions): SummaryModel {
   return {
     async writeSummary({ instructions, facts }, { baseUrl, model, apiKey }, signal) {
-      const controller = new AbortController();
-      const abortRequest = () => controller.abort();
-      const timer = setTimeout(abortRequest, timeoutMs);
-      signal.addEventListener('abort', abortRequest);
+      const timeout = startRequestTimeout(timeoutMs, signal);
       try {
         const response = await fetch(`${baseUrl}/chat/completions`, {
           method: 'POST',
@@ -80,17 +78,16 @@ export function createChatCompletionsModel({
           }),
           redirect: 'manual',
           credentials: 'omit',
-          signal: controller.signal,
+          signal: timeout.signal,
         });
         const body = await response.text();
         return response.ok
           ? readCompletion(body)
           : { failure: classifyFailure(response.status, body) };
       } catch {
-        return { failure: controller.signal.aborted ? 'timeout' : 'unreachable' };
+        return { failure: timeout.signal.aborted ? 'timeout' : 'unreachable' };
       } finally {
-        clearTimeout(timer);
-        signal.removeEventListener('abort', abortRequest);
+        timeout.dispose();
       }
     },
   };

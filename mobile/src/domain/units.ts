@@ -13,3 +13,8 @@ export function convertFromKnots(speedKt: number, unit: SpeedUnit): number {
 export function convertToKnots(speed: number, unit: SpeedUnit): number {
   return speed / UNITS_PER_KNOT[unit];
 }
+
+/** Returns the largest whole speed in `unit` that does not exceed `maxKt`. */
+export function getMaxSpeed(maxKt: number, unit: SpeedUnit): number {
+  return Math.floor(convertFromKnots(maxKt, unit));
+}

@@ -16,7 +16,7 @@ export function useDiscardGuard(hasChanges: boolean): (navigate?: () => void) =>
   const isSavedRef = useRef(false);
 
   usePreventRemove(hasChanges, async ({ data }) => {
-    const mayLeave =
+    const canLeave =
       isSavedRef.current ||
       (await requestConfirmation({
         title: t('discard.title'),
@@ -25,7 +25,7 @@ export function useDiscardGuard(hasChanges: boolean): (navigate?: () => void) =>
         cancelLabel: t('discard.cancel'),
         isDestructive: true,
       }));
-    if (mayLeave) navigation.dispatch(data.action);
+    if (canLeave) navigation.dispatch(data.action);
   });
 
   return (navigate = goBack) => {

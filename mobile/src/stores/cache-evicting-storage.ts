@@ -2,6 +2,7 @@ import { createSerialExecutor } from '@/lib/serial-executor';
 import type { KeyValueStorage } from '@/services/key-value-storage';
 
 import { CACHE_KEY_PREFIX } from './persistent-cache';
+import { listKeys } from './storage-keys';
 
 /** Wraps `storage` for the rider's data: a write that fails evicts the cache and is retried once. */
 export function createCacheEvictingStorage(storage: KeyValueStorage): KeyValueStorage {
@@ -12,8 +13,7 @@ export function createCacheEvictingStorage(storage: KeyValueStorage): KeyValueSt
     try {
       await write();
     } catch (error) {
-      const storageKeys = await storage.getAllKeys();
-      const cacheKeys = storageKeys.filter((key) => key.startsWith(CACHE_KEY_PREFIX));
+      const cacheKeys = await listKeys(storage, [CACHE_KEY_PREFIX]);
       if (cacheKeys.length === 0) throw error;
       await storage.multiRemove(cacheKeys);
       await write();

@@ -4,6 +4,8 @@ import { countUtf8Bytes } from '@/domain/text';
 import { createSerialExecutor } from '@/lib/serial-executor';
 import type { KeyValueStorage } from '@/services/key-value-storage';
 
+import { listKeys } from './storage-keys';
+
 export const CACHE_KEY_PREFIX = 'cache:';
 
 /** Half of AsyncStorage's default size on Android. The rest is left for the rider's data. */
@@ -76,9 +78,8 @@ export function createPersistentCache(
     }
   }
 
-  async function listStorageKeys(keyPrefix = ''): Promise<string[]> {
-    const storageKeys = await storage.getAllKeys();
-    return storageKeys.filter((key) => key.startsWith(CACHE_KEY_PREFIX + keyPrefix));
+  function listStorageKeys(keyPrefix = ''): Promise<string[]> {
+    return listKeys(storage, [CACHE_KEY_PREFIX + keyPrefix]);
   }
 
   async function removeEntries(storageKeys: string[]): Promise<void> {

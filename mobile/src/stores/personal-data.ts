@@ -16,17 +16,13 @@ import {
 import { feedSourceCollection } from './feed-sources';
 import { useForecastSelection } from './forecast-selection';
 import { CACHE_KEY_PREFIX } from './persistent-cache';
-import {
-  listKeys,
-  replaceDataEntries,
-  ROLLBACK_KEY_PREFIX,
-  ROLLBACK_MARKER_KEY,
-} from './replace-entries';
+import { replaceDataEntries, ROLLBACK_KEY_PREFIX, ROLLBACK_MARKER_KEY } from './replace-entries';
 import { reporterCollection } from './reporter';
 import { sessionStore } from './sessions';
 import { settingsCollection } from './settings';
 import { spotCollection } from './spots';
 import { getStorageHandle } from './storage-handle';
+import { listKeys } from './storage-keys';
 import type { CollectionName } from './storage-problems';
 
 /** Android stores a larger value, but cannot read it back. */

@@ -2,6 +2,7 @@ import { splitIntoChunks } from '@/lib/chunk';
 import type { KeyValueStorage } from '@/services/key-value-storage';
 
 import { DATA_KEY_PREFIX, type StorageEntry } from './data-store';
+import { listKeys } from './storage-keys';
 
 /** Exists from the first change of a replacement to its last. */
 export const ROLLBACK_MARKER_KEY = 'rollback-pending';
@@ -10,11 +11,6 @@ export const ROLLBACK_KEY_PREFIX = 'rollback:';
 /** The rollback text of a key that did not exist. */
 const ABSENT = 'absent';
 const BATCH_SIZE = 200;
-
-export async function listKeys(storage: KeyValueStorage, prefixes: string[]): Promise<string[]> {
-  const keys = await storage.getAllKeys();
-  return keys.filter((key) => prefixes.some((prefix) => key.startsWith(prefix)));
-}
 
 async function readEntries(storage: KeyValueStorage, prefix: string): Promise<Map<string, string>> {
   const entries = new Map<string, string>();

@@ -13,6 +13,7 @@ import {
   type StorageEntry,
 } from './data-store';
 import { decodeSession, encodeSession, SESSION_KEY_PREFIX } from './session-format';
+import { listKeys } from './storage-keys';
 import { setStorageProblem } from './storage-problems';
 import { NewerFormatError } from './stored-format';
 
@@ -42,7 +43,7 @@ function findSortedIndex(sessions: Session[], session: Session): number {
 async function readSessions(storage: KeyValueStorage) {
   const result = { sessions: [] as Session[], isComplete: true, hasInvalidRecord: false };
   try {
-    const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(SESSION_KEY_PREFIX));
+    const keys = await listKeys(storage, [SESSION_KEY_PREFIX]);
     for (const batch of splitIntoChunks(keys, READ_BATCH_SIZE)) {
       for (const [key, text] of await storage.multiGet(batch)) {
         if (text === null) continue;

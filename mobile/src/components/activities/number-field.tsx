@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
-import { getMaxSpeed, SpeedStepper } from '@/components/ui/speed-stepper';
+import { SpeedStepper } from '@/components/ui/speed-stepper';
 import { Stepper } from '@/components/ui/stepper';
 import { FieldError, FieldLabel } from '@/components/ui/text-field';
 import type { TileSide } from '@/components/ui/value-tile';
@@ -13,6 +13,7 @@ import {
   type ActivityFormValues,
   type NumberFieldName,
 } from '@/domain/activity-form';
+import { getMaxSpeed } from '@/domain/units';
 import { useFormatter } from '@/hooks/use-formatter';
 
 /** The narrowest window, at the default text size, that fits two steppers side by side. */

@@ -5,11 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { DirectionRose } from '@/components/ui/direction-rose';
-import { getMaxSpeed, SpeedStepper } from '@/components/ui/speed-stepper';
+import { SpeedStepper } from '@/components/ui/speed-stepper';
 import { FieldError, FieldLabel } from '@/components/ui/text-field';
 import { SPACING } from '@/constants/theme';
 import { MAX_REPORT_GUST_KT, MAX_REPORT_WIND_KT } from '@/domain/report';
 import type { ReportFormValues } from '@/domain/report-form';
+import { getMaxSpeed } from '@/domain/units';
 import { useFormatter } from '@/hooks/use-formatter';
 
 const SPEED_FIELDS = {

@@ -34,7 +34,7 @@ export function OrientationDial({
   const colors = useColors();
   const handle = getPolarPoint(orientationDeg ?? 0, orientationDeg === null ? 0 : DIAL_RADIUS);
 
-  function turnTowards({ x, y }: { x: number; y: number }): void {
+  function rotateToPoint({ x, y }: { x: number; y: number }): void {
     const east = x - DIAL_CENTER;
     const north = DIAL_CENTER - y;
     if (Math.hypot(east, north) < DEAD_ZONE_RADIUS) return;
@@ -45,7 +45,7 @@ export function OrientationDial({
     onChange(snappedDeg);
   }
 
-  function turnByStep({ nativeEvent }: AccessibilityActionEvent): void {
+  function rotateByStep({ nativeEvent }: AccessibilityActionEvent): void {
     const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
     if (orientationDeg === null) onChange(0);
     else onChange((orientationDeg + direction * ACCESSIBILITY_STEP_DEG + 360) % 360);
@@ -62,12 +62,12 @@ export function OrientationDial({
       width: MIN_TARGET_SIZE,
       height: MIN_TARGET_SIZE,
     })
-    .onUpdate(turnTowards);
+    .onUpdate(rotateToPoint);
   const tap = Gesture.Tap()
     .withTestId('orientation-tap')
     .runOnJS(true)
     .maxDistance(DEAD_ZONE_RADIUS)
-    .onStart(turnTowards);
+    .onStart(rotateToPoint);
 
   return (
     <GestureDetector gesture={Gesture.Race(drag, tap)}>
@@ -77,7 +77,7 @@ export function OrientationDial({
         aria-label={label}
         aria-valuetext={valueText}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-        onAccessibilityAction={turnByStep}
+        onAccessibilityAction={rotateByStep}
       >
         <ShoreDial size={DIAL_SIZE} orientationDeg={orientationDeg}>
           <Line x2={handle.x} y2={handle.y} stroke={colors.brand} strokeWidth={2.5} />

@@ -1,7 +1,13 @@
 import { useState } from 'react';
 
 import { roundDecimal } from '@/domain/decimal';
-import { convertFromKnots, convertToKnots, SPEED_DECIMALS, type SpeedUnit } from '@/domain/units';
+import {
+  convertFromKnots,
+  convertToKnots,
+  getMaxSpeed,
+  SPEED_DECIMALS,
+  type SpeedUnit,
+} from '@/domain/units';
 import { useFormatter } from '@/hooks/use-formatter';
 
 import { INPUT_DECIMALS } from './editable-tile';
@@ -50,11 +56,6 @@ export function SpeedStepper({
       {...stepperProps}
     />
   );
-}
-
-/** Returns the largest whole speed in `unit` that does not exceed `maxKt`. */
-export function getMaxSpeed(maxKt: number, unit: SpeedUnit): number {
-  return Math.floor(convertFromKnots(maxKt, unit));
 }
 
 /** Keeps the decimal of a speed typed in `unit`, and rounds any other as the rest of the app does. */

@@ -7,7 +7,6 @@ export const common = {
     dismiss: 'Dismiss',
     edit: 'Edit',
     retry: 'Retry',
-    save: 'Save',
     moveUp: 'Move up',
     moveDown: 'Move down',
     about: 'About {{title}}',

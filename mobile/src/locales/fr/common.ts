@@ -9,7 +9,6 @@ export const common: typeof english = {
     dismiss: 'Masquer',
     edit: 'Modifier',
     retry: 'Réessayer',
-    save: 'Enregistrer',
     moveUp: 'Monter',
     moveDown: 'Descendre',
     about: 'À propos : {{title}}',
