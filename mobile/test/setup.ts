@@ -9,6 +9,15 @@ jest.mock('react-native-keyboard-controller', () =>
 );
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 
+/** Emitted by react-native-draggable-flatlist 4. Other callers' warnings are still printed. */
+const DRAG_LIST_WARNING = /outdated JSX transform|^InteractionManager has been deprecated/;
+
+const printWarning = console.warn;
+console.warn = (...args) => {
+  const isFromDragList = new Error().stack?.includes('react-native-draggable-flatlist');
+  if (!isFromDragList || !DRAG_LIST_WARNING.test(format(...args))) printWarning(...args);
+};
+
 let consoleErrors: string[];
 
 beforeEach(() => {

@@ -1,4 +1,5 @@
 import type { Activity } from './activity';
+import { getExtent } from './extent';
 import type { ForecastHour } from './forecast';
 import { HOUR_MS } from './time';
 import {
@@ -47,10 +48,8 @@ export function getRemainingHours(hours: ForecastHour[], now: number): ForecastH
 /** Returns the strongest mean wind of `hours`: in daylight, unless none of them is. */
 export function getPeakWindKt(hours: ForecastHour[]): number | null {
   const daylightHours = hours.filter((hour) => hour.isDay);
-  const windsKt = (daylightHours.length > 0 ? daylightHours : hours).flatMap(
-    (hour) => hour.windKt ?? [],
-  );
-  return windsKt.length > 0 ? Math.max(...windsKt) : null;
+  const peakHours = daylightHours.length > 0 ? daylightHours : hours;
+  return getExtent(peakHours.map((hour) => hour.windKt)).max;
 }
 
 export interface UpcomingStop {

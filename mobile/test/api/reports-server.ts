@@ -19,7 +19,7 @@ export function startReportsServer(): Promise<ReportsServer> {
   let errorOutput = '';
   server.stderr.on('data', (chunk) => (errorOutput += chunk));
 
-  async function stop(): Promise<void> {
+  async function stopServer(): Promise<void> {
     if (server.kill()) await once(server, 'close');
   }
 
@@ -30,7 +30,7 @@ export function startReportsServer(): Promise<ReportsServer> {
     });
     createInterface({ input: server.stdout }).on('line', (line) => {
       const url = /^Listening on (\S+)/.exec(line)?.[1];
-      if (url) resolve({ url, stop });
+      if (url) resolve({ url, stop: stopServer });
     });
   });
 }

@@ -99,9 +99,9 @@ describe('writing', () => {
   });
 
   it('deletes one of two sessions with the same start', async () => {
-    const twin = { ...OLDER, id: 'twin' };
-    const { store } = await openStore([OLDER, twin]);
-    await store.setSession(twin.id, null);
+    const sameStartSession = { ...OLDER, id: 'same-start' };
+    const { store } = await openStore([OLDER, sameStartSession]);
+    await store.setSession(sameStartSession.id, null);
     expect(await store.readAll()).toEqual([OLDER]);
     expect(await readAfterRestart(store)).toEqual([OLDER]);
   });

@@ -109,7 +109,7 @@ describe('negateCoordinateText', () => {
 });
 
 describe('round trips', () => {
-  const degreesUpTo = (limit: number) =>
+  const createDegreesArbitrary = (limit: number) =>
     fc.integer({ min: -limit * 1e5, max: limit * 1e5 }).map((units) => units / 1e5);
 
   it('reads back any decimal pair, whatever its separators', () => {
@@ -117,8 +117,8 @@ describe('round trips', () => {
     const separator = fc.constantFrom(', ', '; ', ' ', ',', ' / ');
     fc.assert(
       fc.property(
-        degreesUpTo(90),
-        degreesUpTo(180),
+        createDegreesArbitrary(90),
+        createDegreesArbitrary(180),
         decimalMark,
         separator,
         (lat, lon, mark, gap) => {

@@ -167,16 +167,21 @@ describe('missing values', () => {
 });
 
 test('widening the ranges of an activity never worsens a verdict', () => {
-  const tenths = (max: number) => fc.integer({ min: 0, max: max * 10 }).map((value) => value / 10);
+  const createTenthsArbitrary = (max: number) =>
+    fc.integer({ min: 0, max: max * 10 }).map((value) => value / 10);
   const hours = fc.record({
-    windKt: fc.option(tenths(35)),
-    gustKt: fc.option(tenths(45)),
-    dirDeg: fc.option(tenths(359)),
-    swellM: fc.option(tenths(2.5)),
-    swellPeriodS: fc.option(tenths(12)),
-    rainMmH: fc.option(tenths(3)),
+    windKt: fc.option(createTenthsArbitrary(35)),
+    gustKt: fc.option(createTenthsArbitrary(45)),
+    dirDeg: fc.option(createTenthsArbitrary(359)),
+    swellM: fc.option(createTenthsArbitrary(2.5)),
+    swellPeriodS: fc.option(createTenthsArbitrary(12)),
+    rainMmH: fc.option(createTenthsArbitrary(3)),
   });
-  const increments = fc.record({ wind: tenths(8), swell: tenths(1), rain: tenths(2) });
+  const increments = fc.record({
+    wind: createTenthsArbitrary(8),
+    swell: createTenthsArbitrary(1),
+    rain: createTenthsArbitrary(2),
+  });
   const sectors = fc.subarray([...SECTORS_DEG], { minLength: 1 });
 
   fc.assert(
@@ -185,17 +190,17 @@ test('widening the ranges of an activity never worsens a verdict', () => {
       fc.constantFrom(...SPORTS),
       sectors,
       increments,
-      fc.option(tenths(359)),
+      fc.option(createTenthsArbitrary(359)),
       (hour, sport, dirsAllowed, { wind, swell, rain }, orientationDeg) => {
         const narrow = buildActivity({ sport, dirsAllowed });
-        const lower = (limit: number | null) => limit && Math.max(0, limit - swell);
+        const reduceLimit = (limit: number | null) => limit && Math.max(0, limit - swell);
         const wide = buildActivity({
           sport,
           windMinKt: Math.max(0, narrow.windMinKt - wind),
           windMaxKt: narrow.windMaxKt + wind,
-          swellMinM: lower(narrow.swellMinM),
+          swellMinM: reduceLimit(narrow.swellMinM),
           swellMaxM: narrow.swellMaxM && narrow.swellMaxM + swell,
-          swellPeriodMinS: lower(narrow.swellPeriodMinS),
+          swellPeriodMinS: reduceLimit(narrow.swellPeriodMinS),
           rainMaxMmH: narrow.rainMaxMmH + rain,
         });
         const narrowLevel = getLevel(hour, narrow, orientationDeg);

@@ -1,3 +1,4 @@
+import { roundDecimal } from '@/domain/decimal';
 import { FORECAST_MODELS, type ForecastModel } from '@/domain/forecast';
 import type { Position } from '@/domain/spot';
 import { HOUR_MS } from '@/domain/time';
@@ -35,10 +36,6 @@ function sampleNoise({ lat, lon }: Position, seed: number, time: number, periodH
 
 function clampToUnit(value: number): number {
   return Math.max(0, Math.min(1, value));
-}
-
-function roundTo(value: number, decimalCount: number): number {
-  return Number(value.toFixed(decimalCount));
 }
 
 /** Returns 0 in settled weather and up to 1 while a front passes. */
@@ -85,12 +82,15 @@ export function getFakeWeather(
   const dirDeg = 160 + 200 * sampleNoise(position, SEEDS.direction, time, 40) - 35 * front;
 
   return {
-    windKt: roundTo(windKt, 1),
-    gustKt: roundTo(windKt * (1.15 + 0.15 * gustiness + 0.2 * front) + 1, 1),
+    windKt: roundDecimal(windKt, 1),
+    gustKt: roundDecimal(windKt * (1.15 + 0.15 * gustiness + 0.2 * front) + 1, 1),
     dirDeg: Math.round(dirDeg + 20 * modelError) % 360,
-    tempC: roundTo(getSeasonalTempC(position, time) + heating * (5 - 3.5 * cloud) + modelError, 1),
+    tempC: roundDecimal(
+      getSeasonalTempC(position, time) + heating * (5 - 3.5 * cloud) + modelError,
+      1,
+    ),
     cloudPct: Math.round(100 * cloud),
-    rainMmH: roundTo(Math.max(0, front - 0.3) * (1 + 6 * gustiness), 1),
+    rainMmH: roundDecimal(Math.max(0, front - 0.3) * (1 + 6 * gustiness), 1),
     isDay: isSunUp(position, time) && isSunUp(position, time + HOUR_MS),
     hasThunder: front > 0.85 && gustiness > 0.7,
   };
@@ -100,7 +100,10 @@ export function getFakeWeather(
 export function getFakeLand(position: Position, time: number): LandConditions {
   const { tempC, cloudPct } = getFakeWeather(position, 'mixed', time);
   const meanTempC = getSeasonalTempC(position, time);
-  return { tempC: roundTo(meanTempC + 1.15 * ((tempC ?? meanTempC) - meanTempC), 1), cloudPct };
+  return {
+    tempC: roundDecimal(meanTempC + 1.15 * ((tempC ?? meanTempC) - meanTempC), 1),
+    cloudPct,
+  };
 }
 
 export function getFakeSea(position: Position, time: number): MarineConditions {
@@ -110,14 +113,14 @@ export function getFakeSea(position: Position, time: number): MarineConditions {
   const getTide = (periodHours: number) => Math.cos((2 * Math.PI * tideHours) / periodHours);
 
   return {
-    swellM: roundTo(0.1 + Math.hypot(windSeaM, 1.6 * groundSwell ** 2), 2),
-    swellPeriodS: roundTo(4 + 8 * groundSwell, 1),
+    swellM: roundDecimal(0.1 + Math.hypot(windSeaM, 1.6 * groundSwell ** 2), 2),
+    swellPeriodS: roundDecimal(4 + 8 * groundSwell, 1),
     swellDirDeg: Math.round(235 + 55 * groundSwell),
     // The two constituents drift in and out of phase, which gives spring and neap tides.
-    seaLevelM: roundTo(
+    seaLevelM: roundDecimal(
       1.5 * getTide(LUNAR_TIDE_PERIOD_HOURS) + 0.5 * getTide(SOLAR_TIDE_PERIOD_HOURS),
       2,
     ),
-    waterTempC: roundTo(Math.max(-1, 4 + 0.8 * getSeasonalTempC(position, time)), 1),
+    waterTempC: roundDecimal(Math.max(-1, 4 + 0.8 * getSeasonalTempC(position, time)), 1),
   };
 }

@@ -6,7 +6,7 @@ import { listVerdictReasons } from '@/lib/verdict-reasons';
 
 import { buildActivity, buildHour } from '../helpers/builders';
 
-function explain(overrides: Partial<ForecastHour>): string {
+function formatReasons(overrides: Partial<ForecastHour>): string {
   const t = i18n.getFixedT('en');
   const hour = buildHour(overrides);
   const activity = buildActivity();
@@ -30,5 +30,5 @@ test.each([
     'Wind is 2 kt over your maximum. Swell is 0.1 m over your maximum. More than one measure is out of range, so it is a No.',
   ],
 ])('%j is explained as "%s"', (hour, expected) => {
-  expect(explain(hour)).toBe(expected);
+  expect(formatReasons(hour)).toBe(expected);
 });

@@ -6,13 +6,15 @@ import { MAX_SPOT_COUNT } from '@/domain/spot';
 import { spotCollection } from '@/stores/spots';
 
 import { buildSpot } from '../helpers/builders';
+import { enterText } from '../helpers/enter-text';
+import { pressControl } from '../helpers/press-control';
 import { advanceTime, renderApp } from '../helpers/render-app';
-import { enterText, fillRequiredFields, pressControl } from '../helpers/spot-form';
+import { fillRequiredFields } from '../helpers/spot-form';
 
 const url = '/spot/new';
 
 async function saveSpot() {
-  await pressControl('Save spot');
+  await pressControl('button', 'Save spot');
   return spotCollection.getValue().at(-1);
 }
 
@@ -44,7 +46,7 @@ it('stores a spot at longitude 0', async () => {
 
 it('names each missing field and stores nothing', async () => {
   await renderApp({ url });
-  await pressControl('Kitesurf', 'checkbox');
+  await pressControl('checkbox', 'Kitesurf');
   expect(await saveSpot()).toBeUndefined();
   expect(screen.getAllByRole('alert').map((alert) => alert.props.children)).toEqual([
     'Enter a latitude, or tap the map.',
@@ -89,7 +91,7 @@ it('warns of a spot within 200 m and still saves', async () => {
 it('stores the flat-water switch', async () => {
   await renderApp({ url });
   await fillRequiredFields();
-  await pressControl('Flat water', 'switch');
+  await pressControl('switch', 'Flat water');
   expect((await saveSpot())?.isFlatWater).toBe(true);
 });
 
@@ -103,7 +105,7 @@ it('states the limit in place of the form when the list is full', async () => {
 it('asks before discarding entered text', async () => {
   await renderApp({ url });
   await enterText('Latitude', '47');
-  await pressControl('Cancel');
+  await pressControl('button', 'Cancel');
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
 
@@ -136,7 +138,7 @@ describe('shore dial', () => {
 
   it('can be cleared', async () => {
     await adjustDial('increment');
-    await pressControl('Clear');
+    await pressControl('button', 'Clear');
     expect((await saveSpot())?.orientationDeg).toBeNull();
   });
 });

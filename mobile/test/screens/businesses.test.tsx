@@ -8,9 +8,9 @@ import { businessCollection } from '@/stores/businesses';
 import { createFixedLocationProvider } from '../fakes/fixed-location-provider';
 import { createManualNetworkMonitor } from '../fakes/manual-network-monitor';
 import { buildBusiness, buildSpot } from '../helpers/builders';
+import { enterText } from '../helpers/enter-text';
 import { pressControl } from '../helpers/press-control';
 import { advanceTime, renderApp, type RenderAppOptions } from '../helpers/render-app';
-import { enterText } from '../helpers/spot-form';
 
 const school = buildBusiness({ lat: 47.55881234 });
 const cafe = buildBusiness({

@@ -6,9 +6,9 @@ import { MAX_CHECKLIST_COUNT, MAX_CHECKLIST_ITEM_COUNT } from '@/domain/checklis
 import { checklistCollection } from '@/stores/checklists';
 
 import { buildChecklist } from '../helpers/builders';
+import { enterText } from '../helpers/enter-text';
 import { pressControl } from '../helpers/press-control';
 import { renderApp } from '../helpers/render-app';
-import { enterText } from '../helpers/spot-form';
 
 jest.mock('expo-haptics');
 

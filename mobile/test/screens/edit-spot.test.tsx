@@ -5,8 +5,9 @@ import { getForecastKeyPrefix } from '@/hooks/forecast-resources';
 import { spotCollection } from '@/stores/spots';
 
 import { buildSpot } from '../helpers/builders';
+import { enterText } from '../helpers/enter-text';
+import { pressControl } from '../helpers/press-control';
 import { advanceTime, renderApp } from '../helpers/render-app';
-import { enterText, pressControl } from '../helpers/spot-form';
 
 const spot = buildSpot({ lat: 47.123456789, lon: -3.987654321, orientationDeg: 0 });
 
@@ -27,14 +28,14 @@ async function openForm() {
 it('changes only the name when only the name is edited', async () => {
   await openForm();
   await enterText('Name', 'Le Fort');
-  await pressControl('Save spot');
+  await pressControl('button', 'Save spot');
   expect(spotCollection.getValue()).toEqual([{ ...spot, name: 'Le Fort' }]);
 });
 
 it('keeps the stored longitude when only the latitude is edited', async () => {
   await openForm();
   await enterText('Latitude', '48');
-  await pressControl('Save spot');
+  await pressControl('button', 'Save spot');
   expect(spotCollection.getValue()).toEqual([{ ...spot, lat: 48 }]);
 });
 
@@ -45,28 +46,28 @@ it('does not warn that the spot is near itself', async () => {
 
 it('keeps the cache of a spot that has not moved', async () => {
   const { hasCachedForecast } = await openForm();
-  await pressControl('Save spot');
+  await pressControl('button', 'Save spot');
   expect(await hasCachedForecast()).toBe(true);
 });
 
 it('drops the cache of a moved spot', async () => {
   const { hasCachedForecast } = await openForm();
   await enterText('Latitude', '48');
-  await pressControl('Save spot');
+  await pressControl('button', 'Save spot');
   expect(await hasCachedForecast()).toBe(false);
 });
 
 it('keeps the spot until its deletion is confirmed', async () => {
   await openForm();
-  await pressControl('Delete spot');
+  await pressControl('button', 'Delete spot');
   expect(screen.getByText('Delete Penthièvre?')).toBeOnTheScreen();
   expect(spotCollection.getValue()).toEqual([spot]);
 });
 
 it('deletes the spot with its cache and returns to Spots', async () => {
   const { app, hasCachedForecast } = await openForm();
-  await pressControl('Delete spot');
-  await pressControl('Delete');
+  await pressControl('button', 'Delete spot');
+  await pressControl('button', 'Delete');
   expect(spotCollection.getValue()).toEqual([]);
   expect(await hasCachedForecast()).toBe(false);
   expect(app.getPathname()).toBe('/');

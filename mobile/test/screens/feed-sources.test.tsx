@@ -5,10 +5,10 @@ import { FeedError, type FeedReader, type FoundFeed } from '@/services/feed-read
 import { feedSourceCollection } from '@/stores/feed-sources';
 
 import { buildFeedSource } from '../helpers/builders';
+import { enterText } from '../helpers/enter-text';
 import { buildNewsItem } from '../helpers/news-builders';
 import { pressControl } from '../helpers/press-control';
 import { advanceTime, renderApp } from '../helpers/render-app';
-import { enterText } from '../helpers/spot-form';
 import { readStorageContents } from '../helpers/storage-contents';
 
 const ADDRESS_LABEL = 'Website or feed address';

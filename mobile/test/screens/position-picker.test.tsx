@@ -2,8 +2,9 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { createFixedLocationProvider } from '../fakes/fixed-location-provider';
 import { buildSpot } from '../helpers/builders';
+import { enterText } from '../helpers/enter-text';
+import { pressControl } from '../helpers/press-control';
 import { advanceTime, renderApp } from '../helpers/render-app';
-import { enterText, pressControl } from '../helpers/spot-form';
 
 const url = '/spot/new';
 const DEVICE_POSITION = { lat: 43.1234567, lon: 6.1 };
@@ -40,7 +41,7 @@ it('splits a typed pair only once it is complete', async () => {
 it('makes a coordinate negative without a minus key', async () => {
   await renderApp({ url });
   await enterText('Longitude', '2.76');
-  await pressControl('Switch between east and west');
+  await pressControl('button', 'Switch between east and west');
   expect(getFieldTexts()).toEqual(['', '−2.76']);
 });
 
@@ -68,7 +69,7 @@ it('fills the fields from a tap on the map', async () => {
 it('fills the fields from My location', async () => {
   const location = createFixedLocationProvider({ status: 'found', position: DEVICE_POSITION });
   await renderApp({ url, services: { location } });
-  await pressControl('My location');
+  await pressControl('button', 'My location');
   expect(getFieldTexts()).toEqual(['43.12346', '6.1']);
 });
 
@@ -78,7 +79,7 @@ it.each([
 ] as const)('explains a location that is %s and keeps the fields', async (status, message) => {
   await renderApp({ url, services: { location: createFixedLocationProvider({ status }) } });
   await enterText('Latitude', '47.65');
-  await pressControl('My location');
+  await pressControl('button', 'My location');
   expect(screen.getByText(message)).toBeOnTheScreen();
   expect(getFieldTexts()).toEqual(['47.65', '']);
 });
