@@ -6,6 +6,8 @@ import { getUtcOffsetMs } from './time-zone';
 
 export const MIN_BEST_SESSION_COUNT = 3;
 const MIN_BEST_RATING = 4;
+/** The hourly wind seldom stays within a narrower range for the length of a session. */
+const MIN_SUGGESTED_WIDTH_KT = 6;
 const MAX_UTC_OFFSET_MS = 14 * HOUR_MS;
 
 export interface SessionMonth {
@@ -93,13 +95,31 @@ export function computeYearTotals(months: SessionMonth[], year: number): YearTot
 
 export interface WindSuggestion {
   activity: Activity;
+  riddenMinKt: number;
+  riddenMaxKt: number;
   windMinKt: number;
   windMaxKt: number;
 }
 
 /**
+ * Widens the ridden range to MIN_SUGGESTED_WIDTH_KT, but only into wind that was ridden or that
+ * `activity` already allows. An activity that needs no wind keeps its minimum of 0.
+ */
+function suggestWindRange(activity: Activity, riddenMinKt: number, riddenMaxKt: number) {
+  const floorKt = Math.min(riddenMinKt, Math.ceil(activity.windMinKt));
+  const ceilingKt = Math.max(riddenMaxKt, Math.floor(activity.windMaxKt));
+  const widthKt = Math.max(MIN_SUGGESTED_WIDTH_KT, riddenMaxKt - riddenMinKt);
+  const centeredMinKt = Math.floor((riddenMinKt + riddenMaxKt - widthKt) / 2);
+  const minKt = Math.max(floorKt, Math.min(centeredMinKt, ceilingKt - widthKt));
+  return {
+    windMinKt: activity.windMinKt === 0 ? 0 : minKt,
+    windMaxKt: Math.min(ceilingKt, minKt + widthKt),
+  };
+}
+
+/**
  * Returns, for each activity with enough well-rated sessions of known wind, the range of their
- * mean winds in whole knots. An activity that already has that range is omitted.
+ * mean winds and the suggested limits, in whole knots. An activity that has those is omitted.
  */
 export function listWindSuggestions(sessions: Session[], activities: Activity[]): WindSuggestion[] {
   const bestSessions = sessions.filter(({ rating }) => rating >= MIN_BEST_RATING);
@@ -108,10 +128,11 @@ export function listWindSuggestions(sessions: Session[], activities: Activity[])
       .filter(({ activityId }) => activityId === activity.id)
       .flatMap((session) => computeMeanWindKt(session) ?? []);
     if (windsKt.length < MIN_BEST_SESSION_COUNT) return [];
-    const windMinKt = Math.round(Math.min(...windsKt));
-    const windMaxKt = Math.round(Math.max(...windsKt));
+    const riddenMinKt = Math.round(Math.min(...windsKt));
+    const riddenMaxKt = Math.round(Math.max(...windsKt));
+    const { windMinKt, windMaxKt } = suggestWindRange(activity, riddenMinKt, riddenMaxKt);
     const isApplied =
       windMinKt === Math.round(activity.windMinKt) && windMaxKt === Math.round(activity.windMaxKt);
-    return isApplied ? [] : { activity, windMinKt, windMaxKt };
+    return isApplied ? [] : { activity, riddenMinKt, riddenMaxKt, windMinKt, windMaxKt };
   });
 }

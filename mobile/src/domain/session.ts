@@ -43,6 +43,8 @@ export const sessionSchema = z
       .extend({
         /** Null until a forecast for the spot is seen; the phone's zone applies meanwhile. */
         timeZone: timeZoneSchema.nullable(),
+        /** Set when the provider answered that it has no swell for this session. */
+        isSeaAbsent: z.literal(true).optional(),
       }),
     activityId: z.string().min(1),
     /** A copy taken on save, which outlives the activity. */

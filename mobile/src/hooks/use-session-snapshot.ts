@@ -16,15 +16,20 @@ const MUTATION_KEY = ['sessionSnapshot'];
 /** 'missing' has had no attempt lately; 'tooOld' precedes the provider's past data. */
 type SnapshotStatus = 'available' | 'fetching' | 'missing' | 'failed' | 'tooOld';
 
+function lacksSwell(hours: Snapshot['hours']): boolean {
+  return hours.length > 0 && hours.every(({ swellM }) => swellM === null);
+}
+
 /** Does nothing if the session was deleted, or its time or spot changed, since `requested`. */
 async function attachSnapshot(requested: Session, snapshot: Snapshot): Promise<void> {
   const session = sessionStore.getSession(requested.id);
   if (!session || getSnapshotKey(session) !== getSnapshotKey(requested)) return;
   // The stored hours may have the sea values that `snapshot` lacks.
   if (snapshot.hasSeaFailed && session.snapshot.length > 0) return;
+  const isSeaAbsent = !snapshot.hasSeaFailed && lacksSwell(snapshot.hours);
   await saveSession({
     ...session,
-    spot: { ...session.spot, timeZone: snapshot.timeZone },
+    spot: { ...session.spot, timeZone: snapshot.timeZone, isSeaAbsent: isSeaAbsent || undefined },
     snapshot: snapshot.hours,
   });
 }
@@ -79,8 +84,8 @@ export function useSessionSnapshot(session: Session): SessionSnapshotResult {
   }
 
   const isSeaMissing =
-    session.snapshot.length > 0 &&
-    session.snapshot.every(({ swellM }) => swellM === null) &&
+    lacksSwell(session.snapshot) &&
+    !session.spot.isSeaAbsent &&
     !isTooOldToFetch(session, now) &&
     (!lastAttempt || lastAttempt.status === 'error');
 

@@ -74,8 +74,33 @@ describe('listWindSuggestions', () => {
 
   test('gives the range of three well-rated sessions in whole knots', () => {
     expect(listWindSuggestions(threeSessions, [activity])).toEqual([
-      { activity, windMinKt: 17, windMaxKt: 24 },
+      { activity, riddenMinKt: 17, riddenMaxKt: 24, windMinKt: 17, windMaxKt: 24 },
     ]);
+  });
+
+  describe.each([
+    ['kitesurf', 20, 17, 23],
+    ['kitesurf', 25, 19, 25],
+    ['kitesurf', 30, 24, 30],
+    ['kitesurf', 12, 12, 18],
+    ['sup', 0, 0, 6],
+    ['surf', 9, 0, 12],
+  ] as const)('three %s sessions at %d kt', (sport, windKt, windMinKt, windMaxKt) => {
+    const sessions = Array.from({ length: 3 }, () =>
+      buildSessionWithWind(windKt, { activityId: sport }),
+    );
+
+    test(`give ${windMinKt} to ${windMaxKt} kt`, () => {
+      expect(listWindSuggestions(sessions, [buildActivity({ sport })])).toMatchObject([
+        { windMinKt, windMaxKt },
+      ]);
+    });
+
+    test('give nothing more once that is applied', () => {
+      expect(
+        listWindSuggestions(sessions, [buildActivity({ sport, windMinKt, windMaxKt })]),
+      ).toEqual([]);
+    });
   });
 
   test.each([

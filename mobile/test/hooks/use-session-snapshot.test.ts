@@ -4,6 +4,7 @@ import type { Session } from '@/domain/session';
 import { DAY_MS } from '@/domain/time';
 import { useSessionSnapshot } from '@/hooks/use-session-snapshot';
 import { useSpotForecast } from '@/hooks/use-spot-forecast';
+import { decodeSession, encodeSession } from '@/stores/session-format';
 import { deleteSession, saveSession, sessionStore, useSession } from '@/stores/sessions';
 
 import { createConstantForecastProvider } from '../fakes/constant-forecast-provider';
@@ -84,6 +85,23 @@ it('offers the sea again after its request failed', async () => {
   expect(result.current.isSeaMissing).toBe(true);
   await fetchSnapshot();
   expect(getStored()?.snapshot[0]?.swellM).toBe(1);
+});
+
+it('stores that the provider has no swell', async () => {
+  const { forecast, fetchSnapshot, getStored } = await launchWithSession(buildPastSession(10));
+  forecast.fetchPastMarine.mockResolvedValue(null);
+  await fetchSnapshot();
+  expect(decodeSession(encodeSession(getStored()!)).spot.isSeaAbsent).toBe(true);
+});
+
+it('does not offer the sea where the provider has none', async () => {
+  const session = buildPastSession(10);
+  const { result } = await launchWithSession({
+    ...session,
+    spot: { ...session.spot, isSeaAbsent: true },
+    snapshot: buildSnapshot(session).map((hour) => ({ ...hour, swellM: null })),
+  });
+  expect(result.current.isSeaMissing).toBe(false);
 });
 
 it('attaches nothing from a response for other dates', async () => {

@@ -62,6 +62,12 @@ describe('best sessions', () => {
     expect(activityCollection.getValue()[0]).toEqual(buildActivity());
   });
 
+  test('a range that raises the maximum has a warning', async () => {
+    await renderApp({ url, sessions, activities: [buildActivity({ windMaxKt: 20 })] });
+    await pressControl('button', 'Use as my ideal wind for Kitesurf');
+    expect(screen.getByText(/stronger wind and gusts will be Go/)).toBeOnTheScreen();
+  });
+
   test('a confirmed range becomes the ideal wind and hides the offer', async () => {
     await renderApp({ url, sessions });
     await pressControl('button', 'Use as my ideal wind for Kitesurf');

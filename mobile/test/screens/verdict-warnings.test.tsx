@@ -45,3 +45,8 @@ test('an outdated forecast shows its age while the refresh is pending', async ()
   await renderApp({ services: { ...services, forecast }, now: TEST_NOW + 3.5 * DAY_MS });
   expect(await screen.findByText(/^Updating\. Last updated .* 3 days ago\./)).toBeOnTheScreen();
 });
+
+test('Forecast labels the current conditions as now', async () => {
+  await renderSpot('/forecast', createConstantForecastProvider());
+  expect(screen.getByText('Now: W, onshore')).toBeOnTheScreen();
+});

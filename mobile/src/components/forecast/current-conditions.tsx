@@ -95,7 +95,9 @@ function ConditionLines({ spot, hour }: { spot: Spot; hour: ForecastHour }) {
 
   return (
     <View>
-      <AppText variant="strong">{windParts.filter(Boolean).join(', ')}</AppText>
+      <AppText variant="strong">
+        {t('forecast.current.wind', { wind: windParts.filter(Boolean).join(', ') })}
+      </AppText>
       <AppText variant="caption" color="textSecondary">
         {details.join(' · ')}
       </AppText>

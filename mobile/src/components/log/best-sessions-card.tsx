@@ -35,16 +35,22 @@ export function BestSessionsCard({ sessions }: { sessions: Session[] }) {
   );
 }
 
-function SuggestionRow({ activity, windMinKt, windMaxKt }: WindSuggestion) {
+function SuggestionRow(suggestion: WindSuggestion) {
+  const { activity, riddenMinKt, riddenMaxKt, windMinKt, windMaxKt } = suggestion;
   const { t } = useTranslation();
-  const { formatActivityName, formatSpeedRange } = useFormatter();
+  const { formatActivityName, formatSpeed, formatSpeedRange } = useFormatter();
   const activityName = formatActivityName(activity);
   const range = formatSpeedRange(windMinKt, windMaxKt);
+  const riddenRange =
+    riddenMinKt === riddenMaxKt
+      ? formatSpeed(riddenMaxKt)
+      : formatSpeedRange(riddenMinKt, riddenMaxKt);
+  const isMaximumRaised = windMaxKt > activity.windMaxKt;
 
   async function applySuggestion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t('log.best.confirmTitle'),
-      message: t('log.best.confirmMessage', {
+      message: t(isMaximumRaised ? 'log.best.confirmRaise' : 'log.best.confirmMessage', {
         activity: activityName,
         currentRange: formatSpeedRange(activity.windMinKt, activity.windMaxKt),
         newRange: range,
@@ -61,7 +67,7 @@ function SuggestionRow({ activity, windMinKt, windMaxKt }: WindSuggestion) {
         {/* Trans parses tags, so the rider's own activity name is escaped. */}
         <Trans
           i18nKey="log.best.range"
-          values={{ activity: activityName, range: range.replace('–', NO_BREAK_DASH) }}
+          values={{ activity: activityName, range: riddenRange.replace('–', NO_BREAK_DASH) }}
           components={{ strong: <AppText variant="strong" /> }}
           tOptions={{ interpolation: { escapeValue: true } }}
           shouldUnescape

@@ -29,6 +29,8 @@ export const log = {
     confirmTitle: 'Change your ideal wind?',
     confirmMessage:
       '{{activity}} goes from {{currentRange}} to {{newRange}}. This changes its verdicts and its gust limit on every spot.',
+    confirmRaise:
+      '{{activity}} goes from {{currentRange}} to {{newRange}}. Careful: stronger wind and gusts will be Go on every spot, and the forecast may have been higher than what you rode.',
     confirm: 'Use {{range}}',
   },
   filters: {

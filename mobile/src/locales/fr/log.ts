@@ -31,6 +31,8 @@ export const log: typeof english = {
     confirmTitle: 'Changer votre vent idéal\u00A0?',
     confirmMessage:
       '{{activity}} passe de {{currentRange}} à {{newRange}}. Cela change ses verdicts et sa limite de rafales sur tous vos spots.',
+    confirmRaise:
+      '{{activity}} passe de {{currentRange}} à {{newRange}}. Attention, un vent et des rafales plus forts seront Go sur tous vos spots, et la prévision dépassait peut-être le vent réel de vos sessions.',
     confirm: 'Utiliser {{range}}',
   },
   filters: {
