@@ -1,4 +1,5 @@
 import type { Activity } from './activity';
+import { getExtent } from './extent';
 import type { ForecastHour } from './forecast';
 import { listSkippedStops } from './outlook';
 import { HOUR_MS } from './time';
@@ -48,10 +49,9 @@ export function summarizeWindow(
   const peakHour = hours.reduce((peak, hour) =>
     (hour.windKt ?? 0) > (peak.windKt ?? 0) ? hour : peak,
   );
-  const gustsKt = hours.flatMap((hour) => hour.gustKt ?? []);
   return {
     windKt: peakHour.windKt,
-    gustKt: gustsKt.length > 0 ? Math.max(...gustsKt) : null,
+    gustKt: getExtent(hours.map((hour) => hour.gustKt)).max,
     dirDeg: peakHour.dirDeg,
     skippedStops: listSkippedStops(hours, [activity], orientationDeg),
   };

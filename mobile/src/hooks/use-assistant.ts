@@ -78,7 +78,7 @@ export function useAssistant(onKeyMissing: () => void) {
     return summary ? { summary } : { summary: localSummary, failure: 'unusableAnswer' };
   }
 
-  async function summariseDay(draft: SummaryDraft): Promise<void> {
+  async function summarizeDay(draft: SummaryDraft): Promise<void> {
     const signal = startTask('thinking');
     setTranscript(null);
     const nextTranscript = await requestTranscript(draft, signal);
@@ -96,7 +96,7 @@ export function useAssistant(onKeyMissing: () => void) {
     status,
     transcript: isExpired ? null : transcript,
     hasSpeechFailed,
-    summariseDay,
+    summarizeDay,
     playTranscript,
     stopPlayback,
   };

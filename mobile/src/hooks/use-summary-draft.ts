@@ -4,7 +4,7 @@ import { buildDayFacts } from '@/domain/day-facts';
 import { getExtent } from '@/domain/extent';
 import type { Spot } from '@/domain/spot';
 import { createSummaryDraft, type SummaryDraft } from '@/lib/summary/draft';
-import { createWording } from '@/lib/summary/wording';
+import { createSpeechFormatter } from '@/lib/summary/speech-formatter';
 import { useActivities } from '@/stores/activities';
 import { useSetting } from '@/stores/settings';
 
@@ -26,7 +26,7 @@ export function useSummaryDraft(spots: Spot[]) {
     return createSummaryDraft(
       buildDayFacts(spots, rows, now),
       fetchedAt,
-      createWording(t, formatter, now),
+      createSpeechFormatter(t, formatter, now),
     );
   }
 

@@ -8,7 +8,7 @@ import type { SpeedUnit } from '@/domain/units';
 import { createFormatter } from '@/lib/formatter';
 import { i18n } from '@/lib/i18n';
 import { createSummaryDraft, type SummaryDraft } from '@/lib/summary/draft';
-import { createWording } from '@/lib/summary/wording';
+import { createSpeechFormatter } from '@/lib/summary/speech-formatter';
 
 import { buildHourlyForecast } from '../domain/planner-fixtures';
 import { buildActivity, buildSpot, TEST_NOW } from './builders';
@@ -51,6 +51,6 @@ export function buildDraft(scenarios: SpotScenario[], options: DraftOptions = {}
   return createSummaryDraft(
     facts,
     TEST_NOW,
-    createWording(t, createFormatter(t, language, unit), now),
+    createSpeechFormatter(t, createFormatter(t, language, unit), now),
   );
 }

@@ -53,7 +53,7 @@ function Conversation({ spots }: { spots: Spot[] }) {
   const { t } = useTranslation();
   const colors = useColors();
   const { createDraft, isLoading } = useSummaryDraft(spots);
-  const { status, transcript, hasSpeechFailed, summariseDay, playTranscript, stopPlayback } =
+  const { status, transcript, hasSpeechFailed, summarizeDay, playTranscript, stopPlayback } =
     useAssistant(openKeyForm);
 
   return (
@@ -97,7 +97,7 @@ function Conversation({ spots }: { spots: Spot[] }) {
             icon="volume-high"
             label={t(isLoading ? 'assistant.loading' : 'assistant.summarise')}
             isBusy={isLoading}
-            onPress={() => summariseDay(createDraft())}
+            onPress={() => summarizeDay(createDraft())}
           />
         ) : (
           <Button icon="stop" label={t('assistant.stop')} onPress={stopPlayback} />

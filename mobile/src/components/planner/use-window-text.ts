@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { getShoreAngle } from '@/domain/compass';
 import type { SpotWindow } from '@/domain/planner';
 import { DAY_MS } from '@/domain/time';
 import { isForeignTimeZone } from '@/domain/time-zone';
@@ -18,7 +17,7 @@ export interface WindowText extends WindowSummary {
 
 export function useWindowText(spotWindow: SpotWindow): WindowText {
   const { t } = useTranslation();
-  const { formatDate, formatSpeed, formatTime } = useFormatter();
+  const { formatDate, formatShoreAngle, formatTime, formatWindAndGust } = useFormatter();
   const { spot, activity, timeZone, dayIndex, window } = spotWindow;
   const { start, end } = window;
   const summary = summarizeWindow(window, activity, spot.orientationDeg);
@@ -37,17 +36,13 @@ export function useWindowText(spotWindow: SpotWindow): WindowText {
         `planner.windows.skippedStops.${otherSkippedStops.length > 0 ? 'several' : skippedStop}`,
       );
     }
-    if (summary.dirDeg === null || spot.orientationDeg === null) return undefined;
-    return t(`shoreAngles.${getShoreAngle(summary.dirDeg, spot.orientationDeg)}`);
+    return formatShoreAngle(summary.dirDeg, spot.orientationDeg);
   }
 
   return {
     ...summary,
     timeText: `${startText}${endDay ? ' – ' : '–'}${endText}${zone}`,
     shoreText: getShoreText(),
-    windText: t(summary.gustKt === null ? 'wind.alone' : 'wind.pair', {
-      wind: formatSpeed(summary.windKt),
-      gust: formatSpeed(summary.gustKt),
-    }),
+    windText: formatWindAndGust(summary.windKt, summary.gustKt),
   };
 }

@@ -6,15 +6,15 @@ import {
 } from '@/domain/day-facts';
 import { DAY_MS } from '@/domain/time';
 
-import { mergeSentences, type Wording } from './wording';
+import { mergeSentences, type SpeechFormatter } from './speech-formatter';
 
 const MAX_OTHER_SPOT_NAME_COUNT = 3;
 
 function describeHeadline(
   { day, bestWindow, nextWindow, spots }: DayFacts,
-  wording: Wording,
+  speechFormatter: SpeechFormatter,
 ): string[] {
-  const { t, formatSpot, formatActivities, formatSpan } = wording;
+  const { t, formatSpot, formatActivities, formatSpan } = speechFormatter;
   const dayName = t(`summary.days.${day}`);
   const sentences: string[] = day === 'tomorrow' ? [t('summary.todayOver')] : [];
   if (!bestWindow) {
@@ -38,11 +38,15 @@ function describeHeadline(
   if (bestWindow) {
     return [
       ...sentences,
-      t('summary.best', { ...values, day: dayName, wind: wording.formatWind(window.hours) }),
+      t('summary.best', {
+        ...values,
+        day: dayName,
+        wind: speechFormatter.formatWind(window.hours),
+      }),
     ];
   }
-  const datePattern = window.start - wording.now < 6 * DAY_MS ? 'EEEE' : 'EEEE d MMMM';
-  const date = wording.formatDate(window.start, datePattern, timeZone);
+  const datePattern = window.start - speechFormatter.now < 6 * DAY_MS ? 'EEEE' : 'EEEE d MMMM';
+  const date = speechFormatter.formatDate(window.start, datePattern, timeZone);
   const dayKey = (['today', 'tomorrow'] as const)[dayIndex] ?? 'later';
   return [
     ...sentences,
@@ -54,7 +58,7 @@ function describeVerdict(
   { level, window, bestTime, obstacle }: ActivityFacts,
   activities: string,
   timeZone: string | undefined,
-  { t, formatSpan, formatTime }: Wording,
+  { t, formatSpan, formatTime }: SpeechFormatter,
 ): string {
   if (window)
     return t('summary.verdicts.window', { activities, span: formatSpan(window, timeZone) });
@@ -69,10 +73,10 @@ function describeVerdict(
 function describeSpot(
   { spot, timeZone, activities }: SpotFacts,
   { bestWindow }: DayFacts,
-  wording: Wording,
+  speechFormatter: SpeechFormatter,
 ): string[] {
-  const { t } = wording;
-  const name = wording.formatSpot(spot);
+  const { t } = speechFormatter;
+  const name = speechFormatter.formatSpot(spot);
   if (spot.activityIds.length === 0) return [t('summary.noActivities', { spots: name })];
   if (activities.length === 0) return [t('summary.noForecast', { spots: name })];
 
@@ -82,18 +86,18 @@ function describeSpot(
       .filter(({ activity }) => !isBestSpot || activity.id !== bestWindow.activity.id)
       .map((facts) => ({
         activity: facts.activity,
-        formatSentence: (names) => describeVerdict(facts, names, timeZone, wording),
+        formatSentence: (names) => describeVerdict(facts, names, timeZone, speechFormatter),
       })),
-    wording,
+    speechFormatter,
   );
   if (isBestSpot) return verdicts;
-  const wind = wording.formatWind(activities.flatMap(({ hours }) => hours));
+  const wind = speechFormatter.formatWind(activities.flatMap(({ hours }) => hours));
   return [t(wind ? 'summary.spot' : 'summary.spotWithoutWind', { spot: name, wind }), ...verdicts];
 }
 
 function describeOtherWindows(
   { spots }: DayFacts,
-  { t, formatSpot, formatList }: Wording,
+  { t, formatSpot, formatList }: SpeechFormatter,
 ): string[] {
   const otherSpots = spots.filter(
     ({ isFeatured, activities }) => !isFeatured && activities.some(({ window }) => window),
@@ -105,22 +109,22 @@ function describeOtherWindows(
   return [t('summary.otherWindows', { spots: formatList(names) })];
 }
 
-/** Words the best window and each featured spot, one paragraph each, with placeholders for names. */
-export function describeConditions(facts: DayFacts, wording: Wording): string {
+/** Formats the best window and each featured spot, one paragraph each, with placeholders for names. */
+export function describeConditions(facts: DayFacts, speechFormatter: SpeechFormatter): string {
   if (facts.spots.every(lacksForecast)) {
-    return wording.t('summary.noForecastAtAll');
+    return speechFormatter.t('summary.noForecastAtAll');
   }
   const featuredSpots = facts.spots.filter(({ isFeatured }) => isFeatured);
   const bestSpot = featuredSpots.find(({ spot }) => spot.id === facts.bestWindow?.spot.id);
   const paragraphs = [
     [
-      ...describeHeadline(facts, wording),
-      ...(bestSpot ? describeSpot(bestSpot, facts, wording) : []),
+      ...describeHeadline(facts, speechFormatter),
+      ...(bestSpot ? describeSpot(bestSpot, facts, speechFormatter) : []),
     ],
     ...featuredSpots
       .filter((spotFacts) => spotFacts !== bestSpot)
-      .map((spotFacts) => describeSpot(spotFacts, facts, wording)),
-    describeOtherWindows(facts, wording),
+      .map((spotFacts) => describeSpot(spotFacts, facts, speechFormatter)),
+    describeOtherWindows(facts, speechFormatter),
   ];
   return paragraphs
     .map((sentences) => sentences.join(' '))

@@ -4,7 +4,7 @@ import type { SummaryPrompt } from '@/domain/summary-prompt';
 import { describeConditions } from './conditions';
 import { validateAnswer } from './model-answer';
 import { describeClosing, listAgeWarnings, listSafetyWarnings } from './safety';
-import type { Wording } from './wording';
+import type { SpeechFormatter } from './speech-formatter';
 
 export interface Summary {
   source: 'model' | 'local';
@@ -37,19 +37,19 @@ function buildInstructions(languageName: string, maxLength: number): string {
 export function createSummaryDraft(
   facts: DayFacts,
   fetchedAt: number | null,
-  wording: Wording,
+  speechFormatter: SpeechFormatter,
 ): SummaryDraft {
-  const { t, restoreNames } = wording;
-  const conditions = describeConditions(facts, wording);
-  const warnings = listSafetyWarnings(facts, wording).map(restoreNames);
-  const closing = describeClosing(facts, fetchedAt, wording);
+  const { t, restoreNames } = speechFormatter;
+  const conditions = describeConditions(facts, speechFormatter);
+  const warnings = listSafetyWarnings(facts, speechFormatter).map(restoreNames);
+  const closing = describeClosing(facts, fetchedAt, speechFormatter);
   const hasGo = facts.spots.some(({ activities }) =>
     activities.some(({ level }) => level === 'go'),
   );
 
   function buildSummary(source: Summary['source'], text: string): Summary {
     const paragraphs = [
-      ...listAgeWarnings(fetchedAt, wording),
+      ...listAgeWarnings(fetchedAt, speechFormatter),
       ...text.split('\n').map(restoreNames),
     ];
     if (source === 'model' && !hasGo) {

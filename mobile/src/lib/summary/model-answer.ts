@@ -1,6 +1,6 @@
 import removeMarkdown from 'remove-markdown';
 
-import { PLACEHOLDER_PATTERN } from './wording';
+import { PLACEHOLDER_PATTERN } from './speech-formatter';
 
 const NUMBER_PATTERN = /\d+(?:[.,]\d+)?/g;
 /** A unit that follows a word: the number is spelt out, and cannot be compared. */

@@ -10,10 +10,10 @@ import type { Formatter } from '../formatter';
 
 export const PLACEHOLDER_PATTERN = /\{(?:SPOT|ACTIVITY)\d+\}/g;
 
-export type Wording = ReturnType<typeof createWording>;
+export type SpeechFormatter = ReturnType<typeof createSpeechFormatter>;
 
 /** Formats values for speech. Text that the rider typed becomes a placeholder until `restoreNames`. */
-export function createWording(t: TFunction, formatter: Formatter, now: number) {
+export function createSpeechFormatter(t: TFunction, formatter: Formatter, now: number) {
   const idsByKind = { SPOT: [] as string[], ACTIVITY: [] as string[] };
   const namesByPlaceholder = new Map<string, string>();
 
@@ -106,14 +106,17 @@ export function createWording(t: TFunction, formatter: Formatter, now: number) {
   };
 }
 
-/** A sentence about one activity, which `formatSentence` can also word for several. */
+/** A sentence about one activity, which `formatSentence` can also format for several. */
 export interface ActivitySentence {
   activity: Activity;
   formatSentence(activities: string): string;
 }
 
-/** Words `sentences`, merging those that differ only in their activity. */
-export function mergeSentences(sentences: ActivitySentence[], wording: Wording): string[] {
+/** Formats `sentences`, merging those that differ only in their activity. */
+export function mergeSentences(
+  sentences: ActivitySentence[],
+  speechFormatter: SpeechFormatter,
+): string[] {
   const groups = new Map<string, ActivitySentence & { activities: Activity[] }>();
   for (const sentence of sentences) {
     const key = sentence.formatSentence('');
@@ -123,6 +126,6 @@ export function mergeSentences(sentences: ActivitySentence[], wording: Wording):
     });
   }
   return [...groups.values()].map(({ activities, formatSentence }) =>
-    formatSentence(wording.formatActivities(activities)),
+    formatSentence(speechFormatter.formatActivities(activities)),
   );
 }
