@@ -5,6 +5,9 @@ import type { Position } from './spot';
 /** A position this close to a saved spot is probably the same beach. */
 export const NEARBY_SPOT_RADIUS_M = 200;
 
+/** A lower bound, which excludes distant candidates without computing their distance. */
+const MIN_LATITUDE_DEGREE_M = 110_000;
+
 /** Returns the great-circle distance, rounded to a metre. */
 export function getDistanceM(a: Position, b: Position): number {
   return getDistance({ lat: a.lat, lon: a.lon }, { lat: b.lat, lon: b.lon });
@@ -17,6 +20,7 @@ export function findNearest<Candidate extends Position>(
   radiusM: number,
 ): { candidate: Candidate; distanceM: number } | null {
   const matches = candidates
+    .filter(({ lat }) => Math.abs(lat - position.lat) * MIN_LATITUDE_DEGREE_M <= radiusM)
     .map((candidate) => ({ candidate, distanceM: getDistanceM(position, candidate) }))
     .filter(({ distanceM }) => distanceM <= radiusM)
     .sort((a, b) => a.distanceM - b.distanceM);

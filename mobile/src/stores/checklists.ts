@@ -12,11 +12,12 @@ import {
 } from '@/domain/checklist';
 
 import { Collection } from './collection';
+import { memoizeSchema } from './memoize-schema';
 import { upsertRecord } from './upsert-record';
 
 export const checklistCollection = new Collection<Checklist[]>(
   'checklists',
-  { schema: z.array(checklistSchema).max(MAX_CHECKLIST_COUNT), migrations: [] },
+  { schema: z.array(memoizeSchema(checklistSchema)).max(MAX_CHECKLIST_COUNT), migrations: [] },
   [],
 );
 

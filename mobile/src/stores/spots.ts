@@ -6,10 +6,11 @@ import { useShallow } from 'zustand/shallow';
 import { MAX_SPOT_COUNT, sortSpots, spotSchema, type Spot, type SpotDetails } from '@/domain/spot';
 
 import { Collection } from './collection';
+import { memoizeSchema } from './memoize-schema';
 
 export const spotCollection = new Collection<Spot[]>(
   'spots',
-  { schema: z.array(spotSchema).max(MAX_SPOT_COUNT), migrations: [] },
+  { schema: z.array(memoizeSchema(spotSchema)).max(MAX_SPOT_COUNT), migrations: [] },
   [],
 );
 

@@ -7,15 +7,16 @@ import { Touchable } from '@/components/ui/touchable';
 import { ValueTile } from '@/components/ui/value-tile';
 import { SPACING } from '@/constants/theme';
 import type { SpotWindow } from '@/domain/planner';
+import type { Spot } from '@/domain/spot';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNextSession } from '@/hooks/use-next-session';
 
 import { openPlanner } from './open-planner';
 import { useWindowText } from './use-window-text';
 
-export function NextSessionCard() {
+export function NextSessionCard({ spots }: { spots: Spot[] }) {
   const { t } = useTranslation();
-  const session = useNextSession();
+  const session = useNextSession(spots);
   if (session.status === 'found') {
     return <FoundSession spotWindow={session.spotWindow} isPartial={session.isPartial} />;
   }

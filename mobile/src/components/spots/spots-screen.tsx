@@ -12,6 +12,7 @@ import { StaleDataBanner } from '@/components/ui/stale-data-banner';
 import { Wordmark } from '@/components/ui/wordmark';
 import { SPACING } from '@/constants/theme';
 import { isForecastOutdated } from '@/domain/outlook';
+import { useDeferredSpots } from '@/hooks/use-deferred-spots';
 import { useForecastSync } from '@/hooks/use-forecast-sync';
 import { HOUR_BOUNDARY_RESOLUTION_MS, useNow } from '@/hooks/use-now';
 import { useSetting } from '@/stores/settings';
@@ -23,10 +24,9 @@ export function SpotsScreen() {
   const { t } = useTranslation();
   const spots = useSpots();
   const now = useNow(HOUR_BOUNDARY_RESOLUTION_MS);
-  const { oldestFetchedAt, hasRefreshFailed, refreshAll } = useForecastSync(
-    spots,
-    useSetting('defaultModel'),
-  );
+  const model = useSetting('defaultModel');
+  const deferredSpots = useDeferredSpots(spots, model);
+  const { oldestFetchedAt, hasRefreshFailed, refreshAll } = useForecastSync(deferredSpots, model);
 
   const header = (
     <View style={styles.header}>
@@ -36,7 +36,7 @@ export function SpotsScreen() {
         hasRefreshFailed={hasRefreshFailed}
         onRetry={refreshAll}
       />
-      <NextSessionCard />
+      <NextSessionCard spots={deferredSpots} />
     </View>
   );
 
