@@ -5,12 +5,11 @@ import { MAX_EXPORT_BYTES } from '@/domain/personal-data';
 import { countUtf8Bytes } from '@/domain/text';
 import { useServices } from '@/services/services';
 import { encodeExportFile } from '@/stores/export-file';
-import { listSetAsideNames, readPersonalData } from '@/stores/personal-data';
+import { readPersonalData, readSetAsideEntries } from '@/stores/personal-data';
 import type { CollectionName } from '@/stores/storage-problems';
 
 export interface ExportWarnings {
   lockedNames: CollectionName[];
-  setAsideNames: CollectionName[];
   isTooLargeToImport: boolean;
 }
 
@@ -22,12 +21,12 @@ export function useDataExport() {
     async mutationFn(options: { acceptsWarnings: boolean }): Promise<ExportWarnings | null> {
       const now = new Date();
       const { data, lockedNames } = await readPersonalData();
-      const setAsideNames = await listSetAsideNames();
-      const json = encodeExportFile({ exportedAt: now.toISOString(), data });
+      const setAside = await readSetAsideEntries();
+      const json = encodeExportFile({ exportedAt: now.toISOString(), data, setAside });
       const isTooLargeToImport = countUtf8Bytes(json) > MAX_EXPORT_BYTES;
-      const hasWarnings = lockedNames.length + setAsideNames.length > 0 || isTooLargeToImport;
+      const hasWarnings = lockedNames.length > 0 || isTooLargeToImport;
       if (hasWarnings && !options.acceptsWarnings) {
-        return { lockedNames, setAsideNames, isTooLargeToImport };
+        return { lockedNames, isTooLargeToImport };
       }
       await files.shareJsonFile(`shorecall-${format(now, 'yyyy-MM-dd-HHmm')}.json`, json);
       return null;

@@ -36,6 +36,8 @@ const bodySchema = z.object({
 export interface ExportFile {
   exportedAt: string;
   data: PersonalData;
+  /** Unreadable stored text by key, for manual recovery. An import ignores it. */
+  setAside?: Record<string, string | null>;
 }
 
 export type ExportFileProblem =
@@ -51,7 +53,7 @@ export class ExportFileError extends Error {
 }
 
 /** Each collection keeps its storage envelope, so that its migrations also apply to old files. */
-export function encodeExportFile({ exportedAt, data }: ExportFile): string {
+export function encodeExportFile({ exportedAt, data, setAside }: ExportFile): string {
   const collections: Record<CollectionName, unknown> = {
     spots: createEnvelope(spotCollection.format, data.spots),
     activities: createEnvelope(activityCollection.format, data.activities),
@@ -62,7 +64,13 @@ export function encodeExportFile({ exportedAt, data }: ExportFile): string {
     settings: createEnvelope(settingsCollection.format, data.settings),
     reporter: createEnvelope(REPORTER_FORMAT, data.reporter),
   };
-  return JSON.stringify({ format: FORMAT_NAME, version: FORMAT_VERSION, exportedAt, collections });
+  return JSON.stringify({
+    format: FORMAT_NAME,
+    version: FORMAT_VERSION,
+    exportedAt,
+    collections,
+    setAside,
+  });
 }
 
 function parseJson(bytes: Uint8Array): unknown {

@@ -5,7 +5,6 @@ import { countUtf8Bytes } from '@/domain/text';
 import { activityCollection } from './activities';
 import { businessCollection } from './businesses';
 import { checklistCollection } from './checklists';
-import { COLLECTIONS } from './collections';
 import {
   DATA_KEY_PREFIX,
   LockedStoreError,
@@ -62,11 +61,13 @@ export async function readPersonalData(): Promise<StoredPersonalData> {
   return { data, lockedNames };
 }
 
-/** Returns the collections that have an unreadable copy in storage. */
-export async function listSetAsideNames(): Promise<CollectionName[]> {
-  const keys = await listKeys(getStorageHandle(), [UNREADABLE_KEY_PREFIX]);
-  return COLLECTIONS.map(({ name }) => name).filter((name) =>
-    keys.some((key) => key.startsWith(`${UNREADABLE_KEY_PREFIX}${name}:`)),
+/** Returns the text of each unreadable copy by key, except the reporter's: it has the device tag. */
+export async function readSetAsideEntries(): Promise<Record<string, string | null>> {
+  const storage = getStorageHandle();
+  const reporterPrefix = `${UNREADABLE_KEY_PREFIX}${reporterCollection.name}:`;
+  const keys = await listKeys(storage, [UNREADABLE_KEY_PREFIX]);
+  return Object.fromEntries(
+    await storage.multiGet(keys.filter((key) => !key.startsWith(reporterPrefix))),
   );
 }
 

@@ -6,23 +6,21 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { MAX_EXPORT_MEGABYTES } from '@/domain/personal-data';
 import { useDataExport } from '@/hooks/use-data-export';
-import type { CollectionName } from '@/stores/storage-problems';
 
 export function ExportCard() {
   const { t } = useTranslation();
   const { mutate: exportData, data: warnings, isPending, isError } = useDataExport();
 
-  function renderWarning(kind: 'locked' | 'setAside', names: CollectionName[] = []) {
-    if (names.length === 0) return null;
-    const collections = names.map((name) => t(`storage.collections.${name}`)).join(', ');
-    return <Banner isAnnounced message={t(`data.export.${kind}`, { collections })} />;
-  }
+  const collections = warnings?.lockedNames
+    .map((name) => t(`storage.collections.${name}`))
+    .join(', ');
 
   return (
     <Card title={t('data.export.title')}>
       <AppText color="textSecondary">{t('data.export.text')}</AppText>
-      {renderWarning('locked', warnings?.lockedNames)}
-      {renderWarning('setAside', warnings?.setAsideNames)}
+      {Boolean(collections) && (
+        <Banner isAnnounced message={t('data.export.locked', { collections })} />
+      )}
       {warnings?.isTooLargeToImport && (
         <Banner
           isAnnounced

@@ -9,8 +9,6 @@ export const data = {
     anyway: 'Export anyway',
     locked:
       'The file will be incomplete. Some data could not be opened: {{collections}}. Restart or update Shorecall, then export again.',
-    setAside:
-      'The file will leave out damaged data that is kept aside on this phone: {{collections}}. Everything you can see in the app is included.',
     tooLarge:
       'The file will be over {{megabytes}} MB, too large to import. Keep it as an archive, then delete some old sessions and export again.',
     failed: 'The export could not be created. Free some space on your phone and try again.',

@@ -12,8 +12,6 @@ export const data: typeof english = {
     anyway: 'Exporter quand même',
     locked:
       'Le fichier sera incomplet. Des données n’ont pas pu être ouvertes : {{collections}}. Redémarrez ou mettez à jour Shorecall, puis recommencez.',
-    setAside:
-      'Le fichier ne contiendra pas les données endommagées mises de côté sur ce téléphone : {{collections}}. Tout ce que vous voyez dans l’app y sera.',
     tooLarge:
       'Le fichier dépassera {{megabytes}} Mo, trop pour être importé. Gardez-le comme archive, puis supprimez d’anciennes sessions et recommencez.',
     failed: 'L’export n’a pas pu être créé. Libérez de l’espace sur votre téléphone et réessayez.',
