@@ -32,7 +32,8 @@ export function DirectionsCard() {
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+    // Where the two do not fit side by side, the title goes above the rose.
+    flexWrap: 'wrap-reverse',
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.md,

@@ -77,7 +77,7 @@ export function NumberField({ name }: { name: NumberFieldName }) {
   const { t } = useTranslation();
   return (
     <View style={styles.field}>
-      <View style={styles.row}>
+      <View style={[styles.row, styles.titledRow]}>
         <AppText variant="rowTitle" style={styles.title}>
           {t(`activities.form.fields.${name}`)}
         </AppText>
@@ -125,6 +125,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
+  // Keeps the stepper on the right when it wraps under the title.
+  titledRow: { justifyContent: 'flex-end' },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
   rows: { gap: SPACING.xs },
   columns: { flexDirection: 'row', marginHorizontal: -SPACING.sm },

@@ -6,7 +6,7 @@ import { Skeleton } from '@/components/ui/skeleton';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useReportFeed } from '@/stores/report-feed';
 
-const SKELETON_BLOCKS = [{ height: 156 }, { height: 156 }, { height: 156 }];
+const SKELETON_BLOCKS = Array.from({ length: 3 }, () => ({ height: 156, isCard: true }));
 
 /** Explains an empty Community list. */
 export function CommunityPlaceholder({ hasFavourites }: { hasFavourites: boolean }) {

@@ -81,9 +81,11 @@ function ReportRow({ report, distanceM }: SpotReport) {
           </AppText>
           <ReportOrigin report={report} distanceM={distanceM} />
         </View>
-        <View style={styles.line}>
-          <WindDirection dirDeg={report.dirDeg} />
-          <WindPair size="small" windKt={report.windKt} gustKt={report.gustKt} />
+        <View style={[styles.line, styles.values]}>
+          <View style={styles.line}>
+            <WindDirection dirDeg={report.dirDeg} />
+            <WindPair size="small" windKt={report.windKt} gustKt={report.gustKt} />
+          </View>
           <HideReportButton report={report} />
         </View>
       </View>
@@ -95,5 +97,7 @@ function ReportRow({ report, distanceM }: SpotReport) {
 const styles = StyleSheet.create({
   row: { gap: SPACING.xs, paddingVertical: SPACING.sm },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  summary: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  // On one line the summary takes the free width. Once wrapped, the values fill their own line.
+  summary: { flexGrow: 100, flexShrink: 1, flexBasis: 140 },
+  values: { flexGrow: 1, justifyContent: 'space-between' },
 });

@@ -7,8 +7,8 @@ import type { SpotForecastResult } from '@/hooks/use-spot-forecasts';
 const SKELETON_BLOCKS = [
   { height: 32, width: '50%' as const },
   { height: 88 },
-  { height: 220 },
-  { height: 160 },
+  { height: 220, isCard: true },
+  { height: 160, isCard: true },
 ];
 
 /** Stands in for the day strip and the cards while there is no forecast to show. */

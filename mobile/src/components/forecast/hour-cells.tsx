@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { WindArrow } from '@/components/ui/wind-arrow';
@@ -7,8 +7,7 @@ import { WindPair } from '@/components/ui/wind-pair';
 import { SPACING } from '@/constants/theme';
 import type { ForecastHour } from '@/domain/forecast';
 import { useFormatter } from '@/hooks/use-formatter';
-
-const NARROW_WIDTH = 370;
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 
 /** Returns the text of an hour's cells, and the `description` that screen readers get. */
 export function useHourText(hour: ForecastHour, timeZone: string | undefined) {
@@ -42,7 +41,7 @@ interface HourCellsProps {
 
 /** The measures of one hour, for a parent that has the `hourColumns.row` style. */
 export function HourCells({ hour, text }: HourCellsProps) {
-  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  const isNarrow = useIsNarrow();
   const { time, direction, swell, period, temperature, cloud, rain } = text;
   return (
     <>

@@ -3,13 +3,7 @@ import { View } from 'react-native';
 import { screenStyles } from '@/components/ui/screen';
 import { Skeleton } from '@/components/ui/skeleton';
 
-const BLOCKS = [
-  { height: 104 },
-  { height: 20, width: 120 },
-  { height: 80 },
-  { height: 80 },
-  { height: 80 },
-];
+const BLOCKS = [{ height: 104 }, { height: 20, width: 120 }, { height: 240, isCard: true }];
 
 /** Shown while the sessions are read from storage. */
 export function LogSkeleton() {

@@ -13,6 +13,7 @@ import { SPACING } from '@/constants/theme';
 import type { Session } from '@/domain/session';
 import { summarizeSession } from '@/domain/session-summary';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 
 import { useSessionText } from './use-session-text';
 
@@ -28,6 +29,7 @@ interface SessionRowProps {
 export function SessionRow({ session, isFirst, isLast, isSelected, onPress }: SessionRowProps) {
   const { t } = useTranslation();
   const { formatSpeed } = useFormatter();
+  const isNarrow = useIsNarrow();
   const text = useSessionText();
   const { windKt, gustKt, durationMs } = summarizeSession(session);
   const spotName = text.getSpotName(session);
@@ -41,6 +43,7 @@ export function SessionRow({ session, isFirst, isLast, isSelected, onPress }: Se
       ? t('log.noConditions')
       : t('wind.pair', { wind: formatSpeed(windKt), gust: formatSpeed(gustKt) }),
   ].join(', ');
+  const windPair = <WindPair size="small" windKt={windKt} gustKt={gustKt} />;
 
   return (
     <CardSegment {...{ isFirst, isLast, isSelected }} style={styles.segment}>
@@ -61,9 +64,12 @@ export function SessionRow({ session, isFirst, isLast, isSelected, onPress }: Se
           <AppText variant="caption" color="textSecondary">
             {timeText}
           </AppText>
-          <Stars rating={session.rating} />
+          <View style={styles.lastLine}>
+            <Stars rating={session.rating} />
+            {isNarrow && windPair}
+          </View>
         </View>
-        <WindPair size="small" windKt={windKt} gustKt={gustKt} />
+        {!isNarrow && windPair}
         {isSelected === undefined ? (
           <Icon name="chevron-forward" size={18} color="fieldBorder" />
         ) : (
@@ -81,5 +87,6 @@ export function SessionRow({ session, isFirst, isLast, isSelected, onPress }: Se
 const styles = StyleSheet.create({
   segment: { marginHorizontal: SPACING.lg, paddingHorizontal: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.md },
-  text: { flex: 1, alignItems: 'flex-start', gap: SPACING.xxs, marginLeft: SPACING.xs },
+  lastLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  text: { flex: 1, gap: SPACING.xxs, marginLeft: SPACING.xs },
 });

@@ -10,9 +10,9 @@ import { describeFeedError } from './describe-feed-error';
 
 const SKELETON_BLOCKS = [
   { height: 20, width: 80 },
-  { height: 132 },
-  { height: 132 },
-  { height: 132 },
+  { height: 132, isCard: true },
+  { height: 132, isCard: true },
+  { height: 132, isCard: true },
 ];
 const STATE_ICONS = {
   offline: 'cloud-offline',

@@ -30,7 +30,11 @@ export function WindowsHeader({ title, rows, hasWindows }: WindowsHeaderProps) {
         <Banner tone="info" message={t('planner.loadingSpots', { count: loadingCount })} />
       )}
       {!hasWindows &&
-        (loadingCount > 0 ? <Skeleton blocks={[{ height: 88 }]} /> : <NoWindowCard rows={rows} />)}
+        (loadingCount > 0 ? (
+          <Skeleton blocks={[{ height: 104, isCard: true }]} />
+        ) : (
+          <NoWindowCard rows={rows} />
+        ))}
     </View>
   );
 }

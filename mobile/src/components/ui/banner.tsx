@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 170,
+    flexBasis: 136,
   },
   message: { flex: 1, paddingVertical: 10 },
   action: { alignItems: 'flex-end', maxWidth: '100%' },

@@ -70,7 +70,13 @@ export function EditableTile({
   }
 
   return (
-    <Pressable accessible={false} tabIndex={-1} onPress={focusInput} style={styles.target}>
+    <Pressable
+      testID="input-target"
+      accessible={false}
+      tabIndex={-1}
+      onPress={focusInput}
+      style={styles.target}
+    >
       <View
         style={[
           tileStyles.tile,

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { SPACING } from '@/constants/theme';
@@ -9,6 +9,9 @@ import { Button } from './button';
 import { Icon, type IconName } from './icon';
 
 const PICTURE_SIZE = 168;
+/** In a shorter window the picture shrinks, to keep the action in view. */
+const SHORT_WINDOW_HEIGHT = 700;
+const SHORT_WINDOW_SCALE = 0.6;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -20,9 +23,17 @@ interface EmptyStateProps {
 /** Fills a screen that has nothing to list, or whose data failed to load. */
 export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
   const colors = useColors();
+  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   return (
     <ScrollView contentContainerStyle={styles.container}>
-      <View aria-hidden style={[styles.picture, { backgroundColor: colors.brandTint }]}>
+      <View
+        aria-hidden
+        style={[
+          styles.picture,
+          isShort && styles.smallPicture,
+          { backgroundColor: colors.brandTint },
+        ]}
+      >
         <Svg width={PICTURE_SIZE} height={PICTURE_SIZE} style={StyleSheet.absoluteFill}>
           <Path d="M0 108Q35 100 75 108T168 100V168H0Z" fill={colors.brand} opacity={0.25} />
           <Path d="M0 124Q45 108 95 121T168 122V168H0Z" fill={colors.brand} opacity={0.25} />
@@ -58,6 +69,11 @@ const styles = StyleSheet.create({
     marginBottom: SPACING.sm,
     borderRadius: PICTURE_SIZE / 2,
     overflow: 'hidden',
+  },
+  smallPicture: {
+    marginTop: PICTURE_SIZE * (SHORT_WINDOW_SCALE - 1),
+    transform: [{ scale: SHORT_WINDOW_SCALE }],
+    transformOrigin: 'bottom',
   },
   message: { maxWidth: 320 },
   action: { marginTop: SPACING.md },

@@ -31,11 +31,13 @@ export function Screen({ title, headerLeft, headerRight, children }: ScreenProps
           { paddingTop: insets.top, backgroundColor: colors.card, borderColor: colors.border },
         ]}
       >
-        <View style={styles.side}>{headerLeft}</View>
+        <View style={[styles.side, !headerLeft && styles.emptySide]}>{headerLeft}</View>
         <View style={styles.title}>
           {typeof title === 'string' ? <HeaderTitle title={title} /> : title}
         </View>
-        <View style={[styles.side, styles.rightSide]}>{headerRight}</View>
+        <View style={[styles.side, styles.rightSide, !headerRight && styles.emptySide]}>
+          {headerRight}
+        </View>
       </View>
       <StorageNotices />
       {children}
@@ -91,6 +93,8 @@ const styles = StyleSheet.create({
     minWidth: 2 * MIN_TARGET_SIZE,
     minHeight: 48,
   },
+  // A title is centred while it fits, and then extends into an empty side.
+  emptySide: { minWidth: SPACING.sm },
   rightSide: { justifyContent: 'flex-end' },
   title: { flexShrink: 1, justifyContent: 'center' },
   titleText: { flexShrink: 1, paddingHorizontal: SPACING.xs },

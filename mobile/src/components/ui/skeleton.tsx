@@ -11,14 +11,17 @@ import Animated, {
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 
+import { Card } from './card';
+
 interface SkeletonProps {
-  /** One grey block per entry, top to bottom, sized like the content that it stands for. */
-  blocks: { height: number; width?: DimensionValue }[];
+  /** One block per entry, top to bottom, sized like the content that it stands for. */
+  blocks: { height: number; width?: DimensionValue; isCard?: boolean }[];
 }
 
 export function Skeleton({ blocks }: SkeletonProps) {
   const { t } = useTranslation();
   const colors = useColors();
+  const blockStyle = [styles.block, { backgroundColor: colors.muted }];
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   useEffect(() => opacity.set(withRepeat(withTiming(0.5, { duration: 800 }), -1, true)), [opacity]);
@@ -30,9 +33,16 @@ export function Skeleton({ blocks }: SkeletonProps) {
       aria-label={t('loading')}
       style={[styles.container, pulseStyle]}
     >
-      {blocks.map((block, index) => (
-        <View key={index} style={[styles.block, block, { backgroundColor: colors.muted }]} />
-      ))}
+      {blocks.map(({ isCard, ...size }, index) =>
+        isCard ? (
+          <Card key={index} style={[styles.card, size]}>
+            <View style={[blockStyle, styles.cardTitle]} />
+            <View style={[blockStyle, styles.cardBody]} />
+          </Card>
+        ) : (
+          <View key={index} style={[blockStyle, size]} />
+        ),
+      )}
     </Animated.View>
   );
 }
@@ -40,4 +50,7 @@ export function Skeleton({ blocks }: SkeletonProps) {
 const styles = StyleSheet.create({
   container: { gap: SPACING.sm },
   block: { borderRadius: RADIUS.md },
+  card: { gap: SPACING.md, marginBottom: SPACING.xs },
+  cardTitle: { width: '45%', height: SPACING.lg },
+  cardBody: { flex: 1 },
 });
