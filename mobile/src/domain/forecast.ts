@@ -53,7 +53,7 @@ export interface SpotForecast {
   /** False when the spot is outside the requested model's area and every hour is from Mixed. */
   isModelCovered: boolean;
   seaStatus: SeaStatus;
-  /** When the weather data was downloaded, in epoch milliseconds. */
+  /** When the oldest of the weather and sea data was downloaded, in epoch milliseconds. */
   fetchedAt: number;
 }
 

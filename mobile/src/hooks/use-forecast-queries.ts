@@ -49,9 +49,10 @@ export function listQueries({ weather, fill, marine }: ForecastQueries): CachedQ
   return [weather, fill, marine].filter((query) => query !== undefined);
 }
 
-/** Returns when the oldest weather series in use was downloaded, or null without one. */
-export function getFetchedAt({ weather, fill }: ForecastQueries): number | null {
-  const times = [weather?.data, fill?.data].flatMap((entry) =>
+/** Returns when the oldest series in use was downloaded, or null without a weather series. */
+export function getFetchedAt({ weather, fill, marine }: ForecastQueries): number | null {
+  if (!weather?.data?.value && !fill?.data?.value) return null;
+  const times = [weather?.data, fill?.data, marine?.data].flatMap((entry) =>
     entry?.value ? entry.fetchedAt : [],
   );
   return getExtent(times).min;

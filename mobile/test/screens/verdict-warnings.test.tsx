@@ -50,3 +50,24 @@ test('Forecast labels the current conditions as now', async () => {
   await renderSpot('/forecast', createConstantForecastProvider());
   expect(screen.getByText('Now: W, onshore')).toBeOnTheScreen();
 });
+
+test('old swell dates a forecast whose wind is fresh', async () => {
+  const { services, unmount } = await renderSpot('/', createConstantForecastProvider());
+  await advanceTime(5000);
+  unmount();
+  const forecast = {
+    ...services.forecast,
+    fetchMarine: () => Promise.reject(new Error('Timeout')),
+  };
+  await renderApp({ services: { ...services, forecast }, now: TEST_NOW + 3.5 * DAY_MS });
+  await advanceTime(5000);
+  expect(screen.getByText(/^Couldn’t refresh\. Last updated .* 3 days ago\./)).toBeOnTheScreen();
+});
+
+test('Forecast gives the update time in the zone of the spot', async () => {
+  await renderSpot(
+    '/forecast',
+    createConstantForecastProvider({}, { timeZone: 'Pacific/Marquesas' }),
+  );
+  expect(screen.getByText('Updated 00:30')).toBeOnTheScreen();
+});

@@ -21,8 +21,9 @@ export function ActivityBar({ view, activities }: { view: ForecastView; activiti
   const colors = useColors();
   const { formatAge, formatTime } = useFormatter();
   const now = useNow();
-  const { fetchedAt } = view.forecast;
-  const time = now - fetchedAt < DAY_MS / 2 ? formatTime(fetchedAt) : formatAge(fetchedAt, now);
+  const { fetchedAt, timeZone } = view.forecast;
+  const time =
+    now - fetchedAt < DAY_MS / 2 ? formatTime(fetchedAt, timeZone) : formatAge(fetchedAt, now);
   return (
     <View style={styles.bar}>
       <PillStrip label={t('forecast.activity')} style={styles.pills}>

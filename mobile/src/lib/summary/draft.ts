@@ -33,6 +33,19 @@ function buildInstructions(languageName: string, maxLength: number): string {
   ].join('\n');
 }
 
+/** States where nothing is Go, because validation cannot detect a verdict that a model changed. */
+function listNoGoSentences({ spots, day }: DayFacts, { t, formatList }: SpeechFormatter): string[] {
+  const dayName = t(`summary.days.${day}`);
+  const noGoSpots = spots.filter(({ activities }) =>
+    activities.every(({ level }) => level !== 'go'),
+  );
+  if (noGoSpots.length === spots.length) return [t('summary.nothingGo', { day: dayName })];
+  const names = noGoSpots.filter(({ isFeatured }) => isFeatured).map(({ spot }) => spot.name);
+  return names.length > 0
+    ? [t('summary.nothingGoAt', { day: dayName, spots: formatList(names) })]
+    : [];
+}
+
 /** `fetchedAt` is the download time of the oldest forecast behind `facts`. */
 export function createSummaryDraft(
   facts: DayFacts,
@@ -43,18 +56,13 @@ export function createSummaryDraft(
   const conditions = describeConditions(facts, speechFormatter);
   const warnings = listSafetyWarnings(facts, speechFormatter).map(restoreNames);
   const closing = describeClosing(facts, fetchedAt, speechFormatter);
-  const hasGo = facts.spots.some(({ activities }) =>
-    activities.some(({ level }) => level === 'go'),
-  );
 
   function buildSummary(source: Summary['source'], text: string): Summary {
     const paragraphs = [
       ...listAgeWarnings(fetchedAt, speechFormatter),
       ...text.split('\n').map(restoreNames),
     ];
-    if (source === 'model' && !hasGo) {
-      paragraphs.push(t('summary.nothingGo', { day: t(`summary.days.${facts.day}`) }));
-    }
+    if (source === 'model') paragraphs.push(...listNoGoSentences(facts, speechFormatter));
     const opening = source === 'local' ? [t('summary.local')] : [];
     const spokenText = [...opening, ...paragraphs, ...warnings, closing].join('\n');
     return { source, facts, paragraphs, warnings, closing, spokenText };

@@ -48,6 +48,7 @@ export const summary = {
     dark: 'no daylight left',
   },
   nothingGo: 'Nothing is rated Go {{day}}.',
+  nothingGoAt: 'Nothing is rated Go {{day}} at {{spots}}.',
   stop: 'Safety stop at {{spot}} for {{activities}}: {{hazard}} between {{start}} and {{end}}.',
   gustHazard: 'gusts up to {{gust}}',
   otherStops: 'Safety stop for {{hazard}} at {{spots}}.',

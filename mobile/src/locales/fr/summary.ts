@@ -49,6 +49,7 @@ export const summary: typeof english = {
     dark: 'il ne fait plus jour',
   },
   nothingGo: 'Aucune activité n’est au vert {{day}}.',
+  nothingGoAt: 'Aucune activité n’est au vert {{day}} à {{spots}}.',
   stop: 'Alerte sécurité à {{spot}} en {{activities}} : {{hazard}} entre {{start}} et {{end}}.',
   gustHazard: 'rafales jusqu’à {{gust}}',
   otherStops: 'Alerte sécurité à {{spots}} : {{hazard}}.',
