@@ -114,5 +114,5 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.sm,
     paddingHorizontal: SPACING.sm,
   },
-  values: { flex: 1, gap: 6, paddingTop: SPACING.xs },
+  values: { flex: 1, gap: 6, paddingVertical: SPACING.xs, paddingRight: SPACING.sm },
 });

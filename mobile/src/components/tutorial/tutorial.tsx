@@ -20,6 +20,16 @@ const SWIPE_THRESHOLD = 10;
 /** The release velocity is projected this far ahead to choose the card. */
 const SNAP_MOMENTUM_S = 0.15;
 
+/**
+ * On a busy thread the first frame can predate the animation, so `progress` is negative. Unclamped,
+ * it moves the first card past the boundary, and the carousel cancels the animation.
+ */
+function easeOutClamped(progress: number): number {
+  'worklet';
+  return 1 - (1 - Math.max(0, progress)) ** 4;
+}
+const CARD_ANIMATION = { type: 'timing', duration: 500, easing: easeOutClamped } as const;
+
 interface TutorialProps {
   /** Replaces the page dots and Next on the last card, which is the disclaimer. */
   lastCardFooter: ReactNode;
@@ -68,6 +78,7 @@ export function Tutorial({ lastCardFooter }: TutorialProps) {
           // The default 'page' mode springs back from any drag that ends at rest.
           snapMode="nearest"
           snapMomentum={SNAP_MOMENTUM_S}
+          animation={CARD_ANIMATION}
           itemSize={width}
           style={{ width, height: cardHeight }}
           onConfigurePanGesture={(gesture) =>
