@@ -3,6 +3,7 @@ import { useDeferredValue } from 'react';
 import type { ForecastModel } from '@/domain/forecast';
 import type { Spot } from '@/domain/spot';
 
+import { getForecastKeyPrefix } from './forecast-resources';
 import { useDeferredStart } from './use-deferred-start';
 import { useSpotForecasts } from './use-spot-forecasts';
 
@@ -16,5 +17,11 @@ export function useDeferredSpots(spots: Spot[], model: ForecastModel): Spot[] {
   const [firstResult] = useSpotForecasts(spots.slice(0, 1), model);
   const isStarted = useDeferredStart(firstResult?.status !== 'loading');
   const deferredSpots = useDeferredValue(spots);
-  return isStarted ? deferredSpots : NO_SPOTS;
+  if (!isStarted) return NO_SPOTS;
+
+  // Observing a deleted or moved spot for one more render would download its cleared cache again.
+  const keyPrefixes = new Set(spots.map(getForecastKeyPrefix));
+  return deferredSpots.every((spot) => keyPrefixes.has(getForecastKeyPrefix(spot)))
+    ? deferredSpots
+    : spots;
 }

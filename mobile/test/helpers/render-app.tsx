@@ -53,7 +53,7 @@ export interface RenderAppOptions {
   now?: number;
 }
 
-export function createTestServices(overrides: Partial<Services> = {}): Services {
+function createTestServices(overrides: Partial<Services> = {}): Services {
   return {
     forecast: createConstantForecastProvider(),
     beacons: { fetchStations: async () => [] },
