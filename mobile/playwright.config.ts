@@ -4,7 +4,7 @@ import { defineConfig } from '@playwright/test';
 import which from 'which';
 
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
-const SUITE_NAMES = ['app', 'reports', 'captures'];
+const SUITE_NAMES = ['app', 'reports', 'captures', 'audit', 'screenshots'];
 
 function findChromium(): string {
   const executablePath =
@@ -62,7 +62,8 @@ export default defineConfig({
   webServer: process.env.E2E_BASE_URL ? [reportsServer] : [reportsServer, exportServer],
   use: {
     baseURL: process.env.E2E_BASE_URL ?? exportServer.url,
-    launchOptions: { executablePath: findChromium() },
+    // Without a GPU, Chromium's emulation of one costs more than software compositing.
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     timezoneId: 'Europe/Paris',

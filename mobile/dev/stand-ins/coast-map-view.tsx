@@ -88,7 +88,7 @@ export function CoastMapView({
           <Touchable
             key={id}
             label={label}
-            aria-selected={isSelected}
+            aria-expanded={isSelected}
             onPress={() => onSelectMarker?.(id)}
             style={[
               styles.marker,

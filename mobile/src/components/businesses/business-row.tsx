@@ -36,7 +36,8 @@ export function BusinessRow(props: BusinessRowProps) {
     <CardSegment {...{ isFirst, isLast, isSelected }} style={styles.row}>
       <Touchable
         label={[name, distanceText, note].filter(Boolean).join(', ')}
-        aria-selected={isSelected}
+        // A phone announces a selected button. ARIA has no such state, so not `aria-selected`.
+        accessibilityState={{ selected: isSelected }}
         onPress={() => onSelect(id)}
         style={styles.summary}
       >

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
-import { RADIUS, SPACING } from '@/constants/theme';
+import { MIN_TARGET_SIZE, RADIUS, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { DateTimeInputProps } from '@/services/date-time-input';
@@ -32,6 +32,11 @@ export function DateTimeControl(props: DateTimeControlProps) {
 }
 
 const styles = StyleSheet.create({
-  chip: { padding: SPACING.sm, borderRadius: RADIUS.md },
+  chip: {
+    justifyContent: 'center',
+    minHeight: MIN_TARGET_SIZE,
+    padding: SPACING.sm,
+    borderRadius: RADIUS.md,
+  },
   text: { fontVariant: ['tabular-nums'] },
 });

@@ -1,5 +1,6 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@/components/ui/icon';
@@ -28,7 +29,7 @@ export function MainTabs() {
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: { ...TEXT_VARIANTS.micro, fontWeight: 'normal', marginHorizontal: -5 },
+        tabBarLabelStyle: styles.label,
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, borderTopColor: colors.border },
       }}
     >
@@ -52,3 +53,14 @@ export function MainTabs() {
     </Tabs>
   );
 }
+
+const styles = StyleSheet.create({
+  // The label extends into the tab's 5 pt padding, so that "Community" fits at 320 pt.
+  label: {
+    ...TEXT_VARIANTS.micro,
+    fontWeight: 'normal',
+    letterSpacing: -0.2,
+    maxWidth: '120%',
+    marginHorizontal: -5,
+  },
+});

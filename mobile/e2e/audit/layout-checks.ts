@@ -1,0 +1,60 @@
+/** Each function runs in the page, and returns one description per violation. */
+
+/** Finds controls that lack a role, a label or a target of `minSize` on both axes. */
+export function findControlViolations(minSize: number): string[] {
+  const roleSelector =
+    'input, textarea, ' +
+    ['button', 'link', 'tab', 'radio', 'checkbox', 'switch', 'slider']
+      .map((role) => `[role=${role}]`)
+      .join();
+  const root = document.querySelector('[aria-modal]') ?? document.body;
+  const controls = [...root.querySelectorAll<HTMLElement>(`${roleSelector}, [tabindex="0"]`)]
+    .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden=true]'))
+    // The strip belongs to the dev entry.
+    .filter((element) => element.ariaLabel !== 'Open the dev panel');
+
+  return controls.flatMap((control) => {
+    const label = (control.ariaLabel ?? control.innerText).trim();
+    // A tap anywhere on an editable tile focuses its input.
+    const target = control.closest<HTMLElement>('[data-testid=input-target]') ?? control;
+    const { offsetWidth: width, offsetHeight: height } = target;
+    // The planner's 12 days share the width of one card.
+    const minWidth = control.closest('[data-testid=planner-row]') ? 0 : minSize;
+    return [
+      !control.matches(roleSelector) && 'no role',
+      !label && 'no label',
+      (width < minWidth || height < minSize) && `target is ${width} × ${height}`,
+    ].flatMap((problem) =>
+      problem ? `${problem}: ${label || control.outerHTML.slice(0, 120)}` : [],
+    );
+  });
+}
+
+/** Finds text that leaves the viewport or its own box, and tab labels that are truncated. */
+export function findOverflowViolations(): string[] {
+  const tolerance = 1;
+  function isInHorizontalScroller(element: Element | null): boolean {
+    if (!element) return false;
+    const { overflowX, overflowY } = getComputedStyle(element);
+    return (
+      (overflowX === 'auto' && overflowY === 'hidden') ||
+      isInHorizontalScroller(element.parentElement)
+    );
+  }
+
+  const texts = [
+    ...document.querySelectorAll<HTMLElement>('[dir=auto]:not(input, textarea)'),
+  ].filter((element) => element.checkVisibility() && !element.closest('[aria-hidden=true]'));
+  const violations = texts.flatMap((text) => {
+    const { left, right } = text.getBoundingClientRect();
+    const isOutsideViewport = left < -tolerance || right > innerWidth + tolerance;
+    const mayTruncate =
+      getComputedStyle(text).textOverflow === 'ellipsis' && !text.closest('[role=tab]');
+    return [
+      isOutsideViewport && !isInHorizontalScroller(text) && 'outside the viewport',
+      text.scrollWidth > text.clientWidth + tolerance && !mayTruncate && 'wider than its box',
+    ].flatMap((problem) => (problem ? `${problem}: ${text.innerText}` : []));
+  });
+  const { scrollWidth } = document.documentElement;
+  return scrollWidth > innerWidth ? [...violations, `page is ${scrollWidth} wide`] : violations;
+}

@@ -1,0 +1,6 @@
+import { MORE_SCENES } from './more-scenes';
+import { RECORD_SCENES } from './record-scenes';
+import { WEATHER_SCENES } from './weather-scenes';
+
+/** Every screen and sheet, in each of its states. The audit and the screenshots share it. */
+export const SCENES = [...WEATHER_SCENES, ...RECORD_SCENES, ...MORE_SCENES];

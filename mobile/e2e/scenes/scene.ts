@@ -1,0 +1,83 @@
+import { expect, type Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+
+import type { Language } from '@/domain/settings';
+import { i18n } from '@/lib/i18n';
+
+import { openApp, type OpenAppOptions } from '../support/app-state';
+import { buildSceneData } from './scene-data';
+
+/** A Tuesday, 12:04 in Paris, on which the fake weather suits the sample spots. */
+export const SCENE_NOW = Date.parse('2026-06-09T10:04:00Z');
+
+export interface SceneContext {
+  page: Page;
+  t: TFunction;
+}
+
+/** Brings the app from the previous state to this one, and waits for what identifies it. */
+export type Step = (context: SceneContext) => Promise<unknown>;
+
+/** One launch of the app. `options` override the sample data. */
+export interface Scene extends OpenAppOptions {
+  /** The states to visit, in order, by name. Names are unique in the catalogue. */
+  states: Record<string, Step>;
+}
+
+export interface Variant {
+  language: Language;
+  viewport: { width: number; height: number };
+  hasLongNames: boolean;
+}
+
+export const STANDARD_VARIANT: Variant = {
+  language: 'en',
+  viewport: { width: 390, height: 844 },
+  hasLongNames: false,
+};
+
+/** The hardest layout: the narrowest phone, the longer language and names at their limits. */
+export const COMPACT_VARIANT: Variant = {
+  language: 'fr',
+  viewport: { width: 320, height: 640 },
+  hasLongNames: true,
+};
+
+export function getSceneName(scene: Scene): string {
+  return Object.keys(scene.states).join(', ');
+}
+
+/** Waits until the page's text and the position of any sheet are the same in two samples. */
+export async function waitForStableLayout(page: Page): Promise<void> {
+  let previousSample: string | undefined;
+  await expect(async () => {
+    const expectedSample = previousSample;
+    previousSample = await page.evaluate(() => {
+      const headings = [...document.querySelectorAll('[role=heading]')];
+      const positions = headings.map((heading) => heading.getBoundingClientRect());
+      return JSON.stringify([document.body.textContent, positions]);
+    });
+    expect(previousSample).toBe(expectedSample);
+  }).toPass({ intervals: [100], timeout: 15_000 });
+}
+
+/** Opens `scene` and calls `inspectState` in each of its states. */
+export async function playScene(
+  page: Page,
+  { states, ...options }: Scene,
+  { language, viewport, hasLongNames }: Variant,
+  inspectState: (stateName: string) => Promise<void>,
+): Promise<void> {
+  await page.setViewportSize(viewport);
+  await openApp(page, {
+    ...(await buildSceneData(SCENE_NOW, hasLongNames)),
+    ...options,
+    settings: { language, ...options.settings },
+    devState: { hasSampleReports: true, ...options.devState },
+  });
+  for (const [stateName, runStep] of Object.entries(states)) {
+    await runStep({ page, t: i18n.getFixedT(language) });
+    await waitForStableLayout(page);
+    await inspectState(stateName);
+  }
+}

@@ -1,0 +1,169 @@
+import { buildSpot } from '../../test/helpers/builders';
+import type { Scene } from './scene';
+import {
+  chainSteps,
+  closeDialog,
+  fillField,
+  goOffline,
+  openDialog,
+  tapBack,
+  tapCancel,
+  tapControl,
+  tapTab,
+  tapTestId,
+  waitForContent,
+  waitForRole,
+  waitForSkeleton,
+  waitForTestId,
+  waitForText,
+} from './steps';
+
+const openPlanner = tapControl('planner.open');
+const waitForSpots = chainSteps(waitForTestId('spot-card'), waitForContent);
+const waitForForecast = chainSteps(waitForTestId('models-card'), waitForContent);
+const waitForPlanner = chainSteps(waitForTestId('planner-row'), waitForContent);
+
+export const WEATHER_SCENES: Scene[] = [
+  {
+    states: {
+      spots: waitForSpots,
+      planner: chainSteps(openPlanner, waitForPlanner),
+      community: chainSteps(tapTab('community'), waitForTestId('report-card')),
+      'community-hide-dialog': openDialog('community.hide.label'),
+      'community-offline': chainSteps(
+        closeDialog,
+        goOffline,
+        waitForText('forecast.freshness.offline'),
+      ),
+      'planner-offline': chainSteps(tapTab('spots'), waitForPlanner),
+      'spots-offline': chainSteps(tapBack, waitForSpots),
+    },
+  },
+  {
+    url: '/forecast',
+    states: {
+      forecast: waitForForecast,
+      'spot-picker-sheet': openDialog('forecast.switchSpot'),
+      'card-info-sheet': chainSteps(closeDialog, openDialog('actions.about')),
+      'verdict-sheet': chainSteps(closeDialog, tapTestId('hour-row', 1), waitForRole('dialog')),
+      'data-sources-sheet': chainSteps(closeDialog, openDialog('forecast.credits.title')),
+    },
+  },
+  {
+    url: '/forecast',
+    states: {
+      'forecast-offline': chainSteps(
+        waitForForecast,
+        goOffline,
+        waitForText('forecast.freshness.offline'),
+      ),
+    },
+  },
+  {
+    devState: { serviceModes: { weather: 'pending', marine: 'pending', reports: 'pending' } },
+    states: {
+      'spots-loading': waitForSkeleton,
+      'planner-loading': chainSteps(openPlanner, waitForText('planner.title'), waitForSkeleton),
+    },
+  },
+  {
+    url: '/forecast',
+    devState: { serviceModes: { weather: 'pending', marine: 'pending', reports: 'pending' } },
+    states: {
+      'forecast-loading': waitForSkeleton,
+      'community-loading': chainSteps(tapTab('community'), waitForSkeleton),
+    },
+  },
+  {
+    devState: { serviceModes: { weather: 'failing', reports: 'failing' } },
+    states: {
+      'spots-error': waitForText('forecast.failed.title'),
+      'planner-error': chainSteps(openPlanner, waitForText('forecast.failed.message')),
+      'forecast-error': chainSteps(tapTab('forecast'), waitForText('forecast.failed.message')),
+      'community-error': chainSteps(
+        tapTab('community'),
+        waitForText('community.unavailable.title'),
+      ),
+    },
+  },
+  {
+    devState: { isOffline: true },
+    states: {
+      'spots-offline-uncached': waitForText('forecast.offline.title'),
+      'forecast-offline-uncached': chainSteps(
+        tapTab('forecast'),
+        waitForText('forecast.offline.message'),
+      ),
+    },
+  },
+  {
+    spots: [buildSpot({ favourite: true, orientationDeg: null })],
+    devState: {
+      hasSampleReports: false,
+      constantWeather: { windKt: 34, gustKt: 48, hasThunder: true },
+      serviceModes: {
+        marine: 'failing',
+        land: 'failing',
+        stations: 'failing',
+        airfields: 'failing',
+      },
+    },
+    states: {
+      'spots-safety-stop': waitForText('spots.offshoreUnchecked'),
+      'planner-no-window': chainSteps(openPlanner, waitForText('planner.noWindow.title')),
+      'forecast-card-errors': chainSteps(tapTab('forecast'), waitForText('beacons.failure.all')),
+      'community-no-reports': chainSteps(
+        tapTab('community'),
+        waitForText('community.noReports.title'),
+      ),
+    },
+  },
+  {
+    spots: [],
+    sessions: [],
+    states: {
+      'spots-empty': waitForText('spots.empty.title'),
+      'forecast-empty': chainSteps(tapTab('forecast'), waitForText('forecast.empty.title')),
+      'community-empty': chainSteps(
+        tapTab('community'),
+        waitForText('community.noFavourites.title'),
+      ),
+      'log-empty': chainSteps(tapTab('log'), waitForText('log.empty.title')),
+    },
+  },
+  {
+    url: '/spot/new',
+    states: {
+      'spot-form': waitForText('spotForm.addTitle'),
+      'spot-form-errors': chainSteps(
+        fillField('position.latitude.label', '95'),
+        tapControl('spotForm.save'),
+        waitForText('position.latitude.outOfRange'),
+      ),
+      'discard-dialog': chainSteps(tapCancel, waitForText('discard.title')),
+    },
+  },
+  { url: '/spot/spot-0', states: { 'spot-edit': waitForText('spotForm.editTitle') } },
+  {
+    url: '/report',
+    devState: { serviceModes: { reports: 'failing' } },
+    states: {
+      'report-form': waitForText('reportForm.fromForecast'),
+      'report-form-errors': chainSteps(
+        tapControl('reportForm.send'),
+        waitForText('reportForm.errors.incomplete'),
+      ),
+      'report-form-failed': chainSteps(
+        tapControl('community.seaStates.chop', 'radio'),
+        tapControl('community.currentLevel', 'radio'),
+        tapControl('reportForm.send'),
+        waitForText('reportForm.failed'),
+      ),
+    },
+  },
+  {
+    url: '/report',
+    devState: { isLocationDenied: true },
+    states: { 'report-form-denied': waitForText('reportForm.denied') },
+  },
+];
