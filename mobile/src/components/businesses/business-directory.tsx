@@ -113,6 +113,7 @@ export function BusinessDirectory({ groups, category }: BusinessDirectoryProps) 
             />
           </>
         )}
+        windowSize={7}
         onScrollToIndexFailed={retryScroll}
         ListHeaderComponent={
           isOnline ? null : (
