@@ -2,10 +2,13 @@ import { readFileSync } from 'node:fs';
 
 import type { Page } from '@playwright/test';
 
-import sampleStorage from '../../test/fixtures/format-1/storage.json';
+import feedSourcesStorage from '../../test/fixtures/format-1/feed-sources-storage.json';
+import baseStorage from '../../test/fixtures/format-1/storage.json';
 import { openApp, restartApp, waitForCachedForecasts } from '../support/app-state';
 import { expect, test } from '../support/fixtures';
 import { expectSpotOrder, getButton } from '../support/screens';
+
+const sampleStorage = { ...baseStorage, ...feedSourcesStorage };
 
 function readStorage(page: Page, keyPattern: RegExp): Promise<Record<string, unknown>> {
   return page.evaluate(
