@@ -30,7 +30,7 @@ test('each captured feed gives its expected title, item count and first item', a
   expect(Object.keys(expectedFeeds)).not.toHaveLength(0);
 
   for (const [fileName, expected] of Object.entries(expectedFeeds)) {
-    const xml = await decodeBody(readCapture(fileName), 'application/xml');
+    const xml = decodeBody(readCapture(fileName), 'application/xml');
     const { title, items } = await parseFeed(xml, expected.feedUrl);
     const [firstItem] = newsItemSchema.array().parse(items);
 

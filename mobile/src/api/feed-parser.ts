@@ -1,8 +1,7 @@
 import {
-  getBOMEncoding,
   isomorphicDecode,
+  legacyHookDecode,
   normalizeEncoding,
-  TextDecoder,
 } from '@exodus/bytes/encoding-lite.js';
 
 import { ITEMS_PER_FEED_LIMIT, NEWS_LENGTH_LIMITS, type NewsItem } from '@/domain/news-item';
@@ -14,37 +13,18 @@ import { getChild, getChildren, parseDocument, type XmlElement } from './feed-xm
 const DECLARATION_BYTE_LIMIT = 1024;
 /** Parsing yields to the event loop after this long, so that touches are handled. */
 const TIME_SLICE_MS = 16;
-/** A phone decodes in JavaScript, so decoding yields to the event loop after this many bytes. */
-const DECODE_CHUNK_BYTES = 128 * 1024;
-
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
 
 /** The precedence is that of RFC 7303: byte order mark, `contentType`, XML declaration, UTF-8. */
-function findEncoding(bytes: Uint8Array, contentType: string | null): string {
+export function decodeBody(bytes: Uint8Array, contentType: string | null): string {
   const prolog = isomorphicDecode(bytes.subarray(0, DECLARATION_BYTE_LIMIT));
   const label =
     /charset=["']?([\w-]+)/i.exec(contentType ?? '')?.[1] ??
     // A declaration that is readable as ASCII is not in UTF-16, whatever it states.
     /<\?xml[^>]*encoding\s*=\s*["'](?!utf-16)([\w-]+)/i.exec(prolog)?.[1];
-  return getBOMEncoding(bytes) ?? normalizeEncoding(label ?? 'utf-8') ?? 'utf-8';
-}
-
-export async function decodeBody(bytes: Uint8Array, contentType: string | null): Promise<string> {
-  const encoding = findEncoding(bytes, contentType);
   try {
-    const decoder = new TextDecoder(encoding);
-    const chunks: string[] = [];
-    for (let offset = 0; offset < bytes.length; offset += DECODE_CHUNK_BYTES) {
-      if (offset > 0) await yieldToEventLoop();
-      const endOffset = offset + DECODE_CHUNK_BYTES;
-      const stream = endOffset < bytes.length;
-      chunks.push(decoder.decode(bytes.subarray(offset, endOffset), { stream }));
-    }
-    return chunks.join('');
+    return legacyHookDecode(bytes, normalizeEncoding(label ?? 'utf-8') ?? 'utf-8');
   } catch (error) {
-    throw new FeedError('notAFeed', `Unsupported charset ${encoding}: ${String(error)}`);
+    throw new FeedError('notAFeed', `Unsupported charset ${label}: ${String(error)}`);
   }
 }
 
@@ -72,7 +52,7 @@ async function readItems(elements: XmlElement[], context: FeedContext): Promise<
   let sliceStartTime = performance.now();
   for (const element of elements) {
     if (performance.now() - sliceStartTime > TIME_SLICE_MS) {
-      await yieldToEventLoop();
+      await new Promise((resolve) => setTimeout(resolve, 0));
       sliceStartTime = performance.now();
     }
     const item = readItem(element, context);

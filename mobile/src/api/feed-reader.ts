@@ -10,7 +10,7 @@ import { REQUEST_TIMEOUT_MS } from './http';
 export function createFeedReader(timeoutMs = REQUEST_TIMEOUT_MS): FeedReader {
   async function downloadText(address: string, signal?: AbortSignal) {
     const { url, bytes, contentType } = await downloadUrl(address, timeoutMs, signal);
-    return { url, text: await decodeBody(bytes, contentType) };
+    return { url, text: decodeBody(bytes, contentType) };
   }
 
   async function downloadFeed(address: string, signal?: AbortSignal) {
