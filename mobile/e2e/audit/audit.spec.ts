@@ -1,5 +1,4 @@
-import { AxeBuilder } from '@axe-core/playwright';
-import type { Page } from '@playwright/test';
+import { source as axeSource } from 'axe-core';
 
 import { MIN_TARGET_SIZE } from '@/constants/theme';
 
@@ -7,22 +6,11 @@ import { SCENES } from '../scenes/catalogue';
 import { COMPACT_VARIANT, getSceneName, playScene, SCENE_NOW } from '../scenes/scene';
 import { waitForRole } from '../scenes/steps';
 import { expect, test } from '../support/fixtures';
-import { findControlViolations, findOverflowViolations } from './layout-checks';
+import { findAxeViolations, findControlViolations, findOverflowViolations } from './page-checks';
 
 test.use({ now: SCENE_NOW, reducedMotion: 'reduce' });
 
-async function findAxeViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page })
-    // The app has no frames, so axe needs no second page to merge their results.
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    // Keyboard scrolling of a browser's <div>. A phone's scroll views need no focusable child.
-    .disableRules('scrollable-region-focusable')
-    .analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));
-}
+test.beforeEach(({ page }) => page.addInitScript(axeSource));
 
 for (const scene of SCENES) {
   test(`accessible and within 320 pt: ${getSceneName(scene)}`, ({ page }) =>
@@ -30,7 +18,7 @@ for (const scene of SCENES) {
       const violations = [
         ...(await page.evaluate(findControlViolations, MIN_TARGET_SIZE)),
         ...(await page.evaluate(findOverflowViolations)),
-        ...(await findAxeViolations(page)),
+        ...(await page.evaluate(findAxeViolations)),
       ];
       expect.soft(violations, stateName).toEqual([]);
     }));

@@ -1,4 +1,24 @@
 /** Each function runs in the page, and returns one description per violation. */
+import type axeCore from 'axe-core';
+
+/** The test injects it into the page. */
+declare const axe: typeof axeCore;
+
+/** Finds the serious and critical violations of axe's rules. */
+export async function findAxeViolations(): Promise<string[]> {
+  const { violations } = await axe.run({
+    resultTypes: ['violations'],
+    rules: {
+      // Concerns a browser's keyboard. A phone's scroll view needs no focusable child.
+      'scrollable-region-focusable': { enabled: false },
+      // Slow, and its impact is only moderate.
+      region: { enabled: false },
+    },
+  });
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));
+}
 
 /** Finds controls that lack a role, a label or a target of `minSize` on both axes. */
 export function findControlViolations(minSize: number): string[] {
