@@ -4,7 +4,16 @@ import { defineConfig } from '@playwright/test';
 import which from 'which';
 
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
-const SUITE_NAMES = ['app', 'reports', 'captures', 'audit', 'screenshots'];
+const SUITE_NAMES = ['app', 'reports', 'captures'];
+const SCENE_SUITE_NAMES = ['audit', 'screenshots'];
+/** Without a GPU, Chromium's emulation of one costs more than software compositing. */
+const CHROMIUM_ARGUMENTS = ['--disable-gpu'];
+/**
+ * The address bar's popups cost over 1 s of CPU time per test. The argument replaces Playwright's
+ * list of disabled features, of which the scenes need only PaintHolding, which drops early input.
+ */
+const SCENE_CHROMIUM_ARGUMENT =
+  '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,PaintHolding';
 
 function findChromium(): string {
   const executablePath =
@@ -50,8 +59,19 @@ const reportsServer = {
   gracefulShutdown: { signal: 'SIGTERM' as const, timeout: 10_000 },
 };
 
+const launchOptions = { executablePath: findChromium(), args: CHROMIUM_ARGUMENTS };
+const sceneLaunchOptions = {
+  ...launchOptions,
+  args: [...CHROMIUM_ARGUMENTS, SCENE_CHROMIUM_ARGUMENT],
+};
+
+function createProject(name: string) {
+  const use = SCENE_SUITE_NAMES.includes(name) ? { launchOptions: sceneLaunchOptions } : {};
+  return { name, testDir: path.join(__dirname, 'e2e', name), use };
+}
+
 export default defineConfig({
-  projects: SUITE_NAMES.map((name) => ({ name, testDir: path.join(__dirname, 'e2e', name) })),
+  projects: [...SUITE_NAMES, ...SCENE_SUITE_NAMES].map(createProject),
   outputDir: path.join(outputDirectory, 'artifacts'),
   fullyParallel: true,
   workers: 2,
@@ -62,8 +82,7 @@ export default defineConfig({
   webServer: process.env.E2E_BASE_URL ? [reportsServer] : [reportsServer, exportServer],
   use: {
     baseURL: process.env.E2E_BASE_URL ?? exportServer.url,
-    // Without a GPU, Chromium's emulation of one costs more than software compositing.
-    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
+    launchOptions,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     timezoneId: 'Europe/Paris',

@@ -47,12 +47,16 @@ export function getSceneName(scene: Scene): string {
   return Object.keys(scene.states).join(', ');
 }
 
-/** Waits until the page's text and the position of any sheet are the same in two samples. */
+/** Waits until CSS animations end, and the text and heading positions match in two samples. */
 export async function waitForStableLayout(page: Page): Promise<void> {
   let previousSample: string | undefined;
   await expect(async () => {
     const expectedSample = previousSample;
-    previousSample = await page.evaluate(() => {
+    previousSample = await page.evaluate(async () => {
+      const finiteAnimations = document
+        .getAnimations()
+        .filter(({ effect }) => effect?.getTiming().iterations !== Infinity);
+      await Promise.allSettled(finiteAnimations.map(({ finished }) => finished));
       const headings = [...document.querySelectorAll('[role=heading]')];
       const positions = headings.map((heading) => heading.getBoundingClientRect());
       return JSON.stringify([document.body.textContent, positions]);

@@ -73,7 +73,6 @@ export const closeDialog: Step = async ({ page }) => {
 };
 
 export const tapBack = tapControl('actions.back');
-export const tapCancel = tapControl('actions.cancel');
 
 /** Switches the network off in the dev panel, so that the app keeps what it has loaded. */
 export const goOffline: Step = async ({ page }) => {

@@ -85,12 +85,11 @@ function ConditionLines({ spot, hour }: { spot: Spot; hour: ForecastHour }) {
     return t('forecast.current.swellFrom', { swell, direction: formatDirection(hour.swellDirDeg) });
   }
 
-  const details = [
-    describeSea(),
-    t('forecast.current.air', { temperature: formatTemperature(hour.tempC) }),
-  ];
+  const temperatures = [t('forecast.current.air', { temperature: formatTemperature(hour.tempC) })];
   if (hour.waterTempC !== null) {
-    details.push(t('forecast.current.water', { temperature: formatTemperature(hour.waterTempC) }));
+    temperatures.push(
+      t('forecast.current.water', { temperature: formatTemperature(hour.waterTempC) }),
+    );
   }
 
   return (
@@ -99,7 +98,10 @@ function ConditionLines({ spot, hour }: { spot: Spot; hour: ForecastHour }) {
         {t('forecast.current.wind', { wind: windParts.filter(Boolean).join(', ') })}
       </AppText>
       <AppText variant="caption" color="textSecondary">
-        {details.join(' · ')}
+        {describeSea()}
+      </AppText>
+      <AppText variant="caption" color="textSecondary">
+        {temperatures.join(' · ')}
       </AppText>
     </View>
   );
