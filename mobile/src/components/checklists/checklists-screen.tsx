@@ -7,7 +7,7 @@ import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '@/components/ui/float
 import { Icon } from '@/components/ui/icon';
 import { ListCard, ListRow } from '@/components/ui/list';
 import { BackButton, Screen, ScreenScroll } from '@/components/ui/screen';
-import { countDoneItems } from '@/domain/checklist';
+import { countDoneItems, type Checklist } from '@/domain/checklist';
 import { useChecklists } from '@/stores/checklists';
 
 export function ChecklistsScreen() {
@@ -24,23 +24,27 @@ export function ChecklistsScreen() {
       ) : (
         <ScreenScroll contentContainerStyle={styles.content}>
           <ListCard>
-            {checklists.map(({ id, name, items }) => (
-              <ListRow
-                key={id}
-                icon={<Icon name="checkbox-outline" color="brand" />}
-                title={name}
-                subtitle={t('checklists.progress', {
-                  done: countDoneItems(items),
-                  total: items.length,
-                })}
-                onPress={() => router.push({ pathname: '/more/checklists/[id]', params: { id } })}
-              />
+            {checklists.map((checklist) => (
+              <ChecklistRow key={checklist.id} checklist={checklist} />
             ))}
           </ListCard>
         </ScreenScroll>
       )}
       <FloatingButton label={t('checklists.add')} onPress={() => router.push('/checklist/new')} />
     </Screen>
+  );
+}
+
+/** This screen stays mounted below an open checklist, so a tick must redraw only one row. */
+function ChecklistRow({ checklist: { id, name, items } }: { checklist: Checklist }) {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      icon={<Icon name="checkbox-outline" color="brand" />}
+      title={name}
+      subtitle={t('checklists.progress', { done: countDoneItems(items), total: items.length })}
+      onPress={() => router.push({ pathname: '/more/checklists/[id]', params: { id } })}
+    />
   );
 }
 
