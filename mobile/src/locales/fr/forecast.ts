@@ -38,7 +38,7 @@ export const forecast: typeof english = {
   now: 'Maint.',
   today: 'Auj.',
   current: {
-    wind: 'En ce moment : {{wind}}',
+    wind: 'Actuel : {{wind}}',
     swell: 'Houle {{height}}, {{period}}',
     swellFrom: '{{swell}}, secteur\u00A0{{direction}}',
     noSwell: 'Houle –',
