@@ -31,7 +31,9 @@ function createPhoneProject(platform) {
 
 module.exports = {
   // The first screen test of a file transpiles the whole app.
-  testTimeout: 60_000,
+  testTimeout: 180_000,
+  // The default leaves one core unused, which doubles the run time on two cores.
+  maxWorkers: '100%',
   projects: [
     {
       ...sharedConfig,
