@@ -3,11 +3,11 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { fetch } from 'expo/fetch';
 
-import { createBeaconProvider } from '@/api/beacon-provider';
-import { createFeedReader } from '@/api/feed-reader';
-import { createForecastProvider } from '@/api/forecast-provider';
-import { createReportsApi } from '@/api/reports-api';
-import { createChatCompletionsModel } from '@/api/summary-model';
+import { createBeaconProvider } from '@/api/beacons/beacon-provider';
+import { createFeedReader } from '@/api/feeds/feed-reader';
+import { createForecastProvider } from '@/api/forecast/forecast-provider';
+import { createReportsApi } from '@/api/reports/reports-api';
+import { createChatCompletionsModel } from '@/api/summary/summary-model';
 import { AppRoot } from '@/app-root';
 import { deviceServices } from '@/device/device-services';
 import type { Services } from '@/services/services';

@@ -1,9 +1,9 @@
 import { Platform } from 'react-native';
 
-import { createBeaconProvider } from '@/api/beacon-provider';
-import { createFeedReader } from '@/api/feed-reader';
-import { createForecastProvider } from '@/api/forecast-provider';
-import { createReportsApi } from '@/api/reports-api';
+import { createBeaconProvider } from '@/api/beacons/beacon-provider';
+import { createFeedReader } from '@/api/feeds/feed-reader';
+import { createForecastProvider } from '@/api/forecast/forecast-provider';
+import { createReportsApi } from '@/api/reports/reports-api';
 import type { Services } from '@/services/services';
 
 import { createFakeBeaconProvider } from '../test/fakes/fake-beacon-provider';

@@ -1,5 +1,5 @@
 import { getSector } from '@/domain/compass';
-import { toSpotKey, type ReportDraft, type SeaState } from '@/domain/report';
+import { toSpotKey, type ReportDraft, type SeaState } from '@/domain/reports/report';
 import type { Position } from '@/domain/spot';
 import { MINUTE_MS } from '@/domain/time';
 

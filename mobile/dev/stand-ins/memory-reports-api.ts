@@ -8,7 +8,7 @@ import {
   REPORT_MAX_AGE_MS,
   type Report,
   type ReportDraft,
-} from '@/domain/report';
+} from '@/domain/reports/report';
 import { countCodePoints } from '@/domain/text';
 import type { ReportArea, ReportListener, ReportsApi } from '@/services/reports-api';
 import { ServiceError } from '@/services/service-error';

@@ -1,4 +1,4 @@
-import { parseTypedAddress } from '@/api/feed-address';
+import { parseTypedAddress } from '@/api/feeds/feed-address';
 import { HOUR_MS } from '@/domain/time';
 import { FeedError, type Feed, type FeedReader } from '@/services/feed-reader';
 

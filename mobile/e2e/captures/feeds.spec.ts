@@ -3,8 +3,8 @@ import path from 'node:path';
 
 import { expect, test } from '@playwright/test';
 
-import { decodeBody, parseFeed } from '@/api/feed-parser';
-import { newsItemSchema } from '@/domain/news-item';
+import { decodeBody, parseFeed } from '@/api/feeds/feed-parser';
+import { newsItemSchema } from '@/domain/news/news-item';
 
 interface ExpectedFeed {
   feedUrl: string;

@@ -1,4 +1,4 @@
-import { FORECAST_DAY_COUNT } from '@/domain/forecast';
+import { FORECAST_DAY_COUNT } from '@/domain/forecast/forecast';
 
 import { expect, test } from '../support/fixtures';
 import { fetchServedHours, readCapturedColumns } from '../support/replay-server';

@@ -3,8 +3,8 @@ import { expect, type Page } from '@playwright/test';
 import { differenceInCalendarDays, format } from 'date-fns';
 
 import { createStartingActivity, type Sport } from '@/domain/activity';
-import type { ForecastHour } from '@/domain/forecast';
-import { computeVerdict } from '@/domain/verdict';
+import type { ForecastHour } from '@/domain/forecast/forecast';
+import { computeVerdict } from '@/domain/verdict/verdict';
 
 import { openApp } from '../support/app-state';
 import { fetchServedHours, getReplayServerUrl } from '../support/replay-server';

@@ -3,7 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import type { Activity } from '@/domain/activity';
 import type { Business } from '@/domain/business';
 import type { Checklist } from '@/domain/checklist';
-import type { Session } from '@/domain/session';
+import type { Session } from '@/domain/sessions/session';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 import type { Spot } from '@/domain/spot';
 import { encodeSession } from '@/stores/session-format';

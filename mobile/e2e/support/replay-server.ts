@@ -2,7 +2,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import type { ForecastHour } from '@/domain/forecast';
+import type { ForecastHour } from '@/domain/forecast/forecast';
 import type { Position } from '@/domain/spot';
 
 import { buildHour } from '../../test/helpers/builders';

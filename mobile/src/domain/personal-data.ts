@@ -1,9 +1,9 @@
 import type { Activity } from './activity';
 import type { Business } from './business';
 import type { Checklist } from './checklist';
-import type { FeedSource } from './feed-source';
-import type { Reporter } from './reporter';
-import type { Session } from './session';
+import type { FeedSource } from './news/feed-source';
+import type { Reporter } from './reports/reporter';
+import type { Session } from './sessions/session';
 import type { Settings } from './settings';
 import type { Spot } from './spot';
 

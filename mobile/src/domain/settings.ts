@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { FORECAST_MODELS } from './forecast';
+import { FORECAST_MODELS } from './forecast/forecast';
 import { SPEED_UNITS } from './units';
 
 const LANGUAGES = ['en', 'fr'] as const;

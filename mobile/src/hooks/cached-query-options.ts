@@ -2,7 +2,11 @@ import { onlineManager, queryOptions, type QueryState } from '@tanstack/react-qu
 
 import { MINUTE_MS } from '@/domain/time';
 import { ServiceError } from '@/services/service-error';
-import type { CacheEntry, CacheEntryDefinition, PersistentCache } from '@/stores/persistent-cache';
+import type {
+  CacheEntry,
+  CacheEntryDefinition,
+  PersistentCache,
+} from '@/stores/storage/persistent-cache';
 
 const MIN_REFETCH_DELAY_MS = 1000;
 const INITIAL_RETRY_DELAY_MS = 15_000;

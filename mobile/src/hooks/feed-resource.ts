@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import type { FeedSource } from '@/domain/feed-source';
-import { newsItemSchema, type NewsItem } from '@/domain/news-item';
+import type { FeedSource } from '@/domain/news/feed-source';
+import { newsItemSchema, type NewsItem } from '@/domain/news/news-item';
 import { MINUTE_MS } from '@/domain/time';
 import type { FeedReader } from '@/services/feed-reader';
-import { NEWS_KEY_PREFIX } from '@/stores/persistent-cache';
+import { NEWS_KEY_PREFIX } from '@/stores/storage/persistent-cache';
 
 import type { CachedResource } from './cached-query-options';
 

@@ -1,4 +1,4 @@
-import type { ForecastModel } from '@/domain/forecast';
+import type { ForecastModel } from '@/domain/forecast/forecast';
 import {
   landSeriesSchema,
   marineSeriesSchema,
@@ -6,7 +6,7 @@ import {
   type LandSeries,
   type MarineSeries,
   type WeatherSeries,
-} from '@/domain/forecast-series';
+} from '@/domain/forecast/forecast-series';
 import type { Position } from '@/domain/spot';
 import { HOUR_MS } from '@/domain/time';
 import type { ForecastProvider } from '@/services/forecast-provider';

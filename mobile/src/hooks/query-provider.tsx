@@ -9,7 +9,7 @@ import { AppState } from 'react-native';
 
 import type { KeyValueStorage } from '@/services/key-value-storage';
 import { useServices } from '@/services/services';
-import { createPersistentCache, type PersistentCache } from '@/stores/persistent-cache';
+import { createPersistentCache, type PersistentCache } from '@/stores/storage/persistent-cache';
 
 const PersistentCacheContext = createContext<PersistentCache | null>(null);
 

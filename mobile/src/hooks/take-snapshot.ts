@@ -1,14 +1,18 @@
 import { onlineManager } from '@tanstack/react-query';
 
-import { buildSpotForecast, type SeaInput } from '@/domain/build-spot-forecast';
-import type { ForecastHour, ForecastModel } from '@/domain/forecast';
-import type { WeatherSeries } from '@/domain/forecast-series';
-import type { Session } from '@/domain/session';
-import { getSessionRange, isTooOldToFetch, selectCoveredHours } from '@/domain/session-snapshot';
+import { buildSpotForecast, type SeaInput } from '@/domain/forecast/build-spot-forecast';
+import type { ForecastHour, ForecastModel } from '@/domain/forecast/forecast';
+import type { WeatherSeries } from '@/domain/forecast/forecast-series';
+import type { Session } from '@/domain/sessions/session';
+import {
+  getSessionRange,
+  isTooOldToFetch,
+  selectCoveredHours,
+} from '@/domain/sessions/session-snapshot';
 import { HOUR_MS } from '@/domain/time';
 import type { ForecastProvider } from '@/services/forecast-provider';
 import { ServiceError } from '@/services/service-error';
-import type { PersistentCache } from '@/stores/persistent-cache';
+import type { PersistentCache } from '@/stores/storage/persistent-cache';
 
 import { createMarineResource, createWeatherResource } from './forecast-resources';
 

@@ -1,6 +1,6 @@
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 
-import type { CacheEntry } from '@/stores/persistent-cache';
+import type { CacheEntry } from '@/stores/storage/persistent-cache';
 
 import { createCachedQueryOptions, type CachedResource } from './cached-query-options';
 import { usePersistentCache } from './query-provider';

@@ -8,7 +8,7 @@ import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 
 import { useServices } from '@/services/services';
-import { openStorage } from '@/stores/storage-handle';
+import { openStorage } from '@/stores/storage/storage-handle';
 
 /** Loads the fonts and the rider's data. Returns true once the first screen can be drawn. */
 export function useStartup(): boolean {

@@ -1,6 +1,6 @@
 import { TZDate } from '@date-fns/tz';
 
-import { FORECAST_DAY_COUNT } from '@/domain/forecast';
+import { FORECAST_DAY_COUNT } from '@/domain/forecast/forecast';
 
 /**
  * Returns the dates of the forecast days in `timeZone` (the phone's by default), each as noon in

@@ -1,11 +1,11 @@
 import { SECTORS_DEG } from '@/domain/compass';
-import type { SunTimes } from '@/domain/forecast';
+import type { SunTimes } from '@/domain/forecast/forecast';
 import {
   getGustLimitKt,
   OFFSHORE_STOP_ABOVE_KT,
   type CheckName,
   type MeasureCheck,
-} from '@/domain/verdict';
+} from '@/domain/verdict/verdict';
 
 import { MISSING_VALUE } from './formatter';
 import { getMeasure, type VerdictContext } from './verdict-reasons';

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { Activity } from '@/domain/activity';
-import type { ForecastHour } from '@/domain/forecast';
+import type { ForecastHour } from '@/domain/forecast/forecast';
 import {
   getGustLimitKt,
   MEASURE_CHECKS,
@@ -10,7 +10,7 @@ import {
   type CheckStatus,
   type MeasureCheck,
   type Verdict,
-} from '@/domain/verdict';
+} from '@/domain/verdict/verdict';
 
 import type { Formatter } from './formatter';
 

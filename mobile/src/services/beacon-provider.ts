@@ -1,5 +1,5 @@
-import type { Beacon } from '@/domain/beacon';
-import type { BeaconTile } from '@/domain/beacon-tile';
+import type { Beacon } from '@/domain/forecast/beacon';
+import type { BeaconTile } from '@/domain/forecast/beacon-tile';
 
 /** A source that is not configured has no function. Requests reject with a ServiceError. */
 export interface BeaconProvider {

@@ -1,4 +1,4 @@
-import type { NewsItem } from '@/domain/news-item';
+import type { NewsItem } from '@/domain/news/news-item';
 
 export interface Feed {
   title: string | null;

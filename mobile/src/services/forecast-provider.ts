@@ -1,5 +1,5 @@
-import type { ForecastModel } from '@/domain/forecast';
-import type { LandSeries, MarineSeries, WeatherSeries } from '@/domain/forecast-series';
+import type { ForecastModel } from '@/domain/forecast/forecast';
+import type { LandSeries, MarineSeries, WeatherSeries } from '@/domain/forecast/forecast-series';
 import type { Position } from '@/domain/spot';
 import type { TimeRange } from '@/domain/time';
 

@@ -1,4 +1,4 @@
-import type { Report, ReportDraft } from '@/domain/report';
+import type { Report, ReportDraft } from '@/domain/reports/report';
 
 export interface ReportArea {
   /** 1 to 100 keys. */

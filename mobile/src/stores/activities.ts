@@ -12,7 +12,7 @@ import {
 } from '@/domain/activity';
 import type { Spot } from '@/domain/spot';
 
-import { Collection } from './collection';
+import { Collection } from './storage/collection';
 import { spotCollection } from './spots';
 import { upsertRecord } from './upsert-record';
 

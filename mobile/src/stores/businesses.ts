@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { businessSchema, MAX_BUSINESS_COUNT, type Business } from '@/domain/business';
 
-import { Collection } from './collection';
+import { Collection } from './storage/collection';
 import { upsertRecord } from './upsert-record';
 
 export const businessCollection = new Collection<Business[]>(

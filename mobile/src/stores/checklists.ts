@@ -11,7 +11,7 @@ import {
   type ChecklistItem,
 } from '@/domain/checklist';
 
-import { Collection } from './collection';
+import { Collection } from './storage/collection';
 import { memoizeSchema } from './memoize-schema';
 import { upsertRecord } from './upsert-record';
 

@@ -5,7 +5,7 @@ import {
   RECORD_COLLECTION_NAMES,
   type PersonalData,
 } from '@/domain/personal-data';
-import { reporterSchema } from '@/domain/reporter';
+import { reporterSchema } from '@/domain/reports/reporter';
 
 import { activityCollection } from './activities';
 import { businessCollection } from './businesses';
@@ -15,8 +15,13 @@ import { reporterCollection } from './reporter';
 import { packSession, unpackSession } from './session-format';
 import { settingsCollection } from './settings';
 import { spotCollection } from './spots';
-import type { CollectionName } from './storage-problems';
-import { createEnvelope, NewerFormatError, readEnvelope, type StoredFormat } from './stored-format';
+import type { CollectionName } from './storage/storage-problems';
+import {
+  createEnvelope,
+  NewerFormatError,
+  readEnvelope,
+  type StoredFormat,
+} from './storage/stored-format';
 
 const FORMAT_NAME = 'shorecall-export';
 const FORMAT_VERSION = 1;

@@ -1,9 +1,13 @@
 import { z } from 'zod';
 import { useStore } from 'zustand';
 
-import { feedSourceSchema, MAX_FEED_SOURCE_COUNT, type FeedSource } from '@/domain/feed-source';
+import {
+  feedSourceSchema,
+  MAX_FEED_SOURCE_COUNT,
+  type FeedSource,
+} from '@/domain/news/feed-source';
 
-import { Collection } from './collection';
+import { Collection } from './storage/collection';
 import { upsertRecord } from './upsert-record';
 
 export const feedSourceCollection = new Collection<FeedSource[]>(

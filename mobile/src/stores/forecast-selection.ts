@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import type { ForecastModel } from '@/domain/forecast';
+import type { ForecastModel } from '@/domain/forecast/forecast';
 
 /** What the Forecast tab shows of its spot. Null selects the default. It is not stored. */
 export interface ForecastSelection {

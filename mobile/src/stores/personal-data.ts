@@ -11,18 +11,22 @@ import {
   UNREADABLE_KEY_PREFIX,
   type DataStore,
   type StorageEntry,
-} from './data-store';
+} from './storage/data-store';
 import { feedSourceCollection } from './feed-sources';
 import { useForecastSelection } from './forecast-selection';
-import { CACHE_KEY_PREFIX } from './persistent-cache';
-import { replaceDataEntries, ROLLBACK_KEY_PREFIX, ROLLBACK_MARKER_KEY } from './replace-entries';
+import { CACHE_KEY_PREFIX } from './storage/persistent-cache';
+import {
+  replaceDataEntries,
+  ROLLBACK_KEY_PREFIX,
+  ROLLBACK_MARKER_KEY,
+} from './storage/replace-entries';
 import { reporterCollection } from './reporter';
 import { sessionStore } from './sessions';
 import { settingsCollection } from './settings';
 import { spotCollection } from './spots';
-import { getStorageHandle } from './storage-handle';
-import { listKeys } from './storage-keys';
-import type { CollectionName } from './storage-problems';
+import { getStorageHandle } from './storage/storage-handle';
+import { listKeys } from './storage/storage-keys';
+import type { CollectionName } from './storage/storage-problems';
 
 /** Android stores a larger value, but cannot read it back. */
 const MAX_ENTRY_BYTES = 2_000_000;

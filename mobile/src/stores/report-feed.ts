@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import type { SpotReport } from '@/domain/report-feed';
+import type { SpotReport } from '@/domain/reports/report-feed';
 
 /** The reports of every spot. ReportsSync writes it, and screens select from it. */
 export interface ReportFeed {

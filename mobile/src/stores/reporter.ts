@@ -1,10 +1,10 @@
 import { randomUUID } from 'expo-crypto';
 import { useStore } from 'zustand';
 
-import type { Report } from '@/domain/report';
-import { pruneReporter, reporterSchema, type Reporter } from '@/domain/reporter';
+import type { Report } from '@/domain/reports/report';
+import { pruneReporter, reporterSchema, type Reporter } from '@/domain/reports/reporter';
 
-import { Collection } from './collection';
+import { Collection } from './storage/collection';
 
 export const reporterCollection = new Collection<Reporter>(
   'reporter',

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import type { ForecastHour } from '@/domain/forecast';
-import { sessionSchema, type Session } from '@/domain/session';
+import type { ForecastHour } from '@/domain/forecast/forecast';
+import { sessionSchema, type Session } from '@/domain/sessions/session';
 
-import { DATA_KEY_PREFIX, type StorageEntry } from './data-store';
-import { createEnvelope, readEnvelope, type StoredFormat } from './stored-format';
+import { DATA_KEY_PREFIX, type StorageEntry } from './storage/data-store';
+import { createEnvelope, readEnvelope, type StoredFormat } from './storage/stored-format';
 
 export const SESSION_KEY_PREFIX = `${DATA_KEY_PREFIX}sessions:`;
 

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand';
 
-import { compareSessions, type Session } from '@/domain/session';
+import { compareSessions, type Session } from '@/domain/sessions/session';
 import { splitIntoChunks } from '@/lib/chunk';
 import { createSerialExecutor } from '@/lib/serial-executor';
 import type { KeyValueStorage } from '@/services/key-value-storage';
@@ -11,11 +11,11 @@ import {
   setEntryAside,
   type DataStore,
   type StorageEntry,
-} from './data-store';
+} from './storage/data-store';
 import { decodeSession, encodeSession, SESSION_KEY_PREFIX } from './session-format';
-import { listKeys } from './storage-keys';
-import { setStorageProblem } from './storage-problems';
-import { NewerFormatError } from './stored-format';
+import { listKeys } from './storage/storage-keys';
+import { setStorageProblem } from './storage/storage-problems';
+import { NewerFormatError } from './storage/stored-format';
 
 /** Sessions are read in batches, so that frames are drawn between them. */
 const READ_BATCH_SIZE = 100;

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import type { Session } from '@/domain/session';
+import type { Session } from '@/domain/sessions/session';
 
 import { SessionStore } from './session-store';
 

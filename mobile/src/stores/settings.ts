@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 
 import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '@/domain/settings';
 
-import { Collection } from './collection';
+import { Collection } from './storage/collection';
 
 export const settingsCollection = new Collection<Settings>(
   'settings',

@@ -5,7 +5,7 @@ import { useShallow } from 'zustand/shallow';
 
 import { MAX_SPOT_COUNT, sortSpots, spotSchema, type Spot, type SpotDetails } from '@/domain/spot';
 
-import { Collection } from './collection';
+import { Collection } from './storage/collection';
 import { memoizeSchema } from './memoize-schema';
 
 export const spotCollection = new Collection<Spot[]>(

@@ -1,5 +1,5 @@
-import { createBeaconProvider } from '@/api/beacon-provider';
-import { getBeaconTile } from '@/domain/beacon-tile';
+import { createBeaconProvider } from '@/api/beacons/beacon-provider';
+import { getBeaconTile } from '@/domain/forecast/beacon-tile';
 
 import { startMockServer } from './mock-server';
 
@@ -46,14 +46,14 @@ function buildStation(measurements: object) {
   return { ...STATION, measurements: { ...STATION.measurements, ...measurements } };
 }
 
-it('has only the sources that have an address', () => {
+test('has only the sources that have an address', () => {
   expect(createBeaconProvider({ stationApiUrl: '', metarApiUrl: 'http://127.0.0.1' })).toEqual({
     fetchAirfields: expect.any(Function),
   });
 });
 
 describe('stations', () => {
-  it('converts a station to knots', async () => {
+  test('converts a station to knots', async () => {
     const { fetchStations } = await startProvider({ data: [STATION] });
     await expect(fetchStations()).resolves.toEqual([
       {
@@ -71,7 +71,7 @@ describe('stations', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['is off', { ...STATION, status: { state: 'off' } }],
     ['has no latitude', { ...STATION, location: { longitude: 0, success: true } }],
     ['is at 0, 0', { ...STATION, location: { latitude: 0, longitude: 0, success: true } }],
@@ -85,7 +85,7 @@ describe('stations', () => {
     await expect(fetchStations()).resolves.toMatchObject([{ id: 'station:8' }]);
   });
 
-  it('keeps a station whose name, gust and heading are invalid', async () => {
+  test('keeps a station whose name, gust and heading are invalid', async () => {
     const entry = { ...buildStation({ wind_speed_max: 9999, wind_heading: 'N' }), meta: null };
     const { fetchStations } = await startProvider({ data: [entry] });
     await expect(fetchStations()).resolves.toMatchObject([
@@ -93,7 +93,7 @@ describe('stations', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     [200, 'invalidResponse'],
     [429, 'rateLimited'],
     [503, 'serverError'],
@@ -104,7 +104,7 @@ describe('stations', () => {
 });
 
 describe('airfields', () => {
-  it("sends the tile's box, not the position", async () => {
+  test("sends the tile's box, not the position", async () => {
     const { fetchAirfields, requestUrls } = await startProvider([]);
     await fetchAirfields(TILE);
     expect(requestUrls.map((url) => Object.fromEntries(url.searchParams))).toEqual([
@@ -112,13 +112,13 @@ describe('airfields', () => {
     ]);
   });
 
-  it('identifies the app', async () => {
+  test('identifies the app', async () => {
     const { fetchAirfields, userAgents } = await startProvider([]);
     await fetchAirfields(TILE);
     expect(userAgents).toEqual(['Shorecall']);
   });
 
-  it('splits a box that crosses 180°', async () => {
+  test('splits a box that crosses 180°', async () => {
     const { fetchAirfields, requestUrls } = await startProvider([]);
     await fetchAirfields(getBeaconTile({ lat: -16.7, lon: 179.9 }));
     expect(requestUrls.map((url) => url.searchParams.get('bbox')).sort()).toEqual([
@@ -127,7 +127,7 @@ describe('airfields', () => {
     ]);
   });
 
-  it('keeps the latest report of an airfield', async () => {
+  test('keeps the latest report of an airfield', async () => {
     const earlier = { ...METAR, obsTime: METAR.obsTime - 1800, wspd: 5 };
     const { fetchAirfields } = await startProvider([earlier, METAR, earlier]);
     await expect(fetchAirfields(TILE)).resolves.toMatchObject([
@@ -135,14 +135,14 @@ describe('airfields', () => {
     ]);
   });
 
-  it('reads a variable direction and an absent gust', async () => {
+  test('reads a variable direction and an absent gust', async () => {
     const { fetchAirfields } = await startProvider([{ ...METAR, wdir: 'VRB' }]);
     await expect(fetchAirfields(TILE)).resolves.toMatchObject([
       { isVariable: true, dirDeg: null, gustKt: null },
     ]);
   });
 
-  it.each([{ wspd: undefined }, { lat: 'north' }, { obsTime: 1e20 }])(
+  test.each([{ wspd: undefined }, { lat: 'north' }, { obsTime: 1e20 }])(
     'skips only the report with %j',
     async (fields) => {
       const { fetchAirfields } = await startProvider([{ ...METAR, icaoId: 'X', ...fields }, METAR]);
@@ -150,7 +150,7 @@ describe('airfields', () => {
     },
   );
 
-  it('reads status 204 as no airfields', async () => {
+  test('reads status 204 as no airfields', async () => {
     const { fetchAirfields } = await startProvider(undefined, 204);
     await expect(fetchAirfields(TILE)).resolves.toEqual([]);
   });

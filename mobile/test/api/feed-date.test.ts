@@ -1,4 +1,4 @@
-import { parseFeedDate } from '@/api/feed-date';
+import { parseFeedDate } from '@/api/feeds/feed-date';
 
 test.each([
   'Sat, 03 Jul 2027 10:00:00 CEST',

@@ -1,5 +1,5 @@
-import { decodeBody, parseFeed } from '@/api/feed-parser';
-import { newsItemSchema } from '@/domain/news-item';
+import { decodeBody, parseFeed } from '@/api/feeds/feed-parser';
+import { newsItemSchema } from '@/domain/news/news-item';
 
 const FEED_URL = 'https://news.example/blog/feed.xml';
 

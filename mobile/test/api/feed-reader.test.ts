@@ -1,6 +1,6 @@
-import { parseTypedAddress } from '@/api/feed-address';
-import { FEED_BYTE_LIMIT } from '@/api/feed-download';
-import { createFeedReader } from '@/api/feed-reader';
+import { parseTypedAddress } from '@/api/feeds/feed-address';
+import { FEED_BYTE_LIMIT } from '@/api/feeds/feed-download';
+import { createFeedReader } from '@/api/feeds/feed-reader';
 import { FeedError } from '@/services/feed-reader';
 
 import { startMockServer, type RequestHandler } from './mock-server';

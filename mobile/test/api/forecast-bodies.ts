@@ -1,4 +1,4 @@
-import type { Column } from '@/domain/forecast-series';
+import type { Column } from '@/domain/forecast/forecast-series';
 
 export const START_SECONDS = Date.parse('2027-03-26T00:00:00+01:00') / 1000;
 

@@ -1,4 +1,4 @@
-import { createForecastProvider } from '@/api/forecast-provider';
+import { createForecastProvider } from '@/api/forecast/forecast-provider';
 
 import { createMarineBody, createWeatherBody } from './forecast-bodies';
 import { startMockServer, type RequestHandler } from './mock-server';
@@ -33,7 +33,7 @@ function respondByWaveModel(
 }
 
 describe('fetchWeather', () => {
-  it('requests one model in knots, with coordinates rounded to 2 decimals', async () => {
+  test('requests one model in knots, with coordinates rounded to 2 decimals', async () => {
     const { server, provider } = await startProvider(respondWith(createWeatherBody()));
     await provider.fetchWeather(POSITION, 'gfs');
     expect(server.requestUrls.map((url) => url.pathname)).toEqual(['/v1/forecast']);
@@ -46,19 +46,19 @@ describe('fetchWeather', () => {
     });
   });
 
-  it.each([0, -0.001])('sends longitude %d as 0', async (lon) => {
+  test.each([0, -0.001])('sends longitude %d as 0', async (lon) => {
     const { server, provider } = await startProvider(respondWith(createWeatherBody()));
     await provider.fetchWeather({ lat: 49.35, lon }, 'mixed');
     expect(server.requestUrls[0]?.searchParams.get('longitude')).toBe('0');
   });
 
-  it('resolves to null for the 400 response that means not covered', async () => {
+  test('resolves to null for the 400 response that means not covered', async () => {
     const body = '{"error":true,"reason":"No data is available for this location"}';
     const { provider } = await startProvider(respondWith(body, 400));
     await expect(provider.fetchWeather(POSITION, 'arome')).resolves.toBeNull();
   });
 
-  it('sends the prioritized position before others that were queued earlier', async () => {
+  test('sends the prioritized position before others that were queued earlier', async () => {
     const { server, provider } = await startProvider(respondWith(createWeatherBody()));
     const requests = [1, 2, 3].map((lat) => provider.fetchWeather({ lat, lon: 0 }, 'mixed'));
     provider.prioritizePosition({ lat: 3, lon: 0 });
@@ -88,19 +88,19 @@ describe('failures', () => {
     ],
   ];
 
-  it.each(failures)('reports %s as %s', async (_name, kind, handleRequest) => {
+  test.each(failures)('reports %s as %s', async (_name, kind, handleRequest) => {
     const { provider } = await startProvider(handleRequest);
     await expect(provider.fetchWeather(POSITION, 'mixed')).rejects.toMatchObject({ kind });
   });
 
-  it('reports a server that does not respond as timeout', async () => {
+  test('reports a server that does not respond as timeout', async () => {
     const { provider } = await startProvider(() => undefined, 20);
     await expect(provider.fetchWeather(POSITION, 'mixed')).rejects.toMatchObject({
       kind: 'timeout',
     });
   });
 
-  it('sends nothing to either endpoint during the Retry-After delay', async () => {
+  test('sends nothing to either endpoint during the Retry-After delay', async () => {
     const { server, provider } = await startProvider(
       respondWith('{}', 429, { 'Retry-After': '600' }),
     );
@@ -120,7 +120,7 @@ describe('fetchMarine', () => {
     createMarineBody({ wave_height: [2, 2, 2], wave_period: [9, 9, 9] }),
   );
 
-  it('continues the waves from the long-range model', async () => {
+  test('continues the waves from the long-range model', async () => {
     const { provider } = await startProvider(respondByWaveModel(shortRange, longRange));
     await expect(provider.fetchMarine(POSITION)).resolves.toMatchObject({
       swellM: [1, 2, 2],
@@ -128,7 +128,7 @@ describe('fetchMarine', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['fails', respondWith('', 500)],
     ['is 0 throughout', respondWith(createMarineBody({ wave_height: [0, 0, 0] }))],
   ])('keeps the default model alone when the long-range one %s', async (_name, handleRequest) => {
@@ -136,12 +136,12 @@ describe('fetchMarine', () => {
     await expect(provider.fetchMarine(POSITION)).resolves.toMatchObject({ swellM: [1] });
   });
 
-  it('rejects when the default model fails', async () => {
+  test('rejects when the default model fails', async () => {
     const { provider } = await startProvider(respondByWaveModel(respondWith('', 500), longRange));
     await expect(provider.fetchMarine(POSITION)).rejects.toMatchObject({ kind: 'serverError' });
   });
 
-  it.each([null, 0])('resolves to null when the height is %s throughout', async (height) => {
+  test.each([null, 0])('resolves to null when the height is %s throughout', async (height) => {
     const { provider } = await startProvider(
       respondWith(createMarineBody({ wave_height: [height, height] })),
     );
@@ -152,7 +152,7 @@ describe('fetchMarine', () => {
 describe('fetchLand', () => {
   const body = createWeatherBody({ temperature_2m: [12, 99, 19], cloud_cover: [10, null, 30] });
 
-  it('requests a land cell 4 km behind the beach, rounded to 2 decimals', async () => {
+  test('requests a land cell 4 km behind the beach, rounded to 2 decimals', async () => {
     const { server, provider } = await startProvider(respondWith(body));
     await provider.fetchLand(POSITION, 0);
     expect(Object.fromEntries(server.requestUrls[0]?.searchParams ?? [])).toMatchObject({
@@ -163,7 +163,7 @@ describe('fetchLand', () => {
     });
   });
 
-  it('keeps missing and impossible values null', async () => {
+  test('keeps missing and impossible values null', async () => {
     const { provider } = await startProvider(respondWith(body));
     await expect(provider.fetchLand(POSITION, 0)).resolves.toMatchObject({
       tempC: [12, null, 19],
@@ -171,7 +171,7 @@ describe('fetchLand', () => {
     });
   });
 
-  it('rejects an answer without a temperature', async () => {
+  test('rejects an answer without a temperature', async () => {
     const emptyBody = createWeatherBody({ temperature_2m: [null, null, null] });
     const { provider } = await startProvider(respondWith(emptyBody));
     await expect(provider.fetchLand(POSITION, 0)).rejects.toMatchObject({
@@ -186,7 +186,7 @@ describe('past hours', () => {
     endTime: Date.parse('2026-05-10T13:00:00Z'),
   };
 
-  it.each([
+  test.each([
     ['fetchPastWeather', '/v1/forecast', createWeatherBody()],
     ['fetchPastMarine', '/v1/marine', createMarineBody()],
   ] as const)('%s requests the dates of the range in every zone', async (method, path, body) => {

@@ -1,4 +1,4 @@
-import { createReportsApi } from '@/api/reports-api';
+import { createReportsApi } from '@/api/reports/reports-api';
 
 import { startMockServer } from './mock-server';
 

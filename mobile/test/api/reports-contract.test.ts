@@ -4,13 +4,13 @@ import { EventEmitter, once } from 'node:events';
 
 import { WebSocket } from 'ws';
 
-import { createReportsApi } from '@/api/reports-api';
+import { createReportsApi } from '@/api/reports/reports-api';
 import {
   MAX_COMMENT_LENGTH,
   REPORT_INTERVAL_MS,
   toSpotKey,
   type ReportDraft,
-} from '@/domain/report';
+} from '@/domain/reports/report';
 import { MINUTE_MS } from '@/domain/time';
 import type { ReportArea, ReportsApi } from '@/services/reports-api';
 

@@ -1,6 +1,6 @@
 import { REQUEST_TIMEOUT_MS } from '@/api/http';
-import { createReportsApi } from '@/api/reports-api';
-import { HEARTBEAT_TIMEOUT_MS, MAX_RECONNECT_DELAY_MS } from '@/api/reports-socket';
+import { createReportsApi } from '@/api/reports/reports-api';
+import { HEARTBEAT_TIMEOUT_MS, MAX_RECONNECT_DELAY_MS } from '@/api/reports/reports-socket';
 
 const AREA = { spotKeys: ['47.650_-2.760'], radiusKm: 2 };
 

@@ -1,4 +1,4 @@
-import { createRequestQueue } from '@/api/request-queue';
+import { createRequestQueue } from '@/api/forecast/request-queue';
 import { ServiceError } from '@/services/service-error';
 
 function createRecordingQueue() {
@@ -12,7 +12,7 @@ function createRecordingQueue() {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-it('starts a request only when the previous one has ended', async () => {
+test('starts a request only when the previous one has ended', async () => {
   const { queue, sentGroups, enqueue } = createRecordingQueue();
   void queue.enqueue('a', () => new Promise((resolve) => setTimeout(resolve, 1000)));
   void enqueue('b');
@@ -22,20 +22,20 @@ it('starts a request only when the previous one has ended', async () => {
   expect(sentGroups).toEqual(['b']);
 });
 
-it('finishes a group before it starts the next', async () => {
+test('finishes a group before it starts the next', async () => {
   const { sentGroups, enqueue } = createRecordingQueue();
   await Promise.all(['a', 'b', 'c', 'a', 'b'].map((group) => enqueue(group)));
   expect(sentGroups).toEqual(['a', 'a', 'b', 'b', 'c']);
 });
 
-it('returns to arrival order when the priority is released', async () => {
+test('returns to arrival order when the priority is released', async () => {
   const { queue, sentGroups, enqueue } = createRecordingQueue();
   queue.prioritizeGroup('c')();
   await Promise.all(['a', 'b', 'c'].map((group) => enqueue(group)));
   expect(sentGroups).toEqual(['a', 'b', 'c']);
 });
 
-it('keeps a newer priority when an older one is released', async () => {
+test('keeps a newer priority when an older one is released', async () => {
   const { queue, sentGroups, enqueue } = createRecordingQueue();
   const releaseOlderPriority = queue.prioritizeGroup('b');
   queue.prioritizeGroup('c');
@@ -44,7 +44,7 @@ it('keeps a newer priority when an older one is released', async () => {
   expect(sentGroups).toEqual(['a', 'c', 'b']);
 });
 
-it('skips a request that is aborted while queued', async () => {
+test('skips a request that is aborted while queued', async () => {
   const { sentGroups, enqueue } = createRecordingQueue();
   const controller = new AbortController();
   const requests = [enqueue('a'), enqueue('b', controller.signal), enqueue('c')];
@@ -53,7 +53,7 @@ it('skips a request that is aborted while queued', async () => {
   expect(sentGroups).toEqual(['a', 'c']);
 });
 
-it.each([
+test.each([
   [30_000, 30_000],
   [null, 10_000],
 ])('after a 429 with retryAfterMs %s, sends nothing for %i ms', async (retryAfterMs, delayMs) => {

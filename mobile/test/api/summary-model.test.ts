@@ -1,6 +1,6 @@
 import { text as readText } from 'node:stream/consumers';
 
-import { createChatCompletionsModel } from '@/api/summary-model';
+import { createChatCompletionsModel } from '@/api/summary/summary-model';
 import type { SummaryPrompt } from '@/domain/summary-prompt';
 import type { SummaryFailure } from '@/services/summary-model';
 

@@ -1,18 +1,18 @@
-import { parseWeatherResponse } from '@/api/weather-response';
+import { parseWeatherResponse } from '@/api/forecast/weather-response';
 
 import { createWeatherBody, START_SECONDS } from './forecast-bodies';
 
 const parseColumns = (...args: Parameters<typeof createWeatherBody>) =>
   parseWeatherResponse(createWeatherBody(...args));
 
-it("stores the start as a UTC instant with the spot's time zone", () => {
+test("stores the start as a UTC instant with the spot's time zone", () => {
   expect(parseColumns()).toMatchObject({
     startTime: START_SECONDS * 1000,
     timeZone: 'Europe/Paris',
   });
 });
 
-it("takes an hour's rain and gust from the provider's next row", () => {
+test("takes an hour's rain and gust from the provider's next row", () => {
   expect(
     parseColumns({ wind_gusts_10m: [15, 18, 21], precipitation: [0, 1.2, 0.3] }),
   ).toMatchObject({
@@ -22,19 +22,19 @@ it("takes an hour's rain and gust from the provider's next row", () => {
   });
 });
 
-it('counts an hour as daylight when both its start and its end are', () => {
+test('counts an hour as daylight when both its start and its end are', () => {
   expect(parseColumns({ is_day: [0, 1, 1, 0] })?.daylight).toEqual([0, 1, 0, 0]);
 });
 
-it('reads weather codes 95 to 99 as thunder', () => {
+test('reads weather codes 95 to 99 as thunder', () => {
   expect(parseColumns({ weather_code: [86, 95, null, 99] })?.thunder).toEqual([0, 1, null, 1]);
 });
 
-it('reads both 0 and 360 degrees as north', () => {
+test('reads both 0 and 360 degrees as north', () => {
   expect(parseColumns({ wind_direction_10m: [0, 360, 359] })?.dirDeg).toEqual([0, 0, 359]);
 });
 
-it('replaces impossible values with null', () => {
+test('replaces impossible values with null', () => {
   const series = parseColumns({
     wind_speed_10m: [-1, 9999, 16],
     wind_direction_10m: [-5, 400, 90],
@@ -51,12 +51,12 @@ it('replaces impossible values with null', () => {
   });
 });
 
-it('has no sun times for a polar night or a polar day', () => {
+test('has no sun times for a polar night or a polar day', () => {
   const daily = { sunrise: [0, 86_400, 200_000], sunset: [0, 172_800, 240_000] };
   expect(parseColumns({}, { daily })?.sunTimes).toEqual([{ sunrise: 200e6, sunset: 240e6 }]);
 });
 
-it.each([
+test.each([
   ['a nan latitude', '{"latitude":nan,"longitude":nan,"timezone":"GMT"}'],
   ['a null latitude', createWeatherBody({}, { latitude: null })],
   ['no hourly block', '{"latitude":-38,"longitude":-57.5}'],
@@ -65,7 +65,7 @@ it.each([
   expect(parseWeatherResponse(body)).toBeNull();
 });
 
-it.each([
+test.each([
   ['an unrelated object', '{"status":"ok"}'],
   ['wind in km/h', createWeatherBody({}, { hourly_units: { wind_speed_10m: 'km/h' } })],
   ['an unknown time zone', createWeatherBody({}, { timezone: 'Atlantis/Capital' })],

@@ -1,4 +1,4 @@
-import { createCacheEvictingStorage } from '@/stores/cache-evicting-storage';
+import { createCacheEvictingStorage } from '@/stores/storage/cache-evicting-storage';
 
 import { createMemoryStorage } from '../fakes/memory-storage';
 
@@ -9,13 +9,13 @@ async function createNearlyFullStorage() {
   return createCacheEvictingStorage(storage);
 }
 
-it('evicts the cache when a write does not fit', async () => {
+test('evicts the cache when a write does not fit', async () => {
   const storage = await createNearlyFullStorage();
   await storage.setItem('data:sessions', 'x'.repeat(500));
   expect(await storage.getAllKeys()).toEqual(['data:spots', 'data:sessions']);
 });
 
-it('keeps the later of two writes when the earlier one is retried', async () => {
+test('keeps the later of two writes when the earlier one is retried', async () => {
   const storage = await createNearlyFullStorage();
   await Promise.all([
     storage.setItem('data:spots', 'x'.repeat(500)),
@@ -24,7 +24,7 @@ it('keeps the later of two writes when the earlier one is retried', async () => 
   expect(await storage.getItem('data:spots')).toBe('later');
 });
 
-it('rejects a write that does not fit even without the cache', async () => {
+test('rejects a write that does not fit even without the cache', async () => {
   const storage = await createNearlyFullStorage();
   await expect(storage.setItem('data:spots', 'x'.repeat(2000))).rejects.toThrow('Storage is full');
   expect(await storage.getItem('data:spots')).toBe('saved');

@@ -1,10 +1,10 @@
-import { parseMarineResponse } from '@/api/marine-response';
-import { parseWeatherResponse } from '@/api/weather-response';
-import { FORECAST_MODELS } from '@/domain/forecast';
+import { parseMarineResponse } from '@/api/forecast/marine-response';
+import { parseWeatherResponse } from '@/api/forecast/weather-response';
+import { FORECAST_MODELS } from '@/domain/forecast/forecast';
 import { MAX_SPOT_COUNT } from '@/domain/spot';
 import type { CachedResource } from '@/hooks/cached-query-options';
 import { createMarineResource, createWeatherResource } from '@/hooks/forecast-resources';
-import { createPersistentCache, type PersistentCache } from '@/stores/persistent-cache';
+import { createPersistentCache, type PersistentCache } from '@/stores/storage/persistent-cache';
 
 import { createMarineBody, createWeatherBody, START_SECONDS } from '../api/forecast-bodies';
 import { buildForecast } from '../domain/series-fixtures';
@@ -30,7 +30,7 @@ async function measureEntryBytes(resource: CachedResource<unknown>): Promise<num
 
 const fillColumn = (value: number) => Array<number>(14 * 24).fill(value);
 
-it('stores 14 days of the widest weather values within 12 KB', async () => {
+test('stores 14 days of the widest weather values within 12 KB', async () => {
   const daily = {
     sunrise: Array(14).fill(START_SECONDS),
     sunset: Array(14).fill(START_SECONDS + 1),
@@ -50,7 +50,7 @@ it('stores 14 days of the widest weather values within 12 KB', async () => {
   expect(await measureEntryBytes(resource)).toBeLessThanOrEqual(MAX_ENTRY_BYTES);
 });
 
-it('stores 14 days of the widest marine values within 12 KB', async () => {
+test('stores 14 days of the widest marine values within 12 KB', async () => {
   const columns = {
     wave_height: fillColumn(12.345),
     wave_period: fillColumn(14.555),
@@ -63,7 +63,7 @@ it('stores 14 days of the widest marine values within 12 KB', async () => {
   expect(await measureEntryBytes(resource)).toBeLessThanOrEqual(MAX_ENTRY_BYTES);
 });
 
-it.each([
+test.each([
   ['weather', createWeatherResource(provider, POSITION, 'mixed')],
   ['marine', createMarineResource(provider, POSITION)],
 ])('stores a %s entry in a fifth of the same hours as row objects', async (_name, resource) => {
@@ -74,7 +74,7 @@ it.each([
   expect(await measureEntryBytes(resource)).toBeLessThanOrEqual(JSON.stringify(hours).length / 5);
 });
 
-it("leaves room for the rider's data with 100 spots on all models in a 6 MB store", async () => {
+test("leaves room for the rider's data with 100 spots on all models in a 6 MB store", async () => {
   const storage = createMemoryStorage({ maxBytes: 6 * MEGABYTE });
   const riderData = 'x'.repeat(1.4 * MEGABYTE);
   await storage.setItem('data:spots', riderData);

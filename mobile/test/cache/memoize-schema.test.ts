@@ -8,7 +8,7 @@ function createListSchema() {
   return { schema, validateName };
 }
 
-it('validates only the records that it has not parsed or returned', () => {
+test('validates only the records that it has not parsed or returned', () => {
   const { schema, validateName } = createListSchema();
   const record = { name: 'Kite' };
   const parsedRecords = schema.parse([record]);
@@ -16,13 +16,13 @@ it('validates only the records that it has not parsed or returned', () => {
   expect(validateName.mock.calls).toEqual([['Kite'], ['Pump']]);
 });
 
-it('reports the path of an invalid field each time', () => {
+test('reports the path of an invalid field each time', () => {
   const { schema } = createListSchema();
   const records = [{ name: 'Kite' }, { name: '' }];
   schema.safeParse(records);
   expect(schema.safeParse(records).error?.issues).toMatchObject([{ path: [1, 'name'] }]);
 });
 
-it.each([null, undefined, 'Kite'])('rejects %p as a record', (record) => {
+test.each([null, undefined, 'Kite'])('rejects %p as a record', (record) => {
   expect(createListSchema().schema.safeParse([record]).success).toBe(false);
 });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { createPersistentCache, type PersistentCache } from '@/stores/persistent-cache';
+import { createPersistentCache, type PersistentCache } from '@/stores/storage/persistent-cache';
 
 import { createMemoryStorage } from '../fakes/memory-storage';
 
@@ -19,7 +19,7 @@ async function filterStoredKeys(cache: PersistentCache, keys: string[]) {
 }
 
 describe('read', () => {
-  it('returns an entry after a restart, reading only its own key', async () => {
+  test('returns an entry after a restart, reading only its own key', async () => {
     const storage = createMemoryStorage();
     await writeEntries(createPersistentCache(storage), ['a', 'b']);
     const getItem = jest.spyOn(storage, 'getItem');
@@ -27,7 +27,7 @@ describe('read', () => {
     expect(getItem.mock.calls).toEqual([['cache:a']]);
   });
 
-  it.each([
+  test.each([
     ['truncated JSON', '{"version":1,"fetch'],
     ['another version', '{"version":2,"fetchedAt":5,"value":"x"}'],
     ['a value that fails the schema', '{"version":1,"fetchedAt":5,"value":7}'],
@@ -39,14 +39,14 @@ describe('read', () => {
 });
 
 describe('write', () => {
-  it('evicts only news to make room for news', async () => {
+  test('evicts only news to make room for news', async () => {
     const cache = createPersistentCache(createMemoryStorage(), 2500, 2500);
     const keys = ['a', 'b', 'news:1', 'news:2', 'news:3'];
     await writeEntries(cache, keys);
     expect(await filterStoredKeys(cache, keys)).toEqual(['a', 'b', 'news:2', 'news:3']);
   });
 
-  it('evicts the oldest write, counting entries from before a restart', async () => {
+  test('evicts the oldest write, counting entries from before a restart', async () => {
     const storage = createMemoryStorage();
     await writeEntries(createPersistentCache(storage, 3500), ['a', 'b', 'c', 'a']);
     const cache = createPersistentCache(storage, 3500);
@@ -54,7 +54,7 @@ describe('write', () => {
     expect(await filterStoredKeys(cache, ['a', 'b', 'c', 'd'])).toEqual(['a', 'c', 'd']);
   });
 
-  it('refuses an entry whose UTF-8 size is over the cap, and evicts nothing', async () => {
+  test('refuses an entry whose UTF-8 size is over the cap, and evicts nothing', async () => {
     const cache = createPersistentCache(createMemoryStorage(), 1500);
     await writeEntries(cache, ['a']);
     await expect(
@@ -63,7 +63,7 @@ describe('write', () => {
     expect(await filterStoredKeys(cache, ['a', 'b'])).toEqual(['a']);
   });
 
-  it('removes entries of unknown size when the index is unreadable', async () => {
+  test('removes entries of unknown size when the index is unreadable', async () => {
     const storage = createMemoryStorage();
     await writeEntries(createPersistentCache(storage), ['a']);
     await storage.setItem('cache:index', '[');
@@ -72,7 +72,7 @@ describe('write', () => {
     expect(await filterStoredKeys(cache, ['a', 'b'])).toEqual(['b']);
   });
 
-  it('frees half of the cache when the storage is full', async () => {
+  test('frees half of the cache when the storage is full', async () => {
     const cache = createPersistentCache(createMemoryStorage({ maxBytes: 4500 }));
     const keys = ['a', 'b', 'c', 'd', 'e'];
     await writeEntries(cache, keys);
@@ -81,14 +81,14 @@ describe('write', () => {
 });
 
 describe('clear', () => {
-  it('removes only the entries with the prefix', async () => {
+  test('removes only the entries with the prefix', async () => {
     const cache = createPersistentCache(createMemoryStorage());
     await writeEntries(cache, ['a:1', 'a:2', 'b:1']);
     await cache.clear('a:');
     expect(await filterStoredKeys(cache, ['a:1', 'a:2', 'b:1'])).toEqual(['b:1']);
   });
 
-  it('leaves no trace of removed keys, which contain coordinates', async () => {
+  test('leaves no trace of removed keys, which contain coordinates', async () => {
     const storage = createMemoryStorage();
     const cache = createPersistentCache(storage);
     await writeEntries(cache, ['47.65:mixed', '51.05:mixed']);
@@ -98,7 +98,7 @@ describe('clear', () => {
     );
   });
 
-  it("removes writes in progress and keeps the rider's data", async () => {
+  test("removes writes in progress and keeps the rider's data", async () => {
     const storage = createMemoryStorage();
     await storage.setItem('data:spots', '[]');
     const cache = createPersistentCache(storage);

@@ -1,8 +1,8 @@
-import { MAX_GEAR_NOTES_LENGTH, MAX_NOTES_LENGTH, type Session } from '@/domain/session';
-import { LockedStoreError } from '@/stores/data-store';
-import { MAX_CACHE_BYTES } from '@/stores/persistent-cache';
+import { MAX_GEAR_NOTES_LENGTH, MAX_NOTES_LENGTH, type Session } from '@/domain/sessions/session';
+import { LockedStoreError } from '@/stores/storage/data-store';
+import { MAX_CACHE_BYTES } from '@/stores/storage/persistent-cache';
 import { SessionStore } from '@/stores/session-store';
-import { useStorageProblems } from '@/stores/storage-problems';
+import { useStorageProblems } from '@/stores/storage/storage-problems';
 
 import { createMemoryStorage } from '../fakes/memory-storage';
 import { addFakeSnapshot, buildRealisticSessions } from '../helpers/realistic-sessions';
@@ -33,25 +33,25 @@ function getProblem() {
 }
 
 describe('reading', () => {
-  it('reads nothing until the sessions are needed', async () => {
+  test('reads nothing until the sessions are needed', async () => {
     const storage = createMemoryStorage();
     const getAllKeys = jest.spyOn(storage, 'getAllKeys');
     await openStore([OLDER], storage);
     expect(getAllKeys).not.toHaveBeenCalled();
   });
 
-  it('lists the stored sessions newest first', async () => {
+  test('lists the stored sessions newest first', async () => {
     const { store } = await openStore([OLDER, NEWER]);
     expect(await store.readAll()).toEqual([NEWER, OLDER]);
   });
 
-  it('opens a version 1 record', async () => {
+  test('opens a version 1 record', async () => {
     const { store, storage } = await openStore();
     await storage.setItem('data:sessions:session-1', VERSION_1_RECORD);
     expect(await store.readAll()).toEqual([buildSession({ end: '2026-06-15T13:00:00.000Z' })]);
   });
 
-  it('sets one unreadable record aside and keeps the others', async () => {
+  test('sets one unreadable record aside and keeps the others', async () => {
     const { store, storage } = await openStore([OLDER]);
     await storage.setItem('data:sessions:broken', '{"version":1,"da');
     expect(await store.readAll()).toEqual([OLDER]);
@@ -61,7 +61,7 @@ describe('reading', () => {
     expect(await storage.getItem(copyKey)).toBe('{"version":1,"da');
   });
 
-  it('locks the log and keeps a record from a newer release', async () => {
+  test('locks the log and keeps a record from a newer release', async () => {
     const { store, storage } = await openStore([OLDER]);
     await storage.setItem('data:sessions:future', '{"version":2,"data":{}}');
     await expect(store.readAll()).rejects.toThrow(LockedStoreError);
@@ -69,7 +69,7 @@ describe('reading', () => {
     expect(await storage.getAllKeys()).toContain('data:sessions:future');
   });
 
-  it('discards a read that a reload interrupts', async () => {
+  test('discards a read that a reload interrupts', async () => {
     const { store } = await openStore([OLDER]);
     const reading = store.readAll();
     await store.load(createMemoryStorage());
@@ -78,27 +78,27 @@ describe('reading', () => {
 });
 
 describe('writing', () => {
-  it('keeps the stored sessions when one is saved before they are read', async () => {
+  test('keeps the stored sessions when one is saved before they are read', async () => {
     const { store } = await openStore([OLDER]);
     await store.setSession(NEWER.id, NEWER);
     expect(await store.readAll()).toEqual([NEWER, OLDER]);
   });
 
-  it('writes only the saved session', async () => {
+  test('writes only the saved session', async () => {
     const { store, storage } = await openStore([OLDER, NEWER]);
     const multiSet = jest.spyOn(storage, 'multiSet');
     await store.setSession(OLDER.id, { ...OLDER, rating: 1 });
     expect(multiSet.mock.calls).toEqual([[[['data:sessions:older', expect.any(String)]]]]);
   });
 
-  it('moves a session whose start changes', async () => {
+  test('moves a session whose start changes', async () => {
     const { store } = await openStore([OLDER, NEWER]);
     const moved = buildSession({ id: OLDER.id, start: '2026-06-12T12:00:00.000Z' });
     await store.setSession(moved.id, moved);
     expect(await store.readAll()).toEqual([moved, NEWER]);
   });
 
-  it('deletes one of two sessions with the same start', async () => {
+  test('deletes one of two sessions with the same start', async () => {
     const sameStartSession = { ...OLDER, id: 'same-start' };
     const { store } = await openStore([OLDER, sameStartSession]);
     await store.setSession(sameStartSession.id, null);
@@ -106,7 +106,7 @@ describe('writing', () => {
     expect(await readAfterRestart(store)).toEqual([OLDER]);
   });
 
-  it('reports a failed write, and stores the session on retry', async () => {
+  test('reports a failed write, and stores the session on retry', async () => {
     const { store, storage } = await openStore([OLDER]);
     jest.spyOn(storage, 'multiSet').mockRejectedValueOnce(new Error('Storage is full'));
     await store.setSession(NEWER.id, NEWER);
@@ -118,12 +118,12 @@ describe('writing', () => {
 });
 
 describe('size', () => {
-  it("fits 2,000 sessions beside a full cache in Android's default limit", async () => {
+  test("fits 2,000 sessions beside a full cache in Android's default limit", async () => {
     const { storage } = await openStore(await buildRealisticSessions(2000));
     expect(storage.getUsedBytes()).toBeLessThan(ANDROID_DEFAULT_TOTAL_BYTES - MAX_CACHE_BYTES);
   });
 
-  it('stores the longest session, with the longest notes, in under 12 KB', async () => {
+  test('stores the longest session, with the longest notes, in under 12 KB', async () => {
     // JSON writes a control character as six bytes, the most that a code point can take.
     const session = await addFakeSnapshot(
       buildSession({

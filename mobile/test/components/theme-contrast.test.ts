@@ -56,19 +56,19 @@ function getContrastRatio(firstColor: string, secondColor: string): number {
 }
 
 describe('getContrastRatio', () => {
-  it('matches the WCAG ratio of #767676 on white', () => {
+  test('matches the WCAG ratio of #767676 on white', () => {
     expect(getContrastRatio('#767676', '#FFFFFF')).toBeCloseTo(4.54);
   });
 });
 
 describe.each(Object.entries(COLOR_SCHEMES))('the %s scheme', (_name, colors) => {
-  it.each(listPairs(TEXT_BACKGROUNDS))('keeps %s text on %s at 4.5:1', (text, background) => {
+  test.each(listPairs(TEXT_BACKGROUNDS))('keeps %s text on %s at 4.5:1', (text, background) => {
     expect(getContrastRatio(colors[text], colors[background])).toBeGreaterThanOrEqual(
       MIN_TEXT_CONTRAST,
     );
   });
 
-  it.each(listPairs(GRAPHIC_BACKGROUNDS))('keeps %s lines on %s at 3:1', (line, background) => {
+  test.each(listPairs(GRAPHIC_BACKGROUNDS))('keeps %s lines on %s at 3:1', (line, background) => {
     expect(getContrastRatio(colors[line], colors[background])).toBeGreaterThanOrEqual(
       MIN_GRAPHIC_CONTRAST,
     );
@@ -76,11 +76,11 @@ describe.each(Object.entries(COLOR_SCHEMES))('the %s scheme', (_name, colors) =>
 });
 
 describe('the colours of both schemes', () => {
-  it.each(HERO_GRADIENT)('keep hero text on %s at 4.5:1', (background) => {
+  test.each(HERO_GRADIENT)('keep hero text on %s at 4.5:1', (background) => {
     expect(getContrastRatio(ON_HERO_COLOR, background)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
   });
 
-  it('keep the number on a wind tile at 4.5:1 from 0 to 80 kt', () => {
+  test('keep the number on a wind tile at 4.5:1 from 0 to 80 kt', () => {
     const ratios = Array.from({ length: 81 }, (_, windKt) =>
       getContrastRatio(ON_WIND_COLOR, getWindColor(windKt)),
     );

@@ -8,7 +8,7 @@ import { COLLECTIONS } from '@/stores/collections';
 import { decodeExportFile, encodeExportFile } from '@/stores/export-file';
 import { readPersonalData, replacePersonalData } from '@/stores/personal-data';
 import { reporterCollection } from '@/stores/reporter';
-import { openStorage } from '@/stores/storage-handle';
+import { openStorage } from '@/stores/storage/storage-handle';
 
 import { createMemoryStorage } from '../fakes/memory-storage';
 import sampleData from '../fixtures/format-1/expected-data.json';

@@ -6,15 +6,15 @@ import {
   MAX_CHECKLIST_ITEM_COUNT,
   MAX_CHECKLIST_ITEM_LENGTH,
 } from '@/domain/checklist';
-import { MAX_FEED_SOURCE_COUNT, MAX_FEED_URL_LENGTH } from '@/domain/feed-source';
+import { MAX_FEED_SOURCE_COUNT, MAX_FEED_URL_LENGTH } from '@/domain/news/feed-source';
 import {
   estimateSessionBytes,
   GUARANTEED_SESSION_COUNT,
   hasLogCapacity,
   MAX_LOG_BYTES,
-} from '@/domain/log-capacity';
+} from '@/domain/sessions/log-capacity';
 import { MAX_EXPORT_BYTES } from '@/domain/personal-data';
-import { MAX_GEAR_NOTES_LENGTH, MAX_NOTES_LENGTH } from '@/domain/session';
+import { MAX_GEAR_NOTES_LENGTH, MAX_NOTES_LENGTH } from '@/domain/sessions/session';
 import { MAX_SPOT_COUNT } from '@/domain/spot';
 import { countUtf8Bytes } from '@/domain/text';
 import { encodeExportFile } from '@/stores/export-file';

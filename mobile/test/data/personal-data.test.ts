@@ -1,10 +1,10 @@
 import type { KeyValueStorage } from '@/services/key-value-storage';
 import { deletePersonalData, readPersonalData, replacePersonalData } from '@/stores/personal-data';
-import { RollbackError } from '@/stores/replace-entries';
+import { RollbackError } from '@/stores/storage/replace-entries';
 import { getOrCreateDeviceTag, reporterCollection } from '@/stores/reporter';
 import { saveSession } from '@/stores/sessions';
 import { spotCollection } from '@/stores/spots';
-import { getStorageHandle, openStorage } from '@/stores/storage-handle';
+import { getStorageHandle, openStorage } from '@/stores/storage/storage-handle';
 
 import { createMemoryStorage } from '../fakes/memory-storage';
 import { buildSpot } from '../helpers/builders';

@@ -40,7 +40,7 @@ function renderInput(mode: 'date' | 'time') {
 }
 
 if (Platform.OS === 'ios') {
-  it.each(['date', 'time'] as const)('edits the %s in a compact picker', (mode) => {
+  test.each(['date', 'time'] as const)('edits the %s in a compact picker', (mode) => {
     const onChange = renderInput(mode);
     const picker = screen.getByLabelText('Start');
     expect(picker.props).toMatchObject({
@@ -55,7 +55,7 @@ if (Platform.OS === 'ios') {
 } else {
   const pressInput = () => act(async () => fireEvent.press(screen.getByLabelText('Start')));
 
-  it.each(['date', 'time'] as const)('edits the %s in a dialog', async (mode) => {
+  test.each(['date', 'time'] as const)('edits the %s in a dialog', async (mode) => {
     mockOpenDialog.mockResolvedValue({ action: `${mode}SetAction`, timestamp: PICKED_VALUE });
     const onChange = renderInput(mode);
     await pressInput();
@@ -65,14 +65,14 @@ if (Platform.OS === 'ios') {
     expect(onChange.mock.calls).toEqual([[PICKED_VALUE]]);
   });
 
-  it('keeps the value when the dialog is dismissed', async () => {
+  test('keeps the value when the dialog is dismissed', async () => {
     mockOpenDialog.mockResolvedValue({ action: 'dismissedAction' });
     const onChange = renderInput('time');
     await pressInput();
     expect(onChange).not.toHaveBeenCalled();
   });
 
-  it('shows its face, and gives screen readers the value', () => {
+  test('shows its face, and gives screen readers the value', () => {
     renderInput('time');
     expect(screen.getByText('08:00')).toBeOnTheScreen();
     expect(screen.getByLabelText('Start')).toHaveAccessibilityValue({ text: '08:00' });

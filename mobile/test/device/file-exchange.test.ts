@@ -27,7 +27,7 @@ afterEach(async () => {
   await fileExchange.deleteTemporaryFiles();
 });
 
-it('shares a JSON file that outlives the share sheet', async () => {
+test('shares a JSON file that outlives the share sheet', async () => {
   await fileExchange.shareJsonFile('export.json', '{"name":"Penthièvre"}');
 
   expect(shareAsync).toHaveBeenLastCalledWith(expect.stringMatching(/^file:.*\/export\.json$/), {
@@ -37,14 +37,14 @@ it('shares a JSON file that outlives the share sheet', async () => {
   expect(await getSharedFile().text()).toBe('{"name":"Penthièvre"}');
 });
 
-it('deletes the previous export before the next one', async () => {
+test('deletes the previous export before the next one', async () => {
   await fileExchange.shareJsonFile('first.json', '{}');
   const firstFile = getSharedFile();
   await fileExchange.shareJsonFile('second.json', '{}');
   expect(firstFile.exists).toBe(false);
 });
 
-it('reads a picked file of exactly maxBytes and deletes its copy', async () => {
+test('reads a picked file of exactly maxBytes and deletes its copy', async () => {
   const copy = mockPickedFile('{}');
   const pickedFile = await fileExchange.pickFile(2);
 
@@ -52,7 +52,7 @@ it('reads a picked file of exactly maxBytes and deletes its copy', async () => {
   expect(copy.exists).toBe(false);
 });
 
-it('does not read a file over maxBytes', async () => {
+test('does not read a file over maxBytes', async () => {
   const copy = mockPickedFile('{ }');
   const readBytes = jest.spyOn(File.prototype, 'bytes');
 
@@ -61,12 +61,12 @@ it('does not read a file over maxBytes', async () => {
   expect(copy.exists).toBe(false);
 });
 
-it('reports a cancelled chooser', async () => {
+test('reports a cancelled chooser', async () => {
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
   expect(await fileExchange.pickFile(2)).toEqual({ status: 'cancelled' });
 });
 
-it('deletes the exports and picked copies that were left behind', async () => {
+test('deletes the exports and picked copies that were left behind', async () => {
   await fileExchange.shareJsonFile('export.json', '{}');
   const copy = mockPickedFile('{}');
   await fileExchange.deleteTemporaryFiles();

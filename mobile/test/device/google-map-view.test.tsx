@@ -35,18 +35,18 @@ beforeEach(() => {
   animateToRegion.mockReset().mockImplementation(() => {});
 });
 
-it('opens a Google map on the centre', () => {
+test('opens a Google map on the centre', () => {
   render(createMap({ center: BEACH }));
   expect(getMapProps()).toMatchObject({ provider: 'google', initialRegion: BEACH_COORDINATE });
 });
 
-it('uses the dark style in the dark scheme', () => {
+test('uses the dark style in the dark scheme', () => {
   jest.spyOn(ReactNative, 'useColorScheme').mockReturnValueOnce('dark');
   render(createMap());
   expect(screen.getByLabelText('Map')).toHaveProp('userInterfaceStyle', 'dark');
 });
 
-it.each(['press', 'poiClick'])('picks the coordinate of a %s event', (eventName) => {
+test.each(['press', 'poiClick'])('picks the coordinate of a %s event', (eventName) => {
   const onPickPosition = jest.fn();
   render(createMap({ onPickPosition }));
   fireEvent(screen.getByLabelText('Map'), eventName, {
@@ -55,13 +55,13 @@ it.each(['press', 'poiClick'])('picks the coordinate of a %s event', (eventName)
   expect(onPickPosition).toHaveBeenCalledWith(BEACH);
 });
 
-it('draws the pin as a marker', () => {
+test('draws the pin as a marker', () => {
   render(createMap({ pin: BEACH }));
   finishLoading();
   expect(screen.UNSAFE_getByType(Marker).props.coordinate).toEqual(BEACH_COORDINATE);
 });
 
-it('picks the position that the pin is dragged to', () => {
+test('picks the position that the pin is dragged to', () => {
   const onPickPosition = jest.fn();
   render(createMap({ pin: { lat: 0, lon: 0 }, onPickPosition }));
   finishLoading();
@@ -71,7 +71,7 @@ it('picks the position that the pin is dragged to', () => {
   expect(onPickPosition).toHaveBeenCalledWith(BEACH);
 });
 
-it('defers a move until the map is ready', () => {
+test('defers a move until the map is ready', () => {
   render(createMap());
   screen.rerender(createMap({ center: BEACH }));
   expect(animateToRegion).not.toHaveBeenCalled();
@@ -79,7 +79,7 @@ it('defers a move until the map is ready', () => {
   expect(animateToRegion).toHaveBeenCalledWith(expect.objectContaining(BEACH_COORDINATE));
 });
 
-it('keeps the camera still when only the pin changes', () => {
+test('keeps the camera still when only the pin changes', () => {
   render(createMap({ center: BEACH }));
   finishLoading();
   animateToRegion.mockClear();
@@ -103,25 +103,25 @@ describe('markers', () => {
 
   beforeEach(() => jest.useFakeTimers());
 
-  it('fits every marker in the view', () => {
+  test('fits every marker in the view', () => {
     renderMarkers();
     expect(animateToRegion).toHaveBeenCalledWith(
       expect.objectContaining({ latitude: 47.7, longitude: 1, latitudeDelta: 1.9 }),
     );
   });
 
-  it('fits again when the markers change', () => {
+  test('fits again when the markers change', () => {
     renderMarkers();
     screen.rerender(createMap({ markers: [buildMarker('north', 48)] }));
     expect(animateToRegion).toHaveBeenLastCalledWith(expect.objectContaining({ latitude: 48 }));
   });
 
-  it('prefers the centre to the fitted area', () => {
+  test('prefers the centre to the fitted area', () => {
     renderMarkers({ center: BEACH });
     expect(animateToRegion.mock.calls).toEqual([[expect.objectContaining(BEACH_COORDINATE)]]);
   });
 
-  it('raises a selected marker without moving the camera', () => {
+  test('raises a selected marker without moving the camera', () => {
     renderMarkers();
     screen.rerender(
       createMap({ markers: [buildMarker('south', 47, true), buildMarker('north', 48)] }),
@@ -130,14 +130,14 @@ describe('markers', () => {
     expect(animateToRegion).toHaveBeenCalledTimes(1);
   });
 
-  it('reports the id of a pressed marker', () => {
+  test('reports the id of a pressed marker', () => {
     const onSelectMarker = jest.fn();
     renderMarkers({ onSelectMarker });
     fireEvent(screen.UNSAFE_getAllByType(Marker)[1]!, 'press');
     expect(onSelectMarker).toHaveBeenCalledWith('north');
   });
 
-  it('stops tracking view changes once the content is drawn', () => {
+  test('stops tracking view changes once the content is drawn', () => {
     renderMarkers();
     expect(getMarkerProps()[0]).toMatchObject({ tracksViewChanges: true });
     act(() => jest.advanceTimersByTime(MARKER_TRACKING_DURATION_MS));

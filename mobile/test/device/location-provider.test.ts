@@ -27,24 +27,24 @@ beforeEach(() => {
 });
 
 describe('requestPosition', () => {
-  it('returns the current position', async () => {
+  test('returns the current position', async () => {
     expect(await locationProvider.requestPosition()).toEqual({
       status: 'found',
       position: { lat: 47.65, lon: 0 },
     });
   });
 
-  it('reports a denied permission', async () => {
+  test('reports a denied permission', async () => {
     setPermission(false);
     expect(await locationProvider.requestPosition()).toEqual({ status: 'denied' });
   });
 
-  it('reports disabled location services as unavailable', async () => {
+  test('reports disabled location services as unavailable', async () => {
     native.getCurrentPositionAsync.mockRejectedValue(new Error('Location services are disabled'));
     expect(await locationProvider.requestPosition()).toEqual({ status: 'unavailable' });
   });
 
-  it('reports a timeout as unavailable', async () => {
+  test('reports a timeout as unavailable', async () => {
     native.getCurrentPositionAsync.mockReturnValue(new Promise(() => {}));
     const result = locationProvider.requestPosition();
     await jest.advanceTimersByTimeAsync(POSITION_TIMEOUT_MS);
@@ -53,17 +53,17 @@ describe('requestPosition', () => {
 });
 
 describe('getKnownPosition', () => {
-  it('returns the last known position', async () => {
+  test('returns the last known position', async () => {
     expect(await locationProvider.getKnownPosition()).toEqual({ lat: 47.65, lon: 0 });
   });
 
-  it('returns null without prompting when permission is missing', async () => {
+  test('returns null without prompting when permission is missing', async () => {
     setPermission(false);
     expect(await locationProvider.getKnownPosition()).toBeNull();
     expect(native.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
   });
 
-  it('returns null when the native call fails', async () => {
+  test('returns null when the native call fails', async () => {
     native.getLastKnownPositionAsync.mockRejectedValue(new Error('Location services are disabled'));
     expect(await locationProvider.getKnownPosition()).toBeNull();
   });

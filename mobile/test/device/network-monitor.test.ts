@@ -19,7 +19,7 @@ function subscribeWithInitialState(initialState: Promise<NetworkState>) {
   return { listener, remove, unsubscribe, emitState };
 }
 
-it('reports the current state, then each change', async () => {
+test('reports the current state, then each change', async () => {
   const { listener, emitState } = subscribeWithInitialState(
     Promise.resolve({ isConnected: false }),
   );
@@ -28,7 +28,7 @@ it('reports the current state, then each change', async () => {
   expect(listener.mock.calls).toEqual([[false], [true]]);
 });
 
-it('ignores an initial state that arrives after a change', async () => {
+test('ignores an initial state that arrives after a change', async () => {
   const { listener, emitState } = subscribeWithInitialState(
     Promise.resolve({ isConnected: false }),
   );
@@ -37,13 +37,13 @@ it('ignores an initial state that arrives after a change', async () => {
   expect(listener.mock.calls).toEqual([[true]]);
 });
 
-it('reports online when the state cannot be read', async () => {
+test('reports online when the state cannot be read', async () => {
   const { listener } = subscribeWithInitialState(Promise.reject(new Error('Unavailable')));
   await flushPromises();
   expect(listener.mock.calls).toEqual([[true]]);
 });
 
-it('reports nothing after unsubscribing', async () => {
+test('reports nothing after unsubscribing', async () => {
   const { listener, remove, unsubscribe } = subscribeWithInitialState(Promise.resolve({}));
   unsubscribe();
   await flushPromises();

@@ -12,18 +12,18 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
-it('returns the stored credential', async () => {
+test('returns the stored credential', async () => {
   await secretStorage.setCredential('credential');
   expect(await secretStorage.getCredential()).toBe('credential');
 });
 
-it('returns null after the credential is deleted', async () => {
+test('returns null after the credential is deleted', async () => {
   await secretStorage.setCredential('credential');
   await secretStorage.deleteCredential();
   expect(await secretStorage.getCredential()).toBeNull();
 });
 
-it('stores the credential for this device only, without biometrics', async () => {
+test('stores the credential for this device only, without biometrics', async () => {
   await secretStorage.setCredential('credential');
   expect(setItemAsync).toHaveBeenLastCalledWith('ai-credential', 'credential', {
     keychainAccessible: WHEN_UNLOCKED_THIS_DEVICE_ONLY,

@@ -1,7 +1,7 @@
 import { computeDestinationPoint } from 'geolib';
 
-import { getSpeedDifference, selectNearbyBeacons } from '@/domain/beacon';
-import { getBeaconTile, listTileBoxes } from '@/domain/beacon-tile';
+import { getSpeedDifference, selectNearbyBeacons } from '@/domain/forecast/beacon';
+import { getBeaconTile, listTileBoxes } from '@/domain/forecast/beacon-tile';
 import type { Position } from '@/domain/spot';
 
 import { buildBeacon } from '../helpers/beacon-builders';
@@ -22,21 +22,21 @@ function selectIds(beacons: ReturnType<typeof buildBeacon>[]): string[] {
   return selectNearbyBeacons(beacons, spot, TEST_NOW).map(({ beacon }) => beacon.id);
 }
 
-it('selects the nearest five, nearest first', () => {
+test('selects the nearest five, nearest first', () => {
   const beacons = [6, 2, 4, 1, 5, 3].map((distanceKm) => buildBeaconAt(distanceKm));
   expect(selectIds(beacons)).toEqual(['1', '2', '3', '4', '5']);
 });
 
-it('excludes a beacon beyond 30 km', () => {
+test('excludes a beacon beyond 30 km', () => {
   expect(selectIds([buildBeaconAt(29.9), buildBeaconAt(30.1)])).toEqual(['29.9']);
 });
 
-it('does not count expired readings among the five', () => {
+test('does not count expired readings among the five', () => {
   const expiredBeacons = [1, 2, 3, 4, 5].map((distanceKm) => buildBeaconAt(distanceKm, 200));
   expect(selectIds([...expiredBeacons, buildBeaconAt(6)])).toEqual(['6']);
 });
 
-it.each([
+test.each([
   ['station', 30, [true]],
   ['station', 31, [false]],
   ['airfield', 90, [true]],
@@ -51,12 +51,12 @@ it.each([
   expect(selected.map(({ isLive }) => isLive)).toEqual(expected);
 });
 
-it('finds a beacon across 180°', () => {
+test('finds a beacon across 180°', () => {
   const beacons = [buildBeacon({ lat: -16.7, lon: -179.9 })];
   expect(selectNearbyBeacons(beacons, { lat: -16.7, lon: 179.95 }, TEST_NOW)).toHaveLength(1);
 });
 
-it.each([
+test.each([
   [21.4, 18.6, 'kt', 2],
   [19.6, 20.4, 'kt', 0],
   [10, 20, 'kmh', -18],
@@ -65,7 +65,7 @@ it.each([
   expect(getSpeedDifference(measuredKt, forecastKt, unit)).toBe(expected);
 });
 
-it.each([
+test.each([
   { lat: 45, lon: -5 },
   { lat: 49.999, lon: -0.001 },
   { lat: -16.7, lon: 179.99 },

@@ -1,6 +1,6 @@
-import { buildSpotForecast } from '@/domain/build-spot-forecast';
-import type { ForecastHour, SpotForecast } from '@/domain/forecast';
-import { needsMixedFill } from '@/domain/forecast-series';
+import { buildSpotForecast } from '@/domain/forecast/build-spot-forecast';
+import type { ForecastHour, SpotForecast } from '@/domain/forecast/forecast';
+import { needsMixedFill } from '@/domain/forecast/forecast-series';
 import { HOUR_MS } from '@/domain/time';
 
 import {
@@ -16,24 +16,24 @@ function getColumn(forecast: SpotForecast, field: keyof ForecastHour) {
 }
 
 describe('weather values', () => {
-  it('raises a gust below the mean wind to it', () => {
+  test('raises a gust below the mean wind to it', () => {
     const weather = createWeather([{ windKt: 18, gustKt: 12 }]);
     expect(getColumn(buildForecast({ weather }), 'gustKt')).toEqual([18]);
   });
 
-  it('keeps missing values null', () => {
+  test('keeps missing values null', () => {
     const missing = { gustKt: null, dirDeg: null, rainMmH: null, tempC: null, isDay: null };
     expect(buildForecast({ weather: createWeather([missing]) }).hours[0]).toMatchObject(missing);
   });
 
-  it('keeps 0 as a value', () => {
+  test('keeps 0 as a value', () => {
     const zeros = { windKt: 0, gustKt: 0, dirDeg: 0, tempC: 0, cloudPct: 0, rainMmH: 0 };
     expect(buildForecast({ weather: createWeather([zeros]) }).hours[0]).toMatchObject(zeros);
   });
 });
 
 describe('thunder', () => {
-  it('marks the hour and both adjacent ones', () => {
+  test('marks the hour and both adjacent ones', () => {
     const weather = createWeather([{}, {}, { hasThunder: true }, {}, {}]);
     expect(getColumn(buildForecast({ weather }), 'isThunderNear')).toEqual([
       false,
@@ -44,7 +44,7 @@ describe('thunder', () => {
     ]);
   });
 
-  it('is unknown without a weather code, unless an adjacent hour has thunder', () => {
+  test('is unknown without a weather code, unless an adjacent hour has thunder', () => {
     const weather = createWeather([
       { hasThunder: null },
       { hasThunder: null },
@@ -53,7 +53,7 @@ describe('thunder', () => {
     expect(getColumn(buildForecast({ weather }), 'isThunderNear')).toEqual([null, true, true]);
   });
 
-  it('crosses the handover to Mixed', () => {
+  test('crosses the handover to Mixed', () => {
     const forecast = buildForecast({
       model: 'arome',
       weather: createWeather([{}]),
@@ -66,13 +66,13 @@ describe('thunder', () => {
 describe('fill from Mixed', () => {
   const fill = createWeather(repeatHour(3, { windKt: 10 }));
 
-  it("fills and marks the hours past the model's horizon", () => {
+  test("fills and marks the hours past the model's horizon", () => {
     const forecast = buildForecast({ model: 'arome', weather: createWeather([{}]), fill });
     expect(getColumn(forecast, 'windKt')).toEqual([20, 10, 10]);
     expect(getColumn(forecast, 'model')).toEqual(['arome', 'mixed', 'mixed']);
   });
 
-  it("replaces the model's last hour, which has no rain value", () => {
+  test("replaces the model's last hour, which has no rain value", () => {
     const weather = createWeather([{}, { rainMmH: null }]);
     expect(getColumn(buildForecast({ model: 'arome', weather, fill }), 'model')).toEqual([
       'arome',
@@ -81,26 +81,26 @@ describe('fill from Mixed', () => {
     ]);
   });
 
-  it('joins series that start at different times', () => {
+  test('joins series that start at different times', () => {
     const weather = createWeather([{}], START_TIME + HOUR_MS);
     expect(getColumn(buildForecast({ model: 'arome', weather, fill }), 'windKt')).toEqual([
       10, 20, 10,
     ]);
   });
 
-  it("shows Mixed outside the model's area and says so", () => {
+  test("shows Mixed outside the model's area and says so", () => {
     const forecast = buildForecast({ model: 'arome', weather: null, fill });
     expect(forecast.isModelCovered).toBe(false);
     expect(getColumn(forecast, 'model')).toEqual(['mixed', 'mixed', 'mixed']);
   });
 
-  it("has no forecast outside the model's area until Mixed arrives", () => {
+  test("has no forecast outside the model's area until Mixed arrives", () => {
     expect(
       buildSpotForecast({ model: 'arome', weather: null, fill: null, sea: null, fetchedAt: 0 }),
     ).toBeUndefined();
   });
 
-  it.each([
+  test.each([
     [48, true],
     [14 * 24, false],
   ])('is needed for %i hours of wind: %s', (hourCount, expected) => {
@@ -109,18 +109,18 @@ describe('fill from Mixed', () => {
 });
 
 describe('sea', () => {
-  it('joins marine data on the timestamp and leaves other hours missing', () => {
+  test('joins marine data on the timestamp and leaves other hours missing', () => {
     const sea = createMarine([{ swellM: 1.4 }], START_TIME + HOUR_MS);
     expect(getColumn(buildForecast({ sea }), 'swellM')).toEqual([null, 1.4, null]);
   });
 
-  it('counts swell as 0 on flat water', () => {
+  test('counts swell as 0 on flat water', () => {
     const forecast = buildForecast({ sea: 'flatWater' });
     expect(forecast.seaStatus).toBe('flatWater');
     expect(forecast.hours[0]).toMatchObject({ swellM: 0, swellPeriodS: 0, swellDirDeg: null });
   });
 
-  it.each([
+  test.each([
     ['no sea data', null],
     ['null throughout', createMarine(repeatHour(3, { swellM: null }))],
     ['0 throughout', createMarine(repeatHour(3, { swellM: 0 }))],
@@ -130,12 +130,12 @@ describe('sea', () => {
     expect(getColumn(forecast, 'swellM')).toEqual([null, null, null]);
   });
 
-  it('keeps a calm hour in a sea that has waves', () => {
+  test('keeps a calm hour in a sea that has waves', () => {
     const sea = createMarine([{ swellM: 0 }, { swellM: 0.2 }]);
     expect(getColumn(buildForecast({ sea }), 'swellM')).toEqual([0, 0.2, null]);
   });
 
-  it('keeps the wind when the marine request failed', () => {
+  test('keeps the wind when the marine request failed', () => {
     const forecast = buildForecast({ sea: 'failed' });
     expect(forecast.seaStatus).toBe('failed');
     expect(forecast.hours[0]).toMatchObject({ windKt: 20, swellM: null });

@@ -5,27 +5,27 @@ import { buildBusiness, buildSpot } from '../helpers/builders';
 const business = buildBusiness();
 const spots = [buildSpot({ id: 'far', name: 'La Torche', lat: 48 }), buildSpot()];
 
-it('lists only the categories in use, in display order', () => {
+test('lists only the categories in use, in display order', () => {
   const groups = groupBusinesses([buildBusiness({ category: 'food' }), business], null, []);
   expect(groups.map(({ category }) => category)).toEqual(['schools', 'food']);
 });
 
-it('measures from the rider when the position is known', () => {
+test('measures from the rider when the position is known', () => {
   const [group] = groupBusinesses([business], business, spots);
   expect(group?.entries[0]?.distance).toEqual({ distanceM: 0, spotName: null });
 });
 
-it('measures from the nearest spot otherwise', () => {
+test('measures from the nearest spot otherwise', () => {
   const [group] = groupBusinesses([business], null, spots);
   expect(group?.entries[0]?.distance).toEqual({ distanceM: 301, spotName: 'Penthièvre' });
 });
 
-it('sorts a group by distance', () => {
+test('sorts a group by distance', () => {
   const [group] = groupBusinesses([buildBusiness({ name: 'A', lat: 47.6 }), business], null, spots);
   expect(group?.entries.map((entry) => entry.business.name)).toEqual([business.name, 'A']);
 });
 
-it('sorts a group by name when there is nothing to measure from', () => {
+test('sorts a group by name when there is nothing to measure from', () => {
   const [group] = groupBusinesses([business, buildBusiness({ name: 'A' })], null, []);
   expect(group?.entries.map((entry) => entry.business.name)).toEqual(['A', business.name]);
 });

@@ -17,7 +17,7 @@ function parsePair(text: string) {
 }
 
 describe('parseCoordinate', () => {
-  it.each<[string, Axis, number]>([
+  test.each<[string, Axis, number]>([
     ['47.65', 'latitude', 47.65],
     ['47,65', 'latitude', 47.65],
     ['−2.76', 'longitude', -2.76],
@@ -38,11 +38,11 @@ describe('parseCoordinate', () => {
     expect(parseCoordinate(text, axis)).toEqual({ degrees: expect.closeTo(expected, 9) });
   });
 
-  it.each(['0', '-0', '0,0 W'])('reads longitude %s as positive zero', (text) => {
+  test.each(['0', '-0', '0,0 W'])('reads longitude %s as positive zero', (text) => {
     expect(parseCoordinate(text, 'longitude')).toEqual({ degrees: 0 });
   });
 
-  it.each<[string, Axis, CoordinateProblem]>([
+  test.each<[string, Axis, CoordinateProblem]>([
     ['', 'latitude', 'empty'],
     ['  ', 'latitude', 'empty'],
     ['-', 'latitude', 'noDigits'],
@@ -69,7 +69,7 @@ describe('parseCoordinate', () => {
 });
 
 describe('splitCoordinatePair', () => {
-  it.each([
+  test.each([
     '47.65, -2.76',
     '47,65; -2,76',
     `47°39'N 2°45.6'W`,
@@ -87,7 +87,7 @@ describe('splitCoordinatePair', () => {
     });
   });
 
-  it.each(['47,65', '47 39 N', `47° 39'`, '47, 65', '47.65 N 2.76 S', '47.65, -2.76, 12.5'])(
+  test.each(['47,65', '47 39 N', `47° 39'`, '47, 65', '47.65 N 2.76 S', '47.65, -2.76, 12.5'])(
     'does not split %s',
     (text) => {
       expect(splitCoordinatePair(text)).toBeNull();
@@ -96,7 +96,7 @@ describe('splitCoordinatePair', () => {
 });
 
 describe('negateCoordinateText', () => {
-  it.each([
+  test.each([
     ['2.76', '−2.76'],
     ['−2.76', '2.76'],
     ['+2,76', '−2,76'],
@@ -112,7 +112,7 @@ describe('round trips', () => {
   const createDegreesArbitrary = (limit: number) =>
     fc.integer({ min: -limit * 1e5, max: limit * 1e5 }).map((units) => units / 1e5);
 
-  it('reads back any decimal pair, whatever its separators', () => {
+  test('reads back any decimal pair, whatever its separators', () => {
     const decimalMark = fc.constantFrom('.', ',');
     const separator = fc.constantFrom(', ', '; ', ' ', ',', ' / ');
     fc.assert(
@@ -130,7 +130,7 @@ describe('round trips', () => {
     );
   });
 
-  it('reads back any longitude in degrees, minutes and seconds', () => {
+  test('reads back any longitude in degrees, minutes and seconds', () => {
     fc.assert(
       fc.property(fc.integer({ min: -180 * 3600, max: 180 * 3600 }), (arcSeconds) => {
         const total = Math.abs(arcSeconds);

@@ -7,11 +7,11 @@ function buildPositionToNorth(distanceM: number) {
   return { lat: distanceM / METRES_PER_DEGREE, lon: 0 };
 }
 
-it('measures across the antimeridian', () => {
+test('measures across the antimeridian', () => {
   expect(getDistanceM({ lat: 0, lon: 179.9995 }, { lat: 0, lon: -179.9995 })).toBe(111);
 });
 
-it('finds a position at exactly the radius', () => {
+test('finds a position at exactly the radius', () => {
   const candidate = buildPositionToNorth(200);
   expect(findNearest(ORIGIN, [candidate], NEARBY_SPOT_RADIUS_M)).toEqual({
     candidate,
@@ -19,11 +19,11 @@ it('finds a position at exactly the radius', () => {
   });
 });
 
-it('ignores a position past the radius', () => {
+test('ignores a position past the radius', () => {
   expect(findNearest(ORIGIN, [buildPositionToNorth(201)], NEARBY_SPOT_RADIUS_M)).toBeNull();
 });
 
-it('returns the nearest of several positions', () => {
+test('returns the nearest of several positions', () => {
   const candidates = [150, 0, 90].map(buildPositionToNorth);
   expect(findNearest(ORIGIN, candidates, NEARBY_SPOT_RADIUS_M)?.distanceM).toBe(0);
 });

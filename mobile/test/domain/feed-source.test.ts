@@ -3,7 +3,7 @@ import {
   feedSourceSchema,
   findSourceByUrl,
   MAX_FEED_TITLE_LENGTH,
-} from '@/domain/feed-source';
+} from '@/domain/news/feed-source';
 
 import { buildFeedSource } from '../helpers/builders';
 

@@ -5,7 +5,7 @@ import {
   getUpcomingHours,
   isForecastExpired,
   listForecastDays,
-} from '@/domain/forecast-days';
+} from '@/domain/forecast/forecast-days';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 
 import { buildForecast, createWeather, repeatHour, START_TIME } from './series-fixtures';
@@ -15,7 +15,7 @@ function createForecast(hourCount: number, startTime = START_TIME, timeZone = 'E
 }
 
 describe('listForecastDays', () => {
-  it.each([
+  test.each([
     ['2027-03-28T00:00:00+01:00', 23],
     ['2027-10-31T00:00:00+02:00', 25],
   ])('gives the Paris day that starts at %s %i hours', (midnight, hourCount) => {
@@ -25,7 +25,7 @@ describe('listForecastDays', () => {
     expect(today?.hours).toHaveLength(hourCount);
   });
 
-  it('starts on Sunday when a forecast from Friday is opened on Sunday', () => {
+  test('starts on Sunday when a forecast from Friday is opened on Sunday', () => {
     const [today] = listForecastDays(
       createForecast(14 * 24),
       Date.parse('2027-03-28T15:00:00+02:00'),
@@ -33,26 +33,26 @@ describe('listForecastDays', () => {
     expect(today?.start).toBe(Date.parse('2027-03-28T00:00:00+01:00'));
   });
 
-  it("moves on at the spot's midnight", () => {
+  test("moves on at the spot's midnight", () => {
     const midnight = Date.parse('2027-03-27T00:00:00-03:00');
     const forecast = createForecast(72, midnight - DAY_MS, 'America/Argentina/Buenos_Aires');
     expect(listForecastDays(forecast, midnight - 1)[0]?.end).toBe(midnight);
     expect(listForecastDays(forecast, midnight)[0]?.start).toBe(midnight);
   });
 
-  it('pads a short forecast to 12 days with missing values', () => {
+  test('pads a short forecast to 12 days with missing values', () => {
     const days = listForecastDays(createForecast(24), START_TIME);
     expect(days).toHaveLength(12);
     expect(days[11]?.hours[12]).toMatchObject({ windKt: null, swellM: null, rainMmH: null });
   });
 
-  it('gives each day its own sun times, or null', () => {
+  test('gives each day its own sun times, or null', () => {
     const sunTimes = { sunrise: START_TIME + 31 * HOUR_MS, sunset: START_TIME + 43 * HOUR_MS };
     const days = listForecastDays({ ...createForecast(72), sunTimes: [sunTimes] }, START_TIME);
     expect(days.slice(0, 3).map((day) => day.sunTimes)).toEqual([null, sunTimes, null]);
   });
 
-  it('lists consecutive hours, each in its day, in any zone and on any date', () => {
+  test('lists consecutive hours, each in its day, in any zone and on any date', () => {
     const timeZones = [
       'Europe/Paris',
       'America/Santiago',
@@ -77,7 +77,7 @@ describe('listForecastDays', () => {
 });
 
 describe('getUpcomingHours', () => {
-  it('starts with the current hour and pads past the end', () => {
+  test('starts with the current hour and pads past the end', () => {
     const hours = getUpcomingHours(createForecast(2), START_TIME + 119 * MINUTE_MS, 3);
     expect(hours.map(({ time, windKt }) => [time, windKt])).toEqual([
       [START_TIME + HOUR_MS, 20],
@@ -86,7 +86,7 @@ describe('getUpcomingHours', () => {
     ]);
   });
 
-  it("follows a half-hour zone's own hours", () => {
+  test("follows a half-hour zone's own hours", () => {
     const forecast = createForecast(24, Date.parse('2027-03-26T00:00:00+05:30'), 'Asia/Kolkata');
     const [hour] = getUpcomingHours(forecast, Date.parse('2027-03-26T14:45:00+05:30'), 1);
     expect(hour).toMatchObject({ time: Date.parse('2027-03-26T14:00:00+05:30'), windKt: 20 });
@@ -94,19 +94,19 @@ describe('getUpcomingHours', () => {
 });
 
 describe('getHourAt', () => {
-  it('returns the hour that contains the time', () => {
+  test('returns the hour that contains the time', () => {
     expect(getHourAt(createForecast(2), START_TIME + 2 * HOUR_MS - 1)?.time).toBe(
       START_TIME + HOUR_MS,
     );
   });
 
-  it.each([START_TIME - 1, START_TIME + 2 * HOUR_MS])('returns undefined at %i', (time) => {
+  test.each([START_TIME - 1, START_TIME + 2 * HOUR_MS])('returns undefined at %i', (time) => {
     expect(getHourAt(createForecast(2), time)).toBeUndefined();
   });
 });
 
 describe('isForecastExpired', () => {
-  it('is true from the end of the last hour that has wind', () => {
+  test('is true from the end of the last hour that has wind', () => {
     const forecast = buildForecast({ weather: createWeather([{}, { windKt: null }]) });
     expect(isForecastExpired(forecast, START_TIME + HOUR_MS - 1)).toBe(false);
     expect(isForecastExpired(forecast, START_TIME + HOUR_MS)).toBe(true);

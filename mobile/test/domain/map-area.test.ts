@@ -1,10 +1,10 @@
 import { BEACH_SPAN_DEG, fitMapArea } from '@/domain/map-area';
 
-it('has no area for no positions', () => {
+test('has no area for no positions', () => {
   expect(fitMapArea([])).toBeNull();
 });
 
-it('shows a single position at beach scale', () => {
+test('shows a single position at beach scale', () => {
   expect(fitMapArea([{ lat: 47, lon: -3 }])).toEqual({
     lat: 47,
     lon: -3,
@@ -13,7 +13,7 @@ it('shows a single position at beach scale', () => {
   });
 });
 
-it('crosses the antimeridian when that is narrower', () => {
+test('crosses the antimeridian when that is narrower', () => {
   const area = fitMapArea([
     { lat: -17, lon: 179 },
     { lat: -17, lon: -177 },
@@ -21,7 +21,7 @@ it('crosses the antimeridian when that is narrower', () => {
   expect(area).toMatchObject({ lon: -179, lonSpanDeg: 7.6 });
 });
 
-it('keeps a worldwide area within the map', () => {
+test('keeps a worldwide area within the map', () => {
   const area = fitMapArea([
     { lat: 70, lon: -120 },
     { lat: -50, lon: 0 },

@@ -3,7 +3,7 @@ import {
   findDayAgreement,
   type ComparedModel,
   type ModelForecasts,
-} from '@/domain/model-agreement';
+} from '@/domain/planner/model-agreement';
 import { HOUR_MS } from '@/domain/time';
 
 import { buildActivity } from '../helpers/builders';
@@ -27,7 +27,7 @@ function createForecast(model: ComparedModel, windsKt: number[] | null) {
 }
 
 describe('countAgreeingModels', () => {
-  it.each([
+  test.each([
     ['is Go throughout', GO_WINDS_KT, { goCount: 2, modelCount: 2 }],
     ['is Marginal in one hour', [20, 14, 20], { goCount: 1, modelCount: 2 }],
     ['is filled from Mixed throughout', [], { goCount: 1, modelCount: 1 }],
@@ -42,7 +42,7 @@ describe('countAgreeingModels', () => {
     expect(countAgreeingModels(forecasts, createSpan(0, 3), KITESURF, 270)).toEqual(expected);
   });
 
-  it('counts no model for an empty span', () => {
+  test('counts no model for an empty span', () => {
     const forecasts = { gfs: createForecast('gfs', GO_WINDS_KT) };
     expect(countAgreeingModels(forecasts, createSpan(1, 1), KITESURF, 270).modelCount).toBe(0);
   });
@@ -55,7 +55,7 @@ describe('findDayAgreement', () => {
   };
   const calmHours = createForecast('arome', [5, 5, 5]).hours;
 
-  it("counts the selected model's window when it has one", () => {
+  test("counts the selected model's window when it has one", () => {
     const { hours } = createForecast('arome', [20, 20, 5]);
     expect(findDayAgreement(forecasts, hours, KITESURF, 270)).toEqual({
       span: createSpan(0, 2),
@@ -64,7 +64,7 @@ describe('findDayAgreement', () => {
     });
   });
 
-  it('otherwise finds the longest span with the most Go models', () => {
+  test('otherwise finds the longest span with the most Go models', () => {
     expect(findDayAgreement(forecasts, calmHours, KITESURF, 270)).toEqual({
       span: createSpan(1, 3),
       goCount: 2,
@@ -72,7 +72,7 @@ describe('findDayAgreement', () => {
     });
   });
 
-  it('is undefined when no model has a Go hour', () => {
+  test('is undefined when no model has a Go hour', () => {
     const calmForecasts = { gfs: createForecast('gfs', [5, 5, 5]) };
     expect(findDayAgreement(calmForecasts, calmHours, KITESURF, 270)).toBeUndefined();
   });

@@ -1,5 +1,5 @@
-import type { NewsItem } from '@/domain/news-item';
-import { mergeNews } from '@/domain/news-list';
+import type { NewsItem } from '@/domain/news/news-item';
+import { mergeNews } from '@/domain/news/news-list';
 
 import { buildFeedSource, TEST_NOW } from '../helpers/builders';
 import { buildNewsItem } from '../helpers/news-builders';
@@ -18,25 +18,25 @@ const mergeTitles = (...itemLists: NewsItem[][]) =>
   mergeItems(...itemLists).map(({ item }) => item.title);
 
 describe('order', () => {
-  it('interleaves sources, newest first', () => {
+  test('interleaves sources, newest first', () => {
     const first = [buildNewsItem('c', 3), buildNewsItem('a', 1)];
     expect(mergeTitles(first, [buildNewsItem('b', 2)])).toEqual(['a', 'b', 'c']);
   });
 
-  it('puts undated items last, in source and document order', () => {
+  test('puts undated items last, in source and document order', () => {
     const first = [buildNewsItem('z', null), buildNewsItem('a', null)];
     const second = [buildNewsItem('m', null), buildNewsItem('dated', 900)];
     expect(mergeTitles(first, second)).toEqual(['dated', 'z', 'a', 'm']);
   });
 
-  it('treats an item dated more than a day ahead as undated', () => {
+  test('treats an item dated more than a day ahead as undated', () => {
     expect(mergeTitles([buildNewsItem('future', -25), buildNewsItem('past', 5)])).toEqual([
       'past',
       'future',
     ]);
   });
 
-  it('gives an item dated slightly ahead the download time', () => {
+  test('gives an item dated slightly ahead the download time', () => {
     expect(mergeItems([buildNewsItem('a', -2)])[0]?.time).toBe(TEST_NOW);
   });
 });
@@ -44,7 +44,7 @@ describe('order', () => {
 describe('duplicates', () => {
   const item = buildNewsItem('a', 1, { link: 'https://kite.example/post?id=1' });
 
-  it.each([
+  test.each([
     'https://kite.example/post?id=1',
     'http://www.kite.example/post/?id=1',
     'https://kite.example/post?utm_source=rss&id=1&utm_medium=feed',
@@ -52,20 +52,20 @@ describe('duplicates', () => {
     expect(mergeTitles([item], [buildNewsItem('b', 2, { link })])).toEqual(['a']);
   });
 
-  it('keeps an item whose link has another query', () => {
+  test('keeps an item whose link has another query', () => {
     const other = buildNewsItem('b', 2, { link: 'https://kite.example/post?id=2' });
     expect(mergeTitles([item], [other])).toEqual(['a', 'b']);
   });
 
-  it('keeps different items of one source that share a link', () => {
+  test('keeps different items of one source that share a link', () => {
     expect(mergeTitles([item, { ...item, id: 'b', title: 'b' }])).toEqual(['a', 'b']);
   });
 
-  it('drops an item that one source repeats under a new id', () => {
+  test('drops an item that one source repeats under a new id', () => {
     expect(mergeTitles([item, { ...item, id: 'b' }])).toEqual(['a']);
   });
 
-  it('keeps unlinked items of two sources that share an id', () => {
+  test('keeps unlinked items of two sources that share an id', () => {
     const unlinked = { ...item, link: null };
     expect(mergeTitles([unlinked], [unlinked])).toEqual(['a', 'a']);
   });

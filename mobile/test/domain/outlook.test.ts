@@ -4,7 +4,7 @@ import {
   getRemainingHours,
   listSafetyStops,
   listSkippedStops,
-} from '@/domain/outlook';
+} from '@/domain/verdict/outlook';
 import { HOUR_MS } from '@/domain/time';
 
 import { buildActivity, buildHour, TEST_NOW } from '../helpers/builders';

@@ -1,7 +1,7 @@
-import type { ForecastHour, SpotForecast } from '@/domain/forecast';
-import type { PlannerRow } from '@/domain/planner';
+import type { ForecastHour, SpotForecast } from '@/domain/forecast/forecast';
+import type { PlannerRow } from '@/domain/planner/planner';
 import type { Spot } from '@/domain/spot';
-import { buildSpotPlan } from '@/domain/spot-plan';
+import { buildSpotPlan } from '@/domain/planner/spot-plan';
 import { HOUR_MS } from '@/domain/time';
 
 import { buildActivity, buildHour, buildSpot, TEST_NOW } from '../helpers/builders';

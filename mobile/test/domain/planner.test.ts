@@ -1,12 +1,12 @@
-import type { ForecastHour } from '@/domain/forecast';
-import { findMainObstacle } from '@/domain/obstacles';
+import type { ForecastHour } from '@/domain/forecast/forecast';
+import { findMainObstacle } from '@/domain/planner/obstacles';
 import {
   findNextWindow,
   listWindows,
   MAX_COMPARED_SPOT_COUNT,
   pickBestWindows,
   pickComparedSpots,
-} from '@/domain/planner';
+} from '@/domain/planner/planner';
 import { DAY_MS, HOUR_MS } from '@/domain/time';
 
 import { TEST_NOW } from '../helpers/builders';

@@ -1,11 +1,11 @@
-import { parseSpotKey, REPORT_MAX_AGE_MS, toSpotKey } from '@/domain/report';
+import { parseSpotKey, REPORT_MAX_AGE_MS, toSpotKey } from '@/domain/reports/report';
 import {
   assignReports,
   isReportCurrent,
   listCommunityReports,
   listSpotKeys,
   mergeReports,
-} from '@/domain/report-feed';
+} from '@/domain/reports/report-feed';
 
 import { buildSpot, TEST_NOW } from '../helpers/builders';
 import { buildReport } from '../helpers/report-builders';

@@ -1,4 +1,4 @@
-import { getCooldownMinutes, pruneReporter, type Reporter } from '@/domain/reporter';
+import { getCooldownMinutes, pruneReporter, type Reporter } from '@/domain/reports/reporter';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time';
 
 import { TEST_NOW } from '../helpers/builders';

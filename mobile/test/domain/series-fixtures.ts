@@ -1,5 +1,5 @@
-import { buildSpotForecast, type SpotForecastInputs } from '@/domain/build-spot-forecast';
-import type { SpotForecast } from '@/domain/forecast';
+import { buildSpotForecast, type SpotForecastInputs } from '@/domain/forecast/build-spot-forecast';
+import type { SpotForecast } from '@/domain/forecast/forecast';
 
 import { createHourConditions, type HourConditions } from '../fakes/constant-forecast-provider';
 import { buildMarineSeries, buildWeatherSeries } from '../fakes/series-builders';

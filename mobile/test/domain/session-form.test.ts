@@ -5,7 +5,7 @@ import {
   sessionFormSchema,
   toSession,
   type SessionFormValues,
-} from '@/domain/session-form';
+} from '@/domain/sessions/session-form';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 
 import { buildActivity, buildSpot, TEST_NOW } from '../helpers/builders';
@@ -21,7 +21,7 @@ describe('sessionFormSchema', () => {
     return error?.issues.map(({ path, message }) => `${path.join()}: ${message}`) ?? [];
   }
 
-  it.each([
+  test.each([
     [0, HOUR_MS, []],
     [-DAY_MS, 0, []],
     [MINUTE_MS, HOUR_MS, ['startTime: startInFuture']],
@@ -32,7 +32,7 @@ describe('sessionFormSchema', () => {
     expect(listIssues(times)).toEqual(expected);
   });
 
-  it('checks the times of an unrated session', () => {
+  test('checks the times of an unrated session', () => {
     expect(listIssues({ rating: 0, endTime: 0 })).toContain('endTime: endNotAfterStart');
   });
 });
@@ -43,24 +43,24 @@ describe('toSession', () => {
   const editSession = (changes: Partial<SessionFormValues>) =>
     toSession(session.id, { ...values, ...changes }, session);
 
-  it('changes nothing in an unedited session whose spot and activity were deleted', () => {
+  test('changes nothing in an unedited session whose spot and activity were deleted', () => {
     expect(editSession({})).toEqual(session);
   });
 
-  it('keeps the position that was ridden after the spot is moved', () => {
+  test('keeps the position that was ridden after the spot is moved', () => {
     expect(getSessionValues(session, [buildSpot({ lat: 10 })], []).spot).toEqual(session.spot);
   });
 
-  it('keeps only the hours that a shortened session covers', () => {
+  test('keeps only the hours that a shortened session covers', () => {
     const { snapshot } = editSession({ endTime: values.endTime - HOUR_MS });
     expect(snapshot).toEqual(session.snapshot.slice(0, 1));
   });
 
-  it('drops hours that cover only part of the session', () => {
+  test('drops hours that cover only part of the session', () => {
     expect(editSession({ endTime: values.endTime + MINUTE_MS }).snapshot).toEqual([]);
   });
 
-  it('drops the hours of another spot', () => {
+  test('drops the hours of another spot', () => {
     expect(editSession(copySpot(buildSpot({ id: 'spot-2', lat: 48 }))).snapshot).toEqual([]);
   });
 });

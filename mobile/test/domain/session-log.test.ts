@@ -1,10 +1,10 @@
-import type { Session } from '@/domain/session';
+import type { Session } from '@/domain/sessions/session';
 import {
   computeYearTotals,
   filterSessions,
   groupSessionsByMonth,
   listWindSuggestions,
-} from '@/domain/session-log';
+} from '@/domain/sessions/session-log';
 import { HOUR_MS } from '@/domain/time';
 
 import { buildActivity } from '../helpers/builders';

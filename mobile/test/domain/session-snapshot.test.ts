@@ -1,4 +1,4 @@
-import { selectCoveredHours } from '@/domain/session-snapshot';
+import { selectCoveredHours } from '@/domain/sessions/session-snapshot';
 import { HOUR_MS } from '@/domain/time';
 
 import { buildHour } from '../helpers/builders';
@@ -9,7 +9,7 @@ function selectHourNumbers(hourNumbers: number[], startHour: number, endHour: nu
   return selectCoveredHours(hours, range).map(({ time }) => time / HOUR_MS);
 }
 
-it.each([
+test.each([
   [14, 16, [14, 15]],
   [14.5, 16.25, [14, 15, 16]],
   [14.25, 14.5, [14]],
@@ -19,11 +19,11 @@ it.each([
   expect(selectHourNumbers([13, 14, 15, 16, 17], startHour, endHour)).toEqual(expected);
 });
 
-it('follows the hours of a zone with a half-hour offset', () => {
+test('follows the hours of a zone with a half-hour offset', () => {
   expect(selectHourNumbers([13.5, 14.5, 15.5], 14, 15)).toEqual([13.5, 14.5]);
 });
 
-it('selects nothing when a covered hour has no wind', () => {
+test('selects nothing when a covered hour has no wind', () => {
   const hours = [buildHour({ time: 0 }), buildHour({ time: HOUR_MS, windKt: null })];
   expect(selectCoveredHours(hours, { startTime: 0, endTime: 2 * HOUR_MS })).toEqual([]);
 });

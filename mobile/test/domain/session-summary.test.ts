@@ -1,5 +1,5 @@
-import type { ForecastHour } from '@/domain/forecast';
-import { summarizeSession } from '@/domain/session-summary';
+import type { ForecastHour } from '@/domain/forecast/forecast';
+import { summarizeSession } from '@/domain/sessions/session-summary';
 import { HOUR_MS } from '@/domain/time';
 
 import { buildHour } from '../helpers/builders';

@@ -1,4 +1,4 @@
-import { computeThermalPotential, getInlandPosition } from '@/domain/thermal';
+import { computeThermalPotential, getInlandPosition } from '@/domain/forecast/thermal';
 import { HOUR_MS } from '@/domain/time';
 
 import { buildLandSeries, type LandConditions } from '../fakes/series-builders';
@@ -9,7 +9,7 @@ function scoreDay(getConditions: (hourIndex: number) => LandConditions, dayStart
   return computeThermalPotential(buildLandSeries(dayStart, hours), dayStart, 'Europe/Paris');
 }
 
-it.each([
+test.each([
   [12, 17.9, 80, 'none'],
   [12, 18, 80, 'weak'],
   [12, 21.9, 80, 'weak'],
@@ -25,26 +25,26 @@ it.each([
   expect(thermal?.level).toBe(level);
 });
 
-it('reads 06:00 to 09:00 and 12:00 to 17:00 only', () => {
+test('reads 06:00 to 09:00 and 12:00 to 17:00 only', () => {
   const tempsC: Record<number, number> = { 5: 0, 6: 12, 10: 0, 11: 40, 17: 19, 18: 40 };
   expect(scoreDay((hour) => ({ tempC: tempsC[hour] ?? 15, cloudPct: 0 }))?.riseC).toBe(7);
 });
 
-it('uses the mean cloud of the afternoon', () => {
+test('uses the mean cloud of the afternoon', () => {
   const thermal = scoreDay((hour) => ({ tempC: 15, cloudPct: hour <= 12 ? 100 : 10 }));
   expect(thermal?.sky).toBe('clear');
 });
 
-it('gives no point to an afternoon with one missing cloud value', () => {
+test('gives no point to an afternoon with one missing cloud value', () => {
   const thermal = scoreDay((hour) => ({ tempC: 15, cloudPct: hour === 14 ? null : 0 }));
   expect(thermal).toMatchObject({ sky: 'unknown', score: 0 });
 });
 
-it('has no score without an afternoon temperature', () => {
+test('has no score without an afternoon temperature', () => {
   expect(scoreDay((hour) => ({ tempC: hour < 12 ? 15 : null, cloudPct: 0 }))).toBeNull();
 });
 
-it('reads local hours on the day that the clocks go forward', () => {
+test('reads local hours on the day that the clocks go forward', () => {
   // Index 5 is 06:00 and index 17 is 18:00.
   const tempsC: Record<number, number> = { 5: 9, 17: 40 };
   const thermal = scoreDay(
@@ -54,11 +54,11 @@ it('reads local hours on the day that the clocks go forward', () => {
   expect(thermal?.riseC).toBe(6);
 });
 
-it('puts the land of orientation 0 to the south', () => {
+test('puts the land of orientation 0 to the south', () => {
   const { lat, lon } = getInlandPosition({ lat: 51.05, lon: 2.37 }, 0);
   expect([lat.toFixed(3), lon.toFixed(3)]).toEqual(['51.014', '2.370']);
 });
 
-it('wraps the inland longitude at 180°', () => {
+test('wraps the inland longitude at 180°', () => {
   expect(getInlandPosition({ lat: -16.8, lon: 179.99 }, 270).lon).toBeCloseTo(-179.97);
 });

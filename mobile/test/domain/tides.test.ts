@@ -1,5 +1,5 @@
-import { listForecastDays } from '@/domain/forecast-days';
-import { findTideExtrema, getDayTide, getLevelAt } from '@/domain/tides';
+import { listForecastDays } from '@/domain/forecast/forecast-days';
+import { findTideExtrema, getDayTide, getLevelAt } from '@/domain/tides/tides';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time';
 
 import {
@@ -31,48 +31,48 @@ function createSineTide(highHour: number, hourCount: number): number[] {
 }
 
 describe('findTideExtrema', () => {
-  it('interpolates between hours', () => {
+  test('interpolates between hours', () => {
     expect(listExtrema([0, 1.5, 1, 0])).toEqual([['high', 1.25]]);
   });
 
-  it.each([3.1, 3.35, 3.5, 3.8])('finds a high water at hour %d within 5 minutes', (highHour) => {
+  test.each([3.1, 3.35, 3.5, 3.8])('finds a high water at hour %d within 5 minutes', (highHour) => {
     const [, hour] = listExtrema(createSineTide(highHour, 8))[0] ?? [];
     expect(Math.abs(Number(hour) - highHour) * HOUR_MS).toBeLessThan(5 * MINUTE_MS);
   });
 
-  it.each([
+  test.each([
     [[0, 1, 1, 0], 1.5],
     [[0, 1, 1, 1, 0], 2],
   ])('gives the flat top of %j one high water, in its middle', (levelsM, expectedHour) => {
     expect(listExtrema(levelsM)).toEqual([['high', expectedHour]]);
   });
 
-  it('does not take a pause in a rise for a high water', () => {
+  test('does not take a pause in a rise for a high water', () => {
     expect(listExtrema([0, 1, 1, 2, 3])).toEqual([]);
   });
 
-  it('finds both turns of a level that stays negative', () => {
+  test('finds both turns of a level that stays negative', () => {
     expect(listExtrema([-0.6, -0.4, -0.6, -0.8, -0.6])).toEqual([
       ['high', 1],
       ['low', 3],
     ]);
   });
 
-  it('does not take the last value before a null tail for a turn', () => {
+  test('does not take the last value before a null tail for a turn', () => {
     expect(listExtrema([1, 0, 1, 2, null, null])).toEqual([['low', 1]]);
   });
 
-  it('finds no turn across a gap', () => {
+  test('finds no turn across a gap', () => {
     expect(listExtrema([0, 1, null, 1, 0])).toEqual([]);
   });
 
-  it('ignores a wobble of a centimetre', () => {
+  test('ignores a wobble of a centimetre', () => {
     expect(listExtrema([0, 0.01, 0, 0.01, 0])).toEqual([]);
   });
 });
 
 describe('getDayTide', () => {
-  it('gives a high water just before midnight to that day alone', () => {
+  test('gives a high water just before midnight to that day alone', () => {
     const [first, second] = listDayTides(createSineTide(23.75, 72));
     expect(first?.extrema.at(-1)).toMatchObject({
       kind: 'high',
@@ -81,7 +81,7 @@ describe('getDayTide', () => {
     expect(second?.extrema[0]?.kind).toBe('low');
   });
 
-  it('has no curve for a day past the data', () => {
+  test('has no curve for a day past the data', () => {
     expect(listDayTides(createSineTide(3, 25))[1]).toEqual({ segments: [], extrema: [] });
   });
 });
@@ -92,11 +92,11 @@ describe('getLevelAt', () => {
     { time: HOUR_MS, levelM: 2 },
   ];
 
-  it('interpolates between hours', () => {
+  test('interpolates between hours', () => {
     expect(getLevelAt([segment], HOUR_MS / 2)).toBe(1.5);
   });
 
-  it.each([-1, 2 * HOUR_MS])('is null at time %d, outside the data', (time) => {
+  test.each([-1, 2 * HOUR_MS])('is null at time %d, outside the data', (time) => {
     expect(getLevelAt([segment], time)).toBeNull();
   });
 });

@@ -2,8 +2,8 @@ import fc from 'fast-check';
 
 import { SPORTS, type Activity } from '@/domain/activity';
 import { SECTORS_DEG } from '@/domain/compass';
-import type { ForecastHour } from '@/domain/forecast';
-import { computeVerdict, isBetterLevel } from '@/domain/verdict';
+import type { ForecastHour } from '@/domain/forecast/forecast';
+import { computeVerdict, isBetterLevel } from '@/domain/verdict/verdict';
 
 import { buildActivity, buildHour } from '../helpers/builders';
 

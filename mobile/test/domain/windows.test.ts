@@ -1,6 +1,6 @@
-import { buildSpotPlan } from '@/domain/spot-plan';
+import { buildSpotPlan } from '@/domain/planner/spot-plan';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time';
-import { groupIntoWindows, summarizeWindow } from '@/domain/windows';
+import { groupIntoWindows, summarizeWindow } from '@/domain/planner/windows';
 
 import { buildActivity, buildHour, TEST_NOW } from '../helpers/builders';
 import { buildWindForecast } from './planner-fixtures';

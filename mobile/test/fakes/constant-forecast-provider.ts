@@ -1,4 +1,4 @@
-import type { ForecastModel } from '@/domain/forecast';
+import type { ForecastModel } from '@/domain/forecast/forecast';
 import { HOUR_MS } from '@/domain/time';
 import type { ForecastProvider } from '@/services/forecast-provider';
 

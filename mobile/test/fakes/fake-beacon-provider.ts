@@ -1,4 +1,4 @@
-import type { Beacon, BeaconKind } from '@/domain/beacon';
+import type { Beacon, BeaconKind } from '@/domain/forecast/beacon';
 import { MINUTE_MS } from '@/domain/time';
 import type { BeaconProvider } from '@/services/beacon-provider';
 

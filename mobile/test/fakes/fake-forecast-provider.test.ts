@@ -1,5 +1,5 @@
-import { FORECAST_MODELS } from '@/domain/forecast';
-import { weatherSeriesSchema } from '@/domain/forecast-series';
+import { FORECAST_MODELS } from '@/domain/forecast/forecast';
+import { weatherSeriesSchema } from '@/domain/forecast/forecast-series';
 
 import { createFakeForecastProvider } from './fake-forecast-provider';
 
@@ -9,27 +9,27 @@ const provider = createFakeForecastProvider();
 beforeEach(() => jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2027-06-10T10:00:00Z')));
 afterEach(() => jest.restoreAllMocks());
 
-it('gives an hour the same wind on the next day', async () => {
+test('gives an hour the same wind on the next day', async () => {
   const first = await provider.fetchWeather(COAST, 'mixed');
   jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2027-06-11T10:00:00Z'));
   const second = await provider.fetchWeather(COAST, 'mixed');
   expect(second?.windKt.slice(0, -24)).toEqual(first?.windKt.slice(24));
 });
 
-it('gives each model its own wind', async () => {
+test('gives each model its own wind', async () => {
   const series = await Promise.all(
     FORECAST_MODELS.map((model) => provider.fetchWeather(COAST, model)),
   );
   expect(new Set(series.map((item) => String(item?.windKt.slice(0, 24)))).size).toBe(5);
 });
 
-it('has both light and strong wind', async () => {
+test('has both light and strong wind', async () => {
   const windKt = (await provider.fetchWeather(COAST, 'mixed'))?.windKt.map(Number) ?? [];
   expect(Math.min(...windKt)).toBeLessThan(10);
   expect(Math.max(...windKt)).toBeGreaterThan(20);
 });
 
-it.each([
+test.each([
   { lat: 90, lon: 180 },
   { lat: -90, lon: -180 },
   { lat: 0, lon: 0 },
@@ -38,10 +38,10 @@ it.each([
   expect(weatherSeriesSchema.parse(JSON.parse(JSON.stringify(series))).tempC).not.toContain(null);
 });
 
-it('does not cover Argentina with AROME', async () => {
+test('does not cover Argentina with AROME', async () => {
   await expect(provider.fetchWeather({ lat: -38, lon: -57.5 }, 'arome')).resolves.toBeNull();
 });
 
-it('has no sea inland', async () => {
+test('has no sea inland', async () => {
   await expect(provider.fetchMarine({ lat: 45.76, lon: 4.84 })).resolves.toBeNull();
 });

@@ -1,5 +1,5 @@
-import type { ForecastModel } from '@/domain/forecast';
-import type { MarineSeries } from '@/domain/forecast-series';
+import type { ForecastModel } from '@/domain/forecast/forecast';
+import type { MarineSeries } from '@/domain/forecast/forecast-series';
 import type { Position } from '@/domain/spot';
 import { HOUR_MS } from '@/domain/time';
 import type { ForecastProvider } from '@/services/forecast-provider';

@@ -1,4 +1,4 @@
-import type { SunTimes } from '@/domain/forecast';
+import type { SunTimes } from '@/domain/forecast/forecast';
 import type { Position } from '@/domain/spot';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 

@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS } from '@/domain/time';
-import { computeVerdict } from '@/domain/verdict';
+import { computeVerdict } from '@/domain/verdict/verdict';
 
 import { buildActivity, buildHour, buildSpot, TEST_NOW } from '../helpers/builders';
 import { getFakeSea, getFakeWeather } from './fake-weather';
@@ -12,7 +12,7 @@ function getConditions(position: typeof NEARBY_POSITION, time: number) {
   return { ...getFakeWeather(position, 'mixed', time), ...getFakeSea(position, time) };
 }
 
-it.each([
+test.each([
   ['windKt', 4],
   ['dirDeg', 15],
   ['swellM', 0.3],
@@ -28,7 +28,7 @@ it.each([
   expect(Math.max(...differences)).toBeLessThan(limit);
 });
 
-it.each(['go', 'no'])('over a fifth of middays are %s for kitesurf', (level) => {
+test.each(['go', 'no'])('over a fifth of middays are %s for kitesurf', (level) => {
   const levels = Array.from({ length: DAY_COUNT }, (_, index) => {
     const hour = buildHour(getConditions(SPOT, TEST_NOW + index * DAY_MS));
     return computeVerdict(hour, buildActivity(), SPOT.orientationDeg).level;

@@ -1,5 +1,5 @@
 import { roundDecimal } from '@/domain/decimal';
-import { FORECAST_MODELS, type ForecastModel } from '@/domain/forecast';
+import { FORECAST_MODELS, type ForecastModel } from '@/domain/forecast/forecast';
 import type { Position } from '@/domain/spot';
 import { HOUR_MS } from '@/domain/time';
 

@@ -1,8 +1,8 @@
 import { TZDate } from '@date-fns/tz';
 import { startOfDay } from 'date-fns';
 
-import { FORECAST_DAY_COUNT, type ForecastHour, type SunTimes } from '@/domain/forecast';
-import type { LandSeries, MarineSeries, WeatherSeries } from '@/domain/forecast-series';
+import { FORECAST_DAY_COUNT, type ForecastHour, type SunTimes } from '@/domain/forecast/forecast';
+import type { LandSeries, MarineSeries, WeatherSeries } from '@/domain/forecast/forecast-series';
 import { DAY_MS, HOUR_MS } from '@/domain/time';
 
 export type WeatherConditions = Pick<

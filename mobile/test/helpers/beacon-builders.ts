@@ -1,4 +1,4 @@
-import type { Beacon } from '@/domain/beacon';
+import type { Beacon } from '@/domain/forecast/beacon';
 import { MINUTE_MS } from '@/domain/time';
 
 import { TEST_NOW } from './builders';

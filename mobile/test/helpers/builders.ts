@@ -1,8 +1,8 @@
 import { createStartingActivity, type Activity } from '@/domain/activity';
 import type { Business } from '@/domain/business';
 import type { Checklist } from '@/domain/checklist';
-import type { ForecastHour } from '@/domain/forecast';
-import type { FeedSource } from '@/domain/feed-source';
+import type { ForecastHour } from '@/domain/forecast/forecast';
+import type { FeedSource } from '@/domain/news/feed-source';
 import type { Spot } from '@/domain/spot';
 
 import { createHourConditions } from '../fakes/constant-forecast-provider';

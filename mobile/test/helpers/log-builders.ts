@@ -1,4 +1,4 @@
-import type { Session } from '@/domain/session';
+import type { Session } from '@/domain/sessions/session';
 
 import { buildSession, buildSnapshot } from './session-builders';
 

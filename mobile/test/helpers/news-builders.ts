@@ -1,4 +1,4 @@
-import type { NewsItem } from '@/domain/news-item';
+import type { NewsItem } from '@/domain/news/news-item';
 import { HOUR_MS } from '@/domain/time';
 
 import { TEST_NOW } from './builders';

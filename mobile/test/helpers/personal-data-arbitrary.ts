@@ -8,8 +8,8 @@ import {
 } from '@/domain/business';
 import { MAX_CHECKLIST_ITEM_LENGTH, MAX_CHECKLIST_NAME_LENGTH } from '@/domain/checklist';
 import { SECTORS_DEG } from '@/domain/compass';
-import { MAX_FEED_TITLE_LENGTH } from '@/domain/feed-source';
-import { FORECAST_MODELS } from '@/domain/forecast';
+import { MAX_FEED_TITLE_LENGTH } from '@/domain/news/feed-source';
+import { FORECAST_MODELS } from '@/domain/forecast/forecast';
 import type { PersonalData } from '@/domain/personal-data';
 import {
   compareSessions,
@@ -17,7 +17,7 @@ import {
   MAX_NOTES_LENGTH,
   MAX_RATING,
   MAX_SESSION_DURATION_MS,
-} from '@/domain/session';
+} from '@/domain/sessions/session';
 import { settingsSchema } from '@/domain/settings';
 import { MAX_SPOT_NAME_LENGTH } from '@/domain/spot';
 import { SPEED_UNITS } from '@/domain/units';

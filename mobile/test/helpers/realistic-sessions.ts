@@ -1,6 +1,6 @@
-import { buildSpotForecast } from '@/domain/build-spot-forecast';
-import type { Session } from '@/domain/session';
-import { getSessionRange, selectCoveredHours } from '@/domain/session-snapshot';
+import { buildSpotForecast } from '@/domain/forecast/build-spot-forecast';
+import type { Session } from '@/domain/sessions/session';
+import { getSessionRange, selectCoveredHours } from '@/domain/sessions/session-snapshot';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 
 import { createFakeForecastProvider } from '../fakes/fake-forecast-provider';

@@ -1,4 +1,4 @@
-import { toSpotKey, type Report, type ReportDraft } from '@/domain/report';
+import { toSpotKey, type Report, type ReportDraft } from '@/domain/reports/report';
 
 import { buildSpot, TEST_NOW } from './builders';
 

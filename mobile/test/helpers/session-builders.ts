@@ -1,5 +1,5 @@
-import type { ForecastHour } from '@/domain/forecast';
-import type { Session } from '@/domain/session';
+import type { ForecastHour } from '@/domain/forecast/forecast';
+import type { Session } from '@/domain/sessions/session';
 import { HOUR_MS } from '@/domain/time';
 
 import { buildHour, buildSpot } from './builders';

@@ -1,9 +1,9 @@
 import type { Activity } from '@/domain/activity';
-import { buildDayFacts } from '@/domain/day-facts';
-import type { ForecastHour } from '@/domain/forecast';
+import { buildDayFacts } from '@/domain/planner/day-facts';
+import type { ForecastHour } from '@/domain/forecast/forecast';
 import type { Language } from '@/domain/settings';
 import type { Spot } from '@/domain/spot';
-import { buildSpotPlan } from '@/domain/spot-plan';
+import { buildSpotPlan } from '@/domain/planner/spot-plan';
 import type { SpeedUnit } from '@/domain/units';
 import { createFormatter } from '@/lib/formatter';
 import { i18n } from '@/lib/i18n';

@@ -2,9 +2,9 @@ import { act } from '@testing-library/react-native';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { useClearCache } from '@/hooks/use-clear-cache';
-import { useDropSpotCache } from '@/hooks/use-drop-spot-cache';
-import { useSpotForecast } from '@/hooks/use-spot-forecast';
-import { useSpotForecasts } from '@/hooks/use-spot-forecasts';
+import { useDropSpotCache } from '@/hooks/forecast/use-drop-spot-cache';
+import { useSpotForecast } from '@/hooks/forecast/use-spot-forecast';
+import { useSpotForecasts } from '@/hooks/forecast/use-spot-forecasts';
 import { ServiceError } from '@/services/service-error';
 
 import { advanceTime, createHarness, delayResponses, SPOT, START_TIME } from './forecast-harness';
@@ -21,14 +21,14 @@ async function createCachedHarness(ageMs: number) {
 }
 
 describe('after a restart', () => {
-  it('uses a fresh cache without a request', async () => {
+  test('uses a fresh cache without a request', async () => {
     const harness = await createCachedHarness(59 * MINUTE_MS);
     const { result } = await harness.launch(useMixedForecast);
     expect(result.current.forecast?.fetchedAt).toBe(START_TIME);
     expect(harness.fetchWeather).not.toHaveBeenCalled();
   });
 
-  it('shows a stale cache before its refresh ends', async () => {
+  test('shows a stale cache before its refresh ends', async () => {
     const harness = await createCachedHarness(HOUR_MS);
     delayResponses(harness.fetchWeather, harness.provider.fetchWeather, 8000);
     const { result } = await harness.launch(useMixedForecast);
@@ -40,13 +40,13 @@ describe('after a restart', () => {
     expect(result.current.forecast?.fetchedAt).toBeGreaterThanOrEqual(START_TIME + HOUR_MS);
   });
 
-  it('refreshes a cache that is dated in the future', async () => {
+  test('refreshes a cache that is dated in the future', async () => {
     const harness = await createCachedHarness(-HOUR_MS);
     await harness.launch(useMixedForecast);
     expect(harness.fetchWeather).toHaveBeenCalledTimes(1);
   });
 
-  it.each(['timeout', 'rateLimited', 'invalidResponse'] as const)(
+  test.each(['timeout', 'rateLimited', 'invalidResponse'] as const)(
     'keeps the cache and its fetchedAt when the refresh fails with %s',
     async (kind) => {
       const harness = await createCachedHarness(2 * HOUR_MS);
@@ -63,7 +63,7 @@ describe('after a restart', () => {
 });
 
 describe('offline', () => {
-  it('shows a stale cache and sends no request', async () => {
+  test('shows a stale cache and sends no request', async () => {
     const harness = await createCachedHarness(2 * DAY_MS);
     await harness.setOnline(false);
     const { result } = await harness.launch(useMixedForecast);
@@ -71,7 +71,7 @@ describe('offline', () => {
     expect(harness.fetchWeather).not.toHaveBeenCalled();
   });
 
-  it('has no forecast once its last hour passes', async () => {
+  test('has no forecast once its last hour passes', async () => {
     const harness = await createCachedHarness(12 * DAY_MS + 13.5 * HOUR_MS);
     await harness.setOnline(false);
     const { result } = await harness.launch(useMixedForecast);
@@ -80,7 +80,7 @@ describe('offline', () => {
     expect(result.current).toMatchObject({ status: 'offline', forecast: undefined });
   });
 
-  it('has no forecast without a cache, and loads it when the network returns', async () => {
+  test('has no forecast without a cache, and loads it when the network returns', async () => {
     const harness = createHarness();
     await harness.setOnline(false);
     const { result } = await harness.launch(useMixedForecast);
@@ -91,7 +91,7 @@ describe('offline', () => {
 });
 
 describe('refreshing', () => {
-  it('happens when the cache turns 60 minutes old', async () => {
+  test('happens when the cache turns 60 minutes old', async () => {
     const harness = await createCachedHarness(40 * MINUTE_MS);
     await harness.launch(useMixedForecast);
     await advanceTime(19 * MINUTE_MS);
@@ -100,7 +100,7 @@ describe('refreshing', () => {
     expect(harness.fetchWeather).toHaveBeenCalledTimes(1);
   });
 
-  it('waits for the return to the foreground', async () => {
+  test('waits for the return to the foreground', async () => {
     const harness = await createCachedHarness(40 * MINUTE_MS);
     await harness.launch(useMixedForecast);
     await harness.setAppState('background');
@@ -110,7 +110,7 @@ describe('refreshing', () => {
     expect(harness.fetchWeather).toHaveBeenCalledTimes(1);
   });
 
-  it('downloads a fresh forecast again on request', async () => {
+  test('downloads a fresh forecast again on request', async () => {
     const harness = await createCachedHarness(MINUTE_MS);
     const { result } = await harness.launch(useMixedForecast);
     await act(() => result.current.refresh());
@@ -118,7 +118,7 @@ describe('refreshing', () => {
     expect(result.current.forecast?.fetchedAt).toBeGreaterThan(START_TIME);
   });
 
-  it.each([
+  test.each([
     [new ServiceError('serverError', 'Status 500'), 15_000],
     [new ServiceError('rateLimited', 'Status 429', 90_000), 90_000],
   ])('retries after %s in %i ms', async (error, delayMs) => {
@@ -131,7 +131,7 @@ describe('refreshing', () => {
     expect(result.current).toMatchObject({ status: 'ready', hasRefreshFailed: false });
   });
 
-  it('does not retry a rejected request', async () => {
+  test('does not retry a rejected request', async () => {
     const harness = createHarness();
     harness.fetchWeather.mockRejectedValue(new ServiceError('rejected', 'Status 400'));
     await harness.launch(useMixedForecast);
@@ -141,7 +141,7 @@ describe('refreshing', () => {
 });
 
 describe('removal', () => {
-  it("drops a moved spot's entries and keeps those of a spot nearby", async () => {
+  test("drops a moved spot's entries and keeps those of a spot nearby", async () => {
     const harness = createHarness();
     const nearbySpot = { ...SPOT, lon: -2.761 };
     const useSpots = (spots: (typeof SPOT)[]) => {
@@ -161,7 +161,7 @@ describe('removal', () => {
     ]);
   });
 
-  it('writes nothing back from a request in flight after the cache is cleared', async () => {
+  test('writes nothing back from a request in flight after the cache is cleared', async () => {
     const harness = createHarness();
     delayResponses(harness.fetchWeather, harness.provider.fetchWeather, 1000);
     const { result } = await harness.launch(() => {

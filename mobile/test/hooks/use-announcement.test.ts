@@ -23,19 +23,19 @@ function renderMessages(messages: (string | undefined)[], skipsInitial = false):
 }
 
 describe('useAnnouncement', () => {
-  it('announces each new message once', () => {
+  test('announces each new message once', () => {
     renderMessages(['First', 'First', 'Second']);
 
     expect(announcements).toEqual(['First', 'Second']);
   });
 
-  it('announces a message again after it was cleared', () => {
+  test('announces a message again after it was cleared', () => {
     renderMessages(['First', undefined, 'First']);
 
     expect(announcements).toEqual(['First', 'First']);
   });
 
-  it('omits the initial message with skipsInitial', () => {
+  test('omits the initial message with skipsInitial', () => {
     renderMessages(['First', 'Second'], true);
 
     expect(announcements).toEqual(['Second']);

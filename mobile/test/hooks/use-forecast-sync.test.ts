@@ -1,8 +1,8 @@
 import { act } from '@testing-library/react-native';
 
 import { HOUR_MS, MINUTE_MS } from '@/domain/time';
-import { useForecastSync } from '@/hooks/use-forecast-sync';
-import { useSpotForecasts } from '@/hooks/use-spot-forecasts';
+import { useForecastSync } from '@/hooks/forecast/use-forecast-sync';
+import { useSpotForecasts } from '@/hooks/forecast/use-spot-forecasts';
 import { ServiceError } from '@/services/service-error';
 
 import { advanceTime, createHarness, delayResponses, SPOT, START_TIME } from './forecast-harness';
@@ -11,7 +11,7 @@ const SPOTS = Array.from({ length: 17 }, (_, index) => ({ ...SPOT, lat: 40 + ind
 
 const useSync = (spots = SPOTS) => useForecastSync(spots, 'gfs');
 
-it('downloads only the given model for every spot', async () => {
+test('downloads only the given model for every spot', async () => {
   const harness = createHarness();
   await harness.launch(useSync);
   expect(harness.fetchWeather.mock.calls.map(([{ lat }, model]) => [lat, model])).toEqual(
@@ -19,12 +19,12 @@ it('downloads only the given model for every spot', async () => {
   );
 });
 
-it('has no download time without spots', async () => {
+test('has no download time without spots', async () => {
   const { result } = await createHarness().launch(useSync, []);
   expect(result.current.oldestFetchedAt).toBeNull();
 });
 
-it('reports the spot whose refresh failed as the oldest', async () => {
+test('reports the spot whose refresh failed as the oldest', async () => {
   const harness = createHarness();
   const { result } = await harness.launch(useSync);
   await advanceTime(10 * MINUTE_MS);
@@ -35,7 +35,7 @@ it('reports the spot whose refresh failed as the oldest', async () => {
   expect(result.current).toMatchObject({ oldestFetchedAt: START_TIME, hasRefreshFailed: true });
 });
 
-it('shows 17 stale forecasts before any request ends', async () => {
+test('shows 17 stale forecasts before any request ends', async () => {
   const harness = createHarness();
   (await harness.launch(useSync)).unmount();
   jest.setSystemTime(START_TIME + 2 * HOUR_MS);

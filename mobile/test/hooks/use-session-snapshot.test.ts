@@ -1,9 +1,9 @@
 import { act } from '@testing-library/react-native';
 
-import type { Session } from '@/domain/session';
+import type { Session } from '@/domain/sessions/session';
 import { DAY_MS } from '@/domain/time';
-import { useSessionSnapshot } from '@/hooks/use-session-snapshot';
-import { useSpotForecast } from '@/hooks/use-spot-forecast';
+import { useSessionSnapshot } from '@/hooks/forecast/use-session-snapshot';
+import { useSpotForecast } from '@/hooks/forecast/use-spot-forecast';
 import { decodeSession, encodeSession } from '@/stores/session-format';
 import { deleteSession, saveSession, sessionStore, useSession } from '@/stores/sessions';
 
@@ -42,7 +42,7 @@ async function launchWithSession(session: Session) {
   return { forecast: harness, result, fetchSnapshot, getStored };
 }
 
-it('copies cached hours without a request', async () => {
+test('copies cached hours without a request', async () => {
   const session = buildPastSession(1);
   const { forecast, fetchSnapshot, getStored } = await launchWithSession(session);
   await fetchSnapshot();
@@ -51,7 +51,7 @@ it('copies cached hours without a request', async () => {
   expect(forecast.fetchPastMarine).not.toHaveBeenCalled();
 });
 
-it('fetches the hours that the cache lacks', async () => {
+test('fetches the hours that the cache lacks', async () => {
   const session = buildPastSession(91);
   const { result, fetchSnapshot, getStored } = await launchWithSession(session);
   await fetchSnapshot(0);
@@ -60,7 +60,7 @@ it('fetches the hours that the cache lacks', async () => {
   expect(getStored()?.snapshot).toEqual(buildSnapshot(session));
 });
 
-it('reports a failed fetch, which can be repeated', async () => {
+test('reports a failed fetch, which can be repeated', async () => {
   const { forecast, result, fetchSnapshot } = await launchWithSession(buildPastSession(10));
   forecast.fetchPastWeather.mockRejectedValueOnce(new Error('Timeout'));
   await fetchSnapshot();
@@ -69,14 +69,14 @@ it('reports a failed fetch, which can be repeated', async () => {
   expect(result.current.status).toBe('available');
 });
 
-it('keeps the wind when only the sea request fails', async () => {
+test('keeps the wind when only the sea request fails', async () => {
   const { forecast, fetchSnapshot, getStored } = await launchWithSession(buildPastSession(10));
   forecast.fetchPastMarine.mockRejectedValueOnce(new Error('Timeout'));
   await fetchSnapshot();
   expect(getStored()?.snapshot[0]).toMatchObject({ windKt: 20, swellM: null });
 });
 
-it('offers the sea again after its request failed', async () => {
+test('offers the sea again after its request failed', async () => {
   const { forecast, result, fetchSnapshot, getStored } = await launchWithSession(
     buildPastSession(10),
   );
@@ -87,14 +87,14 @@ it('offers the sea again after its request failed', async () => {
   expect(getStored()?.snapshot[0]?.swellM).toBe(1);
 });
 
-it('stores that the provider has no swell', async () => {
+test('stores that the provider has no swell', async () => {
   const { forecast, fetchSnapshot, getStored } = await launchWithSession(buildPastSession(10));
   forecast.fetchPastMarine.mockResolvedValue(null);
   await fetchSnapshot();
   expect(decodeSession(encodeSession(getStored()!)).spot.isSeaAbsent).toBe(true);
 });
 
-it('does not offer the sea where the provider has none', async () => {
+test('does not offer the sea where the provider has none', async () => {
   const session = buildPastSession(10);
   const { result } = await launchWithSession({
     ...session,
@@ -104,7 +104,7 @@ it('does not offer the sea where the provider has none', async () => {
   expect(result.current.isSeaMissing).toBe(false);
 });
 
-it('attaches nothing from a response for other dates', async () => {
+test('attaches nothing from a response for other dates', async () => {
   const { forecast, result, fetchSnapshot } = await launchWithSession(buildPastSession(10));
   const range = { startTime: START_TIME, endTime: START_TIME };
   forecast.fetchPastWeather.mockImplementation((position) =>
@@ -114,7 +114,7 @@ it('attaches nothing from a response for other dates', async () => {
   expect(result.current.status).toBe('failed');
 });
 
-it('sends no request for a session over 92 days old', async () => {
+test('sends no request for a session over 92 days old', async () => {
   const { forecast, result, fetchSnapshot } = await launchWithSession(buildPastSession(93));
   await fetchSnapshot();
   expect(result.current.status).toBe('tooOld');
@@ -126,7 +126,7 @@ describe('during a fetch', () => {
   const moved = buildPastSession(11);
   const annotated = { ...session, notes: 'Gusty' };
 
-  it.each([
+  test.each([
     ['a change of time', () => saveSession(moved), moved],
     [
       'a change of notes',

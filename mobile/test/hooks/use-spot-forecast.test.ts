@@ -1,8 +1,8 @@
-import type { ForecastModel } from '@/domain/forecast';
-import { getHourAt } from '@/domain/forecast-days';
+import type { ForecastModel } from '@/domain/forecast/forecast';
+import { getHourAt } from '@/domain/forecast/forecast-days';
 import { DAY_MS, MINUTE_MS } from '@/domain/time';
-import { useSpotForecast } from '@/hooks/use-spot-forecast';
-import { useSpotForecasts } from '@/hooks/use-spot-forecasts';
+import { useSpotForecast } from '@/hooks/forecast/use-spot-forecast';
+import { useSpotForecasts } from '@/hooks/forecast/use-spot-forecasts';
 import { ServiceError } from '@/services/service-error';
 
 import { createConstantForecastProvider } from '../fakes/constant-forecast-provider';
@@ -14,7 +14,7 @@ const useAromeForecast = () => useSpotForecast(SPOT, 'arome');
 const SERVER_ERROR = new ServiceError('serverError', 'Status 500');
 
 describe('loading', () => {
-  it('is loading until the wind arrives', async () => {
+  test('is loading until the wind arrives', async () => {
     const harness = createHarness();
     delayResponses(harness.fetchWeather, harness.provider.fetchWeather, 1000);
     const { result } = await harness.launch(useMixedForecast);
@@ -23,7 +23,7 @@ describe('loading', () => {
     expect(result.current.status).toBe('ready');
   });
 
-  it('shows the wind before the marine data arrives', async () => {
+  test('shows the wind before the marine data arrives', async () => {
     const harness = createHarness();
     delayResponses(harness.fetchMarine, harness.provider.fetchMarine, 1000);
     const { result } = await harness.launch(useMixedForecast);
@@ -32,7 +32,7 @@ describe('loading', () => {
     expect(result.current.forecast?.seaStatus).toBe('available');
   });
 
-  it('keeps the wind usable when the marine request fails', async () => {
+  test('keeps the wind usable when the marine request fails', async () => {
     const harness = createHarness();
     harness.fetchMarine.mockRejectedValue(SERVER_ERROR);
     const { result } = await harness.launch(useMixedForecast);
@@ -43,14 +43,14 @@ describe('loading', () => {
     });
   });
 
-  it('is failed when the weather request fails with no cache', async () => {
+  test('is failed when the weather request fails with no cache', async () => {
     const harness = createHarness();
     harness.fetchWeather.mockRejectedValue(SERVER_ERROR);
     const { result } = await harness.launch(useMixedForecast);
     expect(result.current.status).toBe('failed');
   });
 
-  it('requests no marine data for flat water', async () => {
+  test('requests no marine data for flat water', async () => {
     const harness = createHarness();
     const { result } = await harness.launch(() =>
       useSpotForecast({ ...SPOT, isFlatWater: true }, 'mixed'),
@@ -59,7 +59,7 @@ describe('loading', () => {
     expect(harness.fetchMarine).not.toHaveBeenCalled();
   });
 
-  it('prioritizes its position only while it is on screen', async () => {
+  test('prioritizes its position only while it is on screen', async () => {
     const harness = createHarness();
     const releasePriority = jest.fn();
     harness.prioritizePosition.mockReturnValue(releasePriority);
@@ -72,7 +72,7 @@ describe('loading', () => {
 });
 
 describe('models', () => {
-  it('loads only the requested model when it reaches day 12, and shares marine data', async () => {
+  test('loads only the requested model when it reaches day 12, and shares marine data', async () => {
     const harness = createHarness();
     const useForecast = (model: ForecastModel) => useSpotForecast(SPOT, model);
     const { rerender } = await harness.launch(useForecast, 'gfs');
@@ -82,14 +82,14 @@ describe('models', () => {
     expect(harness.fetchMarine).toHaveBeenCalledTimes(1);
   });
 
-  it("fills AROME's later days from Mixed", async () => {
+  test("fills AROME's later days from Mixed", async () => {
     const { result } = await createHarness(createFakeForecastProvider()).launch(useAromeForecast);
     const { forecast } = result.current;
     const getModel = (time: number) => forecast && getHourAt(forecast, time)?.model;
     expect([getModel(START_TIME), getModel(START_TIME + 11 * DAY_MS)]).toEqual(['arome', 'mixed']);
   });
 
-  it("shows Mixed outside the model's area", async () => {
+  test("shows Mixed outside the model's area", async () => {
     const provider = createConstantForecastProvider({}, { uncoveredModels: ['arome'] });
     const { result } = await createHarness(provider).launch(useAromeForecast);
     expect(result.current).toMatchObject({ status: 'ready', forecast: { isModelCovered: false } });
@@ -97,7 +97,7 @@ describe('models', () => {
 });
 
 describe('identity', () => {
-  it('keeps the forecast when the spot is starred and when the clock ticks', async () => {
+  test('keeps the forecast when the spot is starred and when the clock ticks', async () => {
     const useForecast = (spot: typeof SPOT & { favourite: boolean }) =>
       useSpotForecast(spot, 'mixed');
     const { result, rerender } = await createHarness().launch(useForecast, {
@@ -111,7 +111,7 @@ describe('identity', () => {
     expect(result.current.forecast).toBe(forecast);
   });
 
-  it('shares one request and one forecast with useSpotForecasts', async () => {
+  test('shares one request and one forecast with useSpotForecasts', async () => {
     const harness = createHarness();
     const { result } = await harness.launch(() => ({
       single: useMixedForecast(),

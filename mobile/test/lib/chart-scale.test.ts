@@ -1,6 +1,6 @@
 import { spreadLabels } from '@/components/charts/chart-scale';
 
-it.each([
+test.each([
   ['leaves labels that fit', [50, 150], [50, 150]],
   ['keeps labels inside the plot', [0, 200], [20, 180]],
   ['separates labels that overlap', [100, 110], [100, 140]],

@@ -21,21 +21,21 @@ function getPlaceholdersByKey(resource: object): Record<string, Set<string>> {
 }
 
 describe('the French messages', () => {
-  it('have the English keys', () => {
+  test('have the English keys', () => {
     expect(listKeys(fr)).toEqual(listKeys(en));
   });
 
-  it('have the English placeholders', () => {
+  test('have the English placeholders', () => {
     expect(getPlaceholdersByKey(fr)).toEqual(getPlaceholdersByKey(en));
   });
 });
 
 describe.each(Object.entries({ en, fr }))('the %s messages', (_language, resource) => {
-  it('are not blank', () => {
+  test('are not blank', () => {
     expect(listMessages(resource).filter(([, message]) => message.trim() === '')).toEqual([]);
   });
 
-  it('have a plural form for each singular form', () => {
+  test('have a plural form for each singular form', () => {
     const keys = listKeys(resource);
     const expectedKeys = keys
       .filter((key) => key.endsWith('_one'))

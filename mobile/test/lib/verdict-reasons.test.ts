@@ -1,5 +1,5 @@
-import type { ForecastHour } from '@/domain/forecast';
-import { computeVerdict } from '@/domain/verdict';
+import type { ForecastHour } from '@/domain/forecast/forecast';
+import { computeVerdict } from '@/domain/verdict/verdict';
 import { createFormatter } from '@/lib/formatter';
 import { i18n } from '@/lib/i18n';
 import { listVerdictReasons } from '@/lib/verdict-reasons';

@@ -23,7 +23,7 @@ async function adjustDial(actionName: string): Promise<void> {
   await advanceTime(0);
 }
 
-it('stores the spot and returns to Spots', async () => {
+test('stores the spot and returns to Spots', async () => {
   const app = await renderApp({ url });
   await fillRequiredFields();
   expect(await saveSpot()).toMatchObject({
@@ -37,14 +37,14 @@ it('stores the spot and returns to Spots', async () => {
   expect(app.getPathname()).toBe('/');
 });
 
-it('stores a spot at longitude 0', async () => {
+test('stores a spot at longitude 0', async () => {
   await renderApp({ url });
   await fillRequiredFields();
   await enterText('Longitude', '0');
   expect((await saveSpot())?.lon).toBe(0);
 });
 
-it('names each missing field and stores nothing', async () => {
+test('names each missing field and stores nothing', async () => {
   await renderApp({ url });
   await pressControl('checkbox', 'Kitesurf');
   expect(await saveSpot()).toBeUndefined();
@@ -56,7 +56,7 @@ it('names each missing field and stores nothing', async () => {
   ]);
 });
 
-it('refuses a name of 41 characters', async () => {
+test('refuses a name of 41 characters', async () => {
   await renderApp({ url });
   await fillRequiredFields();
   await enterText('Name', 'a'.repeat(41));
@@ -64,14 +64,14 @@ it('refuses a name of 41 characters', async () => {
   expect(screen.getByText('Shorten the name to 40 characters or fewer.')).toBeOnTheScreen();
 });
 
-it('counts the name in code points', async () => {
+test('counts the name in code points', async () => {
   await renderApp({ url });
   await fillRequiredFields();
   await enterText('Name', '🌊'.repeat(40));
   expect((await saveSpot())?.name).toBe('🌊'.repeat(40));
 });
 
-it('preselects the activities of the last added spot', async () => {
+test('preselects the activities of the last added spot', async () => {
   const spots = [
     buildSpot({ id: 'newer', activityIds: ['surf', 'sup'], createdAt: '2026-02-01T00:00:00.000Z' }),
     buildSpot({ id: 'older', order: 1 }),
@@ -81,28 +81,28 @@ it('preselects the activities of the last added spot', async () => {
   expect((await saveSpot())?.activityIds).toEqual(['surf', 'sup']);
 });
 
-it('warns of a spot within 200 m and still saves', async () => {
+test('warns of a spot within 200 m and still saves', async () => {
   await renderApp({ url, spots: [buildSpot({ lat: 47.6511, lon: -2.76 })] });
   await fillRequiredFields();
   expect(screen.getByText(/120\sm from your spot Penthièvre/)).toBeOnTheScreen();
   expect((await saveSpot())?.name).toBe('Conleau');
 });
 
-it('stores the flat-water switch', async () => {
+test('stores the flat-water switch', async () => {
   await renderApp({ url });
   await fillRequiredFields();
   await pressControl('switch', 'Flat water');
   expect((await saveSpot())?.isFlatWater).toBe(true);
 });
 
-it('states the limit in place of the form when the list is full', async () => {
+test('states the limit in place of the form when the list is full', async () => {
   const spots = Array.from({ length: MAX_SPOT_COUNT }, (_, index) => buildSpot({ id: `${index}` }));
   await renderApp({ url, spots });
   expect(screen.getByText(/keeps up to 100 spots/)).toBeOnTheScreen();
   expect(screen.queryByLabelText('Name')).toBeNull();
 });
 
-it('asks before discarding entered text', async () => {
+test('asks before discarding entered text', async () => {
   await renderApp({ url });
   await enterText('Latitude', '47');
   await pressControl('button', 'Cancel');
@@ -115,19 +115,19 @@ describe('shore dial', () => {
     await fillRequiredFields();
   });
 
-  it('stores north as 0', async () => {
+  test('stores north as 0', async () => {
     await adjustDial('increment');
     expect(screen.getByText('Water to the N')).toBeOnTheScreen();
     expect((await saveSpot())?.orientationDeg).toBe(0);
   });
 
-  it('wraps around north', async () => {
+  test('wraps around north', async () => {
     await adjustDial('increment');
     await adjustDial('decrement');
     expect((await saveSpot())?.orientationDeg).toBe(345);
   });
 
-  it('turns towards a tap', async () => {
+  test('turns towards a tap', async () => {
     await act(async () =>
       fireGestureHandler(getByGestureTestId('orientation-tap'), [
         { state: State.ACTIVE, x: 10, y: 60 },
@@ -136,7 +136,7 @@ describe('shore dial', () => {
     expect((await saveSpot())?.orientationDeg).toBe(270);
   });
 
-  it('can be cleared', async () => {
+  test('can be cleared', async () => {
     await adjustDial('increment');
     await pressControl('button', 'Clear');
     expect((await saveSpot())?.orientationDeg).toBeNull();

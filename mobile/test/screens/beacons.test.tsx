@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 
-import type { Beacon } from '@/domain/beacon';
+import type { Beacon } from '@/domain/forecast/beacon';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time';
 import type { BeaconProvider } from '@/services/beacon-provider';
 import { ServiceError } from '@/services/service-error';

@@ -33,36 +33,36 @@ function getMapProps(): MapViewProps {
 }
 
 describe('the list', () => {
-  it('invites the rider to add a first business', async () => {
+  test('invites the rider to add a first business', async () => {
     await openBusinesses({ businesses: [] });
     expect(screen.getByText('Keep your local places')).toBeOnTheScreen();
   });
 
-  it('says that a distance is from the rider', async () => {
+  test('says that a distance is from the rider', async () => {
     await openBusinesses({ businesses: [school] });
     expect(screen.getByText('300 m from you')).toBeOnTheScreen();
   });
 
-  it('names the nearest spot without location permission', async () => {
+  test('names the nearest spot without location permission', async () => {
     const location = createFixedLocationProvider({ status: 'denied' });
     await openBusinesses({ businesses: [school], spots: [buildSpot()], services: { location } });
     expect(screen.getByText('300 m from Penthièvre')).toBeOnTheScreen();
   });
 
-  it('filters the rows and the pins by category', async () => {
+  test('filters the rows and the pins by category', async () => {
     await openBusinesses();
     await pressControl('radio', 'Food');
     expect(screen.queryByText(school.name)).toBeNull();
     expect(getMapProps().markers).toMatchObject([{ id: cafe.id }]);
   });
 
-  it('says when a category is empty', async () => {
+  test('says when a category is empty', async () => {
     await openBusinesses();
     await pressControl('radio', 'Repairs');
     expect(screen.getByText('Nothing in Repairs yet')).toBeOnTheScreen();
   });
 
-  it('selects and centres the pin of a pressed row', async () => {
+  test('selects and centres the pin of a pressed row', async () => {
     await openBusinesses();
     await pressControl('button', /^Sample Cafe/);
     expect(getMapProps()).toMatchObject({
@@ -71,7 +71,7 @@ describe('the list', () => {
     });
   });
 
-  it('selects and scrolls to the row of a pressed pin', async () => {
+  test('selects and scrolls to the row of a pressed pin', async () => {
     const scrollToIndex = jest.spyOn(FlatList.prototype, 'scrollToIndex').mockReturnValueOnce();
     await openBusinesses();
     fireEvent(screen.getByTestId('map'), 'selectMarker', cafe.id);
@@ -79,7 +79,7 @@ describe('the list', () => {
     expect(scrollToIndex).toHaveBeenCalledWith({ index: 1 });
   });
 
-  it('works offline with a map that draws nothing', async () => {
+  test('works offline with a map that draws nothing', async () => {
     const network = createManualNetworkMonitor({ isOnline: false });
     await openBusinesses({ services: { network, MapView: () => null } });
     await pressControl('button', /^Sample Cafe/);
@@ -87,14 +87,14 @@ describe('the list', () => {
     expect(screen.getByText(cafe.note)).toBeOnTheScreen();
   });
 
-  it('renders only the first rows of a long list', async () => {
+  test('renders only the first rows of a long list', async () => {
     await openBusinesses({ businesses: maxBusinesses });
     expect(screen.getAllByText(school.name).length).toBeLessThan(30);
   });
 });
 
 describe('the form', () => {
-  it('adds a business in the filtered category, at the picked position', async () => {
+  test('adds a business in the filtered category, at the picked position', async () => {
     await openBusinesses();
     await pressControl('radio', 'Repairs');
     await pressControl('button', 'Add a business');
@@ -109,13 +109,13 @@ describe('the form', () => {
     });
   });
 
-  it('refuses a business without a name', async () => {
+  test('refuses a business without a name', async () => {
     await openBusinesses({ url: '/business/new' });
     await pressControl('button', 'Save business');
     expect(screen.getByText('Give this business a name.')).toBeOnTheScreen();
   });
 
-  it('changes only the edited field', async () => {
+  test('changes only the edited field', async () => {
     await openBusinesses();
     await pressControl('button', `Edit ${school.name}`);
     await pressControl('radio', 'Rental');
@@ -123,7 +123,7 @@ describe('the form', () => {
     expect(businessCollection.getValue()).toEqual([cafe, { ...school, category: 'rental' }]);
   });
 
-  it('deletes a business after confirmation', async () => {
+  test('deletes a business after confirmation', async () => {
     await openBusinesses();
     await pressControl('button', `Edit ${school.name}`);
     await pressControl('button', 'Delete business');
@@ -131,7 +131,7 @@ describe('the form', () => {
     expect(businessCollection.getValue()).toEqual([cafe]);
   });
 
-  it('states the limit once it is reached', async () => {
+  test('states the limit once it is reached', async () => {
     await openBusinesses({ url: '/business/new', businesses: maxBusinesses });
     expect(screen.getByText(/You have 200 businesses/)).toBeOnTheScreen();
   });

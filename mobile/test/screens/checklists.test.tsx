@@ -31,21 +31,21 @@ function getCheckbox(name: string) {
 }
 
 describe('a checklist', () => {
-  it('counts a ticked item, with haptic feedback', async () => {
+  test('counts a ticked item, with haptic feedback', async () => {
     await openChecklist();
     await pressControl('checkbox', 'Harness');
     expect(screen.getByText('1 of 3 packed')).toBeOnTheScreen();
     expect(selectionAsync).toHaveBeenCalled();
   });
 
-  it('does not re-render the other rows on a tick', async () => {
+  test('does not re-render the other rows on a tick', async () => {
     await openChecklist();
     const previousProps = getCheckbox('Pump').props;
     await pressControl('checkbox', 'Harness');
     expect(getCheckbox('Pump').props === previousProps).toBe(true);
   });
 
-  it.each([
+  test.each([
     ['moveUp', 'Harness', ['Harness', 'Kite', 'Pump']],
     ['moveDown', 'Harness', ['Kite', 'Pump', 'Harness']],
     ['moveUp', 'Kite', ['Kite', 'Harness', 'Pump']],
@@ -55,14 +55,14 @@ describe('a checklist', () => {
     expect(getItemTexts()).toEqual(expectedTexts);
   });
 
-  it('adds pending text when the rider goes back', async () => {
+  test('adds pending text when the rider goes back', async () => {
     await openChecklist();
     await enterText('Add an item', ' Wax ');
     await act(async () => router.back());
     expect(getItemTexts()).toEqual(['Kite', 'Harness', 'Pump', 'Wax']);
   });
 
-  it('asks before discarding pending text that is too long', async () => {
+  test('asks before discarding pending text that is too long', async () => {
     await openChecklist();
     await enterText('Add an item', 'x'.repeat(81));
     expect(screen.getByText('Shorten this item to 80 characters.')).toBeOnTheScreen();
@@ -70,7 +70,7 @@ describe('a checklist', () => {
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
-  it('refuses an item past the limit', async () => {
+  test('refuses an item past the limit', async () => {
     await openChecklist(buildChecklist({}, Array(MAX_CHECKLIST_ITEM_COUNT).fill('Fin')));
     await enterText('Add an item', 'Wax');
     await pressControl('button', 'Add');
@@ -80,7 +80,7 @@ describe('a checklist', () => {
 });
 
 describe('the form', () => {
-  it('refuses a checklist without an item', async () => {
+  test('refuses a checklist without an item', async () => {
     await renderApp({ url: '/checklist/new' });
     await enterText('Name', 'Kite day');
     await pressControl('button', 'Save checklist');
@@ -88,7 +88,7 @@ describe('the form', () => {
     expect(checklistCollection.getValue()).toEqual([]);
   });
 
-  it('renames the checklist and an item, and keeps its tick', async () => {
+  test('renames the checklist and an item, and keeps its tick', async () => {
     await openChecklist();
     await pressControl('checkbox', 'Kite');
     await pressControl('button', 'Edit checklist');
@@ -99,21 +99,21 @@ describe('the form', () => {
     expect(getCheckbox('Wing')).toBeChecked();
   });
 
-  it('deletes an item', async () => {
+  test('deletes an item', async () => {
     await openForm();
     await pressControl('button', 'Delete item 2');
     await pressControl('button', 'Save checklist');
     expect(getItemTexts()).toEqual(['Kite', 'Pump']);
   });
 
-  it('explains why the last item cannot be deleted', async () => {
+  test('explains why the last item cannot be deleted', async () => {
     await openForm(buildChecklist({}, ['Kite']));
     await pressControl('button', 'Delete item 1');
     expect(screen.getByText(/needs at least one item/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Item 1')).toHaveDisplayValue('Kite');
   });
 
-  it('returns to the list after deleting the checklist', async () => {
+  test('returns to the list after deleting the checklist', async () => {
     await openForm();
     await pressControl('button', 'Delete checklist');
     await pressControl('button', 'Delete');
@@ -121,7 +121,7 @@ describe('the form', () => {
     expect(screen.getByText('Leave nothing behind')).toBeOnTheScreen();
   });
 
-  it('leaves a deleted checklist out of the back history', async () => {
+  test('leaves a deleted checklist out of the back history', async () => {
     await openForm();
     await pressControl('button', 'Delete checklist');
     await pressControl('button', 'Delete');
@@ -129,7 +129,7 @@ describe('the form', () => {
     expect(screen).toHavePathname('/more');
   });
 
-  it('states the checklist limit once it is reached', async () => {
+  test('states the checklist limit once it is reached', async () => {
     const checklists = Array.from({ length: MAX_CHECKLIST_COUNT }, (_, index) =>
       buildChecklist({ id: String(index) }),
     );

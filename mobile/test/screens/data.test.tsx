@@ -3,12 +3,12 @@ import { act, screen } from 'expo-router/testing-library';
 
 import { MAX_EXPORT_BYTES } from '@/domain/personal-data';
 import type { Services } from '@/services/services';
-import type { StorageEntry } from '@/stores/data-store';
+import type { StorageEntry } from '@/stores/storage/data-store';
 import { decodeExportFile, encodeExportFile } from '@/stores/export-file';
 import { readPersonalData, replacePersonalData } from '@/stores/personal-data';
 import { reporterCollection } from '@/stores/reporter';
 import { encodeSession } from '@/stores/session-format';
-import { openStorage } from '@/stores/storage-handle';
+import { openStorage } from '@/stores/storage/storage-handle';
 
 import { createMemoryReportsApi } from '../../dev/stand-ins/memory-reports-api';
 import { createConstantForecastProvider } from '../fakes/constant-forecast-provider';

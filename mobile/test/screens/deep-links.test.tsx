@@ -5,7 +5,7 @@ import { advanceTime, renderApp } from '../helpers/render-app';
 const FIRST_RUN_SETTINGS = { tutorialDone: false, disclaimerAccepted: false };
 
 describe('a link that launches the app', () => {
-  it.each([
+  test.each([
     '/spot/deleted',
     '/activity/deleted',
     '/business/deleted',
@@ -21,7 +21,7 @@ describe('a link that launches the app', () => {
     expect(await screen.findByText('Nothing here')).toBeOnTheScreen();
   });
 
-  it('opens Spots when its form is cancelled', async () => {
+  test('opens Spots when its form is cancelled', async () => {
     await renderApp({ url: '/spot/new' });
 
     fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
@@ -30,7 +30,7 @@ describe('a link that launches the app', () => {
     expect(screen).toHavePathname('/');
   });
 
-  it.each(['/forecast', '/spot/new', '/more/data', '/unknown'])(
+  test.each(['/forecast', '/spot/new', '/more/data', '/unknown'])(
     'shows the tutorial instead of %s before the disclaimer is accepted',
     async (url) => {
       await renderApp({ url, settings: FIRST_RUN_SETTINGS });

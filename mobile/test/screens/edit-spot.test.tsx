@@ -25,46 +25,46 @@ async function openForm() {
   return { app, hasCachedForecast };
 }
 
-it('changes only the name when only the name is edited', async () => {
+test('changes only the name when only the name is edited', async () => {
   await openForm();
   await enterText('Name', 'Le Fort');
   await pressControl('button', 'Save spot');
   expect(spotCollection.getValue()).toEqual([{ ...spot, name: 'Le Fort' }]);
 });
 
-it('keeps the stored longitude when only the latitude is edited', async () => {
+test('keeps the stored longitude when only the latitude is edited', async () => {
   await openForm();
   await enterText('Latitude', '48');
   await pressControl('button', 'Save spot');
   expect(spotCollection.getValue()).toEqual([{ ...spot, lat: 48 }]);
 });
 
-it('does not warn that the spot is near itself', async () => {
+test('does not warn that the spot is near itself', async () => {
   await openForm();
   expect(screen.queryByText(/from your spot/)).toBeNull();
 });
 
-it('keeps the cache of a spot that has not moved', async () => {
+test('keeps the cache of a spot that has not moved', async () => {
   const { hasCachedForecast } = await openForm();
   await pressControl('button', 'Save spot');
   expect(await hasCachedForecast()).toBe(true);
 });
 
-it('drops the cache of a moved spot', async () => {
+test('drops the cache of a moved spot', async () => {
   const { hasCachedForecast } = await openForm();
   await enterText('Latitude', '48');
   await pressControl('button', 'Save spot');
   expect(await hasCachedForecast()).toBe(false);
 });
 
-it('keeps the spot until its deletion is confirmed', async () => {
+test('keeps the spot until its deletion is confirmed', async () => {
   await openForm();
   await pressControl('button', 'Delete spot');
   expect(screen.getByText('Delete Penthièvre?')).toBeOnTheScreen();
   expect(spotCollection.getValue()).toEqual([spot]);
 });
 
-it('deletes the spot with its cache and returns to Spots', async () => {
+test('deletes the spot with its cache and returns to Spots', async () => {
   const { app, hasCachedForecast } = await openForm();
   await pressControl('button', 'Delete spot');
   await pressControl('button', 'Delete');
@@ -73,7 +73,7 @@ it('deletes the spot with its cache and returns to Spots', async () => {
   expect(app.getPathname()).toBe('/');
 });
 
-it('shows Not found for an unknown id', async () => {
+test('shows Not found for an unknown id', async () => {
   await renderApp({ url: '/spot/unknown', spots: [spot] });
   expect(screen.getByText('Nothing here')).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
-import { MAX_FEED_SOURCE_COUNT } from '@/domain/feed-source';
+import { MAX_FEED_SOURCE_COUNT } from '@/domain/news/feed-source';
 import { FeedError, type FeedReader, type FoundFeed } from '@/services/feed-reader';
 import { feedSourceCollection } from '@/stores/feed-sources';
 
@@ -28,26 +28,26 @@ async function submitAddress(address: string): Promise<void> {
   await pressControl('button', 'Add source');
 }
 
-it('stores the discovered URL and the feed title', async () => {
+test('stores the discovered URL and the feed title', async () => {
   await openSources(async () => ({ url: 'https://surf.example/rss', feed }));
   await submitAddress('surf.example');
   expect(screen.getByRole('button', { name: 'Surf Notes, surf.example/rss' })).toBeOnTheScreen();
 });
 
-it('keeps the address and names the cause of a failure', async () => {
+test('keeps the address and names the cause of a failure', async () => {
   await openSources(() => Promise.reject(new FeedError('notAFeed', 'No feed link')));
   await submitAddress('surf.example');
   expect(screen.getByText(/^There is no news feed/)).toBeOnTheScreen();
   expect(screen.getByLabelText(ADDRESS_LABEL)).toHaveDisplayValue('surf.example');
 });
 
-it('refuses an address that resolves to a stored feed', async () => {
+test('refuses an address that resolves to a stored feed', async () => {
   await openSources(async () => ({ url: source.url, feed }));
   await submitAddress('old-kite.example');
   expect(screen.getByText(/already added this feed, as “Kite Journal”/)).toBeOnTheScreen();
 });
 
-it('stores nothing when the form is discarded during the request', async () => {
+test('stores nothing when the form is discarded during the request', async () => {
   let resolveRequest: (found: FoundFeed) => void = jest.fn();
   await openSources(() => new Promise((resolve) => (resolveRequest = resolve)));
   await submitAddress('surf.example');
@@ -58,7 +58,7 @@ it('stores nothing when the form is discarded during the request', async () => {
   expect(feedSourceCollection.getValue()).toEqual([source]);
 });
 
-it('refuses a source past MAX_FEED_SOURCE_COUNT', async () => {
+test('refuses a source past MAX_FEED_SOURCE_COUNT', async () => {
   const feedSources = Array.from({ length: MAX_FEED_SOURCE_COUNT }, (_, index) =>
     buildFeedSource({ id: String(index) }),
   );
@@ -66,7 +66,7 @@ it('refuses a source past MAX_FEED_SOURCE_COUNT', async () => {
   expect(screen.getByText(/^You have 50 sources/)).toBeOnTheScreen();
 });
 
-it('renames a source', async () => {
+test('renames a source', async () => {
   await openSources();
   await pressControl('button', /^Kite Journal/);
   await enterText('Name', ' Kites ');
@@ -74,7 +74,7 @@ it('renames a source', async () => {
   expect(feedSourceCollection.getValue()).toEqual([{ ...source, title: 'Kites' }]);
 });
 
-it('removes a source and its cache entry after confirmation', async () => {
+test('removes a source and its cache entry after confirmation', async () => {
   const { storage } = (await openSources()).services;
   expect(await readStorageContents(storage, 'cache:news:')).not.toEqual({});
   await pressControl('button', /^Kite Journal/);

@@ -58,7 +58,7 @@ const pressRetry = (name: string) =>
 beforeEach(() => useForecastSelection.setState(useForecastSelection.getInitialState()));
 
 describe('tide', () => {
-  it('shows the turns, the water temperature and the warning', async () => {
+  test('shows the turns, the water temperature and the warning', async () => {
     await renderForecast();
     const card = getCard('tide');
     expect(card.getByLabelText(/Low 06:00, High 12:00, Low 18:00/)).toBeOnTheScreen();
@@ -66,18 +66,18 @@ describe('tide', () => {
     expect(card.getByText(/Not for navigation/)).toBeOnTheScreen();
   });
 
-  it('says when a day is past the data', async () => {
+  test('says when a day is past the data', async () => {
     await renderForecast();
     await selectLaterDay();
     expect(screen.getByText('The tide forecast doesn’t reach this day.')).toBeOnTheScreen();
   });
 
-  it('is hidden on flat water', async () => {
+  test('is hidden on flat water', async () => {
     await renderForecast({ isFlatWater: true });
     expect(screen.queryByTestId('tide-card')).toBeNull();
   });
 
-  it('can be retried after a failure', async () => {
+  test('can be retried after a failure', async () => {
     const forecast = createProvider();
     forecast.fetchMarine.mockRejectedValueOnce(TIMEOUT_ERROR);
     await renderForecast({}, forecast);
@@ -92,25 +92,25 @@ test('the current conditions name the direction of the swell', async () => {
 });
 
 describe('thermal potential', () => {
-  it('shows for orientation 0, in the card and on the day', async () => {
+  test('shows for orientation 0, in the card and on the day', async () => {
     await renderForecast({ orientationDeg: 0 });
     expect(screen.getByText(/^Land warms by 7° .* under clear skies/)).toBeOnTheScreen();
     expect(screen.getByLabelText(/^Today, .*, moderate thermal$/)).toBeOnTheScreen();
   });
 
-  it('is neither shown nor requested without an orientation', async () => {
+  test('is neither shown nor requested without an orientation', async () => {
     const forecast = await renderForecast({ orientationDeg: null });
     expect(screen.queryByTestId('thermal-card')).toBeNull();
     expect(forecast.fetchLand).not.toHaveBeenCalled();
   });
 
-  it('is requested again when the orientation changes', async () => {
+  test('is requested again when the orientation changes', async () => {
     const forecast = await renderForecast();
     await applyUpdate(() => updateSpot('spot-1', { orientationDeg: 180 }));
     expect(forecast.fetchLand.mock.calls.map(([, degrees]) => degrees)).toEqual([270, 180]);
   });
 
-  it('can be retried after a failure', async () => {
+  test('can be retried after a failure', async () => {
     const forecast = createProvider();
     forecast.fetchLand.mockRejectedValueOnce(TIMEOUT_ERROR);
     await renderForecast({}, forecast);
@@ -120,27 +120,27 @@ describe('thermal potential', () => {
 });
 
 describe('models', () => {
-  it('counts the models that cover the spot', async () => {
+  test('counts the models that cover the spot', async () => {
     await renderForecast();
     expect(screen.getByText('2 of 3 models say Go from 12:00 to 24:00.')).toBeOnTheScreen();
     expect(screen.getByText('ARPEGE doesn’t cover this spot')).toBeOnTheScreen();
   });
 
-  it('leaves out a model that does not reach the day', async () => {
+  test('leaves out a model that does not reach the day', async () => {
     await renderForecast();
     await selectLaterDay();
     expect(screen.getByText('1 of 2 models says Go')).toBeOnTheScreen();
     expect(screen.getByText('AROME doesn’t reach this day')).toBeOnTheScreen();
   });
 
-  it('gives no count while the swell is missing', async () => {
+  test('gives no count while the swell is missing', async () => {
     const forecast = createProvider();
     forecast.fetchMarine.mockRejectedValue(TIMEOUT_ERROR);
     await renderForecast({}, forecast);
     expect(screen.getByText('Not enough data for a verdict')).toBeOnTheScreen();
   });
 
-  it('names a model that failed and keeps the others', async () => {
+  test('names a model that failed and keeps the others', async () => {
     const forecast = createProvider();
     const { fetchWeather } = createProvider();
     forecast.fetchWeather.mockImplementation((position, model) =>
@@ -153,7 +153,7 @@ describe('models', () => {
 });
 
 describe('requests', () => {
-  it("wait for the selected model's weather and marine data", async () => {
+  test("wait for the selected model's weather and marine data", async () => {
     const forecast = createProvider();
     forecast.fetchMarine.mockReturnValue(new Promise(() => undefined));
     await renderForecast({}, forecast);
@@ -161,7 +161,7 @@ describe('requests', () => {
     expect(forecast.fetchLand).not.toHaveBeenCalled();
   });
 
-  it('are not made by a change of day or activity', async () => {
+  test('are not made by a change of day or activity', async () => {
     const { fetchWeather, fetchMarine, fetchLand } = await renderForecast({
       activityIds: ['kitesurf', 'surf'],
     });

@@ -39,7 +39,7 @@ const readRows = () =>
     .queryAllByText(/^(Today|Yesterday|No date|Breeze|Gear|Swell)$/)
     .map(({ props }) => props.children);
 
-it('requests nothing until News is opened', async () => {
+test('requests nothing until News is opened', async () => {
   const { fetchFeed } = await openNews(undefined, { url: '/more' });
   expect(fetchFeed).not.toHaveBeenCalled();
   await pressControl('button', 'News');
@@ -47,18 +47,18 @@ it('requests nothing until News is opened', async () => {
   expect(readRows()).toEqual(['Today', 'Breeze', 'Yesterday', 'Swell', 'No date', 'Gear']);
 });
 
-it('filters by source', async () => {
+test('filters by source', async () => {
   await openNews();
   await pressControl('radio', 'Surf Notes');
   expect(readRows()).toEqual(['Yesterday', 'Swell']);
 });
 
-it('lists one source while another is still loading', async () => {
+test('lists one source while another is still loading', async () => {
   await openNews(() => new Promise(() => undefined));
   expect(readRows()).toContain('Breeze');
 });
 
-it('skips a failing source and gives the reason', async () => {
+test('skips a failing source and gives the reason', async () => {
   await openNews(() => Promise.reject(new FeedError('timeout', 'Timed out')));
   expect(readRows()).toContain('Breeze');
   expect(screen.getByText('1 source could not be updated.')).toBeOnTheScreen();
@@ -66,14 +66,14 @@ it('skips a failing source and gives the reason', async () => {
   expect(screen.getByText(/^The site took too long/)).toBeOnTheScreen();
 });
 
-it('downloads every source again on a pull', async () => {
+test('downloads every source again on a pull', async () => {
   const { fetchFeed } = await openNews();
   await act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
   await advanceTime(10);
   expect(fetchFeed).toHaveBeenCalledTimes(4);
 });
 
-it('reads the cache offline after a restart', async () => {
+test('reads the cache offline after a restart', async () => {
   const { view } = await openNews();
   view.unmount();
   const network = createManualNetworkMonitor({ isOnline: false });
@@ -87,13 +87,13 @@ it('reads the cache offline after a restart', async () => {
   expect(screen.getByText(/^You’re offline\. Last updated/)).toBeOnTheScreen();
 });
 
-it('opens an item in the in-app browser', async () => {
+test('opens an item in the in-app browser', async () => {
   await openNews();
   await pressControl('link', /^Breeze/);
   expect(openBrowserAsync).toHaveBeenCalledWith('https://kite.example/Breeze');
 });
 
-it('does not link an item with another scheme', async () => {
+test('does not link an item with another scheme', async () => {
   await openNews(async () => ({
     title: null,
     items: [buildNewsItem('Swell', 2, { link: 'tel:123' })],

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import * as spotPlan from '@/domain/spot-plan';
+import * as spotPlan from '@/domain/planner/spot-plan';
 import type { ForecastProvider } from '@/services/forecast-provider';
 import { ServiceError } from '@/services/service-error';
 

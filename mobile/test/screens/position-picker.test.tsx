@@ -22,13 +22,16 @@ async function blurField(label: string): Promise<void> {
   await advanceTime(0);
 }
 
-it.each(['Latitude', 'Longitude'])('fills both fields from a pair pasted in %s', async (label) => {
-  await renderApp({ url });
-  await enterText(label, '47,65; -2,76');
-  expect(getFieldTexts()).toEqual(['47,65', '-2,76']);
-});
+test.each(['Latitude', 'Longitude'])(
+  'fills both fields from a pair pasted in %s',
+  async (label) => {
+    await renderApp({ url });
+    await enterText(label, '47,65; -2,76');
+    expect(getFieldTexts()).toEqual(['47,65', '-2,76']);
+  },
+);
 
-it('splits a typed pair only once it is complete', async () => {
+test('splits a typed pair only once it is complete', async () => {
   await renderApp({ url });
   const pairText = '47.65, -2.76';
   for (let length = 1; length <= pairText.length; length++) {
@@ -38,42 +41,42 @@ it('splits a typed pair only once it is complete', async () => {
   expect(getFieldTexts()).toEqual(['47.65', '-2.76']);
 });
 
-it('makes a coordinate negative without a minus key', async () => {
+test('makes a coordinate negative without a minus key', async () => {
   await renderApp({ url });
   await enterText('Longitude', '2.76');
   await pressControl('button', 'Switch between east and west');
   expect(getFieldTexts()).toEqual(['', '−2.76']);
 });
 
-it('names the cause of an invalid coordinate on blur', async () => {
+test('names the cause of an invalid coordinate on blur', async () => {
   await renderApp({ url });
   await enterText('Latitude', '95');
   await blurField('Latitude');
   expect(screen.getByText('Latitude runs from −90 to 90.')).toBeOnTheScreen();
 });
 
-it('moves the pin and the map to typed coordinates', async () => {
+test('moves the pin and the map to typed coordinates', async () => {
   await renderApp({ url });
   await enterText('Latitude', '47.65, -2.76');
   const position = { lat: 47.65, lon: -2.76 };
   expect(screen.getByTestId('map').props).toMatchObject({ center: position, pin: position });
 });
 
-it('fills the fields from a tap on the map', async () => {
+test('fills the fields from a tap on the map', async () => {
   await renderApp({ url });
   fireEvent(screen.getByTestId('map'), 'pickPosition', { lat: 47.123456789, lon: -2.5 });
   await advanceTime(0);
   expect(getFieldTexts()).toEqual(['47.12346', '−2.5']);
 });
 
-it('fills the fields from My location', async () => {
+test('fills the fields from My location', async () => {
   const location = createFixedLocationProvider({ status: 'found', position: DEVICE_POSITION });
   await renderApp({ url, services: { location } });
   await pressControl('button', 'My location');
   expect(getFieldTexts()).toEqual(['43.12346', '6.1']);
 });
 
-it.each([
+test.each([
   ['denied', /not allowed to use your location/],
   ['unavailable', /could not be found/],
 ] as const)('explains a location that is %s and keeps the fields', async (status, message) => {
@@ -84,14 +87,14 @@ it.each([
   expect(getFieldTexts()).toEqual(['47.65', '']);
 });
 
-it('centres the map on the known device position', async () => {
+test('centres the map on the known device position', async () => {
   const location = createFixedLocationProvider({ status: 'found', position: DEVICE_POSITION });
   await renderApp({ url, spots: [buildSpot()], services: { location } });
   await advanceTime(0);
   expect(getMapCenter()).toEqual(DEVICE_POSITION);
 });
 
-it('centres the map on the first spot without location', async () => {
+test('centres the map on the first spot without location', async () => {
   const spots = [buildSpot(), buildSpot({ id: 'favourite', favourite: true, lat: 36, lon: -5.6 })];
   await renderApp({
     url,

@@ -21,13 +21,13 @@ beforeEach(() => {
 });
 
 describe('a render error in a screen', () => {
-  it('is replaced by the recovery screen', async () => {
+  test('is replaced by the recovery screen', async () => {
     await renderApp({ url: '/spot/new', services: { MapView: throwError } });
 
     expect(screen.getByRole('heading', { name: TITLE })).toBeOnTheScreen();
   });
 
-  it('is retried by Retry', async () => {
+  test('is retried by Retry', async () => {
     const MapView = jest.fn<null, []>(throwError);
     await renderApp({ url: '/spot/new', services: { MapView } });
     MapView.mockReturnValue(null);
@@ -38,7 +38,7 @@ describe('a render error in a screen', () => {
     expect(screen.getByLabelText('Latitude')).toBeOnTheScreen();
   });
 
-  it('leaves a way back', async () => {
+  test('leaves a way back', async () => {
     await renderApp({ url: '/spot/new', services: { MapView: throwError } });
 
     fireEvent.press(screen.getByRole('button', { name: 'Back' }));
@@ -47,7 +47,7 @@ describe('a render error in a screen', () => {
     expect(screen).toHavePathname('/');
   });
 
-  it('keeps the tab bar when the screen is in a tab', async () => {
+  test('keeps the tab bar when the screen is in a tab', async () => {
     await renderApp({
       url: '/more/businesses',
       businesses: [buildBusiness()],
@@ -60,7 +60,7 @@ describe('a render error in a screen', () => {
 });
 
 describe('an error in a provider', () => {
-  it('shows the recovery screen in the language setting', async () => {
+  test('shows the recovery screen in the language setting', async () => {
     await renderApp({
       settings: { language: 'fr' },
       services: { setSystemAppearance: throwError },
@@ -69,7 +69,7 @@ describe('an error in a provider', () => {
     expect(screen.getByRole('heading', { name: 'Un problème est survenu' })).toBeOnTheScreen();
   });
 
-  it('hides the splash screen when startup itself failed', async () => {
+  test('hides the splash screen when startup itself failed', async () => {
     const useFonts = jest.spyOn(expoFont, 'useFonts').mockImplementation(throwError);
 
     await renderApp();
@@ -78,7 +78,7 @@ describe('an error in a provider', () => {
     expect(hideAsync).toHaveBeenCalled();
   });
 
-  it('restarts the app on Retry', async () => {
+  test('restarts the app on Retry', async () => {
     const setSystemAppearance = jest.fn<void, []>(throwError);
     await renderApp({ services: { setSystemAppearance } });
     setSystemAppearance.mockReset();

@@ -41,7 +41,7 @@ async function submitForm(): Promise<void> {
   await advanceTime(10);
 }
 
-it('saves the last two hours with their conditions, from the Forecast shortcut', async () => {
+test('saves the last two hours with their conditions, from the Forecast shortcut', async () => {
   await openNewForm({ url: '/forecast', spots: [buildSpot({ activityIds: ['surf'] })] });
   await pressControl('button', 'Log a session here');
   await advanceTime(10);
@@ -56,7 +56,7 @@ it('saves the last two hours with their conditions, from the Forecast shortcut',
   ]);
 });
 
-it('saves the session while its conditions are still being fetched', async () => {
+test('saves the session while its conditions are still being fetched', async () => {
   const forecast = createConstantForecastProvider();
   forecast.fetchPastWeather = () => new Promise(() => undefined);
   await openNewForm({ services: { forecast } });
@@ -65,7 +65,7 @@ it('saves the session while its conditions are still being fetched', async () =>
   expect(await sessionStore.readAll()).toMatchObject([{ snapshot: [] }]);
 });
 
-it.each([
+test.each([
   ['Start time', TEST_NOW + HOUR_MS, /The start is in the future/],
   ['End time', TEST_NOW - 3 * HOUR_MS, /The end must be after the start/],
   ['End date', TEST_NOW + DAY_MS, /24 hours at most/],
@@ -77,18 +77,18 @@ it.each([
   expect(await sessionStore.readAll()).toEqual([]);
 });
 
-it("names the spot's zone when it differs from the phone's", async () => {
+test("names the spot's zone when it differs from the phone's", async () => {
   const forecast = createConstantForecastProvider({}, { timeZone: 'Pacific/Marquesas' });
   await openNewForm({ services: { forecast } });
   expect(screen.getByText('Times are the spot’s (GMT-9:30).')).toBeOnTheScreen();
 });
 
-it('asks for a spot when there is none', async () => {
+test('asks for a spot when there is none', async () => {
   await openNewForm({ spots: [] });
   expect(screen.getByText('Add a spot first')).toBeOnTheScreen();
 });
 
-it('reports a failed write, and stores the session on Retry', async () => {
+test('reports a failed write, and stores the session on Retry', async () => {
   const { services } = await openNewForm();
   const multiSet = jest.spyOn(services.storage, 'multiSet').mockRejectedValue(new Error('Full'));
   await submitForm();
@@ -100,14 +100,14 @@ it('reports a failed write, and stores the session on Retry', async () => {
   );
 });
 
-it('keeps the snapshot when notes change, also after the spot and activity are deleted', async () => {
+test('keeps the snapshot when notes change, also after the spot and activity are deleted', async () => {
   await openEditForm({ spots: [], activities: [] });
   fireEvent.changeText(screen.getByLabelText('Notes'), 'Gusty');
   await submitForm();
   expect(await sessionStore.readAll()).toEqual([{ ...SESSION, notes: 'Gusty' }]);
 });
 
-it('retakes the snapshot when the time changes', async () => {
+test('retakes the snapshot when the time changes', async () => {
   await openEditForm();
   await pickTime('End time', Date.parse(SESSION.end) - HOUR_MS);
   await submitForm();
@@ -115,7 +115,7 @@ it('retakes the snapshot when the time changes', async () => {
   expect(sessionStore.getSession(SESSION.id)?.snapshot).toEqual(expected);
 });
 
-it('retakes the snapshot when the spot changes', async () => {
+test('retakes the snapshot when the spot changes', async () => {
   await openEditForm({
     spots: [buildSpot(), buildSpot({ id: 'spot-2', name: 'La Torche', lat: 47.84 })],
   });
@@ -128,7 +128,7 @@ it('retakes the snapshot when the spot changes', async () => {
   });
 });
 
-it('deletes the session after confirmation', async () => {
+test('deletes the session after confirmation', async () => {
   await openEditForm();
   await pressControl('button', 'Delete session');
   await pressControl('button', 'Delete');

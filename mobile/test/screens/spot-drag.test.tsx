@@ -19,11 +19,11 @@ describe('pull to refresh on Spots', () => {
     act(() => getListProps().onDragBegin(1));
   });
 
-  it('is disabled during a drag', () => {
+  test('is disabled during a drag', () => {
     expect(isRefreshEnabled()).toBe(false);
   });
 
-  it('is enabled again after the drop', () => {
+  test('is enabled again after the drop', () => {
     act(() => getListProps().onDragEnd({ from: 1, to: 1, data: getListProps().data }));
 
     expect(isRefreshEnabled()).toBe(true);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { Collection } from '@/stores/collection';
-import { useStorageProblems } from '@/stores/storage-problems';
+import { Collection } from '@/stores/storage/collection';
+import { useStorageProblems } from '@/stores/storage/storage-problems';
 
 import { createMemoryStorage } from '../fakes/memory-storage';
 

@@ -14,7 +14,7 @@ import { RADIUS, SPACING } from '@/constants/theme';
 import type { Spot } from '@/domain/spot';
 import { useAssistant, type Transcript } from '@/hooks/use-assistant';
 import { useColors } from '@/hooks/use-colors';
-import { useSummaryDraft } from '@/hooks/use-summary-draft';
+import { useSummaryDraft } from '@/hooks/forecast/use-summary-draft';
 import { useSpots } from '@/stores/spots';
 
 import { TranscriptCard } from './transcript-card';

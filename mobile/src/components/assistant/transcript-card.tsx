@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/icon';
 import { Divider } from '@/components/ui/list';
 import { VerdictChip } from '@/components/ui/verdict';
 import { SPACING } from '@/constants/theme';
-import type { ActivityFacts, SpotFacts } from '@/domain/day-facts';
+import type { ActivityFacts, SpotFacts } from '@/domain/planner/day-facts';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { Summary } from '@/lib/summary/draft';
 

@@ -5,9 +5,14 @@ import { AppText } from '@/components/ui/app-text';
 import { WindDirection } from '@/components/ui/wind-direction';
 import { WindPair } from '@/components/ui/wind-pair';
 import { SPACING } from '@/constants/theme';
-import { getSpeedDifference, isCalm, type Beacon, type NearbyBeacon } from '@/domain/beacon';
-import type { SpotForecast } from '@/domain/forecast';
-import { getHourAt } from '@/domain/forecast-days';
+import {
+  getSpeedDifference,
+  isCalm,
+  type Beacon,
+  type NearbyBeacon,
+} from '@/domain/forecast/beacon';
+import type { SpotForecast } from '@/domain/forecast/forecast';
+import { getHourAt } from '@/domain/forecast/forecast-days';
 import { SPEED_DECIMALS } from '@/domain/units';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';

@@ -9,8 +9,8 @@ import { ExternalLink } from '@/components/ui/external-link';
 import { DividedList } from '@/components/ui/list';
 import { Skeleton } from '@/components/ui/skeleton';
 import { SPACING } from '@/constants/theme';
-import { BEACON_RADIUS_KM, type BeaconKind } from '@/domain/beacon';
-import type { SpotForecast } from '@/domain/forecast';
+import { BEACON_RADIUS_KM, type BeaconKind } from '@/domain/forecast/beacon';
+import type { SpotForecast } from '@/domain/forecast/forecast';
 import type { Position } from '@/domain/spot';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -18,7 +18,7 @@ import {
   useNearbyBeacons,
   useRefreshBeacons,
   type NearbyBeaconsResult,
-} from '@/hooks/use-nearby-beacons';
+} from '@/hooks/forecast/use-nearby-beacons';
 import { useNow } from '@/hooks/use-now';
 
 import { BeaconRow } from './beacon-row';

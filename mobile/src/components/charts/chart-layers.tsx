@@ -1,7 +1,7 @@
 import { Fragment } from 'react';
 import { Line, Path, Rect } from 'react-native-svg';
 
-import type { ForecastHour } from '@/domain/forecast';
+import type { ForecastHour } from '@/domain/forecast/forecast';
 import { HOUR_MS } from '@/domain/time';
 import { convertFromKnots, convertToKnots } from '@/domain/units';
 import { useColors } from '@/hooks/use-colors';

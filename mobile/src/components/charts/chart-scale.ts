@@ -1,4 +1,4 @@
-import type { ForecastHour } from '@/domain/forecast';
+import type { ForecastHour } from '@/domain/forecast/forecast';
 import { HOUR_MS } from '@/domain/time';
 
 /** Room for value labels. Every chart of a day leaves it, so that their time axes line up. */

@@ -1,8 +1,8 @@
 import Svg, { Path, Rect } from 'react-native-svg';
 
 import type { ColorName } from '@/constants/theme';
-import type { ForecastHour } from '@/domain/forecast';
-import type { ComparedModel, HourSpan } from '@/domain/model-agreement';
+import type { ForecastHour } from '@/domain/forecast/forecast';
+import type { ComparedModel, HourSpan } from '@/domain/planner/model-agreement';
 import { useColors } from '@/hooks/use-colors';
 
 import { ChartCanvas, useChartWidth } from './chart-canvas';

@@ -1,8 +1,8 @@
 import { Circle, Path } from 'react-native-svg';
 
 import { getExtent } from '@/domain/extent';
-import type { ForecastHour } from '@/domain/forecast';
-import { getLevelAt, type TideExtremum, type TidePoint } from '@/domain/tides';
+import type { ForecastHour } from '@/domain/forecast/forecast';
+import { getLevelAt, type TideExtremum, type TidePoint } from '@/domain/tides/tides';
 import { useColors } from '@/hooks/use-colors';
 
 import { ChartCanvas, ChartLabel, useChartWidth } from './chart-canvas';

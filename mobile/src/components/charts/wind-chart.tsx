@@ -6,9 +6,9 @@ import { Line, Path, Rect } from 'react-native-svg';
 import { LEVEL_COLORS } from '@/components/ui/verdict';
 import { WIND_ARROW_PATH } from '@/components/ui/wind-arrow';
 import { getExtent } from '@/domain/extent';
-import type { ForecastHour } from '@/domain/forecast';
+import type { ForecastHour } from '@/domain/forecast/forecast';
 import { HOUR_MS } from '@/domain/time';
-import type { VerdictLevel } from '@/domain/verdict';
+import type { VerdictLevel } from '@/domain/verdict/verdict';
 import { useColors } from '@/hooks/use-colors';
 import { useFormatter } from '@/hooks/use-formatter';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { getExtent } from '@/domain/extent';
-import type { ForecastHour } from '@/domain/forecast';
+import type { ForecastHour } from '@/domain/forecast/forecast';
 import { useFormatter } from '@/hooks/use-formatter';
 
 import { ChartCanvas, ChartLabel, useChartWidth } from './chart-canvas';

@@ -7,8 +7,8 @@ import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '@/components/ui/float
 import { Screen, screenStyles } from '@/components/ui/screen';
 import { StaleDataBanner } from '@/components/ui/stale-data-banner';
 import { RADIUS, SPACING } from '@/constants/theme';
-import { listCommunityReports } from '@/domain/report-feed';
-import { useRefreshReports } from '@/hooks/reports-query';
+import { listCommunityReports } from '@/domain/reports/report-feed';
+import { useRefreshReports } from '@/hooks/reports/reports-query';
 import { useColors } from '@/hooks/use-colors';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
 import { useReportFeed } from '@/stores/report-feed';

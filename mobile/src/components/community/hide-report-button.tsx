@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/ui/button';
 import { SPACING } from '@/constants/theme';
-import type { Report } from '@/domain/report';
+import type { Report } from '@/domain/reports/report';
 import { requestConfirmation } from '@/stores/confirmation';
 import { hideReport } from '@/stores/reporter';
 

@@ -9,10 +9,10 @@ import { Touchable } from '@/components/ui/touchable';
 import { WindDirection } from '@/components/ui/wind-direction';
 import { WindPair } from '@/components/ui/wind-pair';
 import { SPACING } from '@/constants/theme';
-import { getHourAt } from '@/domain/forecast-days';
-import { getReportTime, type SpotReport } from '@/domain/report-feed';
+import { getHourAt } from '@/domain/forecast/forecast-days';
+import { getReportTime, type SpotReport } from '@/domain/reports/report-feed';
 import { useFormatter } from '@/hooks/use-formatter';
-import { useSpotForecast } from '@/hooks/use-spot-forecast';
+import { useSpotForecast } from '@/hooks/forecast/use-spot-forecast';
 import { useSetting } from '@/stores/settings';
 
 import { CurrentMeter } from './current-meter';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/app-text';
-import { getReportTime, type SpotReport } from '@/domain/report-feed';
+import { getReportTime, type SpotReport } from '@/domain/reports/report-feed';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 import { useReporter } from '@/stores/reporter';

@@ -10,7 +10,7 @@ import { Skeleton } from '@/components/ui/skeleton';
 import { WindDirection } from '@/components/ui/wind-direction';
 import { WindPair } from '@/components/ui/wind-pair';
 import { SPACING } from '@/constants/theme';
-import type { SpotReport } from '@/domain/report-feed';
+import type { SpotReport } from '@/domain/reports/report-feed';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useReportFeed } from '@/stores/report-feed';
 

@@ -4,7 +4,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
 import { DeleteButton } from '@/components/ui/delete-button';
-import { useDataDeletion } from '@/hooks/use-data-deletion';
+import { useDataDeletion } from '@/hooks/data/use-data-deletion';
 
 export function DeleteCard() {
   const { t } = useTranslation();

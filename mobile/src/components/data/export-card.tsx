@@ -5,7 +5,7 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { MAX_EXPORT_MEGABYTES } from '@/domain/personal-data';
-import { useDataExport } from '@/hooks/use-data-export';
+import { useDataExport } from '@/hooks/data/use-data-export';
 
 export function ExportCard() {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { MAX_EXPORT_MEGABYTES } from '@/domain/personal-data';
-import { useDataImport, type ImportProblem } from '@/hooks/use-data-import';
+import { useDataImport, type ImportProblem } from '@/hooks/data/use-data-import';
 import { useFormatter } from '@/hooks/use-formatter';
 
 import { ImportPreviewTable } from './import-preview-table';

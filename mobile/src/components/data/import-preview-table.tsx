@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/app-text';
 import { DividedList } from '@/components/ui/list';
 import { SPACING } from '@/constants/theme';
 import { RECORD_COLLECTION_NAMES } from '@/domain/personal-data';
-import type { ImportPreview } from '@/hooks/use-data-import';
+import type { ImportPreview } from '@/hooks/data/use-data-import';
 
 /** Compares the record counts on the phone with those in the file. */
 export function ImportPreviewTable({ preview: { file, stored } }: { preview: ImportPreview }) {

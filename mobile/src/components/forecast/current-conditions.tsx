@@ -7,13 +7,13 @@ import { ShoreDial } from '@/components/ui/shore-dial';
 import { Skeleton } from '@/components/ui/skeleton';
 import { WindPair } from '@/components/ui/wind-pair';
 import { SPACING } from '@/constants/theme';
-import { FORECAST_MODELS, type ForecastHour, type ForecastModel } from '@/domain/forecast';
-import { getHourAt } from '@/domain/forecast-days';
+import { FORECAST_MODELS, type ForecastHour, type ForecastModel } from '@/domain/forecast/forecast';
+import { getHourAt } from '@/domain/forecast/forecast-days';
 import type { Spot } from '@/domain/spot';
 import { useColors } from '@/hooks/use-colors';
 import { useFormatter } from '@/hooks/use-formatter';
 import { HOUR_BOUNDARY_RESOLUTION_MS, useNow } from '@/hooks/use-now';
-import type { SpotForecastResult } from '@/hooks/use-spot-forecasts';
+import type { SpotForecastResult } from '@/hooks/forecast/use-spot-forecasts';
 import { updateForecastSelection } from '@/stores/forecast-selection';
 
 const DIAL_SIZE = 108;

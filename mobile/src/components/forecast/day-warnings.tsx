@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/banner';
 import { SafetyStopLine, SkippedStopLines } from '@/components/verdict/safety-notes';
 import { getExtent } from '@/domain/extent';
-import { getRemainingHours, listSafetyStops, type UpcomingStop } from '@/domain/outlook';
+import { getRemainingHours, listSafetyStops, type UpcomingStop } from '@/domain/verdict/outlook';
 import { HOUR_MS } from '@/domain/time';
-import { computeVerdict } from '@/domain/verdict';
+import { computeVerdict } from '@/domain/verdict/verdict';
 import { useFormatter } from '@/hooks/use-formatter';
 import { HOUR_BOUNDARY_RESOLUTION_MS, useNow } from '@/hooks/use-now';
 

@@ -5,11 +5,11 @@ import { NoActivitiesNotice } from '@/components/spots/no-activities-notice';
 import { Banner } from '@/components/ui/banner';
 import { StaleDataBanner } from '@/components/ui/stale-data-banner';
 import { SPACING } from '@/constants/theme';
-import { isForecastOutdated } from '@/domain/outlook';
+import { isForecastOutdated } from '@/domain/verdict/outlook';
 import { isForeignTimeZone } from '@/domain/time-zone';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
-import type { SpotForecastResult } from '@/hooks/use-spot-forecasts';
+import type { SpotForecastResult } from '@/hooks/forecast/use-spot-forecasts';
 
 import type { ForecastView } from './forecast-view';
 import { SeaNotice } from './sea-notice';

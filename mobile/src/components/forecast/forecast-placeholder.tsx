@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { Skeleton } from '@/components/ui/skeleton';
-import type { SpotForecastResult } from '@/hooks/use-spot-forecasts';
+import type { SpotForecastResult } from '@/hooks/forecast/use-spot-forecasts';
 
 const SKELETON_BLOCKS = [
   { height: 32, width: '50%' as const },

@@ -1,5 +1,10 @@
 import type { Activity } from '@/domain/activity';
-import type { ForecastDay, ForecastHour, ForecastModel, SpotForecast } from '@/domain/forecast';
+import type {
+  ForecastDay,
+  ForecastHour,
+  ForecastModel,
+  SpotForecast,
+} from '@/domain/forecast/forecast';
 import type { Spot } from '@/domain/spot';
 
 /** What the rider has selected on the Forecast page. Each card of the page draws from it. */

@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/app-text';
 import { WindArrow } from '@/components/ui/wind-arrow';
 import { WindPair } from '@/components/ui/wind-pair';
 import { SPACING } from '@/constants/theme';
-import type { ForecastHour } from '@/domain/forecast';
+import type { ForecastHour } from '@/domain/forecast/forecast';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useIsNarrow } from '@/hooks/use-is-narrow';
 

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Touchable } from '@/components/ui/touchable';
 import { VerdictBadge } from '@/components/ui/verdict';
-import type { ForecastHour } from '@/domain/forecast';
-import { computeVerdict } from '@/domain/verdict';
+import type { ForecastHour } from '@/domain/forecast/forecast';
+import { computeVerdict } from '@/domain/verdict/verdict';
 import { useColors } from '@/hooks/use-colors';
 
 import type { ForecastView } from './forecast-view';

@@ -6,8 +6,8 @@ import { Banner } from '@/components/ui/banner';
 import { TextButton } from '@/components/ui/button';
 import { Card, InfoButton, SectionTitle } from '@/components/ui/card';
 import { SPACING } from '@/constants/theme';
-import type { ForecastHour } from '@/domain/forecast';
-import { getRemainingHours } from '@/domain/outlook';
+import type { ForecastHour } from '@/domain/forecast/forecast';
+import { getRemainingHours } from '@/domain/verdict/outlook';
 import { useFormatter } from '@/hooks/use-formatter';
 import { HOUR_BOUNDARY_RESOLUTION_MS, useNow } from '@/hooks/use-now';
 

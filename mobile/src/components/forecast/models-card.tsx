@@ -5,17 +5,17 @@ import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { Skeleton } from '@/components/ui/skeleton';
 import { getExtent } from '@/domain/extent';
-import type { ForecastHour } from '@/domain/forecast';
+import type { ForecastHour } from '@/domain/forecast/forecast';
 import {
   COMPARED_MODELS,
   findDayAgreement,
   getModelHour,
   type ModelForecasts,
   type SpanAgreement,
-} from '@/domain/model-agreement';
-import { findBestHour, getRemainingHours } from '@/domain/outlook';
+} from '@/domain/planner/model-agreement';
+import { findBestHour, getRemainingHours } from '@/domain/verdict/outlook';
 import { useFormatter } from '@/hooks/use-formatter';
-import type { ModelForecastsResult } from '@/hooks/use-model-forecasts';
+import type { ModelForecastsResult } from '@/hooks/forecast/use-model-forecasts';
 import { HOUR_BOUNDARY_RESOLUTION_MS, useNow } from '@/hooks/use-now';
 
 import { CardAge, CardFailure } from './card-notices';

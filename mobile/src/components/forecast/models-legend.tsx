@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { ModelSwatch } from '@/components/charts/models-chart';
 import { AppText } from '@/components/ui/app-text';
 import { SPACING } from '@/constants/theme';
-import { COMPARED_MODELS, type ComparedModel } from '@/domain/model-agreement';
-import type { ModelForecastsResult } from '@/hooks/use-model-forecasts';
+import { COMPARED_MODELS, type ComparedModel } from '@/domain/planner/model-agreement';
+import type { ModelForecastsResult } from '@/hooks/forecast/use-model-forecasts';
 
 interface ModelsLegendProps {
   drawnModels: ComparedModel[];

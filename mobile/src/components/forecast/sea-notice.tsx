@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/banner';
-import type { SeaStatus } from '@/domain/forecast';
+import type { SeaStatus } from '@/domain/forecast/forecast';
 import { updateSpot } from '@/stores/spots';
 
 interface SeaNoticeProps {

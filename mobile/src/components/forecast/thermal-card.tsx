@@ -5,10 +5,10 @@ import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { Skeleton } from '@/components/ui/skeleton';
 import { SPACING } from '@/constants/theme';
-import type { LandSeries } from '@/domain/forecast-series';
-import { computeThermalPotential } from '@/domain/thermal';
+import type { LandSeries } from '@/domain/forecast/forecast-series';
+import { computeThermalPotential } from '@/domain/forecast/thermal';
 import { useFormatter } from '@/hooks/use-formatter';
-import type { LandForecastResult } from '@/hooks/use-land-forecast';
+import type { LandForecastResult } from '@/hooks/forecast/use-land-forecast';
 
 import { CardAge, CardFailure } from './card-notices';
 import type { ForecastView } from './forecast-view';

@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { Skeleton } from '@/components/ui/skeleton';
 import { SPACING } from '@/constants/theme';
-import { getDayTide } from '@/domain/tides';
+import { getDayTide } from '@/domain/tides/tides';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 

@@ -11,8 +11,8 @@ import { VerdictBadge } from '@/components/ui/verdict';
 import { WindDirection } from '@/components/ui/wind-direction';
 import { WindPair } from '@/components/ui/wind-pair';
 import { SPACING } from '@/constants/theme';
-import type { ForecastHour } from '@/domain/forecast';
-import { computeVerdict } from '@/domain/verdict';
+import type { ForecastHour } from '@/domain/forecast/forecast';
+import { computeVerdict } from '@/domain/verdict/verdict';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 

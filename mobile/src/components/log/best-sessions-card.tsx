@@ -5,12 +5,12 @@ import { AppText } from '@/components/ui/app-text';
 import { TextButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { SPACING } from '@/constants/theme';
-import type { Session } from '@/domain/session';
+import type { Session } from '@/domain/sessions/session';
 import {
   listWindSuggestions,
   MIN_BEST_SESSION_COUNT,
   type WindSuggestion,
-} from '@/domain/session-log';
+} from '@/domain/sessions/session-log';
 import { useFormatter } from '@/hooks/use-formatter';
 import { saveActivity, useActivities } from '@/stores/activities';
 import { requestConfirmation } from '@/stores/confirmation';

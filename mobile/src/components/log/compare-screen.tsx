@@ -9,7 +9,7 @@ import { NotFoundScreen } from '@/components/ui/not-found-screen';
 import { BackButton, Screen, screenStyles } from '@/components/ui/screen';
 import { Stars } from '@/components/ui/stars';
 import { SPACING } from '@/constants/theme';
-import type { Session } from '@/domain/session';
+import type { Session } from '@/domain/sessions/session';
 import { useColors } from '@/hooks/use-colors';
 import { MISSING_VALUE } from '@/lib/formatter';
 import { useSession } from '@/stores/sessions';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { DeleteButton } from '@/components/ui/delete-button';
-import type { Session } from '@/domain/session';
+import type { Session } from '@/domain/sessions/session';
 import { useFormatter } from '@/hooks/use-formatter';
 
 interface DeleteSessionButtonProps {

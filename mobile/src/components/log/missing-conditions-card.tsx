@@ -5,10 +5,10 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Skeleton } from '@/components/ui/skeleton';
-import type { Session } from '@/domain/session';
-import { PAST_FORECAST_DAY_COUNT } from '@/domain/session-snapshot';
+import type { Session } from '@/domain/sessions/session';
+import { PAST_FORECAST_DAY_COUNT } from '@/domain/sessions/session-snapshot';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { useSessionSnapshot } from '@/hooks/use-session-snapshot';
+import { useSessionSnapshot } from '@/hooks/forecast/use-session-snapshot';
 
 const SKELETON_BLOCKS = [{ height: 60 }, { height: 60 }];
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/banner';
-import type { Session } from '@/domain/session';
-import { useSessionSnapshot } from '@/hooks/use-session-snapshot';
+import type { Session } from '@/domain/sessions/session';
+import { useSessionSnapshot } from '@/hooks/forecast/use-session-snapshot';
 
 /** Offers another fetch for a snapshot that has wind but no swell. */
 export function MissingSeaBanner({ session }: { session: Session }) {

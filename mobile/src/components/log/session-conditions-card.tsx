@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { ValueTile } from '@/components/ui/value-tile';
 import { SPACING } from '@/constants/theme';
-import type { Session } from '@/domain/session';
+import type { Session } from '@/domain/sessions/session';
 
 import { MEASURE_NAMES, useMeasures } from './use-measures';
 

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { ShoreDial } from '@/components/ui/shore-dial';
-import type { Session } from '@/domain/session';
-import { summarizeSession } from '@/domain/session-summary';
+import type { Session } from '@/domain/sessions/session';
+import { summarizeSession } from '@/domain/sessions/session-summary';
 import { useFormatter } from '@/hooks/use-formatter';
 
 /** The session's mean wind direction against the shore. */

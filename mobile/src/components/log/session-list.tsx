@@ -7,13 +7,13 @@ import { TextButton } from '@/components/ui/button';
 import { SectionTitle } from '@/components/ui/card';
 import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui/floating-button';
 import { SPACING } from '@/constants/theme';
-import type { Session } from '@/domain/session';
+import type { Session } from '@/domain/sessions/session';
 import {
   filterSessions,
   groupSessionsByMonth,
   listDistinctSessions,
   type SessionFilter,
-} from '@/domain/session-log';
+} from '@/domain/sessions/session-log';
 import { useFormatter } from '@/hooks/use-formatter';
 
 import { FilterStrip } from './filter-strip';

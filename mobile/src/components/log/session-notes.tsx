@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { SPACING } from '@/constants/theme';
-import type { Session } from '@/domain/session';
+import type { Session } from '@/domain/sessions/session';
 
 export function SessionNotes({ session, emptyText }: { session: Session; emptyText: string }) {
   const { gearNotes, notes } = session;

@@ -10,8 +10,8 @@ import { Stars } from '@/components/ui/stars';
 import { Touchable } from '@/components/ui/touchable';
 import { WindPair } from '@/components/ui/wind-pair';
 import { SPACING } from '@/constants/theme';
-import type { Session } from '@/domain/session';
-import { summarizeSession } from '@/domain/session-summary';
+import type { Session } from '@/domain/sessions/session';
+import { summarizeSession } from '@/domain/sessions/session-summary';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useIsNarrow } from '@/hooks/use-is-narrow';
 

@@ -6,7 +6,7 @@ import { Button, TextButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { NotFoundScreen } from '@/components/ui/not-found-screen';
 import { BackButton, Screen, ScreenScroll, screenStyles } from '@/components/ui/screen';
-import type { Session } from '@/domain/session';
+import type { Session } from '@/domain/sessions/session';
 import { deleteSession, useSessions } from '@/stores/sessions';
 
 import { DeleteSessionButton } from './delete-session-button';

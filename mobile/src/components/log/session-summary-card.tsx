@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/card';
 import { SportIcon } from '@/components/ui/sport-icon';
 import { Stars } from '@/components/ui/stars';
 import { SPACING } from '@/constants/theme';
-import { getSessionDurationMs, type Session } from '@/domain/session';
+import { getSessionDurationMs, type Session } from '@/domain/sessions/session';
 import { isForeignTimeZone } from '@/domain/time-zone';
 import { useFormatter } from '@/hooks/use-formatter';
 

@@ -9,8 +9,8 @@ import {
 } from '@/components/forecast/hour-cells';
 import { Card, SectionTitle } from '@/components/ui/card';
 import { MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
-import type { ForecastHour } from '@/domain/forecast';
-import type { Session } from '@/domain/session';
+import type { ForecastHour } from '@/domain/forecast/forecast';
+import type { Session } from '@/domain/sessions/session';
 import { useColors } from '@/hooks/use-colors';
 
 export function SnapshotTable({ session }: { session: Session }) {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Session } from '@/domain/session';
-import { summarizeSession } from '@/domain/session-summary';
+import type { Session } from '@/domain/sessions/session';
+import { summarizeSession } from '@/domain/sessions/session-summary';
 import { MINUTE_MS } from '@/domain/time';
 import { useFormatter } from '@/hooks/use-formatter';
 

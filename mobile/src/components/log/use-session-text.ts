@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Session } from '@/domain/session';
+import type { Session } from '@/domain/sessions/session';
 import { MINUTE_MS } from '@/domain/time';
 import { useFormatter } from '@/hooks/use-formatter';
 import { capitalize } from '@/lib/capitalize';

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { HeroCard, HeroText } from '@/components/ui/hero-card';
 import { SPACING } from '@/constants/theme';
-import type { Session } from '@/domain/session';
-import { computeYearTotals, groupSessionsByMonth } from '@/domain/session-log';
+import type { Session } from '@/domain/sessions/session';
+import { computeYearTotals, groupSessionsByMonth } from '@/domain/sessions/session-log';
 import { HOUR_MS } from '@/domain/time';
 import { useFormatter } from '@/hooks/use-formatter';
 import { HOUR_BOUNDARY_RESOLUTION_MS, useNow } from '@/hooks/use-now';

@@ -10,7 +10,7 @@ import { DeleteButton } from '@/components/ui/delete-button';
 import { FormScreen } from '@/components/ui/form-screen';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { NotFoundScreen } from '@/components/ui/not-found-screen';
-import { MAX_FEED_TITLE_LENGTH, type FeedSource } from '@/domain/feed-source';
+import { MAX_FEED_TITLE_LENGTH, type FeedSource } from '@/domain/news/feed-source';
 import { createTextFieldSchema } from '@/domain/text';
 import { getFeedKey } from '@/hooks/feed-resource';
 import { useClearCache } from '@/hooks/use-clear-cache';

@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/card';
 import { FieldError } from '@/components/ui/text-field';
 import { Touchable } from '@/components/ui/touchable';
 import { SPACING } from '@/constants/theme';
-import { newsItemSchema, type NewsItem } from '@/domain/news-item';
+import { newsItemSchema, type NewsItem } from '@/domain/news/news-item';
 import { DAY_MS } from '@/domain/time';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';

@@ -1,10 +1,10 @@
 import { FlatList, RefreshControl, StyleSheet } from 'react-native';
 
 import { screenStyles } from '@/components/ui/screen';
-import { mergeNews } from '@/domain/news-list';
+import { mergeNews } from '@/domain/news/news-list';
 import { refreshQueries } from '@/hooks/use-cached-queries';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
-import type { SourceFeed } from '@/hooks/use-source-feeds';
+import type { SourceFeed } from '@/hooks/news/use-source-feeds';
 
 import { DayHeading } from './day-heading';
 import { NewsCard } from './news-card';

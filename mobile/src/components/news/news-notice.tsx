@@ -7,7 +7,7 @@ import { StaleDataBanner } from '@/components/ui/stale-data-banner';
 import { SPACING } from '@/constants/theme';
 import { refreshQueries } from '@/hooks/use-cached-queries';
 import { useIsOnline } from '@/hooks/use-is-online';
-import type { SourceFeed } from '@/hooks/use-source-feeds';
+import type { SourceFeed } from '@/hooks/news/use-source-feeds';
 
 import { describeFeedError } from './describe-feed-error';
 

@@ -4,7 +4,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Skeleton } from '@/components/ui/skeleton';
 import { refreshQueries } from '@/hooks/use-cached-queries';
 import { useIsOnline } from '@/hooks/use-is-online';
-import type { SourceFeed } from '@/hooks/use-source-feeds';
+import type { SourceFeed } from '@/hooks/news/use-source-feeds';
 
 import { describeFeedError } from './describe-feed-error';
 

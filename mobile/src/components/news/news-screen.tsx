@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { TextButton } from '@/components/ui/button';
 import { BackButton, Screen, screenStyles } from '@/components/ui/screen';
-import { useSourceFeeds } from '@/hooks/use-source-feeds';
+import { useSourceFeeds } from '@/hooks/news/use-source-feeds';
 
 import { NewsList } from './news-list';
 import { NoSourcesState } from './no-sources-state';

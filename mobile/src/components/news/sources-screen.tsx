@@ -5,8 +5,8 @@ import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '@/components/ui/float
 import { Icon } from '@/components/ui/icon';
 import { ListCard, ListRow } from '@/components/ui/list';
 import { BackButton, Screen, ScreenScroll } from '@/components/ui/screen';
-import { shortenUrl } from '@/domain/feed-source';
-import { useSourceFeeds } from '@/hooks/use-source-feeds';
+import { shortenUrl } from '@/domain/news/feed-source';
+import { useSourceFeeds } from '@/hooks/news/use-source-feeds';
 
 import { describeFeedError } from './describe-feed-error';
 import { openNewSourceForm, openSourceForm } from './news-navigation';

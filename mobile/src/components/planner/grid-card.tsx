@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { SPACING } from '@/constants/theme';
-import type { PlannerRowState } from '@/hooks/select-planner-rows';
+import type { PlannerRowState } from '@/hooks/forecast/select-planner-rows';
 import { listCalendarDates } from '@/lib/calendar-dates';
 
 import { DateHeader } from './date-header';

@@ -6,10 +6,10 @@ import { HeroCard, HeroText } from '@/components/ui/hero-card';
 import { Touchable } from '@/components/ui/touchable';
 import { ValueTile } from '@/components/ui/value-tile';
 import { SPACING } from '@/constants/theme';
-import type { SpotWindow } from '@/domain/planner';
+import type { SpotWindow } from '@/domain/planner/planner';
 import type { Spot } from '@/domain/spot';
 import { useFormatter } from '@/hooks/use-formatter';
-import { useNextSession } from '@/hooks/use-next-session';
+import { useNextSession } from '@/hooks/forecast/use-next-session';
 
 import { openPlanner } from './open-planner';
 import { useWindowText } from './use-window-text';

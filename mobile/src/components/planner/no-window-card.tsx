@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
-import { findMainObstacle } from '@/domain/obstacles';
-import type { PlannerRow } from '@/domain/planner';
+import { findMainObstacle } from '@/domain/planner/obstacles';
+import type { PlannerRow } from '@/domain/planner/planner';
 
 export function NoWindowCard({ rows }: { rows: PlannerRow[] }) {
   const { t } = useTranslation();

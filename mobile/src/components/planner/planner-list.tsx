@@ -7,11 +7,11 @@ import { TextButton } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/list';
 import { screenStyles } from '@/components/ui/screen';
 import { StaleDataBanner } from '@/components/ui/stale-data-banner';
-import { isForecastOutdated } from '@/domain/outlook';
-import { listWindows, pickBestWindows, type SpotWindow } from '@/domain/planner';
-import type { PlannerRowState } from '@/hooks/select-planner-rows';
+import { isForecastOutdated } from '@/domain/verdict/outlook';
+import { listWindows, pickBestWindows, type SpotWindow } from '@/domain/planner/planner';
+import type { PlannerRowState } from '@/hooks/forecast/select-planner-rows';
 import { useIsOnline } from '@/hooks/use-is-online';
-import type { Planner } from '@/hooks/use-planner';
+import type { Planner } from '@/hooks/forecast/use-planner';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
 import { splitIntoChunks } from '@/lib/chunk';
 

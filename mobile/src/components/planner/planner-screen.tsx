@@ -12,7 +12,7 @@ import type { Activity } from '@/domain/activity';
 import type { Spot } from '@/domain/spot';
 import { useColors } from '@/hooks/use-colors';
 import { useFormatter } from '@/hooks/use-formatter';
-import { usePlanner } from '@/hooks/use-planner';
+import { usePlanner } from '@/hooks/forecast/use-planner';
 import { useActivities } from '@/stores/activities';
 import { useSpots } from '@/stores/spots';
 

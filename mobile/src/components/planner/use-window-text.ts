@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import type { SpotWindow } from '@/domain/planner';
+import type { SpotWindow } from '@/domain/planner/planner';
 import { DAY_MS } from '@/domain/time';
 import { isForeignTimeZone } from '@/domain/time-zone';
-import { summarizeWindow, type WindowSummary } from '@/domain/windows';
+import { summarizeWindow, type WindowSummary } from '@/domain/planner/windows';
 import { useFormatter } from '@/hooks/use-formatter';
 
 export interface WindowText extends WindowSummary {

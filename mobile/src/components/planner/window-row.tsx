@@ -7,8 +7,8 @@ import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
 import { WindPair } from '@/components/ui/wind-pair';
 import { SPACING } from '@/constants/theme';
-import { countAgreeingModels, type ModelForecasts } from '@/domain/model-agreement';
-import type { SpotWindow } from '@/domain/planner';
+import { countAgreeingModels, type ModelForecasts } from '@/domain/planner/model-agreement';
+import type { SpotWindow } from '@/domain/planner/planner';
 
 import { useWindowText } from './use-window-text';
 

@@ -5,8 +5,8 @@ import { Banner } from '@/components/ui/banner';
 import { InfoButton, SectionTitle } from '@/components/ui/card';
 import { Skeleton } from '@/components/ui/skeleton';
 import { SPACING } from '@/constants/theme';
-import { MAX_COMPARED_SPOT_COUNT } from '@/domain/planner';
-import type { PlannerRowState } from '@/hooks/select-planner-rows';
+import { MAX_COMPARED_SPOT_COUNT } from '@/domain/planner/planner';
+import type { PlannerRowState } from '@/hooks/forecast/select-planner-rows';
 
 import { NoWindowCard } from './no-window-card';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/banner';
-import { REPORT_INTERVAL_MS } from '@/domain/report';
+import { REPORT_INTERVAL_MS } from '@/domain/reports/report';
 import { MINUTE_MS } from '@/domain/time';
 import { ServiceError } from '@/services/service-error';
 

@@ -10,19 +10,19 @@ import { FormScreen } from '@/components/ui/form-screen';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { FieldError } from '@/components/ui/text-field';
 import { findNearest, getDistanceM } from '@/domain/distance';
-import { getHourAt } from '@/domain/forecast-days';
-import { MAX_COMMENT_LENGTH, toSpotKey } from '@/domain/report';
+import { getHourAt } from '@/domain/forecast/forecast-days';
+import { MAX_COMMENT_LENGTH, toSpotKey } from '@/domain/reports/report';
 import {
   getInitialReportValues,
   reportFormSchema,
   type ReportFormValues,
-} from '@/domain/report-form';
+} from '@/domain/reports/report-form';
 import type { Spot } from '@/domain/spot';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useNow } from '@/hooks/use-now';
-import { usePostReport } from '@/hooks/use-post-report';
-import { useReporterPosition } from '@/hooks/use-reporter-position';
-import { useSpotForecast } from '@/hooks/use-spot-forecast';
+import { usePostReport } from '@/hooks/reports/use-post-report';
+import { useReporterPosition } from '@/hooks/reports/use-reporter-position';
+import { useSpotForecast } from '@/hooks/forecast/use-spot-forecast';
 import { useSetting } from '@/stores/settings';
 
 import { PostErrorBanner } from './post-error-banner';

@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/icon';
 import { fieldStyles } from '@/components/ui/text-field';
 import { Touchable } from '@/components/ui/touchable';
 import { SPACING } from '@/constants/theme';
-import { MAX_REPORTER_DISTANCE_M } from '@/domain/report';
+import { MAX_REPORTER_DISTANCE_M } from '@/domain/reports/report';
 import type { Spot } from '@/domain/spot';
 import { useColors } from '@/hooks/use-colors';
 import { useFormatter } from '@/hooks/use-formatter';

@@ -8,8 +8,8 @@ import { Card, SectionTitle } from '@/components/ui/card';
 import { FieldError, FieldLabel } from '@/components/ui/text-field';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACING } from '@/constants/theme';
-import { SEA_STATES, type SeaState } from '@/domain/report';
-import { CURRENT_FEELS, type ReportFormValues } from '@/domain/report-form';
+import { SEA_STATES, type SeaState } from '@/domain/reports/report';
+import { CURRENT_FEELS, type ReportFormValues } from '@/domain/reports/report-form';
 import { useColors } from '@/hooks/use-colors';
 
 const WAVE_PATHS: Record<SeaState, string> = {

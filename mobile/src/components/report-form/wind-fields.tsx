@@ -8,8 +8,8 @@ import { DirectionRose } from '@/components/ui/direction-rose';
 import { SpeedStepper } from '@/components/ui/speed-stepper';
 import { FieldError, FieldLabel } from '@/components/ui/text-field';
 import { SPACING } from '@/constants/theme';
-import { MAX_REPORT_GUST_KT, MAX_REPORT_WIND_KT } from '@/domain/report';
-import type { ReportFormValues } from '@/domain/report-form';
+import { MAX_REPORT_GUST_KT, MAX_REPORT_WIND_KT } from '@/domain/reports/report';
+import type { ReportFormValues } from '@/domain/reports/report-form';
 import { getMaxSpeed } from '@/domain/units';
 import { useFormatter } from '@/hooks/use-formatter';
 

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NotFoundScreen } from '@/components/ui/not-found-screen';
-import type { Session } from '@/domain/session';
-import { getSessionValues } from '@/domain/session-form';
+import type { Session } from '@/domain/sessions/session';
+import { getSessionValues } from '@/domain/sessions/session-form';
 import { useActivities } from '@/stores/activities';
 import { useSession } from '@/stores/sessions';
 import { useSpots } from '@/stores/spots';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/ui/form-text-field';
-import { MAX_GEAR_NOTES_LENGTH, MAX_NOTES_LENGTH } from '@/domain/session';
-import type { SessionFormValues } from '@/domain/session-form';
+import { MAX_GEAR_NOTES_LENGTH, MAX_NOTES_LENGTH } from '@/domain/sessions/session';
+import type { SessionFormValues } from '@/domain/sessions/session-form';
 
 const LENGTH_LIMITS = { gearNotes: MAX_GEAR_NOTES_LENGTH, notes: MAX_NOTES_LENGTH };
 

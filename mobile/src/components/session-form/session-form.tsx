@@ -9,13 +9,17 @@ import { DeleteSessionButton } from '@/components/log/delete-session-button';
 import { Button } from '@/components/ui/button';
 import { FormScreen } from '@/components/ui/form-screen';
 import { FieldError } from '@/components/ui/text-field';
-import { hasLogCapacity } from '@/domain/log-capacity';
-import type { Session } from '@/domain/session';
-import { sessionFormSchema, toSession, type SessionFormValues } from '@/domain/session-form';
-import { getSnapshotKey } from '@/domain/session-snapshot';
+import { hasLogCapacity } from '@/domain/sessions/log-capacity';
+import type { Session } from '@/domain/sessions/session';
+import {
+  sessionFormSchema,
+  toSession,
+  type SessionFormValues,
+} from '@/domain/sessions/session-form';
+import { getSnapshotKey } from '@/domain/sessions/session-snapshot';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
-import { useTakeSnapshot } from '@/hooks/use-session-snapshot';
-import { useSpotForecasts } from '@/hooks/use-spot-forecasts';
+import { useTakeSnapshot } from '@/hooks/forecast/use-session-snapshot';
+import { useSpotForecasts } from '@/hooks/forecast/use-spot-forecasts';
 import { deleteSession, saveSession, sessionStore } from '@/stores/sessions';
 import { useSetting } from '@/stores/settings';
 

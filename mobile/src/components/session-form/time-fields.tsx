@@ -6,8 +6,8 @@ import { AppText } from '@/components/ui/app-text';
 import { ListCard } from '@/components/ui/list';
 import { FieldError } from '@/components/ui/text-field';
 import { MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
-import { MAX_SESSION_HOURS } from '@/domain/session';
-import type { SessionFormValues, TimeProblem } from '@/domain/session-form';
+import { MAX_SESSION_HOURS } from '@/domain/sessions/session';
+import type { SessionFormValues, TimeProblem } from '@/domain/sessions/session-form';
 import { isForeignTimeZone } from '@/domain/time-zone';
 import { useFormatter } from '@/hooks/use-formatter';
 

@@ -5,9 +5,9 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { ConfirmationDialog } from '@/components/ui/confirmation-dialog';
 import { QueryProvider } from '@/hooks/query-provider';
-import { ReportsSync } from '@/hooks/reports-sync';
+import { ReportsSync } from '@/hooks/reports/reports-sync';
 import { useStartup } from '@/hooks/use-startup';
-import { useStorageHandle } from '@/stores/storage-handle';
+import { useStorageHandle } from '@/stores/storage/storage-handle';
 
 import { AppearanceProvider } from './appearance-provider';
 import { LocaleProvider } from './locale-provider';

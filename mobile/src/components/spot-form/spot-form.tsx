@@ -16,7 +16,7 @@ import { ListCard, SwitchRow } from '@/components/ui/list';
 import { MAX_SPOT_NAME_LENGTH, type Spot } from '@/domain/spot';
 import { getDefaultActivityIds } from '@/domain/spot-defaults';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
-import { useDropSpotCache } from '@/hooks/use-drop-spot-cache';
+import { useDropSpotCache } from '@/hooks/forecast/use-drop-spot-cache';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useActivities } from '@/stores/activities';
 import { addSpot, deleteSpot, spotCollection, updateSpot } from '@/stores/spots';

@@ -11,12 +11,12 @@ import { Card } from '@/components/ui/card';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Touchable } from '@/components/ui/touchable';
 import { SHADOWS, SPACING } from '@/constants/theme';
-import { getUpcomingHours } from '@/domain/forecast-days';
-import { CARD_HOUR_COUNT } from '@/domain/outlook';
+import { getUpcomingHours } from '@/domain/forecast/forecast-days';
+import { CARD_HOUR_COUNT } from '@/domain/verdict/outlook';
 import type { Spot } from '@/domain/spot';
 import { HOUR_BOUNDARY_RESOLUTION_MS, useNow } from '@/hooks/use-now';
-import { useSpotForecast } from '@/hooks/use-spot-forecast';
-import type { SpotForecastResult } from '@/hooks/use-spot-forecasts';
+import { useSpotForecast } from '@/hooks/forecast/use-spot-forecast';
+import type { SpotForecastResult } from '@/hooks/forecast/use-spot-forecasts';
 import { useSetting } from '@/stores/settings';
 import { moveSpot } from '@/stores/spots';
 

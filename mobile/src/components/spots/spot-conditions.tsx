@@ -6,7 +6,7 @@ import { WavesIcon } from '@/components/ui/sport-icon';
 import { WindDirection } from '@/components/ui/wind-direction';
 import { WindPair } from '@/components/ui/wind-pair';
 import { SPACING } from '@/constants/theme';
-import type { ForecastHour } from '@/domain/forecast';
+import type { ForecastHour } from '@/domain/forecast/forecast';
 import { useFormatter } from '@/hooks/use-formatter';
 
 interface SpotConditionsProps {

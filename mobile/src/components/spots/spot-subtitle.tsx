@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/app-text';
-import type { SpotForecast } from '@/domain/forecast';
-import { getHourAt } from '@/domain/forecast-days';
+import type { SpotForecast } from '@/domain/forecast/forecast';
+import { getHourAt } from '@/domain/forecast/forecast-days';
 import type { Spot } from '@/domain/spot';
 import { isForeignTimeZone } from '@/domain/time-zone';
 import { useFormatter } from '@/hooks/use-formatter';

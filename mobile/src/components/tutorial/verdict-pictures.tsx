@@ -10,7 +10,7 @@ import { WindArrow } from '@/components/ui/wind-arrow';
 import { WindPair } from '@/components/ui/wind-pair';
 import { SPACING } from '@/constants/theme';
 import type { Sport } from '@/domain/activity';
-import type { VerdictLevel } from '@/domain/verdict';
+import type { VerdictLevel } from '@/domain/verdict/verdict';
 import { useFormatter } from '@/hooks/use-formatter';
 
 import { PictureCard } from './picture-card';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 import { COLLECTIONS } from '@/stores/collections';
-import { setStorageProblem, useStorageProblems } from '@/stores/storage-problems';
+import { setStorageProblem, useStorageProblems } from '@/stores/storage/storage-problems';
 
 import { Banner } from './banner';
 

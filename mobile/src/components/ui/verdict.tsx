@@ -3,7 +3,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 
 import { RADIUS, SPACING, type ColorName } from '@/constants/theme';
 import type { Sport } from '@/domain/activity';
-import type { VerdictLevel } from '@/domain/verdict';
+import type { VerdictLevel } from '@/domain/verdict/verdict';
 import { useColors } from '@/hooks/use-colors';
 
 import { AppText } from './app-text';

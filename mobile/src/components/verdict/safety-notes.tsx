@@ -7,8 +7,8 @@ import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
 import { SPACING } from '@/constants/theme';
 import type { Activity } from '@/domain/activity';
-import type { ForecastHour } from '@/domain/forecast';
-import { listSkippedStops } from '@/domain/outlook';
+import type { ForecastHour } from '@/domain/forecast/forecast';
+import { listSkippedStops } from '@/domain/verdict/outlook';
 import type { Spot } from '@/domain/spot';
 
 export function SafetyStopLine({ text }: { text: string }) {

@@ -3,7 +3,7 @@ import {
   type ActivityFacts,
   type DayFacts,
   type SpotFacts,
-} from '@/domain/day-facts';
+} from '@/domain/planner/day-facts';
 import { DAY_MS } from '@/domain/time';
 
 import { mergeSentences, type SpeechFormatter } from './speech-formatter';

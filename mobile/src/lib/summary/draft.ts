@@ -1,4 +1,4 @@
-import type { DayFacts } from '@/domain/day-facts';
+import type { DayFacts } from '@/domain/planner/day-facts';
 import type { SummaryPrompt } from '@/domain/summary-prompt';
 
 import { describeConditions } from './conditions';

@@ -3,13 +3,13 @@ import {
   type ActivityFacts,
   type DayFacts,
   type SpotFacts,
-} from '@/domain/day-facts';
+} from '@/domain/planner/day-facts';
 import { getExtent } from '@/domain/extent';
-import { listSkippedStops } from '@/domain/outlook';
+import { listSkippedStops } from '@/domain/verdict/outlook';
 import type { Spot } from '@/domain/spot';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { isForeignTimeZone } from '@/domain/time-zone';
-import { SAFETY_STOPS } from '@/domain/verdict';
+import { SAFETY_STOPS } from '@/domain/verdict/verdict';
 
 import { mergeSentences, type SpeechFormatter } from './speech-formatter';
 

@@ -2,9 +2,9 @@ import type { TFunction } from 'i18next';
 
 import type { Activity } from '@/domain/activity';
 import { getExtent } from '@/domain/extent';
-import type { ForecastHour } from '@/domain/forecast';
+import type { ForecastHour } from '@/domain/forecast/forecast';
 import type { Spot } from '@/domain/spot';
-import type { GoWindow } from '@/domain/windows';
+import type { GoWindow } from '@/domain/planner/windows';
 
 import type { Formatter } from '../formatter';
 

@@ -1,0 +1,89 @@
+import { FeedError } from '@/services/feed-reader';
+
+import { startRequestTimeout } from '../request-timeout';
+
+export const FEED_BYTE_LIMIT = 5 * 1024 * 1024;
+
+const ACCEPTED_TYPES = 'application/rss+xml, application/atom+xml, application/xml, */*;q=0.8';
+
+export interface Download {
+  /** The URL after redirects. */
+  url: string;
+  contentType: string | null;
+  bytes: Uint8Array;
+}
+
+function assertWithinLimit(byteCount: number, url: string): void {
+  if (byteCount > FEED_BYTE_LIMIT) {
+    throw new FeedError('tooLarge', `Body of ${url} exceeds ${FEED_BYTE_LIMIT} bytes`);
+  }
+}
+
+async function readBody({ body, headers, url }: Response): Promise<Uint8Array> {
+  assertWithinLimit(Number(headers.get('content-length')), url);
+  const reader = body?.getReader();
+  const chunks: { offset: number; value: Uint8Array }[] = [];
+  let byteCount = 0;
+  while (reader) {
+    const { done, value } = await reader.read();
+    if (done) break;
+    chunks.push({ offset: byteCount, value });
+    byteCount += value.length;
+    assertWithinLimit(byteCount, url);
+  }
+  const bytes = new Uint8Array(byteCount);
+  for (const { offset, value } of chunks) bytes.set(value, offset);
+  return bytes;
+}
+
+/**
+ * Uses the global fetch, which Expo replaces with one that streams the body. On a phone, axios uses
+ * XMLHttpRequest, which delivers bytes only once the whole body is in memory.
+ */
+async function requestBytes(
+  url: string,
+  timeoutMs: number,
+  signal?: AbortSignal,
+): Promise<Download> {
+  const timeout = startRequestTimeout(timeoutMs, signal);
+  try {
+    const response = await fetch(url, {
+      headers: { Accept: ACCEPTED_TYPES },
+      credentials: 'omit',
+      signal: timeout.signal,
+    });
+    const { ok, status, headers } = response;
+    if (!ok) throw new FeedError('httpError', `${url} returned status ${status}`, status);
+    const bytes = await readBody(response);
+    return { url: response.url || url, contentType: headers.get('content-type'), bytes };
+  } catch (error) {
+    if (error instanceof FeedError || signal?.aborted) throw error;
+    const reason = timeout.signal.aborted ? 'timeout' : 'unreachable';
+    throw new FeedError(reason, `Request to ${url} failed: ${String(error)}`);
+  } finally {
+    timeout.dispose();
+  }
+}
+
+function isUnreachable(error: unknown): boolean {
+  return error instanceof FeedError && error.reason === 'unreachable';
+}
+
+/** A release build refuses plain http at once on both platforms, so https is tried next. */
+export async function downloadUrl(
+  url: string,
+  timeoutMs: number,
+  signal?: AbortSignal,
+): Promise<Download> {
+  try {
+    return await requestBytes(url, timeoutMs, signal);
+  } catch (error) {
+    if (!url.startsWith('http:') || !isUnreachable(error)) throw error;
+  }
+  try {
+    return await requestBytes(url.replace('http:', 'https:'), timeoutMs, signal);
+  } catch (error) {
+    if (!isUnreachable(error)) throw error;
+    throw new FeedError('insecureAddress', `${url} is unreachable over both http and https`);
+  }
+}

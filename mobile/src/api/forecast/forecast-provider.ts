@@ -1,0 +1,183 @@
+import { roundDecimal } from '@/domain/decimal';
+import { FORECAST_DAY_COUNT, type ForecastModel } from '@/domain/forecast/forecast';
+import type { Position } from '@/domain/spot';
+import { getInlandPosition } from '@/domain/forecast/thermal';
+import { HOUR_MS, type TimeRange } from '@/domain/time';
+import type { ForecastProvider } from '@/services/forecast-provider';
+import { ServiceError } from '@/services/service-error';
+
+import { REQUEST_TIMEOUT_MS, sendRequest } from '../http';
+import { LAND_VARIABLES, parseLandResponse } from './land-response';
+import {
+  extendWaves,
+  MARINE_VARIABLES,
+  parseMarineResponse,
+  WAVE_VARIABLES,
+} from './marine-response';
+import { createRequestQueue } from './request-queue';
+import { parseWeatherResponse, WEATHER_VARIABLES } from './weather-response';
+
+const MODEL_IDS: Record<ForecastModel, string> = {
+  mixed: 'best_match',
+  arome: 'meteofrance_arome_france',
+  arpege: 'meteofrance_arpege_seamless',
+  ecmwf: 'ecmwf_ifs',
+  gfs: 'ncep_gfs_global',
+};
+const LONG_RANGE_WAVE_MODEL_ID = 'ncep_gfswave025';
+
+const COMMON_PARAMS = { timeformat: 'unixtime', timezone: 'auto' };
+
+const WEATHER_PARAMS = {
+  hourly: WEATHER_VARIABLES.join(','),
+  daily: 'sunrise,sunset',
+  wind_speed_unit: 'kn',
+  cell_selection: 'sea',
+};
+const MARINE_PARAMS = { hourly: MARINE_VARIABLES.join(',') };
+
+const FORECAST_PERIOD_PARAMS = {
+  past_days: 1,
+  // The extra day completes the last one across a clock change and has its final rain and gust.
+  forecast_days: FORECAST_DAY_COUNT + 1,
+};
+
+const NOT_COVERED_REASON = /no data is available/i;
+
+export interface ForecastProviderOptions {
+  /** The origin that serves /v1/forecast. */
+  forecastApiUrl: string;
+  /** The origin that serves /v1/marine. */
+  marineApiUrl: string;
+  timeoutMs?: number;
+}
+
+/** Coordinates leave the phone with 2 decimals (about 1 km), because providers log them. */
+const COORDINATE_DECIMALS = 2;
+
+/**
+ * The dates are in the spot's zone, which can be unknown and is UTC−12 to UTC+14. The end has two
+ * more hours: one completes the last hour, and the next holds its gust and rain.
+ */
+function getPastPeriodParams({ startTime, endTime }: TimeRange) {
+  const formatUtcDate = (time: number) => new Date(time).toISOString().slice(0, 10);
+  return {
+    start_date: formatUtcDate(startTime - 12 * HOUR_MS),
+    end_date: formatUtcDate(endTime + (14 + 2) * HOUR_MS),
+  };
+}
+
+function getQueueGroup({ lat, lon }: Position): string {
+  return `${lat},${lon}`;
+}
+
+/** Creates the adapter for the Open-Meteo forecast and marine protocols. */
+export function createForecastProvider({
+  forecastApiUrl,
+  marineApiUrl,
+  timeoutMs = REQUEST_TIMEOUT_MS,
+}: ForecastProviderOptions): ForecastProvider {
+  // The provider's limits are per IP address, so both endpoints share one queue.
+  const queue = createRequestQueue();
+  const forecastEndpoint = { baseURL: forecastApiUrl, url: '/v1/forecast' };
+  const marineEndpoint = { baseURL: marineApiUrl, url: '/v1/marine' };
+
+  /**
+   * Resolves to the response body for `point`, or to null when the server refuses it. The request
+   * is queued with the others of the spot at `position`.
+   */
+  async function fetchBody(
+    endpoint: { baseURL: string; url: string },
+    position: Position,
+    params: Record<string, string | number>,
+    signal?: AbortSignal,
+    point = position,
+  ): Promise<string | null> {
+    const send = () =>
+      sendRequest({
+        ...endpoint,
+        params: {
+          latitude: roundDecimal(point.lat, COORDINATE_DECIMALS),
+          longitude: roundDecimal(point.lon, COORDINATE_DECIMALS),
+          ...COMMON_PARAMS,
+          ...params,
+        },
+        timeout: timeoutMs,
+        validateStatus: (status) => status === 200 || status === 400,
+      });
+    const { status, data } = await queue.enqueue(getQueueGroup(position), send, signal);
+    if (status === 200) return data;
+    if (NOT_COVERED_REASON.test(data)) return null;
+    throw new ServiceError(
+      'rejected',
+      `Request to ${endpoint.url} failed with status 400: ${data}`,
+    );
+  }
+
+  async function fetchMarineSeries(
+    position: Position,
+    params: Record<string, string | number>,
+    signal?: AbortSignal,
+  ) {
+    const body = await fetchBody(marineEndpoint, position, params, signal);
+    return body === null ? null : parseMarineResponse(body);
+  }
+
+  return {
+    async fetchWeather(position, model, signal) {
+      const params = { ...FORECAST_PERIOD_PARAMS, ...WEATHER_PARAMS, models: MODEL_IDS[model] };
+      const body = await fetchBody(forecastEndpoint, position, params, signal);
+      const series = body === null ? null : parseWeatherResponse(body);
+      // Mixed is global, so an empty answer is a server fault and must not replace cached data.
+      if (!series && model === 'mixed') {
+        throw new ServiceError('invalidResponse', `Model ${MODEL_IDS.mixed} returned no wind data`);
+      }
+      return series;
+    },
+
+    async fetchMarine(position, signal) {
+      const longRangeParams = {
+        ...FORECAST_PERIOD_PARAMS,
+        models: LONG_RANGE_WAVE_MODEL_ID,
+        hourly: WAVE_VARIABLES.join(','),
+      };
+      const [defaultResult, longRangeResult] = await Promise.allSettled([
+        fetchMarineSeries(position, { ...FORECAST_PERIOD_PARAMS, ...MARINE_PARAMS }, signal),
+        fetchMarineSeries(position, longRangeParams, signal),
+      ]);
+      if (defaultResult.status === 'rejected') throw defaultResult.reason;
+
+      // The default model is usable alone: without the long-range one, the last days lack swell.
+      const series = defaultResult.value;
+      const longRange = longRangeResult.status === 'fulfilled' ? longRangeResult.value : null;
+      return series && longRange ? extendWaves(series, longRange) : (series ?? longRange);
+    },
+
+    async fetchLand(position, orientationDeg, signal) {
+      const params = {
+        ...FORECAST_PERIOD_PARAMS,
+        models: MODEL_IDS.mixed,
+        hourly: LAND_VARIABLES.join(','),
+        cell_selection: 'land',
+      };
+      const point = getInlandPosition(position, orientationDeg);
+      const body = await fetchBody(forecastEndpoint, position, params, signal, point);
+      const series = body === null ? null : parseLandResponse(body);
+      if (series) return series;
+      throw new ServiceError('invalidResponse', `Model ${MODEL_IDS.mixed} returned no temperature`);
+    },
+
+    async fetchPastWeather(position, range) {
+      const params = { ...getPastPeriodParams(range), ...WEATHER_PARAMS, models: MODEL_IDS.mixed };
+      const body = await fetchBody(forecastEndpoint, position, params);
+      const series = body === null ? null : parseWeatherResponse(body);
+      if (series) return series;
+      throw new ServiceError('invalidResponse', `Model ${MODEL_IDS.mixed} returned no past wind`);
+    },
+
+    fetchPastMarine: (position, range) =>
+      fetchMarineSeries(position, { ...getPastPeriodParams(range), ...MARINE_PARAMS }),
+
+    prioritizePosition: (position) => queue.prioritizeGroup(getQueueGroup(position)),
+  };
+}

@@ -1,0 +1,86 @@
+import { z } from 'zod';
+
+import { reportSchema } from '@/domain/reports/report';
+import type { ReportArea, ReportListener } from '@/services/reports-api';
+
+import { parseJsonBody, REQUEST_TIMEOUT_MS } from '../http';
+
+/** The server sends a heartbeat every 25 s, so this allows for one to be late. */
+export const HEARTBEAT_TIMEOUT_MS = 60_000;
+const MIN_RECONNECT_DELAY_MS = 1000;
+export const MAX_RECONNECT_DELAY_MS = 30_000;
+
+const messageSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('subscribed') }),
+  z.object({ type: z.literal('heartbeat') }),
+  z.object({ type: z.literal('report'), report: reportSchema }),
+]);
+
+/** Returns null for an invalid message, such as one of a type that a newer server adds. */
+function parseMessage(text: string): z.infer<typeof messageSchema> | null {
+  try {
+    return parseJsonBody(text, messageSchema);
+  } catch {
+    return null;
+  }
+}
+
+/** Exponential back-off. The jitter spreads the reconnections that follow a server restart. */
+function getReconnectDelayMs(failureCount: number): number {
+  const delayMs = Math.min(MIN_RECONNECT_DELAY_MS * 2 ** failureCount, MAX_RECONNECT_DELAY_MS);
+  return delayMs * (1 - Math.random() / 2);
+}
+
+/** Keeps a subscription to `area` open on the WebSocket at `url`, until the result is called. */
+export function openReportsSocket(
+  url: string,
+  area: ReportArea,
+  listener: ReportListener,
+): () => void {
+  let socket: WebSocket;
+  /** The pending timeout while a socket exists, and the pending reconnection otherwise. */
+  let timer: ReturnType<typeof setTimeout>;
+  let failureCount = 0;
+
+  function restartTimer(callback: () => void, delayMs: number): void {
+    clearTimeout(timer);
+    timer = setTimeout(callback, delayMs);
+  }
+
+  function connect(): void {
+    socket = new WebSocket(url);
+    socket.onopen = () => socket.send(JSON.stringify(area));
+    socket.onmessage = (event) => handleMessage(String(event.data));
+    socket.onclose = handleFailure;
+    restartTimer(handleFailure, REQUEST_TIMEOUT_MS);
+  }
+
+  /** Does not wait for the close event, which a half-open connection delays for minutes. */
+  function disconnect(): void {
+    clearTimeout(timer);
+    socket.onopen = socket.onmessage = socket.onclose = null;
+    socket.close();
+  }
+
+  function handleMessage(text: string): void {
+    const message = parseMessage(text);
+    if (!message) return;
+    restartTimer(handleFailure, HEARTBEAT_TIMEOUT_MS);
+    if (message.type === 'report') listener.onReport(message.report);
+    if (message.type === 'subscribed') {
+      // Not reset on open: while Redis is unavailable, the server accepts and then closes.
+      failureCount = 0;
+      listener.onLiveChange(true);
+    }
+  }
+
+  function handleFailure(): void {
+    disconnect();
+    restartTimer(connect, getReconnectDelayMs(failureCount));
+    failureCount += 1;
+    listener.onLiveChange(false);
+  }
+
+  connect();
+  return disconnect;
+}

@@ -1,0 +1,128 @@
+import type { ForecastHour, ForecastModel, SeaStatus, SpotForecast } from './forecast';
+import { hasWaves, type MarineSeries, type WeatherSeries } from './forecast-series';
+import { HOUR_MS } from '../time';
+
+/** The provider's marine answer (null for no sea data), or the reason why there is none. */
+export type SeaInput = MarineSeries | null | 'flatWater' | 'loading' | 'failed';
+
+export interface SpotForecastInputs {
+  model: ForecastModel;
+  /** The series of `model`; null when it does not cover the spot. */
+  weather: WeatherSeries | null;
+  /** The Mixed series, for the hours that `weather` lacks. */
+  fill: WeatherSeries | null;
+  sea: SeaInput;
+  fetchedAt: number;
+}
+
+const EMPTY_MARINE_COLUMNS: Omit<MarineSeries, 'startTime'> = {
+  swellM: [],
+  swellPeriodS: [],
+  swellDirDeg: [],
+  seaLevelM: [],
+  waterTempC: [],
+};
+
+function getSeaStatus(sea: SeaInput): SeaStatus {
+  if (typeof sea === 'string') return sea;
+  return sea && hasWaves(sea.swellM) ? 'available' : 'absent';
+}
+
+/** Daylight is astronomical, so that column continues past a model's horizon. */
+function getEndTime(series: WeatherSeries): number {
+  return series.startTime + Math.max(series.windKt.length, series.daylight.length) * HOUR_MS;
+}
+
+function markHoursNearThunder(hours: ForecastHour[], thunderIndexes: number[]): void {
+  for (const index of thunderIndexes) {
+    for (const hour of [hours[index - 1], hours[index + 1]]) {
+      if (hour) hour.isThunderNear = true;
+    }
+  }
+}
+
+/** This loop runs for every hour of every spot, so it allocates only one object per hour. */
+function buildHours(
+  model: ForecastModel,
+  weather: WeatherSeries,
+  fill: WeatherSeries | null,
+  marine: MarineSeries,
+  isFlatWater: boolean,
+): ForecastHour[] {
+  const startTime = Math.min(weather.startTime, (fill ?? weather).startTime);
+  const endTime = Math.max(getEndTime(weather), getEndTime(fill ?? weather));
+  const weatherOffset = (startTime - weather.startTime) / HOUR_MS;
+  const fillOffset = (startTime - (fill ?? weather).startTime) / HOUR_MS;
+  const marineOffset = (startTime - marine.startTime) / HOUR_MS;
+  const hourCount = (endTime - startTime) / HOUR_MS;
+  const { swellM, swellPeriodS, swellDirDeg, seaLevelM, waterTempC } = marine;
+  const hours: ForecastHour[] = [];
+  const thunderIndexes: number[] = [];
+
+  for (let index = 0; index < hourCount; index++) {
+    const weatherRow = index + weatherOffset;
+    const fillRow = index + fillOffset;
+    const marineRow = index + marineOffset;
+    // A model's last hour has wind but no rain, which is reported an hour later.
+    const isFilled =
+      fill !== null &&
+      (typeof weather.windKt[weatherRow] !== 'number' ||
+        (typeof weather.rainMmH[weatherRow] !== 'number' &&
+          typeof fill.rainMmH[fillRow] === 'number' &&
+          typeof fill.windKt[fillRow] === 'number'));
+    const source = isFilled ? fill : weather;
+    const row = isFilled ? fillRow : weatherRow;
+
+    const windKt = source.windKt[row] ?? null;
+    const gustKt = source.gustKt[row] ?? null;
+    const daylight = source.daylight[row] ?? null;
+    const thunder = source.thunder[row] ?? null;
+    if (thunder === 1) thunderIndexes.push(index);
+
+    hours.push({
+      time: startTime + index * HOUR_MS,
+      model: isFilled ? 'mixed' : model,
+      windKt,
+      gustKt: gustKt !== null && windKt !== null && gustKt < windKt ? windKt : gustKt,
+      dirDeg: source.dirDeg[row] ?? null,
+      swellM: isFlatWater ? 0 : (swellM[marineRow] ?? null),
+      swellPeriodS: isFlatWater ? 0 : (swellPeriodS[marineRow] ?? null),
+      swellDirDeg: swellDirDeg[marineRow] ?? null,
+      seaLevelM: seaLevelM[marineRow] ?? null,
+      waterTempC: waterTempC[marineRow] ?? null,
+      tempC: source.tempC[row] ?? null,
+      cloudPct: source.cloudPct[row] ?? null,
+      rainMmH: source.rainMmH[row] ?? null,
+      isDay: daylight === null ? null : daylight === 1,
+      isThunderNear: thunder === null ? null : thunder === 1,
+    });
+  }
+
+  markHoursNearThunder(hours, thunderIndexes);
+  return hours;
+}
+
+/** Joins weather and marine series on their timestamps. Undefined without any weather series. */
+export function buildSpotForecast(inputs: SpotForecastInputs): SpotForecast | undefined {
+  const { model, weather, fill, sea, fetchedAt } = inputs;
+  const primary = weather ?? fill;
+  if (!primary) return undefined;
+
+  const seaStatus = getSeaStatus(sea);
+  const marine = typeof sea === 'object' && seaStatus === 'available' ? sea : null;
+  const latest = fill && fill.startTime > primary.startTime ? fill : primary;
+  return {
+    timeZone: primary.timeZone,
+    hours: buildHours(
+      weather ? model : 'mixed',
+      primary,
+      weather ? fill : null,
+      marine ?? { ...EMPTY_MARINE_COLUMNS, startTime: primary.startTime },
+      seaStatus === 'flatWater',
+    ),
+    sunTimes: latest.sunTimes,
+    isModelCovered: weather !== null,
+    seaStatus,
+    fetchedAt,
+  };
+}

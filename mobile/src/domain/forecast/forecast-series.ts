@@ -1,0 +1,82 @@
+import { tzOffset } from '@date-fns/tz';
+import { z } from 'zod';
+
+import { FORECAST_DAY_COUNT } from './forecast';
+import { DAY_MS, HOUR_MS } from '../time';
+
+/** One value per hour from the series' `startTime`. Values past the end are missing, like null. */
+export type Column = (number | null)[];
+
+// A plain loop instead of z.array: each cache entry holds thousands of values.
+function isColumn(values: unknown): boolean {
+  if (!Array.isArray(values)) return false;
+  for (let index = 0; index < values.length; index++) {
+    const value: unknown = values[index];
+    if (typeof value !== 'number' && value !== null) return false;
+  }
+  return true;
+}
+
+export const columnSchema = z.custom<Column>(isColumn, 'Expected an array of numbers and nulls');
+
+export const timeZoneSchema = z
+  .string()
+  .refine((timeZone) => !Number.isNaN(tzOffset(timeZone, new Date())), 'Unknown time zone');
+
+/** One model's forecast for one position. Each value covers the hour that starts at its index. */
+export const weatherSeriesSchema = z.object({
+  timeZone: timeZoneSchema,
+  /** Start of the first hour, in epoch milliseconds. */
+  startTime: z.number(),
+  windKt: columnSchema,
+  gustKt: columnSchema,
+  dirDeg: columnSchema,
+  tempC: columnSchema,
+  cloudPct: columnSchema,
+  rainMmH: columnSchema,
+  /** 1 when both the start and the end of the hour are in daylight, else 0. */
+  daylight: columnSchema,
+  /** 1 when the hour's weather code is a thunderstorm, else 0. */
+  thunder: columnSchema,
+  sunTimes: z.array(z.object({ sunrise: z.number(), sunset: z.number() })),
+});
+export type WeatherSeries = z.infer<typeof weatherSeriesSchema>;
+
+/** The sea forecast for one position, shared by all weather models. */
+export const marineSeriesSchema = z.object({
+  /** Start of the first hour, in epoch milliseconds. */
+  startTime: z.number(),
+  swellM: columnSchema,
+  swellPeriodS: columnSchema,
+  swellDirDeg: columnSchema,
+  seaLevelM: columnSchema,
+  waterTempC: columnSchema,
+});
+export type MarineSeries = z.infer<typeof marineSeriesSchema>;
+
+/** The forecast a few kilometres inland of a spot, for its thermal potential. */
+export const landSeriesSchema = weatherSeriesSchema.pick({
+  startTime: true,
+  tempC: true,
+  cloudPct: true,
+});
+export type LandSeries = z.infer<typeof landSeriesSchema>;
+
+/** Returns the length of `column` without its trailing nulls. */
+export function getFilledLength(column: Column): number {
+  let length = column.length;
+  while (length > 0 && column[length - 1] === null) length--;
+  return length;
+}
+
+/** False for heights that are null or 0 throughout, which is how wave models answer over land. */
+export function hasWaves(swellM: Column): boolean {
+  return swellM.some((height) => height !== null && height > 0);
+}
+
+/** True when `series` is null (not covered) or its wind ends before the last forecast day does. */
+export function needsMixedFill(series: WeatherSeries | null, fetchedAt: number): boolean {
+  if (!series) return true;
+  const windEndTime = series.startTime + getFilledLength(series.windKt) * HOUR_MS;
+  return windEndTime < fetchedAt + FORECAST_DAY_COUNT * DAY_MS;
+}

@@ -1,0 +1,132 @@
+import type { Activity } from '../activity';
+import type { ForecastHour } from '../forecast/forecast';
+import { findMainObstacle, type Obstacle } from './obstacles';
+import { findBestHour, listSkippedStops } from '../verdict/outlook';
+import {
+  findNextWindow,
+  listWindows,
+  pickBestWindows,
+  type PlannerRow,
+  type SpotWindow,
+} from './planner';
+import { sortSpots, type Spot } from '../spot';
+import type { SpotPlan } from './spot-plan';
+import {
+  computeVerdict,
+  SAFETY_STOPS,
+  type SafetyStop,
+  type VerdictLevel,
+} from '../verdict/verdict';
+import { groupIntoWindows, type GoWindow } from './windows';
+
+/** Without favourites, this many spots from the top of the list are featured. */
+const DEFAULT_FEATURED_SPOT_COUNT = 3;
+
+export interface ActivityFacts {
+  activity: Activity;
+  level: VerdictLevel;
+  /** The start of the earliest hour with `level`. */
+  bestTime: number | undefined;
+  /** The day's longest window. */
+  window: GoWindow | undefined;
+  obstacle: Obstacle | undefined;
+  /** The hours in which each safety stop applies. A stop that never applies is absent. */
+  stops: { stop: SafetyStop; hours: ForecastHour[] }[];
+  /** The stops that lack their input in a Go or Marginal hour. */
+  uncheckedStops: SafetyStop[];
+  /** The day's remaining hours, except those that darkness rules out. */
+  hours: ForecastHour[];
+  hasMissingData: boolean;
+}
+
+export interface SpotFacts {
+  spot: Spot;
+  /** Undefined when the spot has no forecast or no activity. */
+  timeZone: string | undefined;
+  /** True for the spots that the summary describes in full. */
+  isFeatured: boolean;
+  activities: ActivityFacts[];
+}
+
+export interface DayFacts {
+  /** When the facts were computed, in epoch milliseconds. */
+  createdAt: number;
+  /** 'tomorrow' once darkness rules out the rest of today for every spot and activity. */
+  day: 'today' | 'tomorrow';
+  bestWindow: SpotWindow | undefined;
+  /** The next window on a later day. Set only when there is no `bestWindow`. */
+  nextWindow: SpotWindow | undefined;
+  spots: SpotFacts[];
+}
+
+export function lacksForecast({ spot, activities }: SpotFacts): boolean {
+  return activities.length === 0 && spot.activityIds.length > 0;
+}
+
+type PlannedRow = PlannerRow & { plan: SpotPlan };
+
+function listRideableHours({ spot, activity, plan }: PlannedRow, dayIndex: number): ForecastHour[] {
+  return (plan.days[dayIndex]?.hours ?? []).filter(
+    (hour) => computeVerdict(hour, activity, spot.orientationDeg).daylight !== 'fail',
+  );
+}
+
+/** Returns `row` with one day, and with its windows cut at that day's bounds. */
+function restrictToDay(row: PlannedRow, dayIndex: number): PlannedRow {
+  const days = row.plan.days.slice(dayIndex, dayIndex + 1);
+  const goHours = new Set(row.plan.windows.flatMap(({ hours }) => hours));
+  const windows = groupIntoWindows(
+    days.flatMap(({ hours }) => hours).filter((hour) => goHours.has(hour)),
+  );
+  return { ...row, plan: { ...row.plan, days, windows } };
+}
+
+function buildActivityFacts(row: PlannedRow, now: number): ActivityFacts {
+  const { spot, activity } = row;
+  const hours = listRideableHours(row, 0);
+  const verdicts = hours.map((hour) => computeVerdict(hour, activity, spot.orientationDeg));
+  const bestHour = findBestHour(hours, activity, spot.orientationDeg);
+  return {
+    activity,
+    level: bestHour?.level ?? 'no',
+    bestTime: bestHour?.hour.time,
+    window: pickBestWindows(listWindows([row], now))[0]?.window,
+    obstacle: findMainObstacle([row])?.obstacle,
+    stops: SAFETY_STOPS.map((stop) => ({
+      stop,
+      hours: hours.filter((_, index) => verdicts[index]?.[stop] === 'fail'),
+    })).filter((entry) => entry.hours.length > 0),
+    uncheckedStops: listSkippedStops(hours, [activity], spot.orientationDeg),
+    hours,
+    hasMissingData: verdicts.some(({ level }) => level === 'noData'),
+  };
+}
+
+/** `rows` has one entry for each activity of each of `spots`. */
+export function buildDayFacts(spots: Spot[], rows: PlannerRow[], now: number): DayFacts {
+  const plannedRows = rows.filter((row): row is PlannedRow => row.plan !== undefined);
+  const isTodayOver =
+    plannedRows.length > 0 && plannedRows.every((row) => listRideableHours(row, 0).length === 0);
+  const dayRows = plannedRows.map((row) => restrictToDay(row, isTodayOver ? 1 : 0));
+  const [bestWindow] = pickBestWindows(listWindows(dayRows, now));
+  const nextWindow = bestWindow ? undefined : findNextWindow(plannedRows, now);
+  const hasFavourite = spots.some((spot) => spot.favourite);
+
+  return {
+    createdAt: now,
+    day: isTodayOver ? 'tomorrow' : 'today',
+    bestWindow,
+    nextWindow,
+    spots: sortSpots(spots).map((spot, index) => {
+      const spotRows = dayRows.filter((row) => row.spot.id === spot.id);
+      return {
+        spot,
+        timeZone: spotRows[0]?.plan.timeZone,
+        isFeatured:
+          spot.id === bestWindow?.spot.id ||
+          (hasFavourite ? spot.favourite : index < DEFAULT_FEATURED_SPOT_COUNT),
+        activities: spotRows.map((row) => buildActivityFacts(row, now)),
+      };
+    }),
+  };
+}

@@ -1,0 +1,52 @@
+import type { Activity } from '../activity';
+import type { ForecastHour, SpotForecast } from '../forecast/forecast';
+import { listForecastDays } from '../forecast/forecast-days';
+import { getRemainingHours } from '../verdict/outlook';
+import { computeVerdict, isBetterLevel, type VerdictLevel } from '../verdict/verdict';
+import { groupIntoWindows, type GoWindow } from './windows';
+
+export interface DayPlan {
+  /** Local midnight, in epoch milliseconds. */
+  start: number;
+  /** The hours that have not ended. */
+  hours: ForecastHour[];
+  /** The best verdict of `hours`. */
+  level: VerdictLevel;
+  goHourCount: number;
+}
+
+/** One activity at one spot, from the current hour to the end of the last forecast day. */
+export interface SpotPlan {
+  timeZone: string;
+  days: DayPlan[];
+  /** In time order. A window in progress starts at the current hour. */
+  windows: GoWindow[];
+  /** True when an hour has no verdict, so that `windows` may be incomplete. */
+  hasMissingData: boolean;
+}
+
+export function buildSpotPlan(
+  forecast: SpotForecast,
+  activity: Activity,
+  orientationDeg: number | null,
+  now: number,
+): SpotPlan {
+  const goHours: ForecastHour[] = [];
+  let hasMissingData = false;
+
+  const days = listForecastDays(forecast, now).map((day) => {
+    const hours = day.start < now ? getRemainingHours(day.hours, now) : day.hours;
+    const previousGoHourCount = goHours.length;
+    let bestLevel: VerdictLevel = 'no';
+    for (const hour of hours) {
+      const { level } = computeVerdict(hour, activity, orientationDeg);
+      if (level === 'go') goHours.push(hour);
+      else if (level === 'noData') hasMissingData = true;
+      if (level !== bestLevel && isBetterLevel(level, bestLevel)) bestLevel = level;
+    }
+    const goHourCount = goHours.length - previousGoHourCount;
+    return { start: day.start, hours, level: bestLevel, goHourCount };
+  });
+
+  return { timeZone: forecast.timeZone, days, windows: groupIntoWindows(goHours), hasMissingData };
+}

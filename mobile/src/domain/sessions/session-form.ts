@@ -1,0 +1,107 @@
+import { z } from 'zod';
+
+import type { Activity } from '../activity';
+import { MAX_SESSION_DURATION_MS, sessionSchema, type Session } from './session';
+import { getSessionRange, selectCoveredHours } from './session-snapshot';
+import type { Spot } from '../spot';
+import { HOUR_MS, MINUTE_MS } from '../time';
+
+const DEFAULT_DURATION_MS = 2 * HOUR_MS;
+const DEFAULT_TIME_STEP_MS = 5 * MINUTE_MS;
+
+const { shape } = sessionSchema;
+
+export type TimeProblem = 'startInFuture' | 'endNotAfterStart' | 'tooLong';
+
+/** The message of an issue on `startTime` or `endTime` is a TimeProblem. */
+export const sessionFormSchema = z
+  .object({
+    spotId: shape.spotId,
+    spot: shape.spot,
+    activityId: shape.activityId,
+    activity: shape.activity,
+    startTime: z.number(),
+    endTime: z.number(),
+    /** 0 until the rider rates the session. */
+    rating: shape.rating,
+    gearNotes: z.string().trim().pipe(shape.gearNotes),
+    notes: z.string().trim().pipe(shape.notes),
+  })
+  .superRefine(
+    ({ startTime, endTime }, context) => {
+      const addProblem = (field: string, message: TimeProblem) =>
+        context.addIssue({ code: 'custom', path: [field], message });
+      if (startTime > Date.now()) addProblem('startTime', 'startInFuture');
+      if (endTime <= startTime) addProblem('endTime', 'endNotAfterStart');
+      if (endTime - startTime > MAX_SESSION_DURATION_MS) addProblem('endTime', 'tooLong');
+    },
+    // The times are checked even while another field is invalid.
+    { when: () => true },
+  );
+export type SessionFormValues = z.infer<typeof sessionFormSchema>;
+
+export function copySpot({ id, name, lat, lon, orientationDeg, isFlatWater }: Spot) {
+  return { spotId: id, spot: { name, lat, lon, orientationDeg, isFlatWater, timeZone: null } };
+}
+
+export function copyActivity({ id, name, sport }: Activity) {
+  return { activityId: id, activity: { name, sport } };
+}
+
+/** Returns an unrated session of two hours that has just ended. */
+export function createSessionValues(
+  spot: Spot,
+  activity: Activity,
+  now: number,
+): SessionFormValues {
+  const endTime = now - (now % DEFAULT_TIME_STEP_MS);
+  return {
+    ...copySpot(spot),
+    ...copyActivity(activity),
+    startTime: endTime - DEFAULT_DURATION_MS,
+    endTime,
+    rating: 0,
+    gearNotes: '',
+    notes: '',
+  };
+}
+
+/** Takes the current names of the spot and activity, but keeps the position that was ridden. */
+export function getSessionValues(
+  session: Session,
+  spots: Spot[],
+  activities: Activity[],
+): SessionFormValues {
+  const { spotId, spot, activityId, rating, gearNotes, notes } = session;
+  const activity = activities.find(({ id }) => id === activityId);
+  return {
+    spotId,
+    spot: { ...spot, name: spots.find(({ id }) => id === spotId)?.name ?? spot.name },
+    ...(activity ? copyActivity(activity) : { activityId, activity: session.activity }),
+    ...getSessionRange(session),
+    rating,
+    gearNotes,
+    notes,
+  };
+}
+
+/** Returns the session that `values` describe, with the hours of `previous` that still cover it. */
+export function toSession(id: string, values: SessionFormValues, previous?: Session): Session {
+  const { startTime, endTime, ...fields } = values;
+  const { lat, lon, isFlatWater } = values.spot;
+  const isSameSpot =
+    previous?.spot.lat === lat &&
+    previous.spot.lon === lon &&
+    previous.spot.isFlatWater === isFlatWater;
+  return {
+    ...fields,
+    id,
+    spot: {
+      ...values.spot,
+      timeZone: values.spot.timeZone ?? (isSameSpot ? previous.spot.timeZone : null),
+    },
+    start: new Date(startTime).toISOString(),
+    end: new Date(endTime).toISOString(),
+    snapshot: isSameSpot ? selectCoveredHours(previous.snapshot, values) : [],
+  };
+}

@@ -1,0 +1,68 @@
+import { getExtent } from '../extent';
+import type { ForecastHour } from '../forecast/forecast';
+import { getSessionDurationMs, type Session } from './session';
+import { HOUR_MS } from '../time';
+
+/** Below this length, the mean of the unit vectors has no meaningful bearing. */
+const MIN_RESULTANT_LENGTH = 0.1;
+const RADIANS_PER_DEGREE = Math.PI / 180;
+
+type MeanMeasure = 'windKt' | 'dirDeg' | 'swellM' | 'swellPeriodS' | 'tempC';
+
+/** Means over the session, except `gustKt`, the maximum. A measure with no value is null. */
+export type SessionSummary = Pick<ForecastHour, MeanMeasure | 'gustKt'> & { durationMs: number };
+
+export interface WeightedValue {
+  value: number;
+  weight: number;
+}
+
+export function computeWeightedMean(samples: WeightedValue[]): number | null {
+  const totalWeight = samples.reduce((sum, { weight }) => sum + weight, 0);
+  if (totalWeight === 0) return null;
+  return samples.reduce((sum, { value, weight }) => sum + value * weight, 0) / totalWeight;
+}
+
+/** Returns the circular mean in whole degrees, or null when the bearings cancel out. */
+function computeMeanBearing(samples: WeightedValue[]): number | null {
+  const computeComponent = (project: (radians: number) => number) =>
+    computeWeightedMean(
+      samples.map(({ value, weight }) => ({ value: project(value * RADIANS_PER_DEGREE), weight })),
+    ) ?? 0;
+  const east = computeComponent(Math.sin);
+  const north = computeComponent(Math.cos);
+  if (Math.hypot(east, north) < MIN_RESULTANT_LENGTH) return null;
+  return (Math.round(Math.atan2(east, north) / RADIANS_PER_DEGREE) + 360) % 360;
+}
+
+/** Returns the known values of `measure`, each weighted by its hour's overlap with the session. */
+function listSamples(session: Session, measure: MeanMeasure | 'gustKt'): WeightedValue[] {
+  const start = Date.parse(session.start);
+  const end = Date.parse(session.end);
+  const samples: WeightedValue[] = [];
+  for (const hour of session.snapshot) {
+    const value = hour[measure];
+    const weight = Math.min(end, hour.time + HOUR_MS) - Math.max(start, hour.time);
+    if (value !== null && weight > 0) samples.push({ value, weight });
+  }
+  return samples;
+}
+
+export function computeMeanWindKt(session: Session): number | null {
+  return computeWeightedMean(listSamples(session, 'windKt'));
+}
+
+export function summarizeSession(session: Session): SessionSummary {
+  const gustsKt = listSamples(session, 'gustKt').map(({ value }) => value);
+  // Flat water stores a period of 0, which means that there are no waves to time.
+  const periodSamples = listSamples(session, 'swellPeriodS').filter(({ value }) => value > 0);
+  return {
+    windKt: computeMeanWindKt(session),
+    gustKt: getExtent(gustsKt).max,
+    dirDeg: computeMeanBearing(listSamples(session, 'dirDeg')),
+    swellM: computeWeightedMean(listSamples(session, 'swellM')),
+    swellPeriodS: computeWeightedMean(periodSamples),
+    tempC: computeWeightedMean(listSamples(session, 'tempC')),
+    durationMs: getSessionDurationMs(session),
+  };
+}

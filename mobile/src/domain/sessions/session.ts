@@ -1,0 +1,76 @@
+import { z } from 'zod';
+
+import { activitySchema } from '../activity';
+import { FORECAST_MODELS, type ForecastHour } from '../forecast/forecast';
+import { timeZoneSchema } from '../forecast/forecast-series';
+import { spotSchema } from '../spot';
+import { createTextSchema } from '../text';
+import { HOUR_MS } from '../time';
+
+export const MAX_SESSION_HOURS = 24;
+export const MAX_SESSION_DURATION_MS = MAX_SESSION_HOURS * HOUR_MS;
+export const MAX_RATING = 5;
+export const MAX_GEAR_NOTES_LENGTH = 200;
+export const MAX_NOTES_LENGTH = 1000;
+
+const measureSchema = z.number().nullable();
+
+const snapshotHourSchema = z.object({
+  time: z.number(),
+  model: z.enum(FORECAST_MODELS),
+  windKt: measureSchema,
+  gustKt: measureSchema,
+  dirDeg: measureSchema,
+  swellM: measureSchema,
+  swellPeriodS: measureSchema,
+  swellDirDeg: measureSchema,
+  seaLevelM: measureSchema,
+  waterTempC: measureSchema,
+  tempC: measureSchema,
+  cloudPct: measureSchema,
+  rainMmH: measureSchema,
+  isDay: z.boolean().nullable(),
+  isThunderNear: z.boolean().nullable(),
+}) satisfies z.ZodType<ForecastHour>;
+
+export const sessionSchema = z
+  .object({
+    id: z.string().min(1),
+    spotId: z.string().min(1),
+    /** A copy taken on save, which outlives the spot. */
+    spot: spotSchema
+      .pick({ name: true, lat: true, lon: true, orientationDeg: true, isFlatWater: true })
+      .extend({
+        /** Null until a forecast for the spot is seen; the phone's zone applies meanwhile. */
+        timeZone: timeZoneSchema.nullable(),
+        /** Set when the provider answered that it has no swell for this session. */
+        isSeaAbsent: z.literal(true).optional(),
+      }),
+    activityId: z.string().min(1),
+    /** A copy taken on save, which outlives the activity. */
+    activity: z.object({ name: activitySchema.shape.name, sport: activitySchema.shape.sport }),
+    start: z.iso.datetime(),
+    end: z.iso.datetime(),
+    rating: z.int().min(1).max(MAX_RATING),
+    gearNotes: createTextSchema(MAX_GEAR_NOTES_LENGTH),
+    notes: createTextSchema(MAX_NOTES_LENGTH),
+    /** Every forecast hour that the session overlaps. Empty while its conditions are missing. */
+    snapshot: z.array(snapshotHourSchema).max(MAX_SESSION_HOURS + 1),
+  })
+  .refine(
+    (session) => {
+      const durationMs = getSessionDurationMs(session);
+      return durationMs > 0 && durationMs <= MAX_SESSION_DURATION_MS;
+    },
+    { path: ['end'], error: `end must be after start, by at most ${MAX_SESSION_HOURS} hours` },
+  );
+export type Session = z.infer<typeof sessionSchema>;
+
+export function getSessionDurationMs({ start, end }: { start: string; end: string }): number {
+  return Date.parse(end) - Date.parse(start);
+}
+
+/** Orders sessions newest first, then by id. */
+export function compareSessions(a: Session, b: Session): number {
+  return Date.parse(b.start) - Date.parse(a.start) || Number(a.id > b.id) - Number(a.id < b.id);
+}

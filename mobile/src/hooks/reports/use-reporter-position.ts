@@ -1,0 +1,52 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { AppState, Linking } from 'react-native';
+
+import type { Position } from '@/domain/spot';
+import { MINUTE_MS } from '@/domain/time';
+import { useServices } from '@/services/services';
+
+import { useLocationRequest } from '../use-location';
+
+const POSITION_MAX_AGE_MS = 2 * MINUTE_MS;
+
+export type ReporterPosition = ReturnType<typeof useReporterPosition>;
+
+/** Reads the position on mount, and again on return from Settings or from a long absence. */
+export function useReporterPosition() {
+  const { location } = useServices();
+  const [reading, setReading] = useState<{ position: Position; time: number } | null>(null);
+  const { status, requestLocation } = useLocationRequest((position) =>
+    setReading({ position, time: Date.now() }),
+  );
+  const hasOpenedSettingsRef = useRef(false);
+
+  // Android leaves the foreground for each permission request, so repeating the request on
+  // every return would loop.
+  async function shouldRequestAgain(): Promise<boolean> {
+    if (hasOpenedSettingsRef.current) return true;
+    if (status === 'denied') return (await location.getKnownPosition()) !== null;
+    return status === 'found' && !!reading && Date.now() - reading.time > POSITION_MAX_AGE_MS;
+  }
+
+  const handleMount = useEffectEvent(requestLocation);
+  const handleForeground = useEffectEvent(async () => {
+    if (!(await shouldRequestAgain())) return;
+    hasOpenedSettingsRef.current = false;
+    await requestLocation();
+  });
+
+  useEffect(() => {
+    void handleMount();
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') void handleForeground();
+    });
+    return () => subscription.remove();
+  }, []);
+
+  function openSettings(): void {
+    hasOpenedSettingsRef.current = true;
+    void Linking.openSettings();
+  }
+
+  return { status, position: reading?.position ?? null, requestLocation, openSettings };
+}
