@@ -73,7 +73,7 @@ export function createMemoryReportsApi(): MemoryReportsApi {
       const limitKey = `${deviceTag} ${draft.spotKey}`;
       const retryAfterMs = (nextAllowedTimes.get(limitKey) ?? 0) - Date.now();
       if (retryAfterMs > 0) {
-        throw new ServiceError('rateLimited', `Rate limit for ${draft.spotKey}`, retryAfterMs);
+        throw new ServiceError('rateLimited', `Rate limit for ${draft.spotKey}`, { retryAfterMs });
       }
       nextAllowedTimes.set(limitKey, Date.now() + REPORT_INTERVAL_MS);
       return addReport(draft);

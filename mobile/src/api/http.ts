@@ -27,10 +27,10 @@ function convertToServiceError(error: AxiosError, url: string | undefined): Serv
   }
   const message = `Request to ${url} failed with status ${response.status}`;
   if (response.status === 429) {
-    return new ServiceError('rateLimited', message, readRetryAfterMs(response));
+    return new ServiceError('rateLimited', message, { retryAfterMs: readRetryAfterMs(response) });
   }
   if (response.status >= 500) {
-    return new ServiceError('serverError', message, readRetryAfterMs(response));
+    return new ServiceError('serverError', message, { retryAfterMs: readRetryAfterMs(response) });
   }
   return new ServiceError('rejected', message);
 }

@@ -1,15 +1,22 @@
 export type ServiceErrorKind =
   'unreachable' | 'timeout' | 'rateLimited' | 'rejected' | 'serverError' | 'invalidResponse';
 
+interface ServiceErrorOptions extends ErrorOptions {
+  /** The delay that the server asked for. */
+  retryAfterMs?: number | null;
+}
+
 /** The failure of a remote call, as every network adapter reports it. */
 export class ServiceError extends Error {
+  readonly retryAfterMs: number | null;
+
   constructor(
     readonly kind: ServiceErrorKind,
     message: string,
-    /** With 'rateLimited': the delay that the server asked for. */
-    readonly retryAfterMs: number | null = null,
+    options: ServiceErrorOptions = {},
   ) {
-    super(message);
+    super(message, options);
     this.name = 'ServiceError';
+    this.retryAfterMs = options.retryAfterMs ?? null;
   }
 }

@@ -58,7 +58,7 @@ test.each([
   [null, 10_000],
 ])('after a 429 with retryAfterMs %s, sends nothing for %i ms', async (retryAfterMs, delayMs) => {
   const { queue, sentGroups, enqueue } = createRecordingQueue();
-  const error = new ServiceError('rateLimited', 'Status 429', retryAfterMs);
+  const error = new ServiceError('rateLimited', 'Status 429', { retryAfterMs });
   await expect(queue.enqueue('a', () => Promise.reject(error))).rejects.toBe(error);
   jest.advanceTimersByTime(delayMs - 1);
   await expect(enqueue('b')).rejects.toMatchObject({ kind: 'rateLimited', retryAfterMs: 1 });

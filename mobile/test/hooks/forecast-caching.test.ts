@@ -120,7 +120,7 @@ describe('refreshing', () => {
 
   test.each([
     [new ServiceError('serverError', 'Status 500'), 15_000],
-    [new ServiceError('rateLimited', 'Status 429', 90_000), 90_000],
+    [new ServiceError('rateLimited', 'Status 429', { retryAfterMs: 90_000 }), 90_000],
   ])('retries after %s in %i ms', async (error, delayMs) => {
     const harness = createHarness();
     harness.fetchWeather.mockRejectedValueOnce(error);

@@ -88,7 +88,9 @@ test('a second report inside 15 minutes is refused with the time left', async ()
 
 test("the server's rate limit is shown with the time left", async () => {
   const postReport = await openForm();
-  postReport.mockRejectedValue(new ServiceError('rateLimited', 'HTTP 429', 6.5 * MINUTE_MS));
+  postReport.mockRejectedValue(
+    new ServiceError('rateLimited', 'HTTP 429', { retryAfterMs: 6.5 * MINUTE_MS }),
+  );
   await submitForm();
   expect(screen.getByText(/report again in 7 min/)).toBeOnTheScreen();
 });

@@ -54,7 +54,9 @@ export function createRequestQueue(): RequestQueue {
     if (signal?.aborted) throw new Error('The request was aborted while queued');
     const remainingMs = blockedUntil - Date.now();
     if (remainingMs > 0) {
-      throw new ServiceError('rateLimited', `Rate limited for ${remainingMs} ms`, remainingMs);
+      throw new ServiceError('rateLimited', `Rate limited for ${remainingMs} ms`, {
+        retryAfterMs: remainingMs,
+      });
     }
     try {
       return await send();
