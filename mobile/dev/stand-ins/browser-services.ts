@@ -4,6 +4,7 @@ import type { Services } from '@/services/services';
 
 import { createFixedLocationProvider } from '../../test/fakes/fixed-location-provider';
 import { createManualNetworkMonitor } from '../../test/fakes/manual-network-monitor';
+import { createMemoryLogger } from '../../test/fakes/memory-logger';
 import { createMemorySecretStorage } from '../../test/fakes/memory-secret-storage';
 import { BrowserDateTimeInput } from './browser-date-time-input';
 import { browserFileExchange } from './browser-file-exchange';
@@ -18,6 +19,7 @@ export const browserServices = {
   files: browserFileExchange,
   network: createManualNetworkMonitor(),
   location: createFixedLocationProvider(),
+  logger: createMemoryLogger(),
   DateTimeInput: BrowserDateTimeInput,
   MapView: CoastMapView,
   setSystemAppearance: () => undefined,

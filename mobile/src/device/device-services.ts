@@ -4,6 +4,7 @@ import type { Services } from '@/services/services';
 
 import { NativeDateTimeInput } from './date-time-input';
 import { fileExchange } from './file-exchange';
+import { fileLogger } from './file-logger';
 import { GoogleMapView } from './google-map-view';
 import { locationProvider } from './location-provider';
 import { networkMonitor } from './network-monitor';
@@ -19,6 +20,7 @@ export const deviceServices = {
   files: fileExchange,
   network: networkMonitor,
   location: locationProvider,
+  logger: fileLogger,
   DateTimeInput: NativeDateTimeInput,
   MapView: GoogleMapView,
   setSystemAppearance,

@@ -9,6 +9,7 @@ import type { FileExchange } from './file-exchange';
 import type { ForecastProvider } from './forecast-provider';
 import type { KeyValueStorage } from './key-value-storage';
 import type { LocationProvider } from './location-provider';
+import type { Logger } from './logger';
 import type { MapViewProps } from './map-view';
 import type { NetworkMonitor } from './network-monitor';
 import type { ReportsApi } from './reports-api';
@@ -29,6 +30,7 @@ export interface Services {
   files: FileExchange;
   network: NetworkMonitor;
   location: LocationProvider;
+  logger: Logger;
   DateTimeInput: ComponentType<DateTimeInputProps>;
   MapView: ComponentType<MapViewProps>;
   /** Makes the keyboard, pickers and other system controls follow the rider's setting. */

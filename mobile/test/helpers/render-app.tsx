@@ -28,6 +28,7 @@ import { createConstantForecastProvider } from '../fakes/constant-forecast-provi
 import { createFixedLocationProvider } from '../fakes/fixed-location-provider';
 import { createManualNetworkMonitor } from '../fakes/manual-network-monitor';
 import { createMemoryFileExchange } from '../fakes/memory-file-exchange';
+import { createMemoryLogger } from '../fakes/memory-logger';
 import { createMemorySecretStorage } from '../fakes/memory-secret-storage';
 import { createMemoryStorage } from '../fakes/memory-storage';
 import { createRecordingSpeech } from '../fakes/recording-speech';
@@ -66,6 +67,7 @@ function createTestServices(overrides: Partial<Services> = {}): Services {
     files: createMemoryFileExchange(),
     network: createManualNetworkMonitor(),
     location: createFixedLocationProvider(),
+    logger: createMemoryLogger(),
     DateTimeInput: FakeDateTimeInput,
     MapView: FakeMapView,
     setSystemAppearance: jest.fn(),

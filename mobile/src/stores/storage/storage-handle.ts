@@ -5,6 +5,7 @@ import type { KeyValueStorage } from '@/services/key-value-storage';
 
 import { createCacheEvictingStorage } from './cache-evicting-storage';
 import { loadCollections } from '../collections';
+import { createPersistentCache, type PersistentCache } from './persistent-cache';
 import { rollBackReplacement, RollbackError } from './replace-entries';
 
 type StorageTask = (storage: KeyValueStorage) => Promise<void>;
@@ -20,6 +21,8 @@ export interface StorageHandle extends KeyValueStorage {
 
 /** Null until the first load. */
 export const useStorageHandle = create<StorageHandle | null>(() => null);
+
+let persistentCache: PersistentCache | null = null;
 
 function createStorageHandle(storage: KeyValueStorage): StorageHandle {
   const enqueueTask = createSerialExecutor();
@@ -72,6 +75,7 @@ export async function openStorage(storage: KeyValueStorage): Promise<void> {
     () => loadCollections(dataStorage),
     (error: unknown) => loadCollections(createUnreadableStorage(dataStorage, error)),
   );
+  persistentCache = createPersistentCache(handle);
   useStorageHandle.setState(handle, true);
 }
 
@@ -79,4 +83,11 @@ export function getStorageHandle(): StorageHandle {
   const handle = useStorageHandle.getState();
   if (!handle) throw new Error('getStorageHandle was called before openStorage resolved');
   return handle;
+}
+
+/** Returns the cache of the open storage. An import or a deletion makes it discard its writes. */
+export function getPersistentCache(): PersistentCache {
+  if (!persistentCache)
+    throw new Error('getPersistentCache was called before openStorage resolved');
+  return persistentCache;
 }
