@@ -15,7 +15,7 @@ import {
   applyFormValues,
   createFormValues,
   type ActivityFormValues,
-} from '@/domain/activity-form';
+} from '@/lib/forms/activity-form';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useFormatter } from '@/hooks/use-formatter';
 import { deleteActivity, saveActivity } from '@/stores/activities';

@@ -7,7 +7,7 @@ import { Card, SectionTitle } from '@/components/ui/card';
 import { DirectionRose } from '@/components/ui/direction-rose';
 import { FieldError } from '@/components/ui/text-field';
 import { SPACING } from '@/constants/theme';
-import type { ActivityFormValues } from '@/domain/activity-form';
+import type { ActivityFormValues } from '@/lib/forms/activity-form';
 
 export function DirectionsCard() {
   const { t } = useTranslation();

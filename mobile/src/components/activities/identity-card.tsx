@@ -9,7 +9,7 @@ import { FieldLabel } from '@/components/ui/text-field';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { MAX_ACTIVITY_NAME_LENGTH, SPORTS } from '@/domain/activity';
-import type { ActivityFormValues } from '@/domain/activity-form';
+import type { ActivityFormValues } from '@/lib/forms/activity-form';
 import { useColors } from '@/hooks/use-colors';
 
 /** The activity's name and sport icon. */

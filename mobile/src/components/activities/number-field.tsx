@@ -12,7 +12,7 @@ import {
   FIELD_MAXIMUMS,
   type ActivityFormValues,
   type NumberFieldName,
-} from '@/domain/activity-form';
+} from '@/lib/forms/activity-form';
 import { getMaxSpeed } from '@/domain/units';
 import { useFormatter } from '@/hooks/use-formatter';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SwitchRow } from '@/components/ui/list';
-import type { ActivityFormValues, NumberFieldName } from '@/domain/activity-form';
+import type { ActivityFormValues, NumberFieldName } from '@/lib/forms/activity-form';
 
 type SwitchName = FieldPathByValue<ActivityFormValues, boolean>;
 

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { RADIUS, SPACING } from '@/constants/theme';
-import type { ActivityFormValues } from '@/domain/activity-form';
+import type { ActivityFormValues } from '@/lib/forms/activity-form';
 import { useColors } from '@/hooks/use-colors';
 import { getWindColor } from '@/lib/wind-color';
 

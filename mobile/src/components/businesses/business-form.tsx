@@ -5,10 +5,7 @@ import { useState } from 'react';
 import { FormProvider, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import {
-  formatPositionText,
-  getSubmittedPosition,
-} from '@/components/position-picker/position-form';
+import { formatPositionText, getSubmittedPosition } from '@/lib/forms/position-form';
 import { PositionPicker } from '@/components/position-picker/position-picker';
 import { Button } from '@/components/ui/button';
 import { DeleteButton } from '@/components/ui/delete-button';
@@ -25,7 +22,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { deleteBusiness, saveBusiness } from '@/stores/businesses';
 import { useSpots } from '@/stores/spots';
 
-import { createBusinessFormSchema, type BusinessFormValues } from './business-form-schema';
+import { createBusinessFormSchema, type BusinessFormValues } from '@/lib/forms/business-form';
 import { CategoryField } from './category-field';
 
 const categoryParamSchema = businessSchema.shape.category.catch('schools');

@@ -6,7 +6,7 @@ import { Pill, PillWrap } from '@/components/ui/pill';
 import { FieldLabel } from '@/components/ui/text-field';
 import { BUSINESS_CATEGORIES } from '@/domain/business';
 
-import type { BusinessFormValues } from './business-form-schema';
+import type { BusinessFormValues } from '@/lib/forms/business-form';
 import { CategoryIcon } from './category-icon';
 
 export function CategoryField() {

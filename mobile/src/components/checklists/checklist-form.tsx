@@ -17,7 +17,7 @@ import {
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { deleteChecklist, saveChecklist } from '@/stores/checklists';
 
-import { createChecklistFormSchema, type ChecklistFormValues } from './checklist-form-schema';
+import { createChecklistFormSchema, type ChecklistFormValues } from '@/lib/forms/checklist-form';
 import { createBlankItem, ItemFields } from './item-fields';
 
 function createFormValues(checklist: Checklist | undefined): ChecklistFormValues {

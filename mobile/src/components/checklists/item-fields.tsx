@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/card';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { MAX_CHECKLIST_ITEM_COUNT } from '@/domain/checklist';
 
-import type { ChecklistFormValues } from './checklist-form-schema';
+import type { ChecklistFormValues } from '@/lib/forms/checklist-form';
 
 export function createBlankItem(): ChecklistFormValues['items'][number] {
   return { id: randomUUID(), text: '', done: false };

@@ -11,7 +11,7 @@ import { MAX_CHECKLIST_ITEM_COUNT } from '@/domain/checklist';
 import { useColors } from '@/hooks/use-colors';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 
-import { createItemTextSchema } from './checklist-form-schema';
+import { createItemTextSchema } from '@/lib/forms/checklist-form';
 
 interface NewItemFieldProps {
   isFull: boolean;

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { SPACING } from '@/constants/theme';
-import { CURRENT_FEELS } from '@/domain/reports/report-form';
+import { CURRENT_FEELS } from '@/lib/forms/report-form';
 import { useColors } from '@/hooks/use-colors';
 
 export function CurrentMeter({ level }: { level: number }) {

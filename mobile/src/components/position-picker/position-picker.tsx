@@ -15,7 +15,7 @@ import { useServices } from '@/services/services';
 
 import { CoordinateField } from './coordinate-field';
 import { MyLocationButton } from './my-location-button';
-import { formatPositionText } from './position-form';
+import { formatPositionText } from '@/lib/forms/position-form';
 import { useEnteredPosition } from './use-entered-position';
 
 interface PositionPickerProps {

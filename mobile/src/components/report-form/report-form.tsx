@@ -16,7 +16,7 @@ import {
   getInitialReportValues,
   reportFormSchema,
   type ReportFormValues,
-} from '@/domain/reports/report-form';
+} from '@/lib/forms/report-form';
 import type { Spot } from '@/domain/spot';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useNow } from '@/hooks/use-now';

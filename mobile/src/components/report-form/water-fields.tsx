@@ -9,7 +9,7 @@ import { FieldError, FieldLabel } from '@/components/ui/text-field';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { SEA_STATES, type SeaState } from '@/domain/reports/report';
-import { CURRENT_FEELS, type ReportFormValues } from '@/domain/reports/report-form';
+import { CURRENT_FEELS, type ReportFormValues } from '@/lib/forms/report-form';
 import { useColors } from '@/hooks/use-colors';
 
 const WAVE_PATHS: Record<SeaState, string> = {

@@ -9,7 +9,7 @@ import { SpeedStepper } from '@/components/ui/speed-stepper';
 import { FieldError, FieldLabel } from '@/components/ui/text-field';
 import { SPACING } from '@/constants/theme';
 import { MAX_REPORT_GUST_KT, MAX_REPORT_WIND_KT } from '@/domain/reports/report';
-import type { ReportFormValues } from '@/domain/reports/report-form';
+import type { ReportFormValues } from '@/lib/forms/report-form';
 import { getMaxSpeed } from '@/domain/units';
 import { useFormatter } from '@/hooks/use-formatter';
 

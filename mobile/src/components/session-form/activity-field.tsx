@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActivityPill } from '@/components/ui/activity-pill';
 import { PillWrap } from '@/components/ui/pill';
-import { copyActivity, type SessionFormValues } from '@/domain/sessions/session-form';
+import { copyActivity, type SessionFormValues } from '@/lib/forms/session-form';
 import { useActivities } from '@/stores/activities';
 
 import { FormField } from './form-field';

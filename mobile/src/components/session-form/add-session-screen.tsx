@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { BackButton, Screen } from '@/components/ui/screen';
-import { createSessionValues } from '@/domain/sessions/session-form';
+import { createSessionValues } from '@/lib/forms/session-form';
 import { useNow } from '@/hooks/use-now';
 import { useActivities } from '@/stores/activities';
 import { useSessions } from '@/stores/sessions';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { NotFoundScreen } from '@/components/ui/not-found-screen';
 import type { Session } from '@/domain/sessions/session';
-import { getSessionValues } from '@/domain/sessions/session-form';
+import { getSessionValues } from '@/lib/forms/session-form';
 import { useActivities } from '@/stores/activities';
 import { useSession } from '@/stores/sessions';
 import { useSpots } from '@/stores/spots';

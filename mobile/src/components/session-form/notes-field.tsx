@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/ui/form-text-field';
 import { MAX_GEAR_NOTES_LENGTH, MAX_NOTES_LENGTH } from '@/domain/sessions/session';
-import type { SessionFormValues } from '@/domain/sessions/session-form';
+import type { SessionFormValues } from '@/lib/forms/session-form';
 
 const LENGTH_LIMITS = { gearNotes: MAX_GEAR_NOTES_LENGTH, notes: MAX_NOTES_LENGTH };
 

@@ -6,7 +6,7 @@ import { Star, STAR_VALUES } from '@/components/ui/stars';
 import { FieldError } from '@/components/ui/text-field';
 import { Touchable } from '@/components/ui/touchable';
 import { SPACING } from '@/constants/theme';
-import type { SessionFormValues } from '@/domain/sessions/session-form';
+import type { SessionFormValues } from '@/lib/forms/session-form';
 
 import { FormField } from './form-field';
 

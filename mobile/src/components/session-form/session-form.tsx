@@ -11,11 +11,7 @@ import { FormScreen } from '@/components/ui/form-screen';
 import { FieldError } from '@/components/ui/text-field';
 import { hasLogCapacity } from '@/domain/sessions/log-capacity';
 import type { Session } from '@/domain/sessions/session';
-import {
-  sessionFormSchema,
-  toSession,
-  type SessionFormValues,
-} from '@/domain/sessions/session-form';
+import { sessionFormSchema, toSession, type SessionFormValues } from '@/lib/forms/session-form';
 import { getSnapshotKey } from '@/domain/sessions/session-snapshot';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useTakeSnapshot } from '@/hooks/forecast/use-session-snapshot';

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { SpotPickerSheet } from '@/components/spots/spot-picker-sheet';
 import { Icon } from '@/components/ui/icon';
 import { ListCard, ListRow } from '@/components/ui/list';
-import { copySpot, type SessionFormValues } from '@/domain/sessions/session-form';
+import { copySpot, type SessionFormValues } from '@/lib/forms/session-form';
 import type { Spot } from '@/domain/spot';
 import { useSpots } from '@/stores/spots';
 

@@ -7,7 +7,7 @@ import { ListCard } from '@/components/ui/list';
 import { FieldError } from '@/components/ui/text-field';
 import { MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
 import { MAX_SESSION_HOURS } from '@/domain/sessions/session';
-import type { SessionFormValues, TimeProblem } from '@/domain/sessions/session-form';
+import type { SessionFormValues, TimeProblem } from '@/lib/forms/session-form';
 import { isForeignTimeZone } from '@/domain/time-zone';
 import { useFormatter } from '@/hooks/use-formatter';
 

@@ -9,7 +9,7 @@ import { PillWrap } from '@/components/ui/pill';
 import { FieldError, FieldLabel } from '@/components/ui/text-field';
 import { useActivities } from '@/stores/activities';
 
-import type { SpotFormValues } from './spot-form-schema';
+import type { SpotFormValues } from '@/lib/forms/spot-form';
 
 export function ActivitiesField() {
   const { t } = useTranslation();

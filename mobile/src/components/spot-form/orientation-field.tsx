@@ -9,7 +9,7 @@ import { SPACING } from '@/constants/theme';
 import { useFormatter } from '@/hooks/use-formatter';
 
 import { OrientationDial } from './orientation-dial';
-import type { SpotFormValues } from './spot-form-schema';
+import type { SpotFormValues } from '@/lib/forms/spot-form';
 
 export function OrientationField() {
   const { t } = useTranslation();

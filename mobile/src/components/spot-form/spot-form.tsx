@@ -3,10 +3,7 @@ import { router } from 'expo-router';
 import { Controller, FormProvider, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import {
-  formatPositionText,
-  getSubmittedPosition,
-} from '@/components/position-picker/position-form';
+import { formatPositionText, getSubmittedPosition } from '@/lib/forms/position-form';
 import { PositionPicker } from '@/components/position-picker/position-picker';
 import { Button } from '@/components/ui/button';
 import { DeleteButton } from '@/components/ui/delete-button';
@@ -24,7 +21,7 @@ import { addSpot, deleteSpot, spotCollection, updateSpot } from '@/stores/spots'
 import { ActivitiesField } from './activities-field';
 import { NearbySpotWarning } from './nearby-spot-warning';
 import { OrientationField } from './orientation-field';
-import { createSpotFormSchema, type SpotFormValues } from './spot-form-schema';
+import { createSpotFormSchema, type SpotFormValues } from '@/lib/forms/spot-form';
 
 interface SpotFormProps {
   /** The spot to edit. Without it, the form adds one. */

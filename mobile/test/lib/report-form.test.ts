@@ -1,4 +1,4 @@
-import { getInitialReportValues, reportFormSchema } from '@/domain/reports/report-form';
+import { getInitialReportValues, reportFormSchema } from '@/lib/forms/report-form';
 
 import { buildHour } from '../helpers/builders';
 import { buildReportDraft } from '../helpers/report-builders';

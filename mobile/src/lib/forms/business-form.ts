@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { z } from 'zod';
 
-import { createPositionSchema } from '@/components/position-picker/position-form';
+import { createPositionSchema } from './position-form';
 import {
   businessSchema,
   MAX_BUSINESS_NAME_LENGTH,

@@ -1,9 +1,14 @@
 import { z } from 'zod';
 
-import { getSector, SECTORS_DEG } from '../compass';
-import type { ForecastHour } from '../forecast/forecast';
-import { MAX_COMMENT_LENGTH, MAX_REPORT_GUST_KT, MAX_REPORT_WIND_KT, SEA_STATES } from './report';
-import { createTextFieldSchema } from '../text';
+import { getSector, SECTORS_DEG } from '@/domain/compass';
+import type { ForecastHour } from '@/domain/forecast/forecast';
+import {
+  MAX_COMMENT_LENGTH,
+  MAX_REPORT_GUST_KT,
+  MAX_REPORT_WIND_KT,
+  SEA_STATES,
+} from '@/domain/reports/report';
+import { createTextFieldSchema } from '@/domain/text';
 
 export const CURRENT_FEELS = [1, 2, 3, 4, 5] as const;
 

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import type { Activity } from '../activity';
-import { MAX_SESSION_DURATION_MS, sessionSchema, type Session } from './session';
-import { getSessionRange, selectCoveredHours } from './session-snapshot';
-import type { Spot } from '../spot';
-import { HOUR_MS, MINUTE_MS } from '../time';
+import type { Activity } from '@/domain/activity';
+import { MAX_SESSION_DURATION_MS, sessionSchema, type Session } from '@/domain/sessions/session';
+import { getSessionRange, selectCoveredHours } from '@/domain/sessions/session-snapshot';
+import type { Spot } from '@/domain/spot';
+import { HOUR_MS, MINUTE_MS } from '@/domain/time';
 
 const DEFAULT_DURATION_MS = 2 * HOUR_MS;
 const DEFAULT_TIME_STEP_MS = 5 * MINUTE_MS;

@@ -5,7 +5,7 @@ import {
   sessionFormSchema,
   toSession,
   type SessionFormValues,
-} from '@/domain/sessions/session-form';
+} from '@/lib/forms/session-form';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 
 import { buildActivity, buildSpot, TEST_NOW } from '../helpers/builders';

@@ -4,7 +4,7 @@ import {
   applyFormValues,
   createFormValues,
   type ActivityFormValues,
-} from '@/domain/activity-form';
+} from '@/lib/forms/activity-form';
 
 function getIssues(changes: Partial<ActivityFormValues>): string[] {
   const values = { ...createFormValues(createStartingActivity('surf'), 'Surf'), ...changes };

@@ -5,9 +5,9 @@ import {
   DEFAULT_GUST_MARGIN_KT,
   MAX_ACTIVITY_NAME_LENGTH,
   type Activity,
-} from './activity';
-import { SECTORS_DEG } from './compass';
-import { createTextFieldSchema } from './text';
+} from '@/domain/activity';
+import { SECTORS_DEG } from '@/domain/compass';
+import { createTextFieldSchema } from '@/domain/text';
 
 /** The largest value of each number field. The smallest is 0. */
 export const FIELD_MAXIMUMS = {
