@@ -18,13 +18,27 @@ const sharedConfig = {
   ),
 };
 
-function createPhoneProject(platform) {
+/** Passes `caller` to babel-preset-expo, as Metro does for a phone build. */
+function createBabelTransform(caller) {
+  return [
+    'babel-jest',
+    { caller: { name: 'metro', bundler: 'jest', engine: 'hermes', ...caller } },
+  ];
+}
+
+function createPhoneProject(platform, directories) {
   return {
     ...sharedConfig,
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver.js',
-    testMatch: ['<rootDir>/test/{components,device,hooks,screens,stores}/**/*.test.{ts,tsx}'],
+    testMatch: directories.map((directory) => `<rootDir>/test/${directory}/**/*.test.{ts,tsx}`),
+    // The first matching pattern applies.
+    transform: {
+      '/node_modules/.+\\.[jt]sx?$': createBabelTransform({ platform, isNodeModule: true }),
+      '/mobile/src/.+\\.tsx?$': createBabelTransform({ platform, supportsReactCompiler: true }),
+      '\\.[jt]sx?$': createBabelTransform({ platform }),
+    },
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   };
 }
@@ -39,9 +53,10 @@ module.exports = {
       ...sharedConfig,
       displayName: 'node',
       testEnvironment: 'node',
+      transform: { '\\.[jt]sx?$': createBabelTransform({}) },
       testMatch: ['<rootDir>/test/{api,cache,data,domain,fakes,lib}/**/*.test.ts'],
     },
-    createPhoneProject('ios'),
-    createPhoneProject('android'),
+    createPhoneProject('ios', ['components', 'device', 'hooks', 'platform', 'screens', 'stores']),
+    createPhoneProject('android', ['device', 'platform']),
   ],
 };

@@ -139,3 +139,28 @@ test('returning from Settings checks a denied permission again', async () => {
   await setAppState('active');
   expect(screen.getByRole('button', { name: 'Send report' })).toBeEnabled();
 });
+
+describe('Cancel', () => {
+  test('closes an unedited form', async () => {
+    await openForm();
+    await pressControl('button', 'Cancel');
+    expect(screen).toHavePathname('/community');
+  });
+
+  test('asks before discarding an edit', async () => {
+    await openForm();
+    await pressControl('radio', 'Chop');
+    await pressControl('button', 'Cancel');
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  test('asks before discarding an edit that was made for another spot', async () => {
+    await openForm();
+    await pressControl('radio', 'Chop');
+    await pressControl('button', 'Spot: Penthièvre');
+    await pressControl('radio', 'Distant');
+    await advanceTime(100);
+    await pressControl('button', 'Cancel');
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});

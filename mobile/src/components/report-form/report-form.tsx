@@ -59,8 +59,8 @@ export function ReportForm({ spots, initialSpot }: ReportFormProps) {
     resetOptions: { keepDirtyValues: true },
   });
   const { control, handleSubmit } = form;
-  const { dirtyFields, errors } = useFormState({ control });
-  const leaveForm = useDiscardGuard(Object.keys(dirtyFields).length > 0);
+  const { isDirty, errors } = useFormState({ control });
+  const leaveForm = useDiscardGuard(isDirty);
   const { postReport, isPosting, error, clearError } = usePostReport(() => leaveForm());
   const submitReport = handleSubmit((values) =>
     postReport({ ...values, spotKey: toSpotKey(spot) }),
