@@ -55,6 +55,8 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    // The iOS 27 SDK requires the scene life cycle, which SDK 57's template does not adopt.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     // The route list is a developer screen, which shorecall://_sitemap would open in a release.
     ['expo-router', { sitemap: false }],
     ['expo-localization', { supportedLocales: Object.keys(LOCATION_PERMISSION) }],

@@ -1,10 +1,12 @@
 /**
- * Checks the privacy, storage and map settings of the generated native projects.
+ * Checks the privacy, storage, map and life cycle settings of the generated native projects.
  * Usage: check-native-projects.ts <directory in which `expo prebuild` ran>
  */
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+
+import { version as mapsVersion } from 'react-native-maps/package.json';
 
 const EXPECTED_ANDROID_PERMISSIONS = [
   'ACCESS_COARSE_LOCATION',
@@ -24,6 +26,8 @@ const EXPECTED_IOS_PERMISSIONS = ['NSLocationWhenInUseUsageDescription'];
 /** expo-dev-client adds this key, and a build phase that deletes it from release builds. */
 const DEBUG_IOS_PERMISSION = 'NSLocalNetworkUsageDescription';
 const DEFAULT_STORAGE_MEGABYTES = 6;
+/** Earlier versions overwrite an Android marker on insertion, and restore removed ones on remount. */
+const MIN_MAPS_VERSION = '1.28.1';
 
 function readProjectFile(relativePath: string): string {
   const projectDirectory = process.argv[2];
@@ -45,6 +49,10 @@ function checkAndroidProject(mapsApiKey: string): void {
   const manifest = readProjectFile('android/app/src/main/AndroidManifest.xml');
   assert(manifest.includes('android:allowBackup="false"'), 'android:allowBackup is not false.');
   assert(manifest.includes(mapsApiKey), 'AndroidManifest.xml lacks GOOGLE_MAPS_API_KEY.');
+  assert(
+    mapsVersion.localeCompare(MIN_MAPS_VERSION, 'en', { numeric: true }) >= 0,
+    `react-native-maps is ${mapsVersion}, expected >= ${MIN_MAPS_VERSION}.`,
+  );
 
   assert.deepEqual(listPermissions(manifest, { isRemoved: false }), EXPECTED_ANDROID_PERMISSIONS);
   assert.deepEqual(listPermissions(manifest, { isRemoved: true }), REMOVED_ANDROID_PERMISSIONS);
@@ -63,6 +71,13 @@ function checkIosProject(mapsApiKey: string): void {
 
   const infoPlist = readProjectFile('ios/Shorecall/Info.plist');
   assert(!infoPlist.includes('UIBackgroundModes'), 'Info.plist declares UIBackgroundModes.');
+
+  // An app that is built with the iOS 27 SDK terminates at launch without the scene life cycle.
+  assert(infoPlist.includes('UIApplicationSceneManifest'), 'Info.plist lacks a scene manifest.');
+  assert(
+    appDelegate.includes('ExpoReactNativeFactoryProvider'),
+    'AppDelegate.swift does not provide its React Native factory to the scene delegate.',
+  );
 
   const frenchStrings = readProjectFile('ios/Shorecall/Supporting/fr.lproj/InfoPlist.strings');
   for (const text of [infoPlist, frenchStrings]) {
