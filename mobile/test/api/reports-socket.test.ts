@@ -140,3 +140,23 @@ test('unsubscribing cancels a pending reconnection', () => {
 
   expect(jest.getTimerCount()).toBe(0);
 });
+
+test('closes a socket that opens after unsubscribing', () => {
+  const { unsubscribe } = openSubscription();
+  unsubscribe();
+  getLastSocket().close.mockClear();
+
+  getLastSocket().onopen?.();
+
+  expect(getLastSocket().close).toHaveBeenCalled();
+});
+
+test('closes only the timed-out socket when it opens after its replacement', () => {
+  openSubscription();
+  jest.advanceTimersByTime(REQUEST_TIMEOUT_MS + 1000);
+  sockets[0]!.close.mockClear();
+
+  sockets[0]!.onopen?.();
+
+  expect(sockets.map(({ close }) => close.mock.calls.length)).toEqual([1, 0]);
+});

@@ -58,7 +58,10 @@ export function openReportsSocket(
   /** Does not wait for the close event, which a half-open connection delays for minutes. */
   function disconnect(): void {
     clearTimeout(timer);
-    socket.onopen = socket.onmessage = socket.onclose = null;
+    const closingSocket = socket;
+    socket.onmessage = socket.onclose = null;
+    // Android ignores close() until the connection is open.
+    socket.onopen = () => closingSocket.close();
     socket.close();
   }
 
