@@ -6,6 +6,7 @@ import type { LocationProvider } from '@/services/location-provider';
 import type { NetworkMonitor } from '@/services/network-monitor';
 import type { ReportsApi } from '@/services/reports-api';
 import { ServiceError } from '@/services/service-error';
+import type { SummaryModel } from '@/services/summary-model';
 
 import { createConstantForecastProvider } from '../test/fakes/constant-forecast-provider';
 import { callService } from './call-service';
@@ -79,6 +80,13 @@ export function controlFeeds(reader: FeedReader): FeedReader {
       callService('feeds', () => reader.fetchFeed(...args)).catch(rethrowAsFeedError),
     findFeed: (...args) =>
       callService('feeds', () => reader.findFeed(...args)).catch(rethrowAsFeedError),
+  };
+}
+
+export function controlSummaryModel(model: SummaryModel): SummaryModel {
+  return {
+    writeSummary: async (...args) =>
+      devStore.getState().isOffline ? { failure: 'unreachable' } : model.writeSummary(...args),
   };
 }
 

@@ -70,10 +70,12 @@ export function useAssistant(onKeyMissing: () => void) {
     const credential = await readCredential(secrets).catch(() => 'unreadable' as const);
     if (credential === null || signal.aborted) return null;
     if (credential === 'unreadable') return { summary: localSummary, failure: 'keyUnreadable' };
-    if (!isOnline) return { summary: localSummary, failure: 'offline' };
 
     const result = await summaryModel.writeSummary(draft.prompt, credential, signal);
-    if ('failure' in result) return { summary: localSummary, failure: result.failure };
+    if ('failure' in result) {
+      const isOffline = !isOnline && result.failure === 'unreachable';
+      return { summary: localSummary, failure: isOffline ? 'offline' : result.failure };
+    }
     const summary = draft.applyAnswer(result.text);
     return summary ? { summary } : { summary: localSummary, failure: 'unusableAnswer' };
   }

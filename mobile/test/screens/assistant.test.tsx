@@ -1,4 +1,4 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { AI_PROVIDER_DEFAULTS } from '@/domain/ai-credential';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time';
@@ -54,8 +54,16 @@ test.each([
   expect(utterances[0]?.text).toMatch(/^Here is the local summary/);
 });
 
-test('offline, it reads the local summary without a request', async () => {
-  const writeSummary = jest.fn();
+test('the model is asked although the network monitor reports offline', async () => {
+  const network = createManualNetworkMonitor();
+  const { utterances } = await openAssistant(TEST_API_KEY, { network });
+  act(() => network.setOnline(false));
+  await pressButton('Summarise my day');
+  expect(utterances[0]?.text).toMatch(/^Penthièvre is the pick today/);
+});
+
+test('offline, a failed request gives the offline message and the local summary', async () => {
+  const writeSummary = async (): Promise<SummaryResult> => ({ failure: 'unreachable' });
   const network = createManualNetworkMonitor({ isOnline: false });
   const { utterances } = await openAssistant(TEST_API_KEY, {
     network,
@@ -63,7 +71,7 @@ test('offline, it reads the local summary without a request', async () => {
   });
   await pressButton('Summarise my day');
   expect(utterances[0]?.text).toMatch(/^Here is the local summary/);
-  expect(writeSummary).not.toHaveBeenCalled();
+  expect(screen.getByText(/^You’re offline/)).toBeOnTheScreen();
 });
 
 test('an answer that arrives after Stop is not spoken', async () => {
