@@ -15,6 +15,7 @@ import {
   controlLocation,
   controlNetwork,
   controlReports,
+  controlSummaryModel,
 } from './controlled-services';
 import type { ServiceUrls } from './dev-state';
 import { loadSampleReports } from './sample-data/load-sample-reports';
@@ -32,7 +33,7 @@ const platformServices =
       (require('@/device/device-services') as DeviceServicesModule).deviceServices;
 
 export interface DevServices extends Services {
-  /** Bypasses the dev panel's network and service modes. */
+  /** Bypasses the dev panel's network and service modes. Rejects for a configured server. */
   loadSampleReports(): Promise<void>;
 }
 
@@ -55,9 +56,9 @@ export function createDevServices(urls: ServiceUrls): DevServices {
     beacons: controlBeacons(beacons),
     reports: controlReports(reports),
     feeds: controlFeeds(addSampleFeeds(createFeedReader())),
-    summaryModel: fakeSummaryModel,
+    summaryModel: controlSummaryModel(fakeSummaryModel),
     network: controlNetwork(platformServices.network),
     location: controlLocation(platformServices.location),
-    loadSampleReports: () => loadSampleReports(reports),
+    loadSampleReports: () => loadSampleReports(reports, reportsApiUrl),
   };
 }

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import type { DevState, ServiceUrls } from './dev-state';
 
 /** The server that `npm run dev` starts is on the same host as Expo's dev server. */
-function getLocalServerUrl(): string | undefined {
+export function getLocalServerUrl(): string | undefined {
   const port = process.env.EXPO_PUBLIC_DEV_SERVER_PORT;
   const expoHost = Platform.OS === 'web' ? location.host : Constants.expoConfig?.hostUri;
   return port && expoHost ? `http://${new URL(`http://${expoHost}`).hostname}:${port}` : undefined;
