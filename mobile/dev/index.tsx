@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
 
+import './browser.css';
 import { DevApp } from './dev-app';
 
 registerRootComponent(DevApp);

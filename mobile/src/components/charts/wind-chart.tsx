@@ -87,7 +87,7 @@ export function WindChart(props: WindChartProps) {
   );
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
+    <GestureDetector gesture={gesture}>
       <View collapsable={false}>
         <ChartCanvas
           {...chartWidth}

@@ -69,12 +69,9 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   input: {
     flex: 1,
-    minWidth: 0,
     minHeight: 50,
     paddingHorizontal: SPACING.xs,
     fontFamily: FONTS.medium,
     fontSize: TEXT_VARIANTS.rowTitle.fontSize,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 });

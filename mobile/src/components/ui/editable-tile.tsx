@@ -132,8 +132,6 @@ const styles = StyleSheet.create({
     includeFontPadding: false,
     textAlign: 'center',
     textAlignVertical: 'center',
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   unit: { paddingBottom: SPACING.xxs, paddingRight: SPACING.xxs },
 });
