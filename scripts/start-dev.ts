@@ -54,7 +54,10 @@ function startExpo(serverPort: string | undefined): ChildProcess {
   if (existsSync(envFilePath)) process.loadEnvFile(envFilePath);
 
   const expoCliPath = require.resolve('expo/bin/cli', { paths: [MOBILE_DIRECTORY] });
-  return spawn(process.execPath, [expoCliPath, 'start', ...process.argv.slice(2)], {
+  const options = process.argv.slice(2);
+  // Expo defaults to Expo Go, whose store releases do not run SDK 57.
+  if (!options.includes('--go')) options.push('--dev-client');
+  return spawn(process.execPath, [expoCliPath, 'start', ...options], {
     cwd: path.join(MOBILE_DIRECTORY, 'dev'),
     env: { ...process.env, EXPO_PUBLIC_DEV_SERVER_PORT: serverPort },
     stdio: 'inherit',
