@@ -5,6 +5,7 @@ import {
   getLastKnownPositionAsync,
   requestForegroundPermissionsAsync,
   type LocationObject,
+  type LocationPermissionResponse,
 } from 'expo-location';
 
 import type { Position } from '@/domain/spot';
@@ -13,6 +14,12 @@ import type { LocationProvider } from '@/services/location-provider';
 
 export const POSITION_TIMEOUT_MS = 15_000;
 const KNOWN_POSITION_MAX_AGE_MS = HOUR_MS;
+const MAX_PRECISE_ACCURACY_M = 500;
+
+function isApproximate({ coords }: LocationObject, { ios, android }: LocationPermissionResponse) {
+  const isPermissionReduced = ios?.accuracy === 'reduced' || android?.accuracy === 'coarse';
+  return isPermissionReduced || (coords.accuracy ?? 0) > MAX_PRECISE_ACCURACY_M;
+}
 
 function toPosition({ coords }: LocationObject): Position {
   return { lat: coords.latitude, lon: coords.longitude };
@@ -34,9 +41,11 @@ function readCurrentLocation(): Promise<LocationObject> {
 export const locationProvider: LocationProvider = {
   async requestPosition() {
     try {
-      const { granted } = await requestForegroundPermissionsAsync();
-      if (!granted) return { status: 'denied' };
-      return { status: 'found', position: toPosition(await readCurrentLocation()) };
+      const permission = await requestForegroundPermissionsAsync();
+      if (!permission.granted) return { status: 'denied' };
+      const location = await readCurrentLocation();
+      const status = isApproximate(location, permission) ? 'approximate' : 'found';
+      return { status, position: toPosition(location) };
     } catch {
       return { status: 'unavailable' };
     }
@@ -44,10 +53,10 @@ export const locationProvider: LocationProvider = {
 
   async getKnownPosition() {
     try {
-      const { granted } = await getForegroundPermissionsAsync();
-      if (!granted) return null;
+      const permission = await getForegroundPermissionsAsync();
+      if (!permission.granted) return null;
       const location = await getLastKnownPositionAsync({ maxAge: KNOWN_POSITION_MAX_AGE_MS });
-      return location && toPosition(location);
+      return location && !isApproximate(location, permission) ? toPosition(location) : null;
     } catch {
       return null;
     }

@@ -1,7 +1,8 @@
 import type { Position } from '@/domain/spot';
 
 export type LocationResult =
-  | { status: 'found'; position: Position }
+  /** An approximate position can be kilometres from the device. */
+  | { status: 'found' | 'approximate'; position: Position }
   | { status: 'denied' }
   /** Location services are off, or no position arrived before the timeout. */
   | { status: 'unavailable' };
@@ -9,6 +10,6 @@ export type LocationResult =
 export interface LocationProvider {
   /** Asks for permission if needed, then reads the position. Never rejects. */
   requestPosition(): Promise<LocationResult>;
-  /** Returns a recent position if permission is already granted. Never prompts or rejects. */
+  /** Returns a recent precise position if permission is already granted. Never prompts or rejects. */
   getKnownPosition(): Promise<Position | null>;
 }

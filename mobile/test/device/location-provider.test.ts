@@ -13,8 +13,13 @@ jest.mock('expo-location', () => ({
 const native = jest.mocked(Location);
 const LOCATION = { coords: { latitude: 47.65, longitude: 0 } } as Location.LocationObject;
 
-function setPermission(granted: boolean): void {
-  const response = { granted } as Location.LocationPermissionResponse;
+const APPROXIMATE_PERMISSIONS = [
+  { ios: { scope: 'whenInUse', accuracy: 'reduced' } },
+  { android: { accuracy: 'coarse' } },
+];
+
+function setPermission(granted: boolean, details = {}): void {
+  const response = { granted, ...details } as Location.LocationPermissionResponse;
   native.getForegroundPermissionsAsync.mockResolvedValue(response);
   native.requestForegroundPermissionsAsync.mockReset().mockResolvedValue(response);
 }
@@ -32,6 +37,26 @@ describe('requestPosition', () => {
       status: 'found',
       position: { lat: 47.65, lon: 0 },
     });
+  });
+
+  test.each(APPROXIMATE_PERMISSIONS)(
+    'reports the permission %j as approximate',
+    async (details) => {
+      setPermission(true, details);
+      expect(await locationProvider.requestPosition()).toEqual({
+        status: 'approximate',
+        position: { lat: 47.65, lon: 0 },
+      });
+    },
+  );
+
+  test.each([
+    [500, 'found'],
+    [501, 'approximate'],
+  ])('reports an accuracy of %i m as %s', async (accuracy, status) => {
+    const coords = { ...LOCATION.coords, accuracy };
+    native.getCurrentPositionAsync.mockResolvedValue({ ...LOCATION, coords });
+    expect(await locationProvider.requestPosition()).toMatchObject({ status });
   });
 
   test('reports a denied permission', async () => {
@@ -55,6 +80,11 @@ describe('requestPosition', () => {
 describe('getKnownPosition', () => {
   test('returns the last known position', async () => {
     expect(await locationProvider.getKnownPosition()).toEqual({ lat: 47.65, lon: 0 });
+  });
+
+  test.each(APPROXIMATE_PERMISSIONS)('returns null with the permission %j', async (details) => {
+    setPermission(true, details);
+    expect(await locationProvider.getKnownPosition()).toBeNull();
   });
 
   test('returns null without prompting when permission is missing', async () => {

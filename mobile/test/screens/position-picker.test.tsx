@@ -87,6 +87,26 @@ test.each([
   expect(getFieldTexts()).toEqual(['47.65', '']);
 });
 
+describe('with an approximate location', () => {
+  beforeEach(async () => {
+    const location = createFixedLocationProvider({
+      status: 'approximate',
+      position: DEVICE_POSITION,
+    });
+    await renderApp({ url, services: { location } });
+    await pressControl('button', 'My location');
+  });
+
+  test('asks for a precise one and leaves the fields empty', () => {
+    expect(screen.getByText(/Allow precise location/)).toBeOnTheScreen();
+    expect(getFieldTexts()).toEqual(['', '']);
+  });
+
+  test('centres the map on it', () => {
+    expect(getMapCenter()).toEqual(DEVICE_POSITION);
+  });
+});
+
 test('centres the map on the known device position', async () => {
   const location = createFixedLocationProvider({ status: 'found', position: DEVICE_POSITION });
   await renderApp({ url, spots: [buildSpot()], services: { location } });

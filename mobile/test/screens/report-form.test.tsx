@@ -1,11 +1,13 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { MINUTE_MS } from '@/domain/time';
 import type { LocationProvider } from '@/services/location-provider';
 import { ServiceError } from '@/services/service-error';
+import type { Services } from '@/services/services';
 
 import { createMemoryReportsApi } from '../../dev/stand-ins/memory-reports-api';
 import { createFixedLocationProvider } from '../fakes/fixed-location-provider';
+import { createManualNetworkMonitor } from '../fakes/manual-network-monitor';
 import { mockAppState } from '../helpers/app-state';
 import { buildSpot } from '../helpers/builders';
 import { pressControl } from '../helpers/press-control';
@@ -14,9 +16,16 @@ import { advanceTime, renderApp } from '../helpers/render-app';
 const SPOTS = [buildSpot({ id: 'distant', name: 'Distant', lat: 47.7 }), buildSpot({ order: 1 })];
 
 /** Opens the form from Community, and returns a spy on postReport. */
-async function openForm(location: LocationProvider = createFixedLocationProvider()) {
+async function openForm(
+  location: LocationProvider = createFixedLocationProvider(),
+  services: Partial<Services> = {},
+) {
   const reports = createMemoryReportsApi();
-  await renderApp({ url: '/community', spots: SPOTS, services: { reports, location } });
+  await renderApp({
+    url: '/community',
+    spots: SPOTS,
+    services: { reports, location, ...services },
+  });
   await pressControl('button', 'Report');
   await advanceTime(100);
   return jest.spyOn(reports, 'postReport');
@@ -122,6 +131,30 @@ test('a rider over 5 km away is told the distance and cannot send', async () => 
   );
   expect(screen.getByText(/You’re 6.2 km from Penthièvre/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Send report' })).toBeDisabled();
+});
+
+test('an approximate position within 5 km can send', async () => {
+  const position = { lat: 47.53, lon: -3.1372 };
+  const postReport = await openForm(
+    createFixedLocationProvider({ status: 'approximate', position }),
+  );
+  await submitForm();
+  expect(postReport).toHaveBeenCalledTimes(1);
+});
+
+test('an approximate position over 5 km away asks for a precise one', async () => {
+  const position = { lat: 47.5, lon: -3.1372 };
+  await openForm(createFixedLocationProvider({ status: 'approximate', position }));
+  expect(screen.getByText(/Allow precise location/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Send report' })).toBeDisabled();
+});
+
+test('a report is sent although the network monitor reports offline', async () => {
+  const network = createManualNetworkMonitor();
+  const postReport = await openForm(createFixedLocationProvider(), { network });
+  act(() => network.setOnline(false));
+  await submitForm();
+  expect(postReport).toHaveBeenCalledTimes(1);
 });
 
 test('a position that does not arrive is reported', async () => {

@@ -38,8 +38,10 @@ export function PositionPicker({ fallbackCenter, onSubmitEditing }: PositionPick
   const pin = useEnteredPosition();
   const [enteredCenter, setEnteredCenter] = useState(pin);
   const knownPosition = useKnownPosition();
-  const { status, requestLocation } = useLocationRequest((position) =>
-    enterText(formatPositionText(formatter, position), true),
+  const { status, requestLocation } = useLocationRequest((position, isPrecise) =>
+    isPrecise
+      ? enterText(formatPositionText(formatter, position), true)
+      : setEnteredCenter(position),
   );
 
   function setFields({ latitude, longitude }: Partial<PositionText>, shouldValidate: boolean) {
@@ -74,10 +76,10 @@ export function PositionPicker({ fallbackCenter, onSubmitEditing }: PositionPick
         <MyLocationButton isBusy={status === 'pending'} onPress={requestLocation} />
       </View>
       <View style={styles.fields}>
-        {status === 'denied' && (
+        {(status === 'denied' || status === 'approximate') && (
           <Banner
             isAnnounced
-            message={t('position.denied')}
+            message={t(`position.${status}`)}
             action={{ label: t('position.openSettings'), onPress: () => Linking.openSettings() }}
           />
         )}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { BannerProps } from '@/components/ui/banner';
+import { getDistanceM } from '@/domain/distance';
 import { MAX_REPORTER_DISTANCE_M, toSpotKey } from '@/domain/reports/report';
 import { getCooldownMinutes } from '@/domain/reports/reporter';
 import type { Spot } from '@/domain/spot';
@@ -13,7 +14,7 @@ import { useReporter } from '@/stores/reporter';
 export function useReportRestriction(
   spot: Spot,
   distanceM: number | null,
-  { status, requestLocation, openSettings }: ReporterPosition,
+  { status, position, requestLocation, openSettings }: ReporterPosition,
 ): BannerProps | null {
   const { t } = useTranslation();
   const { formatDistance } = useFormatter();
@@ -21,14 +22,15 @@ export function useReportRestriction(
   const icon = 'location-outline';
 
   if (minutes > 0) return { icon: 'time-outline', message: t('reportForm.cooldown', { minutes }) };
-  if (status === 'denied') {
+  const isInRange = position && getDistanceM(position, spot) <= MAX_REPORTER_DISTANCE_M;
+  if (isInRange && (status === 'found' || status === 'approximate')) return null;
+  if (status === 'denied' || status === 'approximate') {
     const action = { label: t('position.openSettings'), onPress: openSettings };
-    return { icon, message: t('reportForm.denied'), action };
+    return { icon, message: t(`reportForm.${status}`), action };
   }
   const action = { label: t('reportForm.checkAgain'), onPress: () => void requestLocation() };
   if (status === 'unavailable') return { icon, message: t('reportForm.unavailable'), action };
   if (distanceM === null) return { icon, tone: 'info', message: t('reportForm.locating') };
-  if (distanceM <= MAX_REPORTER_DISTANCE_M) return null;
   const message = t('reportForm.tooFar', {
     name: spot.name,
     // Rounded up, so that 5,020 m does not read as the 5 km limit.

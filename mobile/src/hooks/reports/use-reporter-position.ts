@@ -11,7 +11,7 @@ const POSITION_MAX_AGE_MS = 2 * MINUTE_MS;
 
 export type ReporterPosition = ReturnType<typeof useReporterPosition>;
 
-/** Reads the position on mount, and again on return from Settings or from a long absence. */
+/** Reads the position on mount, and again on return from Settings or after POSITION_MAX_AGE_MS. */
 export function useReporterPosition() {
   const { location } = useServices();
   const [reading, setReading] = useState<{ position: Position; time: number } | null>(null);
@@ -25,7 +25,8 @@ export function useReporterPosition() {
   async function shouldRequestAgain(): Promise<boolean> {
     if (hasOpenedSettingsRef.current) return true;
     if (status === 'denied') return (await location.getKnownPosition()) !== null;
-    return status === 'found' && !!reading && Date.now() - reading.time > POSITION_MAX_AGE_MS;
+    const hasPosition = status === 'found' || status === 'approximate';
+    return hasPosition && !!reading && Date.now() - reading.time > POSITION_MAX_AGE_MS;
   }
 
   const handleMount = useEffectEvent(requestLocation);

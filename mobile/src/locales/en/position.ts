@@ -4,6 +4,8 @@ export const position = {
   myLocation: 'My location',
   openSettings: 'Settings',
   denied: 'Shorecall is not allowed to use your location. Tap the map or type the coordinates.',
+  approximate:
+    'Your phone gave only an approximate location. Allow precise location in Settings, or tap the map.',
   unavailable:
     'Your location could not be found. Check that location is on, or tap the map or type the coordinates.',
   latitude: {

@@ -24,6 +24,8 @@ export const reportForm = {
     incomplete: 'Still to check: {{fields}}',
   },
   denied: 'Location needed to report',
+  approximate:
+    'Your location is too approximate to show that you’re at this spot. Allow precise location in Settings.',
   unavailable: 'Your position could not be found. Check that location is on.',
   tooFar: 'You’re {{distance}} from {{name}}. You must be within {{limit}} to report.',
   checkAgain: 'Check again',

@@ -7,6 +7,8 @@ export const position: typeof english = {
   openSettings: 'Réglages',
   denied:
     'Shorecall n’a pas accès à votre position. Touchez la carte ou saisissez les coordonnées.',
+  approximate:
+    'Votre position n’est qu’approximative. Autorisez la position exacte dans les réglages, ou touchez la carte.',
   unavailable:
     'Votre position est introuvable. Vérifiez que la localisation est activée, touchez la carte ou saisissez les coordonnées.',
   latitude: {

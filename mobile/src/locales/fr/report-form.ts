@@ -26,6 +26,8 @@ export const reportForm: typeof english = {
     incomplete: 'À vérifier : {{fields}}',
   },
   denied: 'Localisation nécessaire pour envoyer un relevé',
+  approximate:
+    'Votre position est trop approximative pour vous situer sur ce spot. Autorisez la position exacte dans les réglages.',
   unavailable: 'Votre position est introuvable. Vérifiez que la localisation est activée.',
   tooFar:
     'Vous êtes à {{distance}} de {{name}}. Il faut être à {{limit}} au plus pour envoyer un relevé.',
