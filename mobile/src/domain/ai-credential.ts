@@ -22,13 +22,10 @@ export const AI_PROVIDER_DEFAULTS: Record<AiProvider, { baseUrl: string; model: 
   other: { baseUrl: '', model: '' },
 };
 
-/** Per field. Keeps the credential under the secure store's limit of about 2 KB. */
-export const MAX_CREDENTIAL_FIELD_LENGTH = 400;
-
 /** A host, an optional port and a path: no user information, query or fragment. */
-const BASE_URL_PATTERN = /^https:\/\/[a-z\d][a-z\d.-]*(:\d{1,5})?(\/[\w.~%@:/-]*)?$/i;
+export const BASE_URL_PATTERN = /^https:\/\/[a-z\d][a-z\d.-]*(:\d{1,5})?(\/[\w.~%@:/-]*)?$/i;
 /** Other characters are invalid in an HTTP header. */
-const API_KEY_PATTERN = /^[!-~]+$/;
+export const API_KEY_PATTERN = /^[!-~]+$/;
 
 /** One value, so that `apiKey` is never stored or read apart from its `baseUrl`. */
 export const aiCredentialSchema = z.object({
@@ -40,10 +37,7 @@ export const aiCredentialSchema = z.object({
 export type AiCredential = z.infer<typeof aiCredentialSchema>;
 export type AiEndpoint = Omit<AiCredential, 'apiKey'>;
 
-export type CredentialProblem =
-  'addressInvalid' | 'keyMissing' | 'keyMalformed' | 'modelMissing' | 'tooLong';
-
-function normalizeBaseUrl(text: string): string {
+export function normalizeBaseUrl(text: string): string {
   const url = text
     .trim()
     .replace(/\/+$/, '')
@@ -59,28 +53,4 @@ export function canReuseKey(
   return (
     saved?.provider === endpoint.provider && saved.baseUrl === normalizeBaseUrl(endpoint.baseUrl)
   );
-}
-
-/** An empty `apiKey` is valid only where the key of `saved` can be reused. */
-export function createCredentialFormSchema(
-  saved: AiEndpoint | null,
-  getMessage: (problem: CredentialProblem) => string,
-) {
-  const textSchema = z.string().trim().max(MAX_CREDENTIAL_FIELD_LENGTH, getMessage('tooLong'));
-  return z
-    .object({
-      provider: z.enum(AI_PROVIDERS),
-      baseUrl: textSchema
-        .overwrite(normalizeBaseUrl)
-        .regex(BASE_URL_PATTERN, getMessage('addressInvalid')),
-      model: textSchema.min(1, getMessage('modelMissing')),
-      apiKey: textSchema.refine(
-        (key) => key === '' || API_KEY_PATTERN.test(key),
-        getMessage('keyMalformed'),
-      ),
-    })
-    .refine((values) => values.apiKey !== '' || canReuseKey(saved, values), {
-      path: ['apiKey'],
-      error: getMessage('keyMissing'),
-    });
 }

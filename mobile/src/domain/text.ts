@@ -16,7 +16,7 @@ export function createTextSchema(lengthLimit: number) {
 }
 
 /** A form's text field: trimmed, then limited to `lengthLimit` code points. */
-export function createTextFieldSchema(lengthLimit: number, tooLongMessage?: string) {
+export function createTextFieldSchema(lengthLimit: number, tooLongMessage: string) {
   return z
     .string()
     .trim()

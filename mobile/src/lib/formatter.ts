@@ -10,7 +10,7 @@ import { roundDecimal } from '@/domain/decimal';
 import type { Language } from '@/domain/settings';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { getUtcOffsetMs } from '@/domain/time-zone';
-import { convertFromKnots, SPEED_DECIMALS, type SpeedUnit } from '@/domain/units';
+import { convertFromKnots, getMaxSpeed, SPEED_DECIMALS, type SpeedUnit } from '@/domain/units';
 
 export const MISSING_VALUE = '–';
 const NO_BREAK_SPACE = '\u00A0';
@@ -44,6 +44,11 @@ export function createFormatter(t: TFunction, language: Language, unit: SpeedUni
   function formatSpeed(speedKt: number | null, decimals = SPEED_DECIMALS[unit]): string {
     const speed = speedKt === null ? null : convertFromKnots(speedKt, unit);
     return formatQuantity(speed, speedUnitLabel, decimals);
+  }
+
+  /** Rounds down, so that the displayed limit is itself a valid value. */
+  function formatMaxSpeed(maxKt: number): string {
+    return formatQuantity(getMaxSpeed(maxKt, unit), speedUnitLabel);
   }
 
   function formatSpeedRange(minKt: number, maxKt: number): string {
@@ -122,6 +127,7 @@ export function createFormatter(t: TFunction, language: Language, unit: SpeedUni
     formatQuantity,
     formatSpeedValue,
     formatSpeed,
+    formatMaxSpeed,
     formatSpeedRange,
     formatWindAndGust,
     formatTemperature,

@@ -1,32 +1,36 @@
 import { createStartingActivity, SPORTS } from '@/domain/activity';
 import {
-  activityFormSchema,
-  applyFormValues,
-  createFormValues,
+  applyActivityValues,
+  createActivityFormSchema,
+  getActivityValues,
   type ActivityFormValues,
 } from '@/lib/forms/activity-form';
 
+import { formatter, listIssues, t } from '../helpers/form-issues';
+
+const schema = createActivityFormSchema(t, formatter);
+
 function getIssues(changes: Partial<ActivityFormValues>): string[] {
-  const values = { ...createFormValues(createStartingActivity('surf'), 'Surf'), ...changes };
-  const issues = activityFormSchema.safeParse(values).error?.issues ?? [];
-  return issues.map(({ path, message }) => `${path.join('.')}: ${message}`);
+  const values = { ...getActivityValues(createStartingActivity('surf'), 'Surf'), ...changes };
+  return listIssues(schema, values);
 }
 
 test.each(SPORTS)('an unchanged form returns the starting %s activity', (sport) => {
   const activity = createStartingActivity(sport);
-  const values = activityFormSchema.parse(createFormValues(activity, sport));
-  expect(applyFormValues(activity, values, sport)).toEqual(activity);
+  const values = schema.parse(getActivityValues(activity, sport));
+  expect(applyActivityValues(activity, values, sport)).toEqual(activity);
 });
 
 test.each<[Partial<ActivityFormValues>, string]>([
-  [{ name: '  ' }, 'name: nameMissing'],
-  [{ name: 'a'.repeat(25) }, 'name: nameTooLong'],
-  [{ windMinKt: 16 }, 'windMinKt: aboveMaximum'],
-  [{ swellMinM: 1.9 }, 'swellMinM: aboveMaximum'],
-  [{ windMaxKt: null }, 'windMaxKt: outOfRange'],
-  [{ windMaxKt: 71 }, 'windMaxKt: outOfRange'],
-  [{ rainMaxMmH: -1 }, 'rainMaxMmH: outOfRange'],
-])('refuses %j', (changes, expectedIssue) => {
+  [{ name: '  ' }, 'name: Give this activity a name.'],
+  [{ name: 'a'.repeat(25) }, 'name: Use 24 characters or fewer.'],
+  [{ windMinKt: 16 }, 'windMinKt: The minimum cannot be above the maximum.'],
+  [{ swellMinM: 1.9 }, 'swellMinM: The minimum cannot be above the maximum.'],
+  [{ windMaxKt: null }, 'windMaxKt: Enter a number from 0 to 70 kt.'],
+  [{ windMaxKt: 71 }, 'windMaxKt: Enter a number from 0 to 70 kt.'],
+  [{ rainMaxMmH: -1 }, 'rainMaxMmH: Enter a number from 0 to 50 mm/h.'],
+  [{ dirsAllowed: [] }, 'dirsAllowed: Keep at least one direction.'],
+])('rejects %j', (changes, expectedIssue) => {
   expect(getIssues(changes)).toEqual([expectedIssue]);
 });
 

@@ -1,10 +1,13 @@
-import { getInitialReportValues, reportFormSchema } from '@/lib/forms/report-form';
+import { createReportFormSchema, getInitialReportValues } from '@/lib/forms/report-form';
 
 import { buildHour } from '../helpers/builders';
+import { formatter, listIssues, t } from '../helpers/form-issues';
 import { buildReportDraft } from '../helpers/report-builders';
 
+const schema = createReportFormSchema(t, formatter);
+
 function listInvalidFields(values: object): string[] {
-  return reportFormSchema.safeParse(values).error?.issues.map(({ path }) => path.join()) ?? [];
+  return schema.safeParse(values).error?.issues.map(({ path }) => path.join()) ?? [];
 }
 
 test('the wind starts from the rounded forecast', () => {
@@ -13,12 +16,12 @@ test('the wind starts from the rounded forecast', () => {
 });
 
 test('without a forecast, every field but the comment must be entered', () => {
-  expect(listInvalidFields(getInitialReportValues(undefined))).toEqual([
-    'windKt',
-    'gustKt',
-    'dirDeg',
-    'seaState',
-    'currentFeel',
+  expect(listIssues(schema, getInitialReportValues(undefined))).toEqual([
+    'windKt: Set the wind, from 0 to 100 kt.',
+    'gustKt: Set the gust, from the wind speed up to 150 kt.',
+    'dirDeg: Choose where the wind comes from.',
+    'seaState: Choose the sea state.',
+    'currentFeel: Choose how strong the current feels.',
   ]);
 });
 

@@ -1,39 +1,41 @@
 import {
   copySpot,
+  createSessionFormSchema,
   createSessionValues,
   getSessionValues,
-  sessionFormSchema,
   toSession,
   type SessionFormValues,
 } from '@/lib/forms/session-form';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 
 import { buildActivity, buildSpot, TEST_NOW } from '../helpers/builders';
+import { listIssues, t } from '../helpers/form-issues';
 import { buildSession } from '../helpers/session-builders';
 
-describe('sessionFormSchema', () => {
+describe('createSessionFormSchema', () => {
   beforeEach(() => jest.spyOn(Date, 'now').mockReturnValue(TEST_NOW));
   afterEach(() => jest.restoreAllMocks());
 
-  function listIssues(changes: Partial<SessionFormValues>) {
+  function getIssues(changes: Partial<SessionFormValues>) {
     const values = { ...createSessionValues(buildSpot(), buildActivity(), TEST_NOW), rating: 3 };
-    const { error } = sessionFormSchema.safeParse({ ...values, ...changes });
-    return error?.issues.map(({ path, message }) => `${path.join()}: ${message}`) ?? [];
+    return listIssues(createSessionFormSchema(t), { ...values, ...changes });
   }
 
   test.each([
     [0, HOUR_MS, []],
     [-DAY_MS, 0, []],
-    [MINUTE_MS, HOUR_MS, ['startTime: startInFuture']],
-    [-HOUR_MS, -HOUR_MS, ['endTime: endNotAfterStart']],
-    [-DAY_MS, MINUTE_MS, ['endTime: tooLong']],
+    [MINUTE_MS, HOUR_MS, [`startTime: ${t('sessionForm.errors.startInFuture')}`]],
+    [-HOUR_MS, -HOUR_MS, ['endTime: The end must be after the start.']],
+    [-DAY_MS, MINUTE_MS, ['endTime: A session lasts 24 hours at most. Check the end date.']],
   ])('from %d to %d ms after now gives %j', (startOffsetMs, endOffsetMs, expected) => {
     const times = { startTime: TEST_NOW + startOffsetMs, endTime: TEST_NOW + endOffsetMs };
-    expect(listIssues(times)).toEqual(expected);
+    expect(getIssues(times)).toEqual(expected);
   });
 
   test('checks the times of an unrated session', () => {
-    expect(listIssues({ rating: 0, endTime: 0 })).toContain('endTime: endNotAfterStart');
+    expect(getIssues({ rating: 0, endTime: 0 })).toContain(
+      'endTime: The end must be after the start.',
+    );
   });
 });
 

@@ -10,14 +10,14 @@ import { FormScreen } from '@/components/ui/form-screen';
 import { DividedList, ListCard } from '@/components/ui/list';
 import { FieldError } from '@/components/ui/text-field';
 import type { Activity } from '@/domain/activity';
-import {
-  activityFormSchema,
-  applyFormValues,
-  createFormValues,
-  type ActivityFormValues,
-} from '@/lib/forms/activity-form';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useFormatter } from '@/hooks/use-formatter';
+import {
+  applyActivityValues,
+  createActivityFormSchema,
+  getActivityValues,
+  type ActivityFormValues,
+} from '@/lib/forms/activity-form';
 import { deleteActivity, saveActivity } from '@/stores/activities';
 
 import { DirectionsCard } from './directions-card';
@@ -34,11 +34,11 @@ interface ActivityFormProps {
 
 export function ActivityForm({ activity, isNew = false }: ActivityFormProps) {
   const { t } = useTranslation();
-  const { formatActivityName } = useFormatter();
-  const name = isNew ? '' : formatActivityName(activity);
+  const formatter = useFormatter();
+  const name = isNew ? '' : formatter.formatActivityName(activity);
   const form = useForm({
-    resolver: zodResolver(activityFormSchema),
-    defaultValues: createFormValues(activity, name),
+    resolver: zodResolver(createActivityFormSchema(t, formatter)),
+    defaultValues: getActivityValues(activity, name),
     mode: 'onChange',
   });
   const { isDirty, isSubmitted, errors } = useFormState({ control: form.control });
@@ -46,7 +46,7 @@ export function ActivityForm({ activity, isNew = false }: ActivityFormProps) {
   const hasSubmitErrors = isSubmitted && Object.keys(errors).length > 0;
 
   function saveValues(values: ActivityFormValues): void {
-    saveActivity(applyFormValues(activity, values, t(`sports.${values.sport}`)));
+    saveActivity(applyActivityValues(activity, values, t(`sports.${values.sport}`)));
     leaveForm();
   }
 

@@ -23,7 +23,7 @@ export function DirectionsCard() {
         <AppText variant="caption" color="textSecondary">
           {t('activities.form.directionsHint')}
         </AppText>
-        <FieldError message={fieldState.error && t('activities.errors.noDirection')} />
+        <FieldError message={fieldState.error?.message} />
       </View>
     </Card>
   );

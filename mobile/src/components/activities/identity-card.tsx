@@ -9,8 +9,8 @@ import { FieldLabel } from '@/components/ui/text-field';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { MAX_ACTIVITY_NAME_LENGTH, SPORTS } from '@/domain/activity';
-import type { ActivityFormValues } from '@/lib/forms/activity-form';
 import { useColors } from '@/hooks/use-colors';
+import type { ActivityFormValues } from '@/lib/forms/activity-form';
 
 /** The activity's name and sport icon. */
 export function IdentityCard() {
@@ -30,11 +30,6 @@ function NameField() {
       label={t('activities.form.name')}
       returnKeyType="done"
       lengthLimit={MAX_ACTIVITY_NAME_LENGTH}
-      formatError={(code) =>
-        code === 'nameTooLong'
-          ? t('activities.errors.nameTooLong', { limit: MAX_ACTIVITY_NAME_LENGTH })
-          : t('activities.errors.nameMissing')
-      }
     />
   );
 }

@@ -10,22 +10,13 @@ import type { TileSide } from '@/components/ui/value-tile';
 import { SPACING } from '@/constants/theme';
 import {
   FIELD_MAXIMUMS,
+  FIXED_UNIT_SCALES,
   type ActivityFormValues,
   type NumberFieldName,
 } from '@/lib/forms/activity-form';
-import { getMaxSpeed } from '@/domain/units';
-import { useFormatter } from '@/hooks/use-formatter';
 
 /** The narrowest window, at the default text size, that fits two steppers side by side. */
 const TWO_COLUMN_WIDTH = 390;
-
-/** Fields that are not listed are speeds, in the rider's unit. */
-const FIXED_UNIT_SCALES: Partial<Record<NumberFieldName, { unit: string; step: number }>> = {
-  swellMinM: { unit: 'm', step: 0.1 },
-  swellMaxM: { unit: 'm', step: 0.1 },
-  swellPeriodMinS: { unit: 's', step: 1 },
-  rainMaxMmH: { unit: 'mm/h', step: 0.5 },
-};
 
 interface FieldStepperProps {
   name: NumberFieldName;
@@ -57,19 +48,8 @@ function FieldStepper({ name, side, dependentName }: FieldStepperProps) {
 }
 
 function NumberFieldError({ name }: { name: NumberFieldName }) {
-  const { t } = useTranslation();
-  const { unit, speedUnitLabel, formatQuantity } = useFormatter();
   const { errors } = useFormState<ActivityFormValues>({ name });
-  const error = errors[name];
-  if (!error) return null;
-  if (error.message === 'aboveMaximum') {
-    return <FieldError message={t('activities.errors.aboveMaximum')} />;
-  }
-  const scale = FIXED_UNIT_SCALES[name];
-  const limit = scale
-    ? formatQuantity(FIELD_MAXIMUMS[name], scale.unit)
-    : formatQuantity(getMaxSpeed(FIELD_MAXIMUMS[name], unit), speedUnitLabel);
-  return <FieldError message={t('activities.errors.outOfRange', { limit })} />;
+  return <FieldError message={errors[name]?.message} />;
 }
 
 /** A row with a title and a stepper. */

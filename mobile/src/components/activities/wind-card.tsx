@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { RADIUS, SPACING } from '@/constants/theme';
-import type { ActivityFormValues } from '@/lib/forms/activity-form';
 import { useColors } from '@/hooks/use-colors';
+import type { ActivityFormValues } from '@/lib/forms/activity-form';
 import { getWindColor } from '@/lib/wind-color';
 
 import { RangeFields } from './number-field';

@@ -19,13 +19,12 @@ import {
   AI_PROVIDER_DEFAULTS,
   AI_PROVIDERS,
   canReuseKey,
-  createCredentialFormSchema,
-  MAX_CREDENTIAL_FIELD_LENGTH,
   type AiCredential,
   type AiEndpoint,
   type AiProvider,
 } from '@/domain/ai-credential';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { createCredentialFormSchema } from '@/lib/forms/credential-form';
 import { useServices } from '@/services/services';
 import { readEndpoint, saveCredential } from '@/stores/ai-credential';
 
@@ -59,11 +58,7 @@ function KeyForm({ saved }: { saved: AiEndpoint | null }) {
   const [hasWriteFailed, setHasWriteFailed] = useState(false);
   const form = useForm<AiCredential>({
     defaultValues: { provider: 'openai', ...AI_PROVIDER_DEFAULTS.openai, ...saved, apiKey: '' },
-    resolver: zodResolver(
-      createCredentialFormSchema(saved, (problem) =>
-        t(`assistant.setup.problems.${problem}`, { limit: MAX_CREDENTIAL_FIELD_LENGTH }),
-      ),
-    ),
+    resolver: zodResolver(createCredentialFormSchema(t, saved)),
   });
   const { isDirty, isSubmitting } = form.formState;
   const [provider, baseUrl] = useWatch({ control: form.control, name: ['provider', 'baseUrl'] });

@@ -5,7 +5,6 @@ import { useState } from 'react';
 import { FormProvider, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { formatPositionText, getSubmittedPosition } from '@/lib/forms/position-form';
 import { PositionPicker } from '@/components/position-picker/position-picker';
 import { Button } from '@/components/ui/button';
 import { DeleteButton } from '@/components/ui/delete-button';
@@ -19,10 +18,11 @@ import {
 } from '@/domain/business';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useFormatter } from '@/hooks/use-formatter';
+import { createBusinessFormSchema, type BusinessFormValues } from '@/lib/forms/business-form';
+import { formatPositionText, getSubmittedPosition } from '@/lib/forms/position-form';
 import { deleteBusiness, saveBusiness } from '@/stores/businesses';
 import { useSpots } from '@/stores/spots';
 
-import { createBusinessFormSchema, type BusinessFormValues } from '@/lib/forms/business-form';
 import { CategoryField } from './category-field';
 
 const categoryParamSchema = businessSchema.shape.category.catch('schools');

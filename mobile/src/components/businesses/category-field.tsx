@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { Pill, PillWrap } from '@/components/ui/pill';
 import { FieldLabel } from '@/components/ui/text-field';
 import { BUSINESS_CATEGORIES } from '@/domain/business';
-
 import type { BusinessFormValues } from '@/lib/forms/business-form';
+
 import { CategoryIcon } from './category-icon';
 
 export function CategoryField() {

@@ -15,9 +15,9 @@ import {
   type Checklist,
 } from '@/domain/checklist';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { createChecklistFormSchema, type ChecklistFormValues } from '@/lib/forms/checklist-form';
 import { deleteChecklist, saveChecklist } from '@/stores/checklists';
 
-import { createChecklistFormSchema, type ChecklistFormValues } from '@/lib/forms/checklist-form';
 import { createBlankItem, ItemFields } from './item-fields';
 
 function createFormValues(checklist: Checklist | undefined): ChecklistFormValues {

@@ -7,7 +7,6 @@ import { IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { MAX_CHECKLIST_ITEM_COUNT } from '@/domain/checklist';
-
 import type { ChecklistFormValues } from '@/lib/forms/checklist-form';
 
 export function createBlankItem(): ChecklistFormValues['items'][number] {

@@ -10,7 +10,6 @@ import { FONTS, SPACING, TEXT_VARIANTS } from '@/constants/theme';
 import { MAX_CHECKLIST_ITEM_COUNT } from '@/domain/checklist';
 import { useColors } from '@/hooks/use-colors';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
-
 import { createItemTextSchema } from '@/lib/forms/checklist-form';
 
 interface NewItemFieldProps {

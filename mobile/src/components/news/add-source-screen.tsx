@@ -2,18 +2,17 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { FormProvider, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { FormScreen } from '@/components/ui/form-screen';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { LimitScreen } from '@/components/ui/limit-screen';
-import { MAX_FEED_SOURCE_COUNT, MAX_FEED_URL_LENGTH } from '@/domain/news/feed-source';
-import { createTextFieldSchema } from '@/domain/text';
+import { MAX_FEED_SOURCE_COUNT } from '@/domain/news/feed-source';
 import { useAddFeedSource } from '@/hooks/news/use-add-feed-source';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { createAddSourceFormSchema } from '@/lib/forms/feed-source-form';
 import { useFeedSources } from '@/stores/feed-sources';
 
 import { describeFeedError } from './describe-feed-error';
@@ -37,9 +36,8 @@ function AddSourceForm() {
   const { t } = useTranslation();
   const addSource = useAddFeedSource();
   const isOnline = useIsOnline();
-  const addressSchema = createTextFieldSchema(MAX_FEED_URL_LENGTH, t('news.add.addressTooLong'));
   const form = useForm({
-    resolver: zodResolver(z.object({ address: addressSchema.min(1, t('news.add.addressEmpty')) })),
+    resolver: zodResolver(createAddSourceFormSchema(t)),
     defaultValues: { address: '' },
   });
   const { control, handleSubmit, setError } = form;

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { FormProvider, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
@@ -11,11 +10,11 @@ import { FormScreen } from '@/components/ui/form-screen';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { NotFoundScreen } from '@/components/ui/not-found-screen';
 import { MAX_FEED_TITLE_LENGTH, type FeedSource } from '@/domain/news/feed-source';
-import { createTextFieldSchema } from '@/domain/text';
 import { getFeedKey } from '@/hooks/feed-resource';
 import { useClearCache } from '@/hooks/use-clear-cache';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useRouteRecord } from '@/hooks/use-route-record';
+import { createEditSourceFormSchema } from '@/lib/forms/feed-source-form';
 import { deleteFeedSource, saveFeedSource, useFeedSources } from '@/stores/feed-sources';
 
 export function EditSourceScreen() {
@@ -26,12 +25,8 @@ export function EditSourceScreen() {
 function EditSourceForm({ source }: { source: FeedSource }) {
   const { t } = useTranslation();
   const clearCache = useClearCache();
-  const titleSchema = createTextFieldSchema(
-    MAX_FEED_TITLE_LENGTH,
-    t('news.edit.nameTooLong', { limit: MAX_FEED_TITLE_LENGTH }),
-  );
   const form = useForm({
-    resolver: zodResolver(z.object({ title: titleSchema.min(1, t('news.edit.nameEmpty')) })),
+    resolver: zodResolver(createEditSourceFormSchema(t)),
     defaultValues: { title: source.title },
   });
   const { control, handleSubmit } = form;

@@ -11,11 +11,11 @@ import type { Position } from '@/domain/spot';
 import { useColors } from '@/hooks/use-colors';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useKnownPosition, useLocationRequest } from '@/hooks/use-location';
+import { formatPositionText } from '@/lib/forms/position-form';
 import { useServices } from '@/services/services';
 
 import { CoordinateField } from './coordinate-field';
 import { MyLocationButton } from './my-location-button';
-import { formatPositionText } from '@/lib/forms/position-form';
 import { useEnteredPosition } from './use-entered-position';
 
 interface PositionPickerProps {

@@ -13,12 +13,13 @@ import { findNearest, getDistanceM } from '@/domain/distance';
 import { getHourAt } from '@/domain/forecast/forecast-days';
 import { MAX_COMMENT_LENGTH, toSpotKey } from '@/domain/reports/report';
 import {
+  createReportFormSchema,
   getInitialReportValues,
-  reportFormSchema,
   type ReportFormValues,
 } from '@/lib/forms/report-form';
 import type { Spot } from '@/domain/spot';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 import { usePostReport } from '@/hooks/reports/use-post-report';
 import { useReporterPosition } from '@/hooks/reports/use-reporter-position';
@@ -30,8 +31,6 @@ import { SpotField } from './spot-field';
 import { useReportRestriction } from './use-report-restriction';
 import { WaterFields } from './water-fields';
 import { WindFields } from './wind-fields';
-
-const FIELD_NAMES = reportFormSchema.keyof().options;
 
 interface ReportFormProps {
   spots: [Spot, ...Spot[]];
@@ -53,8 +52,9 @@ export function ReportForm({ spots, initialSpot }: ReportFormProps) {
   const [openedAt] = useState(useNow());
   const { forecast } = useSpotForecast(spot, useSetting('defaultModel'));
   const initialValues = getInitialReportValues(forecast && getHourAt(forecast, openedAt));
+  const schema = createReportFormSchema(t, useFormatter());
   const form = useForm({
-    resolver: zodResolver(reportFormSchema),
+    resolver: zodResolver(schema),
     values: initialValues,
     resetOptions: { keepDirtyValues: true },
   });
@@ -72,9 +72,10 @@ export function ReportForm({ spots, initialSpot }: ReportFormProps) {
   }
 
   // The fields themselves can be scrolled out of view.
-  const invalidLabels = FIELD_NAMES.filter((name) => errors[name]).map((name) =>
-    t(`reportForm.${name}`),
-  );
+  const invalidLabels = schema
+    .keyof()
+    .options.filter((name) => errors[name])
+    .map((name) => t(`reportForm.${name}`));
   const footer = (
     <>
       {restriction && !isPosting && <Banner {...restriction} />}
@@ -102,7 +103,6 @@ export function ReportForm({ spots, initialSpot }: ReportFormProps) {
         <FormTextField<ReportFormValues>
           name="comment"
           label={t('reportForm.comment')}
-          formatError={() => t('reportForm.errors.comment', { limit: MAX_COMMENT_LENGTH })}
           lengthLimit={MAX_COMMENT_LENGTH}
           multiline
           returnKeyType="done"

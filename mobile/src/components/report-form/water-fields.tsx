@@ -70,7 +70,7 @@ function SeaStateField() {
           );
         })}
       </View>
-      <FieldError message={fieldState.error && t('reportForm.errors.seaState')} />
+      <FieldError message={fieldState.error?.message} />
     </>
   );
 }
@@ -109,7 +109,7 @@ function CurrentField() {
         <FieldLabel label={t('reportForm.currentScale.min')} />
         <FieldLabel label={t('reportForm.currentScale.max')} />
       </View>
-      <FieldError message={fieldState.error && t('reportForm.errors.currentFeel')} />
+      <FieldError message={fieldState.error?.message} />
     </>
   );
 }

@@ -10,8 +10,6 @@ import { FieldError, FieldLabel } from '@/components/ui/text-field';
 import { SPACING } from '@/constants/theme';
 import { MAX_REPORT_GUST_KT, MAX_REPORT_WIND_KT } from '@/domain/reports/report';
 import type { ReportFormValues } from '@/lib/forms/report-form';
-import { getMaxSpeed } from '@/domain/units';
-import { useFormatter } from '@/hooks/use-formatter';
 
 const SPEED_FIELDS = {
   windKt: { maxKt: MAX_REPORT_WIND_KT, side: 'left' },
@@ -46,7 +44,7 @@ export function WindFields({ isFromForecast }: { isFromForecast: boolean }) {
         value={field.value}
         onChange={field.onChange}
       />
-      <FieldError message={fieldState.error && t('reportForm.errors.dirDeg')} />
+      <FieldError message={fieldState.error?.message} />
     </Card>
   );
 }
@@ -58,10 +56,8 @@ interface SpeedFieldProps {
 
 function SpeedField({ name, onChange }: SpeedFieldProps) {
   const { t } = useTranslation();
-  const { unit, speedUnitLabel, formatQuantity } = useFormatter();
   const { field, fieldState } = useController<ReportFormValues, typeof name>({ name });
   const { maxKt, side } = SPEED_FIELDS[name];
-  const limit = formatQuantity(getMaxSpeed(maxKt, unit), speedUnitLabel);
   return (
     <View style={styles.speed}>
       <FieldLabel label={t(`reportForm.${name}`)} />
@@ -77,7 +73,7 @@ function SpeedField({ name, onChange }: SpeedFieldProps) {
         }}
       />
       <View style={styles.error}>
-        <FieldError message={fieldState.error && t(`reportForm.errors.${name}`, { limit })} />
+        <FieldError message={fieldState.error?.message} />
       </View>
     </View>
   );

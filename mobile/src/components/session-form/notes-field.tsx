@@ -8,14 +8,12 @@ const LENGTH_LIMITS = { gearNotes: MAX_GEAR_NOTES_LENGTH, notes: MAX_NOTES_LENGT
 
 export function NotesField({ name }: { name: keyof typeof LENGTH_LIMITS }) {
   const { t } = useTranslation();
-  const limit = LENGTH_LIMITS[name];
   return (
     <FormTextField<SessionFormValues>
       name={name}
       label={t(`sessionForm.${name}`)}
       placeholder={t(`sessionForm.${name}Placeholder`)}
-      formatError={() => t('sessionForm.errors.textTooLong', { limit })}
-      lengthLimit={limit}
+      lengthLimit={LENGTH_LIMITS[name]}
       multiline={name === 'notes'}
     />
   );

@@ -28,7 +28,7 @@ export function RatingField() {
           </Touchable>
         ))}
       </View>
-      <FieldError message={fieldState.error && t('sessionForm.errors.rating')} />
+      <FieldError message={fieldState.error?.message} />
     </FormField>
   );
 }

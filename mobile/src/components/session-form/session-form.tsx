@@ -11,7 +11,11 @@ import { FormScreen } from '@/components/ui/form-screen';
 import { FieldError } from '@/components/ui/text-field';
 import { hasLogCapacity } from '@/domain/sessions/log-capacity';
 import type { Session } from '@/domain/sessions/session';
-import { sessionFormSchema, toSession, type SessionFormValues } from '@/lib/forms/session-form';
+import {
+  createSessionFormSchema,
+  toSession,
+  type SessionFormValues,
+} from '@/lib/forms/session-form';
 import { getSnapshotKey } from '@/domain/sessions/session-snapshot';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useTakeSnapshot } from '@/hooks/forecast/use-session-snapshot';
@@ -44,7 +48,10 @@ export function SessionForm({ values, session }: SessionFormProps) {
   const { t } = useTranslation();
   const [initialValues] = useState(values);
   const [sessionId] = useState(() => session?.id ?? randomUUID());
-  const form = useForm({ resolver: zodResolver(sessionFormSchema), defaultValues: initialValues });
+  const form = useForm({
+    resolver: zodResolver(createSessionFormSchema(t)),
+    defaultValues: initialValues,
+  });
   const { control, handleSubmit } = form;
   const { isDirty, errors } = useFormState({ control });
   const leaveForm = useDiscardGuard(isDirty);

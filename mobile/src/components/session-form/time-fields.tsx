@@ -6,8 +6,7 @@ import { AppText } from '@/components/ui/app-text';
 import { ListCard } from '@/components/ui/list';
 import { FieldError } from '@/components/ui/text-field';
 import { MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
-import { MAX_SESSION_HOURS } from '@/domain/sessions/session';
-import type { SessionFormValues, TimeProblem } from '@/lib/forms/session-form';
+import type { SessionFormValues } from '@/lib/forms/session-form';
 import { isForeignTimeZone } from '@/domain/time-zone';
 import { useFormatter } from '@/hooks/use-formatter';
 
@@ -39,11 +38,11 @@ export function TimeFields({ timeZone }: { timeZone: string | undefined }) {
     <FormField label={t('sessionForm.when')}>
       <ListCard>
         {FIELD_NAMES.map((name) => {
-          const problem = errors[name]?.message as TimeProblem | undefined;
+          const error = errors[name];
           return (
             <View key={name} style={styles.field}>
               <View style={styles.row}>
-                <AppText variant="rowTitle" color={problem ? 'onNo' : 'text'}>
+                <AppText variant="rowTitle" color={error ? 'onNo' : 'text'}>
                   {t(`sessionForm.${name}.label`)}
                 </AppText>
                 <View style={styles.inputs}>
@@ -59,11 +58,7 @@ export function TimeFields({ timeZone }: { timeZone: string | undefined }) {
                   ))}
                 </View>
               </View>
-              <FieldError
-                message={
-                  problem && t(`sessionForm.errors.${problem}`, { limit: MAX_SESSION_HOURS })
-                }
-              />
+              <FieldError message={error?.message} />
             </View>
           );
         })}

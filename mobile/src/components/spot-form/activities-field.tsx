@@ -7,9 +7,8 @@ import { ActivityPill } from '@/components/ui/activity-pill';
 import { TextButton } from '@/components/ui/button';
 import { PillWrap } from '@/components/ui/pill';
 import { FieldError, FieldLabel } from '@/components/ui/text-field';
-import { useActivities } from '@/stores/activities';
-
 import type { SpotFormValues } from '@/lib/forms/spot-form';
+import { useActivities } from '@/stores/activities';
 
 export function ActivitiesField() {
   const { t } = useTranslation();

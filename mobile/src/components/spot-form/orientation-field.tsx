@@ -7,9 +7,9 @@ import { TextButton } from '@/components/ui/button';
 import { Card, SectionTitle } from '@/components/ui/card';
 import { SPACING } from '@/constants/theme';
 import { useFormatter } from '@/hooks/use-formatter';
+import type { SpotFormValues } from '@/lib/forms/spot-form';
 
 import { OrientationDial } from './orientation-dial';
-import type { SpotFormValues } from '@/lib/forms/spot-form';
 
 export function OrientationField() {
   const { t } = useTranslation();

@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 import { Controller, FormProvider, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { formatPositionText, getSubmittedPosition } from '@/lib/forms/position-form';
 import { PositionPicker } from '@/components/position-picker/position-picker';
 import { Button } from '@/components/ui/button';
 import { DeleteButton } from '@/components/ui/delete-button';
@@ -12,16 +11,17 @@ import { FormTextField } from '@/components/ui/form-text-field';
 import { ListCard, SwitchRow } from '@/components/ui/list';
 import { MAX_SPOT_NAME_LENGTH, type Spot } from '@/domain/spot';
 import { getDefaultActivityIds } from '@/domain/spot-defaults';
-import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useDropSpotCache } from '@/hooks/forecast/use-drop-spot-cache';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useFormatter } from '@/hooks/use-formatter';
+import { formatPositionText, getSubmittedPosition } from '@/lib/forms/position-form';
+import { createSpotFormSchema, type SpotFormValues } from '@/lib/forms/spot-form';
 import { useActivities } from '@/stores/activities';
 import { addSpot, deleteSpot, spotCollection, updateSpot } from '@/stores/spots';
 
 import { ActivitiesField } from './activities-field';
 import { NearbySpotWarning } from './nearby-spot-warning';
 import { OrientationField } from './orientation-field';
-import { createSpotFormSchema, type SpotFormValues } from '@/lib/forms/spot-form';
 
 interface SpotFormProps {
   /** The spot to edit. Without it, the form adds one. */

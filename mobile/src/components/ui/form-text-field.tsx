@@ -8,14 +8,11 @@ interface FormTextFieldProps<Values extends FieldValues> extends Omit<
   'value' | 'error' | 'ref'
 > {
   name: FieldPathByValue<Values, string>;
-  /** Translates the issue of a schema whose messages are not display text. */
-  formatError?: (message: string | undefined) => string;
 }
 
 /** A TextField bound to the field `name` of the enclosing FormProvider. */
 export function FormTextField<Values extends FieldValues>({
   name,
-  formatError,
   onChangeText,
   ...fieldProps
 }: FormTextFieldProps<Values>) {
@@ -27,7 +24,7 @@ export function FormTextField<Values extends FieldValues>({
     <TextField
       ref={ref}
       value={value}
-      error={error && (formatError?.(error.message) ?? error.message)}
+      error={error?.message}
       onChangeText={(text) => {
         onChange(text);
         onChangeText?.(text);

@@ -1,13 +1,14 @@
 import type { TFunction } from 'i18next';
 import type { z } from 'zod';
 
-import { createPositionSchema } from './position-form';
 import {
   businessSchema,
   MAX_BUSINESS_NAME_LENGTH,
   MAX_BUSINESS_NOTE_LENGTH,
 } from '@/domain/business';
 import { createTextFieldSchema } from '@/domain/text';
+
+import { createPositionSchema } from './position-form';
 
 export function createBusinessFormSchema(t: TFunction) {
   return createPositionSchema(t).extend({

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
 import { getSector, SECTORS_DEG } from '@/domain/compass';
@@ -10,25 +11,38 @@ import {
 } from '@/domain/reports/report';
 import { createTextFieldSchema } from '@/domain/text';
 
+import type { Formatter } from '../formatter';
+
 export const CURRENT_FEELS = [1, 2, 3, 4, 5] as const;
 
-/** Accepts null as a form value, and refuses it on submission. */
+/** Accepts null as a form value, and rejects it on submission. */
 function createRequiredSchema<Value>(schema: z.ZodType<Value, Value>) {
   return z.custom<Value | null>().pipe(schema);
 }
 
-export const reportFormSchema = z
-  .object({
-    windKt: createRequiredSchema(z.number().min(0).max(MAX_REPORT_WIND_KT)),
-    gustKt: createRequiredSchema(z.number().min(0).max(MAX_REPORT_GUST_KT)),
-    dirDeg: createRequiredSchema(z.literal(SECTORS_DEG)),
-    seaState: createRequiredSchema(z.enum(SEA_STATES)),
-    currentFeel: createRequiredSchema(z.literal(CURRENT_FEELS)),
-    comment: createTextFieldSchema(MAX_COMMENT_LENGTH),
-  })
-  .refine(({ windKt, gustKt }) => gustKt >= windKt, { path: ['gustKt'] });
+function createSpeedSchema(maxKt: number, message: string) {
+  return createRequiredSchema(z.number(message).min(0, message).max(maxKt, message));
+}
 
-export type ReportFormValues = z.input<typeof reportFormSchema>;
+export function createReportFormSchema(t: TFunction, { formatMaxSpeed }: Formatter) {
+  const windMessage = t('reportForm.errors.windKt', { limit: formatMaxSpeed(MAX_REPORT_WIND_KT) });
+  const gustMessage = t('reportForm.errors.gustKt', { limit: formatMaxSpeed(MAX_REPORT_GUST_KT) });
+  const limit = MAX_COMMENT_LENGTH;
+  return z
+    .object({
+      windKt: createSpeedSchema(MAX_REPORT_WIND_KT, windMessage),
+      gustKt: createSpeedSchema(MAX_REPORT_GUST_KT, gustMessage),
+      dirDeg: createRequiredSchema(z.literal(SECTORS_DEG, t('reportForm.errors.dirDeg'))),
+      seaState: createRequiredSchema(z.enum(SEA_STATES, t('reportForm.errors.seaState'))),
+      currentFeel: createRequiredSchema(
+        z.literal(CURRENT_FEELS, t('reportForm.errors.currentFeel')),
+      ),
+      comment: createTextFieldSchema(limit, t('reportForm.errors.comment', { limit })),
+    })
+    .refine(({ windKt, gustKt }) => gustKt >= windKt, { path: ['gustKt'], error: gustMessage });
+}
+
+export type ReportFormValues = z.input<ReturnType<typeof createReportFormSchema>>;
 
 /** The wind starts from the forecast `hour`. The sea state and the current have no default. */
 export function getInitialReportValues(hour: ForecastHour | undefined): ReportFormValues {

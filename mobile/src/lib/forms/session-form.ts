@@ -1,9 +1,19 @@
+import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
 import type { Activity } from '@/domain/activity';
-import { MAX_SESSION_DURATION_MS, sessionSchema, type Session } from '@/domain/sessions/session';
+import {
+  MAX_GEAR_NOTES_LENGTH,
+  MAX_NOTES_LENGTH,
+  MAX_RATING,
+  MAX_SESSION_DURATION_MS,
+  MAX_SESSION_HOURS,
+  sessionSchema,
+  type Session,
+} from '@/domain/sessions/session';
 import { getSessionRange, selectCoveredHours } from '@/domain/sessions/session-snapshot';
 import type { Spot } from '@/domain/spot';
+import { createTextFieldSchema } from '@/domain/text';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time';
 
 const DEFAULT_DURATION_MS = 2 * HOUR_MS;
@@ -11,34 +21,38 @@ const DEFAULT_TIME_STEP_MS = 5 * MINUTE_MS;
 
 const { shape } = sessionSchema;
 
-export type TimeProblem = 'startInFuture' | 'endNotAfterStart' | 'tooLong';
+export function createSessionFormSchema(t: TFunction) {
+  const createNotesSchema = (limit: number) =>
+    createTextFieldSchema(limit, t('sessionForm.errors.textTooLong', { limit }));
+  return z
+    .object({
+      spotId: shape.spotId,
+      spot: shape.spot,
+      activityId: shape.activityId,
+      activity: shape.activity,
+      startTime: z.number(),
+      endTime: z.number(),
+      /** 0 until the rider rates the session. */
+      rating: z.int().min(1, t('sessionForm.errors.rating')).max(MAX_RATING),
+      gearNotes: createNotesSchema(MAX_GEAR_NOTES_LENGTH),
+      notes: createNotesSchema(MAX_NOTES_LENGTH),
+    })
+    .superRefine(
+      ({ startTime, endTime }, context) => {
+        const addIssue = (name: string, message: string) =>
+          context.addIssue({ code: 'custom', path: [name], message });
+        if (startTime > Date.now()) addIssue('startTime', t('sessionForm.errors.startInFuture'));
+        if (endTime <= startTime) addIssue('endTime', t('sessionForm.errors.endNotAfterStart'));
+        if (endTime - startTime > MAX_SESSION_DURATION_MS) {
+          addIssue('endTime', t('sessionForm.errors.tooLong', { limit: MAX_SESSION_HOURS }));
+        }
+      },
+      // The times are checked even while another field is invalid.
+      { when: () => true },
+    );
+}
 
-/** The message of an issue on `startTime` or `endTime` is a TimeProblem. */
-export const sessionFormSchema = z
-  .object({
-    spotId: shape.spotId,
-    spot: shape.spot,
-    activityId: shape.activityId,
-    activity: shape.activity,
-    startTime: z.number(),
-    endTime: z.number(),
-    /** 0 until the rider rates the session. */
-    rating: shape.rating,
-    gearNotes: z.string().trim().pipe(shape.gearNotes),
-    notes: z.string().trim().pipe(shape.notes),
-  })
-  .superRefine(
-    ({ startTime, endTime }, context) => {
-      const addProblem = (field: string, message: TimeProblem) =>
-        context.addIssue({ code: 'custom', path: [field], message });
-      if (startTime > Date.now()) addProblem('startTime', 'startInFuture');
-      if (endTime <= startTime) addProblem('endTime', 'endNotAfterStart');
-      if (endTime - startTime > MAX_SESSION_DURATION_MS) addProblem('endTime', 'tooLong');
-    },
-    // The times are checked even while another field is invalid.
-    { when: () => true },
-  );
-export type SessionFormValues = z.infer<typeof sessionFormSchema>;
+export type SessionFormValues = z.infer<ReturnType<typeof createSessionFormSchema>>;
 
 export function copySpot({ id, name, lat, lon, orientationDeg, isFlatWater }: Spot) {
   return { spotId: id, spot: { name, lat, lon, orientationDeg, isFlatWater, timeZone: null } };

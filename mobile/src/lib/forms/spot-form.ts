@@ -1,9 +1,10 @@
 import type { TFunction } from 'i18next';
 import type { z } from 'zod';
 
-import { createPositionSchema } from './position-form';
 import { MAX_SPOT_NAME_LENGTH, spotSchema } from '@/domain/spot';
 import { createTextFieldSchema } from '@/domain/text';
+
+import { createPositionSchema } from './position-form';
 
 export function createSpotFormSchema(t: TFunction) {
   return createPositionSchema(t).extend({
