@@ -24,7 +24,7 @@ const services: Services = {
     metarApiUrl: process.env.EXPO_PUBLIC_METAR_API_URL,
     userAgent: 'Shorecall',
   }),
-  summaryModel: createChatCompletionsModel({ fetch }),
+  summaryModel: createChatCompletionsModel({ fetch, logger: deviceServices.logger }),
   reports: createReportsApi(process.env.EXPO_PUBLIC_REPORTS_API_URL!),
   feeds: createFeedReader(),
 };

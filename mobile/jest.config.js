@@ -9,6 +9,8 @@ const UNTRANSPILED_PACKAGES = [
   'domhandler',
   'domutils',
   'dom-serializer',
+  'p-limit',
+  'yocto-queue',
 ];
 
 const sharedConfig = {

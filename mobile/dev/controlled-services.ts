@@ -70,8 +70,8 @@ export function controlReports(api: ReportsApi): ReportsApi {
 function rethrowAsFeedError(error: unknown): never {
   if (!(error instanceof ServiceError)) throw error;
   throw error.kind === 'unreachable'
-    ? new FeedError('unreachable', error.message)
-    : new FeedError('httpError', error.message, 500);
+    ? new FeedError('unreachable', error.message, { cause: error })
+    : new FeedError('httpError', error.message, { cause: error, status: 500 });
 }
 
 export function controlFeeds(reader: FeedReader): FeedReader {

@@ -26,7 +26,8 @@ function buildFeed({ url, title, articles }: SampleFeed): Feed {
 export const sampleFeedReader: FeedReader = {
   async fetchFeed(url) {
     const sample = findSample(url);
-    if (!sample.articles) throw new FeedError('httpError', `${url} returned status 503`, 503);
+    if (!sample.articles)
+      throw new FeedError('httpError', `${url} returned status 503`, { status: 503 });
     return buildFeed(sample);
   },
   async findFeed(typedAddress) {

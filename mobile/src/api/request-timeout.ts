@@ -1,22 +1,45 @@
+/** Bounds a response that is very slow but never stalls: 2 minutes for a stall timeout of 8 s. */
+const TOTAL_TIMEOUT_FACTOR = 15;
+
+interface RequestTimeoutOptions {
+  /** The longest interval without received bytes. */
+  stallTimeoutMs: number;
+  totalTimeoutMs?: number;
+  signal?: AbortSignal;
+}
+
 export interface RequestTimeout {
-  /** Aborted after the timeout, with the caller's signal, or by `dispose`. */
+  /** Aborted by either timeout, by the caller's signal, or by `dispose`. */
   signal: AbortSignal;
-  /** Clears the timer, and stops the transfer of any body that was not read. */
+  hasExpired(): boolean;
+  /** Call it whenever bytes are received. */
+  restartStallTimer(): void;
+  /** Clears the timers, and stops the transfer of any body that was not read. */
   dispose(): void;
 }
 
-/** Starts the timeout of a `fetch` request, which has no such option. */
-export function startRequestTimeout(timeoutMs: number, callerSignal?: AbortSignal): RequestTimeout {
+export function startRequestTimeout({
+  stallTimeoutMs,
+  totalTimeoutMs = stallTimeoutMs * TOTAL_TIMEOUT_FACTOR,
+  signal: callerSignal,
+}: RequestTimeoutOptions): RequestTimeout {
   const controller = new AbortController();
   const abortRequest = () => controller.abort();
-  const timer = setTimeout(abortRequest, timeoutMs);
+  const totalTimer = setTimeout(abortRequest, totalTimeoutMs);
+  let stallTimer = setTimeout(abortRequest, stallTimeoutMs);
   callerSignal?.addEventListener('abort', abortRequest);
   if (callerSignal?.aborted) abortRequest();
 
   return {
     signal: controller.signal,
+    hasExpired: () => controller.signal.aborted && !callerSignal?.aborted,
+    restartStallTimer() {
+      clearTimeout(stallTimer);
+      if (!controller.signal.aborted) stallTimer = setTimeout(abortRequest, stallTimeoutMs);
+    },
     dispose() {
-      clearTimeout(timer);
+      clearTimeout(stallTimer);
+      clearTimeout(totalTimer);
       callerSignal?.removeEventListener('abort', abortRequest);
       abortRequest();
     },

@@ -23,14 +23,17 @@ export type FeedErrorReason =
   | 'tooLarge';
 
 export class FeedError extends Error {
+  /** With 'httpError': the response's status code. */
+  readonly status: number | null;
+
   constructor(
     readonly reason: FeedErrorReason,
     message: string,
-    /** With 'httpError': the response's status code. */
-    readonly status: number | null = null,
+    options: ErrorOptions & { status?: number } = {},
   ) {
-    super(message);
+    super(message, options);
     this.name = 'FeedError';
+    this.status = options.status ?? null;
   }
 }
 

@@ -22,7 +22,7 @@ describe('typed addresses', () => {
   });
 
   test.each(['', 'wind', 'wind news.example', 'ftp://news.example', 'desk@news.example'])(
-    'refuses %j',
+    'rejects %j',
     (address) => {
       expect(() => parseTypedAddress(address)).toThrow(
         expect.objectContaining({ reason: 'invalidAddress' }),
@@ -82,7 +82,7 @@ describe('failures', () => {
     await expect(reader.findFeed(origin)).rejects.toMatchObject(expected);
   });
 
-  test('times out during a body that never ends', async () => {
+  test('times out when the body stalls', async () => {
     const { origin } = await startMockServer((_, response) => response.write('<rss>'));
     await expect(createFeedReader(100).fetchFeed(origin)).rejects.toMatchObject({
       reason: 'timeout',
@@ -101,6 +101,12 @@ describe('failures', () => {
   ])('reports no connection to %s as %s', async (url, reason) => {
     jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('fetch failed'));
     await expect(reader.fetchFeed(url)).rejects.toMatchObject({ reason });
+  });
+
+  test('keeps the cause of a failure', async () => {
+    const cause = new TypeError('fetch failed');
+    jest.spyOn(globalThis, 'fetch').mockRejectedValue(cause);
+    await expect(reader.fetchFeed('https://news.example')).rejects.toHaveProperty('cause', cause);
   });
 
   test('uses https when the platform blocks http', async () => {

@@ -41,7 +41,7 @@ test('keeps the address and names the cause of a failure', async () => {
   expect(screen.getByLabelText(ADDRESS_LABEL)).toHaveDisplayValue('surf.example');
 });
 
-test('refuses an address that resolves to a stored feed', async () => {
+test('rejects an address that resolves to a stored feed', async () => {
   await openSources(async () => ({ url: source.url, feed }));
   await submitAddress('old-kite.example');
   expect(screen.getByText(/already added this feed, as “Kite Journal”/)).toBeOnTheScreen();
@@ -58,7 +58,7 @@ test('stores nothing when the form is discarded during the request', async () =>
   expect(feedSourceCollection.getValue()).toEqual([source]);
 });
 
-test('refuses a source past MAX_FEED_SOURCE_COUNT', async () => {
+test('rejects a source past MAX_FEED_SOURCE_COUNT', async () => {
   const feedSources = Array.from({ length: MAX_FEED_SOURCE_COUNT }, (_, index) =>
     buildFeedSource({ id: String(index) }),
   );

@@ -34,6 +34,8 @@ async function openNews(
   return { view, fetchFeed };
 }
 
+const rejectWithTimeout = () => Promise.reject(new FeedError('timeout', 'Timed out'));
+
 const readRows = () =>
   screen
     .queryAllByText(/^(Today|Yesterday|No date|Breeze|Gear|Swell)$/)
@@ -58,15 +60,19 @@ test('lists one source while another is still loading', async () => {
   expect(readRows()).toContain('Breeze');
 });
 
-test('skips a failing source and gives the reason', async () => {
-  await openNews(() => Promise.reject(new FeedError('timeout', 'Timed out')));
+test('lists the other sources when one fails', async () => {
+  await openNews(rejectWithTimeout);
   expect(readRows()).toContain('Breeze');
   expect(screen.getByText('1 source could not be updated.')).toBeOnTheScreen();
+});
+
+test('shows the reason when a failing source is selected', async () => {
+  await openNews(rejectWithTimeout);
   await pressControl('radio', /^Surf Notes, The site took too long/);
   expect(screen.getByText(/^The site took too long/)).toBeOnTheScreen();
 });
 
-test('downloads every source again on a pull', async () => {
+test('downloads every source again on pull to refresh', async () => {
   const { fetchFeed } = await openNews();
   await act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
   await advanceTime(10);

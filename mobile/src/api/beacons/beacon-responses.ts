@@ -86,7 +86,7 @@ const metarSchema = z
 const entriesSchema = z.array(z.unknown());
 const stationBodySchema = z.object({ data: entriesSchema });
 
-/** Skips the entries that do not fit `schema`, and keeps the latest reading of each beacon. */
+/** Skips the entries that do not match `schema`, and keeps the latest reading of each beacon. */
 function parseEntries(entries: unknown[], schema: z.ZodType<Beacon>): Beacon[] {
   const oldestFirst = entries
     .flatMap((entry) => schema.safeParse(entry).data ?? [])

@@ -19,7 +19,10 @@ function assertWithinLimit(byteCount: number, url: string): void {
   }
 }
 
-async function readBody({ body, headers, url }: Response): Promise<Uint8Array> {
+async function readBody(
+  { body, headers, url }: Response,
+  onChunk: () => void,
+): Promise<Uint8Array> {
   assertWithinLimit(Number(headers.get('content-length')), url);
   const reader = body?.getReader();
   const chunks: { offset: number; value: Uint8Array }[] = [];
@@ -27,6 +30,7 @@ async function readBody({ body, headers, url }: Response): Promise<Uint8Array> {
   while (reader) {
     const { done, value } = await reader.read();
     if (done) break;
+    onChunk();
     chunks.push({ offset: byteCount, value });
     byteCount += value.length;
     assertWithinLimit(byteCount, url);
@@ -42,10 +46,10 @@ async function readBody({ body, headers, url }: Response): Promise<Uint8Array> {
  */
 async function requestBytes(
   url: string,
-  timeoutMs: number,
+  stallTimeoutMs: number,
   signal?: AbortSignal,
 ): Promise<Download> {
-  const timeout = startRequestTimeout(timeoutMs, signal);
+  const timeout = startRequestTimeout({ stallTimeoutMs, signal });
   try {
     const response = await fetch(url, {
       headers: { Accept: ACCEPTED_TYPES },
@@ -53,13 +57,14 @@ async function requestBytes(
       signal: timeout.signal,
     });
     const { ok, status, headers } = response;
-    if (!ok) throw new FeedError('httpError', `${url} returned status ${status}`, status);
-    const bytes = await readBody(response);
+    if (!ok) throw new FeedError('httpError', `${url} returned status ${status}`, { status });
+    timeout.restartStallTimer();
+    const bytes = await readBody(response, timeout.restartStallTimer);
     return { url: response.url || url, contentType: headers.get('content-type'), bytes };
   } catch (error) {
     if (error instanceof FeedError || signal?.aborted) throw error;
-    const reason = timeout.signal.aborted ? 'timeout' : 'unreachable';
-    throw new FeedError(reason, `Request to ${url} failed: ${String(error)}`);
+    const reason = timeout.hasExpired() ? 'timeout' : 'unreachable';
+    throw new FeedError(reason, `Request to ${url} failed: ${reason}`, { cause: error });
   } finally {
     timeout.dispose();
   }
@@ -69,21 +74,23 @@ function isUnreachable(error: unknown): boolean {
   return error instanceof FeedError && error.reason === 'unreachable';
 }
 
-/** A release build refuses plain http at once on both platforms, so https is tried next. */
+/** A release build blocks plain http on both platforms, so https is tried next. */
 export async function downloadUrl(
   url: string,
-  timeoutMs: number,
+  stallTimeoutMs: number,
   signal?: AbortSignal,
 ): Promise<Download> {
   try {
-    return await requestBytes(url, timeoutMs, signal);
+    return await requestBytes(url, stallTimeoutMs, signal);
   } catch (error) {
     if (!url.startsWith('http:') || !isUnreachable(error)) throw error;
   }
   try {
-    return await requestBytes(url.replace('http:', 'https:'), timeoutMs, signal);
+    return await requestBytes(url.replace('http:', 'https:'), stallTimeoutMs, signal);
   } catch (error) {
     if (!isUnreachable(error)) throw error;
-    throw new FeedError('insecureAddress', `${url} is unreachable over both http and https`);
+    throw new FeedError('insecureAddress', `${url} is unreachable over both http and https`, {
+      cause: error,
+    });
   }
 }

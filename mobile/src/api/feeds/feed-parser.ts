@@ -11,7 +11,7 @@ import { readItem, readPlainText, resolveBaseUrl, type FeedContext } from './fee
 import { getChild, getChildren, parseDocument, type XmlElement } from './feed-xml';
 
 const DECLARATION_BYTE_LIMIT = 1024;
-/** Parsing yields to the event loop after this long, so that touches are handled. */
+/** Parsing yields to the event loop at this interval, so that touches are handled. */
 const TIME_SLICE_MS = 16;
 
 /** The precedence is that of RFC 7303: byte order mark, `contentType`, XML declaration, UTF-8. */
@@ -24,11 +24,11 @@ export function decodeBody(bytes: Uint8Array, contentType: string | null): strin
   try {
     return legacyHookDecode(bytes, normalizeEncoding(label ?? 'utf-8') ?? 'utf-8');
   } catch (error) {
-    throw new FeedError('notAFeed', `Unsupported charset ${label}: ${String(error)}`);
+    throw new FeedError('notAFeed', `Unsupported charset ${label}`, { cause: error });
   }
 }
 
-/** A cheap test that saves parsing a web page as XML. */
+/** Avoids parsing a web page as XML. */
 function hasFeedTag(text: string): boolean {
   return /<(rss|feed|rdf:RDF)[\s>]/.test(text);
 }

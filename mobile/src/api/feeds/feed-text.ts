@@ -43,6 +43,6 @@ export function convertToPlainText(
   const content = decodeXmlText(rawXml);
   const text = (isHtml ? extractText(content, false) : content).replace(/\s+/g, ' ').trim();
   if (text.length <= lengthLimit) return text || null;
-  // The cut must not leave half of a surrogate pair.
+  // Truncation must not split a surrogate pair.
   return `${text.slice(0, lengthLimit - 1).replace(/[\s\uD800-\uDBFF]$/, '')}…`;
 }

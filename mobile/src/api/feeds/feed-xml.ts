@@ -2,25 +2,19 @@ import { XMLParser } from 'fast-xml-parser';
 
 import { FeedError } from '@/services/feed-reader';
 
-import { extractContents } from './feed-xml-contents';
-
 export interface XmlElement {
   /** Raw: entities and CDATA sections are not decoded. */
   '#text'?: string;
   [attribute: `@${string}`]: string | undefined;
 }
 
-/** Elements that can be long or hold malformed HTML. Their content stays unparsed. */
-const RAW_TAGS = [
-  'item',
-  'entry',
-  'title',
-  'subtitle',
-  'description',
-  'summary',
-  'content',
-  'content:encoded',
-];
+/** Elements that can be long or contain malformed HTML. Their content stays unparsed. */
+const RAW_TAGS = ['item', 'entry', 'title', 'subtitle', 'description'];
+
+const CDATA_SECTION = /<!\[CDATA\[[^]*?(?:\]\]>|$)/;
+/** A `<` that starts no well-formed tag, as in "wind < 10". The parser would skip the next tag. */
+const UNESCAPED_LESS_THAN = /<(?!!|[^\s\d<>"'](?:[^<>"']|"[^<"]*"|'[^<']*')*>)/;
+const ESCAPE_PATTERN = new RegExp(`${CDATA_SECTION.source}|${UNESCAPED_LESS_THAN.source}`, 'g');
 
 function createParser(stopNodes: string[]): XMLParser {
   return new XMLParser({
@@ -47,28 +41,12 @@ export function getChild(parent: XmlElement | undefined, tag: string): XmlElemen
   return getChildren(parent, tag)[0];
 }
 
-function restoreContents(parent: XmlElement, contents: string[]): void {
-  for (const tag of Object.keys(parent).filter((key) => !/^[@#]/.test(key))) {
-    const isRaw = RAW_TAGS.includes(tag);
-    for (const child of getChildren(parent, tag)) {
-      if (!isRaw) restoreContents(child, contents);
-      else if (child['#text']) child['#text'] = contents[Number(child['#text'])];
-    }
-  }
-}
-
-function parseXml(parser: XMLParser, xml: string): XmlElement {
-  const { outline, contents } = extractContents(xml, RAW_TAGS);
-  const document = parser.parse(outline) as XmlElement;
-  restoreContents(document, contents);
-  return document;
-}
-
 export function parseDocument(xml: string): XmlElement {
+  const escapedXml = xml.replace(ESCAPE_PATTERN, (match) => (match === '<' ? '&lt;' : match));
   try {
-    return parseXml(documentParser, xml);
-  } catch (error) {
-    throw new FeedError('notAFeed', `Invalid XML: ${String(error)}`);
+    return documentParser.parse(escapedXml) as XmlElement;
+  } catch (cause) {
+    throw new FeedError('notAFeed', 'The document is not well-formed XML', { cause });
   }
 }
 
@@ -76,7 +54,10 @@ export function parseDocument(xml: string): XmlElement {
 export function parseFields(element: XmlElement | undefined): XmlElement | undefined {
   if (!element?.['#text']) return undefined;
   try {
-    return getChild(parseXml(fieldParser, `<fields>${element['#text']}</fields>`), 'fields');
+    return getChild(
+      fieldParser.parse(`<fields>${element['#text']}</fields>`) as XmlElement,
+      'fields',
+    );
   } catch {
     return undefined;
   }

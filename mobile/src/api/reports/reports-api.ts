@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { reportSchema } from '@/domain/reports/report';
 import type { ReportsApi } from '@/services/reports-api';
 
-import { parseJsonBody, sendRequest } from '../http';
+import { parseJsonBody, REQUEST_TIMEOUT_MS, sendRequest } from '../http';
 import type { paths } from './reports-schema.generated';
 import { openReportsSocket } from './reports-socket';
 
@@ -22,17 +22,18 @@ const postResponseSchema: z.ZodType<PostResponse> = reportSchema;
 export function createReportsApi(apiUrl: string): ReportsApi {
   const url = `${apiUrl.replace(/\/+$/, '')}/reports`;
   const socketUrl = `${url.replace(/^http/, 'ws')}/live`;
+  const totalTimeoutMs = REQUEST_TIMEOUT_MS;
 
   return {
     async listReports({ spotKeys, radiusKm }, signal) {
       const params: ListQuery = { spotKeys: spotKeys.join(','), radiusKm };
-      const response = await sendRequest({ url, params, signal });
+      const response = await sendRequest({ url, params, signal, totalTimeoutMs });
       return parseJsonBody(response.data, listResponseSchema);
     },
 
     async postReport(draft, deviceTag) {
       const data: PostBody = { ...draft, deviceTag };
-      const response = await sendRequest({ url, method: 'POST', data });
+      const response = await sendRequest({ url, method: 'POST', data, totalTimeoutMs });
       return parseJsonBody(response.data, postResponseSchema);
     },
 

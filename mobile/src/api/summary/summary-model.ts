@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { Logger } from '@/services/logger';
 import type { SummaryFailure, SummaryModel, SummaryResult } from '@/services/summary-model';
 
 import { parseJsonBody } from '../http';
@@ -54,16 +55,25 @@ interface ChatCompletionsOptions {
       signal: AbortSignal;
     },
   ): Promise<Pick<Response, 'ok' | 'status' | 'text'>>;
+  logger: Logger;
   timeoutMs?: number;
 }
 
 export function createChatCompletionsModel({
   fetch,
+  logger,
   timeoutMs = SUMMARY_TIMEOUT_MS,
 }: ChatCompletionsOptions): SummaryModel {
   return {
     async writeSummary({ instructions, facts }, { baseUrl, model, apiKey }, signal) {
-      const timeout = startRequestTimeout(timeoutMs, signal);
+      const timeout = startRequestTimeout({
+        stallTimeoutMs: timeoutMs,
+        totalTimeoutMs: timeoutMs,
+        signal,
+      });
+      // Logs text only, without `apiKey`. A response body is never logged: it can quote the key.
+      const logFailure = (message: string) =>
+        logger.logError('writeSummary', new Error(message.replaceAll(apiKey, '<apiKey>')));
       try {
         const response = await fetch(`${baseUrl}/chat/completions`, {
           method: 'POST',
@@ -81,11 +91,15 @@ export function createChatCompletionsModel({
           signal: timeout.signal,
         });
         const body = await response.text();
-        return response.ok
+        const result = response.ok
           ? readCompletion(body)
           : { failure: classifyFailure(response.status, body) };
-      } catch {
-        return { failure: timeout.signal.aborted ? 'timeout' : 'unreachable' };
+        if ('failure' in result) logFailure(`${result.failure} with status ${response.status}`);
+        return result;
+      } catch (error) {
+        const failure = timeout.hasExpired() ? 'timeout' : 'unreachable';
+        if (!signal.aborted) logFailure(`${failure}: ${String(error)}`);
+        return { failure };
       } finally {
         timeout.dispose();
       }
