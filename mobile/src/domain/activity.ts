@@ -39,7 +39,7 @@ export const activitySchema = z
       .min(1)
       .refine((sectors) => new Set(sectors).size === sectors.length),
     daylightOnly: z.boolean(),
-    /** Gusts above `windMaxKt` plus this margin are a safety stop. Null turns the stop off. */
+    /** Gusts above `windMaxKt` plus this margin are a safety stop. Null disables the stop. */
     gustMarginKt: z.number().min(0).nullable(),
     avoidsOffshore: z.boolean(),
   })
@@ -96,7 +96,7 @@ export function createStartingActivity(sport: Sport): Activity {
   };
 }
 
-/** Returns the members of `activities` that `activityIds` names, in the order of `activities`. */
+/** Returns the members of `activities` whose id is in `activityIds`, in the order of `activities`. */
 export function pickActivities(activities: Activity[], activityIds: string[]): Activity[] {
   return activities.filter((activity) => activityIds.includes(activity.id));
 }

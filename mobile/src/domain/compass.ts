@@ -2,7 +2,7 @@
 export const SECTORS_DEG = [0, 45, 90, 135, 180, 225, 270, 315] as const;
 export type SectorDeg = (typeof SECTORS_DEG)[number];
 
-/** Returns the sector that holds `bearingDeg` (0 to 360). North runs from 337.5° up to 22.5°. */
+/** Returns the sector that contains `bearingDeg` (0 to 360). North is 337.5° up to 22.5°. */
 export function getSector(bearingDeg: number): SectorDeg {
   return ((Math.round(bearingDeg / 45) % 8) * 45) as SectorDeg;
 }

@@ -44,7 +44,7 @@ const SPACED_PATTERNS = [
   new RegExp(String.raw`^(\d+) ${NUMBER}$`),
   new RegExp(String.raw`^(\d+) (\d+) ${NUMBER}$`),
 ];
-/** "47 39.5", "47, 65" and "47,65,2" each have two readings. */
+/** "47 39.5", "47, 65" and "47,65,2" can each be parsed in two ways. */
 const AMBIGUOUS_PATTERN = new RegExp(String.raw`^[+-]?\d+(?:[ ,]${NUMBER}|, \d+)$`);
 const PAIR_SEPARATOR = / ?[,;/] ?| /g;
 
@@ -83,7 +83,7 @@ function isOnAxis({ hemisphere }: Notation, axis: Axis): boolean {
   return hemisphere === '' || AXES[axis].hemispheres.includes(hemisphere);
 }
 
-/** Returns the two halves as fields. Longitude may come first when both name their hemisphere. */
+/** Assigns an axis to each of the two texts. Longitude may come first when both have a hemisphere letter. */
 function assignAxes(firstText: string, secondText: string): PositionText | null {
   const first = readNotation(firstText);
   const second = readNotation(secondText);
@@ -97,7 +97,7 @@ function assignAxes(firstText: string, secondText: string): PositionText | null 
   return null;
 }
 
-/** Splits `text` into two coordinates if exactly one split is readable. Ranges are not checked. */
+/** Splits `text` into two coordinates if exactly one split parses. Ranges are not checked. */
 export function splitCoordinatePair(text: string): PositionText | null {
   if (text.length > MAX_TEXT_LENGTH) return null;
   const pairText = normalizeText(text).replace(/^\( ?(.*?) ?\)$/, '$1');

@@ -3,9 +3,9 @@ import type { Position } from './spot';
 /** The smallest span that a map shows: about 2 km. */
 export const BEACH_SPAN_DEG = 0.02;
 
-/** Leaves room around the outermost markers. */
+/** Adds padding around the outermost markers. */
 const MARGIN_FACTOR = 1.9;
-/** Markers are drawn above their positions, so the centre moves north by this share of the span. */
+/** Markers are drawn above their positions, so the centre moves north by this fraction of the span. */
 const NORTH_SHIFT_RATIO = 0.2;
 const MAX_MERCATOR_LATITUDE = 85;
 const MAX_LONGITUDE_SPAN_DEG = 359;

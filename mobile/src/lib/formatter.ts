@@ -19,7 +19,7 @@ const DECIMAL_SEPARATORS = { en: '.', fr: ',' };
 
 export type Formatter = ReturnType<typeof createFormatter>;
 
-/** Turns stored values into display text. A null value becomes a dash. */
+/** Converts stored values to display text. A null value becomes a dash. */
 export function createFormatter(t: TFunction, language: Language, unit: SpeedUnit) {
   const speedUnitLabel = t(`units.${unit}`);
 
@@ -82,7 +82,7 @@ export function createFormatter(t: TFunction, language: Language, unit: SpeedUni
     return t(`compass.long.${getSector(bearingDeg)}`);
   }
 
-  /** Returns "cross-shore" or the like. Undefined without both bearings. */
+  /** Returns a label such as "cross-shore". Undefined without both bearings. */
   function formatShoreAngle(
     windFromDeg: number | null,
     orientationDeg: number | null,

@@ -20,7 +20,7 @@ const TWO_COLUMN_WIDTH = 390;
 
 interface FieldStepperProps {
   name: NumberFieldName;
-  /** The field's side of a range. A field outside a range is drawn small. */
+  /** The field's side of a range. Without it, the stepper's `size` is 'small'. */
   side?: TileSide;
   /** A field to validate again when this one changes. */
   dependentName?: NumberFieldName;

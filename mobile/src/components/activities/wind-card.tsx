@@ -11,7 +11,7 @@ import { getWindColor } from '@/lib/wind-color';
 
 import { RangeFields } from './number-field';
 
-/** The bar ends here, or at the maximum when that is higher. */
+/** The upper bound of the bar's scale, unless `windMaxKt` is higher. */
 const BAR_END_KT = 45;
 
 export function WindCard() {

@@ -16,7 +16,7 @@ const BAR_HEIGHTS = [
 ];
 const REST_SCALE = 0.35;
 
-/** Moves while `isActive`. With reduced motion it is tall and still instead. */
+/** Animates while `isActive`. With reduced motion, the bars are static at full height. */
 export function Waveform({ isActive }: { isActive: boolean }) {
   return (
     <View aria-hidden style={[styles.waveform, !isActive && styles.inactive]}>

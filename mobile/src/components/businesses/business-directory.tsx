@@ -64,7 +64,7 @@ export function BusinessDirectory({ groups, category }: BusinessDirectoryProps) 
     listRef.current?.scrollToIndex({ index });
   }
 
-  /** Rows vary in height, so a row that is not yet rendered is reached by estimate first. */
+  /** Rows vary in height, so this scrolls to an unrendered row's estimated offset and retries. */
   function retryScroll(failure: { index: number; averageItemLength: number }): void {
     const { index, averageItemLength } = failure;
     listRef.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });

@@ -36,7 +36,7 @@ export function BusinessRow(props: BusinessRowProps) {
     <CardSegment {...{ isFirst, isLast, isSelected }} style={styles.row}>
       <Touchable
         label={[name, distanceText, note].filter(Boolean).join(', ')}
-        // A phone announces a selected button. ARIA has no such state, so not `aria-selected`.
+        // `aria-selected` is invalid on a button, but native screen readers announce this state.
         accessibilityState={{ selected: isSelected }}
         onPress={() => onSelect(id)}
         style={styles.summary}

@@ -35,7 +35,7 @@ export function ChecklistsScreen() {
   );
 }
 
-/** This screen stays mounted below an open checklist, so a tick must redraw only one row. */
+/** This screen stays mounted below an open checklist, so a toggle must re-render only one row. */
 function ChecklistRow({ checklist: { id, name, items } }: { checklist: Checklist }) {
   const { t } = useTranslation();
   return (

@@ -11,12 +11,12 @@ import { addChecklistItem, moveChecklistItem, useChecklistValue } from '@/stores
 import { ItemRow } from './item-row';
 import { NewItemField } from './new-item-field';
 
-/** Leaves the first points of a swipe to scrolling and to the back gesture. */
+/** In points. A shorter swipe is handled by the scroll view or the back gesture. */
 const DRAG_ACTIVATION_DISTANCE = 10;
 
 /**
  * The rows scroll inside the card, so the field below them stays above the keyboard.
- * The list holds only ids: each row subscribes to its own item.
+ * The list's data is only ids: each row subscribes to its own item.
  */
 export function ItemsCard({ checklistId }: { checklistId: string }) {
   const listRef = useRef<FlatList<string>>(null);

@@ -17,7 +17,7 @@ interface NewItemFieldProps {
   onAdd: (text: string) => void;
 }
 
-/** Keeps the focus after each item. Going back adds pending text, or asks if it is invalid. */
+/** Keeps the focus after each item. On back, adds valid text or confirms its discard. */
 export function NewItemField({ isFull, onAdd }: NewItemFieldProps) {
   const { t } = useTranslation();
   const colors = useColors();

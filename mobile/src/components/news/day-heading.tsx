@@ -16,7 +16,7 @@ interface DayHeadingProps {
   previousTime: number | null | undefined;
 }
 
-/** Names the day of `time` in the phone's zone, unless the row above has the same day. */
+/** Shows the day of `time` in the phone's zone, unless the row above has the same day. */
 export function DayHeading({ time, previousTime }: DayHeadingProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();

@@ -40,7 +40,7 @@ function EditSourceForm({ source }: { source: FeedSource }) {
 
   function deleteAndLeave(): void {
     deleteFeedSource(source.id);
-    // An entry that could not be removed is never read again and is evicted in time.
+    // An entry that could not be removed is never read again and is evicted by later writes.
     clearCache(getFeedKey(source)).catch(() => undefined);
     leaveForm();
   }

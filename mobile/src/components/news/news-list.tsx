@@ -38,6 +38,6 @@ export function NewsList({ feeds }: { feeds: SourceFeed[] }) {
 }
 
 const styles = StyleSheet.create({
-  // Rows carry their own margins, because the header's wrapper would take a gap when it is empty.
+  // Rows use margins, because `gap` would also apply after an empty header's wrapper.
   content: { flexGrow: 1, gap: 0 },
 });

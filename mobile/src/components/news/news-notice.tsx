@@ -11,7 +11,7 @@ import type { SourceFeed } from '@/hooks/news/use-source-feeds';
 
 import { describeFeedError } from './describe-feed-error';
 
-/** Says why the list may be out of date. At least one of `feeds` must have an entry. */
+/** Shows why the list may be stale. At least one of `feeds` must have an entry. */
 export function NewsNotice({ feeds }: { feeds: SourceFeed[] }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();

@@ -20,7 +20,7 @@ const STATE_ICONS = {
   empty: 'newspaper',
 } as const;
 
-/** Explains an empty news list. */
+/** The loading, offline, error or empty state of a news list without items. */
 export function NewsPlaceholder({ feeds }: { feeds: SourceFeed[] }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();

@@ -14,7 +14,7 @@ interface MyLocationButtonProps {
   onPress: () => void;
 }
 
-/** Floats over the bottom right corner of a map. */
+/** Positioned absolutely in the bottom right corner of a map. */
 export function MyLocationButton({ isBusy, onPress }: MyLocationButtonProps) {
   const { t } = useTranslation();
   const colors = useColors();

@@ -10,7 +10,7 @@ import { FormField } from './form-field';
 
 type ActivityChoice = Pick<SessionFormValues, 'activityId' | 'activity'>;
 
-/** `initialChoice` stays on offer even if its activity has been deleted. */
+/** `initialChoice` remains an option even if its activity has been deleted. */
 export function ActivityField({ initialChoice }: { initialChoice: ActivityChoice }) {
   const { t } = useTranslation();
   const { control, setValue } = useFormContext<SessionFormValues>();

@@ -12,7 +12,7 @@ import { useSpots } from '@/stores/spots';
 
 import { FormField } from './form-field';
 
-/** `initialValues` holds the session's own copy of its spot, which can differ from today's. */
+/** `initialValues` has the session's copy of its spot, which can differ from the stored spot. */
 export function SpotField({ initialValues }: { initialValues: SessionFormValues }) {
   const { t } = useTranslation();
   const { control, setValue } = useFormContext<SessionFormValues>();

@@ -6,7 +6,7 @@ import { findNearest, NEARBY_SPOT_RADIUS_M } from '@/domain/distance';
 import type { Spot } from '@/domain/spot';
 import { useFormatter } from '@/hooks/use-formatter';
 
-/** Names the nearest of `otherSpots` when the entered position probably duplicates it. */
+/** Shows the nearest of `otherSpots` when the entered position probably duplicates it. */
 export function NearbySpotWarning({ otherSpots }: { otherSpots: Spot[] }) {
   const { t } = useTranslation();
   const { formatDistance } = useFormatter();

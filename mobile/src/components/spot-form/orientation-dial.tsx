@@ -51,7 +51,7 @@ export function OrientationDial({
     else onChange((orientationDeg + direction * ACCESSIBILITY_STEP_DEG + 360) % 360);
   }
 
-  // A drag starts only on the handle, so that scrolling across the dial does not turn it.
+  // A drag starts only on the handle, so that scrolling across the dial does not rotate it.
   const drag = Gesture.Pan()
     .withTestId('orientation-drag')
     .runOnJS(true)

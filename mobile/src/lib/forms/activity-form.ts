@@ -108,7 +108,7 @@ export function createActivityFormSchema(t: TFunction, formatter: Formatter) {
   });
 }
 
-/** Gives each limit that is off a default, which shows when its switch is turned on. */
+/** A null limit gets a default value, which is displayed once its switch is on. */
 export function getActivityValues(activity: Activity, displayName: string): ActivityFormValues {
   const { id, ...fields } = activity;
   return {

@@ -9,7 +9,7 @@ export function createItemTextSchema(t: TFunction) {
   return createTextFieldSchema(limit, t('checklists.item.tooLong', { limit }));
 }
 
-/** Blank rows are valid and are left out of the result. */
+/** Blank rows are valid and are omitted from the output. */
 export function createChecklistFormSchema(t: TFunction) {
   const limit = MAX_CHECKLIST_NAME_LENGTH;
   return z.object({

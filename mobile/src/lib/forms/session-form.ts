@@ -80,7 +80,7 @@ export function createSessionValues(
   };
 }
 
-/** Takes the current names of the spot and activity, but keeps the position that was ridden. */
+/** Takes the current names of the spot and activity, but keeps the session's position. */
 export function getSessionValues(
   session: Session,
   spots: Spot[],
