@@ -53,7 +53,7 @@ export const activitySchema = z
   });
 export type Activity = z.infer<typeof activitySchema>;
 
-const STARTING_LIMITS = {
+const DEFAULT_LIMITS = {
   kitesurf: { windMinKt: 15, windMaxKt: 25, swellMaxM: 2 },
   windsurf: { windMinKt: 14, windMaxKt: 25, swellMaxM: 2 },
   wingfoil: { windMinKt: 12, windMaxKt: 25, swellMaxM: 1.5 },
@@ -92,7 +92,7 @@ export function createStartingActivity(sport: Sport): Activity {
     daylightOnly: true,
     gustMarginKt: DEFAULT_GUST_MARGIN_KT,
     avoidsOffshore: true,
-    ...STARTING_LIMITS[sport],
+    ...DEFAULT_LIMITS[sport],
   };
 }
 

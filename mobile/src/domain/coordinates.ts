@@ -31,21 +31,21 @@ const AXES = {
 };
 const NEGATIVE_HEMISPHERES = ['S', 'W', 'O'];
 
-const NUMBER = String.raw`(\d+(?:[.,]\d+)?|\.\d+)`;
+const NUMBER_PATTERN = String.raw`(\d+(?:[.,]\d+)?|\.\d+)`;
 const SIGN_AND_HEMISPHERE = /^([NSEWO]?) ?([+-]?) ?(.*?) ?([NSEWO]?)$/;
 /** Each pattern captures degrees, then any minutes and seconds. Only the last has a fraction. */
 const SYMBOL_PATTERNS = [
-  new RegExp(`^${NUMBER} ?°?$`),
-  new RegExp(String.raw`^(\d+) ?° ?${NUMBER} ?'?$`),
-  new RegExp(String.raw`^(\d+) ?° ?(\d+) ?' ?${NUMBER} ?"?$`),
+  new RegExp(`^${NUMBER_PATTERN} ?°?$`),
+  new RegExp(String.raw`^(\d+) ?° ?${NUMBER_PATTERN} ?'?$`),
+  new RegExp(String.raw`^(\d+) ?° ?(\d+) ?' ?${NUMBER_PATTERN} ?"?$`),
 ];
 /** "47 39.5" could be a pair, so these apply only beside a hemisphere letter. */
 const SPACED_PATTERNS = [
-  new RegExp(String.raw`^(\d+) ${NUMBER}$`),
-  new RegExp(String.raw`^(\d+) (\d+) ${NUMBER}$`),
+  new RegExp(String.raw`^(\d+) ${NUMBER_PATTERN}$`),
+  new RegExp(String.raw`^(\d+) (\d+) ${NUMBER_PATTERN}$`),
 ];
 /** "47 39.5", "47, 65" and "47,65,2" can each be parsed in two ways. */
-const AMBIGUOUS_PATTERN = new RegExp(String.raw`^[+-]?\d+(?:[ ,]${NUMBER}|, \d+)$`);
+const AMBIGUOUS_PATTERN = new RegExp(String.raw`^[+-]?\d+(?:[ ,]${NUMBER_PATTERN}|, \d+)$`);
 const PAIR_SEPARATOR = / ?[,;/] ?| /g;
 
 interface Notation {
@@ -148,8 +148,8 @@ export function negateCoordinateText(text: string): string {
   const normalizedText = normalizeText(text);
   const hemisphere = readNotation(normalizedText)?.hemisphere;
   if (hemisphere) {
-    const opposites: Record<string, string> = { N: 'S', S: 'N', E: 'W', W: 'E', O: 'E' };
-    return normalizedText.replace(hemisphere, opposites[hemisphere] ?? hemisphere);
+    const oppositeHemispheres: Record<string, string> = { N: 'S', S: 'N', E: 'W', W: 'E', O: 'E' };
+    return normalizedText.replace(hemisphere, oppositeHemispheres[hemisphere] ?? hemisphere);
   }
   const unsignedText = normalizedText.replace(/^[+-] ?/, '');
   return normalizedText.startsWith('-') ? unsignedText : `−${unsignedText}`;

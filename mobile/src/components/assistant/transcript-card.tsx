@@ -60,8 +60,8 @@ function SpotChips({ spot, timeZone, activities, now }: SpotFacts & { now: numbe
   const { formatActivityName, formatTime } = useFormatter();
 
   function formatChipText({ activity, level, bestTime = now }: ActivityFacts): string {
-    const isLater = bestTime > now && (level === 'go' || level === 'marginal');
-    return t(isLater ? 'verdict.chipAt' : 'verdict.chip', {
+    const isBestTimeUpcoming = bestTime > now && (level === 'go' || level === 'marginal');
+    return t(isBestTimeUpcoming ? 'verdict.chipAt' : 'verdict.chip', {
       activity: formatActivityName(activity),
       level: t(`levels.${level}`),
       time: formatTime(bestTime, timeZone),

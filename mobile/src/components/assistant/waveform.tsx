@@ -14,7 +14,7 @@ const BAR_HEIGHTS = [
   10, 14, 22, 16, 24, 44, 40, 12, 50, 62, 32, 36, 66, 52, 12, 52, 58, 28, 28, 44, 30, 12, 16, 14,
   10,
 ];
-const REST_SCALE = 0.35;
+const IDLE_SCALE = 0.35;
 
 /** Animates while `isActive`. With reduced motion, the bars are static at full height. */
 export function Waveform({ isActive }: { isActive: boolean }) {
@@ -41,15 +41,15 @@ function Bar({
   durationMs: number;
   isActive: boolean;
 }) {
-  const scale = useSharedValue(REST_SCALE);
+  const scale = useSharedValue(IDLE_SCALE);
 
   useEffect(() => {
     const timing = { duration: durationMs };
     // With reduced motion, Reanimated skips to the last value of the sequence and does not repeat.
     scale.set(
       isActive
-        ? withRepeat(withSequence(withTiming(REST_SCALE, timing), withTiming(1, timing)), -1)
-        : withTiming(REST_SCALE, timing),
+        ? withRepeat(withSequence(withTiming(IDLE_SCALE, timing), withTiming(1, timing)), -1)
+        : withTiming(IDLE_SCALE, timing),
     );
   }, [durationMs, isActive, scale]);
 

@@ -19,7 +19,7 @@ export function ItemFields() {
   const { getValues, getFieldState, setError, setFocus, trigger } =
     useFormContext<ChecklistFormValues>();
   const { fields, append, remove } = useFieldArray<ChecklistFormValues>({ name: 'items' });
-  const isFull = fields.length >= MAX_CHECKLIST_ITEM_COUNT;
+  const isAtItemLimit = fields.length >= MAX_CHECKLIST_ITEM_COUNT;
 
   function appendBlankItemIfNeeded(): void {
     const items = getValues('items');
@@ -57,7 +57,7 @@ export function ItemFields() {
           onChangeText={handleTextChange}
           onSubmitEditing={() => setFocus(`items.${index + 1}.text`)}
           accessory={
-            (isFull || index < fields.length - 1) && (
+            (isAtItemLimit || index < fields.length - 1) && (
               <IconButton
                 icon="trash-outline"
                 size={20}
@@ -68,7 +68,7 @@ export function ItemFields() {
           }
         />
       ))}
-      {isFull && (
+      {isAtItemLimit && (
         <AppText variant="caption" color="textSecondary">
           {t('checklists.item.limit', { limit: MAX_CHECKLIST_ITEM_COUNT })}
         </AppText>

@@ -57,7 +57,7 @@ export function ItemsCard({ checklistId }: { checklistId: string }) {
         keyboardShouldPersistTaps="handled"
         containerStyle={styles.list}
       />
-      <NewItemField isFull={itemIds.length >= MAX_CHECKLIST_ITEM_COUNT} onAdd={addItem} />
+      <NewItemField isAtItemLimit={itemIds.length >= MAX_CHECKLIST_ITEM_COUNT} onAdd={addItem} />
     </Card>
   );
 }

@@ -13,19 +13,19 @@ import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { createItemTextSchema } from '@/lib/forms/checklist-form';
 
 interface NewItemFieldProps {
-  isFull: boolean;
+  isAtItemLimit: boolean;
   onAdd: (text: string) => void;
 }
 
 /** Keeps the focus after each item. On back, adds valid text or confirms its discard. */
-export function NewItemField({ isFull, onAdd }: NewItemFieldProps) {
+export function NewItemField({ isAtItemLimit, onAdd }: NewItemFieldProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const navigation = useNavigation();
   const [text, setText] = useState('');
   const hasText = text.trim() !== '';
   const errorMessage =
-    isFull && hasText
+    isAtItemLimit && hasText
       ? t('checklists.item.limit', { limit: MAX_CHECKLIST_ITEM_COUNT })
       : createItemTextSchema(t).safeParse(text).error?.issues[0]?.message;
 

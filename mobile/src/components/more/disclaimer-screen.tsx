@@ -8,7 +8,7 @@ import { PointRow } from '@/components/ui/point-row';
 import { BackButton, Screen, ScreenScroll } from '@/components/ui/screen';
 import { SPACING } from '@/constants/theme';
 
-const POINTS = [
+const DISCLAIMER_POINTS = [
   { name: 'models', icon: 'thunderstorm-outline' },
   { name: 'verdicts', icon: 'eye-outline' },
   { name: 'warnings', icon: 'flag-outline' },
@@ -29,7 +29,7 @@ export function DisclaimerScreen() {
           </HeroText>
         </HeroCard>
         <ListCard>
-          {POINTS.map(({ name, icon }) => (
+          {DISCLAIMER_POINTS.map(({ name, icon }) => (
             <PointRow
               key={name}
               icon={icon}

@@ -13,7 +13,7 @@ import { LoadingSessionScreen } from './loading-session-screen';
 import { SessionForm } from './session-form';
 
 /** Returns the record of the first of `preferredIds` that exists, or else the first record. */
-function findPreferred<Item extends { id: string }>(
+function findPreferredRecord<Item extends { id: string }>(
   items: Item[],
   preferredIds: (string | undefined)[],
 ): Item | undefined {
@@ -26,8 +26,8 @@ export function AddSessionScreen() {
   const params = useLocalSearchParams<{ spotId?: string; activityId?: string }>();
   const { sessions, isLoading } = useSessions();
   const now = useNow();
-  const spot = findPreferred(useSpots(), [params.spotId, sessions[0]?.spotId]);
-  const activity = findPreferred(useActivities(), [
+  const spot = findPreferredRecord(useSpots(), [params.spotId, sessions[0]?.spotId]);
+  const activity = findPreferredRecord(useActivities(), [
     params.activityId,
     sessions.find(({ spotId }) => spotId === spot?.id)?.activityId,
     ...(spot?.activityIds ?? []),
@@ -36,13 +36,13 @@ export function AddSessionScreen() {
   if (isLoading) return <LoadingSessionScreen title={t('sessionForm.newTitle')} />;
   if (spot && activity) return <SessionForm values={createSessionValues(spot, activity, now)} />;
 
-  const missing = spot ? 'noActivities' : 'noSpots';
+  const emptyStateKey = spot ? 'noActivities' : 'noSpots';
   return (
     <Screen title={t('sessionForm.newTitle')} headerLeft={<BackButton />}>
       <EmptyState
         icon="book"
-        title={t(`sessionForm.${missing}.title`)}
-        message={t(`sessionForm.${missing}.message`)}
+        title={t(`sessionForm.${emptyStateKey}.title`)}
+        message={t(`sessionForm.${emptyStateKey}.message`)}
         action={{
           label: t(spot ? 'spotForm.activities.add' : 'spots.add'),
           onPress: () => router.replace(spot ? '/activity/new' : '/spot/new'),

@@ -53,11 +53,11 @@ export function SpotForm({ spot, otherSpots }: SpotFormProps) {
   const { isDirty, dirtyFields, isSubmitting, isSubmitSuccessful } = useFormState({ control });
   const leaveForm = useDiscardGuard(isDirty);
 
-  /** The cache is keyed by position, so it stays while any spot is at the former one. */
-  function dropUnusedCache(former: Spot): void {
+  /** The cache is keyed by position, so it stays while any spot is at that of `previousSpot`. */
+  function evictUnusedCache(previousSpot: Spot): void {
     const spots = spotCollection.getValue();
-    if (!spots.some(({ lat, lon }) => lat === former.lat && lon === former.lon)) {
-      dropSpotCache(former);
+    if (!spots.some(({ lat, lon }) => lat === previousSpot.lat && lon === previousSpot.lon)) {
+      dropSpotCache(previousSpot);
     }
   }
 
@@ -65,7 +65,7 @@ export function SpotForm({ spot, otherSpots }: SpotFormProps) {
     const position = getSubmittedPosition({ latitude, longitude }, dirtyFields, spot);
     if (spot) {
       updateSpot(spot.id, { ...fields, ...position });
-      dropUnusedCache(spot);
+      evictUnusedCache(spot);
       leaveForm();
     } else {
       addSpot({ ...fields, ...position });
@@ -75,7 +75,7 @@ export function SpotForm({ spot, otherSpots }: SpotFormProps) {
 
   function deleteAndLeave(deletedSpot: Spot): void {
     deleteSpot(deletedSpot.id);
-    dropUnusedCache(deletedSpot);
+    evictUnusedCache(deletedSpot);
     leaveForm(returnToSpots);
   }
 
