@@ -69,7 +69,7 @@ export const MORE_SCENES: Scene[] = [
       'data-import-error': chainSteps(
         closeDialog,
         importFile('[]'),
-        waitForText('data.import.problems.foreign'),
+        waitForText('data.import.problems.unknownFormat'),
       ),
       'data-import-preview': chainSteps(importOwnExport, waitForText('data.import.confirm')),
     },

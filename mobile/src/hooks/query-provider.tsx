@@ -4,26 +4,23 @@ import {
   QueryClient,
   QueryClientProvider,
 } from '@tanstack/react-query';
-import { createContext, use, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
-import type { KeyValueStorage } from '@/services/key-value-storage';
 import { useServices } from '@/services/services';
-import { createPersistentCache, type PersistentCache } from '@/stores/storage/persistent-cache';
+import type { PersistentCache } from '@/stores/storage/persistent-cache';
 
-const PersistentCacheContext = createContext<PersistentCache | null>(null);
+const PersistentCacheContext = createContext<(() => PersistentCache) | null>(null);
 
 interface QueryProviderProps {
-  /** Holds the persistent cache. */
-  storage: KeyValueStorage;
+  getCache: () => PersistentCache;
   children: ReactNode;
 }
 
 /** Owns the query client and the persistent cache. Must be inside ServicesContext. */
-export function QueryProvider({ storage, children }: QueryProviderProps) {
+export function QueryProvider({ getCache, children }: QueryProviderProps) {
   const { network } = useServices();
   const [queryClient] = useState(() => new QueryClient());
-  const cache = useMemo(() => createPersistentCache(storage), [storage]);
 
   useEffect(() => {
     onlineManager.setEventListener((setOnline) => network.subscribe(setOnline));
@@ -40,13 +37,14 @@ export function QueryProvider({ storage, children }: QueryProviderProps) {
 
   return (
     <QueryClientProvider client={queryClient}>
-      <PersistentCacheContext value={cache}>{children}</PersistentCacheContext>
+      <PersistentCacheContext value={getCache}>{children}</PersistentCacheContext>
     </QueryClientProvider>
   );
 }
 
 export function usePersistentCache(): PersistentCache {
-  const cache = use(PersistentCacheContext);
-  if (!cache) throw new Error('usePersistentCache was called outside QueryProvider');
-  return cache;
+  'use no memo';
+  const getCache = use(PersistentCacheContext);
+  if (!getCache) throw new Error('usePersistentCache was called outside QueryProvider');
+  return getCache();
 }

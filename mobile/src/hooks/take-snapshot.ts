@@ -1,9 +1,9 @@
 import { onlineManager } from '@tanstack/react-query';
 
 import { buildSpotForecast, type SeaInput } from '@/domain/forecast/build-spot-forecast';
-import type { ForecastHour, ForecastModel } from '@/domain/forecast/forecast';
+import type { ForecastModel } from '@/domain/forecast/forecast';
 import type { WeatherSeries } from '@/domain/forecast/forecast-series';
-import type { Session } from '@/domain/sessions/session';
+import type { Session, SnapshotHour } from '@/domain/sessions/session';
 import {
   getSessionRange,
   isTooOldToFetch,
@@ -24,7 +24,7 @@ export interface SnapshotSources {
 }
 
 export interface Snapshot {
-  hours: ForecastHour[];
+  hours: SnapshotHour[];
   timeZone: string;
   hasSeaFailed: boolean;
 }

@@ -12,7 +12,7 @@ import { openStorage } from '@/stores/storage/storage-handle';
 
 /** Loads the fonts and the rider's data. Returns true once the first screen can be drawn. */
 export function useStartup(): boolean {
-  const { storage } = useServices();
+  const { storage, logger } = useServices();
   const [isDataLoaded, setIsDataLoaded] = useState(false);
   const [areFontsLoaded, fontError] = useFonts({
     BarlowCondensed_700Bold_Italic,
@@ -25,8 +25,12 @@ export function useStartup(): boolean {
   });
 
   useEffect(() => {
-    void openStorage(storage).then(() => setIsDataLoaded(true));
-  }, [storage]);
+    void openStorage(storage, logger).then(() => setIsDataLoaded(true));
+  }, [storage, logger]);
+
+  useEffect(() => {
+    if (fontError) logger.logError('Load fonts', fontError);
+  }, [fontError, logger]);
 
   return isDataLoaded && (areFontsLoaded || fontError !== null);
 }

@@ -1,26 +1,13 @@
-import { z } from 'zod';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 
-import {
-  activitySchema,
-  createStartingActivity,
-  MAX_ACTIVITY_COUNT,
-  pickActivities,
-  SPORTS,
-  type Activity,
-} from '@/domain/activity';
+import { pickActivities, type Activity } from '@/domain/activity';
 import type { Spot } from '@/domain/spot';
 
-import { Collection } from './storage/collection';
-import { spotCollection } from './spots';
+import { activityCollection, spotCollection } from './collections';
 import { upsertRecord } from './upsert-record';
 
-export const activityCollection = new Collection<Activity[]>(
-  'activities',
-  { schema: z.array(activitySchema).max(MAX_ACTIVITY_COUNT), migrations: [] },
-  SPORTS.map(createStartingActivity),
-);
+export { activityCollection };
 
 export function useActivities(): Activity[] {
   return useStore(activityCollection.store);

@@ -1,16 +1,11 @@
-import { z } from 'zod';
 import { useStore } from 'zustand';
 
-import { businessSchema, MAX_BUSINESS_COUNT, type Business } from '@/domain/business';
+import type { Business } from '@/domain/business';
 
-import { Collection } from './storage/collection';
+import { businessCollection } from './collections';
 import { upsertRecord } from './upsert-record';
 
-export const businessCollection = new Collection<Business[]>(
-  'businesses',
-  { schema: z.array(businessSchema).max(MAX_BUSINESS_COUNT), migrations: [] },
-  [],
-);
+export { businessCollection };
 
 export function useBusinesses(): Business[] {
   return useStore(businessCollection.store);

@@ -1,25 +1,13 @@
 import { randomUUID } from 'expo-crypto';
-import { z } from 'zod';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 
-import {
-  checklistSchema,
-  MAX_CHECKLIST_COUNT,
-  sortChecklistItems,
-  type Checklist,
-  type ChecklistItem,
-} from '@/domain/checklist';
+import { sortChecklistItems, type Checklist, type ChecklistItem } from '@/domain/checklist';
 
-import { Collection } from './storage/collection';
-import { memoizeSchema } from './memoize-schema';
+import { checklistCollection } from './collections';
 import { upsertRecord } from './upsert-record';
 
-export const checklistCollection = new Collection<Checklist[]>(
-  'checklists',
-  { schema: z.array(memoizeSchema(checklistSchema)).max(MAX_CHECKLIST_COUNT), migrations: [] },
-  [],
-);
+export { checklistCollection };
 
 export function useChecklists(): Checklist[] {
   return useStore(checklistCollection.store);

@@ -1,13 +1,57 @@
-import type { KeyValueStorage } from '@/services/key-value-storage';
+import { z } from 'zod';
 
-import { activityCollection } from './activities';
-import { businessCollection } from './businesses';
-import { checklistCollection } from './checklists';
-import { feedSourceCollection } from './feed-sources';
-import { reporterCollection } from './reporter';
-import { sessionStore } from './sessions';
-import { settingsCollection } from './settings';
-import { spotCollection } from './spots';
+import {
+  activitySchema,
+  createStartingActivity,
+  MAX_ACTIVITY_COUNT,
+  SPORTS,
+} from '@/domain/activity';
+import { businessSchema, MAX_BUSINESS_COUNT } from '@/domain/business';
+import { checklistSchema, MAX_CHECKLIST_COUNT } from '@/domain/checklist';
+import { feedSourceSchema, MAX_FEED_SOURCE_COUNT } from '@/domain/news/feed-source';
+import { reporterSchema } from '@/domain/reports/reporter';
+import { DEFAULT_SETTINGS, settingsSchema } from '@/domain/settings';
+import { MAX_SPOT_COUNT, spotSchema } from '@/domain/spot';
+
+import { SessionStore } from './session-store';
+import { Collection } from './storage/collection';
+
+export const spotCollection = new Collection(
+  'spots',
+  { schema: z.array(spotSchema).max(MAX_SPOT_COUNT), migrations: [] },
+  [],
+);
+export const activityCollection = new Collection(
+  'activities',
+  { schema: z.array(activitySchema).max(MAX_ACTIVITY_COUNT), migrations: [] },
+  SPORTS.map(createStartingActivity),
+);
+export const checklistCollection = new Collection(
+  'checklists',
+  { schema: z.array(checklistSchema).max(MAX_CHECKLIST_COUNT), migrations: [] },
+  [],
+);
+export const businessCollection = new Collection(
+  'businesses',
+  { schema: z.array(businessSchema).max(MAX_BUSINESS_COUNT), migrations: [] },
+  [],
+);
+export const feedSourceCollection = new Collection(
+  'feedSources',
+  { schema: z.array(feedSourceSchema).max(MAX_FEED_SOURCE_COUNT), migrations: [] },
+  [],
+);
+export const settingsCollection = new Collection(
+  'settings',
+  { schema: settingsSchema, migrations: [] },
+  DEFAULT_SETTINGS,
+);
+export const reporterCollection = new Collection(
+  'reporter',
+  { schema: reporterSchema, migrations: [] },
+  { deviceTag: null, hiddenReports: [], ownReports: [] },
+);
+export const sessionStore = new SessionStore();
 
 export const COLLECTIONS = [
   spotCollection,
@@ -19,8 +63,3 @@ export const COLLECTIONS = [
   reporterCollection,
   sessionStore,
 ];
-
-/** Loads each collection separately, so that an unreadable one leaves the others intact. */
-export async function loadCollections(storage: KeyValueStorage): Promise<void> {
-  await Promise.all(COLLECTIONS.map((collection) => collection.load(storage)));
-}

@@ -7,14 +7,16 @@ import {
 } from '@/domain/personal-data';
 import { reporterSchema } from '@/domain/reports/reporter';
 
-import { activityCollection } from './activities';
-import { businessCollection } from './businesses';
-import { checklistCollection } from './checklists';
-import { feedSourceCollection } from './feed-sources';
-import { reporterCollection } from './reporter';
+import {
+  activityCollection,
+  businessCollection,
+  checklistCollection,
+  feedSourceCollection,
+  reporterCollection,
+  settingsCollection,
+  spotCollection,
+} from './collections';
 import { packSession, unpackSession } from './session-format';
-import { settingsCollection } from './settings';
-import { spotCollection } from './spots';
 import type { CollectionName } from './storage/storage-problems';
 import {
   createEnvelope,
@@ -41,24 +43,27 @@ const bodySchema = z.object({
 export interface ExportFile {
   exportedAt: string;
   data: PersonalData;
-  /** Unreadable stored text by key, for manual recovery. An import ignores it. */
-  setAside?: Record<string, string | null>;
+  /** The text of each corrupt entry by key, for manual recovery. An import ignores it. */
+  corruptEntries?: Record<string, string | null>;
 }
 
 export type ExportFileProblem =
-  | { kind: 'empty' | 'foreign' | 'damaged' | 'newer' }
+  | { kind: 'empty' | 'unknownFormat' | 'corrupt' | 'newerVersion' }
   /** `recordNumber` counts from 1. */
   | { kind: 'invalidRecord'; collection: CollectionName; recordNumber: number }
   | { kind: 'invalidCollection' | 'duplicateId'; collection: CollectionName };
 
 export class ExportFileError extends Error {
-  constructor(readonly problem: ExportFileProblem) {
-    super(`Invalid export file: ${JSON.stringify(problem)}`);
+  constructor(
+    readonly problem: ExportFileProblem,
+    options?: ErrorOptions,
+  ) {
+    super(`Invalid export file: ${JSON.stringify(problem)}`, options);
   }
 }
 
 /** Each collection keeps its storage envelope, so that its migrations also apply to old files. */
-export function encodeExportFile({ exportedAt, data, setAside }: ExportFile): string {
+export function encodeExportFile({ exportedAt, data, corruptEntries }: ExportFile): string {
   const collections: Record<CollectionName, unknown> = {
     spots: createEnvelope(spotCollection.format, data.spots),
     activities: createEnvelope(activityCollection.format, data.activities),
@@ -74,18 +79,19 @@ export function encodeExportFile({ exportedAt, data, setAside }: ExportFile): st
     version: FORMAT_VERSION,
     exportedAt,
     collections,
-    setAside,
+    setAside: corruptEntries,
   });
 }
 
 function parseJson(bytes: Uint8Array): unknown {
   try {
     return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
-  } catch {
+  } catch (cause) {
     // FORMAT_NAME is an export's first value, so a truncated export still contains it.
     const leadingText = new TextDecoder().decode(bytes.subarray(0, 256));
     if (leadingText.trim() === '') throw new ExportFileError({ kind: 'empty' });
-    throw new ExportFileError({ kind: leadingText.includes(FORMAT_NAME) ? 'damaged' : 'foreign' });
+    const kind = leadingText.includes(FORMAT_NAME) ? 'corrupt' : 'unknownFormat';
+    throw new ExportFileError({ kind }, { cause });
   }
 }
 
@@ -93,13 +99,15 @@ function parseJson(bytes: Uint8Array): unknown {
 function readCollection<Value>(collection: CollectionName, read: () => Value, index?: number) {
   try {
     return read();
-  } catch (error) {
-    if (error instanceof NewerFormatError) throw new ExportFileError({ kind: 'newer' });
-    const recordIndex = index ?? (error instanceof z.ZodError ? error.issues[0]?.path[0] : null);
+  } catch (cause) {
+    if (cause instanceof NewerFormatError)
+      throw new ExportFileError({ kind: 'newerVersion' }, { cause });
+    const recordIndex = index ?? (cause instanceof z.ZodError ? cause.issues[0]?.path[0] : null);
     throw new ExportFileError(
       typeof recordIndex === 'number'
         ? { kind: 'invalidRecord', collection, recordNumber: recordIndex + 1 }
         : { kind: 'invalidCollection', collection },
+      { cause },
     );
   }
 }
@@ -119,7 +127,7 @@ function readCollections(collections: Record<string, unknown>): PersonalData {
     ),
     checklists: readValue('checklists', checklistCollection.format),
     businesses: readValue('businesses', businessCollection.format),
-    // Files from releases without News have no feedSources.
+    // feedSources is optional in version 1 of the file.
     feedSources:
       'feedSources' in collections ? readValue('feedSources', feedSourceCollection.format) : [],
     settings: readValue('settings', settingsCollection.format),
@@ -137,16 +145,17 @@ function checkUniqueIds(data: PersonalData): void {
 /** Validates the whole file. Throws an ExportFileError that names the first problem. */
 export function decodeExportFile(bytes: Uint8Array): ExportFile {
   const json = parseJson(bytes);
-  if (!signatureSchema.safeParse(json).success) throw new ExportFileError({ kind: 'foreign' });
+  if (!signatureSchema.safeParse(json).success)
+    throw new ExportFileError({ kind: 'unknownFormat' });
   const version = versionSchema.safeParse(json).data?.version;
-  if (version && version > FORMAT_VERSION) throw new ExportFileError({ kind: 'newer' });
+  if (version && version > FORMAT_VERSION) throw new ExportFileError({ kind: 'newerVersion' });
   const body = bodySchema.safeParse(json).data;
-  if (!version || !body) throw new ExportFileError({ kind: 'damaged' });
+  if (!version || !body) throw new ExportFileError({ kind: 'corrupt' });
 
   const data = readCollections(body.collections);
   // Importing without a collection that a later release added would lose its records.
   const hasUnknownCollection = Object.keys(body.collections).some((name) => !(name in data));
-  if (hasUnknownCollection) throw new ExportFileError({ kind: 'newer' });
+  if (hasUnknownCollection) throw new ExportFileError({ kind: 'newerVersion' });
   checkUniqueIds(data);
   return { exportedAt: body.exportedAt, data };
 }

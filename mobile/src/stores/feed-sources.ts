@@ -1,20 +1,11 @@
-import { z } from 'zod';
 import { useStore } from 'zustand';
 
-import {
-  feedSourceSchema,
-  MAX_FEED_SOURCE_COUNT,
-  type FeedSource,
-} from '@/domain/news/feed-source';
+import type { FeedSource } from '@/domain/news/feed-source';
 
-import { Collection } from './storage/collection';
+import { feedSourceCollection } from './collections';
 import { upsertRecord } from './upsert-record';
 
-export const feedSourceCollection = new Collection<FeedSource[]>(
-  'feedSources',
-  { schema: z.array(feedSourceSchema).max(MAX_FEED_SOURCE_COUNT), migrations: [] },
-  [],
-);
+export { feedSourceCollection };
 
 export function useFeedSources(): FeedSource[] {
   return useStore(feedSourceCollection.store);

@@ -2,15 +2,11 @@ import { randomUUID } from 'expo-crypto';
 import { useStore } from 'zustand';
 
 import type { Report } from '@/domain/reports/report';
-import { pruneReporter, reporterSchema, type Reporter } from '@/domain/reports/reporter';
+import { pruneReporter, type Reporter } from '@/domain/reports/reporter';
 
-import { Collection } from './storage/collection';
+import { reporterCollection } from './collections';
 
-export const reporterCollection = new Collection<Reporter>(
-  'reporter',
-  { schema: reporterSchema, migrations: [] },
-  { deviceTag: null, hiddenReports: [], ownReports: [] },
-);
+export { reporterCollection };
 
 export function useReporter(): Reporter {
   return useStore(reporterCollection.store);

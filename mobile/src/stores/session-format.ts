@@ -1,9 +1,8 @@
 import { z } from 'zod';
 
-import type { ForecastHour } from '@/domain/forecast/forecast';
-import { sessionSchema, type Session } from '@/domain/sessions/session';
+import { sessionSchema, type Session, type SnapshotHour } from '@/domain/sessions/session';
 
-import { DATA_KEY_PREFIX, type StorageEntry } from './storage/data-store';
+import { DATA_KEY_PREFIX, type StorageEntry } from './storage/storage-keys';
 import { createEnvelope, readEnvelope, type StoredFormat } from './storage/stored-format';
 
 export const SESSION_KEY_PREFIX = `${DATA_KEY_PREFIX}sessions:`;
@@ -25,7 +24,7 @@ const HOUR_FIELDS = [
   'rainMmH',
   'isDay',
   'isThunderNear',
-] satisfies (keyof ForecastHour)[];
+] satisfies (keyof SnapshotHour)[];
 
 /** Checks only the packing; `sessionSchema` checks the values. */
 const recordSchema = z.looseObject({ snapshot: z.array(z.array(z.unknown())) });

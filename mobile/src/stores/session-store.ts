@@ -1,30 +1,16 @@
-import { createStore } from 'zustand';
+import { createStore } from 'zustand/vanilla';
 
 import { compareSessions, type Session } from '@/domain/sessions/session';
 import { splitIntoChunks } from '@/lib/chunk';
-import { createSerialExecutor } from '@/lib/serial-executor';
-import type { KeyValueStorage } from '@/services/key-value-storage';
 
-import {
-  LockedStoreError,
-  runReportedWrite,
-  setEntryAside,
-  type DataStore,
-  type StorageEntry,
-} from './storage/data-store';
 import { decodeSession, encodeSession, SESSION_KEY_PREFIX } from './session-format';
-import { listKeys } from './storage/storage-keys';
-import { setStorageProblem } from './storage/storage-problems';
+import type { StorageConnection } from './storage/storage-connection';
+import { listKeys, removeKeys } from './storage/storage-keys';
+import { saveCollection, setStorageProblem, type StorageProblem } from './storage/storage-problems';
 import { NewerFormatError } from './storage/stored-format';
 
 /** Sessions are read in batches, so that frames are drawn between them. */
 const READ_BATCH_SIZE = 100;
-
-export interface SessionState {
-  /** Newest first. */
-  sessions: Session[];
-  status: 'unread' | 'loading' | 'ready';
-}
 
 /** Returns the index that `session` has, or would have, in the sorted `sessions`. */
 function findSortedIndex(sessions: Session[], session: Session): number {
@@ -39,78 +25,78 @@ function findSortedIndex(sessions: Session[], session: Session): number {
   return low;
 }
 
-/** `isComplete` is false when storage failed or holds a record from a newer release. */
-async function readSessions(storage: KeyValueStorage) {
-  const result = { sessions: [] as Session[], isComplete: true, hasInvalidRecord: false };
+/** Returns the sessions that can be read. Never rejects. */
+async function readSessions(connection: StorageConnection) {
+  const { storage, logger } = connection;
+  const sessionsById = new Map<string, Session>();
+  let problem: StorageProblem | undefined;
   try {
-    const keys = await listKeys(storage, [SESSION_KEY_PREFIX]);
+    await connection.prepareDataRead();
+    const keys = await listKeys(storage, SESSION_KEY_PREFIX);
     for (const batch of splitIntoChunks(keys, READ_BATCH_SIZE)) {
       for (const [key, text] of await storage.multiGet(batch)) {
         if (text === null) continue;
         try {
-          result.sessions.push(decodeSession([key, text]));
+          const session = decodeSession([key, text]);
+          sessionsById.set(session.id, session);
         } catch (error) {
+          logger.logError(`Decode ${key}`, error);
           if (error instanceof NewerFormatError) {
-            result.isComplete = false;
-          } else {
-            result.hasInvalidRecord = true;
-            // A record that cannot be moved stays under its key, which no other session uses.
-            await setEntryAside(storage, [key, text]).catch(() => undefined);
+            problem = 'readFailed';
+            continue;
           }
+          problem ??= 'recordCorrupt';
+          // A record that cannot be moved stays under its key, which no other session uses.
+          await connection
+            .moveCorruptEntry([key, text])
+            .catch((moveError: unknown) => logger.logError(`Move ${key}`, moveError));
         }
       }
     }
-  } catch {
-    result.isComplete = false;
+  } catch (error) {
+    logger.logError('Read sessions', error);
+    problem = 'readFailed';
   }
-  return result;
+  return { sessionsById, problem };
 }
 
 /** The session log: one storage key per session, read on first use. */
-export class SessionStore implements DataStore<Session[]> {
+export class SessionStore {
   readonly name = 'sessions';
-  readonly store = createStore<SessionState>(() => ({ sessions: [], status: 'unread' }));
-  private storage: KeyValueStorage | null = null;
-  private isLocked = false;
-  private reading: Promise<void> | null = null;
+  /** `sessions` are newest first. */
+  readonly store = createStore(() => ({ sessions: [] as Session[], isLoading: true }));
+  /** False when the last read was incomplete. Nothing is written meanwhile. */
+  isReadable = true;
+  private connection: StorageConnection | null = null;
+  private pendingRead: Promise<void> | null = null;
   private sessionsById = new Map<string, Session>();
-  /** The sessions whose latest change, or deletion, exists only in memory. */
-  private unsavedIds = new Set<string>();
-  private readonly enqueueWrite = createSerialExecutor();
+  /** The changes that exist only in memory, by session id. Null is a deletion. */
+  private unsavedChanges = new Map<string, Session | null>();
 
-  /** Reads nothing: `ensureRead` does, when the sessions are first needed. */
-  load(storage: KeyValueStorage): Promise<void> {
-    this.storage = storage;
-    return this.reload();
-  }
-
-  reload(): Promise<void> {
-    this.reading = null;
+  /** Discards the sessions in memory. Reads nothing: `readAll` does, on first use. */
+  async load(connection: StorageConnection): Promise<void> {
+    this.connection = connection;
+    this.pendingRead = null;
     this.sessionsById = new Map();
-    this.unsavedIds = new Set();
+    this.unsavedChanges = new Map();
     setStorageProblem(this.name, undefined);
-    this.store.setState({ sessions: [], status: 'unread' });
-    return Promise.resolve();
+    this.store.setState({ sessions: [], isLoading: true });
   }
 
-  /** Reads the sessions unless that has been done. Never rejects. */
-  async ensureRead(): Promise<void> {
-    const { storage } = this;
-    if (!storage) return;
-    // A reload discards the read in progress, which is then repeated.
-    while (this.store.getState().status !== 'ready') {
-      await (this.reading ??= this.read(this.storage ?? storage));
-    }
+  /** Reads the sessions again, then stores the unsaved changes. Never rejects. */
+  async reload(): Promise<void> {
+    this.store.setState({ isLoading: true });
+    await this.readAll();
+    await this.save();
   }
 
+  /** Reads the sessions unless they are in memory. Never rejects. */
   async readAll(): Promise<Session[]> {
-    await this.ensureRead();
-    if (this.isLocked) throw new LockedStoreError(this.name);
+    // `load` discards the read in progress, which is then repeated.
+    while (this.connection && this.store.getState().isLoading) {
+      await (this.pendingRead ??= this.readFromStorage(this.connection));
+    }
     return this.store.getState().sessions;
-  }
-
-  toStorageEntries(sessions: Session[]): StorageEntry[] {
-    return sessions.map(encodeSession);
   }
 
   /** Undefined until the sessions are read. */
@@ -120,7 +106,7 @@ export class SessionStore implements DataStore<Session[]> {
 
   /** Adds or replaces a session, or deletes it when `session` is null, then stores that change. */
   async setSession(sessionId: string, session: Session | null): Promise<void> {
-    if (this.store.getState().status !== 'ready') await this.ensureRead();
+    if (this.store.getState().isLoading) await this.readAll();
     const sessions = this.store.getState().sessions.slice();
     const previous = this.sessionsById.get(sessionId);
     if (previous) sessions.splice(findSortedIndex(sessions, previous), 1);
@@ -130,45 +116,41 @@ export class SessionStore implements DataStore<Session[]> {
     } else {
       this.sessionsById.delete(sessionId);
     }
-    this.unsavedIds.add(sessionId);
+    this.unsavedChanges.set(sessionId, session);
     this.store.setState({ sessions });
     await this.save();
   }
 
+  /** Stores the unsaved changes. Never rejects: a failure is a storage problem. */
   save(): Promise<void> {
-    return this.enqueueWrite(() =>
-      runReportedWrite(this.name, this.isLocked ? null : this.storage, (storage) =>
-        this.writeUnsaved(storage),
-      ),
-    );
+    const { unsavedChanges } = this;
+    return saveCollection(this.name, this.isReadable ? this.connection : null, async (storage) => {
+      const changes = [...unsavedChanges];
+      const deletedKeys = changes.flatMap(([id, session]) =>
+        session ? [] : SESSION_KEY_PREFIX + id,
+      );
+      const entries = changes.flatMap(([, session]) => (session ? [encodeSession(session)] : []));
+      // Deletions go first, because they free the space that the writes may need.
+      await removeKeys(storage, deletedKeys);
+      if (entries.length > 0) await storage.multiSet(entries);
+      for (const [id, session] of changes) {
+        if (unsavedChanges.get(id) === session) unsavedChanges.delete(id);
+      }
+    });
   }
 
-  private async writeUnsaved(storage: KeyValueStorage): Promise<void> {
-    const { unsavedIds, sessionsById } = this;
-    const changes = [...unsavedIds].map((id) => ({ id, session: sessionsById.get(id) }));
-    const deletedKeys = changes.flatMap(({ id, session }) =>
-      session ? [] : SESSION_KEY_PREFIX + id,
-    );
-    const entries = this.toStorageEntries(changes.flatMap(({ session }) => session ?? []));
-    // Deletions go first, because they free the space that the writes may need.
-    if (deletedKeys.length > 0) await storage.multiRemove(deletedKeys);
-    if (entries.length > 0) await storage.multiSet(entries);
-    for (const { id, session } of changes) {
-      if (sessionsById.get(id) === session) unsavedIds.delete(id);
+  private async readFromStorage(connection: StorageConnection): Promise<void> {
+    const { sessionsById, problem } = await readSessions(connection);
+    if (connection !== this.connection) return;
+    for (const [id, session] of this.unsavedChanges) {
+      if (session) sessionsById.set(id, session);
+      else sessionsById.delete(id);
     }
-  }
-
-  private async read(storage: KeyValueStorage): Promise<void> {
-    const { sessionsById } = this;
-    this.store.setState({ status: 'loading' });
-    const { sessions, isComplete, hasInvalidRecord } = await readSessions(storage);
-    const wasReloaded = sessionsById !== this.sessionsById;
-    if (wasReloaded) return;
-
-    this.isLocked = !isComplete;
-    if (!isComplete) setStorageProblem(this.name, 'locked');
-    else if (hasInvalidRecord) setStorageProblem(this.name, 'recordSetAside');
-    for (const session of sessions) sessionsById.set(session.id, session);
-    this.store.setState({ sessions: sessions.sort(compareSessions), status: 'ready' });
+    this.pendingRead = null;
+    this.sessionsById = sessionsById;
+    this.isReadable = problem !== 'readFailed';
+    setStorageProblem(this.name, problem);
+    const sessions = [...sessionsById.values()].sort(compareSessions);
+    this.store.setState({ sessions, isLoading: false });
   }
 }

@@ -3,17 +3,17 @@ import { useStore } from 'zustand';
 
 import type { Session } from '@/domain/sessions/session';
 
-import { SessionStore } from './session-store';
+import { sessionStore } from './collections';
 
-export const sessionStore = new SessionStore();
+export { sessionStore };
 
 /** Starts reading the sessions if they are unread. Returns true until they are in memory. */
 function useIsLoading(): boolean {
-  const status = useStore(sessionStore.store, (state) => state.status);
+  const isLoading = useStore(sessionStore.store, (state) => state.isLoading);
   useEffect(() => {
-    if (status === 'unread') void sessionStore.ensureRead();
-  }, [status]);
-  return status !== 'ready';
+    if (isLoading) void sessionStore.readAll();
+  }, [isLoading]);
+  return isLoading;
 }
 
 /** Returns every session, newest first. */

@@ -1,14 +1,10 @@
 import { useStore } from 'zustand';
 
-import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '@/domain/settings';
+import type { Settings } from '@/domain/settings';
 
-import { Collection } from './storage/collection';
+import { settingsCollection } from './collections';
 
-export const settingsCollection = new Collection<Settings>(
-  'settings',
-  { schema: settingsSchema, migrations: [] },
-  DEFAULT_SETTINGS,
-);
+export { settingsCollection };
 
 export function useSetting<Name extends keyof Settings>(name: Name): Settings[Name] {
   return useStore(settingsCollection.store, (settings) => settings[name]);

@@ -1,18 +1,12 @@
 import { randomUUID } from 'expo-crypto';
-import { z } from 'zod';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 
-import { MAX_SPOT_COUNT, sortSpots, spotSchema, type Spot, type SpotDetails } from '@/domain/spot';
+import { MAX_SPOT_COUNT, sortSpots, type Spot, type SpotDetails } from '@/domain/spot';
 
-import { Collection } from './storage/collection';
-import { memoizeSchema } from './memoize-schema';
+import { spotCollection } from './collections';
 
-export const spotCollection = new Collection<Spot[]>(
-  'spots',
-  { schema: z.array(memoizeSchema(spotSchema)).max(MAX_SPOT_COUNT), migrations: [] },
-  [],
-);
+export { spotCollection };
 
 /** Returns every spot in display order. */
 export function useSpots(): Spot[] {

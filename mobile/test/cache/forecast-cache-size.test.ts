@@ -10,6 +10,7 @@ import { createMarineBody, createWeatherBody, START_SECONDS } from '../api/forec
 import { buildForecast } from '../domain/series-fixtures';
 import { createFakeForecastProvider } from '../fakes/fake-forecast-provider';
 import { createMemoryStorage } from '../fakes/memory-storage';
+import { createConnection } from '../helpers/storage-connection';
 
 const MAX_ENTRY_BYTES = 12_000;
 const MEGABYTE = 1024 * 1024;
@@ -24,7 +25,7 @@ async function downloadResource(cache: PersistentCache, resource: CachedResource
 
 async function measureEntryBytes(resource: CachedResource<unknown>): Promise<number> {
   const storage = createMemoryStorage();
-  await downloadResource(createPersistentCache(storage), resource);
+  await downloadResource(createPersistentCache(createConnection(storage)), resource);
   return Buffer.byteLength((await storage.getItem(`cache:${resource.key}`)) ?? '') || Infinity;
 }
 
@@ -79,7 +80,7 @@ test("leaves room for the rider's data with 100 spots on all models in a 6 MB st
   const riderData = 'x'.repeat(1.4 * MEGABYTE);
   await storage.setItem('data:spots', riderData);
 
-  const cache = createPersistentCache(storage);
+  const cache = createPersistentCache(createConnection(storage));
   for (let index = 0; index < MAX_SPOT_COUNT; index++) {
     const position = { ...POSITION, lat: 46 + index / 50 };
     await downloadResource(cache, createMarineResource(provider, position));

@@ -1,12 +1,14 @@
 import { MAX_GEAR_NOTES_LENGTH, MAX_NOTES_LENGTH, type Session } from '@/domain/sessions/session';
-import { LockedStoreError } from '@/stores/storage/data-store';
-import { MAX_CACHE_BYTES } from '@/stores/storage/persistent-cache';
+import { encodeSession } from '@/stores/session-format';
 import { SessionStore } from '@/stores/session-store';
-import { useStorageProblems } from '@/stores/storage/storage-problems';
+import { MAX_CACHE_BYTES } from '@/stores/storage/persistent-cache';
+import { storageProblemStore } from '@/stores/storage/storage-problems';
 
-import { createMemoryStorage } from '../fakes/memory-storage';
+import { createMemoryStorage, type MemoryStorage } from '../fakes/memory-storage';
 import { addFakeSnapshot, buildRealisticSessions } from '../helpers/realistic-sessions';
 import { buildSession } from '../helpers/session-builders';
+import { createConnection } from '../helpers/storage-connection';
+import { readStorageContents } from '../helpers/storage-contents';
 
 const ANDROID_DEFAULT_TOTAL_BYTES = 6 * 1024 * 1024;
 
@@ -18,18 +20,18 @@ const VERSION_1_RECORD =
 
 async function openStore(sessions: Session[] = [], storage = createMemoryStorage()) {
   const store = new SessionStore();
-  await storage.multiSet(store.toStorageEntries(sessions));
-  await store.load(storage);
+  await storage.multiSet(sessions.map(encodeSession));
+  await store.load(createConnection(storage));
   return { store, storage };
 }
 
-async function readAfterRestart(store: SessionStore): Promise<Session[]> {
-  await store.reload();
+async function readAfterRestart(storage: MemoryStorage): Promise<Session[]> {
+  const { store } = await openStore([], storage);
   return store.readAll();
 }
 
 function getProblem() {
-  return useStorageProblems.getState().sessions;
+  return storageProblemStore.getState().sessions;
 }
 
 describe('reading', () => {
@@ -51,28 +53,10 @@ describe('reading', () => {
     expect(await store.readAll()).toEqual([buildSession({ end: '2026-06-15T13:00:00.000Z' })]);
   });
 
-  test('sets one unreadable record aside and keeps the others', async () => {
-    const { store, storage } = await openStore([OLDER]);
-    await storage.setItem('data:sessions:broken', '{"version":1,"da');
-    expect(await store.readAll()).toEqual([OLDER]);
-    expect(getProblem()).toBe('recordSetAside');
-    const [, copyKey = ''] = await storage.getAllKeys();
-    expect(copyKey).toMatch(/^unreadable:sessions:broken:/);
-    expect(await storage.getItem(copyKey)).toBe('{"version":1,"da');
-  });
-
-  test('locks the log and keeps a record from a newer release', async () => {
-    const { store, storage } = await openStore([OLDER]);
-    await storage.setItem('data:sessions:future', '{"version":2,"data":{}}');
-    await expect(store.readAll()).rejects.toThrow(LockedStoreError);
-    expect(getProblem()).toBe('locked');
-    expect(await storage.getAllKeys()).toContain('data:sessions:future');
-  });
-
-  test('discards a read that a reload interrupts', async () => {
+  test('discards a read that load interrupts', async () => {
     const { store } = await openStore([OLDER]);
     const reading = store.readAll();
-    await store.load(createMemoryStorage());
+    await store.load(createConnection());
     expect(await reading).toEqual([]);
   });
 });
@@ -82,6 +66,19 @@ describe('writing', () => {
     const { store } = await openStore([OLDER]);
     await store.setSession(NEWER.id, NEWER);
     expect(await store.readAll()).toEqual([NEWER, OLDER]);
+  });
+
+  test('stores no field that a forecast hour, a spot or an activity gains', async () => {
+    const { store, storage } = await openStore();
+    const session = buildSession({ end: '2026-06-15T13:00:00.000Z' });
+    const addField = <Value>(value: Value) => ({ ...value, addedField: 1 });
+    await store.setSession(session.id, {
+      ...session,
+      spot: addField(session.spot),
+      activity: addField(session.activity),
+      snapshot: session.snapshot.map(addField),
+    });
+    expect(await storage.getItem('data:sessions:session-1')).toBe(VERSION_1_RECORD);
   });
 
   test('writes only the saved session', async () => {
@@ -100,20 +97,64 @@ describe('writing', () => {
 
   test('deletes one of two sessions with the same start', async () => {
     const sameStartSession = { ...OLDER, id: 'same-start' };
-    const { store } = await openStore([OLDER, sameStartSession]);
+    const { store, storage } = await openStore([OLDER, sameStartSession]);
     await store.setSession(sameStartSession.id, null);
     expect(await store.readAll()).toEqual([OLDER]);
-    expect(await readAfterRestart(store)).toEqual([OLDER]);
+    expect(await readAfterRestart(storage)).toEqual([OLDER]);
+  });
+});
+
+describe.each([
+  ['a corrupt record', '{"version":1,"da', 'recordCorrupt', 'unreadable:sessions:other:'],
+  ['a newer record', '{"version":2,"data":{}}', 'readFailed', 'data:sessions:other'],
+])('%s', (_description, text, problem, keyPrefix) => {
+  async function readWithRecord() {
+    const { store, storage } = await openStore([OLDER]);
+    await storage.setItem('data:sessions:other', text);
+    return { sessions: await store.readAll(), storage };
+  }
+
+  test('leaves the other sessions readable', async () => {
+    expect((await readWithRecord()).sessions).toEqual([OLDER]);
   });
 
-  test('reports a failed write, and stores the session on retry', async () => {
+  test(`is reported as ${problem}`, async () => {
+    await readWithRecord();
+    expect(getProblem()).toBe(problem);
+  });
+
+  test(`is kept under ${keyPrefix}`, async () => {
+    const { storage } = await readWithRecord();
+    expect(Object.values(await readStorageContents(storage, keyPrefix))).toEqual([text]);
+  });
+});
+
+test('reload stores a session that was saved after a failed read', async () => {
+  const { store, storage } = await openStore([OLDER]);
+  jest.spyOn(storage, 'multiGet').mockRejectedValueOnce(new Error('I/O error'));
+  await store.setSession(NEWER.id, NEWER);
+  await store.reload();
+  expect(await store.readAll()).toEqual([NEWER, OLDER]);
+  expect(await readAfterRestart(storage)).toEqual([NEWER, OLDER]);
+});
+
+describe('a failed write', () => {
+  async function saveWithFailedWrite() {
     const { store, storage } = await openStore([OLDER]);
     jest.spyOn(storage, 'multiSet').mockRejectedValueOnce(new Error('Storage is full'));
     await store.setSession(NEWER.id, NEWER);
+    return { store, storage };
+  }
+
+  test('is reported', async () => {
+    await saveWithFailedWrite();
     expect(getProblem()).toBe('writeFailed');
+  });
+
+  test('is repeated by save', async () => {
+    const { store, storage } = await saveWithFailedWrite();
     await store.save();
-    expect(getProblem()).toBeUndefined();
-    expect(await readAfterRestart(store)).toEqual([NEWER, OLDER]);
+    expect(await readAfterRestart(storage)).toEqual([NEWER, OLDER]);
   });
 });
 

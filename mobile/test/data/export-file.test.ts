@@ -4,20 +4,18 @@ import path from 'node:path';
 import fc from 'fast-check';
 
 import { RECORD_COLLECTION_NAMES } from '@/domain/personal-data';
-import { COLLECTIONS } from '@/stores/collections';
+import { COLLECTIONS, reporterCollection } from '@/stores/collections';
 import { decodeExportFile, encodeExportFile } from '@/stores/export-file';
 import { readPersonalData, replacePersonalData } from '@/stores/personal-data';
-import { reporterCollection } from '@/stores/reporter';
 import { openStorage } from '@/stores/storage/storage-handle';
 
+import { createMemoryLogger } from '../fakes/memory-logger';
 import { createMemoryStorage } from '../fakes/memory-storage';
 import sampleData from '../fixtures/format-1/expected-data.json';
 import feedSourcesStorage from '../fixtures/format-1/feed-sources-storage.json';
 import initialStorage from '../fixtures/format-1/storage.json';
 import { personalDataArbitrary } from '../helpers/personal-data-arbitrary';
 import { buildPersonalData } from '../helpers/personal-data-builders';
-
-jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 
 const exportedAt = '2026-06-16T10:00:00.000Z';
 const DATA = buildPersonalData();
@@ -30,21 +28,27 @@ const exportStores = async () =>
 test('export, then import on a new phone, is the identity', async () => {
   await fc.assert(
     fc.asyncProperty(personalDataArbitrary, async (data) => {
-      await openStorage(createMemoryStorage());
+      await openStorage(createMemoryStorage(), createMemoryLogger());
       await replacePersonalData(data);
       const json = await exportStores();
 
-      await openStorage(createMemoryStorage());
+      await openStorage(createMemoryStorage(), createMemoryLogger());
       await replacePersonalData(decodeText(json).data);
 
-      expect(await readPersonalData()).toEqual({ data, lockedNames: [] });
+      expect(await readPersonalData()).toEqual({ data, unreadableNames: [] });
     }),
     { seed: 1, numRuns: 60 },
   );
 });
 
+test('an export holds the corrupt entries under setAside', () => {
+  const corruptEntries = { 'unreadable:spots:1': '{' };
+  const json = encodeExportFile({ exportedAt, data: DATA, corruptEntries });
+  expect(JSON.parse(json).setAside).toEqual(corruptEntries);
+});
+
 test('an export omits the device tag', async () => {
-  await openStorage(createMemoryStorage());
+  await openStorage(createMemoryStorage(), createMemoryLogger());
   await reporterCollection.update((reporter) => ({ ...reporter, deviceTag: 'secret-tag' }));
   expect(await exportStores()).not.toMatch(/secret-tag|deviceTag/);
 });
@@ -66,10 +70,10 @@ describe('the samples of format 1', () => {
     await storage.multiSet(
       Object.entries(sampleStorage).map(([key, value]) => [key, JSON.stringify(value)]),
     );
-    await openStorage(storage);
+    await openStorage(storage, createMemoryLogger());
     expect(await readPersonalData()).toMatchObject({
       data: { ...sampleData, feedSources: feedSourcesStorage['data:feedSources'].data },
-      lockedNames: [],
+      unreadableNames: [],
     });
   });
 });
@@ -87,18 +91,22 @@ describe('decodeExportFile', () => {
 
   test.each([
     ['an empty file', ' \n', { kind: 'empty' }],
-    ['a CSV file', 'name,lat\nLa Torche,47.8', { kind: 'foreign' }],
-    ['other JSON', '{"version":1,"spots":[]}', { kind: 'foreign' }],
-    ['JSON null', 'null', { kind: 'foreign' }],
-    ['a truncated export', JSON_TEXT.slice(0, -20), { kind: 'damaged' }],
-    ['a missing version', JSON_TEXT.replace('"version":1,', ''), { kind: 'damaged' }],
-    ['a newer file', '{"format":"shorecall-export","version":2}', { kind: 'newer' }],
+    ['a CSV file', 'name,lat\nLa Torche,47.8', { kind: 'unknownFormat' }],
+    ['other JSON', '{"version":1,"spots":[]}', { kind: 'unknownFormat' }],
+    ['JSON null', 'null', { kind: 'unknownFormat' }],
+    ['a truncated export', JSON_TEXT.slice(0, -20), { kind: 'corrupt' }],
+    ['a missing version', JSON_TEXT.replace('"version":1,', ''), { kind: 'corrupt' }],
+    ['a newer file', '{"format":"shorecall-export","version":2}', { kind: 'newerVersion' }],
     [
       'a newer collection',
       JSON_TEXT.replace('"spots":{"version":1', '"spots":{"version":99'),
-      { kind: 'newer' },
+      { kind: 'newerVersion' },
     ],
-    ['an unknown collection', JSON_TEXT.replace('"spots":', '"x":1,"spots":'), { kind: 'newer' }],
+    [
+      'an unknown collection',
+      JSON_TEXT.replace('"spots":', '"x":1,"spots":'),
+      { kind: 'newerVersion' },
+    ],
     [
       'a missing collection',
       JSON_TEXT.replace('"sessions":', '"x":'),
@@ -130,9 +138,15 @@ describe('decodeExportFile', () => {
     );
   });
 
+  test('keeps the validation error as the cause', () => {
+    expect(() => decodeText(JSON_TEXT.replace('"rating":4', '"rating":6'))).toThrow(
+      expect.objectContaining({ cause: expect.objectContaining({ name: 'ZodError' }) }),
+    );
+  });
+
   test('rejects bytes that are not UTF-8', () => {
     expect(() => decodeExportFile(Buffer.from(JSON_TEXT, 'latin1'))).toThrow(
-      expect.objectContaining({ problem: { kind: 'damaged' } }),
+      expect.objectContaining({ problem: { kind: 'corrupt' } }),
     );
   });
 });

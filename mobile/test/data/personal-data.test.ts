@@ -1,11 +1,14 @@
+import { z } from 'zod';
+
 import type { KeyValueStorage } from '@/services/key-value-storage';
 import { deletePersonalData, readPersonalData, replacePersonalData } from '@/stores/personal-data';
 import { RollbackError } from '@/stores/storage/replace-entries';
 import { getOrCreateDeviceTag, reporterCollection } from '@/stores/reporter';
 import { saveSession } from '@/stores/sessions';
 import { spotCollection } from '@/stores/spots';
-import { getStorageHandle, openStorage } from '@/stores/storage/storage-handle';
+import { getPersistentCache, openStorage } from '@/stores/storage/storage-handle';
 
+import { createMemoryLogger } from '../fakes/memory-logger';
 import { createMemoryStorage } from '../fakes/memory-storage';
 import { buildSpot } from '../helpers/builders';
 import { buildPersonalData } from '../helpers/personal-data-builders';
@@ -44,13 +47,13 @@ function createFaultyStorage(storage: KeyValueStorage, shouldFail: (index: numbe
 
 async function createFilledStorage(options?: { maxBytes: number }) {
   const storage = createMemoryStorage(options);
-  await openStorage(storage);
+  await openStorage(storage, createMemoryLogger());
   await replacePersonalData(PREVIOUS);
   return storage;
 }
 
 async function restartAndRead(storage: KeyValueStorage) {
-  await openStorage(storage);
+  await openStorage(storage, createMemoryLogger());
   return (await readPersonalData()).data;
 }
 
@@ -62,6 +65,11 @@ describe('replacePersonalData', () => {
     const storage = await createFilledStorage();
     await replacePersonalData(IMPORTED);
     expect(await restartAndRead(storage)).toEqual(IMPORTED);
+  });
+
+  test('leaves no rollback entries', async () => {
+    const storage = await createFilledStorage();
+    await replacePersonalData(IMPORTED);
     expect(await readStorageContents(storage, 'rollback')).toEqual({});
   });
 
@@ -75,7 +83,10 @@ describe('replacePersonalData', () => {
   test.each(CHANGE_INDEXES)('changes nothing when change %i fails', async (failingIndex) => {
     const storage = await createFilledStorage();
     const contents = await readStorageContents(storage);
-    await openStorage(createFaultyStorage(storage, (index) => index === failingIndex));
+    await openStorage(
+      createFaultyStorage(storage, (index) => index === failingIndex),
+      createMemoryLogger(),
+    );
 
     await expect(replacePersonalData(IMPORTED)).rejects.toThrow('Write failed');
 
@@ -84,14 +95,20 @@ describe('replacePersonalData', () => {
 
   test.each(CHANGE_INDEXES)('is undone on restart if it stops at change %i', async (lastIndex) => {
     const storage = await createFilledStorage();
-    await openStorage(createFaultyStorage(storage, (index) => index >= lastIndex));
+    await openStorage(
+      createFaultyStorage(storage, (index) => index >= lastIndex),
+      createMemoryLogger(),
+    );
     await expect(replacePersonalData(IMPORTED)).rejects.toThrow();
     expect(await restartAndRead(storage)).toEqual(PREVIOUS);
   });
 
   test('a change made after a failed rollback survives a restart', async () => {
     const storage = await createFilledStorage();
-    await openStorage(createFaultyStorage(storage, (index) => index === 8 || index === 9));
+    await openStorage(
+      createFaultyStorage(storage, (index) => index === 8 || index === 9),
+      createMemoryLogger(),
+    );
     await expect(replacePersonalData(IMPORTED)).rejects.toThrow(RollbackError);
 
     await spotCollection.update(() => []);
@@ -99,14 +116,45 @@ describe('replacePersonalData', () => {
     expect(await restartAndRead(storage)).toEqual({ ...PREVIOUS, spots: [] });
   });
 
-  test('a rollback that fails at startup locks the stores', async () => {
+  test('a rollback that fails at startup makes the stores unreadable', async () => {
     const storage = await createFilledStorage();
     await storage.setItem('rollback-pending', 'true');
-    await openStorage(createFaultyStorage(storage, () => true));
-    expect((await readPersonalData()).lockedNames).toContain('spots');
+    await openStorage(
+      createFaultyStorage(storage, () => true),
+      createMemoryLogger(),
+    );
+    expect((await readPersonalData()).unreadableNames).toContain('spots');
   });
 
-  test('evicts the cache to make room', async () => {
+  test('a rollback that fails at startup is repeated by reload', async () => {
+    const storage = await createFilledStorage();
+    await storage.setItem('rollback-pending', 'true');
+    let isFailing = true;
+    await openStorage(
+      createFaultyStorage(storage, () => isFailing),
+      createMemoryLogger(),
+    );
+    isFailing = false;
+    await spotCollection.reload();
+    expect(spotCollection.getValue()).toEqual(PREVIOUS.spots);
+  });
+
+  test('is not undone by an openStorage call while it runs', async () => {
+    const storage = await createFilledStorage();
+    let reopening: Promise<void> | undefined;
+    const setItem = storage.setItem;
+    jest.spyOn(storage, 'setItem').mockImplementationOnce(async (key, text) => {
+      await setItem(key, text);
+      reopening = openStorage(storage, createMemoryLogger());
+      await new Promise((resolve) => setTimeout(resolve, 0));
+    });
+    const removeItem = jest.spyOn(storage, 'removeItem');
+    await replacePersonalData(IMPORTED);
+    await reopening;
+    expect(removeItem.mock.calls).toEqual([['rollback-pending']]);
+  });
+
+  test('evicts the cache to free space', async () => {
     const storage = await createFilledStorage({ maxBytes: 20_000 });
     await storage.setItem('cache:forecast', 'x'.repeat(19_900 - storage.getUsedBytes()));
     await replacePersonalData(IMPORTED);
@@ -121,7 +169,7 @@ describe('replacePersonalData', () => {
 });
 
 describe('deletePersonalData', () => {
-  test('removes the data, the caches, the set-aside copies and the rollback entries', async () => {
+  test('removes the data, the caches, the corrupt entries and the rollback entries', async () => {
     const storage = await createFilledStorage();
     const keys = ['cache:index', 'unreadable:spots:1', 'rollback:data:spots', 'rollback-pending'];
     await storage.multiSet(keys.map((key) => [key, '{}']));
@@ -136,11 +184,14 @@ describe('deletePersonalData', () => {
     expect(await storage.getAllKeys()).toEqual([]);
   });
 
-  test('discards a later write through the previous handle', async () => {
+  test('discards a later write through the previous cache', async () => {
     const storage = await createFilledStorage();
-    const previousHandle = getStorageHandle();
+    const previousCache = getPersistentCache();
     await deletePersonalData();
-    await previousHandle.setItem('cache:reports', '{}');
+    await previousCache.write(
+      { key: 'a', version: 1, schema: z.string() },
+      { value: '', fetchedAt: 0 },
+    );
     expect(await storage.getAllKeys()).toEqual([]);
   });
 });

@@ -27,3 +27,9 @@ test('selects nothing when a covered hour has no wind', () => {
   const hours = [buildHour({ time: 0 }), buildHour({ time: HOUR_MS, windKt: null })];
   expect(selectCoveredHours(hours, { startTime: 0, endTime: 2 * HOUR_MS })).toEqual([]);
 });
+
+test('drops the fields that a snapshot does not store', () => {
+  const hour = { ...buildHour({ time: 0 }), addedField: 1 };
+  const [snapshotHour] = selectCoveredHours([hour], { startTime: 0, endTime: HOUR_MS });
+  expect(snapshotHour).not.toHaveProperty('addedField');
+});

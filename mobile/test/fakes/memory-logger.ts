@@ -6,5 +6,10 @@ export interface MemoryLogger extends Logger {
 
 export function createMemoryLogger(): MemoryLogger {
   const entries: MemoryLogger['entries'] = [];
-  return { entries, logError: (operation, error) => void entries.push({ operation, error }) };
+  return {
+    entries,
+    logError: (operation, error) => void entries.push({ operation, error }),
+    shareLog: async () => entries.length > 0,
+    deleteLog: () => void entries.splice(0),
+  };
 }

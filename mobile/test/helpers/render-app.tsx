@@ -14,12 +14,12 @@ import { ServicesContext, type Services } from '@/services/services';
 import { activityCollection } from '@/stores/activities';
 import { businessCollection } from '@/stores/businesses';
 import { checklistCollection } from '@/stores/checklists';
-import { loadCollections } from '@/stores/collections';
 import { usePendingConfirmation } from '@/stores/confirmation';
 import { feedSourceCollection } from '@/stores/feed-sources';
 import { encodeSession } from '@/stores/session-format';
 import { settingsCollection } from '@/stores/settings';
 import { spotCollection } from '@/stores/spots';
+import { openStorage } from '@/stores/storage/storage-handle';
 
 import { fakeSummaryModel } from '../../dev/stand-ins/fake-summary-model';
 import { createMemoryReportsApi } from '../../dev/stand-ins/memory-reports-api';
@@ -77,7 +77,7 @@ function createTestServices(overrides: Partial<Services> = {}): Services {
 
 /** Writes only the given collections, so that a storage from an earlier render keeps the others. */
 async function seedStorage(
-  { storage }: Services,
+  { storage, logger }: Services,
   { spots, activities, checklists, businesses, feedSources, settings }: RenderAppOptions,
 ): Promise<void> {
   const keys = await storage.getAllKeys();
@@ -92,7 +92,7 @@ async function seedStorage(
     hasSettings
   )
     return;
-  await loadCollections(storage);
+  await openStorage(storage, logger);
   if (spots) await spotCollection.update(() => spots);
   if (activities) await activityCollection.update(() => activities);
   if (checklists) await checklistCollection.update(() => checklists);

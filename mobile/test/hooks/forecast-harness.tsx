@@ -4,9 +4,11 @@ import { AppState, type AppStateStatus } from 'react-native';
 
 import { QueryProvider } from '@/hooks/query-provider';
 import { ServicesContext, type Services } from '@/services/services';
+import { createPersistentCache } from '@/stores/storage/persistent-cache';
 
 import { createConstantForecastProvider } from '../fakes/constant-forecast-provider';
 import { createMemoryStorage } from '../fakes/memory-storage';
+import { createConnection } from '../helpers/storage-connection';
 
 export const SPOT = { lat: 47.65, lon: -2.76, isFlatWater: false };
 export const START_TIME = Date.parse('2027-06-11T10:00:00+02:00');
@@ -43,6 +45,7 @@ export function createHarness(provider = createConstantForecastProvider()) {
     prioritizePosition: jest.fn(provider.prioritizePosition),
   };
   const storage = createMemoryStorage();
+  const cache = createPersistentCache(createConnection(storage));
 
   let isOnline = true;
   const networkListeners = new Set<(isOnline: boolean) => void>();
@@ -64,7 +67,7 @@ export function createHarness(provider = createConstantForecastProvider()) {
   const services = { forecast, storage, network } as Partial<Services> as Services;
   const wrapper = ({ children }: { children: ReactNode }) => (
     <ServicesContext value={services}>
-      <QueryProvider storage={storage}>{children}</QueryProvider>
+      <QueryProvider getCache={() => cache}>{children}</QueryProvider>
     </ServicesContext>
   );
 

@@ -8,8 +8,8 @@ import { decodeSession, encodeSession } from '@/stores/session-format';
 import { deleteSession, saveSession, sessionStore, useSession } from '@/stores/sessions';
 
 import { createConstantForecastProvider } from '../fakes/constant-forecast-provider';
-import { createMemoryStorage } from '../fakes/memory-storage';
 import { buildSession, buildSnapshot } from '../helpers/session-builders';
+import { createConnection } from '../helpers/storage-connection';
 import { advanceTime, createHarness, delayResponses, START_TIME } from './forecast-harness';
 
 const RESPONSE_DELAY_MS = 1000;
@@ -26,7 +26,7 @@ async function launchWithSession(session: Session) {
   const harness = createHarness();
   const { fetchPastWeather } = createConstantForecastProvider();
   delayResponses(harness.fetchPastWeather, fetchPastWeather, RESPONSE_DELAY_MS);
-  await sessionStore.load(createMemoryStorage());
+  await sessionStore.load(createConnection());
   await saveSession(session);
   const { result } = await harness.launch(function useSavedSessionSnapshot() {
     useSpotForecast(session.spot, 'mixed');
@@ -134,7 +134,7 @@ describe('during a fetch', () => {
       { ...annotated, snapshot: buildSnapshot(session) },
     ],
     ['a deletion', () => deleteSession(session.id), undefined],
-    ['a wipe of all data', () => sessionStore.load(createMemoryStorage()), undefined],
+    ['a wipe of all data', () => sessionStore.load(createConnection()), undefined],
   ])('%s is not undone by the response', async (_name, applyChange, expected) => {
     const { fetchSnapshot, getStored } = await launchWithSession(session);
     await fetchSnapshot(0);

@@ -2,6 +2,7 @@ import * as expoFont from 'expo-font';
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { hideAsync } from 'expo-splash-screen';
 
+import { createMemoryLogger } from '../fakes/memory-logger';
 import { buildBusiness } from '../helpers/builders';
 import { advanceTime, renderApp } from '../helpers/render-app';
 
@@ -38,7 +39,7 @@ describe('a render error in a screen', () => {
     expect(screen.getByLabelText('Latitude')).toBeOnTheScreen();
   });
 
-  test('leaves a way back', async () => {
+  test('keeps the Back button', async () => {
     await renderApp({ url: '/spot/new', services: { MapView: throwError } });
 
     fireEvent.press(screen.getByRole('button', { name: 'Back' }));
@@ -87,5 +88,18 @@ describe('an error in a provider', () => {
     await advanceTime(0);
 
     expect(await screen.findByText('Add your first spot')).toBeOnTheScreen();
+  });
+});
+
+test.each([
+  ['a screen', { MapView: throwError }],
+  ['a provider', { setSystemAppearance: throwError }],
+])('an error in %s is logged', async (_description, services) => {
+  const logger = createMemoryLogger();
+  await renderApp({ url: '/spot/new', services: { ...services, logger } });
+
+  expect(logger.entries).toContainEqual({
+    operation: 'Render',
+    error: new Error('Injected render error'),
   });
 });

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { DAY_MS, HOUR_MS } from '@/domain/time';
+import { encodeSession } from '@/stores/session-format';
 import { sessionStore } from '@/stores/sessions';
 
 import { createConstantForecastProvider } from '../fakes/constant-forecast-provider';
@@ -21,7 +22,7 @@ async function openNewForm(options: RenderAppOptions = {}) {
 /** The provider now gives 30 kt, where the stored snapshot has 20 kt. */
 async function openEditForm(options: RenderAppOptions = {}): Promise<void> {
   const storage = createMemoryStorage();
-  await storage.multiSet(sessionStore.toStorageEntries([SESSION]));
+  await storage.multiSet([encodeSession(SESSION)]);
   const forecast = createConstantForecastProvider({ windKt: 30 });
   await openNewForm({
     url: `/session/edit/${SESSION.id}`,

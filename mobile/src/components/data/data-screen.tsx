@@ -7,6 +7,7 @@ import { PointRow } from '@/components/ui/point-row';
 import { BackButton, Screen, ScreenScroll } from '@/components/ui/screen';
 
 import { DeleteCard } from './delete-card';
+import { ErrorLogCard } from './error-log-card';
 import { ExportCard } from './export-card';
 import { ImportCard } from './import-card';
 
@@ -27,6 +28,7 @@ export function DataScreen() {
       <ScreenScroll>
         <ExportCard />
         <ImportCard />
+        <ErrorLogCard />
         <DeleteCard />
         <SectionTitle title={t('data.privacy.title')} />
         <ListCard>

@@ -11,7 +11,7 @@ export function ExportCard() {
   const { t } = useTranslation();
   const { mutate: exportData, data: warnings, isPending, isError } = useDataExport();
 
-  const collections = warnings?.lockedNames
+  const collections = warnings?.unreadableNames
     .map((name) => t(`storage.collections.${name}`))
     .join(', ');
 
@@ -19,7 +19,7 @@ export function ExportCard() {
     <Card title={t('data.export.title')}>
       <AppText color="textSecondary">{t('data.export.text')}</AppText>
       {Boolean(collections) && (
-        <Banner isAnnounced message={t('data.export.locked', { collections })} />
+        <Banner isAnnounced message={t('data.export.incomplete', { collections })} />
       )}
       {warnings?.isTooLargeToImport && (
         <Banner

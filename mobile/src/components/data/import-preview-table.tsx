@@ -28,8 +28,8 @@ export function ImportPreviewTable({ preview: { file, stored } }: { preview: Imp
       </View>
       {RECORD_COLLECTION_NAMES.map((collection) => {
         const name = t(`data.import.collections.${collection}`);
-        const isLocked = stored.lockedNames.includes(collection);
-        const storedCount = isLocked ? '?' : stored.data[collection].length;
+        const isUnreadable = stored.unreadableNames.includes(collection);
+        const storedCount = isUnreadable ? '?' : stored.data[collection].length;
         const fileCount = file.data[collection].length;
         return (
           <View

@@ -5,12 +5,12 @@ import { AppText } from '@/components/ui/app-text';
 import { WindArrow } from '@/components/ui/wind-arrow';
 import { WindPair } from '@/components/ui/wind-pair';
 import { SPACING } from '@/constants/theme';
-import type { ForecastHour } from '@/domain/forecast/forecast';
+import type { SnapshotHour } from '@/domain/sessions/session';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useIsNarrow } from '@/hooks/use-is-narrow';
 
 /** Returns the text of an hour's cells, and the `description` that screen readers get. */
-export function useHourText(hour: ForecastHour, timeZone: string | undefined) {
+export function useHourText(hour: SnapshotHour, timeZone: string | undefined) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { formatNumber, formatQuantity, formatSpeed } = formatter;
@@ -35,7 +35,7 @@ export function useHourText(hour: ForecastHour, timeZone: string | undefined) {
 }
 
 interface HourCellsProps {
-  hour: ForecastHour;
+  hour: SnapshotHour;
   text: ReturnType<typeof useHourText>;
 }
 

@@ -9,8 +9,7 @@ import {
 } from '@/components/forecast/hour-cells';
 import { Card, SectionTitle } from '@/components/ui/card';
 import { MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
-import type { ForecastHour } from '@/domain/forecast/forecast';
-import type { Session } from '@/domain/sessions/session';
+import type { Session, SnapshotHour } from '@/domain/sessions/session';
 import { useColors } from '@/hooks/use-colors';
 
 export function SnapshotTable({ session }: { session: Session }) {
@@ -28,7 +27,7 @@ export function SnapshotTable({ session }: { session: Session }) {
   );
 }
 
-function SnapshotRow({ hour, timeZone }: { hour: ForecastHour; timeZone: string | undefined }) {
+function SnapshotRow({ hour, timeZone }: { hour: SnapshotHour; timeZone: string | undefined }) {
   const colors = useColors();
   const text = useHourText(hour, timeZone);
   return (

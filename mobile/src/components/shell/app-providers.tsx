@@ -7,7 +7,7 @@ import { ConfirmationDialog } from '@/components/ui/confirmation-dialog';
 import { QueryProvider } from '@/hooks/query-provider';
 import { ReportsSync } from '@/hooks/reports/reports-sync';
 import { useStartup } from '@/hooks/use-startup';
-import { useStorageHandle } from '@/stores/storage/storage-handle';
+import { getPersistentCache } from '@/stores/storage/storage-handle';
 
 import { AppearanceProvider } from './appearance-provider';
 import { LocaleProvider } from './locale-provider';
@@ -15,17 +15,16 @@ import { LocaleProvider } from './locale-provider';
 /** Keeps the splash screen up until the rider's data is loaded, then renders `children`. */
 export function AppProviders({ children }: { children: ReactNode }) {
   const isReady = useStartup();
-  const storageHandle = useStorageHandle();
 
   useEffect(() => {
     if (isReady) void hideAsync();
   }, [isReady]);
 
-  if (!isReady || !storageHandle) return null;
+  if (!isReady) return null;
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
-        <QueryProvider storage={storageHandle}>
+        <QueryProvider getCache={getPersistentCache}>
           <ReportsSync />
           <LocaleProvider>
             <AppearanceProvider>

@@ -12,19 +12,20 @@ import { COLOR_SCHEMES } from '@/constants/theme';
 import { ColorsContext } from '@/hooks/use-colors';
 import { useLanguage } from '@/hooks/use-language';
 import { i18n } from '@/lib/i18n';
+import { useServices } from '@/services/services';
 
 /** Replaces one screen that failed to render. The tab bar and the other screens keep working. */
-export function RecoveryScreen({ retry }: ErrorBoundaryProps) {
+export function RecoveryScreen(props: ErrorBoundaryProps) {
   const { t } = useTranslation();
   return (
     <Screen title={t('recovery.header')} headerLeft={<BackButton />}>
-      <RecoveryMessage retry={retry} />
+      <RecoveryMessage {...props} />
     </Screen>
   );
 }
 
 /** Replaces the whole app after an error in a provider or a navigator, so it uses neither. */
-export function AppRecoveryScreen({ retry }: ErrorBoundaryProps) {
+export function AppRecoveryScreen(props: ErrorBoundaryProps) {
   const colors = useColorScheme() === 'dark' ? COLOR_SCHEMES.dark : COLOR_SCHEMES.light;
 
   useEffect(() => {
@@ -35,13 +36,15 @@ export function AppRecoveryScreen({ retry }: ErrorBoundaryProps) {
     <ColorsContext value={colors}>
       <StatusBar style="auto" />
       <SafeAreaView style={[styles.screen, { backgroundColor: colors.page }]}>
-        <RecoveryMessage retry={retry} />
+        <RecoveryMessage {...props} />
       </SafeAreaView>
     </ColorsContext>
   );
 }
 
-function RecoveryMessage({ retry }: Pick<ErrorBoundaryProps, 'retry'>) {
+function RecoveryMessage({ error, retry }: ErrorBoundaryProps) {
+  const { logger } = useServices();
+  useEffect(() => logger.logError('Render', error), [error, logger]);
   // LocaleProvider may have failed before it set the language of `i18n`.
   const t = i18n.getFixedT(useLanguage());
   return (

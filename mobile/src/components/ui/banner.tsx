@@ -21,9 +21,11 @@ export interface BannerProps {
   /** Makes screen readers speak the message when it appears. Defaults to true for an error. */
   isAnnounced?: boolean;
   action?: { label: string; onPress: () => void };
+  secondaryAction?: BannerProps['action'];
 }
 
-export function Banner({ message, tone = 'warning', icon, isAnnounced, action }: BannerProps) {
+export function Banner(props: BannerProps) {
+  const { message, tone = 'warning', icon, isAnnounced, action, secondaryAction } = props;
   useAnnouncement((isAnnounced ?? tone === 'error') ? message : undefined);
   const colors = useColors();
   const { fill, text, icon: toneIcon } = TONES[tone];
@@ -35,6 +37,7 @@ export function Banner({ message, tone = 'warning', icon, isAnnounced, action }:
           {message}
         </AppText>
       </View>
+      {secondaryAction && <TextButton color={text} style={styles.action} {...secondaryAction} />}
       {action && <TextButton color={text} style={styles.action} {...action} />}
     </View>
   );

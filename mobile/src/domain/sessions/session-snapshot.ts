@@ -1,6 +1,6 @@
 import type { ForecastHour } from '../forecast/forecast';
-import type { Session } from './session';
 import { DAY_MS, HOUR_MS, type TimeRange } from '../time';
+import { snapshotHourSchema, type Session, type SnapshotHour } from './session';
 
 /** How long the provider keeps past hours. */
 export const PAST_FORECAST_DAY_COUNT = 92;
@@ -18,14 +18,19 @@ export function getSnapshotKey({ spot, start, end }: Session): string {
   return [spot.lat, spot.lon, spot.isFlatWater, Date.parse(start), Date.parse(end)].join();
 }
 
+/** Drops the fields of `hour` that a snapshot does not store. */
+export function toSnapshotHour(hour: ForecastHour | SnapshotHour): SnapshotHour {
+  return snapshotHourSchema.parse(hour);
+}
+
 /**
  * Returns the members of the consecutive `hours` that overlap `range`, or none unless they cover
  * all of it and each has a wind speed.
  */
 export function selectCoveredHours(
-  hours: ForecastHour[],
+  hours: (ForecastHour | SnapshotHour)[],
   { startTime, endTime }: TimeRange,
-): ForecastHour[] {
+): SnapshotHour[] {
   const covered = hours.filter(({ time }) => time < endTime && time + HOUR_MS > startTime);
   const first = covered[0];
   const last = covered.at(-1);
@@ -35,5 +40,5 @@ export function selectCoveredHours(
     first.time <= startTime &&
     last.time + HOUR_MS >= endTime &&
     covered.every(({ windKt }) => windKt !== null);
-  return isComplete ? covered : [];
+  return isComplete ? covered.map(toSnapshotHour) : [];
 }

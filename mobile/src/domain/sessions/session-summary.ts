@@ -1,7 +1,6 @@
 import { getExtent } from '../extent';
-import type { ForecastHour } from '../forecast/forecast';
-import { getSessionDurationMs, type Session } from './session';
 import { HOUR_MS } from '../time';
+import { getSessionDurationMs, type Session, type SnapshotHour } from './session';
 
 /** Below this length, the mean of the unit vectors has no meaningful bearing. */
 const MIN_RESULTANT_LENGTH = 0.1;
@@ -10,7 +9,7 @@ const RADIANS_PER_DEGREE = Math.PI / 180;
 type MeanMeasure = 'windKt' | 'dirDeg' | 'swellM' | 'swellPeriodS' | 'tempC';
 
 /** Means over the session, except `gustKt`, the maximum. A measure with no value is null. */
-export type SessionSummary = Pick<ForecastHour, MeanMeasure | 'gustKt'> & { durationMs: number };
+export type SessionSummary = Pick<SnapshotHour, MeanMeasure | 'gustKt'> & { durationMs: number };
 
 export interface WeightedValue {
   value: number;

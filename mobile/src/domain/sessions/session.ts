@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import { activitySchema } from '../activity';
-import { FORECAST_MODELS, type ForecastHour } from '../forecast/forecast';
+import { MAX_ACTIVITY_NAME_LENGTH, SPORTS } from '../activity';
+import { FORECAST_MODELS } from '../forecast/forecast';
 import { timeZoneSchema } from '../forecast/forecast-series';
-import { spotSchema } from '../spot';
+import { MAX_SPOT_NAME_LENGTH } from '../spot';
 import { createTextSchema } from '../text';
 import { HOUR_MS } from '../time';
 
@@ -15,7 +15,8 @@ export const MAX_NOTES_LENGTH = 1000;
 
 const measureSchema = z.number().nullable();
 
-const snapshotHourSchema = z.object({
+/** The stored conditions of one hour. Fields have the meaning of their `ForecastHour` namesakes. */
+export const snapshotHourSchema = z.object({
   time: z.number(),
   model: z.enum(FORECAST_MODELS),
   windKt: measureSchema,
@@ -31,24 +32,32 @@ const snapshotHourSchema = z.object({
   rainMmH: measureSchema,
   isDay: z.boolean().nullable(),
   isThunderNear: z.boolean().nullable(),
-}) satisfies z.ZodType<ForecastHour>;
+});
+export type SnapshotHour = z.infer<typeof snapshotHourSchema>;
 
+/** A stored format, so it derives from no schema of the forecast, the spot or the activity. */
 export const sessionSchema = z
   .object({
     id: z.string().min(1),
     spotId: z.string().min(1),
     /** A copy taken on save, which outlives the spot. */
-    spot: spotSchema
-      .pick({ name: true, lat: true, lon: true, orientationDeg: true, isFlatWater: true })
-      .extend({
-        /** Null until a forecast for the spot is seen; the phone's zone applies meanwhile. */
-        timeZone: timeZoneSchema.nullable(),
-        /** Set when the provider answered that it has no swell for this session. */
-        isSeaAbsent: z.literal(true).optional(),
-      }),
+    spot: z.object({
+      name: createTextSchema(MAX_SPOT_NAME_LENGTH).min(1),
+      lat: z.number().min(-90).max(90),
+      lon: z.number().min(-180).max(180),
+      orientationDeg: z.number().min(0).lt(360).nullable(),
+      isFlatWater: z.boolean(),
+      /** Null until a forecast for the spot is seen; the phone's zone applies meanwhile. */
+      timeZone: timeZoneSchema.nullable(),
+      /** Set when the provider answered that it has no swell for this session. */
+      isSeaAbsent: z.literal(true).optional(),
+    }),
     activityId: z.string().min(1),
     /** A copy taken on save, which outlives the activity. */
-    activity: z.object({ name: activitySchema.shape.name, sport: activitySchema.shape.sport }),
+    activity: z.object({
+      name: createTextSchema(MAX_ACTIVITY_NAME_LENGTH).min(1).nullable(),
+      sport: z.enum(SPORTS),
+    }),
     start: z.iso.datetime(),
     end: z.iso.datetime(),
     rating: z.int().min(1).max(MAX_RATING),

@@ -5,16 +5,18 @@ import { deletePersonalData } from '@/stores/personal-data';
 
 /** Deletes everything that the app holds. Safe to repeat after a failure. */
 export function useDataDeletion() {
-  const { files, secrets } = useServices();
+  const { files, logger, secrets } = useServices();
   const queryClient = useQueryClient();
   return useMutation({
     networkMode: 'always',
     async mutationFn() {
       await secrets.deleteCredential();
       await files.deleteTemporaryFiles();
+      logger.deleteLog();
       // Last, because it opens the tutorial, where a failure could not be shown.
       await deletePersonalData();
       queryClient.clear();
     },
+    onError: (error) => logger.logError('Delete all data', error),
   });
 }

@@ -30,7 +30,7 @@ type ImportState =
 
 /** The steps of an import: pick and validate a file, preview it, then replace the data. */
 export function useDataImport() {
-  const { files } = useServices();
+  const { files, logger } = useServices();
   const [state, setState] = useState<ImportState>({ status: 'idle' });
 
   async function readPickedFile(): Promise<ImportState> {
@@ -42,25 +42,25 @@ export function useDataImport() {
     return { status: 'previewing', preview: { file, stored: await readPersonalData() } };
   }
 
+  function reportFailure(error: unknown, fallbackKind: 'readFailed' | 'writeFailed'): void {
+    logger.logError('Import data', error);
+    const kind = error instanceof RollbackError ? 'rollbackFailed' : fallbackKind;
+    setState({
+      status: 'failed',
+      problem: error instanceof ExportFileError ? error.problem : { kind },
+    });
+  }
+
   function pickFile(): void {
     setState({ status: 'reading' });
-    readPickedFile().then(setState, (error: unknown) =>
-      setState({
-        status: 'failed',
-        problem: error instanceof ExportFileError ? error.problem : { kind: 'readFailed' },
-      }),
-    );
+    readPickedFile().then(setState, (error: unknown) => reportFailure(error, 'readFailed'));
   }
 
   function confirmImport(preview: ImportPreview): void {
     setState({ status: 'writing', preview });
     replacePersonalData(preview.file.data).then(
       () => setState({ status: 'imported' }),
-      (error: unknown) =>
-        setState({
-          status: 'failed',
-          problem: { kind: error instanceof RollbackError ? 'rollbackFailed' : 'writeFailed' },
-        }),
+      (error: unknown) => reportFailure(error, 'writeFailed'),
     );
   }
 

@@ -94,12 +94,12 @@ export const common = {
       sessions: 'sessions',
       reporter: 'report preferences',
     },
-    setAside:
+    corrupt:
       'Your saved {{collection}} could not be read. A copy is kept on this phone, and the rest of your data is intact.',
-    recordSetAside:
+    recordCorrupt:
       'At least one of your {{collection}} could not be read. A copy is kept on this phone, and the others are intact.',
-    locked:
-      'Your saved {{collection}} could not be opened, so changes to them are not being saved. Restart or update Shorecall.',
+    readFailed:
+      'Your saved {{collection}} could not be opened, so changes to them are not being saved. Try again, or update Shorecall.',
     writeFailed: 'Your {{collection}} could not be saved. Free some space on your phone and retry.',
   },
 };

@@ -7,7 +7,7 @@ export const data = {
     text: 'Your spots, activities, sessions, checklists, businesses, news sources and settings live only on this phone. Save them as one file, to keep or to move to a new phone.',
     action: 'Export my data',
     anyway: 'Export anyway',
-    locked:
+    incomplete:
       'The file will be incomplete. Some data could not be opened: {{collections}}. Restart or update Shorecall, then export again.',
     tooLarge:
       'The file will be over {{megabytes}} MB, too large to import. Keep it as an archive, then delete some old sessions and export again.',
@@ -35,16 +35,17 @@ export const data = {
     done: 'Your data has been imported.',
     problems: {
       empty: 'This file is empty. Nothing was changed.',
-      foreign:
+      unknownFormat:
         'This file is not a Shorecall export. Choose the .json file just as Shorecall made it.',
-      damaged: 'This export is damaged or cut short. Nothing was changed. Try another copy.',
+      corrupt: 'This export is damaged or cut short. Nothing was changed. Try another copy.',
       invalidCollection:
         'This export is damaged: its {{collection}} are missing or unreadable. Nothing was changed.',
       invalidRecord:
         'This export is damaged: entry {{recordNumber}} of its {{collection}} is not valid. Nothing was changed.',
       duplicateId:
         'This export is damaged: the same entry appears twice in its {{collection}}. Nothing was changed.',
-      newer: 'This export comes from a newer version of Shorecall. Update the app, then import it.',
+      newerVersion:
+        'This export comes from a newer version of Shorecall. Update the app, then import it.',
       tooLarge: 'This file is over {{megabytes}} MB, the most that Shorecall can import.',
       readFailed: 'This file could not be opened. Download it to your phone and try again.',
       writeFailed:
@@ -62,6 +63,13 @@ export const data = {
       'Your spots, activities, sessions, checklists, businesses, news sources, settings and AI key will be erased for good. To keep your data, export it first.',
     confirm: 'Delete everything',
     failed: 'Some of your data could not be deleted. Try again.',
+  },
+  errorLog: {
+    title: 'Error log',
+    text: 'Recent errors are noted on this phone, and leave it only if you share them. They can mention your spots and news sources, never your AI key.',
+    action: 'Share the error log',
+    empty: 'No errors have been noted.',
+    failed: 'The error log could not be shared. Try again.',
   },
   privacy: {
     title: 'What leaves this phone',

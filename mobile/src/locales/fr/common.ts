@@ -102,12 +102,12 @@ export const common: typeof english = {
       sessions: 'sessions',
       reporter: 'préférences de relevés',
     },
-    setAside:
+    corrupt:
       'Impossible de lire vos {{collection}}. Une copie reste sur ce téléphone et vos autres données sont intactes.',
-    recordSetAside:
+    recordCorrupt:
       'Une partie de vos {{collection}} est illisible. Une copie reste sur ce téléphone et le reste est intact.',
-    locked:
-      'Impossible d’ouvrir vos {{collection}} : leurs modifications ne sont pas enregistrées. Relancez ou mettez à jour Shorecall.',
+    readFailed:
+      'Impossible d’ouvrir vos {{collection}} : leurs modifications ne sont pas enregistrées. Réessayez ou mettez à jour Shorecall.',
     writeFailed:
       'Impossible d’enregistrer vos {{collection}}. Libérez de l’espace sur votre téléphone, puis réessayez.',
   },

@@ -10,7 +10,7 @@ export const data: typeof english = {
     text: 'Vos spots, activités, sessions, checklists, commerces, sources d’actualités et réglages ne sont que sur ce téléphone. Enregistrez-les dans un fichier, à conserver ou pour changer de téléphone.',
     action: 'Exporter mes données',
     anyway: 'Exporter quand même',
-    locked:
+    incomplete:
       'Le fichier sera incomplet. Des données n’ont pas pu être ouvertes : {{collections}}. Redémarrez ou mettez à jour Shorecall, puis recommencez.',
     tooLarge:
       'Le fichier dépassera {{megabytes}} Mo, trop pour être importé. Gardez-le comme archive, puis supprimez d’anciennes sessions et recommencez.',
@@ -38,9 +38,9 @@ export const data: typeof english = {
     done: 'Vos données ont été importées.',
     problems: {
       empty: 'Ce fichier est vide. Rien n’a été modifié.',
-      foreign:
+      unknownFormat:
         'Ce fichier n’est pas un export Shorecall. Choisissez le fichier .json tel que Shorecall l’a créé.',
-      damaged:
+      corrupt:
         'Cet export est endommagé ou tronqué. Rien n’a été modifié. Essayez une autre copie.',
       invalidCollection:
         'Cet export est endommagé : la partie « {{collection}} » est absente ou illisible. Rien n’a été modifié.',
@@ -48,7 +48,7 @@ export const data: typeof english = {
         'Cet export est endommagé : l’entrée {{recordNumber}} de ses {{collection}} n’est pas valide. Rien n’a été modifié.',
       duplicateId:
         'Cet export est endommagé : une même entrée figure deux fois dans ses {{collection}}. Rien n’a été modifié.',
-      newer:
+      newerVersion:
         'Cet export vient d’une version plus récente de Shorecall. Mettez l’app à jour, puis importez-le.',
       tooLarge: 'Ce fichier dépasse {{megabytes}} Mo, le maximum que Shorecall peut importer.',
       readFailed:
@@ -68,6 +68,13 @@ export const data: typeof english = {
       'Vos spots, activités, sessions, checklists, commerces, sources d’actualités, réglages et clé d’IA seront effacés pour de bon. Pour garder vos données, exportez-les d’abord.',
     confirm: 'Supprimer définitivement',
     failed: 'Une partie de vos données n’a pas pu être supprimée. Réessayez.',
+  },
+  errorLog: {
+    title: 'Rapport d’erreurs',
+    text: 'Les erreurs récentes sont notées sur ce téléphone et ne le quittent que si vous les partagez. Elles peuvent citer vos spots et vos sources d’actualités, jamais votre clé d’IA.',
+    action: 'Partager le rapport d’erreurs',
+    empty: 'Aucune erreur n’a été notée.',
+    failed: 'Le rapport d’erreurs n’a pas pu être partagé. Réessayez.',
   },
   privacy: {
     title: 'Ce qui quitte ce téléphone',

@@ -1,30 +1,17 @@
-import { createStore, type StoreApi } from 'zustand';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { KeyValueStorage } from '@/services/key-value-storage';
-
-import {
-  DATA_KEY_PREFIX,
-  LockedStoreError,
-  runReportedWrite,
-  setEntryAside,
-  type DataStore,
-  type StorageEntry,
-} from './data-store';
-import { setStorageProblem, type CollectionName } from './storage-problems';
-import {
-  decodeStoredValue,
-  encodeStoredValue,
-  NewerFormatError,
-  type StoredFormat,
-} from './stored-format';
+import type { StorageConnection } from './storage-connection';
+import { DATA_KEY_PREFIX, type StorageEntry } from './storage-keys';
+import { saveCollection, setStorageProblem, type CollectionName } from './storage-problems';
+import { createEnvelope, NewerFormatError, readEnvelope, type StoredFormat } from './stored-format';
 
 /** One kind of the rider's data: held in a zustand store, and written through to storage. */
-export class Collection<Value> implements DataStore<Value> {
+export class Collection<Value> {
   readonly store: StoreApi<Value>;
+  /** False until the stored value is read. Nothing is written over it meanwhile. */
+  isReadable = false;
   private readonly key: string;
-  private storage: KeyValueStorage | null = null;
-  /** Null until the stored value is safe to replace. */
-  private writableStorage: KeyValueStorage | null = null;
+  private connection: StorageConnection | null = null;
 
   constructor(
     readonly name: CollectionName,
@@ -39,32 +26,32 @@ export class Collection<Value> implements DataStore<Value> {
     return this.store.getState();
   }
 
-  /** Replaces the value with the stored one. Never rejects: a failure is a storage problem. */
-  async load(storage: KeyValueStorage): Promise<void> {
-    this.storage = storage;
-    this.writableStorage = null;
-    setStorageProblem(this.name, undefined);
+  /** Discards the value in memory and uses `connection` from now on. Never rejects. */
+  async load(connection: StorageConnection): Promise<void> {
+    this.connection = connection;
+    await this.reload();
+    if (!this.isReadable) this.store.setState(this.defaultValue, true);
+  }
+
+  /** Replaces the value with the stored one. A failure keeps it, and is a storage problem. */
+  async reload(): Promise<void> {
+    const { connection } = this;
+    if (!connection) return;
+    this.isReadable = false;
     try {
-      this.store.setState(await this.readValue(storage), true);
-      this.writableStorage = storage;
-    } catch {
-      this.store.setState(this.defaultValue, true);
-      setStorageProblem(this.name, 'locked');
+      const { value, problem } = await this.readValue(connection);
+      this.isReadable = true;
+      this.store.setState(value, true);
+      setStorageProblem(this.name, problem);
+    } catch (error) {
+      connection.logger.logError(`Read ${this.name}`, error);
+      setStorageProblem(this.name, 'readFailed');
     }
   }
 
-  async reload(): Promise<void> {
-    if (this.storage) await this.load(this.storage);
-  }
-
-  readAll(): Promise<Value> {
-    return this.writableStorage
-      ? Promise.resolve(this.getValue())
-      : Promise.reject(new LockedStoreError(this.name));
-  }
-
-  toStorageEntries(value: Value): StorageEntry[] {
-    return [[this.key, encodeStoredValue(this.format, value)]];
+  /** Throws if `value` is invalid. */
+  toStorageEntry(value: Value): StorageEntry {
+    return [this.key, JSON.stringify(createEnvelope(this.format, value))];
   }
 
   /** Applies `change` at once, then stores the result. */
@@ -75,21 +62,23 @@ export class Collection<Value> implements DataStore<Value> {
 
   /** Stores the current value. Never rejects: a failure is a storage problem. */
   save(): Promise<void> {
-    return runReportedWrite(this.name, this.writableStorage, (storage) =>
-      storage.setItem(this.key, encodeStoredValue(this.format, this.getValue())),
+    const value = this.getValue();
+    return saveCollection(this.name, this.isReadable ? this.connection : null, (storage) =>
+      storage.setItem(...this.toStorageEntry(value)),
     );
   }
 
-  private async readValue(storage: KeyValueStorage): Promise<Value> {
-    const text = await storage.getItem(this.key);
-    if (text === null) return this.defaultValue;
+  private async readValue(connection: StorageConnection) {
+    await connection.prepareDataRead();
+    const text = await connection.storage.getItem(this.key);
+    if (text === null) return { value: this.defaultValue };
     try {
-      return decodeStoredValue(this.format, text);
+      return { value: readEnvelope(this.format, JSON.parse(text)) };
     } catch (error) {
       if (error instanceof NewerFormatError) throw error;
-      await setEntryAside(storage, [this.key, text]);
-      setStorageProblem(this.name, 'setAside');
-      return this.defaultValue;
+      connection.logger.logError(`Decode ${this.key}`, error);
+      await connection.moveCorruptEntry([this.key, text]);
+      return { value: this.defaultValue, problem: 'corrupt' as const };
     }
   }
 }

@@ -1,12 +1,9 @@
 import { z } from 'zod';
 
 import { countUtf8Bytes } from '@/domain/text';
-import { createSerialExecutor } from '@/lib/serial-executor';
-import type { KeyValueStorage } from '@/services/key-value-storage';
 
-import { listKeys } from './storage-keys';
-
-export const CACHE_KEY_PREFIX = 'cache:';
+import type { StorageConnection } from './storage-connection';
+import { CACHE_KEY_PREFIX, listKeys, removeKeys } from './storage-keys';
 
 /** Half of AsyncStorage's default size on Android. The rest is left for the rider's data. */
 export const MAX_CACHE_BYTES = 3 * 1024 * 1024;
@@ -19,6 +16,7 @@ const MAX_NEWS_CACHE_BYTES = 4 * 1024 * 1024;
 const INDEX_KEY = 'cache:index';
 
 const indexSchema = z.array(z.tuple([z.string(), z.number()]));
+type CacheIndex = z.infer<typeof indexSchema>;
 const envelopeSchema = z.object({ version: z.int(), fetchedAt: z.number(), value: z.unknown() });
 
 export interface CacheEntry<Value> {
@@ -38,123 +36,114 @@ export interface CacheEntryDefinition<Value> {
 export interface PersistentCache {
   /** Resolves to null for an entry that is absent, unreadable or invalid. */
   read<Value>(definition: CacheEntryDefinition<Value>): Promise<CacheEntry<Value> | null>;
-  /** Stores `entry`, evicting the oldest writes to make room. Resolves to false if it failed. */
+  /** Stores `entry`, evicting the oldest writes if needed. Resolves to false if it was not stored. */
   write<Value>(definition: CacheEntryDefinition<Value>, entry: CacheEntry<Value>): Promise<boolean>;
   /** Removes every entry whose key starts with `keyPrefix`, including writes in progress. */
   clear(keyPrefix?: string): Promise<void>;
 }
 
-function sumSizes(sizes: Map<string, number>): number {
-  let totalBytes = 0;
-  for (const size of sizes.values()) totalBytes += size;
-  return totalBytes;
-}
+const sumSizes = (index: CacheIndex) => index.reduce((sum, [, size]) => sum + size, 0);
+const isNewsKey = (storageKey: string) => storageKey.startsWith(CACHE_KEY_PREFIX + NEWS_KEY_PREFIX);
 
-function isNewsKey(storageKey: string): boolean {
-  return storageKey.startsWith(CACHE_KEY_PREFIX + NEWS_KEY_PREFIX);
-}
-
-/** Returns the elements of `sizes` that share a size limit with `storageKey`. */
-function selectPartition(sizes: Map<string, number>, storageKey: string): Map<string, number> {
-  return new Map([...sizes].filter(([key]) => isNewsKey(key) === isNewsKey(storageKey)));
+/** Returns the oldest keys of `index` whose removal leaves at most `targetBytes`. */
+function selectEvictedKeys(index: CacheIndex, targetBytes: number): string[] {
+  const evictedKeys: string[] = [];
+  let totalBytes = sumSizes(index);
+  for (const [key, size] of index) {
+    if (totalBytes <= targetBytes) break;
+    evictedKeys.push(key);
+    totalBytes -= size;
+  }
+  return evictedKeys;
 }
 
 export function createPersistentCache(
-  storage: KeyValueStorage,
+  connection: StorageConnection,
   maxBytes = MAX_CACHE_BYTES,
   maxNewsBytes = MAX_NEWS_CACHE_BYTES,
 ): PersistentCache {
-  let loadedSizes: Map<string, number> | null = null;
-  // Mutations run one at a time, because each one updates the index.
-  const enqueueMutation = createSerialExecutor();
-  const waitForMutations = () => enqueueMutation(() => Promise.resolve());
+  const { storage, logger } = connection;
 
-  async function readJson<Value>(storageKey: string, schema: z.ZodType<Value>) {
+  async function readJson<Value>(storageKey: string, parse: (json: unknown) => Value) {
     try {
       const text = await storage.getItem(storageKey);
-      return text === null ? null : schema.parse(JSON.parse(text));
-    } catch {
+      return text === null ? null : parse(JSON.parse(text));
+    } catch (error) {
+      logger.logError('Read cache entry', error);
       return null;
     }
   }
 
-  function listStorageKeys(keyPrefix = ''): Promise<string[]> {
-    return listKeys(storage, [CACHE_KEY_PREFIX + keyPrefix]);
+  /** Without a valid index the sizes are unknown, so every entry is removed. */
+  async function readIndex(): Promise<CacheIndex> {
+    const index = await readJson(INDEX_KEY, indexSchema.parse);
+    if (!index) await removeKeys(storage, await listKeys(storage, CACHE_KEY_PREFIX));
+    return index ?? [];
   }
 
-  async function removeEntries(storageKeys: string[]): Promise<void> {
-    if (storageKeys.length > 0) await storage.multiRemove(storageKeys);
-    for (const key of storageKeys) loadedSizes?.delete(key);
+  /** Keys can contain a spot's coordinates, so `storageKeys` also leave the index. */
+  async function removeEntries(index: CacheIndex, storageKeys: string[]): Promise<CacheIndex> {
+    if (storageKeys.length === 0) return index;
+    await storage.multiRemove(storageKeys);
+    const remainingIndex = index.filter(([key]) => !storageKeys.includes(key));
+    if (remainingIndex.length > 0) await storage.setItem(INDEX_KEY, JSON.stringify(remainingIndex));
+    else await storage.removeItem(INDEX_KEY);
+    return remainingIndex;
   }
 
-  /** Reads the index and removes the entries that it does not list, whose size is unknown. */
-  async function loadSizes(): Promise<Map<string, number>> {
-    const storageKeys = new Set(await listStorageKeys());
-    const index = (await readJson(INDEX_KEY, indexSchema)) ?? [];
-    const sizes = new Map(index.filter(([key]) => storageKeys.has(key)));
-    await removeEntries([...storageKeys].filter((key) => key !== INDEX_KEY && !sizes.has(key)));
-    return sizes;
-  }
-
-  async function evictOldest(sizes: Map<string, number>, targetBytes: number): Promise<void> {
-    const evictedKeys: string[] = [];
-    let totalBytes = sumSizes(sizes);
-    for (const [key, size] of sizes) {
-      if (totalBytes <= targetBytes) break;
-      evictedKeys.push(key);
-      totalBytes -= size;
-    }
-    await removeEntries(evictedKeys);
-  }
-
-  async function storeText(storageKey: string, text: string): Promise<boolean> {
+  async function writeEntry(storageKey: string, text: string): Promise<void> {
     const size = countUtf8Bytes(storageKey + text);
-    const partitionBytes = isNewsKey(storageKey) ? maxNewsBytes : maxBytes;
-    if (size > partitionBytes) return false;
+    const limitBytes = isNewsKey(storageKey) ? maxNewsBytes : maxBytes;
+    if (size > limitBytes) throw new RangeError(`size ${size} exceeds limitBytes ${limitBytes}`);
 
-    loadedSizes ??= await loadSizes();
-    const sizes = selectPartition(loadedSizes, storageKey);
-    sizes.delete(storageKey);
-    await evictOldest(sizes, partitionBytes - size);
-
-    const index = [...loadedSizes].filter(([key]) => key !== storageKey);
-    index.push([storageKey, size]);
+    const selectEvictable = (index: CacheIndex) =>
+      index.filter(([key]) => key !== storageKey && isNewsKey(key) === isNewsKey(storageKey));
+    let index = await readIndex();
+    index = await removeEntries(
+      index,
+      selectEvictedKeys(selectEvictable(index), limitBytes - size),
+    );
+    const nextIndex = [...index.filter(([key]) => key !== storageKey), [storageKey, size]];
     try {
+      // The index goes first, so that an interrupted write leaves no unlisted entry.
       await storage.multiSet([
+        [INDEX_KEY, JSON.stringify(nextIndex)],
         [storageKey, text],
-        [INDEX_KEY, JSON.stringify(index)],
       ]);
-      loadedSizes = new Map(index);
-      return true;
-    } catch {
-      // The storage is full: free half of the partition so that the rider's next write fits.
-      const remainingSizes = selectPartition(loadedSizes, storageKey);
-      await evictOldest(remainingSizes, sumSizes(remainingSizes) / 2);
-      return false;
+    } catch (error) {
+      // The storage is full: free half of the entries so that the rider's next write fits.
+      const evictable = selectEvictable(index);
+      await removeEntries(index, selectEvictedKeys(evictable, sumSizes(evictable) / 2));
+      throw error;
     }
   }
 
   return {
     async read({ key, version, schema }) {
-      await waitForMutations();
-      const envelope = await readJson(CACHE_KEY_PREFIX + key, envelopeSchema);
-      if (envelope?.version !== version) return null;
-      const result = schema.safeParse(envelope.value);
-      return result.success ? { value: result.data, fetchedAt: envelope.fetchedAt } : null;
+      await connection.waitForWrites();
+      return readJson(CACHE_KEY_PREFIX + key, (json) => {
+        const envelope = envelopeSchema.parse(json);
+        if (envelope.version !== version) return null;
+        return { value: schema.parse(envelope.value), fetchedAt: envelope.fetchedAt };
+      });
     },
 
     write({ key, version }, entry) {
       const text = JSON.stringify({ version, ...entry });
-      return enqueueMutation(() => storeText(CACHE_KEY_PREFIX + key, text)).catch(() => false);
+      return connection
+        .enqueueWrite(() => writeEntry(CACHE_KEY_PREFIX + key, text))
+        .catch((error: unknown) => {
+          logger.logError('Write cache entry', error);
+          return false;
+        });
     },
 
-    clear(keyPrefix) {
-      return enqueueMutation(async () => {
-        const sizes = (loadedSizes ??= await loadSizes());
-        await removeEntries(await listStorageKeys(keyPrefix));
-        // Keys can contain a spot's coordinates, so the removed ones also leave the index.
-        if (sizes.size > 0) await storage.setItem(INDEX_KEY, JSON.stringify([...sizes]));
-        else await storage.removeItem(INDEX_KEY);
+    async clear(keyPrefix = '') {
+      await connection.enqueueWrite(async () => {
+        await removeEntries(
+          await readIndex(),
+          await listKeys(storage, CACHE_KEY_PREFIX + keyPrefix),
+        );
       });
     },
   };

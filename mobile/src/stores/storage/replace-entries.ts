@@ -1,20 +1,27 @@
 import { splitIntoChunks } from '@/lib/chunk';
 import type { KeyValueStorage } from '@/services/key-value-storage';
 
-import { DATA_KEY_PREFIX, type StorageEntry } from './data-store';
-import { listKeys } from './storage-keys';
+import type { StorageConnection } from './storage-connection';
+import {
+  CACHE_KEY_PREFIX,
+  CORRUPT_KEY_PREFIX,
+  DATA_KEY_PREFIX,
+  listKeys,
+  removeKeys,
+  type StorageEntry,
+} from './storage-keys';
 
 /** Exists from the first change of a replacement to its last. */
-export const ROLLBACK_MARKER_KEY = 'rollback-pending';
+const ROLLBACK_MARKER_KEY = 'rollback-pending';
 /** Followed by a data key, it holds the text that the key had before the replacement. */
-export const ROLLBACK_KEY_PREFIX = 'rollback:';
+const ROLLBACK_KEY_PREFIX = 'rollback:';
 /** The rollback text of a key that did not exist. */
 const ABSENT = 'absent';
 const BATCH_SIZE = 200;
 
 async function readEntries(storage: KeyValueStorage, prefix: string): Promise<Map<string, string>> {
   const entries = new Map<string, string>();
-  for (const keys of splitIntoChunks(await listKeys(storage, [prefix]), BATCH_SIZE)) {
+  for (const keys of splitIntoChunks(await listKeys(storage, prefix), BATCH_SIZE)) {
     for (const [key, text] of await storage.multiGet(keys)) {
       if (text !== null) entries.set(key, text);
     }
@@ -25,45 +32,52 @@ async function readEntries(storage: KeyValueStorage, prefix: string): Promise<Ma
 /** Removes the keys whose text is ABSENT, which frees space, then writes the others. */
 async function applyChanges(storage: KeyValueStorage, changes: StorageEntry[]): Promise<void> {
   const removedKeys = changes.filter(([, text]) => text === ABSENT).map(([key]) => key);
-  if (removedKeys.length > 0) await storage.multiRemove(removedKeys);
+  await removeKeys(storage, removedKeys);
   const writtenEntries = changes.filter(([, text]) => text !== ABSENT);
   for (const batch of splitIntoChunks(writtenEntries, BATCH_SIZE)) await storage.multiSet(batch);
 }
 
 async function removeRollbackEntries(storage: KeyValueStorage): Promise<void> {
-  const keys = await listKeys(storage, [ROLLBACK_KEY_PREFIX]);
-  if (keys.length > 0) await storage.multiRemove(keys);
+  await removeKeys(storage, await listKeys(storage, ROLLBACK_KEY_PREFIX));
 }
 
 /** Without the marker, rollback entries are ignored, so a failure here only wastes space. */
-async function reclaimRollbackSpace(storage: KeyValueStorage): Promise<void> {
-  await removeRollbackEntries(storage).catch(() => undefined);
+function reclaimRollbackSpace({ storage, logger }: StorageConnection): Promise<void> {
+  return removeRollbackEntries(storage).catch((error: unknown) =>
+    logger.logError('Remove rollback entries', error),
+  );
 }
+
+/** The previous data stays in the rollback entries until a later rollback succeeds. */
+export class RollbackError extends Error {}
 
 /** Undoes a replacement that failed or was interrupted, if there is one. Safe to repeat. */
-export async function rollBackReplacement(storage: KeyValueStorage): Promise<void> {
-  if ((await storage.getItem(ROLLBACK_MARKER_KEY)) === null) return;
-  const currentEntries = await readEntries(storage, DATA_KEY_PREFIX);
-  const changes = [...(await readEntries(storage, ROLLBACK_KEY_PREFIX))]
-    .map(([key, text]): StorageEntry => [key.slice(ROLLBACK_KEY_PREFIX.length), text])
-    .filter(([key, text]) => text !== (currentEntries.get(key) ?? ABSENT));
-  await applyChanges(storage, changes);
-  await storage.removeItem(ROLLBACK_MARKER_KEY);
-  await reclaimRollbackSpace(storage);
+export async function rollBackReplacement(connection: StorageConnection): Promise<void> {
+  const { storage } = connection;
+  try {
+    if ((await storage.getItem(ROLLBACK_MARKER_KEY)) === null) return;
+    const currentEntries = await readEntries(storage, DATA_KEY_PREFIX);
+    const changes = [...(await readEntries(storage, ROLLBACK_KEY_PREFIX))]
+      .map(([key, text]): StorageEntry => [key.slice(ROLLBACK_KEY_PREFIX.length), text])
+      .filter(([key, text]) => text !== (currentEntries.get(key) ?? ABSENT));
+    await applyChanges(storage, changes);
+    await storage.removeItem(ROLLBACK_MARKER_KEY);
+  } catch (cause) {
+    throw new RollbackError('Rollback of the data entries failed', { cause });
+  }
+  await reclaimRollbackSpace(connection);
 }
-
-/** The replacement failed, and the previous data stays in the rollback entries for now. */
-export class RollbackError extends Error {}
 
 /**
  * Makes `entries` the only data entries, or rejects and leaves the previous ones. multiSet is not
  * a transaction on iOS and the app can be killed, so the previous texts are first copied to storage.
  */
 export async function replaceDataEntries(
-  storage: KeyValueStorage,
+  connection: StorageConnection,
   entries: StorageEntry[],
 ): Promise<void> {
-  await rollBackReplacement(storage);
+  const { storage } = connection;
+  await rollBackReplacement(connection);
   await removeRollbackEntries(storage);
   const previousEntries = await readEntries(storage, DATA_KEY_PREFIX);
   const nextEntries = new Map(entries);
@@ -82,11 +96,16 @@ export async function replaceDataEntries(
     await applyChanges(storage, changes);
     await storage.removeItem(ROLLBACK_MARKER_KEY);
   } catch (error) {
-    await rollBackReplacement(storage).catch((cause: unknown) => {
-      throw new RollbackError('Rollback of the data entries failed', { cause });
-    });
-    await reclaimRollbackSpace(storage);
+    // A RollbackError would otherwise hide `error`.
+    connection.logger.logError('Replace data entries', error);
+    await rollBackReplacement(connection);
+    await reclaimRollbackSpace(connection);
     throw error;
   }
-  await reclaimRollbackSpace(storage);
+  await reclaimRollbackSpace(connection);
+}
+
+export async function deleteAllEntries({ storage }: StorageConnection): Promise<void> {
+  const prefixes = [DATA_KEY_PREFIX, CORRUPT_KEY_PREFIX, CACHE_KEY_PREFIX, ROLLBACK_KEY_PREFIX];
+  await storage.multiRemove([ROLLBACK_MARKER_KEY, ...(await listKeys(storage, ...prefixes))]);
 }

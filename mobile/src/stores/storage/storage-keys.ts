@@ -1,7 +1,19 @@
 import type { KeyValueStorage } from '@/services/key-value-storage';
 
+export const DATA_KEY_PREFIX = 'data:';
+export const CACHE_KEY_PREFIX = 'cache:';
+/** Holds the text of a data entry that failed validation. The app never overwrites it. */
+export const CORRUPT_KEY_PREFIX = 'unreadable:';
+
+export type StorageEntry = readonly [key: string, text: string];
+
 /** Returns the keys of `storage` that start with any of `prefixes`. */
-export async function listKeys(storage: KeyValueStorage, prefixes: string[]): Promise<string[]> {
+export async function listKeys(storage: KeyValueStorage, ...prefixes: string[]): Promise<string[]> {
   const keys = await storage.getAllKeys();
   return keys.filter((key) => prefixes.some((prefix) => key.startsWith(prefix)));
+}
+
+/** AsyncStorage rejects an empty list of keys. */
+export async function removeKeys(storage: KeyValueStorage, keys: string[]): Promise<void> {
+  if (keys.length > 0) await storage.multiRemove(keys);
 }

@@ -1,28 +1,41 @@
-import { create } from 'zustand';
+import { createStore } from 'zustand/vanilla';
 
-export type CollectionName =
-  | 'spots'
-  | 'activities'
-  | 'checklists'
-  | 'businesses'
-  | 'feedSources'
-  | 'settings'
-  | 'reporter'
-  | 'sessions';
+import type { PersonalData } from '@/domain/personal-data';
+import type { KeyValueStorage } from '@/services/key-value-storage';
+
+import type { StorageConnection } from './storage-connection';
+
+export type CollectionName = keyof PersonalData;
 
 /**
- * 'setAside': the stored value was invalid; a copy is kept and the collection starts empty.
- * 'recordSetAside': the same for some records of the collection; the others are intact.
- * 'locked': the stored value could not be read or copied, or is from a newer release, so
+ * 'corrupt': the stored value was invalid; a copy is kept and the collection has its default.
+ * 'recordCorrupt': the same for some records of the collection; the others are intact.
+ * 'readFailed': the stored value could not be read or copied, or has a newer version, so
  * nothing is written over it.
  * 'writeFailed': the latest change exists only in memory.
  */
-export type StorageProblem = 'setAside' | 'recordSetAside' | 'locked' | 'writeFailed';
+export type StorageProblem = 'corrupt' | 'recordCorrupt' | 'readFailed' | 'writeFailed';
 
-export const useStorageProblems = create<Partial<Record<CollectionName, StorageProblem>>>(
+export const storageProblemStore = createStore<Partial<Record<CollectionName, StorageProblem>>>(
   () => ({}),
 );
 
 export function setStorageProblem(name: CollectionName, problem: StorageProblem | undefined): void {
-  useStorageProblems.setState({ [name]: problem });
+  storageProblemStore.setState((state) => (state[name] === problem ? state : { [name]: problem }));
+}
+
+/** Runs `write` and records its outcome. `connection` is null if the store could not be read. */
+export async function saveCollection(
+  name: CollectionName,
+  connection: StorageConnection | null,
+  write: (storage: KeyValueStorage) => Promise<void>,
+): Promise<void> {
+  if (!connection) return setStorageProblem(name, 'readFailed');
+  try {
+    await connection.writeData(write);
+    if (storageProblemStore.getState()[name] === 'writeFailed') setStorageProblem(name, undefined);
+  } catch (error) {
+    connection.logger.logError(`Write ${name}`, error);
+    setStorageProblem(name, 'writeFailed');
+  }
 }

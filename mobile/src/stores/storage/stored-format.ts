@@ -28,11 +28,3 @@ export function readEnvelope<Value>(format: StoredFormat<Value>, envelope: unkno
   const pendingMigrations = format.migrations.slice(version - 1);
   return format.schema.parse(pendingMigrations.reduce((value, migrate) => migrate(value), data));
 }
-
-export function encodeStoredValue<Value>(format: StoredFormat<Value>, value: Value): string {
-  return JSON.stringify(createEnvelope(format, value));
-}
-
-export function decodeStoredValue<Value>(format: StoredFormat<Value>, text: string): Value {
-  return readEnvelope(format, JSON.parse(text));
-}
