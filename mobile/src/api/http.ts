@@ -32,11 +32,9 @@ function convertToServiceError(cause: AxiosError, url: string | undefined): Serv
     return new ServiceError('unreachable', `Request to ${url} failed: ${cause.message}`, { cause });
   }
   const message = `Request to ${url} failed with status ${response.status}`;
-  const retryAfterMs = readRetryAfterMs(response);
-  if (response.status === 429)
-    return new ServiceError('rateLimited', message, { cause, retryAfterMs });
-  if (response.status >= 500)
-    return new ServiceError('serverError', message, { cause, retryAfterMs });
+  const options = { cause, retryAfterMs: readRetryAfterMs(response) };
+  if (response.status === 429) return new ServiceError('rateLimited', message, options);
+  if (response.status >= 500) return new ServiceError('serverError', message, options);
   return new ServiceError('rejected', message, { cause });
 }
 

@@ -16,50 +16,29 @@ const MONTH_PATTERNS = [
   /^d[eé]c/,
 ];
 
-/** Hours east of UTC. CST and BST are the American and British zones. */
-const ZONE_OFFSETS = new Map(
-  Object.entries({
-    z: 0,
-    ut: 0,
-    utc: 0,
-    gmt: 0,
-    wet: 0,
-    west: 1,
-    bst: 1,
-    cet: 1,
-    cest: 2,
-    met: 1,
-    mest: 2,
-    mez: 1,
-    mesz: 2,
-    eet: 2,
-    eest: 3,
-    sast: 2,
-    msk: 3,
-    awst: 8,
-    jst: 9,
-    acst: 9.5,
-    acdt: 10.5,
-    aest: 10,
-    aedt: 11,
-    nzst: 12,
-    nzdt: 13,
-    brt: -3,
-    ast: -4,
-    adt: -3,
-    est: -5,
-    edt: -4,
-    cst: -6,
-    cdt: -5,
-    mst: -7,
-    mdt: -6,
-    pst: -8,
-    pdt: -7,
-    akst: -9,
-    akdt: -8,
-    hst: -10,
-  }),
-);
+/** Offsets are east of UTC. CST and BST are the American and British zones. */
+const ZONES_BY_OFFSET: [offsetHours: number, zones: string[]][] = [
+  [-10, ['hst']],
+  [-9, ['akst']],
+  [-8, ['pst', 'akdt']],
+  [-7, ['mst', 'pdt']],
+  [-6, ['cst', 'mdt']],
+  [-5, ['est', 'cdt']],
+  [-4, ['ast', 'edt']],
+  [-3, ['brt', 'adt']],
+  [0, ['z', 'ut', 'utc', 'gmt', 'wet']],
+  [1, ['west', 'bst', 'cet', 'met', 'mez']],
+  [2, ['cest', 'mest', 'mesz', 'eet', 'sast']],
+  [3, ['eest', 'msk']],
+  [8, ['awst']],
+  [9, ['jst']],
+  [9.5, ['acst']],
+  [10, ['aest']],
+  [10.5, ['acdt']],
+  [11, ['aedt']],
+  [12, ['nzst']],
+  [13, ['nzdt']],
+];
 
 const ISO_DATE = /^(\d{4})-(\d\d)-(\d\d)t?(.*)$/;
 const DAY_FIRST_DATE = /^(?:[^\d\s,]+,? ?)?(\d\d?)[ -]([^\d\s,-]+),?[ -](\d{4}|\d\d)\b,?(.*)$/;
@@ -70,7 +49,7 @@ const NUMERIC_ZONE = /^(?:gmt|utc)? ?([+-])(\d\d?):?(\d\d)?(?: |$)/;
 function parseZoneMinutes(zone: string): number {
   if (zone === '') return 0;
   const [, sign, hours, minutes = 0] = NUMERIC_ZONE.exec(zone) ?? [];
-  if (!sign) return (ZONE_OFFSETS.get(zone) ?? NaN) * 60;
+  if (!sign) return (ZONES_BY_OFFSET.find(([, zones]) => zones.includes(zone))?.[0] ?? NaN) * 60;
   return (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes));
 }
 

@@ -1,6 +1,6 @@
 import { FeedError } from '@/services/feed-reader';
 
-import { startRequestTimeout } from '../request-timeout';
+import { startRequestTimeout, type TimeoutOptions } from '../request-timeout';
 
 export const FEED_BYTE_LIMIT = 5 * 1024 * 1024;
 
@@ -44,12 +44,8 @@ async function readBody(
  * Uses the global fetch, which Expo replaces with one that streams the body. On a phone, axios uses
  * XMLHttpRequest, which delivers bytes only once the whole body is in memory.
  */
-async function requestBytes(
-  url: string,
-  stallTimeoutMs: number,
-  signal?: AbortSignal,
-): Promise<Download> {
-  const timeout = startRequestTimeout({ stallTimeoutMs, signal });
+async function requestBytes(url: string, options: TimeoutOptions): Promise<Download> {
+  const timeout = startRequestTimeout(options);
   try {
     const response = await fetch(url, {
       headers: { Accept: ACCEPTED_TYPES },
@@ -62,7 +58,7 @@ async function requestBytes(
     const bytes = await readBody(response, timeout.restartStallTimer);
     return { url: response.url || url, contentType: headers.get('content-type'), bytes };
   } catch (error) {
-    if (error instanceof FeedError || signal?.aborted) throw error;
+    if (error instanceof FeedError || options.signal?.aborted) throw error;
     const reason = timeout.hasExpired() ? 'timeout' : 'unreachable';
     throw new FeedError(reason, `Request to ${url} failed: ${reason}`, { cause: error });
   } finally {
@@ -75,18 +71,14 @@ function isUnreachable(error: unknown): boolean {
 }
 
 /** A release build blocks plain http on both platforms, so https is tried next. */
-export async function downloadUrl(
-  url: string,
-  stallTimeoutMs: number,
-  signal?: AbortSignal,
-): Promise<Download> {
+export async function downloadUrl(url: string, options: TimeoutOptions): Promise<Download> {
   try {
-    return await requestBytes(url, stallTimeoutMs, signal);
+    return await requestBytes(url, options);
   } catch (error) {
     if (!url.startsWith('http:') || !isUnreachable(error)) throw error;
   }
   try {
-    return await requestBytes(url.replace('http:', 'https:'), stallTimeoutMs, signal);
+    return await requestBytes(url.replace('http:', 'https:'), options);
   } catch (error) {
     if (!isUnreachable(error)) throw error;
     throw new FeedError('insecureAddress', `${url} is unreachable over both http and https`, {

@@ -15,7 +15,7 @@ export function createFeedReader(stallTimeoutMs = REQUEST_TIMEOUT_MS): FeedReade
   const limitConcurrency = pLimit(MAX_CONCURRENT_FETCHES);
 
   async function downloadText(address: string, signal?: AbortSignal) {
-    const { url, bytes, contentType } = await downloadUrl(address, stallTimeoutMs, signal);
+    const { url, bytes, contentType } = await downloadUrl(address, { stallTimeoutMs, signal });
     return { url, text: decodeBody(bytes, contentType) };
   }
 
