@@ -4,6 +4,7 @@ import { MAX_FEED_SOURCE_COUNT } from '@/domain/news/feed-source';
 import { FeedError, type FeedReader, type FoundFeed } from '@/services/feed-reader';
 import { feedSourceCollection } from '@/stores/feed-sources';
 
+import { createManualNetworkMonitor } from '../fakes/manual-network-monitor';
 import { buildFeedSource } from '../helpers/builders';
 import { enterText } from '../helpers/enter-text';
 import { buildNewsItem } from '../helpers/news-builders';
@@ -39,6 +40,29 @@ test('keeps the address and names the cause of a failure', async () => {
   await submitAddress('surf.example');
   expect(screen.getByText(/^There is no news feed/)).toBeOnTheScreen();
   expect(screen.getByLabelText(ADDRESS_LABEL)).toHaveDisplayValue('surf.example');
+});
+
+describe('while the network monitor reports offline', () => {
+  async function submitOffline(findFeed: FeedReader['findFeed']): Promise<void> {
+    const network = createManualNetworkMonitor({ isOnline: false });
+    const feeds = { fetchFeed: async () => feed, findFeed };
+    await renderApp({
+      url: '/more/news/sources',
+      feedSources: [source],
+      services: { feeds, network },
+    });
+    await submitAddress('surf.example');
+  }
+
+  test('adds a source that answers', async () => {
+    await submitOffline(async () => ({ url: 'https://surf.example/rss', feed }));
+    expect(feedSourceCollection.getValue()).toHaveLength(2);
+  });
+
+  test('names the missing network as the cause of a failure', async () => {
+    await submitOffline(() => Promise.reject(new FeedError('unreachable', 'Network Error')));
+    expect(screen.getByText(/^You’re offline. Connect so/)).toBeOnTheScreen();
+  });
 });
 
 test('rejects an address that resolves to a stored feed', async () => {

@@ -46,7 +46,6 @@ function AddSourceForm() {
 
   const showError = (message: string) => setError('address', { message });
   const submitForm = handleSubmit(async ({ address }) => {
-    if (!isOnline) return showError(t('news.add.offline'));
     await addSource(address).then(
       (result) => {
         if (result.status === 'added') leaveForm();
@@ -54,7 +53,7 @@ function AddSourceForm() {
           showError(t('news.add.duplicate', { title: result.existingSource.title }));
         }
       },
-      (error: unknown) => showError(describeFeedError(t, error)),
+      (error: unknown) => showError(isOnline ? describeFeedError(t, error) : t('news.add.offline')),
     );
   });
 
