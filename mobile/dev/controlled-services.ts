@@ -44,7 +44,7 @@ export function controlReports(api: ReportsApi): ReportsApi {
     listReports: (...args) => callService('reports', () => api.listReports(...args)),
     postReport: (...args) => callService('reports', () => api.postReport(...args)),
 
-    /** The live connection is down while the app is offline or the service has a fault. */
+    /** Disconnects while `isOffline` is true or the mode of `reports` is not 'normal'. */
     subscribeToReports(area, listener) {
       let unsubscribeFromApi: (() => void) | undefined;
       function updateSubscription(): void {

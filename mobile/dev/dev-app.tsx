@@ -20,7 +20,7 @@ export function DevApp() {
   const systemScheme = useColorScheme();
   const isDark = (appearance === 'system' ? systemScheme : appearance) === 'dark';
 
-  // The app's first request must already see the stored dev state.
+  // The dev state is rehydrated before the app sends its first request.
   useEffect(() => {
     void Promise.resolve(devStore.persist.rehydrate()).then(async () => {
       const state = devStore.getState();

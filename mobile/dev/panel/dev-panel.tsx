@@ -53,7 +53,7 @@ export function DevPanel({ services, onClose }: { services: DevServices; onClose
   const [loadError, setLoadError] = useState<Error | null>(null);
 
   function loadAndClose(): void {
-    // The reports come first, so that the new spots' first request finds them.
+    // The reports load first, so that the first request for the new spots returns them.
     services
       .loadSampleReports()
       .finally(loadSampleData)

@@ -12,14 +12,14 @@ import { getServiceUrls } from '../service-urls';
 /** Lists the active overrides, so that a simulated fault is not mistaken for a real one. */
 function formatStripText(state: DevState): string {
   const { forecastApiUrl, marineApiUrl, reportsApiUrl } = getServiceUrls(state);
-  const hasFault = Object.values(state.serviceModes).some((mode) => mode !== 'normal');
+  const hasServiceOverride = Object.values(state.serviceModes).some((mode) => mode !== 'normal');
   return [
     'Sample data',
     forecastApiUrl && marineApiUrl && !state.constantWeather && 'live forecast',
     reportsApiUrl && 'reports server',
     state.constantWeather && 'constant weather',
     state.isOffline && 'network off',
-    hasFault && 'service fault',
+    hasServiceOverride && 'service fault',
   ]
     .filter(Boolean)
     .join(' · ');

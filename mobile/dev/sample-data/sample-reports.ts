@@ -8,7 +8,7 @@ import { getFakeSea, getFakeWeather } from '../../test/fakes/fake-weather';
 type SampleReport = ReportDraft & { ageMinutes: number };
 
 /** Each position is within 600 m of a sample spot, as another rider's pin would be. */
-const SAMPLES = [
+const SAMPLE_REPORTS = [
   { ageMinutes: 141, lat: 47.844, lon: -4.352, currentFeel: 3, comment: '' },
   {
     ageMinutes: 84,
@@ -43,7 +43,7 @@ function getSeaState(position: Position, time: number): SeaState {
 
 /** Returns reports that describe the fake weather `ageMinutes` before `now`. */
 export function listSampleReports(now: number): SampleReport[] {
-  return SAMPLES.map(({ lat, lon, ...sample }) => {
+  return SAMPLE_REPORTS.map(({ lat, lon, ...sample }) => {
     const position = { lat, lon };
     const time = now - sample.ageMinutes * MINUTE_MS;
     const { windKt, gustKt, dirDeg } = getFakeWeather(position, 'mixed', time);

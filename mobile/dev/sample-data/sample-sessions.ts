@@ -46,7 +46,7 @@ function findStartTime(spot: Spot, targetWindKt: number, endTime: number): numbe
     .reduce((best, time) => (getDeviationKt(time) < getDeviationKt(best) ? time : best));
 }
 
-/** Builds the sample sessions whose spot and activity exist, dated when the fake wind suits them. */
+/** Builds the sample sessions whose spot and activity exist, dated by `findStartTime`. */
 export function buildSampleSessions(
   spots: Spot[],
   activities: Activity[],

@@ -2,7 +2,7 @@ import type { Speech } from '@/services/speech';
 
 const CHARACTER_DURATION_MS = 60;
 
-/** Uses the browser's voice. A browser without one stays silent for as long as the text would take. */
+/** Uses the browser's voice. Without one, resolves after a delay proportional to the text length. */
 export const browserSpeech: Speech = {
   speakText(text, language, signal) {
     return new Promise((resolve) => {

@@ -44,7 +44,7 @@ const STREETS =
   'M18-46L74-58M20-30L52-38M42-72L46-30M60-74L64-44M21 84L40 82M20 104L46 102M33 70L36 124' +
   'M22 8L8 10M172-84C170-60 176-40 172-26M2-122C-40-140-90-120-150-150';
 
-/** An invented peninsula. The origin is on its west beach, and one unit is one point. */
+/** A fictional peninsula. The origin is on its west beach, and one unit is one point. */
 export function CoastArtwork() {
   const palette = useColors() === COLOR_SCHEMES.dark ? DARK_PALETTE : LIGHT_PALETTE;
   const coast = MAINLAND + ISLANDS;

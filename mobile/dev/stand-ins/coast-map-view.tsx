@@ -41,7 +41,7 @@ function getFittingScale(area: MapArea, width: number, height: number): number {
   );
 }
 
-/** Stands in for the Google map in a browser: the same drawn coast around any `center`. */
+/** Replaces the Google map in a browser. It renders the same coast for any `center`. */
 export function CoastMapView({
   center,
   pin,
@@ -55,13 +55,13 @@ export function CoastMapView({
   const area = center ? null : fitMapArea(markers.map(({ position }) => position));
   const origin = center ?? area ?? DEFAULT_CENTER;
   const scale = area ? getFittingScale(area, width, height) : 1;
-  const tap = Gesture.Tap()
+  const tapGesture = Gesture.Tap()
     .runOnJS(true)
     .onStart(({ x, y }) => onPickPosition?.(getPositionAt(origin, x - width / 2, y - height / 2)));
 
   return (
     <>
-      <GestureDetector gesture={tap} touchAction="pan-y">
+      <GestureDetector gesture={tapGesture} touchAction="pan-y">
         <View
           role="img"
           aria-label={accessibilityLabel}

@@ -39,7 +39,7 @@ function findInvalidField(draft: ReportDraft): string | undefined {
   return Object.entries(validityByField).find(([, isValid]) => !isValid)?.[0];
 }
 
-/** Creates a stand-in for the reports server. The contract tests keep the two in agreement. */
+/** Creates a stand-in for the reports server. The contract tests run against both. */
 export function createMemoryReportsApi(): MemoryReportsApi {
   const reports: Report[] = [];
   const nextAllowedTimes = new Map<string, number>();

@@ -8,11 +8,11 @@ import {
 import type { SecretStorage } from '@/services/secret-storage';
 
 const CREDENTIAL_KEY = 'ai-credential';
-/** Keeps the keychain item from being restored to another device. */
-const OPTIONS = { keychainAccessible: WHEN_UNLOCKED_THIS_DEVICE_ONLY };
+/** Excludes the keychain item from a restore on another device. */
+const KEYCHAIN_OPTIONS = { keychainAccessible: WHEN_UNLOCKED_THIS_DEVICE_ONLY };
 
 export const secretStorage: SecretStorage = {
-  getCredential: () => getItemAsync(CREDENTIAL_KEY, OPTIONS),
-  setCredential: (credential) => setItemAsync(CREDENTIAL_KEY, credential, OPTIONS),
-  deleteCredential: () => deleteItemAsync(CREDENTIAL_KEY, OPTIONS),
+  getCredential: () => getItemAsync(CREDENTIAL_KEY, KEYCHAIN_OPTIONS),
+  setCredential: (credential) => setItemAsync(CREDENTIAL_KEY, credential, KEYCHAIN_OPTIONS),
+  deleteCredential: () => deleteItemAsync(CREDENTIAL_KEY, KEYCHAIN_OPTIONS),
 };

@@ -8,7 +8,7 @@ import type { Speech } from '@/services/speech';
 const VOICE_LANGUAGES: Record<Language, string> =
   Platform.OS === 'ios' ? { en: 'en-GB', fr: 'fr-FR' } : { en: 'en', fr: 'fr' };
 
-/** Splits at line ends, else at spaces. Android never answers a text over its maximum length. */
+/** Splits at line ends, else at spaces. Android emits no event for text over its maximum length. */
 function splitIntoUtterances(text: string): string[] {
   const utterances: string[] = [];
   let remainder = text;

@@ -11,7 +11,7 @@ class CloseFrame(NamedTuple):
     reason: str
 
 
-QUEUE_OVERFLOW = CloseFrame(
+QUEUE_OVERFLOW_FRAME = CloseFrame(
     status.WS_1013_TRY_AGAIN_LATER, f"More than {MAX_QUEUED_MESSAGES} messages are unread."
 )
 
@@ -28,7 +28,7 @@ class LiveClient:
         try:
             self.queue.put_nowait(message)
         except asyncio.QueueFull:
-            self.request_close(QUEUE_OVERFLOW)
+            self.request_close(QUEUE_OVERFLOW_FRAME)
 
     def request_close(self, close_frame: CloseFrame) -> None:
         if not self.close_frame.done():

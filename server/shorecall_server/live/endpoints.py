@@ -16,7 +16,7 @@ MAX_MESSAGE_BYTES = 4096
 MAX_CLOSE_REASON_BYTES = 123
 HEARTBEAT_INTERVAL_SECONDS = 25
 CLOSE_TIMEOUT_SECONDS = 2
-MESSAGE_TOO_BIG = CloseFrame(
+MESSAGE_TOO_BIG_FRAME = CloseFrame(
     status.WS_1009_MESSAGE_TOO_BIG, f"The message exceeds {MAX_MESSAGE_BYTES} bytes."
 )
 
@@ -63,7 +63,7 @@ async def receive_subscriptions(websocket: WebSocket, hub: LiveHub, client: Live
         await hub.subscribe_client(
             client, SearchArea(subscription.spot_keys, subscription.radius_km)
         )
-    client.request_close(MESSAGE_TOO_BIG)
+    client.request_close(MESSAGE_TOO_BIG_FRAME)
 
 
 async def receive_payload(websocket: WebSocket) -> bytes:

@@ -11,7 +11,7 @@ from shorecall_server.reports.geo import SearchArea
 
 # Covers a worker's first connection to Redis, which is concurrent with its first requests.
 AVAILABILITY_TIMEOUT_SECONDS = 0.5
-UNAVAILABLE = CloseFrame(status.WS_1013_TRY_AGAIN_LATER, "Live updates are unavailable.")
+UNAVAILABLE_FRAME = CloseFrame(status.WS_1013_TRY_AGAIN_LATER, "Live updates are unavailable.")
 
 
 class LiveHub:
@@ -34,7 +34,7 @@ class LiveHub:
         """Close every socket, so that no client waits for reports that cannot arrive."""
         self._available.clear()
         for client in self._clients:
-            client.request_close(UNAVAILABLE)
+            client.request_close(UNAVAILABLE_FRAME)
 
     @contextmanager
     def register_client(self) -> Iterator[LiveClient]:
@@ -52,7 +52,7 @@ class LiveHub:
             async with asyncio.timeout(AVAILABILITY_TIMEOUT_SECONDS):
                 await self._available.wait()
         except TimeoutError:
-            client.request_close(UNAVAILABLE)
+            client.request_close(UNAVAILABLE_FRAME)
         else:
             self._index.set_subscription(client, area)
             client.enqueue_message(SUBSCRIBED_MESSAGE)

@@ -11,7 +11,7 @@ from sqlalchemy import Connection
 
 from shorecall_server.errors import RateLimitError
 from shorecall_server.reports import repository
-from shorecall_server.reports.repository import Counter
+from shorecall_server.reports.repository import PostCounter
 from shorecall_server.reports.schemas import ReportCreate
 from shorecall_server.settings import Settings
 
@@ -52,13 +52,13 @@ def count_post(connection: Connection, limits: Sequence[RateLimit], now: datetim
     for limit in limits:
         counter = repository.lock_counter(connection, limit.counter_key, now)
         if counter.post_count == 0 or counter.expires_at <= now:
-            counter = Counter(post_count=0, expires_at=now + limit.window)
+            counter = PostCounter(post_count=0, expires_at=now + limit.window)
         if counter.post_count >= limit.max_post_count:
             # Rolling back a new counter row would deadlock the transactions that wait for it.
             connection.commit()
             remaining_time = min(counter.expires_at - now, limit.window)
             raise RateLimitError(limit.description, math.ceil(remaining_time.total_seconds()))
-        counters.append(Counter(counter.post_count + 1, counter.expires_at))
+        counters.append(PostCounter(counter.post_count + 1, counter.expires_at))
 
     for limit, counter in zip(limits, counters, strict=True):
         repository.update_counter(connection, limit.counter_key, counter)

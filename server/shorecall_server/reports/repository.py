@@ -32,7 +32,7 @@ _SELECT_REPORTS = select(*(_reports.c[name] for name in Report.model_fields))
 _SELECT_IN_CELLS = _SELECT_REPORTS.where(_IS_IN_CELLS).limit(bindparam("limit"))
 
 
-class Counter(NamedTuple):
+class PostCounter(NamedTuple):
     post_count: int
     expires_at: datetime
 
@@ -86,7 +86,7 @@ def list_newest_reports(
     return _to_reports(connection.execute(statement, parameters))
 
 
-def lock_counter(connection: Connection, counter_key: str, now: datetime) -> Counter:
+def lock_counter(connection: Connection, counter_key: str, now: datetime) -> PostCounter:
     """Lock the row of `counter_key` until the transaction ends. A new row expires at `now`."""
     # SELECT FOR UPDATE on a missing row takes a gap lock, and concurrent inserts then deadlock.
     connection.execute(
@@ -99,10 +99,10 @@ def lock_counter(connection: Connection, counter_key: str, now: datetime) -> Cou
         .where(RateLimitRecord.counter_key == counter_key)
         .with_for_update()
     )
-    return Counter(*connection.execute(statement).one())
+    return PostCounter(*connection.execute(statement).one())
 
 
-def update_counter(connection: Connection, counter_key: str, counter: Counter) -> None:
+def update_counter(connection: Connection, counter_key: str, counter: PostCounter) -> None:
     connection.execute(
         update(RateLimitRecord)
         .where(RateLimitRecord.counter_key == counter_key)

@@ -8,7 +8,7 @@ from shorecall_server.reports.geo import Position, compute_cell, compute_distanc
 from tests.reports.factories import SPOT_KEY, build_body, fetch_reports
 
 # derandomize seeds each test from its source. The examples of one test share a client.
-SEEDED = settings(
+SEEDED_SETTINGS = settings(
     derandomize=True,
     deadline=None,
     max_examples=200,
@@ -30,7 +30,7 @@ timestamps = st.builds(
 ).flatmap(lambda suffix: st.integers(0, 9999).map(lambda year: f"{year:04}-{suffix}"))
 
 
-@SEEDED
+@SEEDED_SETTINGS
 @given(overrides=st.dictionaries(field_names, json_values, max_size=2))
 def test_post_returns_no_5xx_for_any_field_value(
     client: TestClient, overrides: dict[str, object]
@@ -44,7 +44,7 @@ def test_post_returns_no_5xx_for_any_field_value(
     assert response.status_code in {201, 400, 413, 429}
 
 
-@SEEDED
+@SEEDED_SETTINGS
 @given(
     content=st.binary() | json_values.map(json.dumps),
     content_type=st.sampled_from(["application/json", "text/plain", "multipart/form-data", ""]),
@@ -57,7 +57,7 @@ def test_post_rejects_arbitrary_body(
     assert response.status_code in {400, 413}
 
 
-@SEEDED
+@SEEDED_SETTINGS
 @given(
     overrides=st.fixed_dictionaries(
         {},
@@ -74,7 +74,7 @@ def test_get_returns_no_5xx_for_any_query(client: TestClient, overrides: dict[st
     assert response.status_code in {200, 400}
 
 
-@settings(SEEDED, max_examples=60)
+@settings(SEEDED_SETTINGS, max_examples=60)
 @given(
     spot_key=spot_keys,
     wind_kt=st.floats(0, 100),
@@ -91,7 +91,7 @@ def test_valid_report_round_trips(
     assert (report["windKt"], report["comment"]) == (wind_kt, comment)
 
 
-@SEEDED
+@SEEDED_SETTINGS
 @given(
     center=st.builds(Position, latitudes, longitudes | st.sampled_from([-179.99, 179.99])),
     latitude_offset=st.floats(-0.09, 0.09),

@@ -16,17 +16,17 @@ from tests.reports.factories import SPOT_KEY, build_body, fetch_ids
 from tests.workers import StartWorker, Worker
 
 
-class Clock:
+class FakeClock:
     def __init__(self) -> None:
         self.now = service.get_current_time()
 
-    def advance(self, **duration: float) -> None:
+    def advance_time(self, **duration: float) -> None:
         self.now += timedelta(**duration)
 
 
 @pytest.fixture
-def clock(monkeypatch: pytest.MonkeyPatch) -> Clock:
-    clock = Clock()
+def clock(monkeypatch: pytest.MonkeyPatch) -> FakeClock:
+    clock = FakeClock()
     monkeypatch.setattr(service, "get_current_time", lambda: clock.now)
     return clock
 
@@ -60,21 +60,23 @@ def post_with_forwarded_for(worker: Worker, header_values: list[str]) -> list[in
         ]
 
 
-def test_429_has_remaining_seconds_in_retry_after(client: TestClient, clock: Clock) -> None:
+def test_429_has_remaining_seconds_in_retry_after(client: TestClient, clock: FakeClock) -> None:
     post_report(client, deviceTag="tag")
-    clock.advance(minutes=5)
+    clock.advance_time(minutes=5)
 
     response = client.post("/reports", json=build_body(deviceTag="tag"))
 
     assert (response.status_code, response.headers["Retry-After"]) == (429, "600")
 
 
-def test_rejected_post_does_not_extend_15_minute_window(client: TestClient, clock: Clock) -> None:
+def test_rejected_post_does_not_extend_15_minute_window(
+    client: TestClient, clock: FakeClock
+) -> None:
     post_report(client, deviceTag="tag")
 
-    clock.advance(minutes=15, milliseconds=-1)
+    clock.advance_time(minutes=15, milliseconds=-1)
     assert post_report(client, deviceTag="tag") == 429
-    clock.advance(milliseconds=1)
+    clock.advance_time(milliseconds=1)
     assert post_report(client, deviceTag="tag") == 201
 
 
@@ -85,13 +87,15 @@ def test_accepts_other_tag_or_key(client: TestClient, overrides: dict[str, str])
     assert post_report(client, **{"deviceTag": "tag"} | overrides) == 201
 
 
-def test_limits_address_for_one_hour(client: TestClient, settings: Settings, clock: Clock) -> None:
+def test_limits_address_for_one_hour(
+    client: TestClient, settings: Settings, clock: FakeClock
+) -> None:
     settings.address_posts_per_hour = 2
     assert [post_report(client), post_report(client)] == [201, 201]
 
     response = client.post("/reports", json=build_body())
     assert (response.status_code, response.headers["Retry-After"]) == (429, "3600")
-    clock.advance(hours=1)
+    clock.advance_time(hours=1)
     assert post_report(client) == 201
 
 

@@ -8,7 +8,7 @@ import { useColors } from '@/hooks/use-colors';
 /** Page padding, card padding and card border, on both sides. */
 const CARD_INSETS = 2 * (2 * SPACING.lg + 1);
 
-/** Measures a chart's width. It starts at a card's inner width, so the first frame is complete. */
+/** Measures a chart's width. The initial value is a card's inner width, for the first render. */
 export function useChartWidth() {
   const { width: windowWidth } = useWindowDimensions();
   const [width, setWidth] = useState(windowWidth - CARD_INSETS);

@@ -67,7 +67,7 @@ export function SpeedGrid({ scale, maxKt }: { scale: ChartScale; maxKt: number }
   });
 }
 
-/** Returns every third hour of a day: the ones that the time axis names. */
+/** Returns the hours that have a label on the time axis: every third hour. */
 export function getAxisHours(hours: ForecastHour[]): ForecastHour[] {
   return hours.filter((_, index) => index % 3 === 0);
 }

@@ -1,7 +1,7 @@
 import type { ForecastHour } from '@/domain/forecast/forecast';
 import { HOUR_MS } from '@/domain/time';
 
-/** Room for value labels. Every chart of a day leaves it, so that their time axes line up. */
+/** The margin for value labels. Every chart of a day has it, so that their time axes align. */
 export const VALUE_AXIS_WIDTH = 24;
 
 interface ChartBounds {

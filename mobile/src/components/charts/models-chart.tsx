@@ -15,7 +15,7 @@ const SPAN_BAR = { y: 115, height: 4 };
 const AXIS_BASELINE = 134;
 const MIN_SCALE_KT = 12;
 const SCALE_HEADROOM = 1.15;
-const SWATCH = { width: 26, height: 8 };
+const SWATCH_SIZE = { width: 26, height: 8 };
 
 /** Each model has its own dash pattern, so that colour is never the only difference. */
 const LINE_STYLES: Record<ComparedModel, { color: ColorName; dashes?: string }> = {
@@ -81,8 +81,8 @@ export function ModelsChart({ hours, lines, highlightedSpan, timeZone, label }: 
 /** A sample of the line of `model`, for a legend. */
 export function ModelSwatch({ model }: { model: ComparedModel }) {
   return (
-    <Svg aria-hidden {...SWATCH}>
-      <ModelPath model={model} path={`M2 ${SWATCH.height / 2}H${SWATCH.width - 1.5}`} />
+    <Svg aria-hidden {...SWATCH_SIZE}>
+      <ModelPath model={model} path={`M2 ${SWATCH_SIZE.height / 2}H${SWATCH_SIZE.width - 1.5}`} />
     </Svg>
   );
 }

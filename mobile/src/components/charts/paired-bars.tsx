@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 
-/** The share of its track that the larger bar fills. */
+/** The width of the larger bar, as a percentage of its track. */
 const MAX_FILL_PCT = 92;
 
-/** Two bars that grow from the centre on one scale. A null or negative value draws no bar. */
+/** Two bars that extend from the centre on one scale. A null or negative value draws no bar. */
 export function PairedBars({ values }: { values: [number | null, number | null] }) {
   const colors = useColors();
   const lengths = values.map((value) => Math.max(0, value ?? 0));

@@ -11,12 +11,12 @@ import { createChartScale, spreadLabels, VALUE_AXIS_WIDTH, type ChartScale } fro
 
 const PLOT_TOP = 2;
 const PLOT_BOTTOM = 104;
-/** The curve stays this far inside the plot, which leaves a row for labels above and below. */
+/** The curve's vertical inset in the plot, reserved for a row of labels on each side. */
 const LABEL_ROW_HEIGHT = 22;
 const LABEL_BASELINES = { high: PLOT_TOP + 14, low: PLOT_BOTTOM - 6 };
 const LABEL_WIDTH = 68;
 const AXIS_BASELINE = 120;
-/** Keeps a tide of a few centimetres from looking like a large one. */
+/** The minimum range of the y axis, so that a range of a few centimetres is not magnified. */
 const MIN_SCALE_RANGE_M = 0.5;
 
 interface TideChartProps {

@@ -48,7 +48,7 @@ interface WindChartProps {
   onCursorChange: (time: number) => void;
 }
 
-/** One day's wind, gusts, direction and verdicts, with a cursor that follows a finger. */
+/** One day's wind, gusts, direction and verdicts, with a draggable cursor. */
 export function WindChart(props: WindChartProps) {
   const { hours, levels, idealWind, timeZone, now, cursorTime, onCursorChange } = props;
   const { t } = useTranslation();
@@ -75,7 +75,7 @@ export function WindChart(props: WindChartProps) {
     if (hour) onCursorChange(hour.time);
   }
 
-  // A vertical drag fails the pan, which leaves it to the page's scroll view.
+  // A vertical drag fails the pan gesture, so the parent scroll view handles it.
   const gesture = Gesture.Race(
     Gesture.Pan()
       .withTestId('wind-chart-pan')

@@ -10,7 +10,7 @@ import { createChartScale } from './chart-scale';
 
 const BAR_AREA_HEIGHT = 30;
 const LABEL_BASELINE = 43;
-/** Light days share one scale, so that cards can be compared at a glance. */
+/** The minimum of the scale's upper bound, so that low-wind sparklines are comparable. */
 const MIN_SCALE_KT = 28;
 
 interface WindSparklineProps {

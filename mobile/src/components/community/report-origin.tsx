@@ -6,7 +6,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 import { useReporter } from '@/stores/reporter';
 
-/** Says whether a report is the rider's own, how far it is from the spot, and how old it is. */
+/** Shows whether a report is the rider's own, its distance from the spot and its age. */
 export function ReportOrigin({ report, distanceM }: Pick<SpotReport, 'report' | 'distanceM'>) {
   const { t } = useTranslation();
   const { formatAge, formatDistance } = useFormatter();

@@ -12,8 +12,8 @@ import { useSetting } from '@/stores/settings';
 export function AppearanceProvider({ children }: { children: ReactNode }) {
   const { setSystemAppearance } = useServices();
   const appearance = useSetting('appearance');
-  const phoneScheme = useColorScheme();
-  const isDark = (appearance === 'system' ? phoneScheme : appearance) === 'dark';
+  const systemScheme = useColorScheme();
+  const isDark = (appearance === 'system' ? systemScheme : appearance) === 'dark';
   const colors = isDark ? COLOR_SCHEMES.dark : COLOR_SCHEMES.light;
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   const navigationTheme = {

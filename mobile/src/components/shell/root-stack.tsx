@@ -4,7 +4,7 @@ import { useSetting } from '@/stores/settings';
 
 import { RecoveryScreen } from './recovery-screen';
 
-/** From iOS 26, a swipe anywhere goes back, which competes with the map, dial and carousel. */
+/** From iOS 26, a swipe anywhere goes back, which conflicts with the map, dial and carousel. */
 const FORM_OPTIONS = { animation: 'slide_from_bottom', fullScreenGestureEnabled: false } as const;
 
 /** Every screen but the first-run tutorial needs the accepted disclaimer, also by deep link. */

@@ -11,7 +11,7 @@ import { updateSettings } from '@/stores/settings';
 
 import { Tutorial } from './tutorial';
 
-/** Accepting the disclaimer lifts the root stack's guard, which then opens Spots. */
+/** Accepting the disclaimer satisfies the root stack's guard, which then navigates to Spots. */
 export function FirstRunScreen() {
   const { t } = useTranslation();
   const [isAccepted, setIsAccepted] = useState(false);

@@ -14,7 +14,7 @@ import { ReasonsPicture, VerdictPicture } from './verdict-pictures';
 export const CARD_NAMES = ['verdict', 'reasons', 'models', 'privacy', 'disclaimer'] as const;
 type CardName = (typeof CARD_NAMES)[number];
 
-/** Room for the title and text at the default text size. Longer text scrolls. */
+/** The height of the title and text at the default font scale. Longer text scrolls. */
 const TEXT_HEIGHT = 210;
 const MIN_HERO_HEIGHT = 160;
 

@@ -10,7 +10,7 @@ const PICTURE_WIDTH = 310;
 const WAVES_HEIGHT_RATIO = 0.2;
 
 const BREEZE_PATH = 'M18 44q60-16 120-2M236 24q64-16 130-2M40 290q46-14 92-2M272 304q50-16 100-3';
-/** Each wave starts and ends at the same height and slope, so that adjacent cards join up. */
+/** Each wave starts and ends at the same height and slope, so it is continuous across cards. */
 const BACK_WAVE_PATH = 'M0 14Q49 -6 97.5 14T195 14T292.5 14T390 14V80H0Z';
 const MIDDLE_WAVE_PATH = 'M0 34Q49 52 97.5 34T195 34T292.5 34T390 34V80H0Z';
 const FRONT_WAVE_PATH = 'M0 62Q97.5 40 195 62T390 62V80H0Z';

@@ -15,9 +15,9 @@ import { useColors } from '@/hooks/use-colors';
 import { CARD_NAMES, TutorialCard } from './tutorial-card';
 
 const LAST_INDEX = CARD_NAMES.length - 1;
-/** A shorter horizontal drag is left to the card's vertical scrolling. */
+/** The horizontal distance that activates the pan. Below it, the card's scroll view responds. */
 const SWIPE_THRESHOLD = 10;
-/** The release velocity is projected this far ahead to choose the card. */
+/** The duration over which the release velocity is extrapolated to select the card. */
 const SNAP_MOMENTUM_S = 0.15;
 
 /**

@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.md,
   },
-  // The action moves under the message when that leaves the message less than its basis.
+  // The action wraps under the message when the message is narrower than its flexBasis.
   content: {
     flexDirection: 'row',
     alignItems: 'center',

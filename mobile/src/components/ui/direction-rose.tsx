@@ -14,7 +14,7 @@ const OUTER_RADIUS = 90;
 const INNER_RADIUS = 36;
 /** The smallest radius at which adjacent 44 pt targets do not overlap. */
 const TARGET_RADIUS = 63;
-const SIZE = 2 * OUTER_RADIUS;
+const DIAMETER = 2 * OUTER_RADIUS;
 
 const ARC_END = getPolarPoint(22.5, OUTER_RADIUS);
 const NORTH_SECTOR_PATH = `M0 0L${-ARC_END.x} ${ARC_END.y}A${OUTER_RADIUS} ${OUTER_RADIUS} 0 0 1 ${ARC_END.x} ${ARC_END.y}Z`;
@@ -28,7 +28,7 @@ type DirectionRoseProps = { label: string } & (
 export function DirectionRose(props: DirectionRoseProps) {
   const { t } = useTranslation();
   const colors = useColors();
-  const isSingle = props.mode === 'single';
+  const isSingleSelect = props.mode === 'single';
 
   function isSelected(sector: SectorDeg): boolean {
     return props.mode === 'single' ? props.value === sector : props.value.includes(sector);
@@ -44,12 +44,16 @@ export function DirectionRose(props: DirectionRoseProps) {
   }
 
   return (
-    <View role={isSingle ? 'radiogroup' : 'group'} aria-label={props.label} style={styles.rose}>
+    <View
+      role={isSingleSelect ? 'radiogroup' : 'group'}
+      aria-label={props.label}
+      style={styles.rose}
+    >
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Svg
-          width={SIZE}
-          height={SIZE}
-          viewBox={[-OUTER_RADIUS, -OUTER_RADIUS, SIZE, SIZE].join(' ')}
+          width={DIAMETER}
+          height={DIAMETER}
+          viewBox={[-OUTER_RADIUS, -OUTER_RADIUS, DIAMETER, DIAMETER].join(' ')}
         >
           {SECTORS_DEG.map((sector) => (
             <Path
@@ -73,7 +77,7 @@ export function DirectionRose(props: DirectionRoseProps) {
         return (
           <Touchable
             key={sector}
-            role={isSingle ? 'radio' : 'checkbox'}
+            role={isSingleSelect ? 'radio' : 'checkbox'}
             label={t('controls.rose.sector', { direction: t(`compass.long.${sector}`) })}
             aria-checked={isSelected(sector)}
             onPress={() => handlePress(sector)}
@@ -94,6 +98,6 @@ export function DirectionRose(props: DirectionRoseProps) {
 }
 
 const styles = StyleSheet.create({
-  rose: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
+  rose: { width: DIAMETER, height: DIAMETER, alignItems: 'center', justifyContent: 'center' },
   sector: { position: 'absolute', alignItems: 'center' },
 });

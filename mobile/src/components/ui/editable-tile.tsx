@@ -46,7 +46,7 @@ export function EditableTile({
   const { backgroundColor, color } = useTileColors(windKt);
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
-  // The typed text shows only while it still stands for `value`, so "2," survives a render.
+  // The draft text is shown while it represents `value`, so that a render preserves "2,".
   const [draft, setDraft] = useState<{ text: string; value: number | null } | null>(null);
   const formattedValue = value === null ? '' : formatNumber(value, INPUT_DECIMALS);
   const text = draft?.value === value ? draft.text : formattedValue;

@@ -9,7 +9,7 @@ import { Button } from './button';
 import { Icon, type IconName } from './icon';
 
 const PICTURE_SIZE = 168;
-/** In a shorter window the picture shrinks, to keep the action in view. */
+/** Below this window height, the picture is scaled down so that the action stays visible. */
 const SHORT_WINDOW_HEIGHT = 700;
 const SHORT_WINDOW_SCALE = 0.6;
 
@@ -23,14 +23,14 @@ interface EmptyStateProps {
 /** Fills a screen that has nothing to list, or whose data failed to load. */
 export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
   const colors = useColors();
-  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   return (
     <ScrollView contentContainerStyle={styles.container}>
       <View
         aria-hidden
         style={[
           styles.picture,
-          isShort && styles.smallPicture,
+          isShortWindow && styles.smallPicture,
           { backgroundColor: colors.brandTint },
         ]}
       >

@@ -7,10 +7,10 @@ import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
 import { Touchable } from './touchable';
 
-const SIZE = 56;
+const BUTTON_SIZE = 56;
 
-/** Bottom padding that lets a list end clear of the button. */
-export const FLOATING_BUTTON_CLEARANCE = SIZE + 2 * SPACING.lg;
+/** The bottom padding at which the button does not overlap a list's last row. */
+export const FLOATING_BUTTON_CLEARANCE = BUTTON_SIZE + 2 * SPACING.lg;
 
 interface FloatingButtonProps {
   label: string;
@@ -45,8 +45,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    minWidth: SIZE,
-    height: SIZE,
+    minWidth: BUTTON_SIZE,
+    height: BUTTON_SIZE,
     borderRadius: RADIUS.pill,
     boxShadow: SHADOWS.floating,
   },

@@ -13,7 +13,7 @@ import { Screen, screenStyles } from './screen';
 
 interface FormScreenProps {
   title: string;
-  /** The submit button and anything that belongs beside it. It stays above the keyboard. */
+  /** The submit button and its messages. It stays above the keyboard. */
   footer: ReactNode;
   /** Drawn edge to edge above the fields, such as a map. */
   top?: ReactNode;
@@ -53,7 +53,7 @@ export function FormScreen({ title, footer, top, children }: FormScreenProps) {
   );
 }
 
-/** The white bar that holds a screen's main action, clear of the home indicator. */
+/** The white bar that holds a screen's main action, above the bottom safe area inset. */
 export function ScreenFooter(viewProps: Pick<ViewProps, 'children' | 'onLayout'>) {
   const colors = useColors();
   const insets = useSafeAreaInsets();

@@ -11,7 +11,7 @@ interface IconProps {
   color?: ColorName;
 }
 
-/** A decorative icon. The control around it carries the label. */
+/** A decorative icon. The parent control has the accessibility label. */
 export function Icon({ name, size = 20, color = 'textSecondary' }: IconProps) {
   const colors = useColors();
   return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;

@@ -15,7 +15,7 @@ export function Divider() {
   return <View style={[styles.divider, { backgroundColor: colors.border }]} />;
 }
 
-/** Puts a hairline between its children. */
+/** Renders a divider between its children. */
 export function DividedList({ children }: { children: ReactNode }) {
   return (
     <View>
@@ -66,11 +66,11 @@ export function ListRow({
   onPress,
   isSelected,
 }: ListRowProps) {
-  const isChoice = isSelected !== undefined;
+  const isSelectable = isSelected !== undefined;
   return (
     <Touchable
       label={[title, subtitle, error, detail].filter(Boolean).join(', ')}
-      role={isChoice ? 'radio' : 'button'}
+      role={isSelectable ? 'radio' : 'button'}
       aria-checked={isSelected}
       onPress={onPress}
       style={styles.row}
@@ -83,7 +83,7 @@ export function ListRow({
         </AppText>
       )}
       {isSelected && <Icon name="checkmark" size={22} color="brand" />}
-      {!isChoice && <Icon name="chevron-forward" size={18} color="fieldBorder" />}
+      {!isSelectable && <Icon name="chevron-forward" size={18} color="fieldBorder" />}
     </Touchable>
   );
 }
@@ -95,7 +95,7 @@ interface SwitchRowProps {
   onChange: (value: boolean) => void;
 }
 
-/** The whole row is the target, for wet hands; the switch only shows the state. */
+/** The whole row is the touch target; the switch only displays `value`. */
 export function SwitchRow({ title, subtitle, value, onChange }: SwitchRowProps) {
   const colors = useColors();
   const thumbStyle = useAnimatedStyle(() => ({

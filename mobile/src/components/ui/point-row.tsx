@@ -12,7 +12,7 @@ interface PointRowProps {
   text: string;
 }
 
-/** One statement of a ListCard that explains rather than navigates. */
+/** A non-interactive text row of a ListCard. */
 export function PointRow({ icon, title, text }: PointRowProps) {
   return (
     <View style={styles.row}>

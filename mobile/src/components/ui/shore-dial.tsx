@@ -11,9 +11,9 @@ import { WIND_ARROW_PATH } from './wind-arrow';
 export const DIAL_RADIUS = 47;
 
 const TICKS_PATH = Array.from({ length: 24 }, (_, index) => {
-  const outer = getPolarPoint(index * 15, DIAL_RADIUS);
-  const inner = getPolarPoint(index * 15, DIAL_RADIUS - (index % 6 === 0 ? 7 : 4));
-  return `M${outer.x} ${outer.y}L${inner.x} ${inner.y}`;
+  const outerPoint = getPolarPoint(index * 15, DIAL_RADIUS);
+  const innerPoint = getPolarPoint(index * 15, DIAL_RADIUS - (index % 6 === 0 ? 7 : 4));
+  return `M${outerPoint.x} ${outerPoint.y}L${innerPoint.x} ${innerPoint.y}`;
 }).join('');
 const UPPER_HALF_PATH = `M${-DIAL_RADIUS} 0A${DIAL_RADIUS} ${DIAL_RADIUS} 0 0 1 ${DIAL_RADIUS} 0Z`;
 

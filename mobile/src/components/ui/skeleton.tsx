@@ -14,7 +14,7 @@ import { useColors } from '@/hooks/use-colors';
 import { Card } from './card';
 
 interface SkeletonProps {
-  /** One block per entry, top to bottom, sized like the content that it stands for. */
+  /** One block per entry, top to bottom, with the size of the content that is loading. */
   blocks: { height: number; width?: DimensionValue; isCard?: boolean }[];
 }
 

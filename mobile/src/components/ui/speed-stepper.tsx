@@ -40,7 +40,7 @@ export function SpeedStepper({
 
   function handleChange(speed: number | null): void {
     if (speed === null) onChange(null);
-    // A return to the initial number restores the initial knots, free of rounding.
+    // The initial displayed value maps to the initial value in knots, with no rounding error.
     else if (speed === getDisplayedSpeed(initialKt, unit)) onChange(initialKt);
     else onChange(convertToKnots(speed, unit));
   }
@@ -58,7 +58,7 @@ export function SpeedStepper({
   );
 }
 
-/** Keeps the decimal of a speed typed in `unit`, and rounds any other as the rest of the app does. */
+/** Preserves the decimals of a speed that was typed in `unit`, and rounds any other speed. */
 function getDisplayedSpeed(speedKt: number | null, unit: SpeedUnit): number | null {
   if (speedKt === null) return null;
   const speed = convertFromKnots(speedKt, unit);

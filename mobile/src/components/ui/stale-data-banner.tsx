@@ -16,7 +16,7 @@ interface StaleDataBannerProps {
   onRetry: () => unknown;
 }
 
-/** Says how old the data on screen is, while offline or after a failed refresh. */
+/** Shows the age of the displayed data, while offline or after a failed refresh. */
 export function StaleDataBanner(props: StaleDataBannerProps) {
   const { fetchedAt, hasRefreshFailed, isOutdated = false, onRetry } = props;
   const { t } = useTranslation();

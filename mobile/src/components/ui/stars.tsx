@@ -5,7 +5,7 @@ import { Icon } from './icon';
 
 export const STAR_VALUES = [1, 2, 3, 4, 5];
 
-/** An empty star is an outline, so that colour alone does not carry the rating. */
+/** An empty star is an outline, so that the rating does not depend on colour alone. */
 export function Star({ isFilled, size }: { isFilled: boolean; size: number }) {
   return (
     <Icon

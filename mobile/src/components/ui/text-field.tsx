@@ -19,7 +19,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'maxLength'> {
   label: string;
   value: string;
   error?: string;
-  /** Shows a code point counter. Longer text is kept, for the form's schema to refuse. */
+  /** Shows a code point counter. Longer text is kept, and the form's schema rejects it. */
   lengthLimit?: number;
   /** Drawn inside the field, after the text. */
   accessory?: ReactNode;

@@ -14,7 +14,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** The base of every control: a label, a role, a thumb-sized target and pressed feedback. */
+/** The base of every control: a label, a role, a MIN_TARGET_SIZE target and pressed feedback. */
 export function Touchable({ label, role = 'button', style, ...pressableProps }: TouchableProps) {
   return (
     <Pressable

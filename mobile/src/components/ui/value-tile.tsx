@@ -21,7 +21,7 @@ interface ValueTileProps {
   /** Colours the tile from the wind scale. Without it the tile is grey. */
   windKt?: number | null;
   size?: TileSize;
-  /** The tile's side of a pair, whose outer corners are square. */
+  /** The tile's position in a pair, whose outer corners are square. */
   side?: TileSide;
 }
 
@@ -31,7 +31,7 @@ export function useTileColors(windKt: number | null): { backgroundColor: string;
   return { backgroundColor: getWindColor(windKt), color: ON_WIND_COLOR };
 }
 
-/** A number on a tile that leans with the italic. */
+/** A number on a tile that is skewed to the angle of the italic font. */
 export function ValueTile({ value, unit, windKt = null, size = 'large', side }: ValueTileProps) {
   const { backgroundColor, ...textStyle } = useTileColors(windKt);
   return (

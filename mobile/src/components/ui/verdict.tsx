@@ -23,7 +23,7 @@ const GLYPH_PATHS: Record<VerdictLevel, string> = {
   noData: 'M8.5 12H15.5',
 };
 
-/** A round glyph for a verdict. The control around it carries the label. */
+/** A round glyph for a verdict. The parent control has the accessibility label. */
 export function VerdictBadge({ level, size = 22 }: { level: VerdictLevel; size?: number }) {
   const colors = useColors();
   const { fill, text } = LEVEL_COLORS[level];

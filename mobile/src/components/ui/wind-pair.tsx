@@ -8,7 +8,7 @@ import { ValueTile, type TileSize } from './value-tile';
 interface WindPairProps {
   windKt: number | null;
   gustKt: number | null;
-  /** Small tiles carry no unit. */
+  /** Small tiles omit the unit. */
   size?: TileSize;
   /** Draws grey tiles, for an outdated reading. */
   isMuted?: boolean;
@@ -18,7 +18,7 @@ interface WindPairProps {
 export function WindPair({ windKt, gustKt, size = 'large', isMuted }: WindPairProps) {
   const { t } = useTranslation();
   const { formatSpeedValue, speedUnitLabel } = useFormatter();
-  const showsUnits = size !== 'small';
+  const hasUnits = size !== 'small';
   return (
     <View style={styles.pair}>
       <ValueTile
@@ -26,14 +26,14 @@ export function WindPair({ windKt, gustKt, size = 'large', isMuted }: WindPairPr
         size={size}
         windKt={isMuted ? null : windKt}
         value={formatSpeedValue(windKt)}
-        unit={showsUnits ? speedUnitLabel : undefined}
+        unit={hasUnits ? speedUnitLabel : undefined}
       />
       <ValueTile
         side="right"
         size={size}
         windKt={isMuted ? null : gustKt}
         value={formatSpeedValue(gustKt)}
-        unit={showsUnits ? t('wind.gust') : undefined}
+        unit={hasUnits ? t('wind.gust') : undefined}
       />
     </View>
   );
