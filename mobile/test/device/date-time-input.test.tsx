@@ -72,9 +72,13 @@ if (Platform.OS === 'ios') {
     expect(onChange).not.toHaveBeenCalled();
   });
 
-  test('shows its face, and gives screen readers the value', () => {
+  test('renders its children', () => {
     renderInput('time');
     expect(screen.getByText('08:00')).toBeOnTheScreen();
+  });
+
+  test('exposes valueText as its accessibility value', () => {
+    renderInput('time');
     expect(screen.getByLabelText('Start')).toHaveAccessibilityValue({ text: '08:00' });
   });
 }

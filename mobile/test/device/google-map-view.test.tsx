@@ -79,7 +79,7 @@ test('defers a move until the map is ready', () => {
   expect(animateToRegion).toHaveBeenCalledWith(expect.objectContaining(BEACH_COORDINATE));
 });
 
-test('keeps the camera still when only the pin changes', () => {
+test('does not move the camera when only the pin changes', () => {
   render(createMap({ center: BEACH }));
   finishLoading();
   animateToRegion.mockClear();
@@ -95,6 +95,12 @@ describe('markers', () => {
   function renderMarkers(props: Partial<MapViewProps> = {}): void {
     render(createMap({ markers: [buildMarker('south', 47), buildMarker('north', 48)], ...props }));
     finishLoading();
+  }
+
+  function selectSouthMarker(): void {
+    screen.rerender(
+      createMap({ markers: [buildMarker('south', 47, true), buildMarker('north', 48)] }),
+    );
   }
 
   function getMarkerProps() {
@@ -121,12 +127,15 @@ describe('markers', () => {
     expect(animateToRegion.mock.calls).toEqual([[expect.objectContaining(BEACH_COORDINATE)]]);
   });
 
-  test('raises a selected marker without moving the camera', () => {
+  test('gives the selected marker the highest zIndex', () => {
     renderMarkers();
-    screen.rerender(
-      createMap({ markers: [buildMarker('south', 47, true), buildMarker('north', 48)] }),
-    );
+    selectSouthMarker();
     expect(getMarkerProps().map(({ zIndex }) => zIndex)).toEqual([1, 0]);
+  });
+
+  test('does not move the camera when a marker is selected', () => {
+    renderMarkers();
+    selectSouthMarker();
     expect(animateToRegion).toHaveBeenCalledTimes(1);
   });
 

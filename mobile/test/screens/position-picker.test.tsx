@@ -97,8 +97,11 @@ describe('with an approximate location', () => {
     await pressControl('button', 'My location');
   });
 
-  test('asks for a precise one and leaves the fields empty', () => {
+  test('asks for a precise one', () => {
     expect(screen.getByText(/Allow precise location/)).toBeOnTheScreen();
+  });
+
+  test('leaves the fields empty', () => {
     expect(getFieldTexts()).toEqual(['', '']);
   });
 
