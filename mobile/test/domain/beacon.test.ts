@@ -73,7 +73,7 @@ test.each([
   { lat: -70, lon: 180 },
   { lat: 84.99, lon: 0 },
   { lat: 89.9, lon: 10 },
-])('the boxes for %j hold every point 30 km away', (position) => {
+])('the boxes for %j contain every point 30 km away', (position) => {
   const boxes = listTileBoxes(getBeaconTile(position));
   const points = Array.from({ length: 24 }, (_, index) =>
     movePosition(position, 30_000, index * 15),

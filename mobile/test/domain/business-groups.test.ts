@@ -25,7 +25,7 @@ test('sorts a group by distance', () => {
   expect(group?.entries.map((entry) => entry.business.name)).toEqual([business.name, 'A']);
 });
 
-test('sorts a group by name when there is nothing to measure from', () => {
+test('sorts a group by name without a position or a spot', () => {
   const [group] = groupBusinesses([business, buildBusiness({ name: 'A' })], null, []);
   expect(group?.entries.map((entry) => entry.business.name)).toEqual(['A', business.name]);
 });

@@ -63,7 +63,7 @@ describe('parseCoordinate', () => {
     [`47°39'60"N`, 'latitude', 'minutesOutOfRange'],
     ['90.001', 'latitude', 'outOfRange'],
     ['-180.001', 'longitude', 'outOfRange'],
-  ])('refuses "%s" as a %s with the problem %s', (text, axis, problem) => {
+  ])('rejects "%s" as a %s with the problem %s', (text, axis, problem) => {
     expect(parseCoordinate(text, axis)).toEqual({ problem });
   });
 });
@@ -103,7 +103,7 @@ describe('negateCoordinateText', () => {
     ['', '−'],
     ['2,76 O', '2,76 E'],
     [`47°39'N`, `47°39'S`],
-  ])('turns "%s" into "%s"', (text, expected) => {
+  ])('converts "%s" to "%s"', (text, expected) => {
     expect(negateCoordinateText(text)).toBe(expected);
   });
 });
@@ -112,7 +112,7 @@ describe('round trips', () => {
   const createDegreesArbitrary = (limit: number) =>
     fc.integer({ min: -limit * 1e5, max: limit * 1e5 }).map((units) => units / 1e5);
 
-  test('reads back any decimal pair, whatever its separators', () => {
+  test('parses any decimal pair, with any separators', () => {
     const decimalMark = fc.constantFrom('.', ',');
     const separator = fc.constantFrom(', ', '; ', ' ', ',', ' / ');
     fc.assert(
@@ -130,7 +130,7 @@ describe('round trips', () => {
     );
   });
 
-  test('reads back any longitude in degrees, minutes and seconds', () => {
+  test('parses any longitude in degrees, minutes and seconds', () => {
     fc.assert(
       fc.property(fc.integer({ min: -180 * 3600, max: 180 * 3600 }), (arcSeconds) => {
         const total = Math.abs(arcSeconds);

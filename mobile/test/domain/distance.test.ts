@@ -19,7 +19,7 @@ test('finds a position at exactly the radius', () => {
   });
 });
 
-test('ignores a position past the radius', () => {
+test('ignores a position outside the radius', () => {
   expect(findNearest(ORIGIN, [buildPositionToNorth(201)], NEARBY_SPOT_RADIUS_M)).toBeNull();
 });
 

@@ -4,7 +4,7 @@ test('has no area for no positions', () => {
   expect(fitMapArea([])).toBeNull();
 });
 
-test('shows a single position at beach scale', () => {
+test('uses the minimum span for a single position', () => {
   expect(fitMapArea([{ lat: 47, lon: -3 }])).toEqual({
     lat: 47,
     lon: -3,
@@ -21,7 +21,7 @@ test('crosses the antimeridian when that is narrower', () => {
   expect(area).toMatchObject({ lon: -179, lonSpanDeg: 7.6 });
 });
 
-test('keeps a worldwide area within the map', () => {
+test('keeps a worldwide area within the coordinate range', () => {
   const area = fitMapArea([
     { lat: 70, lon: -120 },
     { lat: -50, lon: 0 },

@@ -23,7 +23,7 @@ describe('order', () => {
     expect(mergeTitles(first, [buildNewsItem('b', 2)])).toEqual(['a', 'b', 'c']);
   });
 
-  test('puts undated items last, in source and document order', () => {
+  test('sorts undated items last, in source and document order', () => {
     const first = [buildNewsItem('z', null), buildNewsItem('a', null)];
     const second = [buildNewsItem('m', null), buildNewsItem('dated', 900)];
     expect(mergeTitles(first, second)).toEqual(['dated', 'z', 'a', 'm']);
@@ -36,7 +36,7 @@ describe('order', () => {
     ]);
   });
 
-  test('gives an item dated slightly ahead the download time', () => {
+  test('clamps a date slightly in the future to the download time', () => {
     expect(mergeItems([buildNewsItem('a', -2)])[0]?.time).toBe(TEST_NOW);
   });
 });

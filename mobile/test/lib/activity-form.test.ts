@@ -15,7 +15,7 @@ function getIssues(changes: Partial<ActivityFormValues>): string[] {
   return listIssues(schema, values);
 }
 
-test.each(SPORTS)('an unchanged form returns the starting %s activity', (sport) => {
+test.each(SPORTS)('an unchanged form returns the default %s activity', (sport) => {
   const activity = createStartingActivity(sport);
   const values = schema.parse(getActivityValues(activity, sport));
   expect(applyActivityValues(activity, values, sport)).toEqual(activity);

@@ -26,7 +26,7 @@ test('summarises each activity', async () => {
   expect(screen.getByText('0–22 kt · any swell')).toBeOnTheScreen();
 });
 
-test('says that the starting values are not safety limits', async () => {
+test('says that the default values are not safety limits', async () => {
   await renderApp({ url });
   expect(screen.getByText(/not safety limits/)).toBeOnTheScreen();
 });
@@ -37,7 +37,7 @@ test('lists an added activity', async () => {
   expect(screen.getByRole('button', { name: /^Big air, 15–25/ })).toBeOnTheScreen();
 });
 
-test('refuses a new activity without a name', async () => {
+test('rejects a new activity without a name', async () => {
   await renderApp({ url });
   await addActivity('');
   expect(screen.getByText('Give this activity a name.')).toBeOnTheScreen();
@@ -55,13 +55,21 @@ test('explains the limit instead of opening the form', async () => {
   expect(screen.getByText(/up to 30 activities/)).toBeOnTheScreen();
 });
 
-test('a confirmed deletion removes the activity from the list and from spots', async () => {
-  await renderApp({ url, activities: [buildActivity()], spots: [buildSpot()] });
-  await pressControl('button', /^Kitesurf/);
-  await pressControl('button', 'Delete activity');
-  await pressControl('button', 'Delete');
-  expect(screen.getByText('No activities')).toBeOnTheScreen();
-  expect(spotCollection.getValue()[0]?.activityIds).toEqual([]);
+describe('a confirmed deletion', () => {
+  beforeEach(async () => {
+    await renderApp({ url, activities: [buildActivity()], spots: [buildSpot()] });
+    await pressControl('button', /^Kitesurf/);
+    await pressControl('button', 'Delete activity');
+    await pressControl('button', 'Delete');
+  });
+
+  test('removes the activity from the list', () => {
+    expect(screen.getByText('No activities')).toBeOnTheScreen();
+  });
+
+  test('removes the activity from spots', () => {
+    expect(spotCollection.getValue()[0]?.activityIds).toEqual([]);
+  });
 });
 
 test('deletes nothing before the confirmation', async () => {

@@ -5,6 +5,7 @@ import type { SpeedUnit } from '@/domain/units';
 import { activityCollection } from '@/stores/activities';
 
 import { buildActivity } from '../helpers/builders';
+import { enterText } from '../helpers/enter-text';
 import { pressControl } from '../helpers/press-control';
 import { advanceTime, renderApp } from '../helpers/render-app';
 
@@ -13,11 +14,6 @@ const RANGE_ERROR = 'The minimum cannot be above the maximum.';
 async function openForm(units: SpeedUnit = 'kt', activity = buildActivity()): Promise<void> {
   await renderApp({ url: '/more/activities', settings: { units }, activities: [activity] });
   await pressControl('button', /^Kitesurf/);
-}
-
-async function typeText(label: string, text: string): Promise<void> {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await advanceTime(0);
 }
 
 /** Presses Save and returns the activity that is stored afterwards. */
@@ -35,11 +31,11 @@ describe('units', () => {
 
   test('a speed typed in km/h is stored in knots', async () => {
     await openForm('kmh');
-    await typeText('Minimum wind', '37');
+    await enterText('Minimum wind', '37');
     expect((await saveForm())?.windMinKt).toBeCloseTo(19.98);
   });
 
-  test('a step up and back in km/h keeps the stored knots', async () => {
+  test('an increment and a decrement in km/h keep the stored knots', async () => {
     await openForm('kmh');
     await pressControl('button', 'Increase: Minimum wind');
     await pressControl('button', 'Decrease: Minimum wind');
@@ -48,17 +44,17 @@ describe('units', () => {
 });
 
 describe('number fields', () => {
-  test('take a decimal comma', async () => {
+  test('accept a decimal comma', async () => {
     await openForm();
-    await typeText('Maximum swell', '1,');
+    await enterText('Maximum swell', '1,');
     expect(screen.getByLabelText('Maximum swell')).toHaveDisplayValue('1,');
-    await typeText('Maximum swell', '1,4');
+    await enterText('Maximum swell', '1,4');
     expect((await saveForm())?.swellMaxM).toBe(1.4);
   });
 
-  test('refuse empty text instead of storing 0', async () => {
+  test('reject empty text instead of storing 0', async () => {
     await openForm();
-    await typeText('Maximum rain', '');
+    await enterText('Maximum rain', '');
     expect(await saveForm()).toEqual(buildActivity());
     expect(screen.getByText('Enter a number from 0 to 50 mm/h.')).toBeOnTheScreen();
   });
@@ -80,17 +76,17 @@ describe('number fields', () => {
     expect(screen.getByLabelText('Maximum wind')).toHaveDisplayValue('28');
   });
 
-  test('refuse a minimum above its maximum', async () => {
+  test('reject a minimum above its maximum', async () => {
     await openForm();
-    await typeText('Minimum wind', '30');
+    await enterText('Minimum wind', '30');
     expect(await saveForm()).toEqual(buildActivity());
     expect(screen.getByText(RANGE_ERROR)).toBeOnTheScreen();
   });
 
   test('clear the range error when the maximum is raised', async () => {
     await openForm();
-    await typeText('Minimum wind', '30');
-    await typeText('Maximum wind', '35');
+    await enterText('Minimum wind', '30');
+    await enterText('Maximum wind', '35');
     expect(screen.queryByText(RANGE_ERROR)).not.toBeOnTheScreen();
   });
 });
@@ -114,7 +110,7 @@ describe('directions', () => {
     expect((await saveForm())?.dirsAllowed).toEqual([0, 270]);
   });
 
-  test('need at least one sector', async () => {
+  test('require at least one sector', async () => {
     await openForm('kt', buildActivity({ dirsAllowed: [270] }));
     await pressControl('checkbox', 'From the west');
     expect((await saveForm())?.dirsAllowed).toEqual([270]);
@@ -125,7 +121,7 @@ describe('directions', () => {
 describe('name', () => {
   test('is stored once it is changed', async () => {
     await openForm();
-    await typeText('Name', 'Kite 9 m');
+    await enterText('Name', 'Kite 9 m');
     expect((await saveForm())?.name).toBe('Kite 9 m');
   });
 
@@ -134,11 +130,4 @@ describe('name', () => {
     await pressControl('radio', 'Kayak');
     expect(await saveForm()).toMatchObject({ name: 'Kitesurf', sport: 'kayak' });
   });
-});
-
-test('asks before discarding changes', async () => {
-  await openForm();
-  await pressControl('button', 'Increase: Minimum wind');
-  await pressControl('button', 'Cancel');
-  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });

@@ -33,7 +33,7 @@ function getMapProps(): MapViewProps {
 }
 
 describe('the list', () => {
-  test('invites the rider to add a first business', async () => {
+  test('shows the empty state without businesses', async () => {
     await openBusinesses({ businesses: [] });
     expect(screen.getByText('Keep your local places')).toBeOnTheScreen();
   });
@@ -109,7 +109,7 @@ describe('the form', () => {
     });
   });
 
-  test('refuses a business without a name', async () => {
+  test('rejects a business without a name', async () => {
     await openBusinesses({ url: '/business/new' });
     await pressControl('button', 'Save business');
     expect(screen.getByText('Give this business a name.')).toBeOnTheScreen();

@@ -31,14 +31,20 @@ function getCheckbox(name: string) {
 }
 
 describe('a checklist', () => {
-  test('counts a ticked item, with haptic feedback', async () => {
+  test('counts a checked item', async () => {
     await openChecklist();
     await pressControl('checkbox', 'Harness');
     expect(screen.getByText('1 of 3 packed')).toBeOnTheScreen();
+  });
+
+  test('triggers haptic feedback when an item is checked', async () => {
+    jest.mocked(selectionAsync).mockClear();
+    await openChecklist();
+    await pressControl('checkbox', 'Harness');
     expect(selectionAsync).toHaveBeenCalled();
   });
 
-  test('does not re-render the other rows on a tick', async () => {
+  test('does not re-render the other rows when an item is checked', async () => {
     await openChecklist();
     const previousProps = getCheckbox('Pump').props;
     await pressControl('checkbox', 'Harness');
@@ -70,7 +76,7 @@ describe('a checklist', () => {
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
-  test('refuses an item past the limit', async () => {
+  test('rejects an item over the limit', async () => {
     await openChecklist(buildChecklist({}, Array(MAX_CHECKLIST_ITEM_COUNT).fill('Fin')));
     await enterText('Add an item', 'Wax');
     await pressControl('button', 'Add');
@@ -80,7 +86,7 @@ describe('a checklist', () => {
 });
 
 describe('the form', () => {
-  test('refuses a checklist without an item', async () => {
+  test('rejects a checklist without an item', async () => {
     await renderApp({ url: '/checklist/new' });
     await enterText('Name', 'Kite day');
     await pressControl('button', 'Save checklist');
@@ -88,14 +94,19 @@ describe('the form', () => {
     expect(checklistCollection.getValue()).toEqual([]);
   });
 
-  test('renames the checklist and an item, and keeps its tick', async () => {
+  test('renames the checklist', async () => {
+    await openForm();
+    await enterText('Name', 'Wing day');
+    await pressControl('button', 'Save checklist');
+    expect(screen.getByRole('heading', { name: 'Wing day' })).toBeOnTheScreen();
+  });
+
+  test('keeps a renamed item checked', async () => {
     await openChecklist();
     await pressControl('checkbox', 'Kite');
     await pressControl('button', 'Edit checklist');
-    await enterText('Name', 'Wing day');
     await enterText('Item 1', 'Wing');
     await pressControl('button', 'Save checklist');
-    expect(screen.getByRole('heading', { name: 'Wing day' })).toBeOnTheScreen();
     expect(getCheckbox('Wing')).toBeChecked();
   });
 
@@ -121,7 +132,7 @@ describe('the form', () => {
     expect(screen.getByText('Leave nothing behind')).toBeOnTheScreen();
   });
 
-  test('leaves a deleted checklist out of the back history', async () => {
+  test('removes a deleted checklist from the navigation history', async () => {
     await openForm();
     await pressControl('button', 'Delete checklist');
     await pressControl('button', 'Delete');

@@ -15,10 +15,16 @@ describe('a link that launches the app', () => {
     '/log/deleted',
     '/log/compare?firstId=deleted&secondId=deleted',
     '/more/checklists/deleted',
-  ])('says that the record of %s no longer exists', async (url) => {
+  ])('shows the not-found screen for %s', async (url) => {
     await renderApp({ url });
 
     expect(await screen.findByText('Nothing here')).toBeOnTheScreen();
+  });
+
+  test('links to Spots from an unknown route', async () => {
+    await renderApp({ url: '/unknown' });
+
+    expect(screen.getByRole('button', { name: 'Go to my spots' })).toBeOnTheScreen();
   });
 
   test('opens Spots when its form is cancelled', async () => {

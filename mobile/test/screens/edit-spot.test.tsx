@@ -50,7 +50,7 @@ test('keeps the cache of a spot that has not moved', async () => {
   expect(await hasCachedForecast()).toBe(true);
 });
 
-test('drops the cache of a moved spot', async () => {
+test('evicts the cached forecast of a moved spot', async () => {
   const { hasCachedForecast } = await openForm();
   await enterText('Latitude', '48');
   await pressControl('button', 'Save spot');
@@ -64,13 +64,24 @@ test('keeps the spot until its deletion is confirmed', async () => {
   expect(spotCollection.getValue()).toEqual([spot]);
 });
 
-test('deletes the spot with its cache and returns to Spots', async () => {
-  const { app, hasCachedForecast } = await openForm();
-  await pressControl('button', 'Delete spot');
-  await pressControl('button', 'Delete');
-  expect(spotCollection.getValue()).toEqual([]);
-  expect(await hasCachedForecast()).toBe(false);
-  expect(app.getPathname()).toBe('/');
+describe('a confirmed deletion', () => {
+  async function deleteSpot() {
+    const form = await openForm();
+    await pressControl('button', 'Delete spot');
+    await pressControl('button', 'Delete');
+    return form;
+  }
+
+  test('removes the spot and returns to Spots', async () => {
+    const { app } = await deleteSpot();
+    expect(spotCollection.getValue()).toEqual([]);
+    expect(app.getPathname()).toBe('/');
+  });
+
+  test('evicts the cached forecast', async () => {
+    const { hasCachedForecast } = await deleteSpot();
+    expect(await hasCachedForecast()).toBe(false);
+  });
 });
 
 test('shows Not found for an unknown id', async () => {

@@ -16,7 +16,7 @@ const reefSession = buildSessionWithWind(30, {
   start: '2026-05-09T12:00:00.000Z',
 });
 
-test('an empty log leads to the session form', async () => {
+test('the empty state links to the session form', async () => {
   await renderApp({ url, spots: [buildSpot()] });
   await pressControl('button', 'Log a session');
   expect(screen).toHavePathname('/session/new');
@@ -29,14 +29,17 @@ test("shows this year's totals", async () => {
   }
 });
 
-test("a row has the spot's current name, or the saved one once the spot is deleted", async () => {
-  const spots = [buildSpot({ name: 'Renamed' })];
-  await renderApp({ url, spots, sessions: [surfSession, reefSession] });
+test("a row shows the spot's current name", async () => {
+  await renderApp({ url, spots: [buildSpot({ name: 'Renamed' })], sessions: [surfSession] });
   expect(screen.getByRole('button', { name: /^Renamed, Surf, Mon 15 · 14:00/ })).toBeOnTheScreen();
+});
+
+test('a row shows the stored name of a deleted spot', async () => {
+  await renderApp({ url, spots: [buildSpot()], sessions: [reefSession] });
   expect(screen.getByRole('button', { name: /^Reef, Kitesurf, Sat 9 · 14:00/ })).toBeOnTheScreen();
 });
 
-test('a filter leaves only the months of its sessions', async () => {
+test('a filter shows only the months of its sessions', async () => {
   await renderApp({ url, sessions: [surfSession, reefSession] });
   await pressControl('radio', 'Reef');
   expect(screen.getByText('May 2026')).toBeOnTheScreen();
@@ -68,7 +71,7 @@ describe('best sessions', () => {
     expect(screen.getByText(/stronger wind and gusts will be Go/)).toBeOnTheScreen();
   });
 
-  test('a confirmed range becomes the ideal wind and hides the offer', async () => {
+  test('a confirmed range becomes the ideal wind and hides the suggestion', async () => {
     await renderApp({ url, sessions });
     await pressControl('button', 'Use as my ideal wind for Kitesurf');
     await pressControl('button', /^Use 17–24/);

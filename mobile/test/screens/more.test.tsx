@@ -29,13 +29,13 @@ describe('More', () => {
 });
 
 describe('Settings', () => {
-  test.each(['Language', 'Appearance'])('%s follows the phone by default', async (groupName) => {
+  test.each(['Language', 'Appearance'])('%s defaults to the system setting', async (groupName) => {
     await renderApp({ url: '/more/settings' });
     const group = within(screen.getByLabelText(groupName));
     expect(group.getByRole('radio', { name: 'Same as the phone' })).toBeChecked();
   });
 
-  test('the unit survives a restart', async () => {
+  test('the unit persists across a restart', async () => {
     const { services, unmount } = await renderApp({ url: '/more/settings' });
     await pressControl('radio', /^Metres per second/);
     unmount();
@@ -49,7 +49,7 @@ describe('Settings', () => {
     expect(settingsCollection.getValue().defaultModel).toBe('arome');
   });
 
-  test('applies the language at once', async () => {
+  test('applies the language immediately', async () => {
     await renderApp({ url: '/more/settings' });
     await pressControl('radio', 'Français');
     expect(screen.getByRole('heading', { name: 'Réglages' })).toBeOnTheScreen();

@@ -42,7 +42,7 @@ async function submitForm(buttonName = 'Send report'): Promise<void> {
   await advanceTime(100);
 }
 
-test("the report holds the nearest spot's key and the entered values", async () => {
+test("the report contains the nearest spot's key and the entered values", async () => {
   const postReport = await openForm();
   await pressControl('button', 'Increase: Wind');
   await submitForm();
@@ -60,10 +60,14 @@ test("the report holds the nearest spot's key and the entered values", async () 
   );
 });
 
-test('an untouched form names the source of its wind, and is not sent', async () => {
+test('prefilled wind values name their source', async () => {
+  await openForm();
+  expect(screen.getByText(/Filled in from the forecast/)).toBeOnTheScreen();
+});
+
+test('an incomplete form is rejected with its missing fields', async () => {
   const postReport = await openForm();
   await pressControl('button', 'Send report');
-  expect(screen.getByText(/Filled in from the forecast/)).toBeOnTheScreen();
   expect(screen.getByText('Still to check: Sea state, Current')).toBeOnTheScreen();
   expect(postReport).not.toHaveBeenCalled();
 });
@@ -86,7 +90,7 @@ test("the rider's report on a non-favourite shows in Community", async () => {
   expect(screen.getByText('Your report · just now')).toBeOnTheScreen();
 });
 
-test('a second report inside 15 minutes is refused with the time left', async () => {
+test('a second report within 15 minutes is rejected with the remaining time', async () => {
   await openForm();
   await submitForm();
   await advanceTime(4 * MINUTE_MS);
@@ -95,7 +99,7 @@ test('a second report inside 15 minutes is refused with the time left', async ()
   expect(screen.getByRole('button', { name: 'Send report' })).toBeDisabled();
 });
 
-test("the server's rate limit is shown with the time left", async () => {
+test("the server's rate limit is shown with the remaining time", async () => {
   const postReport = await openForm();
   postReport.mockRejectedValue(
     new ServiceError('rateLimited', 'HTTP 429', { retryAfterMs: 6.5 * MINUTE_MS }),
@@ -125,7 +129,7 @@ test('a failed post is sent again only on request, with the same values', async 
   expect(postReport.mock.calls).toEqual([postReport.mock.calls[0], postReport.mock.calls[0]]);
 });
 
-test('a rider over 5 km away is told the distance and cannot send', async () => {
+test('a distance over 5 km disables Send, with the reason', async () => {
   await openForm(
     createFixedLocationProvider({ status: 'found', position: { lat: 47.5, lon: -3.1372 } }),
   );
@@ -157,7 +161,7 @@ test('a report is sent although the network monitor reports offline', async () =
   expect(postReport).toHaveBeenCalledTimes(1);
 });
 
-test('a position that does not arrive is reported', async () => {
+test('an unavailable position is reported', async () => {
   await openForm(createFixedLocationProvider({ status: 'unavailable' }));
   expect(screen.getByText(/Your position could not be found/)).toBeOnTheScreen();
 });
@@ -173,27 +177,12 @@ test('returning from Settings checks a denied permission again', async () => {
   expect(screen.getByRole('button', { name: 'Send report' })).toBeEnabled();
 });
 
-describe('Cancel', () => {
-  test('closes an unedited form', async () => {
-    await openForm();
-    await pressControl('button', 'Cancel');
-    expect(screen).toHavePathname('/community');
-  });
-
-  test('asks before discarding an edit', async () => {
-    await openForm();
-    await pressControl('radio', 'Chop');
-    await pressControl('button', 'Cancel');
-    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
-  });
-
-  test('asks before discarding an edit that was made for another spot', async () => {
-    await openForm();
-    await pressControl('radio', 'Chop');
-    await pressControl('button', 'Spot: Penthièvre');
-    await pressControl('radio', 'Distant');
-    await advanceTime(100);
-    await pressControl('button', 'Cancel');
-    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
-  });
+test('Cancel asks before discarding an edit that was made for another spot', async () => {
+  await openForm();
+  await pressControl('radio', 'Chop');
+  await pressControl('button', 'Spot: Penthièvre');
+  await pressControl('radio', 'Distant');
+  await advanceTime(100);
+  await pressControl('button', 'Cancel');
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });

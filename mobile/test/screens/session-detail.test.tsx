@@ -43,7 +43,7 @@ test('a session older than the past forecasts offers no fetch', async () => {
   expect(screen.queryByRole('button', { name: 'Fetch now' })).toBeNull();
 });
 
-test('"Compare with another" needs only the second session', async () => {
+test('"Compare with another" requires only the second session', async () => {
   await renderApp({ url, sessions: [buildSession(), buildSessionWithWind(30)] });
   await pressControl('button', 'Compare with another');
   await pressControl('checkbox', /Wind 30/);

@@ -19,7 +19,7 @@ async function openNewForm(options: RenderAppOptions = {}) {
   return view;
 }
 
-/** The provider now gives 30 kt, where the stored snapshot has 20 kt. */
+/** The provider returns 30 kt, and the stored snapshot has 20 kt. */
 async function openEditForm(options: RenderAppOptions = {}): Promise<void> {
   const storage = createMemoryStorage();
   await storage.multiSet([encodeSession(SESSION)]);
@@ -70,7 +70,7 @@ test.each([
   ['Start time', TEST_NOW + HOUR_MS, /The start is in the future/],
   ['End time', TEST_NOW - 3 * HOUR_MS, /The end must be after the start/],
   ['End date', TEST_NOW + DAY_MS, /24 hours at most/],
-])('refuses an impossible "%s"', async (label, time, message) => {
+])('rejects an invalid "%s"', async (label, time, message) => {
   await openNewForm();
   await pickTime(label, time);
   await submitForm();
@@ -89,26 +89,36 @@ test('asks for a spot when there is none', async () => {
   expect(screen.getByText('Add a spot first')).toBeOnTheScreen();
 });
 
-test('reports a failed write, and stores the session on Retry', async () => {
-  const { services } = await openNewForm();
-  const multiSet = jest.spyOn(services.storage, 'multiSet').mockRejectedValue(new Error('Full'));
-  await submitForm();
-  expect(screen.getByText(/Your sessions could not be saved/)).toBeOnTheScreen();
-  multiSet.mockRestore();
-  await pressControl('button', 'Retry');
-  expect(await services.storage.getAllKeys()).toContainEqual(
-    expect.stringMatching(/^data:sessions:/),
-  );
+describe('a failed write', () => {
+  async function submitWithFailedWrite() {
+    const { storage } = (await openNewForm()).services;
+    const { multiSet } = storage;
+    storage.multiSet = () => Promise.reject(new Error('Storage is full'));
+    await submitForm();
+    storage.multiSet = multiSet;
+    return storage;
+  }
+
+  test('is reported', async () => {
+    await submitWithFailedWrite();
+    expect(screen.getByText(/Your sessions could not be saved/)).toBeOnTheScreen();
+  });
+
+  test('is repeated by Retry', async () => {
+    const storage = await submitWithFailedWrite();
+    await pressControl('button', 'Retry');
+    expect(await storage.getAllKeys()).toContainEqual(expect.stringMatching(/^data:sessions:/));
+  });
 });
 
-test('keeps the snapshot when notes change, also after the spot and activity are deleted', async () => {
+test('editing the notes keeps the snapshot of a deleted spot and activity', async () => {
   await openEditForm({ spots: [], activities: [] });
   fireEvent.changeText(screen.getByLabelText('Notes'), 'Gusty');
   await submitForm();
   expect(await sessionStore.readAll()).toEqual([{ ...SESSION, notes: 'Gusty' }]);
 });
 
-test('retakes the snapshot when the time changes', async () => {
+test('replaces the snapshot when the time changes', async () => {
   await openEditForm();
   await pickTime('End time', Date.parse(SESSION.end) - HOUR_MS);
   await submitForm();
@@ -116,7 +126,7 @@ test('retakes the snapshot when the time changes', async () => {
   expect(sessionStore.getSession(SESSION.id)?.snapshot).toEqual(expected);
 });
 
-test('retakes the snapshot when the spot changes', async () => {
+test('replaces the snapshot when the spot changes', async () => {
   await openEditForm({
     spots: [buildSpot(), buildSpot({ id: 'spot-2', name: 'La Torche', lat: 47.84 })],
   });
