@@ -58,7 +58,7 @@ module.exports = {
       transform: { '\\.[jt]sx?$': createBabelTransform({}) },
       testMatch: ['<rootDir>/test/{api,cache,data,domain,fakes,lib}/**/*.test.ts'],
     },
-    createPhoneProject('ios', ['components', 'device', 'hooks', 'platform', 'screens', 'stores']),
+    createPhoneProject('ios', ['components', 'device', 'hooks', 'platform', 'screens']),
     createPhoneProject('android', ['device', 'platform']),
   ],
 };

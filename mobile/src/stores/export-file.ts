@@ -100,8 +100,9 @@ function readCollection<Value>(collection: CollectionName, read: () => Value, in
   try {
     return read();
   } catch (cause) {
-    if (cause instanceof NewerFormatError)
+    if (cause instanceof NewerFormatError) {
       throw new ExportFileError({ kind: 'newerVersion' }, { cause });
+    }
     const recordIndex = index ?? (cause instanceof z.ZodError ? cause.issues[0]?.path[0] : null);
     throw new ExportFileError(
       typeof recordIndex === 'number'
@@ -145,8 +146,8 @@ function checkUniqueIds(data: PersonalData): void {
 /** Validates the whole file. Throws an ExportFileError that names the first problem. */
 export function decodeExportFile(bytes: Uint8Array): ExportFile {
   const json = parseJson(bytes);
-  if (!signatureSchema.safeParse(json).success)
-    throw new ExportFileError({ kind: 'unknownFormat' });
+  const hasSignature = signatureSchema.safeParse(json).success;
+  if (!hasSignature) throw new ExportFileError({ kind: 'unknownFormat' });
   const version = versionSchema.safeParse(json).data?.version;
   if (version && version > FORMAT_VERSION) throw new ExportFileError({ kind: 'newerVersion' });
   const body = bodySchema.safeParse(json).data;

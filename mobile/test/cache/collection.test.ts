@@ -95,6 +95,13 @@ describe('a failed read', () => {
   });
 });
 
+test('an invalid value does not evict the cache', async () => {
+  const { collection, storage } = await loadCollection();
+  await storage.setItem('cache:a', '{}');
+  await collection.update(() => [1 as unknown as string]);
+  expect(await storage.getAllKeys()).toEqual(['cache:a']);
+});
+
 describe('a failed write', () => {
   const error = new Error('Disk full');
 

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import type { KeyValueStorage } from '@/services/key-value-storage';
 import type { Logger } from '@/services/logger';
 
@@ -74,11 +76,12 @@ export class StorageConnection {
     if (!hasRun) throw new Error('closeAfterWrite was called on a closed connection');
   }
 
-  /** If `task` fails, evicts the cache to free space and retries it once. */
+  /** If `task` fails for any reason but validation, evicts the cache to free space and retries it once. */
   private async runWithCacheEviction(task: WriteTask): Promise<void> {
     try {
       await task(this.storage);
     } catch (error) {
+      if (error instanceof z.ZodError) throw error;
       const cacheKeys = await listKeys(this.storage, CACHE_KEY_PREFIX);
       if (cacheKeys.length === 0) throw error;
       this.logger.logError('Write before cache eviction', error);

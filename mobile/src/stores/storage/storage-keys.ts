@@ -13,7 +13,7 @@ export async function listKeys(storage: KeyValueStorage, ...prefixes: string[]):
   return keys.filter((key) => prefixes.some((prefix) => key.startsWith(prefix)));
 }
 
-/** AsyncStorage rejects an empty list of keys. */
+/** On Android, AsyncStorage rejects an empty list of keys. */
 export async function removeKeys(storage: KeyValueStorage, keys: string[]): Promise<void> {
   if (keys.length > 0) await storage.multiRemove(keys);
 }
