@@ -5,7 +5,7 @@ import { splitIntoChunks } from '@/lib/chunk';
 
 import { decodeSession, encodeSession, SESSION_KEY_PREFIX } from './session-format';
 import type { StorageConnection } from './storage/storage-connection';
-import { listKeys, removeKeys } from './storage/storage-keys';
+import { listKeys } from './storage/storage-keys';
 import { saveCollection, setStorageProblem, type StorageProblem } from './storage/storage-problems';
 import { NewerFormatError } from './storage/stored-format';
 
@@ -131,7 +131,7 @@ export class SessionStore {
       );
       const entries = changes.flatMap(([, session]) => (session ? [encodeSession(session)] : []));
       // Deletions go first, because they free the space that the writes may need.
-      await removeKeys(storage, deletedKeys);
+      await storage.multiRemove(deletedKeys);
       if (entries.length > 0) await storage.multiSet(entries);
       for (const [id, session] of changes) {
         if (unsavedChanges.get(id) === session) unsavedChanges.delete(id);

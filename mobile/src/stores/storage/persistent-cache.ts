@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { countUtf8Bytes } from '@/domain/text';
 
 import type { StorageConnection } from './storage-connection';
-import { CACHE_KEY_PREFIX, listKeys, removeKeys } from './storage-keys';
+import { CACHE_KEY_PREFIX, listKeys } from './storage-keys';
 
 /** Half of AsyncStorage's default size on Android. The rest is left for the rider's data. */
 export const MAX_CACHE_BYTES = 3 * 1024 * 1024;
@@ -77,7 +77,7 @@ export function createPersistentCache(
   /** Without a valid index the sizes are unknown, so every entry is removed. */
   async function readIndex(): Promise<CacheIndex> {
     const index = await readJson(INDEX_KEY, indexSchema.parse);
-    if (!index) await removeKeys(storage, await listKeys(storage, CACHE_KEY_PREFIX));
+    if (!index) await storage.multiRemove(await listKeys(storage, CACHE_KEY_PREFIX));
     return index ?? [];
   }
 

@@ -7,7 +7,6 @@ import {
   CORRUPT_KEY_PREFIX,
   DATA_KEY_PREFIX,
   listKeys,
-  removeKeys,
   type StorageEntry,
 } from './storage-keys';
 
@@ -32,13 +31,13 @@ async function readEntries(storage: KeyValueStorage, prefix: string): Promise<Ma
 /** Removes the keys whose text is ABSENT, which frees space, then writes the others. */
 async function applyChanges(storage: KeyValueStorage, changes: StorageEntry[]): Promise<void> {
   const removedKeys = changes.filter(([, text]) => text === ABSENT).map(([key]) => key);
-  await removeKeys(storage, removedKeys);
+  await storage.multiRemove(removedKeys);
   const writtenEntries = changes.filter(([, text]) => text !== ABSENT);
   for (const batch of splitIntoChunks(writtenEntries, BATCH_SIZE)) await storage.multiSet(batch);
 }
 
 async function removeRollbackEntries(storage: KeyValueStorage): Promise<void> {
-  await removeKeys(storage, await listKeys(storage, ROLLBACK_KEY_PREFIX));
+  await storage.multiRemove(await listKeys(storage, ROLLBACK_KEY_PREFIX));
 }
 
 /** Without the marker, rollback entries are ignored, so a failure here only wastes space. */

@@ -12,8 +12,3 @@ export async function listKeys(storage: KeyValueStorage, ...prefixes: string[]):
   const keys = await storage.getAllKeys();
   return keys.filter((key) => prefixes.some((prefix) => key.startsWith(prefix)));
 }
-
-/** On Android, AsyncStorage rejects an empty list of keys. */
-export async function removeKeys(storage: KeyValueStorage, keys: string[]): Promise<void> {
-  if (keys.length > 0) await storage.multiRemove(keys);
-}
