@@ -55,6 +55,10 @@ module.exports = defineConfig([
     },
   },
   {
+    files: TEST_FILES,
+    rules: { 'no-restricted-globals': ['error', { name: 'it', message: 'Use test.' }] },
+  },
+  {
     files: PRODUCTION_FILES,
     ignores: TEST_FILES,
     rules: {

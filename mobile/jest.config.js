@@ -50,13 +50,14 @@ module.exports = {
   testTimeout: 180_000,
   // The default leaves one core unused, which doubles the run time on two cores.
   maxWorkers: '100%',
+  testSequencer: '<rootDir>/test/project-sequencer.js',
   projects: [
     {
       ...sharedConfig,
       displayName: 'node',
       testEnvironment: 'node',
       transform: { '\\.[jt]sx?$': createBabelTransform({}) },
-      testMatch: ['<rootDir>/test/{api,cache,data,domain,fakes,lib}/**/*.test.ts'],
+      testMatch: ['<rootDir>/test/{api,cache,data,domain,lib}/**/*.test.ts'],
     },
     createPhoneProject('ios', ['components', 'device', 'hooks', 'platform', 'screens']),
     createPhoneProject('android', ['device', 'platform']),
