@@ -4,8 +4,9 @@ const expoConfig = require('eslint-config-expo/flat');
 /** For each directory of mobile/src, the other directories that it may import. */
 const ALLOWED_IMPORTS = {
   app: ['components', 'hooks', 'stores', 'services', 'domain', 'lib', 'constants'],
-  components: ['hooks', 'stores', 'services', 'domain', 'lib', 'constants', 'locales'],
-  hooks: ['stores', 'services', 'domain', 'lib', 'constants', 'locales'],
+  components: ['hooks', 'queries', 'stores', 'services', 'domain', 'lib', 'constants', 'locales'],
+  hooks: ['queries', 'stores', 'services', 'domain', 'lib', 'constants', 'locales'],
+  queries: ['stores', 'services', 'domain', 'lib'],
   stores: ['services', 'domain', 'lib', 'constants', 'locales'],
   api: ['services', 'domain', 'lib', 'constants'],
   device: ['services', 'domain', 'lib', 'constants'],
@@ -89,6 +90,15 @@ module.exports = defineConfig([
           selector: "BinaryExpression[left.object.name='Platform'][right.value='web']",
           message: 'Production code has no web branch. Inject a stand-in from mobile/dev.',
         },
+      ],
+    },
+  },
+  {
+    files: ['mobile/src/queries/**/*.ts'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: '^(react|expo|zustand$|@tanstack/react)', message: 'queries/ has no React.' }] },
       ],
     },
   },

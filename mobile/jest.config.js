@@ -57,7 +57,7 @@ module.exports = {
       displayName: 'node',
       testEnvironment: 'node',
       transform: { '\\.[jt]sx?$': createBabelTransform({}) },
-      testMatch: ['<rootDir>/test/{api,cache,data,domain,lib}/**/*.test.ts'],
+      testMatch: ['<rootDir>/test/{api,cache,data,domain,lib,queries}/**/*.test.ts'],
     },
     createPhoneProject('ios', ['components', 'device', 'hooks', 'platform', 'screens']),
     createPhoneProject('android', ['device', 'platform']),

@@ -71,7 +71,9 @@ export async function expectDayRows(
     formatValue(hour.gustKt, 'kt'),
     formatValue(hour.swellM, 'm', 1),
     formatValue(hour.swellPeriodS, 's'),
-    LEVEL_LABELS[computeVerdict(hour, createStartingActivity(sport), null).level],
+    LEVEL_LABELS[
+      computeVerdict(hour, createStartingActivity(sport), { orientationDeg: null }).level
+    ],
   ]);
   await selectDay(page, dayIndex);
   const showEarlyButton = getButton(page, 'Show the hours before dawn');

@@ -9,6 +9,6 @@ export function getUtcOffsetMs(time: number, timeZone?: string | null): number {
 }
 
 /** True when the clocks in `timeZone` differ from the phone's at `time`. */
-export function isForeignTimeZone(timeZone: string, time: number): boolean {
+export function hasDifferentUtcOffset(timeZone: string, time: number): boolean {
   return getUtcOffsetMs(time, timeZone) !== getUtcOffsetMs(time);
 }

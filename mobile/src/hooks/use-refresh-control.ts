@@ -3,6 +3,9 @@ import type { RefreshControlProps } from 'react-native';
 
 import { useColors } from './use-colors';
 
+/** Downloads that take longer go on without the spinner. */
+const MAX_SPINNER_MS = 10_000;
+
 /** Returns RefreshControl props whose spinner shows for a pull, not for a background refresh. */
 export function useRefreshControl(refresh: () => Promise<unknown>): RefreshControlProps {
   const colors = useColors();
@@ -14,7 +17,11 @@ export function useRefreshControl(refresh: () => Promise<unknown>): RefreshContr
     progressBackgroundColor: colors.card,
     onRefresh: () => {
       setIsRefreshing(true);
-      void refresh().finally(() => setIsRefreshing(false));
+      const timer = setTimeout(() => setIsRefreshing(false), MAX_SPINNER_MS);
+      void refresh().finally(() => {
+        clearTimeout(timer);
+        setIsRefreshing(false);
+      });
     },
   };
 }

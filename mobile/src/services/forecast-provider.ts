@@ -1,4 +1,4 @@
-import type { ForecastModel } from '@/domain/forecast/forecast';
+import type { ForecastModel, WaveModel } from '@/domain/forecast/forecast';
 import type { LandSeries, MarineSeries, WeatherSeries } from '@/domain/forecast/forecast-series';
 import type { Position } from '@/domain/spot';
 import type { TimeRange } from '@/domain/time';
@@ -11,8 +11,12 @@ export interface ForecastProvider {
     model: ForecastModel,
     signal?: AbortSignal,
   ): Promise<WeatherSeries | null>;
-  /** Resolves to null when there is no sea data for `position`. */
-  fetchMarine(position: Position, signal?: AbortSignal): Promise<MarineSeries | null>;
+  /** Resolves to null when `waveModel` has no sea data for `position`. */
+  fetchMarine(
+    position: Position,
+    waveModel: WaveModel,
+    signal?: AbortSignal,
+  ): Promise<MarineSeries | null>;
   /** Resolves to the forecast inland of a beach at `position` that faces `orientationDeg`. */
   fetchLand(position: Position, orientationDeg: number, signal?: AbortSignal): Promise<LandSeries>;
   /** Resolves to Mixed for whole days that include `range`, at most PAST_FORECAST_DAY_COUNT ago. */

@@ -1,4 +1,5 @@
 import { createForecastProvider } from '@/api/forecast/forecast-provider';
+import type { ForecastProvider } from '@/services/forecast-provider';
 
 import { createMarineBody, createWeatherBody } from './forecast-bodies';
 import { startMockServer, type RequestHandler } from './mock-server';
@@ -18,18 +19,6 @@ async function startProvider(handleRequest: RequestHandler, timeoutMs?: number) 
 
 function respondWith(body: string, status = 200, headers = {}): RequestHandler {
   return (_url, response) => response.writeHead(status, headers).end(body);
-}
-
-function respondByWaveModel(
-  defaultModel: RequestHandler,
-  longRange: RequestHandler,
-): RequestHandler {
-  return (url, response, request) =>
-    (url.searchParams.get('models') === 'ncep_gfswave025' ? longRange : defaultModel)(
-      url,
-      response,
-      request,
-    );
 }
 
 describe('fetchWeather', () => {
@@ -58,16 +47,37 @@ describe('fetchWeather', () => {
     await expect(provider.fetchWeather(POSITION, 'arome')).resolves.toBeNull();
   });
 
-  test('sends the prioritized position before others that were queued earlier', async () => {
-    const { server, provider } = await startProvider(respondWith(createWeatherBody()));
-    const requests = [1, 2, 3].map((lat) => provider.fetchWeather({ lat, lon: 0 }, 'mixed'));
-    provider.prioritizePosition({ lat: 3, lon: 0 });
-    await Promise.all(requests);
-    expect(server.requestUrls.map((url) => url.searchParams.get('latitude'))).toEqual([
-      '1',
-      '3',
-      '2',
-    ]);
+  describe('priority', () => {
+    async function listSentLatitudes(setPriority: (provider: ForecastProvider) => void) {
+      const { server, provider } = await startProvider(respondWith(createWeatherBody()));
+      const requests = [1, 2, 3].map((lat) => provider.fetchWeather({ lat, lon: 0 }, 'mixed'));
+      setPriority(provider);
+      await Promise.all(requests);
+      return server.requestUrls.map((url) => Number(url.searchParams.get('latitude')));
+    }
+
+    test('moves a position before others that were queued earlier', async () => {
+      const latitudes = await listSentLatitudes((provider) =>
+        provider.prioritizePosition({ lat: 3, lon: 0 }),
+      );
+      expect(latitudes).toEqual([1, 3, 2]);
+    });
+
+    test('ends when it is released', async () => {
+      const latitudes = await listSentLatitudes((provider) =>
+        provider.prioritizePosition({ lat: 3, lon: 0 })(),
+      );
+      expect(latitudes).toEqual([1, 2, 3]);
+    });
+
+    test('outlasts the release of an older one', async () => {
+      const latitudes = await listSentLatitudes((provider) => {
+        const releaseOlderPriority = provider.prioritizePosition({ lat: 2, lon: 0 });
+        provider.prioritizePosition({ lat: 3, lon: 0 });
+        releaseOlderPriority();
+      });
+      expect(latitudes).toEqual([1, 3, 2]);
+    });
   });
 });
 
@@ -100,52 +110,35 @@ describe('failures', () => {
     });
   });
 
-  test('sends nothing to either endpoint during the Retry-After delay', async () => {
+  test('sends nothing to the service during the Retry-After delay', async () => {
     const { server, provider } = await startProvider(
       respondWith('{}', 429, { 'Retry-After': '600' }),
     );
     await expect(provider.fetchWeather(POSITION, 'mixed')).rejects.toMatchObject({
       retryAfterMs: 600_000,
     });
-    await expect(provider.fetchMarine(POSITION)).rejects.toMatchObject({ kind: 'rateLimited' });
+    await expect(provider.fetchWeather(POSITION, 'gfs')).rejects.toMatchObject({
+      kind: 'rateLimited',
+    });
     expect(server.requestUrls).toHaveLength(1);
   });
 });
 
 describe('fetchMarine', () => {
-  const shortRange = respondWith(
-    createMarineBody({ wave_height: [1, null, null], wave_period: [7, 7, null] }),
-  );
-  const longRange = respondWith(
-    createMarineBody({ wave_height: [2, 2, 2], wave_period: [9, 9, 9] }),
-  );
-
-  test('continues the waves from the long-range model', async () => {
-    const { provider } = await startProvider(respondByWaveModel(shortRange, longRange));
-    await expect(provider.fetchMarine(POSITION)).resolves.toMatchObject({
-      swellM: [1, 2, 2],
-      swellPeriodS: [7, 9, 9],
-    });
-  });
-
   test.each([
-    ['fails', respondWith('', 500)],
-    ['is 0 throughout', respondWith(createMarineBody({ wave_height: [0, 0, 0] }))],
-  ])('keeps the default model alone when the long-range one %s', async (_name, handleRequest) => {
-    const { provider } = await startProvider(respondByWaveModel(shortRange, handleRequest));
-    await expect(provider.fetchMarine(POSITION)).resolves.toMatchObject({ swellM: [1] });
-  });
-
-  test('rejects when the default model fails', async () => {
-    const { provider } = await startProvider(respondByWaveModel(respondWith('', 500), longRange));
-    await expect(provider.fetchMarine(POSITION)).rejects.toMatchObject({ kind: 'serverError' });
+    ['default', null],
+    ['longRange', 'ncep_gfswave025'],
+  ] as const)('requests the %s wave model', async (waveModel, expectedId) => {
+    const { server, provider } = await startProvider(respondWith(createMarineBody()));
+    await provider.fetchMarine(POSITION, waveModel);
+    expect(server.requestUrls.map((url) => url.searchParams.get('models'))).toEqual([expectedId]);
   });
 
   test.each([null, 0])('resolves to null when the height is %s throughout', async (height) => {
     const { provider } = await startProvider(
       respondWith(createMarineBody({ wave_height: [height, height] })),
     );
-    await expect(provider.fetchMarine(POSITION)).resolves.toBeNull();
+    await expect(provider.fetchMarine(POSITION, 'default')).resolves.toBeNull();
   });
 });
 

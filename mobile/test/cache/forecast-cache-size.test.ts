@@ -2,14 +2,15 @@ import { parseMarineResponse } from '@/api/forecast/marine-response';
 import { parseWeatherResponse } from '@/api/forecast/weather-response';
 import { FORECAST_MODELS } from '@/domain/forecast/forecast';
 import { MAX_SPOT_COUNT } from '@/domain/spot';
-import type { CachedResource } from '@/hooks/cached-query-options';
-import { createMarineResource, createWeatherResource } from '@/hooks/forecast-resources';
+import { createMarineResource, createWeatherResource } from '@/queries/forecast-resources';
+import type { Resource } from '@/queries/resource';
 import { createPersistentCache, type PersistentCache } from '@/stores/storage/persistent-cache';
 
 import { createMarineBody, createWeatherBody, START_SECONDS } from '../api/forecast-bodies';
 import { buildForecast } from '../domain/series-fixtures';
 import { createFakeForecastProvider } from '../fakes/fake-forecast-provider';
 import { createMemoryStorage } from '../fakes/memory-storage';
+import { createTestRuntime } from '../helpers/runtime';
 import { createConnection } from '../helpers/storage-connection';
 
 const MAX_ENTRY_BYTES = 12_000;
@@ -17,13 +18,14 @@ const MEGABYTE = 1024 * 1024;
 const POSITION = { lat: 47.65, lon: -2.76 };
 
 const provider = createFakeForecastProvider();
+const runtime = createTestRuntime({ forecast: provider });
 
-async function downloadResource(cache: PersistentCache, resource: CachedResource<unknown>) {
+async function downloadResource(cache: PersistentCache, resource: Resource<unknown>) {
   const value = await resource.fetchValue(new AbortController().signal);
   await cache.write(resource, { value, fetchedAt: Date.now() });
 }
 
-async function measureEntryBytes(resource: CachedResource<unknown>): Promise<number> {
+async function measureEntryBytes(resource: Resource<unknown>): Promise<number> {
   const storage = createMemoryStorage();
   await downloadResource(createPersistentCache(createConnection(storage)), resource);
   return Buffer.byteLength((await storage.getItem(`cache:${resource.key}`)) ?? '') || Infinity;
@@ -47,7 +49,7 @@ test('stores 14 days of the widest weather values within 12 KB', async () => {
     weather_code: fillColumn(99),
   };
   const fetchValue = async () => parseWeatherResponse(createWeatherBody(columns, { daily }));
-  const resource = { ...createWeatherResource(provider, POSITION, 'mixed'), fetchValue };
+  const resource = { ...createWeatherResource(runtime, POSITION, 'mixed'), fetchValue };
   expect(await measureEntryBytes(resource)).toBeLessThanOrEqual(MAX_ENTRY_BYTES);
 });
 
@@ -60,17 +62,17 @@ test('stores 14 days of the widest marine values within 12 KB', async () => {
     sea_surface_temperature: fillColumn(12.34),
   };
   const fetchValue = async () => parseMarineResponse(createMarineBody(columns));
-  const resource = { ...createMarineResource(provider, POSITION), fetchValue };
+  const resource = { ...createMarineResource(runtime, POSITION, 'default'), fetchValue };
   expect(await measureEntryBytes(resource)).toBeLessThanOrEqual(MAX_ENTRY_BYTES);
 });
 
 test.each([
-  ['weather', createWeatherResource(provider, POSITION, 'mixed')],
-  ['marine', createMarineResource(provider, POSITION)],
+  ['weather', createWeatherResource(runtime, POSITION, 'mixed')],
+  ['marine', createMarineResource(runtime, POSITION, 'default')],
 ])('stores a %s entry in a fifth of the same hours as row objects', async (_name, resource) => {
   const { hours } = buildForecast({
     weather: await provider.fetchWeather(POSITION, 'mixed'),
-    sea: await provider.fetchMarine(POSITION),
+    sea: await provider.fetchMarine(POSITION, 'default'),
   });
   expect(await measureEntryBytes(resource)).toBeLessThanOrEqual(JSON.stringify(hours).length / 5);
 });
@@ -83,9 +85,9 @@ test("leaves room for the rider's data with 100 spots on all models in a 6 MB st
   const cache = createPersistentCache(createConnection(storage));
   for (let index = 0; index < MAX_SPOT_COUNT; index++) {
     const position = { ...POSITION, lat: 46 + index / 50 };
-    await downloadResource(cache, createMarineResource(provider, position));
+    await downloadResource(cache, createMarineResource(runtime, position, 'default'));
     for (const model of FORECAST_MODELS) {
-      await downloadResource(cache, createWeatherResource(provider, position, model));
+      await downloadResource(cache, createWeatherResource(runtime, position, model));
     }
   }
 

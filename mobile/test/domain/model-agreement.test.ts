@@ -6,7 +6,7 @@ import {
 } from '@/domain/planner/model-agreement';
 import { HOUR_MS } from '@/domain/time';
 
-import { buildActivity } from '../helpers/builders';
+import { buildActivity, buildConditions } from '../helpers/builders';
 import { buildForecast, createWeather, repeatHour, START_TIME } from './series-fixtures';
 
 const KITESURF = buildActivity();
@@ -39,12 +39,23 @@ describe('countAgreeingModels', () => {
       arome: createForecast('arome', windsKt),
       gfs: createForecast('gfs', GO_WINDS_KT),
     };
-    expect(countAgreeingModels(forecasts, createSpan(0, 3), KITESURF, 270)).toEqual(expected);
+    expect(countAgreeingModels(forecasts, createSpan(0, 3), KITESURF, buildConditions())).toEqual(
+      expected,
+    );
+  });
+
+  test('does not count a model against a span for its last hour, which has no rain', () => {
+    const weather = createWeather([{}, {}, { rainMmH: null }]);
+    const forecasts = { arome: buildForecast({ model: 'arome', weather, sea: 'flatWater' }) };
+    const agreement = countAgreeingModels(forecasts, createSpan(0, 3), KITESURF, buildConditions());
+    expect(agreement.modelCount).toBe(0);
   });
 
   test('counts no model for an empty span', () => {
     const forecasts = { gfs: createForecast('gfs', GO_WINDS_KT) };
-    expect(countAgreeingModels(forecasts, createSpan(1, 1), KITESURF, 270).modelCount).toBe(0);
+    expect(
+      countAgreeingModels(forecasts, createSpan(1, 1), KITESURF, buildConditions()).modelCount,
+    ).toBe(0);
   });
 });
 
@@ -57,7 +68,7 @@ describe('findDayAgreement', () => {
 
   test("counts the selected model's window when it has one", () => {
     const { hours } = createForecast('arome', [20, 20, 5]);
-    expect(findDayAgreement(forecasts, hours, KITESURF, 270)).toEqual({
+    expect(findDayAgreement(forecasts, hours, KITESURF, buildConditions())).toEqual({
       span: createSpan(0, 2),
       goCount: 1,
       modelCount: 2,
@@ -65,7 +76,7 @@ describe('findDayAgreement', () => {
   });
 
   test('otherwise finds the longest span with the most Go models', () => {
-    expect(findDayAgreement(forecasts, calmHours, KITESURF, 270)).toEqual({
+    expect(findDayAgreement(forecasts, calmHours, KITESURF, buildConditions())).toEqual({
       span: createSpan(1, 3),
       goCount: 2,
       modelCount: 2,
@@ -74,6 +85,6 @@ describe('findDayAgreement', () => {
 
   test('is undefined when no model has a Go hour', () => {
     const calmForecasts = { gfs: createForecast('gfs', [5, 5, 5]) };
-    expect(findDayAgreement(calmForecasts, calmHours, KITESURF, 270)).toBeUndefined();
+    expect(findDayAgreement(calmForecasts, calmHours, KITESURF, buildConditions())).toBeUndefined();
   });
 });

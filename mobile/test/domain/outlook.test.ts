@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@/domain/time';
 import {
   findBestHour,
   getPeakWindKt,
@@ -5,9 +6,8 @@ import {
   listSafetyStops,
   listSkippedStops,
 } from '@/domain/verdict/outlook';
-import { HOUR_MS } from '@/domain/time';
 
-import { buildActivity, buildHour, TEST_NOW } from '../helpers/builders';
+import { buildActivity, buildConditions, buildHour, TEST_NOW } from '../helpers/builders';
 
 const go = buildHour();
 const marginal = buildHour({ windKt: 27 });
@@ -20,11 +20,16 @@ test.each([
   ['noData', [no, noData]],
   ['no', [no]],
 ])('the best level is %s', (expected, hours) => {
-  expect(findBestHour(hours, buildActivity(), null)?.level).toBe(expected);
+  expect(
+    findBestHour(hours, buildActivity(), buildConditions({ orientationDeg: null }))?.level,
+  ).toBe(expected);
 });
 
 test('the earliest of equally good hours is the best', () => {
-  expect(findBestHour([no, go, buildHour()], buildActivity(), null)?.hour).toBe(go);
+  expect(
+    findBestHour([no, go, buildHour()], buildActivity(), buildConditions({ orientationDeg: null }))
+      ?.hour,
+  ).toBe(go);
 });
 
 test('the current hour is among the remaining hours', () => {
@@ -44,15 +49,19 @@ test('a safety stop is listed once, at its first hour', () => {
   const firstStorm = buildHour({ time: TEST_NOW + HOUR_MS, isThunderNear: true });
   const secondStorm = buildHour({ time: TEST_NOW + 2 * HOUR_MS, isThunderNear: true });
   const activities = [buildActivity()];
-  expect(listSafetyStops([go, firstStorm, secondStorm], activities, null)).toEqual([
-    { stop: 'thunder', hour: firstStorm, hours: [firstStorm, secondStorm], activities },
-  ]);
+  expect(
+    listSafetyStops(
+      [go, firstStorm, secondStorm],
+      activities,
+      buildConditions({ orientationDeg: null }),
+    ),
+  ).toEqual([{ stop: 'thunder', hour: firstStorm, hours: [firstStorm, secondStorm], activities }]);
 });
 
 test('an earlier gust stop of one activity does not hide a later one of another', () => {
   const squall = buildHour({ time: TEST_NOW + HOUR_MS, gustKt: 45 });
   const activities = [buildActivity({ sport: 'sup' }), buildActivity()];
-  expect(listSafetyStops([go, squall], activities, 270)).toMatchObject([
+  expect(listSafetyStops([go, squall], activities, buildConditions())).toMatchObject([
     { stop: 'gusts', hour: go, activities: [{ sport: 'sup' }] },
     { stop: 'gusts', hour: squall, activities: [{ sport: 'kitesurf' }] },
   ]);
@@ -63,5 +72,5 @@ test.each([
   [5, []],
 ])('at %d kt, a missing weather code skips %j', (windKt, expected) => {
   const hours = [buildHour({ windKt, isThunderNear: null })];
-  expect(listSkippedStops(hours, [buildActivity()], 270)).toEqual(expected);
+  expect(listSkippedStops(hours, [buildActivity()], buildConditions())).toEqual(expected);
 });

@@ -1,8 +1,9 @@
 import type { ForecastHour, SpotForecast } from '@/domain/forecast/forecast';
 import type { PlannerRow } from '@/domain/planner/planner';
-import type { Spot } from '@/domain/spot';
 import { buildSpotPlan } from '@/domain/planner/spot-plan';
+import type { Spot } from '@/domain/spot';
 import { HOUR_MS } from '@/domain/time';
+import { getSpotConditions } from '@/domain/verdict/spot-conditions';
 
 import { buildActivity, buildHour, buildSpot, TEST_NOW } from '../helpers/builders';
 
@@ -18,7 +19,8 @@ export function buildHourlyForecast(
       time: startTime + index * HOUR_MS,
     })),
     sunTimes: [],
-    isModelCovered: true,
+    model: 'mixed',
+    modelStatus: 'available',
     seaStatus: 'available',
     fetchedAt: startTime,
   };
@@ -35,5 +37,9 @@ export function buildWindForecast(windsKt: (number | null)[], startTime = TEST_N
 export function buildPlannerRow(forecast: SpotForecast, overrides: Partial<Spot> = {}): PlannerRow {
   const spot = buildSpot(overrides);
   const activity = buildActivity();
-  return { spot, activity, plan: buildSpotPlan(forecast, activity, spot.orientationDeg, TEST_NOW) };
+  return {
+    spot,
+    activity,
+    plan: buildSpotPlan(forecast, activity, getSpotConditions(spot), TEST_NOW),
+  };
 }

@@ -1,5 +1,5 @@
 import type { ForecastHour } from '@/domain/forecast/forecast';
-import { findMainObstacle } from '@/domain/planner/obstacles';
+import { findMainLimitingFactor } from '@/domain/planner/limiting-factors';
 import {
   findNextWindow,
   listWindows,
@@ -57,17 +57,22 @@ describe('pickComparedSpots', () => {
   });
 });
 
-describe('findMainObstacle', () => {
+describe('findMainLimitingFactor', () => {
   /** `getConditions` takes the hour's index from today's midnight. */
-  function findObstacle(getConditions: (hourIndex: number) => Partial<ForecastHour>) {
+  function findFactor(getConditions: (hourIndex: number) => Partial<ForecastHour>) {
     const conditions = Array.from({ length: 12 * 24 }, (_, index) => getConditions(index));
     const forecast = buildHourlyForecast(conditions, TEST_NOW - 12 * HOUR_MS);
-    return findMainObstacle([buildPlannerRow(forecast)]);
+    return findMainLimitingFactor([buildPlannerRow(forecast)]);
   }
 
-  test('counts the days on which the obstacle prevails', () => {
-    expect(findObstacle((index) => (index < 9 * 24 ? { windKt: 5 } : { rainMmH: 9 }))).toEqual({
-      obstacle: 'windLow',
+  test('is missing data on a day whose only windy hours have no verdict', () => {
+    const main = findFactor((index) => (index % 24 < 3 ? { swellM: null } : { windKt: 5 }));
+    expect(main?.factor).toBe('noData');
+  });
+
+  test('counts the days on which the factor prevails', () => {
+    expect(findFactor((index) => (index < 9 * 24 ? { windKt: 5 } : { rainMmH: 9 }))).toEqual({
+      factor: 'windLow',
       dayCount: 9,
     });
   });
@@ -79,18 +84,18 @@ describe('findMainObstacle', () => {
     ['gusts', { gustKt: 40 }],
     ['thunder', { isThunderNear: true }],
     ['noData', { swellM: null }],
-  ])('names %s', (obstacle, conditions) => {
-    expect(findObstacle(() => conditions)?.obstacle).toBe(obstacle);
+  ])('names %s', (factor, conditions) => {
+    expect(findFactor(() => conditions)?.factor).toBe(factor);
   });
 
   test('ignores the conditions of dark hours', () => {
-    const mainObstacle = findObstacle((index) =>
+    const main = findFactor((index) =>
       index % 24 === 14 ? { rainMmH: 9 } : { isDay: false, windKt: 5 },
     );
-    expect(mainObstacle?.obstacle).toBe('rain');
+    expect(main?.factor).toBe('rain');
   });
 
   test('finds none in a polar night', () => {
-    expect(findObstacle(() => ({ isDay: false }))).toBeUndefined();
+    expect(findFactor(() => ({ isDay: false }))).toBeUndefined();
   });
 });

@@ -27,6 +27,7 @@ export function buildForecast(inputs: Partial<SpotForecastInputs>): SpotForecast
     weather: createWeather(repeatHour(3)),
     fill: null,
     sea: 'loading',
+    longRangeSea: null,
     fetchedAt: START_TIME,
     ...inputs,
   });

@@ -5,14 +5,18 @@ import { SECTORS_DEG } from '@/domain/compass';
 import type { ForecastHour } from '@/domain/forecast/forecast';
 import { computeVerdict, isBetterLevel } from '@/domain/verdict/verdict';
 
-import { buildActivity, buildHour } from '../helpers/builders';
+import { buildActivity, buildConditions, buildHour } from '../helpers/builders';
 
 function getLevel(
   hour: Partial<ForecastHour>,
   activity: Partial<Activity> = {},
   orientationDeg: number | null = null,
 ) {
-  return computeVerdict(buildHour(hour), buildActivity(activity), orientationDeg).level;
+  return computeVerdict(
+    buildHour(hour),
+    buildActivity(activity),
+    buildConditions({ orientationDeg }),
+  ).level;
 }
 
 describe('measures', () => {
@@ -114,11 +118,18 @@ describe('safety stops', () => {
   });
 
   test('the offshore stop is skipped without an orientation', () => {
-    expect(computeVerdict(buildHour(), buildActivity(), null).offshore).toBe('skipped');
+    expect(
+      computeVerdict(buildHour(), buildActivity(), buildConditions({ orientationDeg: null }))
+        .offshore,
+    ).toBe('skipped');
   });
 
   test.each(SPORTS)('thunder stops %s', (sport) => {
-    const verdict = computeVerdict(buildHour({ isThunderNear: true }), buildActivity({ sport }), 0);
+    const verdict = computeVerdict(
+      buildHour({ isThunderNear: true }),
+      buildActivity({ sport }),
+      buildConditions({ orientationDeg: 0 }),
+    );
     expect(verdict).toMatchObject({ level: 'no', thunder: 'fail' });
   });
 });
@@ -154,7 +165,7 @@ describe('missing values', () => {
 
   test('a missing gust and weather code skip their stops', () => {
     const hour = buildHour({ gustKt: null, isThunderNear: null });
-    expect(computeVerdict(hour, buildActivity(), 270)).toMatchObject({
+    expect(computeVerdict(hour, buildActivity(), buildConditions())).toMatchObject({
       level: 'go',
       gusts: 'skipped',
       thunder: 'skipped',

@@ -1,12 +1,17 @@
 import { buildSpotPlan } from '@/domain/planner/spot-plan';
-import { HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { groupIntoWindows, summarizeWindow } from '@/domain/planner/windows';
+import { HOUR_MS, MINUTE_MS } from '@/domain/time';
 
-import { buildActivity, buildHour, TEST_NOW } from '../helpers/builders';
+import { buildActivity, buildConditions, buildHour, TEST_NOW } from '../helpers/builders';
 import { buildWindForecast } from './planner-fixtures';
 
 function buildPlan(windsKt: (number | null)[], startTime = TEST_NOW, now = startTime) {
-  return buildSpotPlan(buildWindForecast(windsKt, startTime), buildActivity(), 270, now);
+  return buildSpotPlan(
+    buildWindForecast(windsKt, startTime),
+    buildActivity(),
+    buildConditions(),
+    now,
+  );
 }
 
 function listHourCounts(windsKt: (number | null)[]): number[] {
@@ -76,7 +81,9 @@ describe('summarizeWindow', () => {
   const window = { start: TEST_NOW, end: TEST_NOW + 2 * HOUR_MS, hours };
 
   test('gives the strongest wind and the strongest gust', () => {
-    expect(summarizeWindow(window, buildActivity(), 270)).toMatchObject({ windKt: 22, gustKt: 30 });
+    expect(
+      summarizeWindow({ window, activity: buildActivity(), conditions: buildConditions() }),
+    ).toMatchObject({ windKt: 22, gustKt: 30 });
   });
 
   test.each([
@@ -84,12 +91,22 @@ describe('summarizeWindow', () => {
     ['kitesurf', 0, []],
     ['hiking', null, []],
   ] as const)('%s with orientation %s skips %j', (sport, bearing, expected) => {
-    const summary = summarizeWindow(window, buildActivity({ sport }), bearing);
+    const summary = summarizeWindow({
+      window,
+      activity: buildActivity({ sport }),
+      conditions: buildConditions({ orientationDeg: bearing }),
+    });
     expect(summary.skippedStops).toEqual(expected);
   });
 
   test('one hour without a gust skips the gust stop', () => {
     const partialWindow = { ...window, hours: [...hours, buildHour({ gustKt: null })] };
-    expect(summarizeWindow(partialWindow, buildActivity(), 270).skippedStops).toEqual(['gusts']);
+    expect(
+      summarizeWindow({
+        window: partialWindow,
+        activity: buildActivity(),
+        conditions: buildConditions(),
+      }).skippedStops,
+    ).toEqual(['gusts']);
   });
 });

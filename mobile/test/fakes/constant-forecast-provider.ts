@@ -9,6 +9,7 @@ import {
   getSeriesStartTime,
   listDayTimes,
   listHourTimes,
+  restrictToWaveModel,
   type MarineConditions,
   type WeatherConditions,
 } from './series-builders';
@@ -64,9 +65,12 @@ export function createConstantForecastProvider(
       }));
       return buildWeatherSeries(timeZone, startTime, listHours(startTime, model), sunTimes);
     },
-    async fetchMarine() {
+    async fetchMarine(_position, waveModel) {
       const startTime = getSeriesStartTime(timeZone);
-      return buildMarineSeries(startTime, listHours(startTime, 'mixed'));
+      return restrictToWaveModel(
+        buildMarineSeries(startTime, listHours(startTime, 'mixed')),
+        waveModel,
+      );
     },
     async fetchLand() {
       const startTime = getSeriesStartTime(timeZone);

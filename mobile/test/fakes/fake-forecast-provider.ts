@@ -13,6 +13,7 @@ import {
   getSeriesStartTime,
   listDayTimes,
   listHourTimes,
+  restrictToWaveModel,
 } from './series-builders';
 
 const HORIZON_HOURS: Record<ForecastModel, number> = {
@@ -44,7 +45,10 @@ export function createFakeForecastProvider(): ForecastProvider {
       const sunTimes = listDayTimes(startTime).flatMap((day) => getSunTimes(position, day) ?? []);
       return buildWeatherSeries(timeZone, startTime, hours, sunTimes);
     },
-    fetchMarine: async (position) => buildSeaAround(position, Date.now()),
+    async fetchMarine(position, waveModel) {
+      const series = buildSeaAround(position, Date.now());
+      return series && restrictToWaveModel(series, waveModel);
+    },
     async fetchLand(position) {
       const startTime = getSeriesStartTime(getTimeZone(position));
       const hours = listHourTimes(startTime).map((time) => getFakeLand(position, time));

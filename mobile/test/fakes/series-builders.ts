@@ -1,7 +1,12 @@
 import { TZDate } from '@date-fns/tz';
 import { startOfDay } from 'date-fns';
 
-import { FORECAST_DAY_COUNT, type ForecastHour, type SunTimes } from '@/domain/forecast/forecast';
+import {
+  FORECAST_DAY_COUNT,
+  type ForecastHour,
+  type SunTimes,
+  type WaveModel,
+} from '@/domain/forecast/forecast';
 import type { LandSeries, MarineSeries, WeatherSeries } from '@/domain/forecast/forecast-series';
 import { DAY_MS, HOUR_MS } from '@/domain/time';
 
@@ -67,6 +72,11 @@ export function buildMarineSeries(startTime: number, hours: MarineConditions[]):
     seaLevelM: hours.map((hour) => hour.seaLevelM),
     waterTempC: hours.map((hour) => hour.waterTempC),
   };
+}
+
+/** The long-range wave model has no sea level or water temperature. */
+export function restrictToWaveModel(series: MarineSeries, waveModel: WaveModel): MarineSeries {
+  return waveModel === 'default' ? series : { ...series, seaLevelM: [], waterTempC: [] };
 }
 
 export function buildLandSeries(startTime: number, hours: LandConditions[]): LandSeries {

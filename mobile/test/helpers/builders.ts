@@ -4,6 +4,7 @@ import type { Checklist } from '@/domain/checklist';
 import type { ForecastHour } from '@/domain/forecast/forecast';
 import type { FeedSource } from '@/domain/news/feed-source';
 import type { Spot } from '@/domain/spot';
+import { type SpotConditions, getSpotConditions } from '@/domain/verdict/spot-conditions';
 
 import { createHourConditions } from '../fakes/constant-forecast-provider';
 
@@ -30,6 +31,10 @@ export function buildSpot(overrides: Partial<Spot> = {}): Spot {
 /** Builds the starting activity of `overrides.sport`, kitesurf by default. */
 export function buildActivity(overrides: Partial<Activity> = {}): Activity {
   return { ...createStartingActivity(overrides.sport ?? 'kitesurf'), ...overrides };
+}
+
+export function buildConditions(overrides: Partial<SpotConditions> = {}): SpotConditions {
+  return { ...getSpotConditions(buildSpot()), ...overrides };
 }
 
 /** Builds an hour that is Go for the default activity and spot. Gusts default to the wind + 5 kt. */

@@ -1,10 +1,11 @@
 import type { Activity } from '@/domain/activity';
-import { buildDayFacts } from '@/domain/planner/day-facts';
 import type { ForecastHour } from '@/domain/forecast/forecast';
+import { buildDayFacts } from '@/domain/planner/day-facts';
+import { buildSpotPlan } from '@/domain/planner/spot-plan';
 import type { Language } from '@/domain/settings';
 import type { Spot } from '@/domain/spot';
-import { buildSpotPlan } from '@/domain/planner/spot-plan';
 import type { SpeedUnit } from '@/domain/units';
+import { getSpotConditions } from '@/domain/verdict/spot-conditions';
 import { createFormatter } from '@/lib/formatter';
 import { i18n } from '@/lib/i18n';
 import { createSummaryDraft, type SummaryDraft } from '@/lib/summary/draft';
@@ -38,7 +39,7 @@ export function buildDraft(scenarios: SpotScenario[], options: DraftOptions = {}
     const rows = activities.map((activity) => ({
       spot,
       activity,
-      plan: forecast && buildSpotPlan(forecast, activity, spot.orientationDeg, now),
+      plan: forecast && buildSpotPlan(forecast, activity, getSpotConditions(spot), now),
     }));
     return { spot, rows };
   });

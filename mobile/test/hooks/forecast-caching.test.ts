@@ -1,15 +1,15 @@
 import { act } from '@testing-library/react-native';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
-import { useClearCache } from '@/hooks/use-clear-cache';
-import { useDropSpotCache } from '@/hooks/forecast/use-drop-spot-cache';
-import { useSpotForecast } from '@/hooks/forecast/use-spot-forecast';
-import { useSpotForecasts } from '@/hooks/forecast/use-spot-forecasts';
+import { useSpotState, useSpotStates } from '@/hooks/forecast/use-spot-states';
+import { useRuntime } from '@/hooks/runtime-provider';
+import { getForecastKeyPrefix } from '@/queries/forecast-resources';
+import { removeResources } from '@/queries/runtime';
 import { ServiceError } from '@/services/service-error';
 
 import { advanceTime, createHarness, delayResponses, SPOT, START_TIME } from './forecast-harness';
 
-const useMixedForecast = () => useSpotForecast(SPOT, 'mixed');
+const useMixedForecast = () => useSpotState(SPOT, 'mixed');
 
 /** Returns a harness whose storage has a forecast from START_TIME, `ageMs` ago. */
 async function createCachedHarness(ageMs: number) {
@@ -33,7 +33,7 @@ describe('after a restart', () => {
     delayResponses(harness.fetchWeather, harness.provider.fetchWeather, 8000);
     const { result } = await harness.launch(useMixedForecast);
     expect(result.current).toMatchObject({
-      isRefreshing: true,
+      status: 'ready',
       forecast: { fetchedAt: START_TIME },
     });
     await advanceTime(8000);
@@ -77,14 +77,14 @@ describe('offline', () => {
     const { result } = await harness.launch(useMixedForecast);
     expect(result.current.status).toBe('ready');
     await advanceTime(30 * MINUTE_MS);
-    expect(result.current).toMatchObject({ status: 'offline', forecast: undefined });
+    expect(result.current).toMatchObject({ status: 'unavailable', forecast: undefined });
   });
 
   test('has no forecast without a cache, and loads it when the network returns', async () => {
     const harness = createHarness();
     await harness.setOnline(false);
     const { result } = await harness.launch(useMixedForecast);
-    expect(result.current.status).toBe('offline');
+    expect(result.current.status).toBe('unavailable');
     await harness.setOnline(true);
     expect(result.current.status).toBe('ready');
   });
@@ -126,9 +126,17 @@ describe('refreshing', () => {
     harness.fetchWeather.mockRejectedValueOnce(error);
     const { result } = await harness.launch(useMixedForecast);
     await advanceTime(delayMs - 1000);
-    expect(result.current.status).toBe('failed');
+    expect(result.current.status).toBe('unavailable');
     await advanceTime(1000);
     expect(result.current).toMatchObject({ status: 'ready', hasRefreshFailed: false });
+  });
+
+  test('logs the cause of a failure', async () => {
+    const harness = createHarness();
+    const error = new ServiceError('serverError', 'Status 500');
+    harness.fetchWeather.mockRejectedValue(error);
+    await harness.launch(useMixedForecast);
+    expect(harness.logger.entries).toEqual([{ operation: 'Download forecast', error }]);
   });
 
   test('does not retry a rejected request', async () => {
@@ -145,18 +153,19 @@ describe('removal', () => {
     const harness = createHarness();
     const nearbySpot = { ...SPOT, lon: -2.761 };
     const useSpots = (spots: (typeof SPOT)[]) => {
-      useSpotForecasts(spots, 'mixed');
-      return useDropSpotCache();
+      useSpotStates(spots, 'mixed');
+      return useRuntime();
     };
     const { result, rerender } = await harness.launch(useSpots, [SPOT, nearbySpot]);
     act(() => {
       rerender([nearbySpot]);
-      result.current(SPOT);
+      removeResources(result.current, getForecastKeyPrefix(SPOT));
     });
     await advanceTime();
     expect([...(await harness.storage.getAllKeys())].sort()).toEqual([
       'cache:forecast:47.65,-2.761:marine',
       'cache:forecast:47.65,-2.761:mixed',
+      'cache:forecast:47.65,-2.761:waves',
       'cache:index',
     ]);
   });
@@ -166,9 +175,9 @@ describe('removal', () => {
     delayResponses(harness.fetchWeather, harness.provider.fetchWeather, 1000);
     const { result } = await harness.launch(() => {
       useMixedForecast();
-      return useClearCache();
+      return useRuntime();
     });
-    await act(() => result.current());
+    act(() => removeResources(result.current, ''));
     await advanceTime(1000);
     expect(await harness.storage.getAllKeys()).toEqual([]);
   });

@@ -2,15 +2,16 @@ import { act, renderHook } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 import { AppState, type AppStateStatus } from 'react-native';
 
-import { QueryProvider } from '@/hooks/query-provider';
+import { RuntimeProvider } from '@/hooks/runtime-provider';
 import { ServicesContext, type Services } from '@/services/services';
-import { createPersistentCache } from '@/stores/storage/persistent-cache';
+import { openStorage } from '@/stores/storage/storage-handle';
 
 import { createConstantForecastProvider } from '../fakes/constant-forecast-provider';
+import { createMemoryLogger } from '../fakes/memory-logger';
 import { createMemoryStorage } from '../fakes/memory-storage';
-import { createConnection } from '../helpers/storage-connection';
+import { buildSpot } from '../helpers/builders';
 
-export const SPOT = { lat: 47.65, lon: -2.76, isFlatWater: false };
+export const SPOT = buildSpot({ lat: 47.65, lon: -2.76 });
 export const START_TIME = Date.parse('2027-06-11T10:00:00+02:00');
 
 beforeEach(() => jest.useFakeTimers({ now: START_TIME }));
@@ -45,7 +46,7 @@ export function createHarness(provider = createConstantForecastProvider()) {
     prioritizePosition: jest.fn(provider.prioritizePosition),
   };
   const storage = createMemoryStorage();
-  const cache = createPersistentCache(createConnection(storage));
+  const logger = createMemoryLogger();
 
   let isOnline = true;
   const networkListeners = new Set<(isOnline: boolean) => void>();
@@ -64,10 +65,10 @@ export function createHarness(provider = createConstantForecastProvider()) {
   });
 
   // The forecast hooks use no other service.
-  const services = { forecast, storage, network } as Partial<Services> as Services;
+  const services = { forecast, storage, network, logger } as Partial<Services> as Services;
   const wrapper = ({ children }: { children: ReactNode }) => (
     <ServicesContext value={services}>
-      <QueryProvider getCache={() => cache}>{children}</QueryProvider>
+      <RuntimeProvider>{children}</RuntimeProvider>
     </ServicesContext>
   );
 
@@ -75,7 +76,9 @@ export function createHarness(provider = createConstantForecastProvider()) {
     ...forecast,
     provider,
     storage,
+    logger,
     async launch<Result, Props>(useHook: (props: Props) => Result, initialProps?: NoInfer<Props>) {
+      await openStorage(storage, logger);
       const view = renderHook(useHook, { wrapper, initialProps });
       await advanceTime();
       return view;

@@ -3,7 +3,7 @@ import { act } from '@testing-library/react-native';
 import type { Session } from '@/domain/sessions/session';
 import { DAY_MS } from '@/domain/time';
 import { useSessionSnapshot } from '@/hooks/forecast/use-session-snapshot';
-import { useSpotForecast } from '@/hooks/forecast/use-spot-forecast';
+import { useSpotForecast } from '@/hooks/forecast/use-spot-states';
 import { decodeSession, encodeSession } from '@/stores/session-format';
 import { deleteSession, saveSession, sessionStore, useSession } from '@/stores/sessions';
 
@@ -26,10 +26,9 @@ async function launchWithSession(session: Session) {
   const harness = createHarness();
   const { fetchPastWeather } = createConstantForecastProvider();
   delayResponses(harness.fetchPastWeather, fetchPastWeather, RESPONSE_DELAY_MS);
-  await sessionStore.load(createConnection());
-  await saveSession(session);
+  await harness.storage.multiSet([encodeSession(session)]);
   const { result } = await harness.launch(function useSavedSessionSnapshot() {
-    useSpotForecast(session.spot, 'mixed');
+    useSpotForecast(session.spot);
     return useSessionSnapshot(useSession(session.id).session ?? session);
   });
   await advanceTime();

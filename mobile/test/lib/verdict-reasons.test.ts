@@ -2,17 +2,19 @@ import type { ForecastHour } from '@/domain/forecast/forecast';
 import { computeVerdict } from '@/domain/verdict/verdict';
 import { createFormatter } from '@/lib/formatter';
 import { i18n } from '@/lib/i18n';
-import { listVerdictReasons } from '@/lib/verdict-reasons';
+import { listVerdictReasons } from '@/lib/verdict/verdict-reasons';
 
-import { buildActivity, buildHour } from '../helpers/builders';
+import { buildActivity, buildConditions, buildHour } from '../helpers/builders';
 
 function formatReasons(overrides: Partial<ForecastHour>): string {
   const t = i18n.getFixedT('en');
   const hour = buildHour(overrides);
   const activity = buildActivity();
-  const verdict = computeVerdict(hour, activity, 270);
+  const conditions = buildConditions();
+  const verdict = computeVerdict(hour, activity, conditions);
   const formatter = createFormatter(t, 'en', 'kt');
-  return listVerdictReasons({ verdict, hour, activity, t, formatter })
+  const day = { sunTimes: null, timeZone: 'Europe/Paris' };
+  return listVerdictReasons({ verdict, hour, activity, conditions, ...day, t, formatter })
     .join(' ')
     .replaceAll('\u00A0', ' ');
 }

@@ -2,7 +2,7 @@ import { act, screen } from 'expo-router/testing-library';
 
 import { REPORT_MAX_AGE_MS, type Report } from '@/domain/reports/report';
 import { MINUTE_MS } from '@/domain/time';
-import { POLLING_INTERVAL_MS } from '@/hooks/reports/reports-query';
+import { POLLING_INTERVAL_MS } from '@/queries/reports';
 import type { ReportsApi } from '@/services/reports-api';
 import { ServiceError } from '@/services/service-error';
 import { toggleFavourite } from '@/stores/spots';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 
-import { getForecastKeyPrefix } from '@/hooks/forecast-resources';
+import { getForecastKeyPrefix } from '@/queries/forecast-resources';
 import { spotCollection } from '@/stores/spots';
 
 import { buildSpot } from '../helpers/builders';

@@ -153,12 +153,25 @@ describe('models', () => {
 });
 
 describe('requests', () => {
-  test("wait for the selected model's weather and marine data", async () => {
+  test("wait for the selected model's weather", async () => {
     const forecast = createProvider();
-    forecast.fetchMarine.mockReturnValue(new Promise(() => undefined));
+    forecast.fetchWeather.mockReturnValue(new Promise(() => undefined));
     await renderForecast({}, forecast);
     expect(forecast.fetchWeather.mock.calls.map(([, model]) => model)).toEqual(['mixed']);
     expect(forecast.fetchLand).not.toHaveBeenCalled();
+  });
+
+  test('do not wait for the marine data', async () => {
+    const forecast = createProvider();
+    forecast.fetchMarine.mockReturnValue(new Promise(() => undefined));
+    await renderForecast({}, forecast);
+    expect(forecast.fetchWeather).toHaveBeenCalledTimes(5);
+  });
+
+  test("put the spot's position first", async () => {
+    const forecast = { ...createProvider(), prioritizePosition: jest.fn() };
+    await renderForecast({}, forecast);
+    expect(forecast.prioritizePosition).toHaveBeenCalledWith(buildSpot());
   });
 
   test('are not made by a change of day or activity', async () => {
@@ -168,6 +181,6 @@ describe('requests', () => {
     await selectLaterDay();
     await applyUpdate(() => fireEvent.press(screen.getByLabelText('Surf')));
     const callCounts = [fetchWeather, fetchMarine, fetchLand].map(({ mock }) => mock.calls.length);
-    expect(callCounts).toEqual([5, 1, 1]);
+    expect(callCounts).toEqual([5, 2, 1]);
   });
 });

@@ -70,3 +70,13 @@ test('nothing is claimed when a missing swell hides the verdicts', async () => {
   await renderSpots({ ...createConstantForecastProvider(), fetchMarine: async () => null });
   expect(await screen.findByText('Some forecasts are missing')).toBeOnTheScreen();
 });
+
+test('a session is provisional while another spot has no sea forecast', async () => {
+  const provider = createOneWindowProvider();
+  await renderSpots({
+    ...provider,
+    fetchMarine: async (position, waveModel) =>
+      position.lat === 48 ? null : provider.fetchMarine(position, waveModel),
+  });
+  expect(await screen.findByText('Next session so far')).toBeOnTheScreen();
+});

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
+import type { Spot } from '@/domain/spot';
 import { HOUR_MS } from '@/domain/time';
 import { ServiceError } from '@/services/service-error';
 import { useForecastSelection } from '@/stores/forecast-selection';
@@ -9,6 +10,11 @@ import { createManualNetworkMonitor } from '../fakes/manual-network-monitor';
 import { buildSpot, TEST_NOW } from '../helpers/builders';
 import { createOneWindowProvider } from '../helpers/planner-forecast';
 import { advanceTime, renderApp, type RenderAppOptions } from '../helpers/render-app';
+import {
+  THREE_SPOTS,
+  createThreeSpotProvider,
+  THREE_SPOT_WINDOWS,
+} from '../helpers/three-spot-week';
 
 const THURSDAY_CELL = { name: 'Penthièvre, Thursday 18 June, 3 Go hours' };
 const SECOND_SPOT = buildSpot({ id: 'spot-2', name: 'La Torche', lat: 48, order: 1 });
@@ -81,7 +87,7 @@ test('changing the activity makes no request, even after a failed one', async ()
   expect(fetchMarine).not.toHaveBeenCalled();
 });
 
-test('without a window, the main obstacle is named', async () => {
+test('without a window, the main limiting factor is named', async () => {
   await renderPlanner({ services: { forecast: createConstantForecastProvider({ windKt: 5 }) } });
   expect(screen.getByText('Not enough wind on 12 of 12 days')).toBeOnTheScreen();
 });
@@ -125,4 +131,46 @@ test('an activity that no spot has is explained', async () => {
 test('without spots, the planner offers to add one', async () => {
   await renderPlanner({ spots: [] });
   expect(screen.getByRole('button', { name: 'Add a spot' })).toBeOnTheScreen();
+});
+
+test('three spots have the windows that the runtime gives without React', async () => {
+  await renderPlanner({ spots: THREE_SPOTS, services: { forecast: createThreeSpotProvider() } });
+  const labels = screen
+    .getAllByTestId('window-row')
+    .map(({ props }) => props.accessibilityLabel.split(', ', 2).join(', ').replace(' GMT+2', ''));
+  expect(labels).toEqual(THREE_SPOT_WINDOWS);
+});
+
+describe('with the sea forecast failing', () => {
+  function renderWithFailingSea(spots: Spot[]) {
+    const provider = createOneWindowProvider();
+    const fetchMarine: typeof provider.fetchMarine = (position, waveModel) =>
+      position.lat === SECOND_SPOT.lat
+        ? Promise.reject(new ServiceError('serverError', 'Status 503'))
+        : provider.fetchMarine(position, waveModel);
+    return renderPlanner({ spots, services: { forecast: { ...provider, fetchMarine } } });
+  }
+
+  test('the wind is not blamed', async () => {
+    await renderWithFailingSea([SECOND_SPOT]);
+    expect(screen.queryByText(/Not enough wind/)).toBeNull();
+  });
+
+  test("the spot is counted beside the others' windows", async () => {
+    await renderWithFailingSea([buildSpot(), SECOND_SPOT]);
+    expect(screen.getByText(/^1 spot has no sea forecast/)).toBeOnTheScreen();
+  });
+});
+
+test('outdated models are not counted', async () => {
+  const { services, unmount } = await renderPlanner();
+  await screen.findByText(/3 of 4 models/);
+  unmount();
+  const fetchWeather: typeof services.forecast.fetchWeather = (position, model) =>
+    model === 'mixed' || model === 'gfs'
+      ? services.forecast.fetchWeather(position, model)
+      : Promise.reject(new ServiceError('serverError', 'Status 503'));
+  const forecast = { ...services.forecast, fetchWeather };
+  await renderPlanner({ services: { ...services, forecast }, now: TEST_NOW + 48 * HOUR_MS });
+  expect(await screen.findByText(/0.of.1.model$/)).toBeOnTheScreen();
 });

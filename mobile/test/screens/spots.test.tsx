@@ -1,6 +1,6 @@
 import { fireEvent, screen, within } from 'expo-router/testing-library';
 
-import * as spotConditions from '@/components/spots/spot-conditions';
+import * as currentWind from '@/components/spots/current-wind';
 import { HOUR_MS } from '@/domain/time';
 
 import {
@@ -81,7 +81,7 @@ test('starring a spot lists it first', async () => {
 });
 
 test('starring a spot re-renders no other card', async () => {
-  const renderSpy = jest.spyOn(spotConditions, 'SpotConditions');
+  const renderSpy = jest.spyOn(currentWind, 'CurrentWind');
   const spots = THREE_SPOTS.map((spot) => ({ ...spot, isFlatWater: spot.id === 'B' }));
   await renderApp({ spots });
   await advanceTime(1000);

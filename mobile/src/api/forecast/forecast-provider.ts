@@ -1,19 +1,14 @@
 import { roundDecimal } from '@/domain/decimal';
-import { FORECAST_DAY_COUNT, type ForecastModel } from '@/domain/forecast/forecast';
-import type { Position } from '@/domain/spot';
+import { FORECAST_DAY_COUNT, type ForecastModel, type WaveModel } from '@/domain/forecast/forecast';
 import { getInlandPosition } from '@/domain/forecast/thermal';
+import type { Position } from '@/domain/spot';
 import { HOUR_MS, type TimeRange } from '@/domain/time';
 import type { ForecastProvider } from '@/services/forecast-provider';
 import { ServiceError } from '@/services/service-error';
 
 import { REQUEST_TIMEOUT_MS, sendRequest } from '../http';
 import { LAND_VARIABLES, parseLandResponse } from './land-response';
-import {
-  extendWaves,
-  MARINE_VARIABLES,
-  parseMarineResponse,
-  WAVE_VARIABLES,
-} from './marine-response';
+import { MARINE_VARIABLES, parseMarineResponse, WAVE_VARIABLES } from './marine-response';
 import { createRequestQueue } from './request-queue';
 import { parseWeatherResponse, WEATHER_VARIABLES } from './weather-response';
 
@@ -24,7 +19,6 @@ const MODEL_IDS: Record<ForecastModel, string> = {
   ecmwf: 'ecmwf_ifs',
   gfs: 'ncep_gfs_global',
 };
-const LONG_RANGE_WAVE_MODEL_ID = 'ncep_gfswave025';
 
 const COMMON_PARAMS = { timeformat: 'unixtime', timezone: 'auto' };
 
@@ -34,7 +28,10 @@ const WEATHER_PARAMS = {
   wind_speed_unit: 'kn',
   cell_selection: 'sea',
 };
-const MARINE_PARAMS = { hourly: MARINE_VARIABLES.join(',') };
+const MARINE_PARAMS: Record<WaveModel, Record<string, string>> = {
+  default: { hourly: MARINE_VARIABLES.join(',') },
+  longRange: { hourly: WAVE_VARIABLES.join(','), models: 'ncep_gfswave025' },
+};
 
 const FORECAST_PERIOD_PARAMS = {
   past_days: 1,
@@ -77,17 +74,25 @@ export function createForecastProvider({
   marineApiUrl,
   timeoutMs = REQUEST_TIMEOUT_MS,
 }: ForecastProviderOptions): ForecastProvider {
-  // The provider's limits are per IP address, so both endpoints share one queue.
-  const queue = createRequestQueue();
-  const forecastEndpoint = { baseURL: forecastApiUrl, url: '/v1/forecast' };
-  const marineEndpoint = { baseURL: marineApiUrl, url: '/v1/marine' };
+  let priority: { group: string } | undefined;
+  // The provider allows an IP address five pending requests. A queue for each service stays under
+  // that, and keeps one that hangs or refuses from delaying the others.
+  const createService = (baseURL: string, url: string) => ({
+    endpoint: { baseURL, url },
+    enqueueRequest: createRequestQueue(() => priority?.group),
+  });
+  const weatherService = createService(forecastApiUrl, '/v1/forecast');
+  const waveServices = {
+    default: createService(marineApiUrl, '/v1/marine'),
+    longRange: createService(marineApiUrl, '/v1/marine'),
+  };
 
   /**
    * Resolves to the response body for `point`, or to null when the server refuses it. The request
    * is queued with the others of the spot at `position`.
    */
   async function fetchBody(
-    endpoint: { baseURL: string; url: string },
+    { endpoint, enqueueRequest }: typeof weatherService,
     position: Position,
     params: Record<string, string | number>,
     signal?: AbortSignal,
@@ -105,7 +110,7 @@ export function createForecastProvider({
         timeout: timeoutMs,
         validateStatus: (status) => status === 200 || status === 400,
       });
-    const { status, data } = await queue.enqueue(getQueueGroup(position), send, signal);
+    const { status, data } = await enqueueRequest(getQueueGroup(position), send, signal);
     if (status === 200) return data;
     if (NOT_COVERED_REASON.test(data)) return null;
     throw new ServiceError(
@@ -116,42 +121,29 @@ export function createForecastProvider({
 
   async function fetchMarineSeries(
     position: Position,
-    params: Record<string, string | number>,
+    waveModel: WaveModel,
+    periodParams: Record<string, string | number>,
     signal?: AbortSignal,
   ) {
-    const body = await fetchBody(marineEndpoint, position, params, signal);
+    const params = { ...periodParams, ...MARINE_PARAMS[waveModel] };
+    const body = await fetchBody(waveServices[waveModel], position, params, signal);
     return body === null ? null : parseMarineResponse(body);
   }
 
   return {
     async fetchWeather(position, model, signal) {
       const params = { ...FORECAST_PERIOD_PARAMS, ...WEATHER_PARAMS, models: MODEL_IDS[model] };
-      const body = await fetchBody(forecastEndpoint, position, params, signal);
+      const body = await fetchBody(weatherService, position, params, signal);
       const series = body === null ? null : parseWeatherResponse(body);
-      // Mixed is global, so an empty answer is a server fault and must not replace cached data.
+      // Mixed is global, so an empty answer is a server fault.
       if (!series && model === 'mixed') {
         throw new ServiceError('invalidResponse', `Model ${MODEL_IDS.mixed} returned no wind data`);
       }
       return series;
     },
 
-    async fetchMarine(position, signal) {
-      const longRangeParams = {
-        ...FORECAST_PERIOD_PARAMS,
-        models: LONG_RANGE_WAVE_MODEL_ID,
-        hourly: WAVE_VARIABLES.join(','),
-      };
-      const [defaultResult, longRangeResult] = await Promise.allSettled([
-        fetchMarineSeries(position, { ...FORECAST_PERIOD_PARAMS, ...MARINE_PARAMS }, signal),
-        fetchMarineSeries(position, longRangeParams, signal),
-      ]);
-      if (defaultResult.status === 'rejected') throw defaultResult.reason;
-
-      // The default model is usable alone: without the long-range one, the last days lack swell.
-      const series = defaultResult.value;
-      const longRange = longRangeResult.status === 'fulfilled' ? longRangeResult.value : null;
-      return series && longRange ? extendWaves(series, longRange) : (series ?? longRange);
-    },
+    fetchMarine: (position, waveModel, signal) =>
+      fetchMarineSeries(position, waveModel, FORECAST_PERIOD_PARAMS, signal),
 
     async fetchLand(position, orientationDeg, signal) {
       const params = {
@@ -161,7 +153,7 @@ export function createForecastProvider({
         cell_selection: 'land',
       };
       const point = getInlandPosition(position, orientationDeg);
-      const body = await fetchBody(forecastEndpoint, position, params, signal, point);
+      const body = await fetchBody(weatherService, position, params, signal, point);
       const series = body === null ? null : parseLandResponse(body);
       if (series) return series;
       throw new ServiceError('invalidResponse', `Model ${MODEL_IDS.mixed} returned no temperature`);
@@ -169,15 +161,21 @@ export function createForecastProvider({
 
     async fetchPastWeather(position, range) {
       const params = { ...getPastPeriodParams(range), ...WEATHER_PARAMS, models: MODEL_IDS.mixed };
-      const body = await fetchBody(forecastEndpoint, position, params);
+      const body = await fetchBody(weatherService, position, params);
       const series = body === null ? null : parseWeatherResponse(body);
       if (series) return series;
       throw new ServiceError('invalidResponse', `Model ${MODEL_IDS.mixed} returned no past wind`);
     },
 
     fetchPastMarine: (position, range) =>
-      fetchMarineSeries(position, { ...getPastPeriodParams(range), ...MARINE_PARAMS }),
+      fetchMarineSeries(position, 'default', getPastPeriodParams(range)),
 
-    prioritizePosition: (position) => queue.prioritizeGroup(getQueueGroup(position)),
+    prioritizePosition(position) {
+      const ownPriority = { group: getQueueGroup(position) };
+      priority = ownPriority;
+      return () => {
+        if (priority === ownPriority) priority = undefined;
+      };
+    },
   };
 }

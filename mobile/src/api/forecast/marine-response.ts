@@ -1,12 +1,6 @@
 import { z } from 'zod';
 
-import {
-  columnSchema,
-  hasWaves,
-  type Column,
-  type MarineSeries,
-} from '@/domain/forecast/forecast-series';
-import { HOUR_MS } from '@/domain/time';
+import { columnSchema, hasWaves, type MarineSeries } from '@/domain/forecast/forecast-series';
 
 import {
   optionalColumnSchema,
@@ -14,7 +8,6 @@ import {
   sanitizeBearingColumn,
   sanitizeColumn,
   startTimeSchema,
-  trimColumn,
 } from './hourly-response';
 
 const waveVariablesSchema = z.object({
@@ -50,25 +43,5 @@ export function parseMarineResponse(text: string): MarineSeries | null {
     swellDirDeg: sanitizeBearingColumn(hourly.wave_direction),
     seaLevelM: sanitizeColumn(hourly.sea_level_height_msl, -15, 15, 2),
     waterTempC: sanitizeColumn(hourly.sea_surface_temperature, -5, 45, 1),
-  };
-}
-
-/** Takes height, period and direction from `longRange` for each hour that has no wave height. */
-export function extendWaves(series: MarineSeries, longRange: MarineSeries): MarineSeries {
-  const offset = (series.startTime - longRange.startTime) / HOUR_MS;
-  const length = Math.max(series.swellM.length, longRange.swellM.length - offset);
-  const mergeColumns = (column: Column, longRangeColumn: Column) =>
-    trimColumn(
-      Array.from({ length }, (_, index) => {
-        const hasHeight = typeof series.swellM[index] === 'number';
-        return (hasHeight ? column[index] : longRangeColumn[index + offset]) ?? null;
-      }),
-    );
-
-  return {
-    ...series,
-    swellM: mergeColumns(series.swellM, longRange.swellM),
-    swellPeriodS: mergeColumns(series.swellPeriodS, longRange.swellPeriodS),
-    swellDirDeg: mergeColumns(series.swellDirDeg, longRange.swellDirDeg),
   };
 }

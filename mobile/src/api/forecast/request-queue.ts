@@ -2,83 +2,69 @@ import { ServiceError } from '@/services/service-error';
 
 /** The delay after a 429 response that has no Retry-After header. */
 const DEFAULT_RATE_LIMIT_DELAY_MS = 10_000;
+const MAX_CONSECUTIVE_TIMEOUTS = 2;
 
 interface QueuedRequest {
   group: string;
   execute(): Promise<void>;
+  reject(error: unknown): void;
 }
 
-export interface RequestQueue {
-  /** Calls `send` when its turn comes, or rejects without calling it if `signal` is aborted. */
-  enqueue<Result>(
-    group: string,
-    send: () => Promise<Result>,
-    signal?: AbortSignal,
-  ): Promise<Result>;
-  /** Moves the requests of `group` to the front until the returned function is called. */
-  prioritizeGroup(group: string): () => void;
-}
+export type RequestQueue = <Result>(
+  group: string,
+  send: () => Promise<Result>,
+  signal?: AbortSignal,
+) => Promise<Result>;
 
 /**
- * Sends one request at a time: the priority group first, then the rest of the previous request's
- * group, then in arrival order. During a server's Retry-After delay, requests reject unsent.
+ * Sends one request at a time: those of the priority group first, then in arrival order. Requests
+ * reject unsent during a Retry-After delay, and once the server has stopped responding.
  */
-export function createRequestQueue(): RequestQueue {
+export function createRequestQueue(getPriorityGroup: () => string | undefined): RequestQueue {
   const requests: QueuedRequest[] = [];
-  let priority: { group: string } | null = null;
-  let previousGroup: string | null = null;
   let isProcessing = false;
+  let timeoutCount = 0;
+  /** On the monotonic clock, which setting the phone's time does not move. */
   let blockedUntil = 0;
-
-  function dequeueRequest(): QueuedRequest | undefined {
-    let index = requests.findIndex(({ group }) => group === priority?.group);
-    if (index < 0) index = requests.findIndex(({ group }) => group === previousGroup);
-    return requests.splice(Math.max(index, 0), 1)[0];
-  }
 
   async function processRequests(): Promise<void> {
     isProcessing = true;
-    for (let request = dequeueRequest(); request; request = dequeueRequest()) {
-      previousGroup = request.group;
-      await request.execute();
+    while (requests.length > 0) {
+      const index = requests.findIndex(({ group }) => group === getPriorityGroup());
+      await requests.splice(Math.max(index, 0), 1)[0]?.execute();
     }
     isProcessing = false;
   }
 
-  function recordRetryDelay({ kind, retryAfterMs }: ServiceError): void {
-    const defaultDelayMs = kind === 'rateLimited' ? DEFAULT_RATE_LIMIT_DELAY_MS : 0;
-    blockedUntil = Date.now() + (retryAfterMs ?? defaultDelayMs);
+  function recordFailure(error: ServiceError): void {
+    const defaultDelayMs = error.kind === 'rateLimited' ? DEFAULT_RATE_LIMIT_DELAY_MS : 0;
+    blockedUntil = performance.now() + (error.retryAfterMs ?? defaultDelayMs);
+    timeoutCount = error.kind === 'timeout' ? timeoutCount + 1 : 0;
+    if (timeoutCount < MAX_CONSECUTIVE_TIMEOUTS) return;
+    timeoutCount = 0;
+    for (const request of requests.splice(0)) request.reject(error);
   }
 
   async function sendIfAllowed<Result>(send: () => Promise<Result>, signal?: AbortSignal) {
     if (signal?.aborted) throw new Error('The request was aborted while queued');
-    const remainingMs = blockedUntil - Date.now();
-    if (remainingMs > 0) {
-      throw new ServiceError('rateLimited', `Rate limited for ${remainingMs} ms`, {
-        retryAfterMs: remainingMs,
-      });
+    const retryAfterMs = Math.ceil(blockedUntil - performance.now());
+    if (retryAfterMs > 0) {
+      throw new ServiceError('rateLimited', `Blocked for ${retryAfterMs} ms`, { retryAfterMs });
     }
     try {
-      return await send();
+      const result = await send();
+      timeoutCount = 0;
+      return result;
     } catch (error) {
-      if (error instanceof ServiceError) recordRetryDelay(error);
+      if (error instanceof ServiceError) recordFailure(error);
       throw error;
     }
   }
 
-  return {
-    enqueue(group, send, signal) {
-      return new Promise((resolve, reject) => {
-        requests.push({ group, execute: () => sendIfAllowed(send, signal).then(resolve, reject) });
-        if (!isProcessing) void processRequests();
-      });
-    },
-    prioritizeGroup(group) {
-      const ownPriority = { group };
-      priority = ownPriority;
-      return () => {
-        if (priority === ownPriority) priority = null;
-      };
-    },
-  };
+  return (group, send, signal) =>
+    new Promise((resolve, reject) => {
+      const execute = () => sendIfAllowed(send, signal).then(resolve, reject);
+      requests.push({ group, execute, reject });
+      if (!isProcessing) void processRequests();
+    });
 }

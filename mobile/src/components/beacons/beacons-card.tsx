@@ -12,13 +12,9 @@ import { SPACING } from '@/constants/theme';
 import { BEACON_RADIUS_KM, type BeaconKind } from '@/domain/forecast/beacon';
 import type { SpotForecast } from '@/domain/forecast/forecast';
 import type { Position } from '@/domain/spot';
+import { useNearbyBeacons, type NearbyBeaconsResult } from '@/hooks/forecast/use-nearby-beacons';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useIsOnline } from '@/hooks/use-is-online';
-import {
-  useNearbyBeacons,
-  useRefreshBeacons,
-  type NearbyBeaconsResult,
-} from '@/hooks/forecast/use-nearby-beacons';
 import { useNow } from '@/hooks/use-now';
 
 import { BeaconRow } from './beacon-row';
@@ -75,27 +71,19 @@ export function BeaconsCard({ position, forecast }: BeaconsCardProps) {
   );
 }
 
-function FailureBanner({ kinds, failedKinds, fallbackFetchedAt }: NearbyBeaconsResult) {
+function FailureBanner({ kinds, failedKinds, fallbackFetchedAt, refresh }: NearbyBeaconsResult) {
   const { t } = useTranslation();
   const { formatAge } = useFormatter();
   const now = useNow();
   const isOnline = useIsOnline();
-  const refreshBeacons = useRefreshBeacons();
 
   const failedSource = failedKinds.length < kinds.length ? failedKinds[0]! : 'all';
   const sentences: string[] = [t(`beacons.failure.${isOnline ? failedSource : 'offline'}`)];
   if (fallbackFetchedAt !== null) {
     sentences.push(t('beacons.failure.lastUpdated', { age: formatAge(fallbackFetchedAt, now) }));
   }
-  // Offline has no action, because reconnecting downloads the readings.
-  const action = { label: t('beacons.failure.action'), onPress: () => void refreshBeacons() };
-  return (
-    <Banner
-      icon="cloud-offline-outline"
-      message={sentences.join(' ')}
-      action={isOnline ? action : undefined}
-    />
-  );
+  const action = { label: t('beacons.failure.action'), onPress: () => void refresh() };
+  return <Banner icon="cloud-offline-outline" message={sentences.join(' ')} action={action} />;
 }
 
 const styles = StyleSheet.create({

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { Skeleton } from '@/components/ui/skeleton';
+import { useReportFeed } from '@/hooks/reports/use-report-feed';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { useReportFeed } from '@/stores/report-feed';
 
 const SKELETON_BLOCKS = Array.from({ length: 3 }, () => ({ height: 156, isCard: true }));
 

@@ -8,10 +8,10 @@ import { Screen, screenStyles } from '@/components/ui/screen';
 import { StaleDataBanner } from '@/components/ui/stale-data-banner';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { listCommunityReports } from '@/domain/reports/report-feed';
-import { useRefreshReports } from '@/hooks/reports/reports-query';
+import { useReportFeed, useRefreshReports } from '@/hooks/reports/use-report-feed';
 import { useColors } from '@/hooks/use-colors';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
-import { useReportFeed } from '@/stores/report-feed';
+import { useIsLive } from '@/stores/live-connection';
 import { useReporter } from '@/stores/reporter';
 import { useSpots } from '@/stores/spots';
 
@@ -36,7 +36,10 @@ export function CommunityScreen() {
         hasRefreshFailed={hasRefreshFailed}
         onRetry={refreshReports}
       />
-      <SectionTitle title={t('community.heading')} accessory={<LiveIndicator />} />
+      <SectionTitle
+        title={t('community.heading')}
+        accessory={!hasRefreshFailed && <LiveIndicator />}
+      />
     </View>
   );
 
@@ -80,7 +83,7 @@ function BetaBadge() {
 function LiveIndicator() {
   const { t } = useTranslation();
   const colors = useColors();
-  const isLive = useReportFeed((feed) => feed.isLive && !feed.hasRefreshFailed);
+  const isLive = useIsLive();
   if (!isLive) return null;
   return (
     <View style={styles.live}>

@@ -11,9 +11,8 @@ import { WindPair } from '@/components/ui/wind-pair';
 import { SPACING } from '@/constants/theme';
 import { getHourAt } from '@/domain/forecast/forecast-days';
 import { getReportTime, type SpotReport } from '@/domain/reports/report-feed';
+import { useSpotForecast } from '@/hooks/forecast/use-spot-states';
 import { useFormatter } from '@/hooks/use-formatter';
-import { useSpotForecast } from '@/hooks/forecast/use-spot-forecast';
-import { useSetting } from '@/stores/settings';
 
 import { CurrentMeter } from './current-meter';
 import { HideReportButton } from './hide-report-button';
@@ -22,7 +21,7 @@ import { ReportOrigin } from './report-origin';
 export function ReportCard({ report, spot, distanceM }: SpotReport) {
   const { t } = useTranslation();
   const { formatSpeed } = useFormatter();
-  const { forecast } = useSpotForecast(spot, useSetting('defaultModel'));
+  const forecast = useSpotForecast(spot);
   const forecastWindKt = (forecast && getHourAt(forecast, getReportTime(report))?.windKt) ?? null;
 
   return (

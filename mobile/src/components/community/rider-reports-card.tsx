@@ -11,8 +11,8 @@ import { WindDirection } from '@/components/ui/wind-direction';
 import { WindPair } from '@/components/ui/wind-pair';
 import { SPACING } from '@/constants/theme';
 import type { SpotReport } from '@/domain/reports/report-feed';
+import { useReportFeed } from '@/hooks/reports/use-report-feed';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { useReportFeed } from '@/stores/report-feed';
 
 import { HideReportButton } from './hide-report-button';
 import { openReportForm } from './open-report-form';
@@ -25,9 +25,7 @@ const SKELETON_BLOCKS = [{ height: 36 }];
 export function RiderReportsCard({ spotId }: { spotId: string }) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
-  const spotReports = useReportFeed((feed) => feed.spotReports).filter(
-    ({ spot }) => spot.id === spotId,
-  );
+  const spotReports = useReportFeed().spotReports.filter(({ spot }) => spot.id === spotId);
   const rows = isExpanded ? spotReports : spotReports.slice(0, COLLAPSED_ROW_COUNT);
 
   return (

@@ -6,14 +6,13 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useNow } from '@/hooks/use-now';
 
-/** Says that a card's download failed with nothing cached, and offers a retry when online. */
+/** Says that a card's download failed with nothing cached, and offers a retry. */
 export function CardFailure({ message, onRetry }: { message: string; onRetry: () => unknown }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  if (!isOnline) return <AppText color="textSecondary">{t('forecastCards.offline')}</AppText>;
   return (
     <Banner
-      message={message}
+      message={isOnline ? message : t('forecastCards.offline')}
       action={{ label: t('actions.retry'), onPress: () => void onRetry() }}
     />
   );

@@ -9,11 +9,10 @@ import { WindPair } from '@/components/ui/wind-pair';
 import { SPACING } from '@/constants/theme';
 import { FORECAST_MODELS, type ForecastHour, type ForecastModel } from '@/domain/forecast/forecast';
 import { getHourAt } from '@/domain/forecast/forecast-days';
-import type { Spot } from '@/domain/spot';
 import { useColors } from '@/hooks/use-colors';
 import { useFormatter } from '@/hooks/use-formatter';
 import { HOUR_BOUNDARY_RESOLUTION_MS, useNow } from '@/hooks/use-now';
-import type { SpotForecastResult } from '@/hooks/forecast/use-spot-forecasts';
+import type { SpotState } from '@/queries/spot-state';
 import { updateForecastSelection } from '@/stores/forecast-selection';
 
 const DIAL_SIZE = 108;
@@ -23,13 +22,12 @@ const SKELETON_BLOCKS = [
 ];
 
 interface CurrentConditionsProps {
-  spot: Spot;
-  result: SpotForecastResult;
+  result: SpotState;
   model: ForecastModel;
 }
 
 /** The white block at the top of Forecast: this hour on the shore dial, and the models. */
-export function CurrentConditions({ spot, result, model }: CurrentConditionsProps) {
+export function CurrentConditions({ result, model }: CurrentConditionsProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const now = useNow(HOUR_BOUNDARY_RESOLUTION_MS);
@@ -39,7 +37,7 @@ export function CurrentConditions({ spot, result, model }: CurrentConditionsProp
       <View testID="current-conditions" style={styles.conditions}>
         <ShoreDial
           size={DIAL_SIZE}
-          orientationDeg={spot.orientationDeg}
+          orientationDeg={result.conditions.orientationDeg}
           windDirDeg={hour?.dirDeg}
         />
         <View style={styles.values}>
@@ -48,7 +46,7 @@ export function CurrentConditions({ spot, result, model }: CurrentConditionsProp
           ) : (
             <WindPair size="hero" windKt={hour?.windKt ?? null} gustKt={hour?.gustKt ?? null} />
           )}
-          {hour && <ConditionLines spot={spot} hour={hour} />}
+          {hour && <ConditionLines state={result} hour={hour} />}
         </View>
       </View>
       <PillStrip label={t('forecast.model')}>
@@ -65,13 +63,14 @@ export function CurrentConditions({ spot, result, model }: CurrentConditionsProp
   );
 }
 
-function ConditionLines({ spot, hour }: { spot: Spot; hour: ForecastHour }) {
+function ConditionLines({ state, hour }: { state: SpotState; hour: ForecastHour }) {
+  const { spot, conditions } = state;
   const { t } = useTranslation();
   const { formatDirection, formatQuantity, formatShoreAngle, formatTemperature } = useFormatter();
 
   const windParts = [
     formatDirection(hour.dirDeg),
-    formatShoreAngle(hour.dirDeg, spot.orientationDeg),
+    formatShoreAngle(hour.dirDeg, conditions.orientationDeg),
   ];
 
   function describeSea(): string {

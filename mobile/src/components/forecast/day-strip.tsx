@@ -9,8 +9,8 @@ import { VerdictBadge } from '@/components/ui/verdict';
 import { DENSE_FONT_SCALE_LIMIT, RADIUS, SPACING } from '@/constants/theme';
 import type { ForecastDay } from '@/domain/forecast/forecast';
 import type { LandSeries } from '@/domain/forecast/forecast-series';
-import { findBestHour, getPeakWindKt, getRemainingHours } from '@/domain/verdict/outlook';
 import { computeThermalPotential } from '@/domain/forecast/thermal';
+import { findBestHour, getPeakWindKt, getRemainingHours } from '@/domain/verdict/outlook';
 import { useColors } from '@/hooks/use-colors';
 import { useFormatter } from '@/hooks/use-formatter';
 import { HOUR_BOUNDARY_RESOLUTION_MS, useNow } from '@/hooks/use-now';
@@ -79,11 +79,11 @@ function DayCell({ view, day, land, isToday, width }: DayCellProps) {
   const colors = useColors();
   const { formatDate, formatSpeed, formatSpeedValue } = useFormatter();
   const now = useNow(HOUR_BOUNDARY_RESOLUTION_MS);
-  const { spot, forecast, activity } = view;
+  const { conditions, forecast, activity } = view;
   const isSelected = day === view.day;
   const hours = getRemainingHours(day.hours, now);
   const windKt = getPeakWindKt(hours);
-  const best = activity && findBestHour(hours, activity, spot.orientationDeg);
+  const best = activity && findBestHour(hours, activity, conditions);
   const hasMixedHours = hours.some((hour) => isFilledFromMixed(hour, view));
   const dateText = isToday
     ? t('forecast.today')
@@ -133,7 +133,7 @@ function DayCell({ view, day, land, isToday, width }: DayCellProps) {
       </AppText>
       <ValueTile size="small" windKt={windKt} value={formatSpeedValue(windKt)} />
       {best && <VerdictBadge level={best.level} />}
-      {spot.orientationDeg !== null && <ThermalMark score={thermal?.score ?? 0} />}
+      {conditions.orientationDeg !== null && <ThermalMark score={thermal?.score ?? 0} />}
       {hasMixedHours && (
         <AppText variant="micro" color="textSecondary" isDense>
           {t('models.mixed')}

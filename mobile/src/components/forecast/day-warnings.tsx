@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/banner';
 import { SafetyStopLine, SkippedStopLines } from '@/components/verdict/safety-notes';
 import { getExtent } from '@/domain/extent';
-import { getRemainingHours, listSafetyStops, type UpcomingStop } from '@/domain/verdict/outlook';
 import { HOUR_MS } from '@/domain/time';
+import { getRemainingHours, listSafetyStops, type UpcomingStop } from '@/domain/verdict/outlook';
 import { computeVerdict } from '@/domain/verdict/verdict';
 import { useFormatter } from '@/hooks/use-formatter';
 import { HOUR_BOUNDARY_RESOLUTION_MS, useNow } from '@/hooks/use-now';
@@ -16,16 +16,15 @@ export function DayWarnings({ view }: { view: ForecastView }) {
   const { t } = useTranslation();
   const { formatSpeed, formatTime } = useFormatter();
   const now = useNow(HOUR_BOUNDARY_RESOLUTION_MS);
-  const { spot, forecast, activity, day } = view;
+  const { spot, conditions, forecast, activity, day } = view;
   if (!activity) return null;
 
-  const { orientationDeg } = spot;
   const hours = getRemainingHours(day.hours, now).filter(
     (hour) => !activity.daylightOnly || hour.isDay !== false,
   );
   const isPastSeaData =
     forecast.seaStatus === 'available' &&
-    hours.some((hour) => computeVerdict(hour, activity, orientationDeg).swell === 'missing');
+    hours.some((hour) => computeVerdict(hour, activity, conditions).swell === 'missing');
 
   function describeStop({ stop, hour, hours: stoppedHours }: UpcomingStop): string {
     const endTime = (stoppedHours.at(-1) ?? hour).time + HOUR_MS;
@@ -43,10 +42,15 @@ export function DayWarnings({ view }: { view: ForecastView }) {
       {isPastSeaData && (
         <Banner tone="info" icon="water-outline" message={t('forecast.sea.pastData')} />
       )}
-      {listSafetyStops(hours, [activity], orientationDeg).map((upcomingStop) => (
+      {listSafetyStops(hours, [activity], conditions).map((upcomingStop) => (
         <SafetyStopLine key={upcomingStop.stop} text={describeStop(upcomingStop)} />
       ))}
-      <SkippedStopLines spot={spot} hours={hours} activities={[activity]} />
+      <SkippedStopLines
+        spotId={spot.id}
+        conditions={conditions}
+        hours={hours}
+        activities={[activity]}
+      />
     </>
   );
 }

@@ -3,20 +3,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { NoActivitiesNotice } from '@/components/spots/no-activities-notice';
 import { Banner } from '@/components/ui/banner';
-import { StaleDataBanner } from '@/components/ui/stale-data-banner';
 import { SPACING } from '@/constants/theme';
-import { isForecastOutdated } from '@/domain/verdict/outlook';
-import { isForeignTimeZone } from '@/domain/time-zone';
+import { hasDifferentUtcOffset } from '@/domain/time-zone';
+import type { SpotResult } from '@/hooks/forecast/use-spot-states';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
-import type { SpotForecastResult } from '@/hooks/forecast/use-spot-forecasts';
 
+import { ForecastBanners } from './forecast-banners';
 import type { ForecastView } from './forecast-view';
 import { SeaNotice } from './sea-notice';
 
 interface ForecastNoticesProps {
   view: ForecastView;
-  result: SpotForecastResult;
+  result: SpotResult;
 }
 
 /** What the rider must know before reading the forecast below. */
@@ -24,22 +23,17 @@ export function ForecastNotices({ view, result }: ForecastNoticesProps) {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatter();
   const now = useNow();
-  const { spot, forecast, model, activity } = view;
-  const { timeZone } = forecast;
+  const { spot, forecast, activity } = view;
+  const { timeZone, model } = forecast;
   return (
     <View style={styles.notices}>
-      <StaleDataBanner
-        fetchedAt={forecast.fetchedAt}
-        isOutdated={isForecastOutdated(forecast.fetchedAt, now)}
-        hasRefreshFailed={result.hasRefreshFailed}
-        onRetry={result.refresh}
-      />
-      {!forecast.isModelCovered && (
+      <ForecastBanners states={[result]} onRetry={result.refresh} />
+      {forecast.modelStatus === 'notCovered' && (
         <Banner tone="info" message={t('forecast.notCovered', { model: t(`models.${model}`) })} />
       )}
       <SeaNotice spotId={spot.id} seaStatus={forecast.seaStatus} onRetry={result.refresh} />
       {!activity && <NoActivitiesNotice spotId={spot.id} />}
-      {isForeignTimeZone(timeZone, now) && (
+      {hasDifferentUtcOffset(timeZone, now) && (
         <Banner
           tone="info"
           icon="time-outline"

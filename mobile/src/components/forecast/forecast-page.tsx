@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
 import { BeaconsCard } from '@/components/beacons/beacons-card';
@@ -10,13 +10,14 @@ import { VerdictSheet } from '@/components/verdict/verdict-sheet';
 import { SPACING } from '@/constants/theme';
 import { listForecastDays } from '@/domain/forecast/forecast-days';
 import type { Spot } from '@/domain/spot';
-import { useRefreshReports } from '@/hooks/reports/reports-query';
-import { useRefreshBeacons } from '@/hooks/forecast/use-nearby-beacons';
 import { useLandForecast } from '@/hooks/forecast/use-land-forecast';
-import { useModelForecasts } from '@/hooks/forecast/use-model-forecasts';
+import { useModelComparisons } from '@/hooks/forecast/use-model-comparisons';
+import { useSpotState } from '@/hooks/forecast/use-spot-states';
+import { useRefreshReports } from '@/hooks/reports/use-report-feed';
+import { useRuntime } from '@/hooks/runtime-provider';
 import { HOUR_BOUNDARY_RESOLUTION_MS, useNow } from '@/hooks/use-now';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
-import { useSpotForecast } from '@/hooks/forecast/use-spot-forecast';
+import { refreshBeacons } from '@/queries/beacons';
 import { useSpotActivities } from '@/stores/activities';
 import { useForecastSelection } from '@/stores/forecast-selection';
 import { useSetting } from '@/stores/settings';
@@ -41,17 +42,18 @@ export function ForecastPage({ spot }: { spot: Spot }) {
   const selection = useForecastSelection();
   const defaultModel = useSetting('defaultModel');
   const model = selection.model ?? defaultModel;
-  const result = useSpotForecast(spot, model, { isOnScreen: useIsFocused() });
-  const refreshBeacons = useRefreshBeacons();
-  const land = useLandForecast(spot, model);
-  const models = useModelForecasts(spot, model);
+  const runtime = useRuntime();
+  const result = useSpotState(spot, model);
+  const { forecast, conditions } = result;
+  const land = useLandForecast(result);
+  const models = useModelComparisons(forecast ? [spot] : []);
   const refreshReports = useRefreshReports();
   const refreshControlProps = useRefreshControl(() =>
     Promise.all([
       result.refresh(),
       land.refresh(),
       models.refresh(),
-      refreshBeacons(),
+      refreshBeacons(runtime, spot),
       refreshReports(),
     ]),
   );
@@ -59,15 +61,20 @@ export function ForecastPage({ spot }: { spot: Spot }) {
   const now = useNow(HOUR_BOUNDARY_RESOLUTION_MS);
   const [explainedTime, setExplainedTime] = useState<number | null>(null);
 
-  const { forecast } = result;
+  const isFocused = useIsFocused();
+  useEffect(
+    () => (isFocused ? runtime.services.forecast.prioritizePosition(spot) : undefined),
+    [runtime, isFocused, spot],
+  );
+
   const activity = activities.find(({ id }) => id === selection.activityId) ?? activities[0];
   const days = forecast ? listForecastDays(forecast, now) : [];
   const day = days.find(({ end }) => (selection.dayTime ?? now) < end) ?? days[0];
   const view: ForecastView | undefined = forecast &&
     day && {
       spot,
+      conditions,
       forecast,
-      model,
       activity,
       day,
       explainHour: (hour) => setExplainedTime(hour.time),
@@ -81,11 +88,11 @@ export function ForecastPage({ spot }: { spot: Spot }) {
         refreshControl={<RefreshControl {...refreshControlProps} />}
       >
         <View>
-          <CurrentConditions spot={spot} result={result} model={model} />
+          <CurrentConditions result={result} model={model} />
           {view && <ForecastNotices view={view} result={result} />}
           {view && <ActivityBar view={view} activities={activities} />}
         </View>
-        <View>{view && <DayStrip view={view} days={days} land={land.series} />}</View>
+        <View>{view && <DayStrip view={view} days={days} land={land.entry?.value} />}</View>
         <View style={[screenStyles.content, view && styles.cards]}>
           {view ? (
             <>
@@ -94,10 +101,14 @@ export function ForecastPage({ spot }: { spot: Spot }) {
               <HourTable view={view} />
               <TideCard view={view} onRetry={result.refresh} />
               <ThermalCard view={view} land={land} />
-              <ModelsCard view={view} models={models} />
+              <ModelsCard
+                view={view}
+                models={models.comparisons.get(spot.id)!}
+                onRetry={models.refresh}
+              />
             </>
           ) : (
-            <ForecastPlaceholder result={result} />
+            <ForecastPlaceholder isLoading={result.status === 'loading'} onRetry={result.refresh} />
           )}
           <BeaconsCard position={spot} forecast={forecast} />
           <RiderReportsCard spotId={spot.id} />
@@ -108,6 +119,7 @@ export function ForecastPage({ spot }: { spot: Spot }) {
       {forecast && activity && explainedHour && (
         <VerdictSheet
           spot={spot}
+          conditions={conditions}
           forecast={forecast}
           hour={explainedHour}
           activity={activity}

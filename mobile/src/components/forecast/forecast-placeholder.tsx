@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { Skeleton } from '@/components/ui/skeleton';
-import type { SpotForecastResult } from '@/hooks/forecast/use-spot-forecasts';
+import { useIsOnline } from '@/hooks/use-is-online';
 
 const SKELETON_BLOCKS = [
   { height: 32, width: '50%' as const },
@@ -12,20 +12,16 @@ const SKELETON_BLOCKS = [
 ];
 
 /** Stands in for the day strip and the cards while there is no forecast to show. */
-export function ForecastPlaceholder({
-  result,
-}: {
-  result: Pick<SpotForecastResult, 'status' | 'refresh'>;
-}) {
+export function ForecastPlaceholder(props: { isLoading: boolean; onRetry: () => unknown }) {
   const { t } = useTranslation();
-  const { status, refresh } = result;
-  if (status !== 'offline' && status !== 'failed') return <Skeleton blocks={SKELETON_BLOCKS} />;
+  const status = useIsOnline() ? 'failed' : 'offline';
+  if (props.isLoading) return <Skeleton blocks={SKELETON_BLOCKS} />;
   return (
     <EmptyState
       icon={status === 'offline' ? 'cloud-offline' : 'thunderstorm'}
       title={t(`forecast.${status}.title`)}
       message={t(`forecast.${status}.message`)}
-      action={{ label: t('actions.retry'), onPress: () => void refresh() }}
+      action={{ label: t('actions.retry'), onPress: () => void props.onRetry() }}
     />
   );
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Touchable } from '@/components/ui/touchable';
 import { VerdictBadge } from '@/components/ui/verdict';
 import type { ForecastHour } from '@/domain/forecast/forecast';
-import { computeVerdict } from '@/domain/verdict/verdict';
+import { computeLevel } from '@/domain/verdict/verdict';
 import { useColors } from '@/hooks/use-colors';
 
 import type { ForecastView } from './forecast-view';
@@ -19,8 +19,8 @@ interface HourRowProps {
 export function HourRow({ view, hour, isCurrent }: HourRowProps) {
   const { t } = useTranslation();
   const colors = useColors();
-  const { spot, forecast, activity } = view;
-  const level = activity && computeVerdict(hour, activity, spot.orientationDeg).level;
+  const { conditions, forecast, activity } = view;
+  const level = activity && computeLevel(hour, activity, conditions);
   const text = useHourText(hour, forecast.timeZone);
   const { description } = text;
   const nightColor = hour.isDay === false ? colors.track : undefined;

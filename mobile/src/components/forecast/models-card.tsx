@@ -15,8 +15,8 @@ import {
 } from '@/domain/planner/model-agreement';
 import { findBestHour, getRemainingHours } from '@/domain/verdict/outlook';
 import { useFormatter } from '@/hooks/use-formatter';
-import type { ModelForecastsResult } from '@/hooks/forecast/use-model-forecasts';
 import { HOUR_BOUNDARY_RESOLUTION_MS, useNow } from '@/hooks/use-now';
+import type { ModelComparison } from '@/queries/model-comparison';
 
 import { CardAge, CardFailure } from './card-notices';
 import type { ForecastView } from './forecast-view';
@@ -27,7 +27,8 @@ const SENTENCE_SKELETON_BLOCKS = [{ height: 20, width: 220 }];
 
 interface ModelsCardProps {
   view: ForecastView;
-  models: ModelForecastsResult;
+  models: ModelComparison;
+  onRetry: () => unknown;
 }
 
 /** Returns a line for each model that has wind in any of `hours`. */
@@ -40,11 +41,13 @@ function listModelLines(forecasts: ModelForecasts, hours: ForecastHour[]): Model
   })).filter((line) => line.hours.some((hour) => hour.windKt !== null));
 }
 
-export function ModelsCard({ view, models }: ModelsCardProps) {
+export function ModelsCard({ view, models, onRetry }: ModelsCardProps) {
   const { t } = useTranslation();
   const { fetchedAt, isLoading } = models;
   const hasData = fetchedAt !== null;
-  const hasFailedModel = Object.values(models.statuses).includes('failed');
+  const hasFailedModel = Object.values(models.statuses).some(
+    (status) => status === 'failed' || status === 'outdated',
+  );
   return (
     <Card
       testID="models-card"
@@ -56,7 +59,7 @@ export function ModelsCard({ view, models }: ModelsCardProps) {
       {!isLoading && hasFailedModel && (
         <CardFailure
           message={t(`forecastCards.models.${hasData ? 'partlyFailed' : 'failed'}`)}
-          onRetry={models.refresh}
+          onRetry={onRetry}
         />
       )}
       {hasData && models.hasRefreshFailed && !hasFailedModel && <CardAge fetchedAt={fetchedAt} />}
@@ -64,25 +67,20 @@ export function ModelsCard({ view, models }: ModelsCardProps) {
   );
 }
 
-function DayModels({ view, models }: ModelsCardProps) {
+function DayModels({ view, models }: Omit<ModelsCardProps, 'onRetry'>) {
   const { t } = useTranslation();
   const { formatSpeed } = useFormatter();
   const now = useNow(HOUR_BOUNDARY_RESOLUTION_MS);
-  const { spot, forecast, activity, day } = view;
+  const { conditions, forecast, activity, day } = view;
   const { forecasts, isLoading } = models;
   const lines = listModelLines(forecasts, day.hours);
   const agreement =
     activity && !isLoading
-      ? findDayAgreement(
-          forecasts,
-          getRemainingHours(day.hours, now),
-          activity,
-          spot.orientationDeg,
-        )
+      ? findDayAgreement(forecasts, getRemainingHours(day.hours, now), activity, conditions)
       : undefined;
   const modelHours = lines.flatMap(({ hours }) => hours).filter((hour) => hour.windKt !== null);
   const bestHour =
-    activity && findBestHour(getRemainingHours(modelHours, now), activity, spot.orientationDeg);
+    activity && findBestHour(getRemainingHours(modelHours, now), activity, conditions);
   const ranges = lines.map(({ model, hours }) => {
     const { min, max } = getExtent(hours.map((hour) => hour.windKt));
     return t('forecastCards.models.range', {

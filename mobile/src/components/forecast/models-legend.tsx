@@ -5,11 +5,11 @@ import { ModelSwatch } from '@/components/charts/models-chart';
 import { AppText } from '@/components/ui/app-text';
 import { SPACING } from '@/constants/theme';
 import { COMPARED_MODELS, type ComparedModel } from '@/domain/planner/model-agreement';
-import type { ModelForecastsResult } from '@/hooks/forecast/use-model-forecasts';
+import type { ModelComparison } from '@/queries/model-comparison';
 
 interface ModelsLegendProps {
   drawnModels: ComparedModel[];
-  statuses: ModelForecastsResult['statuses'];
+  statuses: ModelComparison['statuses'];
 }
 
 /** Names each line of the chart, and says why each other model has none. */

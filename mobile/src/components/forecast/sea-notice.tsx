@@ -10,7 +10,7 @@ interface SeaNoticeProps {
   onRetry: () => unknown;
 }
 
-/** Says why a spot has no wave data, and offers the way out. */
+/** Says why a spot has no wave data, with the action that resolves it. */
 export function SeaNotice({ spotId, seaStatus, onRetry }: SeaNoticeProps) {
   const { t } = useTranslation();
   if (seaStatus === 'absent') {
@@ -26,10 +26,10 @@ export function SeaNotice({ spotId, seaStatus, onRetry }: SeaNoticeProps) {
       />
     );
   }
-  if (seaStatus === 'failed') {
+  if (seaStatus === 'failed' || seaStatus === 'partial') {
     return (
       <Banner
-        message={t('forecast.sea.failed')}
+        message={t(`forecast.sea.${seaStatus}`)}
         action={{ label: t('actions.retry'), onPress: () => void onRetry() }}
       />
     );

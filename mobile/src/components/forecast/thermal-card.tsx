@@ -7,8 +7,8 @@ import { Skeleton } from '@/components/ui/skeleton';
 import { SPACING } from '@/constants/theme';
 import type { LandSeries } from '@/domain/forecast/forecast-series';
 import { computeThermalPotential } from '@/domain/forecast/thermal';
-import { useFormatter } from '@/hooks/use-formatter';
 import type { LandForecastResult } from '@/hooks/forecast/use-land-forecast';
+import { useFormatter } from '@/hooks/use-formatter';
 
 import { CardAge, CardFailure } from './card-notices';
 import type { ForecastView } from './forecast-view';
@@ -18,18 +18,18 @@ const SKELETON_BLOCKS = [{ height: 27, width: 140 }, { height: 40 }];
 
 export function ThermalCard({ view, land }: { view: ForecastView; land: LandForecastResult }) {
   const { t } = useTranslation();
-  if (view.spot.orientationDeg === null) return null;
-  const { series, fetchedAt, hasFailed } = land;
+  if (view.conditions.orientationDeg === null) return null;
+  const { entry, hasFailed } = land;
   return (
     <Card
       testID="thermal-card"
       title={t('forecastCards.thermal.title')}
       info={t('forecastCards.thermal.info')}
     >
-      {series && <DayThermal view={view} series={series} />}
-      {hasFailed && fetchedAt !== null && <CardAge fetchedAt={fetchedAt} />}
-      {!series && !hasFailed && <Skeleton blocks={SKELETON_BLOCKS} />}
-      {!series && hasFailed && (
+      {entry && <DayThermal view={view} series={entry.value} />}
+      {hasFailed && entry && <CardAge fetchedAt={entry.fetchedAt} />}
+      {!entry && !hasFailed && <Skeleton blocks={SKELETON_BLOCKS} />}
+      {!entry && hasFailed && (
         <CardFailure message={t('forecastCards.thermal.failed')} onRetry={land.refresh} />
       )}
     </Card>

@@ -24,6 +24,9 @@ export function TideCard({ view, onRetry }: TideCardProps) {
   const { t } = useTranslation();
   const { seaStatus } = view.forecast;
   if (seaStatus === 'flatWater') return null;
+  const hasFailed =
+    seaStatus === 'failed' ||
+    (seaStatus === 'partial' && view.forecast.hours.every(({ seaLevelM }) => seaLevelM === null));
   return (
     <Card
       testID="tide-card"
@@ -31,10 +34,8 @@ export function TideCard({ view, onRetry }: TideCardProps) {
       info={t('forecastCards.tide.info')}
     >
       {seaStatus === 'loading' && <Skeleton blocks={SKELETON_BLOCKS} />}
-      {seaStatus === 'failed' && (
-        <CardFailure message={t('forecastCards.tide.failed')} onRetry={onRetry} />
-      )}
-      {(seaStatus === 'available' || seaStatus === 'absent') && <DayTide view={view} />}
+      {hasFailed && <CardFailure message={t('forecastCards.tide.failed')} onRetry={onRetry} />}
+      {seaStatus !== 'loading' && !hasFailed && <DayTide view={view} />}
     </Card>
   );
 }

@@ -12,7 +12,7 @@ import { WindDirection } from '@/components/ui/wind-direction';
 import { WindPair } from '@/components/ui/wind-pair';
 import { SPACING } from '@/constants/theme';
 import type { ForecastHour } from '@/domain/forecast/forecast';
-import { computeVerdict } from '@/domain/verdict/verdict';
+import { computeLevel } from '@/domain/verdict/verdict';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 
@@ -23,11 +23,9 @@ export function WindCard({ view }: { view: ForecastView }) {
   const { formatDate } = useFormatter();
   const now = useNow();
   const [cursorTime, setCursorTime] = useState<number | null>(null);
-  const { spot, forecast, activity, day } = view;
+  const { conditions, forecast, activity, day } = view;
   const cursorHour = day.hours.find((hour) => hour.time === cursorTime);
-  const levels = activity
-    ? day.hours.map((hour) => computeVerdict(hour, activity, spot.orientationDeg).level)
-    : [];
+  const levels = activity ? day.hours.map((hour) => computeLevel(hour, activity, conditions)) : [];
   const title = t('forecast.wind.title', {
     date: formatDate(day.start, 'EEEE d MMM', forecast.timeZone),
   });
@@ -66,9 +64,9 @@ export function WindCard({ view }: { view: ForecastView }) {
 function CursorReadout({ view, hour }: { view: ForecastView; hour: ForecastHour }) {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
-  const { spot, forecast, activity } = view;
+  const { conditions, forecast, activity } = view;
   const time = formatTime(hour.time, forecast.timeZone);
-  const level = activity && computeVerdict(hour, activity, spot.orientationDeg).level;
+  const level = activity && computeLevel(hour, activity, conditions);
   return (
     <Touchable
       label={level ? `${time}, ${t(`levels.${level}`)}` : time}

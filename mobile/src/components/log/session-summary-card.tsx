@@ -7,7 +7,7 @@ import { SportIcon } from '@/components/ui/sport-icon';
 import { Stars } from '@/components/ui/stars';
 import { SPACING } from '@/constants/theme';
 import { getSessionDurationMs, type Session } from '@/domain/sessions/session';
-import { isForeignTimeZone } from '@/domain/time-zone';
+import { hasDifferentUtcOffset } from '@/domain/time-zone';
 import { useFormatter } from '@/hooks/use-formatter';
 
 import { SessionDial } from './session-dial';
@@ -37,7 +37,7 @@ export function SessionSummaryCard({ session }: { session: Session }) {
           <AppText color="textSecondary">
             {`${text.formatStart(session, 'EEEE d MMMM yyyy')}\n${timeRange} · ${text.formatDuration(getSessionDurationMs(session))}`}
           </AppText>
-          {timeZone && isForeignTimeZone(timeZone, Date.parse(session.start)) && (
+          {timeZone && hasDifferentUtcOffset(timeZone, Date.parse(session.start)) && (
             <AppText variant="caption" color="textSecondary">
               {t('log.detail.spotTime')}
             </AppText>

@@ -10,11 +10,12 @@ import { FormScreen } from '@/components/ui/form-screen';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { NotFoundScreen } from '@/components/ui/not-found-screen';
 import { MAX_FEED_TITLE_LENGTH, type FeedSource } from '@/domain/news/feed-source';
-import { getFeedKey } from '@/hooks/feed-resource';
-import { useClearCache } from '@/hooks/use-clear-cache';
+import { useRuntime } from '@/hooks/runtime-provider';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useRouteRecord } from '@/hooks/use-route-record';
 import { createEditSourceFormSchema } from '@/lib/forms/feed-source-form';
+import { getFeedKey } from '@/queries/feed-resource';
+import { removeResources } from '@/queries/runtime';
 import { deleteFeedSource, saveFeedSource, useFeedSources } from '@/stores/feed-sources';
 
 export function EditSourceScreen() {
@@ -24,7 +25,7 @@ export function EditSourceScreen() {
 
 function EditSourceForm({ source }: { source: FeedSource }) {
   const { t } = useTranslation();
-  const clearCache = useClearCache();
+  const runtime = useRuntime();
   const form = useForm({
     resolver: zodResolver(createEditSourceFormSchema(t)),
     defaultValues: { title: source.title },
@@ -40,8 +41,7 @@ function EditSourceForm({ source }: { source: FeedSource }) {
 
   function deleteAndLeave(): void {
     deleteFeedSource(source.id);
-    // An entry that could not be removed is never read again and is evicted by later writes.
-    clearCache(getFeedKey(source)).catch(() => undefined);
+    removeResources(runtime, getFeedKey(source));
     leaveForm();
   }
 

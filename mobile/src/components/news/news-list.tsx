@@ -2,9 +2,8 @@ import { FlatList, RefreshControl, StyleSheet } from 'react-native';
 
 import { screenStyles } from '@/components/ui/screen';
 import { mergeNews } from '@/domain/news/news-list';
-import { refreshQueries } from '@/hooks/use-cached-queries';
+import { useRefreshFeeds, type SourceFeed } from '@/hooks/news/use-source-feeds';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
-import type { SourceFeed } from '@/hooks/news/use-source-feeds';
 
 import { DayHeading } from './day-heading';
 import { NewsCard } from './news-card';
@@ -12,7 +11,8 @@ import { NewsNotice } from './news-notice';
 import { NewsPlaceholder } from './news-placeholder';
 
 export function NewsList({ feeds }: { feeds: SourceFeed[] }) {
-  const refreshControlProps = useRefreshControl(() => refreshQueries(feeds));
+  const refreshFeeds = useRefreshFeeds();
+  const refreshControlProps = useRefreshControl(() => refreshFeeds(feeds));
   const entries = mergeNews(
     feeds.flatMap(({ source, entry }) =>
       entry ? { source, items: entry.value, fetchedAt: entry.fetchedAt } : [],

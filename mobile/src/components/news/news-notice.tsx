@@ -5,14 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/ui/banner';
 import { StaleDataBanner } from '@/components/ui/stale-data-banner';
 import { SPACING } from '@/constants/theme';
-import { refreshQueries } from '@/hooks/use-cached-queries';
+import { useRefreshFeeds, type SourceFeed } from '@/hooks/news/use-source-feeds';
 import { useIsOnline } from '@/hooks/use-is-online';
-import type { SourceFeed } from '@/hooks/news/use-source-feeds';
 
 import { describeFeedError } from './describe-feed-error';
 
 /** Shows why the list may be stale. At least one of `feeds` must have an entry. */
 export function NewsNotice({ feeds }: { feeds: SourceFeed[] }) {
+  const refreshFeeds = useRefreshFeeds();
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const failedFeeds = feeds.filter(({ error }) => error);
@@ -25,7 +25,7 @@ export function NewsNotice({ feeds }: { feeds: SourceFeed[] }) {
         <StaleDataBanner
           fetchedAt={Math.max(...feeds.flatMap(({ entry }) => entry?.fetchedAt ?? []))}
           hasRefreshFailed={false}
-          onRetry={() => refreshQueries(feeds)}
+          onRetry={() => refreshFeeds(feeds)}
         />
       ) : feeds.length === 1 ? (
         <Banner
@@ -33,7 +33,7 @@ export function NewsNotice({ feeds }: { feeds: SourceFeed[] }) {
             title: failedFeed.source.title,
             reason: describeFeedError(t, failedFeed.error),
           })}
-          action={{ label: t('actions.retry'), onPress: () => void refreshQueries(failedFeeds) }}
+          action={{ label: t('actions.retry'), onPress: () => void refreshFeeds(failedFeeds) }}
         />
       ) : (
         <Banner

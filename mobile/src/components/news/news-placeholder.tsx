@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { Skeleton } from '@/components/ui/skeleton';
-import { refreshQueries } from '@/hooks/use-cached-queries';
+import { useRefreshFeeds, type SourceFeed } from '@/hooks/news/use-source-feeds';
 import { useIsOnline } from '@/hooks/use-is-online';
-import type { SourceFeed } from '@/hooks/news/use-source-feeds';
 
 import { describeFeedError } from './describe-feed-error';
 
@@ -22,6 +21,7 @@ const STATE_ICONS = {
 
 /** The loading, offline, error or empty state of a news list without items. */
 export function NewsPlaceholder({ feeds }: { feeds: SourceFeed[] }) {
+  const refreshFeeds = useRefreshFeeds();
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   if (feeds.some(({ isPending }) => isPending)) return <Skeleton blocks={SKELETON_BLOCKS} />;
@@ -36,7 +36,7 @@ export function NewsPlaceholder({ feeds }: { feeds: SourceFeed[] }) {
       message={
         error && feeds.length === 1 ? describeFeedError(t, error) : t(`news.${state}.message`)
       }
-      action={{ label: t('actions.retry'), onPress: () => void refreshQueries(feeds) }}
+      action={{ label: t('actions.retry'), onPress: () => void refreshFeeds(feeds) }}
     />
   );
 }

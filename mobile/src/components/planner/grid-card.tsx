@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { SPACING } from '@/constants/theme';
-import type { PlannerRowState } from '@/hooks/forecast/select-planner-rows';
 import { listCalendarDates } from '@/lib/calendar-dates';
+import type { PlannerRowState } from '@/queries/planner-rows';
 
 import { DateHeader } from './date-header';
 import { GridRow } from './grid-row';

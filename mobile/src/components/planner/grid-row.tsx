@@ -9,11 +9,12 @@ import { Touchable } from '@/components/ui/touchable';
 import { LEVEL_COLORS, VerdictBadge } from '@/components/ui/verdict';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '@/constants/theme';
 import type { DayPlan } from '@/domain/planner/spot-plan';
-import { isForeignTimeZone } from '@/domain/time-zone';
-import type { PlannerRowState } from '@/hooks/forecast/select-planner-rows';
+import { hasDifferentUtcOffset } from '@/domain/time-zone';
 import { useColors } from '@/hooks/use-colors';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useIsOnline } from '@/hooks/use-is-online';
 import { listCalendarDates } from '@/lib/calendar-dates';
+import type { PlannerRowState } from '@/queries/planner-rows';
 
 import { DateHeader } from './date-header';
 
@@ -24,8 +25,10 @@ export const GridRow = memo(function GridRow(props: PlannerRowState & { now: num
   const { spot, activity, plan, status, now } = props;
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
-  const foreignTimeZone = plan && isForeignTimeZone(plan.timeZone, now) ? plan.timeZone : undefined;
-  const dates = listCalendarDates(now, foreignTimeZone);
+  const isOnline = useIsOnline();
+  const spotTimeZone =
+    plan && hasDifferentUtcOffset(plan.timeZone, now) ? plan.timeZone : undefined;
+  const dates = listCalendarDates(now, spotTimeZone);
   const hasOwnDates = dates[0] !== listCalendarDates(now)[0];
 
   function getCellLabel({ level, goHourCount }: DayPlan, dayIndex: number): string {
@@ -41,12 +44,17 @@ export const GridRow = memo(function GridRow(props: PlannerRowState & { now: num
     <View testID="planner-row">
       <AppText variant="captionStrong">
         {spot.name}
-        {foreignTimeZone && (
+        {spotTimeZone && (
           <AppText variant="caption" color="textSecondary">
-            {formatDate(now, ' · O', foreignTimeZone)}
+            {formatDate(now, ' · O', spotTimeZone)}
           </AppText>
         )}
-        {activity.avoidsOffshore && spot.orientationDeg === null && (
+        {status === 'seaMissing' && (
+          <AppText variant="caption" color="textSecondary">
+            {` · ${t('planner.grid.seaMissing')}`}
+          </AppText>
+        )}
+        {activity.avoidsOffshore && plan?.conditions.orientationDeg === null && (
           <AppText variant="caption" color="textSecondary">
             {` · ${t('planner.windows.skippedStops.offshore')}`}
           </AppText>
@@ -68,9 +76,9 @@ export const GridRow = memo(function GridRow(props: PlannerRowState & { now: num
         </View>
       ) : (
         <View style={styles.placeholder}>
-          {status === 'offline' || status === 'failed' ? (
+          {status === 'unavailable' ? (
             <AppText variant="caption" color="textSecondary">
-              {t(`forecast.${status}.title`)}
+              {t(`forecast.${isOnline ? 'failed' : 'offline'}.title`)}
             </AppText>
           ) : (
             <Skeleton blocks={[{ height: TILE_HEIGHT }]} />

@@ -7,16 +7,16 @@ import { Touchable } from '@/components/ui/touchable';
 import { ValueTile } from '@/components/ui/value-tile';
 import { SPACING } from '@/constants/theme';
 import type { SpotWindow } from '@/domain/planner/planner';
-import type { Spot } from '@/domain/spot';
-import { useFormatter } from '@/hooks/use-formatter';
 import { useNextSession } from '@/hooks/forecast/use-next-session';
+import { useFormatter } from '@/hooks/use-formatter';
+import type { SpotState } from '@/queries/spot-state';
 
 import { openPlanner } from './open-planner';
 import { useWindowText } from './use-window-text';
 
-export function NextSessionCard({ spots }: { spots: Spot[] }) {
+export function NextSessionCard({ states }: { states: SpotState[] }) {
   const { t } = useTranslation();
-  const session = useNextSession(spots);
+  const session = useNextSession(states);
   if (session.status === 'found') {
     return <FoundSession spotWindow={session.spotWindow} isPartial={session.isPartial} />;
   }

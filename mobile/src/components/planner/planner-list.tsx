@@ -1,19 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, RefreshControl, StyleSheet, type ListRenderItemInfo } from 'react-native';
+import { FlatList, RefreshControl, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 
 import { DataCredits } from '@/components/forecast/data-credits';
+import { ForecastBanners } from '@/components/forecast/forecast-banners';
 import { TextButton } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/list';
 import { screenStyles } from '@/components/ui/screen';
-import { StaleDataBanner } from '@/components/ui/stale-data-banner';
-import { isForecastOutdated } from '@/domain/verdict/outlook';
+import { SPACING } from '@/constants/theme';
 import { listWindows, pickBestWindows, type SpotWindow } from '@/domain/planner/planner';
-import type { PlannerRowState } from '@/hooks/forecast/select-planner-rows';
-import { useIsOnline } from '@/hooks/use-is-online';
 import type { Planner } from '@/hooks/forecast/use-planner';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
 import { splitIntoChunks } from '@/lib/chunk';
+import type { PlannerRowState } from '@/queries/planner-rows';
 
 import { GridCard } from './grid-card';
 import { WindowRow } from './window-row';
@@ -32,10 +31,9 @@ type Item = { key: string } & (
 );
 
 export function PlannerList({ planner }: { planner: Planner }) {
-  const { rows, now, modelForecastsBySpotId, hasRefreshFailed, refreshAll } = planner;
+  const { rows, now, states, comparisons, refresh } = planner;
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  const refreshControlProps = useRefreshControl(refreshAll);
+  const refreshControlProps = useRefreshControl(refresh);
   const [showsAllSpots, setShowsAllSpots] = useState(false);
   const [showsAllWindows, setShowsAllWindows] = useState(false);
   const allWindows = listWindows(rows, now);
@@ -57,7 +55,12 @@ export function PlannerList({ planner }: { planner: Planner }) {
   function renderItem({ item, index }: ListRenderItemInfo<Item>) {
     switch (item.kind) {
       case 'grid':
-        return <GridCard rows={item.rows} now={now} hasTitle={index === 0} />;
+        return (
+          <View style={styles.grid}>
+            {index === 0 && <ForecastBanners states={states} onRetry={refresh} />}
+            <GridCard rows={item.rows} now={now} hasTitle={index === 0} />
+          </View>
+        );
       case 'spotsToggle':
         return (
           <TextButton
@@ -74,6 +77,7 @@ export function PlannerList({ planner }: { planner: Planner }) {
             title={t(`planner.windows.${showsAllWindows ? 'all' : 'best'}`)}
             rows={rows}
             hasWindows={allWindows.length > 0}
+            onRetry={refresh}
           />
         );
       case 'windows':
@@ -83,7 +87,7 @@ export function PlannerList({ planner }: { planner: Planner }) {
               <WindowRow
                 key={`${spotWindow.spot.id}:${spotWindow.window.start}`}
                 spotWindow={spotWindow}
-                modelForecasts={modelForecastsBySpotId.get(spotWindow.spot.id)}
+                models={comparisons.get(spotWindow.spot.id)}
               />
             ))}
           </ListCard>
@@ -101,15 +105,6 @@ export function PlannerList({ planner }: { planner: Planner }) {
     }
   }
 
-  const isOutdated = isForecastOutdated(planner.oldestFetchedAt, now);
-  const banner = (
-    <StaleDataBanner
-      fetchedAt={planner.oldestFetchedAt}
-      isOutdated={isOutdated}
-      hasRefreshFailed={hasRefreshFailed}
-      onRetry={refreshAll}
-    />
-  );
   return (
     <FlatList
       data={items}
@@ -117,7 +112,6 @@ export function PlannerList({ planner }: { planner: Planner }) {
       initialNumToRender={4}
       maxToRenderPerBatch={2}
       windowSize={3}
-      ListHeaderComponent={hasRefreshFailed || !isOnline || isOutdated ? banner : null}
       ListFooterComponent={DataCredits}
       refreshControl={<RefreshControl {...refreshControlProps} />}
       contentContainerStyle={screenStyles.content}
@@ -126,5 +120,6 @@ export function PlannerList({ planner }: { planner: Planner }) {
 }
 
 const styles = StyleSheet.create({
+  grid: { gap: SPACING.md },
   toggle: { alignItems: 'center' },
 });

@@ -10,9 +10,9 @@ import { BackButton, Screen } from '@/components/ui/screen';
 import { SPACING } from '@/constants/theme';
 import type { Activity } from '@/domain/activity';
 import type { Spot } from '@/domain/spot';
+import { usePlanner } from '@/hooks/forecast/use-planner';
 import { useColors } from '@/hooks/use-colors';
 import { useFormatter } from '@/hooks/use-formatter';
-import { usePlanner } from '@/hooks/forecast/use-planner';
 import { useActivities } from '@/stores/activities';
 import { useSpots } from '@/stores/spots';
 
@@ -98,9 +98,8 @@ function ActivityPlanner({ spots, activities, activity }: ActivityPlannerProps) 
   const { t } = useTranslation();
   const { formatActivityName } = useFormatter();
   const planner = usePlanner(spots, activities, activity);
-  const [firstRow] = planner.rows;
 
-  if (!firstRow) {
+  if (planner.rows.length === 0) {
     return (
       <EmptyState
         icon="location"
@@ -110,10 +109,8 @@ function ActivityPlanner({ spots, activities, activity }: ActivityPlannerProps) 
       />
     );
   }
-  if (planner.rows.every(({ status }) => status === 'offline' || status === 'failed')) {
-    return (
-      <ForecastPlaceholder result={{ status: firstRow.status, refresh: planner.refreshAll }} />
-    );
+  if (planner.rows.every(({ status }) => status === 'unavailable')) {
+    return <ForecastPlaceholder isLoading={false} onRetry={planner.refresh} />;
   }
   return <PlannerList planner={planner} />;
 }

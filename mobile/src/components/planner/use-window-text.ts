@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import type { SpotWindow } from '@/domain/planner/planner';
-import { DAY_MS } from '@/domain/time';
-import { isForeignTimeZone } from '@/domain/time-zone';
 import { summarizeWindow, type WindowSummary } from '@/domain/planner/windows';
+import { DAY_MS } from '@/domain/time';
+import { hasDifferentUtcOffset } from '@/domain/time-zone';
 import { useFormatter } from '@/hooks/use-formatter';
 
 export interface WindowText extends WindowSummary {
@@ -18,14 +18,14 @@ export interface WindowText extends WindowSummary {
 export function useWindowText(spotWindow: SpotWindow): WindowText {
   const { t } = useTranslation();
   const { formatDate, formatShoreAngle, formatTime, formatWindAndGust } = useFormatter();
-  const { spot, activity, timeZone, dayIndex, window } = spotWindow;
+  const { conditions, timeZone, dayIndex, window } = spotWindow;
   const { start, end } = window;
-  const summary = summarizeWindow(window, activity, spot.orientationDeg);
+  const summary = summarizeWindow(spotWindow);
 
   const startDay =
     dayIndex === 0 ? `${t('planner.windows.today')} ` : formatDate(start, 'EEE d · ', timeZone);
   const endDay = end - start >= DAY_MS ? formatDate(end, 'EEE d · ', timeZone) : '';
-  const zone = isForeignTimeZone(timeZone, start) ? formatDate(start, ' O', timeZone) : '';
+  const zone = hasDifferentUtcOffset(timeZone, start) ? formatDate(start, ' O', timeZone) : '';
   const startText = startDay + formatTime(start, timeZone);
   const endText = endDay + formatTime(end, timeZone);
 
@@ -36,7 +36,7 @@ export function useWindowText(spotWindow: SpotWindow): WindowText {
         `planner.windows.skippedStops.${otherSkippedStops.length > 0 ? 'several' : skippedStop}`,
       );
     }
-    return formatShoreAngle(summary.dirDeg, spot.orientationDeg);
+    return formatShoreAngle(summary.dirDeg, conditions.orientationDeg);
   }
 
   return {

@@ -7,26 +7,27 @@ import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
 import { WindPair } from '@/components/ui/wind-pair';
 import { SPACING } from '@/constants/theme';
-import { countAgreeingModels, type ModelForecasts } from '@/domain/planner/model-agreement';
+import { countAgreeingModels } from '@/domain/planner/model-agreement';
 import type { SpotWindow } from '@/domain/planner/planner';
+import type { ModelComparison } from '@/queries/model-comparison';
 
 import { useWindowText } from './use-window-text';
 
 interface WindowRowProps {
   spotWindow: SpotWindow;
-  /** Undefined while they load, and for a spot that is not compared. */
-  modelForecasts: ModelForecasts | undefined;
+  /** Undefined for a spot that is not compared. */
+  models: ModelComparison | undefined;
 }
 
-export function WindowRow({ spotWindow, modelForecasts = {} }: WindowRowProps) {
+export function WindowRow({ spotWindow, models }: WindowRowProps) {
   const { t } = useTranslation();
-  const { spot, activity, window } = spotWindow;
+  const { spot, activity, conditions, window } = spotWindow;
   const { timeText, shoreText, windText, windKt, gustKt } = useWindowText(spotWindow);
   const { goCount, modelCount } = countAgreeingModels(
-    modelForecasts,
+    models && !models.isLoading ? models.forecasts : {},
     window,
     activity,
-    spot.orientationDeg,
+    conditions,
   );
   const details = [
     spot.name,

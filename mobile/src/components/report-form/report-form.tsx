@@ -12,19 +12,18 @@ import { FieldError } from '@/components/ui/text-field';
 import { findNearest, getDistanceM } from '@/domain/distance';
 import { getHourAt } from '@/domain/forecast/forecast-days';
 import { MAX_COMMENT_LENGTH, toSpotKey } from '@/domain/reports/report';
+import type { Spot } from '@/domain/spot';
+import { useSpotForecast } from '@/hooks/forecast/use-spot-states';
+import { usePostReport } from '@/hooks/reports/use-post-report';
+import { useReporterPosition } from '@/hooks/reports/use-reporter-position';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useNow } from '@/hooks/use-now';
 import {
   createReportFormSchema,
   getInitialReportValues,
   type ReportFormValues,
 } from '@/lib/forms/report-form';
-import type { Spot } from '@/domain/spot';
-import { useDiscardGuard } from '@/hooks/use-discard-guard';
-import { useFormatter } from '@/hooks/use-formatter';
-import { useNow } from '@/hooks/use-now';
-import { usePostReport } from '@/hooks/reports/use-post-report';
-import { useReporterPosition } from '@/hooks/reports/use-reporter-position';
-import { useSpotForecast } from '@/hooks/forecast/use-spot-forecast';
-import { useSetting } from '@/stores/settings';
 
 import { PostErrorBanner } from './post-error-banner';
 import { SpotField } from './spot-field';
@@ -50,7 +49,7 @@ export function ReportForm({ spots, initialSpot }: ReportFormProps) {
 
   // Fixed at opening, so that the values do not change on the hour.
   const [openedAt] = useState(useNow());
-  const { forecast } = useSpotForecast(spot, useSetting('defaultModel'));
+  const forecast = useSpotForecast(spot);
   const initialValues = getInitialReportValues(forecast && getHourAt(forecast, openedAt));
   const schema = createReportFormSchema(t, useFormatter());
   const form = useForm({

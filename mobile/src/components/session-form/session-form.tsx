@@ -11,17 +11,16 @@ import { FormScreen } from '@/components/ui/form-screen';
 import { FieldError } from '@/components/ui/text-field';
 import { hasLogCapacity } from '@/domain/sessions/log-capacity';
 import type { Session } from '@/domain/sessions/session';
+import { getSnapshotKey } from '@/domain/sessions/session-snapshot';
+import { useTakeSnapshot } from '@/hooks/forecast/use-session-snapshot';
+import { useSpotForecast } from '@/hooks/forecast/use-spot-states';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import {
   createSessionFormSchema,
   toSession,
   type SessionFormValues,
 } from '@/lib/forms/session-form';
-import { getSnapshotKey } from '@/domain/sessions/session-snapshot';
-import { useDiscardGuard } from '@/hooks/use-discard-guard';
-import { useTakeSnapshot } from '@/hooks/forecast/use-session-snapshot';
-import { useSpotForecasts } from '@/hooks/forecast/use-spot-forecasts';
 import { deleteSession, saveSession, sessionStore } from '@/stores/sessions';
-import { useSetting } from '@/stores/settings';
 
 import { ActivityField } from './activity-field';
 import { NotesField } from './notes-field';
@@ -57,8 +56,8 @@ export function SessionForm({ values, session }: SessionFormProps) {
   const leaveForm = useDiscardGuard(isDirty);
   const startSnapshot = useTakeSnapshot();
   const spot = useWatch({ control, name: 'spot' });
-  const [result] = useSpotForecasts(spot.timeZone ? [] : [spot], useSetting('defaultModel'));
-  const timeZone = spot.timeZone ?? result?.forecast?.timeZone;
+  const forecast = useSpotForecast(spot.timeZone ? null : spot);
+  const timeZone = spot.timeZone ?? forecast?.timeZone;
 
   const submitSession = handleSubmit((submitted) => {
     // A snapshot can have arrived since the form opened.

@@ -6,9 +6,9 @@ import { AppText } from '@/components/ui/app-text';
 import { ListCard } from '@/components/ui/list';
 import { FieldError } from '@/components/ui/text-field';
 import { MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
-import type { SessionFormValues } from '@/lib/forms/session-form';
-import { isForeignTimeZone } from '@/domain/time-zone';
+import { hasDifferentUtcOffset } from '@/domain/time-zone';
 import { useFormatter } from '@/hooks/use-formatter';
+import type { SessionFormValues } from '@/lib/forms/session-form';
 
 import { DateTimeControl } from './date-time-control';
 import { FormField } from './form-field';
@@ -63,7 +63,7 @@ export function TimeFields({ timeZone }: { timeZone: string | undefined }) {
           );
         })}
       </ListCard>
-      {timeZone && isForeignTimeZone(timeZone, startTime) && (
+      {timeZone && hasDifferentUtcOffset(timeZone, startTime) && (
         <AppText variant="caption" color="textSecondary">
           {t('sessionForm.timeZone', { zone: formatDate(startTime, 'O', timeZone) })}
         </AppText>

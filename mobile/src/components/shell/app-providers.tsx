@@ -4,10 +4,9 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { ConfirmationDialog } from '@/components/ui/confirmation-dialog';
-import { QueryProvider } from '@/hooks/query-provider';
 import { ReportsSync } from '@/hooks/reports/reports-sync';
+import { RuntimeProvider } from '@/hooks/runtime-provider';
 import { useStartup } from '@/hooks/use-startup';
-import { getPersistentCache } from '@/stores/storage/storage-handle';
 
 import { AppearanceProvider } from './appearance-provider';
 import { LocaleProvider } from './locale-provider';
@@ -24,7 +23,7 @@ export function AppProviders({ children }: { children: ReactNode }) {
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
-        <QueryProvider getCache={getPersistentCache}>
+        <RuntimeProvider>
           <ReportsSync />
           <LocaleProvider>
             <AppearanceProvider>
@@ -32,7 +31,7 @@ export function AppProviders({ children }: { children: ReactNode }) {
               <ConfirmationDialog />
             </AppearanceProvider>
           </LocaleProvider>
-        </QueryProvider>
+        </RuntimeProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

@@ -11,11 +11,13 @@ import { FormTextField } from '@/components/ui/form-text-field';
 import { ListCard, SwitchRow } from '@/components/ui/list';
 import { MAX_SPOT_NAME_LENGTH, type Spot } from '@/domain/spot';
 import { getDefaultActivityIds } from '@/domain/spot-defaults';
-import { useDropSpotCache } from '@/hooks/forecast/use-drop-spot-cache';
+import { useRuntime } from '@/hooks/runtime-provider';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useFormatter } from '@/hooks/use-formatter';
 import { formatPositionText, getSubmittedPosition } from '@/lib/forms/position-form';
 import { createSpotFormSchema, type SpotFormValues } from '@/lib/forms/spot-form';
+import { getForecastKeyPrefix } from '@/queries/forecast-resources';
+import { removeResources } from '@/queries/runtime';
 import { useActivities } from '@/stores/activities';
 import { addSpot, deleteSpot, spotCollection, updateSpot } from '@/stores/spots';
 
@@ -38,7 +40,7 @@ export function SpotForm({ spot, otherSpots }: SpotFormProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const activities = useActivities();
-  const dropSpotCache = useDropSpotCache();
+  const runtime = useRuntime();
   const form = useForm({
     resolver: zodResolver(createSpotFormSchema(t)),
     defaultValues: {
@@ -57,7 +59,7 @@ export function SpotForm({ spot, otherSpots }: SpotFormProps) {
   function evictUnusedCache(previousSpot: Spot): void {
     const spots = spotCollection.getValue();
     if (!spots.some(({ lat, lon }) => lat === previousSpot.lat && lon === previousSpot.lon)) {
-      dropSpotCache(previousSpot);
+      removeResources(runtime, getForecastKeyPrefix(previousSpot));
     }
   }
 

@@ -12,16 +12,16 @@ import { Skeleton } from '@/components/ui/skeleton';
 import { Touchable } from '@/components/ui/touchable';
 import { SHADOWS, SPACING } from '@/constants/theme';
 import { getUpcomingHours } from '@/domain/forecast/forecast-days';
-import { CARD_HOUR_COUNT } from '@/domain/verdict/outlook';
 import type { Spot } from '@/domain/spot';
+import { CARD_HOUR_COUNT } from '@/domain/verdict/outlook';
+import { useSpotState, type SpotResult } from '@/hooks/forecast/use-spot-states';
+import { useIsOnline } from '@/hooks/use-is-online';
 import { HOUR_BOUNDARY_RESOLUTION_MS, useNow } from '@/hooks/use-now';
-import { useSpotForecast } from '@/hooks/forecast/use-spot-forecast';
-import type { SpotForecastResult } from '@/hooks/forecast/use-spot-forecasts';
 import { useSetting } from '@/stores/settings';
 import { moveSpot } from '@/stores/spots';
 
+import { CurrentWind } from './current-wind';
 import { FavouriteButton } from './favourite-button';
-import { SpotConditions } from './spot-conditions';
 import { SpotSubtitle } from './spot-subtitle';
 import { SpotVerdicts } from './spot-verdicts';
 
@@ -40,7 +40,7 @@ interface SpotCardProps {
 
 export const SpotCard = memo(function SpotCard({ spot, isDragged, onDragStart }: SpotCardProps) {
   const { t } = useTranslation();
-  const result = useSpotForecast(spot, useSetting('defaultModel'));
+  const result = useSpotState(spot, useSetting('defaultModel'));
   const pressHandlers = { onPress: () => openForecast(spot.id), onLongPress: onDragStart };
 
   // The whole card takes touches. Screen readers use its name, so that the chips stay reachable.
@@ -68,26 +68,27 @@ export const SpotCard = memo(function SpotCard({ spot, isDragged, onDragStart }:
             {...pressHandlers}
           >
             <AppText variant="title">{spot.name}</AppText>
-            <SpotSubtitle spot={spot} forecast={result.forecast} />
+            <SpotSubtitle state={result} />
           </Touchable>
           <FavouriteButton spot={spot} />
         </View>
-        <SpotCardBody spot={spot} result={result} />
+        <SpotCardBody result={result} />
       </Card>
     </Pressable>
   );
 });
 
-function SpotCardBody({ spot, result }: { spot: Spot; result: SpotForecastResult }) {
+function SpotCardBody({ result }: { result: SpotResult }) {
   const { t } = useTranslation();
   const now = useNow(HOUR_BOUNDARY_RESOLUTION_MS);
-  const { forecast, status, refresh } = result;
+  const isOnline = useIsOnline();
+  const { spot, conditions, forecast, status, refresh } = result;
 
-  if (status === 'offline' || status === 'failed') {
+  if (status === 'unavailable') {
     return (
       <Banner
         icon="cloud-offline-outline"
-        message={t(`forecast.${status}.title`)}
+        message={t(`forecast.${isOnline ? 'failed' : 'offline'}.title`)}
         action={{ label: t('actions.retry'), onPress: () => void refresh() }}
       />
     );
@@ -97,9 +98,14 @@ function SpotCardBody({ spot, result }: { spot: Spot; result: SpotForecastResult
   const hours = getUpcomingHours(forecast, now, SPARKLINE_HOUR_COUNT);
   return (
     <>
-      <SpotConditions hour={hours[0]!} isFlatWater={spot.isFlatWater} />
+      <CurrentWind hour={hours[0]!} isFlatWater={spot.isFlatWater} />
       <WindSparkline hours={hours} timeZone={forecast.timeZone} />
-      <SpotVerdicts spot={spot} forecast={forecast} hours={hours.slice(0, CARD_HOUR_COUNT)} />
+      <SpotVerdicts
+        spot={spot}
+        conditions={conditions}
+        forecast={forecast}
+        hours={hours.slice(0, CARD_HOUR_COUNT)}
+      />
       <SeaNotice spotId={spot.id} seaStatus={forecast.seaStatus} onRetry={refresh} />
     </>
   );

@@ -27,7 +27,7 @@ interface SpotListProps {
   /** In display order. */
   spots: Spot[];
   header: ReactElement;
-  onRefresh: () => Promise<void>;
+  onRefresh: () => Promise<unknown>;
 }
 
 export function SpotList({ spots, header, onRefresh }: SpotListProps) {

@@ -1,36 +1,31 @@
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/app-text';
-import type { SpotForecast } from '@/domain/forecast/forecast';
 import { getHourAt } from '@/domain/forecast/forecast-days';
-import type { Spot } from '@/domain/spot';
-import { isForeignTimeZone } from '@/domain/time-zone';
+import { getReportTime } from '@/domain/reports/report-feed';
+import { hasDifferentUtcOffset } from '@/domain/time-zone';
+import { useReportFeed } from '@/hooks/reports/use-report-feed';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 import { capitalize } from '@/lib/capitalize';
-import { useNewestReportDate } from '@/stores/report-feed';
-
-interface SpotSubtitleProps {
-  spot: Spot;
-  forecast: SpotForecast | undefined;
-}
+import type { SpotState } from '@/queries/spot-state';
 
 /** The line under a spot card's name. */
-export function SpotSubtitle({ spot, forecast }: SpotSubtitleProps) {
+export function SpotSubtitle({ state: { spot, conditions, forecast } }: { state: SpotState }) {
   const { t } = useTranslation();
   const { formatAge, formatShoreAngle, formatTime } = useFormatter();
   const now = useNow();
-  const reportDate = useNewestReportDate(spot.id);
+  const newestReport = useReportFeed().spotReports.find((item) => item.spot.id === spot.id)?.report;
   const dirDeg = (forecast && getHourAt(forecast, now)?.dirDeg) ?? null;
 
-  const shoreText = formatShoreAngle(dirDeg, spot.orientationDeg);
+  const shoreText = formatShoreAngle(dirDeg, conditions.orientationDeg);
 
   const parts = shoreText ? [capitalize(shoreText)] : [];
-  if (forecast && isForeignTimeZone(forecast.timeZone, now)) {
+  if (forecast && hasDifferentUtcOffset(forecast.timeZone, now)) {
     parts.push(t('spots.localTime', { time: formatTime(now, forecast.timeZone) }));
   }
-  if (reportDate) {
-    parts.push(t('community.newestReport', { age: formatAge(Date.parse(reportDate), now) }));
+  if (newestReport) {
+    parts.push(t('community.newestReport', { age: formatAge(getReportTime(newestReport), now) }));
   }
   if (parts.length === 0) return null;
   return (

@@ -8,8 +8,9 @@ import { SafetyStopLine, SkippedStopLines } from '@/components/verdict/safety-no
 import { VerdictSheet } from '@/components/verdict/verdict-sheet';
 import { SPACING } from '@/constants/theme';
 import type { ForecastHour, SpotForecast } from '@/domain/forecast/forecast';
-import { findBestHour, listSafetyStops, type UpcomingStop } from '@/domain/verdict/outlook';
 import type { Spot } from '@/domain/spot';
+import { findBestHour, listSafetyStops, type UpcomingStop } from '@/domain/verdict/outlook';
+import type { SpotConditions } from '@/domain/verdict/spot-conditions';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useSpotActivities } from '@/stores/activities';
 
@@ -17,13 +18,14 @@ import { NoActivitiesNotice } from './no-activities-notice';
 
 interface SpotVerdictsProps {
   spot: Spot;
+  conditions: SpotConditions;
   forecast: SpotForecast;
   /** The hours that the card judges, starting with the current one. */
   hours: ForecastHour[];
 }
 
 /** A chip with each activity's best verdict, then the safety stops in those hours. */
-export function SpotVerdicts({ spot, forecast, hours }: SpotVerdictsProps) {
+export function SpotVerdicts({ spot, conditions, forecast, hours }: SpotVerdictsProps) {
   const { t } = useTranslation();
   const { formatActivityName, formatSpeed, formatTime } = useFormatter();
   const activities = useSpotActivities(spot);
@@ -31,7 +33,7 @@ export function SpotVerdicts({ spot, forecast, hours }: SpotVerdictsProps) {
   if (activities.length === 0) return <NoActivitiesNotice spotId={spot.id} />;
 
   const outlooks = activities.flatMap((activity) => {
-    const best = findBestHour(hours, activity, spot.orientationDeg);
+    const best = findBestHour(hours, activity, conditions);
     return best ? { activity, ...best } : [];
   });
   const explainedOutlook = outlooks.find(({ activity }) => activity.id === explainedActivityId);
@@ -68,16 +70,22 @@ export function SpotVerdicts({ spot, forecast, hours }: SpotVerdictsProps) {
           );
         })}
       </View>
-      {listSafetyStops(hours, activities, spot.orientationDeg).map((upcomingStop) => (
+      {listSafetyStops(hours, activities, conditions).map((upcomingStop) => (
         <SafetyStopLine
           key={`${upcomingStop.stop}:${upcomingStop.hour.time}`}
           text={describeStop(upcomingStop)}
         />
       ))}
-      <SkippedStopLines spot={spot} hours={hours} activities={activities} />
+      <SkippedStopLines
+        spotId={spot.id}
+        conditions={conditions}
+        hours={hours}
+        activities={activities}
+      />
       {explainedOutlook && (
         <VerdictSheet
           spot={spot}
+          conditions={conditions}
           forecast={forecast}
           hour={explainedOutlook.hour}
           activity={explainedOutlook.activity}

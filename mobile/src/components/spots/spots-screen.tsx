@@ -1,20 +1,22 @@
 import { router } from 'expo-router';
+import { useState, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ForecastBanners } from '@/components/forecast/forecast-banners';
 import { NextSessionCard } from '@/components/planner/next-session-card';
 import { openPlanner } from '@/components/planner/open-planner';
 import { IconButton } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { FloatingButton } from '@/components/ui/floating-button';
 import { Screen } from '@/components/ui/screen';
-import { StaleDataBanner } from '@/components/ui/stale-data-banner';
 import { Wordmark } from '@/components/ui/wordmark';
 import { SPACING } from '@/constants/theme';
-import { isForecastOutdated } from '@/domain/verdict/outlook';
-import { useDeferredSpots } from '@/hooks/forecast/use-deferred-spots';
-import { useForecastSync } from '@/hooks/forecast/use-forecast-sync';
-import { HOUR_BOUNDARY_RESOLUTION_MS, useNow } from '@/hooks/use-now';
+import type { ForecastModel } from '@/domain/forecast/forecast';
+import type { Spot } from '@/domain/spot';
+import { useSpotStates } from '@/hooks/forecast/use-spot-states';
+import { useRuntime } from '@/hooks/runtime-provider';
+import { loadSpotStates } from '@/queries/spot-state';
 import { useSetting } from '@/stores/settings';
 import { useSpots } from '@/stores/spots';
 
@@ -23,22 +25,8 @@ import { SpotList } from './spot-list';
 export function SpotsScreen() {
   const { t } = useTranslation();
   const spots = useSpots();
-  const now = useNow(HOUR_BOUNDARY_RESOLUTION_MS);
+  const runtime = useRuntime();
   const model = useSetting('defaultModel');
-  const deferredSpots = useDeferredSpots(spots, model);
-  const { oldestFetchedAt, hasRefreshFailed, refreshAll } = useForecastSync(deferredSpots, model);
-
-  const header = (
-    <View style={styles.header}>
-      <StaleDataBanner
-        fetchedAt={oldestFetchedAt}
-        isOutdated={isForecastOutdated(oldestFetchedAt, now)}
-        hasRefreshFailed={hasRefreshFailed}
-        onRetry={refreshAll}
-      />
-      <NextSessionCard spots={deferredSpots} />
-    </View>
-  );
 
   return (
     <Screen
@@ -65,10 +53,28 @@ export function SpotsScreen() {
           message={t('spots.empty.message')}
         />
       ) : (
-        <SpotList spots={spots} header={header} onRefresh={refreshAll} />
+        <SpotList
+          spots={spots}
+          header={<SpotsHeader spots={spots} model={model} />}
+          onRefresh={() => loadSpotStates(runtime, spots, model, 'manual')}
+        />
       )}
       <FloatingButton label={t('spots.add')} onPress={() => router.push('/spot/new')} />
     </Screen>
+  );
+}
+
+/** Covers every spot, mounted or not. It starts after the first card, so that it cannot delay it. */
+function SpotsHeader({ spots, model }: { spots: Spot[]; model: ForecastModel }) {
+  const [firstState] = useSpotStates(spots.slice(0, 1), model).states;
+  const [isStarted, setIsStarted] = useState(false);
+  if (!isStarted && firstState?.status !== 'loading') setIsStarted(true);
+  const { states, refresh } = useSpotStates(useDeferredValue(isStarted, false) ? spots : [], model);
+  return (
+    <View style={styles.header}>
+      <ForecastBanners states={states} onRetry={refresh} />
+      <NextSessionCard states={states} />
+    </View>
   );
 }
 

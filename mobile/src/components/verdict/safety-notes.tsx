@@ -9,7 +9,7 @@ import { SPACING } from '@/constants/theme';
 import type { Activity } from '@/domain/activity';
 import type { ForecastHour } from '@/domain/forecast/forecast';
 import { listSkippedStops } from '@/domain/verdict/outlook';
-import type { Spot } from '@/domain/spot';
+import type { SpotConditions } from '@/domain/verdict/spot-conditions';
 
 export function SafetyStopLine({ text }: { text: string }) {
   return (
@@ -23,19 +23,20 @@ export function SafetyStopLine({ text }: { text: string }) {
 }
 
 interface SkippedStopLinesProps {
-  spot: Spot;
+  spotId: string;
+  conditions: SpotConditions;
   hours: ForecastHour[];
   activities: Activity[];
 }
 
 /** Names the safety stops that the verdicts of `hours` leave out. */
-export function SkippedStopLines({ spot, hours, activities }: SkippedStopLinesProps) {
+export function SkippedStopLines({ spotId, conditions, hours, activities }: SkippedStopLinesProps) {
   const { t } = useTranslation();
-  const stopsWithoutData = listSkippedStops(hours, activities, spot.orientationDeg).filter(
+  const stopsWithoutData = listSkippedStops(hours, activities, conditions).filter(
     (stop) => stop !== 'offshore',
   );
   const isOffshoreSkipped =
-    spot.orientationDeg === null && activities.some((activity) => activity.avoidsOffshore);
+    conditions.orientationDeg === null && activities.some((activity) => activity.avoidsOffshore);
   return (
     <>
       {stopsWithoutData.map((stop) => (
@@ -46,7 +47,7 @@ export function SkippedStopLines({ spot, hours, activities }: SkippedStopLinesPr
           </AppText>
         </View>
       ))}
-      {isOffshoreSkipped && <OrientationLink spotId={spot.id} />}
+      {isOffshoreSkipped && <OrientationLink spotId={spotId} />}
     </>
   );
 }

@@ -13,12 +13,14 @@ import type { Activity } from '@/domain/activity';
 import type { ForecastHour, SpotForecast } from '@/domain/forecast/forecast';
 import { listForecastDays } from '@/domain/forecast/forecast-days';
 import type { Spot } from '@/domain/spot';
-import { computeVerdict, type CheckStatus, type VerdictLevel } from '@/domain/verdict/verdict';
+import { type CheckStatus, CHECK_NAMES, type CheckName } from '@/domain/verdict/check-names';
+import type { SpotConditions } from '@/domain/verdict/spot-conditions';
+import { computeVerdict, type VerdictLevel } from '@/domain/verdict/verdict';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 import { capitalize } from '@/lib/capitalize';
-import { describeChecks, type CheckDescription } from '@/lib/verdict-checks';
-import { listVerdictReasons } from '@/lib/verdict-reasons';
+import { CHECK_TEXTS, type CheckText } from '@/lib/verdict/check-texts';
+import { listVerdictReasons } from '@/lib/verdict/verdict-reasons';
 
 const STATUS_LEVELS: Record<CheckStatus, VerdictLevel> = {
   pass: 'go',
@@ -31,6 +33,7 @@ const STATUS_LEVELS: Record<CheckStatus, VerdictLevel> = {
 
 interface VerdictSheetProps {
   spot: Spot;
+  conditions: SpotConditions;
   forecast: SpotForecast;
   hour: ForecastHour;
   activity: Activity;
@@ -38,21 +41,17 @@ interface VerdictSheetProps {
 }
 
 /** Explains one hour's verdict for one activity, check by check. */
-export function VerdictSheet({ spot, forecast, hour, activity, onClose }: VerdictSheetProps) {
+export function VerdictSheet(props: VerdictSheetProps) {
+  const { spot, conditions, forecast, hour, activity, onClose } = props;
   const { t } = useTranslation();
   const formatter = useFormatter();
   const now = useNow();
   const { timeZone } = forecast;
-  const { orientationDeg } = spot;
-  const verdict = computeVerdict(hour, activity, orientationDeg);
+  const verdict = computeVerdict(hour, activity, conditions);
   const day = listForecastDays(forecast, now).find(({ end }) => hour.time < end);
-  const context = { verdict, hour, activity, t, formatter };
-  const checks = describeChecks({
-    ...context,
-    orientationDeg,
-    timeZone,
-    sunTimes: day?.sunTimes ?? null,
-  });
+  const sunTimes = day?.sunTimes ?? null;
+  const context = { verdict, hour, activity, conditions, sunTimes, timeZone, t, formatter };
+  const rows = CHECK_NAMES.map((check) => ({ check, ...CHECK_TEXTS[check](context) }));
   const activityName = formatter.formatActivityName(activity);
   const chipText = t('verdict.chip', {
     activity: activityName,
@@ -78,9 +77,11 @@ export function VerdictSheet({ spot, forecast, hour, activity, onClose }: Verdic
         />
       )}
       <DividedList>
-        {checks.map((description) => (
-          <CheckRow key={description.check} status={verdict[description.check]} {...description} />
-        ))}
+        {rows
+          .filter(({ isHidden }) => !isHidden)
+          .map((row) => (
+            <CheckRow key={row.check} status={verdict[row.check]} {...row} />
+          ))}
       </DividedList>
       <Button
         variant="secondary"
@@ -91,7 +92,12 @@ export function VerdictSheet({ spot, forecast, hour, activity, onClose }: Verdic
   );
 }
 
-function CheckRow({ check, status, value, note }: CheckDescription & { status: CheckStatus }) {
+function CheckRow({
+  check,
+  status,
+  value,
+  note,
+}: CheckText & { check: CheckName; status: CheckStatus }) {
   const { t } = useTranslation();
   const name = t(`verdict.checks.${check}`);
   return (

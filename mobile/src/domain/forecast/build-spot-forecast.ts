@@ -1,17 +1,16 @@
-import type { ForecastHour, ForecastModel, SeaStatus, SpotForecast } from './forecast';
-import { hasWaves, type MarineSeries, type WeatherSeries } from './forecast-series';
 import { HOUR_MS } from '../time';
-
-/** The provider's marine answer (null for no sea data), or the reason why there is none. */
-export type SeaInput = MarineSeries | null | 'flatWater' | 'loading' | 'failed';
+import type { ForecastHour, ForecastModel, SpotForecast } from './forecast';
+import { type MarineSeries, type WeatherSeries } from './forecast-series';
+import { type SeaInput, joinWaveModels } from './sea';
 
 export interface SpotForecastInputs {
   model: ForecastModel;
   /** The series of `model`; null when it does not cover the spot. */
-  weather: WeatherSeries | null;
+  weather: WeatherSeries | null | 'failed';
   /** The Mixed series, for the hours that `weather` lacks. */
   fill: WeatherSeries | null;
   sea: SeaInput;
+  longRangeSea: SeaInput;
   fetchedAt: number;
 }
 
@@ -22,11 +21,6 @@ const EMPTY_MARINE_COLUMNS: Omit<MarineSeries, 'startTime'> = {
   seaLevelM: [],
   waterTempC: [],
 };
-
-function getSeaStatus(sea: SeaInput): SeaStatus {
-  if (typeof sea === 'string') return sea;
-  return sea && hasWaves(sea.swellM) ? 'available' : 'absent';
-}
 
 /** Daylight is astronomical, so that column continues past a model's horizon. */
 function getEndTime(series: WeatherSeries): number {
@@ -104,12 +98,12 @@ function buildHours(
 
 /** Joins weather and marine series on their timestamps. Undefined without any weather series. */
 export function buildSpotForecast(inputs: SpotForecastInputs): SpotForecast | undefined {
-  const { model, weather, fill, sea, fetchedAt } = inputs;
+  const { model, fill, sea, longRangeSea, fetchedAt } = inputs;
+  const weather = inputs.weather === 'failed' ? null : inputs.weather;
   const primary = weather ?? fill;
   if (!primary) return undefined;
 
-  const seaStatus = getSeaStatus(sea);
-  const marine = typeof sea === 'object' && seaStatus === 'available' ? sea : null;
+  const { marine, seaStatus } = joinWaveModels(sea, longRangeSea);
   const latest = fill && fill.startTime > primary.startTime ? fill : primary;
   return {
     timeZone: primary.timeZone,
@@ -121,7 +115,8 @@ export function buildSpotForecast(inputs: SpotForecastInputs): SpotForecast | un
       seaStatus === 'flatWater',
     ),
     sunTimes: latest.sunTimes,
-    isModelCovered: weather !== null,
+    model,
+    modelStatus: inputs.weather === 'failed' ? 'failed' : weather ? 'available' : 'notCovered',
     seaStatus,
     fetchedAt,
   };

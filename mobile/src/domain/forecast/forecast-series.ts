@@ -1,9 +1,6 @@
 import { tzOffset } from '@date-fns/tz';
 import { z } from 'zod';
 
-import { FORECAST_DAY_COUNT } from './forecast';
-import { DAY_MS, HOUR_MS } from '../time';
-
 /** One value per hour from the series' `startTime`. Values past the end are missing, like null. */
 export type Column = (number | null)[];
 
@@ -74,9 +71,11 @@ export function hasWaves(swellM: Column): boolean {
   return swellM.some((height) => height !== null && height > 0);
 }
 
-/** True when `series` is null (not covered) or its wind ends before the last forecast day does. */
-export function needsMixedFill(series: WeatherSeries | null, fetchedAt: number): boolean {
-  if (!series) return true;
-  const windEndTime = series.startTime + getFilledLength(series.windKt) * HOUR_MS;
-  return windEndTime < fetchedAt + FORECAST_DAY_COUNT * DAY_MS;
+/** True when a column that has values in the series `previous` is empty in `series`. */
+export function hasLostColumn(series: object, previous: object): boolean {
+  const previousColumns = new Map(Object.entries(previous));
+  return Object.entries(series).some(
+    ([name, column]) =>
+      name !== 'sunTimes' && column.length === 0 && previousColumns.get(name)?.length > 0,
+  );
 }

@@ -1,6 +1,9 @@
 export const FORECAST_MODELS = ['mixed', 'arome', 'arpege', 'ecmwf', 'gfs'] as const;
 export type ForecastModel = (typeof FORECAST_MODELS)[number];
 
+/** The default wave model is the finer one, and ends after about 9 days. */
+export type WaveModel = 'default' | 'longRange';
+
 export const FORECAST_DAY_COUNT = 12;
 
 /** Conditions from `time` to one hour later. A missing value is null, never 0. */
@@ -39,9 +42,10 @@ export interface SunTimes {
 
 /**
  * State of a spot's wave data. 'absent' is an answer that is null or 0 throughout;
- * 'failed' is a failed request with no cache.
+ * 'failed' is a failed request with no cache; 'partial' is the same while the other wave model
+ * has data.
  */
-export type SeaStatus = 'available' | 'flatWater' | 'loading' | 'absent' | 'failed';
+export type SeaStatus = 'available' | 'flatWater' | 'loading' | 'absent' | 'failed' | 'partial';
 
 /** Weather and marine data of one spot, joined by hour. */
 export interface SpotForecast {
@@ -50,8 +54,10 @@ export interface SpotForecast {
   /** Consecutive hours in time order, including past ones. */
   hours: ForecastHour[];
   sunTimes: SunTimes[];
-  /** False when the spot is outside the requested model's area and every hour is from Mixed. */
-  isModelCovered: boolean;
+  /** The requested model. */
+  model: ForecastModel;
+  /** Unless it is 'available', every hour is from Mixed. 'failed' is a failure with no cache. */
+  modelStatus: 'available' | 'notCovered' | 'failed';
   seaStatus: SeaStatus;
   /** When the oldest of the weather and sea data was downloaded, in epoch milliseconds. */
   fetchedAt: number;

@@ -1,7 +1,10 @@
 import type { Activity } from '../activity';
 import type { ForecastHour } from '../forecast/forecast';
-import { findMainObstacle, type Obstacle } from './obstacles';
+import { sortSpots, type Spot } from '../spot';
+import { type SafetyStop, SAFETY_STOPS } from '../verdict/check-names';
 import { findBestHour, listSkippedStops } from '../verdict/outlook';
+import { computeVerdict, type VerdictLevel } from '../verdict/verdict';
+import { type LimitingFactor, findMainLimitingFactor } from './limiting-factors';
 import {
   findNextWindow,
   listWindows,
@@ -9,14 +12,7 @@ import {
   type PlannerRow,
   type SpotWindow,
 } from './planner';
-import { sortSpots, type Spot } from '../spot';
 import type { SpotPlan } from './spot-plan';
-import {
-  computeVerdict,
-  SAFETY_STOPS,
-  type SafetyStop,
-  type VerdictLevel,
-} from '../verdict/verdict';
 import { groupIntoWindows, type GoWindow } from './windows';
 
 /** Without favourites, this many spots from the top of the list are featured. */
@@ -29,7 +25,7 @@ export interface ActivityFacts {
   bestTime: number | undefined;
   /** The day's longest window. */
   window: GoWindow | undefined;
-  obstacle: Obstacle | undefined;
+  limitingFactor: LimitingFactor | undefined;
   /** The hours in which each safety stop applies. A stop that never applies is absent. */
   stops: { stop: SafetyStop; hours: ForecastHour[] }[];
   /** The stops that lack their input in a Go or Marginal hour. */
@@ -65,9 +61,9 @@ export function lacksForecast({ spot, activities }: SpotFacts): boolean {
 
 type PlannedRow = PlannerRow & { plan: SpotPlan };
 
-function listRideableHours({ spot, activity, plan }: PlannedRow, dayIndex: number): ForecastHour[] {
+function listRideableHours({ activity, plan }: PlannedRow, dayIndex: number): ForecastHour[] {
   return (plan.days[dayIndex]?.hours ?? []).filter(
-    (hour) => computeVerdict(hour, activity, spot.orientationDeg).daylight !== 'fail',
+    (hour) => computeVerdict(hour, activity, plan.conditions).daylight !== 'fail',
   );
 }
 
@@ -82,21 +78,21 @@ function restrictToDay(row: PlannedRow, dayIndex: number): PlannedRow {
 }
 
 function buildActivityFacts(row: PlannedRow, now: number): ActivityFacts {
-  const { spot, activity } = row;
+  const { activity, plan } = row;
   const hours = listRideableHours(row, 0);
-  const verdicts = hours.map((hour) => computeVerdict(hour, activity, spot.orientationDeg));
-  const bestHour = findBestHour(hours, activity, spot.orientationDeg);
+  const verdicts = hours.map((hour) => computeVerdict(hour, activity, plan.conditions));
+  const bestHour = findBestHour(hours, activity, plan.conditions);
   return {
     activity,
     level: bestHour?.level ?? 'no',
     bestTime: bestHour?.hour.time,
     window: pickBestWindows(listWindows([row], now))[0]?.window,
-    obstacle: findMainObstacle([row])?.obstacle,
+    limitingFactor: findMainLimitingFactor([row])?.factor,
     stops: SAFETY_STOPS.map((stop) => ({
       stop,
       hours: hours.filter((_, index) => verdicts[index]?.[stop] === 'fail'),
     })).filter((entry) => entry.hours.length > 0),
-    uncheckedStops: listSkippedStops(hours, [activity], spot.orientationDeg),
+    uncheckedStops: listSkippedStops(hours, [activity], plan.conditions),
     hours,
     hasMissingData: verdicts.some(({ level }) => level === 'noData'),
   };

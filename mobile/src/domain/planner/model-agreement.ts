@@ -2,7 +2,8 @@ import type { Activity } from '../activity';
 import type { ForecastHour, SpotForecast } from '../forecast/forecast';
 import { getHourAt } from '../forecast/forecast-days';
 import { HOUR_MS } from '../time';
-import { computeVerdict } from '../verdict/verdict';
+import type { SpotConditions } from '../verdict/spot-conditions';
+import { computeLevel } from '../verdict/verdict';
 import { groupIntoWindows } from './windows';
 
 /** Mixed is left out, because it is assembled from these and other models. */
@@ -21,7 +22,7 @@ export interface HourSpan {
 export interface ModelAgreement {
   /** The models that are Go in every hour of the span. */
   goCount: number;
-  /** `goCount` plus the models that are not Go in at least one hour that they reach. */
+  /** `goCount` plus the models that are not Go in at least one hour with a verdict. */
   modelCount: number;
 }
 
@@ -37,14 +38,14 @@ export function getModelHour(
 }
 
 /**
- * Counts the models that say Go for the whole of `span`. A model that ends inside `span` never
- * counts as Go, and counts against it if any hour that it does reach is not Go.
+ * Counts the models that say Go for the whole of `span`. A model without a verdict for part of
+ * `span` never counts as Go, and counts against it if any of its verdicts is not Go.
  */
 export function countAgreeingModels(
   forecasts: ModelForecasts,
   span: HourSpan,
   activity: Activity,
-  orientationDeg: number | null,
+  conditions: SpotConditions,
 ): ModelAgreement {
   const agreement = { goCount: 0, modelCount: 0 };
   for (const model of COMPARED_MODELS) {
@@ -52,8 +53,9 @@ export function countAgreeingModels(
     let disagrees = false;
     for (let time = span.start; time < span.end && !disagrees; time += HOUR_MS) {
       const hour = getModelHour(forecasts, model, time);
-      if (hour) disagrees = computeVerdict(hour, activity, orientationDeg).level !== 'go';
-      else reachesSpan = false;
+      const level = hour ? computeLevel(hour, activity, conditions) : 'noData';
+      if (level === 'noData') reachesSpan = false;
+      else disagrees = level !== 'go';
     }
     if (reachesSpan || disagrees) agreement.modelCount++;
     if (reachesSpan && !disagrees) agreement.goCount++;
@@ -70,7 +72,7 @@ function getDuration({ start, end }: HourSpan): number {
 }
 
 /**
- * Returns the span of `hours` that is most worth counting, with its count: the longest window of
+ * Returns one span of `hours` with its count: the longest window of
  * `hours` themselves, or else the span that the most models call Go, the longest and earliest
  * first. Undefined when no model has a Go hour.
  */
@@ -78,13 +80,12 @@ export function findDayAgreement(
   forecasts: ModelForecasts,
   hours: ForecastHour[],
   activity: Activity,
-  orientationDeg: number | null,
+  conditions: SpotConditions,
 ): SpanAgreement | undefined {
-  const isGo = (hour: ForecastHour) =>
-    computeVerdict(hour, activity, orientationDeg).level === 'go';
+  const isGo = (hour: ForecastHour) => computeLevel(hour, activity, conditions) === 'go';
   const countSpan = ({ start, end }: HourSpan): SpanAgreement => ({
     span: { start, end },
-    ...countAgreeingModels(forecasts, { start, end }, activity, orientationDeg),
+    ...countAgreeingModels(forecasts, { start, end }, activity, conditions),
   });
 
   const [longestWindow] = groupIntoWindows(hours.filter(isGo)).sort(

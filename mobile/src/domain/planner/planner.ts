@@ -1,5 +1,6 @@
 import type { Activity } from '../activity';
 import type { Spot } from '../spot';
+import type { SpotConditions } from '../verdict/spot-conditions';
 import type { SpotPlan } from './spot-plan';
 import type { GoWindow } from './windows';
 
@@ -16,6 +17,7 @@ export interface PlannerRow {
 export interface SpotWindow {
   spot: Spot;
   activity: Activity;
+  conditions: SpotConditions;
   timeZone: string;
   /** The spot's day on which the window starts. 0 is today. */
   dayIndex: number;
@@ -33,10 +35,10 @@ function sortByStart(spotWindows: SpotWindow[], now: number): SpotWindow[] {
 
 function listRowWindows({ spot, activity, plan }: PlannerRow, maxCount?: number): SpotWindow[] {
   if (!plan) return [];
-  const { timeZone, days, windows } = plan;
+  const { timeZone, conditions, days, windows } = plan;
   return windows.slice(0, maxCount).map((window) => {
     const dayIndex = days.findLastIndex((day) => day.start <= window.start);
-    return { spot, activity, timeZone, dayIndex, window };
+    return { spot, activity, conditions, timeZone, dayIndex, window };
   });
 }
 

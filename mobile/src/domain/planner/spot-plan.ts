@@ -2,7 +2,8 @@ import type { Activity } from '../activity';
 import type { ForecastHour, SpotForecast } from '../forecast/forecast';
 import { listForecastDays } from '../forecast/forecast-days';
 import { getRemainingHours } from '../verdict/outlook';
-import { computeVerdict, isBetterLevel, type VerdictLevel } from '../verdict/verdict';
+import type { SpotConditions } from '../verdict/spot-conditions';
+import { computeLevel, isBetterLevel, type VerdictLevel } from '../verdict/verdict';
 import { groupIntoWindows, type GoWindow } from './windows';
 
 export interface DayPlan {
@@ -18,6 +19,7 @@ export interface DayPlan {
 /** One activity at one spot, from the current hour to the end of the last forecast day. */
 export interface SpotPlan {
   timeZone: string;
+  conditions: SpotConditions;
   days: DayPlan[];
   /** In time order. A window in progress starts at the current hour. */
   windows: GoWindow[];
@@ -28,7 +30,7 @@ export interface SpotPlan {
 export function buildSpotPlan(
   forecast: SpotForecast,
   activity: Activity,
-  orientationDeg: number | null,
+  conditions: SpotConditions,
   now: number,
 ): SpotPlan {
   const goHours: ForecastHour[] = [];
@@ -39,7 +41,7 @@ export function buildSpotPlan(
     const previousGoHourCount = goHours.length;
     let bestLevel: VerdictLevel = 'no';
     for (const hour of hours) {
-      const { level } = computeVerdict(hour, activity, orientationDeg);
+      const level = computeLevel(hour, activity, conditions);
       if (level === 'go') goHours.push(hour);
       else if (level === 'noData') hasMissingData = true;
       if (level !== bestLevel && isBetterLevel(level, bestLevel)) bestLevel = level;
@@ -48,5 +50,6 @@ export function buildSpotPlan(
     return { start: day.start, hours, level: bestLevel, goHourCount };
   });
 
-  return { timeZone: forecast.timeZone, days, windows: groupIntoWindows(goHours), hasMissingData };
+  const windows = groupIntoWindows(goHours);
+  return { timeZone: forecast.timeZone, conditions, days, windows, hasMissingData };
 }

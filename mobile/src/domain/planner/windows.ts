@@ -1,9 +1,10 @@
 import type { Activity } from '../activity';
 import { getExtent } from '../extent';
 import type { ForecastHour } from '../forecast/forecast';
-import { listSkippedStops } from '../verdict/outlook';
 import { HOUR_MS } from '../time';
-import type { SafetyStop } from '../verdict/verdict';
+import type { SafetyStop } from '../verdict/check-names';
+import { listSkippedStops } from '../verdict/outlook';
+import type { SpotConditions } from '../verdict/spot-conditions';
 
 const MIN_WINDOW_HOUR_COUNT = 2;
 
@@ -41,11 +42,15 @@ export interface WindowSummary {
   skippedStops: SafetyStop[];
 }
 
-export function summarizeWindow(
-  { hours }: GoWindow,
-  activity: Activity,
-  orientationDeg: number | null,
-): WindowSummary {
+export function summarizeWindow({
+  window: { hours },
+  activity,
+  conditions,
+}: {
+  window: GoWindow;
+  activity: Activity;
+  conditions: SpotConditions;
+}): WindowSummary {
   const peakHour = hours.reduce((peak, hour) =>
     (hour.windKt ?? 0) > (peak.windKt ?? 0) ? hour : peak,
   );
@@ -53,6 +58,6 @@ export function summarizeWindow(
     windKt: peakHour.windKt,
     gustKt: getExtent(hours.map((hour) => hour.gustKt)).max,
     dirDeg: peakHour.dirDeg,
-    skippedStops: listSkippedStops(hours, [activity], orientationDeg),
+    skippedStops: listSkippedStops(hours, [activity], conditions),
   };
 }

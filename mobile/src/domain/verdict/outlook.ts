@@ -2,13 +2,10 @@ import type { Activity } from '../activity';
 import { getExtent } from '../extent';
 import type { ForecastHour } from '../forecast/forecast';
 import { HOUR_MS } from '../time';
-import {
-  computeVerdict,
-  isBetterLevel,
-  SAFETY_STOPS,
-  type SafetyStop,
-  type VerdictLevel,
-} from './verdict';
+import { SAFETY_STOPS, type SafetyStop } from './check-names';
+import { CHECKS } from './checks';
+import type { SpotConditions } from './spot-conditions';
+import { computeLevel, computeVerdict, isBetterLevel, type VerdictLevel } from './verdict';
 
 /** A spot card judges the current hour and the next two. */
 export const CARD_HOUR_COUNT = 3;
@@ -30,11 +27,11 @@ export interface BestHour {
 export function findBestHour(
   hours: ForecastHour[],
   activity: Activity,
-  orientationDeg: number | null,
+  conditions: SpotConditions,
 ): BestHour | undefined {
   let best: BestHour | undefined;
   for (const hour of hours) {
-    const { level } = computeVerdict(hour, activity, orientationDeg);
+    const level = computeLevel(hour, activity, conditions);
     if (!best || isBetterLevel(level, best.level)) best = { hour, level };
   }
   return best;
@@ -69,11 +66,11 @@ export interface UpcomingStop {
 export function listSafetyStops(
   hours: ForecastHour[],
   activities: Activity[],
-  orientationDeg: number | null,
+  conditions: SpotConditions,
 ): UpcomingStop[] {
   return SAFETY_STOPS.flatMap((stop) => {
     const isStopped = (hour: ForecastHour, activity: Activity) =>
-      computeVerdict(hour, activity, orientationDeg)[stop] === 'fail';
+      CHECKS[stop](hour, activity, conditions) === 'fail';
     const firstHours = activities.map((activity) =>
       hours.find((hour) => isStopped(hour, activity)),
     );
@@ -93,10 +90,10 @@ export function listSafetyStops(
 export function listSkippedStops(
   hours: ForecastHour[],
   activities: Activity[],
-  orientationDeg: number | null,
+  conditions: SpotConditions,
 ): SafetyStop[] {
   const verdicts = activities
-    .flatMap((activity) => hours.map((hour) => computeVerdict(hour, activity, orientationDeg)))
+    .flatMap((activity) => hours.map((hour) => computeVerdict(hour, activity, conditions)))
     .filter(({ level }) => level === 'go' || level === 'marginal');
   return SAFETY_STOPS.filter((stop) => verdicts.some((verdict) => verdict[stop] === 'skipped'));
 }

@@ -1,45 +1,29 @@
 import type { Activity } from '@/domain/activity';
-import type { ModelForecasts } from '@/domain/planner/model-agreement';
 import { pickComparedSpots } from '@/domain/planner/planner';
 import type { Spot } from '@/domain/spot';
+import { selectPlannerRows } from '@/queries/planner-rows';
 import { useSetting } from '@/stores/settings';
 
-import { getLoadStatus, selectPlannerRows, type PlannerRowState } from './select-planner-rows';
-import { useDeferredStart } from '../use-deferred-start';
-import { useForecastSync, type ForecastSync } from './use-forecast-sync';
-import { useModelForecastsOfSpots } from './use-model-forecasts';
+import { useRuntime } from '../runtime-provider';
 import { HOUR_BOUNDARY_RESOLUTION_MS, useNow } from '../use-now';
-import { useSpotForecasts } from './use-spot-forecasts';
-
-export interface Planner extends ForecastSync {
-  now: number;
-  rows: PlannerRowState[];
-  /** Has an entry for each compared spot whose models have all loaded or failed. */
-  modelForecastsBySpotId: Map<string, ModelForecasts>;
-}
+import { useModelComparisons } from './use-model-comparisons';
+import { useSpotStates } from './use-spot-states';
 
 /** Plans `selectedActivity` at `spots`. No query depends on which activity is selected. */
-export function usePlanner(
-  spots: Spot[],
-  activities: Activity[],
-  selectedActivity: Activity,
-): Planner {
-  const model = useSetting('defaultModel');
+export function usePlanner(spots: Spot[], activities: Activity[], selectedActivity: Activity) {
+  const runtime = useRuntime();
   const now = useNow(HOUR_BOUNDARY_RESOLUTION_MS);
-  const sync = useForecastSync(spots, model);
-  const results = useSpotForecasts(spots, model);
-  const selectRows = (activity: Activity) => selectPlannerRows(spots, results, activity, now);
-
-  const isGridLoaded = useDeferredStart(
-    results.every((result) => getLoadStatus(result) !== 'loading'),
-  );
-  const comparedSpots = isGridLoaded ? pickComparedSpots(activities.map(selectRows), now) : [];
-  const modelResults = useModelForecastsOfSpots(comparedSpots);
-  const modelForecastsBySpotId = new Map<string, ModelForecasts>();
-  comparedSpots.forEach((spot, index) => {
-    const result = modelResults[index];
-    if (result && !result.isLoading) modelForecastsBySpotId.set(spot.id, result.forecasts);
-  });
-
-  return { ...sync, now, rows: selectRows(selectedActivity), modelForecastsBySpotId };
+  const { states, refresh } = useSpotStates(spots, useSetting('defaultModel'));
+  const selectRows = (activity: Activity) => selectPlannerRows(runtime, states, [activity], now);
+  // Every spot's wind is already queued by then, so the compared models come after it.
+  const models = useModelComparisons(pickComparedSpots(activities.map(selectRows), now));
+  return {
+    now,
+    states,
+    rows: selectRows(selectedActivity),
+    comparisons: models.comparisons,
+    refresh: () => Promise.all([refresh(), models.refresh()]),
+  };
 }
+
+export type Planner = ReturnType<typeof usePlanner>;

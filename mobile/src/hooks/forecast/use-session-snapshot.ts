@@ -3,12 +3,11 @@ import { useMutation, useMutationState } from '@tanstack/react-query';
 import type { Session } from '@/domain/sessions/session';
 import { getSnapshotKey, isTooOldToFetch } from '@/domain/sessions/session-snapshot';
 import { HOUR_MS } from '@/domain/time';
-import { useServices } from '@/services/services';
+import { takeSnapshot, type Snapshot } from '@/queries/snapshot';
 import { saveSession, sessionStore } from '@/stores/sessions';
 import { useSetting } from '@/stores/settings';
 
-import { usePersistentCache } from '../query-provider';
-import { takeSnapshot, type Snapshot } from '../take-snapshot';
+import { useRuntime } from '../runtime-provider';
 import { useNow } from '../use-now';
 
 const MUTATION_KEY = ['sessionSnapshot'];
@@ -36,16 +35,16 @@ async function attachSnapshot(requested: Session, snapshot: Snapshot): Promise<v
 
 /** Returns the function that takes a saved session's snapshot. It outlives the calling screen. */
 export function useTakeSnapshot(): (session: Session) => void {
-  const { forecast: provider } = useServices();
-  const cache = usePersistentCache();
+  const runtime = useRuntime();
   const model = useSetting('defaultModel');
   const { mutate } = useMutation({
     mutationKey: MUTATION_KEY,
     mutationFn: async (session: Session) => {
-      const snapshot = await takeSnapshot(session, { provider, cache, model });
+      const snapshot = await takeSnapshot(runtime, session, model);
       await attachSnapshot(session, snapshot);
       if (snapshot.hasSeaFailed) throw new Error(`Sea request for session ${session.id} failed`);
     },
+    onError: (error) => runtime.services.logger.logError('Take a session snapshot', error),
     // The cache is also read offline.
     networkMode: 'always',
   });

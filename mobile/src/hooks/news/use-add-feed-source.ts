@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useRef } from 'react';
 
@@ -8,12 +7,12 @@ import {
   findSourceByUrl,
   type FeedSource,
 } from '@/domain/news/feed-source';
+import { createFeedResource } from '@/queries/feed-resource';
+import { storeEntry } from '@/queries/load-resources';
 import { FeedError } from '@/services/feed-reader';
-import { useServices } from '@/services/services';
 import { feedSourceCollection, saveFeedSource } from '@/stores/feed-sources';
 
-import { createFeedResource } from '../feed-resource';
-import { usePersistentCache } from '../query-provider';
+import { useRuntime } from '../runtime-provider';
 
 type AddSourceResult =
   { status: 'added' | 'cancelled' } | { status: 'duplicate'; existingSource: FeedSource };
@@ -28,9 +27,8 @@ function findDuplicate(url: string): AddSourceResult | undefined {
  * It rejects with a FeedError, and stores nothing once the caller has unmounted.
  */
 export function useAddFeedSource(): (typedAddress: string) => Promise<AddSourceResult> {
-  const { feeds } = useServices();
-  const cache = usePersistentCache();
-  const queryClient = useQueryClient();
+  const runtime = useRuntime();
+  const { feeds } = runtime.services;
   const controllerRef = useRef<AbortController>(null);
   useEffect(() => () => controllerRef.current?.abort(), []);
 
@@ -51,10 +49,8 @@ export function useAddFeedSource(): (typedAddress: string) => Promise<AddSourceR
       throw new FeedError('invalidAddress', 'The feed URL does not satisfy feedSourceSchema');
     }
 
-    const resource = createFeedResource(feeds, source);
     const entry = { value: feed.items, fetchedAt: Date.now() };
-    queryClient.setQueryData([resource.key], entry);
-    void cache.write(resource, entry);
+    storeEntry(runtime, createFeedResource(runtime, source), entry);
     saveFeedSource(source);
     return { status: 'added' };
   }

@@ -1,17 +1,15 @@
-import { useQueries } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
 import type { FeedSource } from '@/domain/news/feed-source';
 import type { NewsItem } from '@/domain/news/news-item';
-import { useServices } from '@/services/services';
+import { createFeedResource } from '@/queries/feed-resource';
+import { loadResources } from '@/queries/load-resources';
 import { useFeedSources } from '@/stores/feed-sources';
 import type { CacheEntry } from '@/stores/storage/persistent-cache';
 
-import { createCachedQueryOptions } from '../cached-query-options';
-import { createFeedResource } from '../feed-resource';
-import { usePersistentCache } from '../query-provider';
-import type { CachedQuery } from '../use-cached-queries';
+import { useRuntime } from '../runtime-provider';
 import { useIsOnline } from '../use-is-online';
+import { useResources } from '../use-resources';
 
 export interface SourceFeed {
   source: FeedSource;
@@ -20,37 +18,31 @@ export interface SourceFeed {
   error: Error | null;
   /** True until the first result, stored or downloaded. */
   isPending: boolean;
-  refetch: CachedQuery<NewsItem[]>['refetch'];
-}
-
-/** As a stable `combine`, it keeps the result's identity until one of these fields changes. */
-function selectQueryFields(queries: CachedQuery<NewsItem[]>[]) {
-  return queries.map(({ data, error, isPending, refetch }) => ({
-    entry: data,
-    error,
-    isPending,
-    refetch,
-  }));
 }
 
 /** Runs one query per source, and downloads only while the calling screen is focused. */
 export function useSourceFeeds(): SourceFeed[] {
-  const { feeds } = useServices();
-  const cache = usePersistentCache();
+  const runtime = useRuntime();
   const sources = useFeedSources();
-  const isFocused = useIsFocused();
   const isOnline = useIsOnline();
-  const results = useQueries({
-    queries: sources.map((source) => ({
-      ...createCachedQueryOptions(cache, createFeedResource(feeds, source)),
-      enabled: isFocused,
-      // Polling would move the list while the rider reads it.
-      refetchInterval: false as const,
-    })),
-    combine: selectQueryFields,
+  const { readResource } = useResources(
+    sources.map((source) => createFeedResource(runtime, source)),
+    // Polling would move the list while the rider reads it.
+    { enabled: useIsFocused(), refetchInterval: false },
+  );
+  return sources.map((source) => {
+    const { data, error } = readResource(createFeedResource(runtime, source));
+    return { source, entry: data, error: isOnline ? error : null, isPending: !data && !error };
   });
-  return sources.flatMap((source, index) => {
-    const result = results[index];
-    return result ? { ...result, source, error: isOnline ? result.error : null } : [];
-  });
+}
+
+/** Returns a function that downloads `feeds` again. It never rejects. */
+export function useRefreshFeeds(): (feeds: SourceFeed[]) => Promise<unknown> {
+  const runtime = useRuntime();
+  return (feeds) =>
+    loadResources(
+      runtime,
+      feeds.map(({ source }) => createFeedResource(runtime, source)),
+      'manual',
+    );
 }

@@ -2,21 +2,20 @@ import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 
 import type { ReportDraft } from '@/domain/reports/report';
-import { useServices } from '@/services/services';
+import { addReport } from '@/queries/reports';
 import { getOrCreateDeviceTag, recordOwnReport, reporterCollection } from '@/stores/reporter';
 
-import { useAddReport } from './reports-query';
+import { useRuntime } from '../runtime-provider';
 
 /** Posts a report once. `onPosted` is not called if the caller has unmounted by then. */
 export function usePostReport(onPosted: () => void) {
-  const { reports: api } = useServices();
-  const addReport = useAddReport();
+  const runtime = useRuntime();
   // A second tap can arrive before the pending state is rendered.
   const isLockedRef = useRef(false);
   const mutation = useMutation({
     async mutationFn(draft: ReportDraft) {
       const deviceTag = getOrCreateDeviceTag();
-      return { deviceTag, report: await api.postReport(draft, deviceTag) };
+      return { deviceTag, report: await runtime.services.reports.postReport(draft, deviceTag) };
     },
     // The default mode would queue the post while offline.
     networkMode: 'always',
@@ -24,7 +23,7 @@ export function usePostReport(onPosted: () => void) {
       const wasDataDeleted = reporterCollection.getValue().deviceTag !== deviceTag;
       if (wasDataDeleted) return;
       recordOwnReport(report);
-      await addReport(report);
+      await addReport(runtime, report);
     },
     onError() {
       isLockedRef.current = false;

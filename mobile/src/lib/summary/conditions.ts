@@ -55,7 +55,7 @@ function describeHeadline(
 }
 
 function describeVerdict(
-  { level, window, bestTime, obstacle }: ActivityFacts,
+  { level, window, bestTime, limitingFactor }: ActivityFacts,
   activities: string,
   timeZone: string | undefined,
   { t, formatSpan, formatTime }: SpeechFormatter,
@@ -66,7 +66,9 @@ function describeVerdict(
   if (level !== 'no' && bestTime !== undefined) {
     return t(`summary.verdicts.${level}`, { activities, time: formatTime(bestTime, timeZone) });
   }
-  const reason = obstacle ? t(`planner.obstacles.${obstacle}`) : t('summary.verdicts.dark');
+  const reason = limitingFactor
+    ? t(`planner.limitingFactors.${limitingFactor}`)
+    : t('summary.verdicts.dark');
   return t('summary.verdicts.no', { activities, reason: reason.toLowerCase() });
 }
 

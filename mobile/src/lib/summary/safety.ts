@@ -1,15 +1,15 @@
+import { getExtent } from '@/domain/extent';
 import {
   lacksForecast,
   type ActivityFacts,
   type DayFacts,
   type SpotFacts,
 } from '@/domain/planner/day-facts';
-import { getExtent } from '@/domain/extent';
-import { listSkippedStops } from '@/domain/verdict/outlook';
 import type { Spot } from '@/domain/spot';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
-import { isForeignTimeZone } from '@/domain/time-zone';
-import { SAFETY_STOPS } from '@/domain/verdict/verdict';
+import { hasDifferentUtcOffset } from '@/domain/time-zone';
+import { SAFETY_STOPS } from '@/domain/verdict/check-names';
+import { listSkippedStops } from '@/domain/verdict/outlook';
 
 import { mergeSentences, type SpeechFormatter } from './speech-formatter';
 
@@ -86,7 +86,7 @@ export function listSafetyWarnings(
         listSkippedStops(
           nextWindow.window.hours,
           [nextWindow.activity],
-          nextWindow.spot.orientationDeg,
+          nextWindow.conditions,
         ).includes(stop);
       const names = formatMatchingSpots(
         spots,
@@ -129,7 +129,7 @@ export function describeClosing(
 ): string {
   const { t, now } = speechFormatter;
   const sentences: string[] = [];
-  if (spots.some(({ timeZone }) => timeZone && isForeignTimeZone(timeZone, now))) {
+  if (spots.some(({ timeZone }) => timeZone && hasDifferentUtcOffset(timeZone, now))) {
     sentences.push(t('summary.localTimes'));
   }
   if (fetchedAt !== null && now - fetchedAt < OLD_FORECAST_AGE_MS) {

@@ -37,6 +37,7 @@ export const forecastCards = {
       loading: '{{model}} is loading',
       failed: '{{model}} didn’t load',
       notCovered: '{{model}} doesn’t cover this spot',
+      outdated: '{{model}} is too old to count',
       pastHorizon: '{{model}} doesn’t reach this day',
     },
     agreement_one: '{{count}} of {{total}} models says Go',

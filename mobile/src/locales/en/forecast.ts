@@ -23,6 +23,7 @@ export const forecast = {
     pastData: 'The sea forecast has run out. Hours without swell cannot be Go.',
     confirmFlat: 'Yes, it’s flat',
     failed: 'The sea forecast didn’t load.',
+    partial: 'Part of the sea forecast didn’t load.',
   },
   switchSpot: '{{name}}. Change spot',
   chooseSpot: 'Choose a spot',
@@ -30,6 +31,10 @@ export const forecast = {
   model: 'Forecast model',
   activity: 'Activity',
   notCovered: '{{model}} doesn’t cover this spot. Showing Mixed.',
+  fallback: {
+    offline: '{{model}} isn’t saved for offline use. Showing Mixed.',
+    failed: '{{model}} didn’t load. Showing Mixed.',
+  },
   filledFromMixed: '{{model}} ends here. Mixed from {{time}}.',
   dayFromMixed: '{{model}} doesn’t reach this day. Showing Mixed.',
   timeZone: 'Times are the spot’s ({{zone}}), where it is now {{time}}.',

@@ -1,3 +1,5 @@
+import type { LimitingFactor } from '@/domain/planner/limiting-factors';
+
 export const planner = {
   title: 'Planner',
   open: 'Open the planner',
@@ -8,6 +10,7 @@ export const planner = {
     goHours_one: '{{count}} Go hour',
     goHours_other: '{{count}} Go hours',
     showAll: 'Show all {{count}} spots',
+    seaMissing: 'no sea forecast',
     showFewer: 'Show fewer spots',
   },
   windows: {
@@ -30,12 +33,14 @@ export const planner = {
   loadingSpots_other: 'Still loading {{count}} spots.',
   missingSpots_one: '{{count}} spot has no forecast and is left out.',
   missingSpots_other: '{{count}} spots have no forecast and are left out.',
+  seaMissing_one: '{{count}} spot has no sea forecast, so its windows may be missing.',
+  seaMissing_other: '{{count}} spots have no sea forecast, so their windows may be missing.',
   noWindow: {
     title: 'No window found',
-    reason: '{{obstacle}} on {{count}} of 12 days',
+    reason: '{{factor}} on {{count}} of 12 days',
     noReason: 'No two Go hours in a row',
   },
-  obstacles: {
+  limitingFactors: {
     windLow: 'Not enough wind',
     windHigh: 'Too much wind',
     swellLow: 'Not enough swell',
@@ -46,8 +51,9 @@ export const planner = {
     gusts: 'Gusts too strong',
     thunder: 'Thunder',
     rain: 'Too much rain',
+    daylight: 'No daylight',
     noData: 'Forecast data missing',
-  },
+  } satisfies Record<LimitingFactor, string>,
   noSpotForActivity: {
     title: 'No spot for {{activity}}',
     message: 'Add this activity to one of your spots, or add a new spot for it.',

@@ -1,3 +1,5 @@
+import type { CheckName } from '@/domain/verdict/check-names';
+
 export const verdict = {
   chip: '{{activity}} · {{level}}',
   chipAt: '{{activity}} · {{level}} at {{time}}',
@@ -13,7 +15,7 @@ export const verdict = {
     offshore: 'Offshore wind',
     thunder: 'Thunder',
     daylight: 'Daylight',
-  },
+  } satisfies Record<CheckName, string>,
   statuses: {
     pass: 'suits',
     marginal: 'just out of range',
@@ -40,7 +42,6 @@ export const verdict = {
     range: 'You like {{range}}',
     upTo: 'Up to {{limit}}',
     atLeast: 'At least {{limit}}',
-    noLimit: 'No limit set',
     gustStopOff: 'Gust limit turned off',
     notForecast: 'Not forecast, so not checked',
     anyDirection: 'You ride any direction',

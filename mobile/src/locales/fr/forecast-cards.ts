@@ -39,6 +39,7 @@ export const forecastCards: typeof english = {
       loading: '{{model}} se charge',
       failed: '{{model}} ne s’est pas chargé',
       notCovered: '{{model}} ne couvre pas ce spot',
+      outdated: '{{model}} est trop ancien pour compter',
       pastHorizon: '{{model}} n’atteint pas ce jour',
     },
     agreement_one: '{{count}} modèle sur {{total}} dit Go',

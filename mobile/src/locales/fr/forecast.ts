@@ -25,6 +25,7 @@ export const forecast: typeof english = {
     pastData: 'La prévision de mer ne va pas jusque-là. Sans houle connue, pas de Go.',
     confirmFlat: 'Oui, eau plate',
     failed: 'La prévision de mer ne s’est pas chargée.',
+    partial: 'Une partie de la prévision de mer ne s’est pas chargée.',
   },
   switchSpot: '{{name}}. Changer de spot',
   chooseSpot: 'Choisir un spot',
@@ -32,6 +33,10 @@ export const forecast: typeof english = {
   model: 'Modèle de prévision',
   activity: 'Activité',
   notCovered: '{{model}} ne couvre pas ce spot. Le modèle Mixte est affiché.',
+  fallback: {
+    offline: '{{model}} n’est pas disponible hors ligne. Le modèle Mixte est affiché.',
+    failed: '{{model}} ne s’est pas chargé. Le modèle Mixte est affiché.',
+  },
   filledFromMixed: '{{model}} s’arrête ici. Mixte dès {{time}}.',
   dayFromMixed: '{{model}} n’atteint pas ce jour. Le modèle Mixte est affiché.',
   timeZone: 'Heures du spot ({{zone}}), où il est {{time}}.',

@@ -10,6 +10,7 @@ export const planner: typeof english = {
     goHours_one: '{{count}} heure Go',
     goHours_other: '{{count}} heures Go',
     showAll: 'Voir les {{count}} spots',
+    seaMissing: 'pas de prévision de mer',
     showFewer: 'Voir moins de spots',
   },
   windows: {
@@ -32,12 +33,14 @@ export const planner: typeof english = {
   loadingSpots_other: 'Encore {{count}} spots à charger.',
   missingSpots_one: '{{count}} spot sans prévisions n’est pas pris en compte.',
   missingSpots_other: '{{count}} spots sans prévisions ne sont pas pris en compte.',
+  seaMissing_one: '{{count}} spot n’a pas de prévision de mer : il peut manquer des créneaux.',
+  seaMissing_other: '{{count}} spots n’ont pas de prévision de mer : il peut manquer des créneaux.',
   noWindow: {
     title: 'Aucun créneau trouvé',
-    reason: '{{obstacle}} : {{count}} j sur 12',
+    reason: '{{factor}} : {{count}} j sur 12',
     noReason: 'Jamais deux heures Go de suite',
   },
-  obstacles: {
+  limitingFactors: {
     windLow: 'Pas assez de vent',
     windHigh: 'Trop de vent',
     swellLow: 'Pas assez de houle',
@@ -48,6 +51,7 @@ export const planner: typeof english = {
     gusts: 'Rafales trop fortes',
     thunder: 'Orage',
     rain: 'Trop de pluie',
+    daylight: 'Pas de lumière du jour',
     noData: 'Prévisions incomplètes',
   },
   noSpotForActivity: {

@@ -42,7 +42,6 @@ export const verdict: typeof english = {
     range: 'Vous aimez {{range}}',
     upTo: 'Jusqu’à {{limit}}',
     atLeast: 'Au moins {{limit}}',
-    noLimit: 'Aucune limite',
     gustStopOff: 'Limite de rafales désactivée',
     notForecast: 'Pas de prévision, donc non vérifié',
     anyDirection: 'Toutes directions',

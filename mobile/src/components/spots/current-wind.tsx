@@ -9,13 +9,13 @@ import { SPACING } from '@/constants/theme';
 import type { ForecastHour } from '@/domain/forecast/forecast';
 import { useFormatter } from '@/hooks/use-formatter';
 
-interface SpotConditionsProps {
+interface CurrentWindProps {
   hour: ForecastHour;
   isFlatWater: boolean;
 }
 
 /** The wind and swell line of a spot card. */
-export function SpotConditions({ hour, isFlatWater }: SpotConditionsProps) {
+export function CurrentWind({ hour, isFlatWater }: CurrentWindProps) {
   const { t } = useTranslation();
   return (
     <View style={styles.row}>

@@ -1,0 +1,50 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+
+import type { Report } from '@/domain/reports/report';
+import { assignReports, isReportCurrent, listSpotKeys } from '@/domain/reports/report-feed';
+import { MINUTE_MS } from '@/domain/time';
+import { NEVER_FETCHED, refreshReports, REPORTS_QUERY_KEY } from '@/queries/reports';
+import { hasFailed } from '@/queries/resource';
+import { useReporter } from '@/stores/reporter';
+import { spotCollection } from '@/stores/spots';
+import type { CacheEntry } from '@/stores/storage/persistent-cache';
+
+import { useRuntime } from '../runtime-provider';
+import { useNow } from '../use-now';
+
+/** Observes the reports that ReportsSync downloads. */
+export function useReportFeed() {
+  const runtime = useRuntime();
+  const spots = useStore(spotCollection.store);
+  const { hiddenReports } = useReporter();
+  // The end of the current minute, so that no report is shown past its expiry.
+  const expiryTime = useNow() + MINUTE_MS;
+  const query = useQuery<CacheEntry<Report[]>>({ queryKey: REPORTS_QUERY_KEY, queryFn: skipToken });
+  const entry = query.data;
+
+  function listVisibleReports(reports: Report[]) {
+    const hiddenIds = new Set(hiddenReports.map(({ id }) => id));
+    return assignReports(
+      reports.filter((report) => !hiddenIds.has(report.id) && isReportCurrent(report, expiryTime)),
+      spots,
+    );
+  }
+
+  const inputs = [spots, hiddenReports, expiryTime];
+  return {
+    /** Newest first, without hidden or expired reports. */
+    spotReports: entry
+      ? runtime.memoize(entry, 'visible', inputs, () => listVisibleReports(entry.value))
+      : [],
+    /** When the list was downloaded; null if it never was. */
+    fetchedAt: entry && entry.fetchedAt !== NEVER_FETCHED ? entry.fetchedAt : null,
+    hasRefreshFailed: hasFailed(query),
+  };
+}
+
+/** Returns a function that downloads the reports again. It never rejects. */
+export function useRefreshReports(): () => Promise<void> {
+  const runtime = useRuntime();
+  return () => refreshReports(runtime, listSpotKeys(spotCollection.getValue()), 'manual');
+}

@@ -1,0 +1,48 @@
+import type { Activity } from '@/domain/activity';
+import type { PlannerRow } from '@/domain/planner/planner';
+import { buildSpotPlan } from '@/domain/planner/spot-plan';
+
+import type { Runtime } from './runtime';
+import type { SpotState } from './spot-state';
+
+export interface PlannerRowState extends PlannerRow {
+  /** With 'seaMissing', hours have no verdict for lack of a sea forecast. */
+  status: SpotState['status'] | 'seaMissing';
+}
+
+/** Also true while the spot has wind data and its first sea data is pending. */
+export function isSpotLoading({ forecast, status }: SpotState): boolean {
+  return status === 'loading' || forecast?.seaStatus === 'loading';
+}
+
+function selectPlannerRow(
+  runtime: Runtime,
+  state: SpotState,
+  activity: Activity,
+  now: number,
+): PlannerRowState {
+  const { spot, conditions, forecast } = state;
+  if (isSpotLoading(state)) return { spot, activity, plan: undefined, status: 'loading' };
+  if (!forecast) return { spot, activity, plan: undefined, status: 'unavailable' };
+
+  const inputs = [activity, now, ...Object.values(conditions)];
+  const plan = runtime.memoize(forecast, `${spot.id}:${activity.id}`, inputs, () =>
+    buildSpotPlan(forecast, activity, conditions, now),
+  );
+  const hasSea = forecast.seaStatus === 'available' || forecast.seaStatus === 'flatWater';
+  return { spot, activity, plan, status: !hasSea && plan.hasMissingData ? 'seaMissing' : 'ready' };
+}
+
+/** Returns a row for each of `activities` at each spot of `states` that has it. */
+export function selectPlannerRows(
+  runtime: Runtime,
+  states: SpotState[],
+  activities: Activity[],
+  now: number,
+): PlannerRowState[] {
+  return activities.flatMap((activity) =>
+    states
+      .filter(({ spot }) => spot.activityIds.includes(activity.id))
+      .map((state) => selectPlannerRow(runtime, state, activity, now)),
+  );
+}

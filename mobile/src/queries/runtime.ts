@@ -1,0 +1,45 @@
+import { onlineManager, QueryClient } from '@tanstack/query-core';
+
+import type { Services } from '@/services/services';
+import type { PersistentCache } from '@/stores/storage/persistent-cache';
+
+import { createMemoize, type Memoize } from './memoize';
+
+export type RuntimeServices = Pick<
+  Services,
+  'forecast' | 'beacons' | 'reports' | 'feeds' | 'network' | 'logger'
+>;
+
+/** The state that all loading shares, with or without React. */
+export interface Runtime {
+  services: RuntimeServices;
+  queryClient: QueryClient;
+  /** An import or a deletion of all data closes the cache and opens another. */
+  getCache(): PersistentCache;
+  /** By resource key: the consecutive failures, and the last one's time on the monotonic clock. */
+  failures: Map<string, { count: number; time: number }>;
+  memoize: Memoize;
+}
+
+export function createRuntime(services: RuntimeServices, getCache: Runtime['getCache']): Runtime {
+  onlineManager.setEventListener((setOnline) => services.network.subscribe(setOnline));
+  return {
+    services,
+    queryClient: new QueryClient(),
+    getCache,
+    failures: new Map(),
+    memoize: createMemoize(),
+  };
+}
+
+/** Removes the resources whose key starts with `keyPrefix`, and cancels their downloads. */
+export function removeResources(runtime: Runtime, keyPrefix: string): void {
+  runtime.queryClient.removeQueries({
+    predicate: ({ queryKey }) => String(queryKey[0]).startsWith(keyPrefix),
+  });
+  // An entry that could not be removed is never read again, and is evicted in time.
+  runtime
+    .getCache()
+    .clear(keyPrefix)
+    .catch((error: unknown) => runtime.services.logger.logError('Remove cache entries', error));
+}

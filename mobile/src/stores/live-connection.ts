@@ -1,0 +1,4 @@
+import { create } from 'zustand';
+
+/** True while reports arrive over the live connection. */
+export const useIsLive = create<boolean>(() => false);
