@@ -7,6 +7,9 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { usePendingConfirmation } from '@/stores/confirmation';
 
+// The testing library imports this mock, which transpiles all of Reanimated. No route here animates.
+jest.mock('react-native-reanimated/mock', () => ({ default: {} }));
+
 function openForm({ hasChanges }: { hasChanges: boolean }): void {
   function Form() {
     useDiscardGuard(hasChanges);
