@@ -98,7 +98,11 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: [{ regex: '^(react|expo|zustand$|@tanstack/react)', message: 'queries/ has no React.' }] },
+        {
+          patterns: [
+            { regex: '^(react|expo|zustand$|@tanstack/react)', message: 'queries/ has no React.' },
+          ],
+        },
       ],
     },
   },
