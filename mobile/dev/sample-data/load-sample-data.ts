@@ -1,9 +1,7 @@
 import { MAX_SPOT_COUNT } from '@/domain/spot';
-import { businessCollection } from '@/stores/businesses';
-import { checklistCollection } from '@/stores/checklists';
-import { feedSourceCollection } from '@/stores/feed-sources';
+import { businessCollection, checklistCollection, feedSourceCollection, spotCollection } from '@/stores/collections';
 import { updateSettings } from '@/stores/settings';
-import { addSpot, spotCollection, updateSpot } from '@/stores/spots';
+import { addSpot, updateSpot } from '@/stores/spots';
 
 import { SAMPLE_BUSINESSES } from './sample-businesses';
 import { SAMPLE_CHECKLISTS } from './sample-checklists';

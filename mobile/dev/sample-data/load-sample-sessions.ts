@@ -1,6 +1,5 @@
-import { activityCollection } from '@/stores/activities';
-import { saveSession, sessionStore } from '@/stores/sessions';
-import { spotCollection } from '@/stores/spots';
+import { activityCollection, sessionStore, spotCollection } from '@/stores/collections';
+import { saveSession } from '@/stores/sessions';
 
 import { buildSampleSessions } from './sample-sessions';
 

@@ -7,8 +7,6 @@ import type { Spot } from '@/domain/spot';
 import { activityCollection, spotCollection } from './collections';
 import { upsertRecord } from './upsert-record';
 
-export { activityCollection };
-
 export function useActivities(): Activity[] {
   return useStore(activityCollection.store);
 }

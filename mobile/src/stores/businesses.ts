@@ -5,8 +5,6 @@ import type { Business } from '@/domain/business';
 import { businessCollection } from './collections';
 import { upsertRecord } from './upsert-record';
 
-export { businessCollection };
-
 export function useBusinesses(): Business[] {
   return useStore(businessCollection.store);
 }

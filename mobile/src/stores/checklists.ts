@@ -7,8 +7,6 @@ import { sortChecklistItems, type Checklist, type ChecklistItem } from '@/domain
 import { checklistCollection } from './collections';
 import { upsertRecord } from './upsert-record';
 
-export { checklistCollection };
-
 export function useChecklists(): Checklist[] {
   return useStore(checklistCollection.store);
 }

@@ -5,8 +5,6 @@ import type { FeedSource } from '@/domain/news/feed-source';
 import { feedSourceCollection } from './collections';
 import { upsertRecord } from './upsert-record';
 
-export { feedSourceCollection };
-
 export function useFeedSources(): FeedSource[] {
   return useStore(feedSourceCollection.store);
 }

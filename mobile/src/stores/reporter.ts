@@ -6,8 +6,6 @@ import { pruneReporter, type Reporter } from '@/domain/reports/reporter';
 
 import { reporterCollection } from './collections';
 
-export { reporterCollection };
-
 export function useReporter(): Reporter {
   return useStore(reporterCollection.store);
 }

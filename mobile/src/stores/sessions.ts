@@ -5,8 +5,6 @@ import type { Session } from '@/domain/sessions/session';
 
 import { sessionStore } from './collections';
 
-export { sessionStore };
-
 /** Starts reading the sessions if they are unread. Returns true until they are in memory. */
 function useIsLoading(): boolean {
   const isLoading = useStore(sessionStore.store, (state) => state.isLoading);

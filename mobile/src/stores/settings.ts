@@ -4,8 +4,6 @@ import type { Settings } from '@/domain/settings';
 
 import { settingsCollection } from './collections';
 
-export { settingsCollection };
-
 export function useSetting<Name extends keyof Settings>(name: Name): Settings[Name] {
   return useStore(settingsCollection.store, (settings) => settings[name]);
 }

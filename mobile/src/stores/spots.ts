@@ -6,8 +6,6 @@ import { MAX_SPOT_COUNT, sortSpots, type Spot, type SpotDetails } from '@/domain
 
 import { spotCollection } from './collections';
 
-export { spotCollection };
-
 /** Returns every spot in display order. */
 export function useSpots(): Spot[] {
   return useStore(spotCollection.store, useShallow(sortSpots));

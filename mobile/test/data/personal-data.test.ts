@@ -3,9 +3,9 @@ import { z } from 'zod';
 import type { KeyValueStorage } from '@/services/key-value-storage';
 import { deletePersonalData, readPersonalData, replacePersonalData } from '@/stores/personal-data';
 import { RollbackError } from '@/stores/storage/replace-entries';
-import { getOrCreateDeviceTag, reporterCollection } from '@/stores/reporter';
+import { reporterCollection, spotCollection } from '@/stores/collections';
+import { getOrCreateDeviceTag } from '@/stores/reporter';
 import { saveSession } from '@/stores/sessions';
-import { spotCollection } from '@/stores/spots';
 import { getPersistentCache, openStorage } from '@/stores/storage/storage-handle';
 
 import { createMemoryLogger } from '../fakes/memory-logger';

@@ -11,14 +11,9 @@ import type { Session } from '@/domain/sessions/session';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 import type { Spot } from '@/domain/spot';
 import { ServicesContext, type Services } from '@/services/services';
-import { activityCollection } from '@/stores/activities';
-import { businessCollection } from '@/stores/businesses';
-import { checklistCollection } from '@/stores/checklists';
+import { activityCollection, businessCollection, checklistCollection, feedSourceCollection, settingsCollection, spotCollection } from '@/stores/collections';
 import { usePendingConfirmation } from '@/stores/confirmation';
-import { feedSourceCollection } from '@/stores/feed-sources';
 import { encodeSession } from '@/stores/session-format';
-import { settingsCollection } from '@/stores/settings';
-import { spotCollection } from '@/stores/spots';
 import { openStorage } from '@/stores/storage/storage-handle';
 
 import { fakeSummaryModel } from '../../dev/stand-ins/fake-summary-model';

@@ -5,7 +5,8 @@ import { DAY_MS } from '@/domain/time';
 import { useSessionSnapshot } from '@/hooks/forecast/use-session-snapshot';
 import { useSpotForecast } from '@/hooks/forecast/use-spot-states';
 import { decodeSession, encodeSession } from '@/stores/session-format';
-import { deleteSession, saveSession, sessionStore, useSession } from '@/stores/sessions';
+import { sessionStore } from '@/stores/collections';
+import { deleteSession, saveSession, useSession } from '@/stores/sessions';
 
 import { createConstantForecastProvider } from '../fakes/constant-forecast-provider';
 import { buildSession, buildSnapshot } from '../helpers/session-builders';

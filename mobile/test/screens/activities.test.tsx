@@ -1,8 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { MAX_ACTIVITY_COUNT } from '@/domain/activity';
-import { activityCollection } from '@/stores/activities';
-import { spotCollection } from '@/stores/spots';
+import { activityCollection, spotCollection } from '@/stores/collections';
 
 import { buildActivity, buildSpot } from '../helpers/builders';
 import { pressControl } from '../helpers/press-control';

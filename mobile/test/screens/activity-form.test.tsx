@@ -2,7 +2,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import type { Activity } from '@/domain/activity';
 import type { SpeedUnit } from '@/domain/units';
-import { activityCollection } from '@/stores/activities';
+import { activityCollection } from '@/stores/collections';
 
 import { buildActivity } from '../helpers/builders';
 import { enterText } from '../helpers/enter-text';

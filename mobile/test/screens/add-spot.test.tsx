@@ -3,7 +3,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { MAX_SPOT_COUNT } from '@/domain/spot';
-import { spotCollection } from '@/stores/spots';
+import { spotCollection } from '@/stores/collections';
 
 import { buildSpot } from '../helpers/builders';
 import { enterText } from '../helpers/enter-text';

@@ -3,7 +3,7 @@ import { FlatList } from 'react-native';
 
 import { MAX_BUSINESS_COUNT } from '@/domain/business';
 import type { MapViewProps } from '@/services/map-view';
-import { businessCollection } from '@/stores/businesses';
+import { businessCollection } from '@/stores/collections';
 
 import { createFixedLocationProvider } from '../fakes/fixed-location-provider';
 import { createManualNetworkMonitor } from '../fakes/manual-network-monitor';

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { MAX_CHECKLIST_COUNT, MAX_CHECKLIST_ITEM_COUNT } from '@/domain/checklist';
-import { checklistCollection } from '@/stores/checklists';
+import { checklistCollection } from '@/stores/collections';
 
 import { buildChecklist } from '../helpers/builders';
 import { enterText } from '../helpers/enter-text';

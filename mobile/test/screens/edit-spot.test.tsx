@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 
 import { getForecastKeyPrefix } from '@/queries/forecast-resources';
-import { spotCollection } from '@/stores/spots';
+import { spotCollection } from '@/stores/collections';
 
 import { buildSpot } from '../helpers/builders';
 import { enterText } from '../helpers/enter-text';

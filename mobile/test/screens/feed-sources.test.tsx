@@ -2,7 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { MAX_FEED_SOURCE_COUNT } from '@/domain/news/feed-source';
 import { FeedError, type FeedReader, type FoundFeed } from '@/services/feed-reader';
-import { feedSourceCollection } from '@/stores/feed-sources';
+import { feedSourceCollection } from '@/stores/collections';
 
 import { createManualNetworkMonitor } from '../fakes/manual-network-monitor';
 import { buildFeedSource } from '../helpers/builders';

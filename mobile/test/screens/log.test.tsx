@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
-import { activityCollection } from '@/stores/activities';
+import { activityCollection } from '@/stores/collections';
 
 import { buildActivity, buildSpot } from '../helpers/builders';
 import { buildSessionWithWind } from '../helpers/log-builders';

@@ -1,6 +1,6 @@
 import { screen, within } from 'expo-router/testing-library';
 
-import { settingsCollection } from '@/stores/settings';
+import { settingsCollection } from '@/stores/collections';
 
 import { pressControl } from '../helpers/press-control';
 import { renderApp } from '../helpers/render-app';

@@ -2,7 +2,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { DAY_MS, HOUR_MS } from '@/domain/time';
 import { encodeSession } from '@/stores/session-format';
-import { sessionStore } from '@/stores/sessions';
+import { sessionStore } from '@/stores/collections';
 
 import { createConstantForecastProvider } from '../fakes/constant-forecast-provider';
 import { createMemoryStorage } from '../fakes/memory-storage';

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Carousel } from 'react-native-reanimated-carousel';
 
-import { settingsCollection } from '@/stores/settings';
+import { settingsCollection } from '@/stores/collections';
 
 import { pressControl } from '../helpers/press-control';
 import { renderApp } from '../helpers/render-app';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { LimitScreen } from '@/components/ui/limit-screen';
 import { createStartingActivity, MAX_ACTIVITY_COUNT } from '@/domain/activity';
-import { activityCollection } from '@/stores/activities';
+import { activityCollection } from '@/stores/collections';
 
 import { ActivityForm } from './activity-form';
 

@@ -20,7 +20,8 @@ import {
   toSession,
   type SessionFormValues,
 } from '@/lib/forms/session-form';
-import { deleteSession, saveSession, sessionStore } from '@/stores/sessions';
+import { sessionStore } from '@/stores/collections';
+import { deleteSession, saveSession } from '@/stores/sessions';
 
 import { ActivityField } from './activity-field';
 import { NotesField } from './notes-field';

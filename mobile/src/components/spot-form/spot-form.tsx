@@ -19,7 +19,8 @@ import { createSpotFormSchema, type SpotFormValues } from '@/lib/forms/spot-form
 import { getForecastKeyPrefix } from '@/queries/forecast-resources';
 import { removeResources } from '@/queries/runtime';
 import { useActivities } from '@/stores/activities';
-import { addSpot, deleteSpot, spotCollection, updateSpot } from '@/stores/spots';
+import { spotCollection } from '@/stores/collections';
+import { addSpot, deleteSpot, updateSpot } from '@/stores/spots';
 
 import { ActivitiesField } from './activities-field';
 import { NearbySpotWarning } from './nearby-spot-warning';

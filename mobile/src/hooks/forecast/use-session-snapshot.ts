@@ -4,7 +4,8 @@ import type { Session } from '@/domain/sessions/session';
 import { getSnapshotKey, isTooOldToFetch } from '@/domain/sessions/session-snapshot';
 import { HOUR_MS } from '@/domain/time';
 import { takeSnapshot, type Snapshot } from '@/queries/snapshot';
-import { saveSession, sessionStore } from '@/stores/sessions';
+import { sessionStore } from '@/stores/collections';
+import { saveSession } from '@/stores/sessions';
 import { useSetting } from '@/stores/settings';
 
 import { useRuntime } from '../runtime-provider';

@@ -10,7 +10,8 @@ import {
 import { createFeedResource } from '@/queries/feed-resource';
 import { storeEntry } from '@/queries/load-resources';
 import { FeedError } from '@/services/feed-reader';
-import { feedSourceCollection, saveFeedSource } from '@/stores/feed-sources';
+import { feedSourceCollection } from '@/stores/collections';
+import { saveFeedSource } from '@/stores/feed-sources';
 
 import { useRuntime } from '../runtime-provider';
 

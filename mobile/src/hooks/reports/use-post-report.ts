@@ -3,7 +3,8 @@ import { useRef } from 'react';
 
 import type { ReportDraft } from '@/domain/reports/report';
 import { addReport } from '@/queries/reports';
-import { getOrCreateDeviceTag, recordOwnReport, reporterCollection } from '@/stores/reporter';
+import { reporterCollection } from '@/stores/collections';
+import { getOrCreateDeviceTag, recordOwnReport } from '@/stores/reporter';
 
 import { useRuntime } from '../runtime-provider';
 

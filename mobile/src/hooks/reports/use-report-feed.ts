@@ -7,7 +7,7 @@ import { MINUTE_MS } from '@/domain/time';
 import { NEVER_FETCHED, refreshReports, REPORTS_QUERY_KEY } from '@/queries/reports';
 import { hasFailed } from '@/queries/resource';
 import { useReporter } from '@/stores/reporter';
-import { spotCollection } from '@/stores/spots';
+import { spotCollection } from '@/stores/collections';
 import type { CacheEntry } from '@/stores/storage/persistent-cache';
 
 import { useRuntime } from '../runtime-provider';
