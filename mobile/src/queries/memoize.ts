@@ -1,15 +1,8 @@
-export type Memoize = <Value>(
-  owner: object,
-  key: string,
-  inputs: unknown[],
-  buildValue: () => Value,
-) => Value;
-
 /**
  * Returns a function that keeps one value for each `owner` and `key`, and builds it again when an
  * element of `inputs` changes identity. A value is garbage-collected with its owner.
  */
-export function createMemoize(): Memoize {
+export function createMemoize() {
   const resultsByOwner = new WeakMap<object, Map<string, { inputs: unknown[]; value: unknown }>>();
   return <Value>(owner: object, key: string, inputs: unknown[], buildValue: () => Value) => {
     const results = resultsByOwner.get(owner) ?? new Map();

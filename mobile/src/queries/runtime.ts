@@ -3,7 +3,7 @@ import { onlineManager, QueryClient } from '@tanstack/query-core';
 import type { Services } from '@/services/services';
 import type { PersistentCache } from '@/stores/storage/persistent-cache';
 
-import { createMemoize, type Memoize } from './memoize';
+import { createMemoize } from './memoize';
 
 export type RuntimeServices = Pick<
   Services,
@@ -18,7 +18,7 @@ export interface Runtime {
   getCache(): PersistentCache;
   /** By resource key: the consecutive failures, and the last one's time on the monotonic clock. */
   failures: Map<string, { count: number; time: number }>;
-  memoize: Memoize;
+  memoize: ReturnType<typeof createMemoize>;
 }
 
 export function createRuntime(services: RuntimeServices, getCache: Runtime['getCache']): Runtime {

@@ -11,10 +11,6 @@ export function useChecklists(): Checklist[] {
   return useStore(checklistCollection.store);
 }
 
-export function useChecklistCount(): number {
-  return useStore(checklistCollection.store, (checklists) => checklists.length);
-}
-
 /** Re-renders its caller only when the selected value changes, by shallow comparison. */
 export function useChecklistValue<Value>(
   checklistId: string,

@@ -20,10 +20,7 @@ export function useSessions(): { sessions: Session[]; isLoading: boolean } {
   return { sessions, isLoading: useIsLoading() };
 }
 
-export function useSession(sessionId: string | undefined): {
-  session: Session | undefined;
-  isLoading: boolean;
-} {
+export function useSession(sessionId: string | undefined) {
   const session = useStore(sessionStore.store, () =>
     sessionId === undefined ? undefined : sessionStore.getSession(sessionId),
   );

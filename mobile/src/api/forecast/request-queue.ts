@@ -10,17 +10,11 @@ interface QueuedRequest {
   reject(error: unknown): void;
 }
 
-export type RequestQueue = <Result>(
-  group: string,
-  send: () => Promise<Result>,
-  signal?: AbortSignal,
-) => Promise<Result>;
-
 /**
  * Sends one request at a time: those of the priority group first, then in arrival order. Requests
  * reject unsent during a Retry-After delay, and once the server has stopped responding.
  */
-export function createRequestQueue(getPriorityGroup: () => string | undefined): RequestQueue {
+export function createRequestQueue(getPriorityGroup: () => string | undefined) {
   const requests: QueuedRequest[] = [];
   let isProcessing = false;
   let timeoutCount = 0;
@@ -61,8 +55,8 @@ export function createRequestQueue(getPriorityGroup: () => string | undefined): 
     }
   }
 
-  return (group, send, signal) =>
-    new Promise((resolve, reject) => {
+  return <Result>(group: string, send: () => Promise<Result>, signal?: AbortSignal) =>
+    new Promise<Result>((resolve, reject) => {
       const execute = () => sendIfAllowed(send, signal).then(resolve, reject);
       requests.push({ group, execute, reject });
       if (!isProcessing) void processRequests();

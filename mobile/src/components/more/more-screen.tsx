@@ -9,14 +9,14 @@ import { ListCard, ListRow } from '@/components/ui/list';
 import { Screen, ScreenScroll } from '@/components/ui/screen';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useActivities } from '@/stores/activities';
-import { useChecklistCount } from '@/stores/checklists';
+import { useChecklists } from '@/stores/checklists';
 import { useSetting } from '@/stores/settings';
 
 export function MoreScreen() {
   const { t } = useTranslation();
   const { language, speedUnitLabel } = useFormatter();
   const activityCount = useActivities().length;
-  const checklistCount = useChecklistCount();
+  const checklistCount = useChecklists().length;
   const defaultModel = useSetting('defaultModel');
   const settingsSummary = [
     speedUnitLabel,

@@ -1,16 +1,13 @@
-import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
-
 import { NotFoundScreen } from '@/components/ui/not-found-screen';
+import { useRouteRecord } from '@/hooks/use-route-record';
 import { useSpots } from '@/stores/spots';
 
 import { SpotForm } from './spot-form';
 
 export function EditSpotScreen() {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  // A snapshot, so that a deleted spot's form stays on screen during the transition.
-  const [spots] = useState(useSpots());
-  const spot = spots.find((candidate) => candidate.id === id);
+  const spots = useSpots();
+  const spot = useRouteRecord(spots);
   if (!spot) return <NotFoundScreen />;
-  return <SpotForm key={id} spot={spot} otherSpots={spots.filter((other) => other !== spot)} />;
+  const otherSpots = spots.filter(({ id }) => id !== spot.id);
+  return <SpotForm key={spot.id} spot={spot} otherSpots={otherSpots} />;
 }

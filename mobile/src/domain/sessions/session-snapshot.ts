@@ -18,11 +18,6 @@ export function getSnapshotKey({ spot, start, end }: Session): string {
   return [spot.lat, spot.lon, spot.isFlatWater, Date.parse(start), Date.parse(end)].join();
 }
 
-/** Drops the fields of `hour` that a snapshot does not store. */
-export function toSnapshotHour(hour: ForecastHour | SnapshotHour): SnapshotHour {
-  return snapshotHourSchema.parse(hour);
-}
-
 /**
  * Returns the members of the consecutive `hours` that overlap `range`, or none unless they cover
  * all of it and each has a wind speed.
@@ -40,5 +35,6 @@ export function selectCoveredHours(
     first.time <= startTime &&
     last.time + HOUR_MS >= endTime &&
     covered.every(({ windKt }) => windKt !== null);
-  return isComplete ? covered.map(toSnapshotHour) : [];
+  // Parsing drops the fields that a snapshot does not store.
+  return isComplete ? covered.map((hour) => snapshotHourSchema.parse(hour)) : [];
 }

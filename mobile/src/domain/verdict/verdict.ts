@@ -10,7 +10,6 @@ export type VerdictLevel = 'go' | 'marginal' | 'noData' | 'no';
 export type Verdict = Record<CheckName, CheckStatus> & { level: VerdictLevel };
 
 const LEVEL_RANKS: Record<VerdictLevel, number> = { go: 3, marginal: 2, noData: 1, no: 0 };
-const CHECK_FUNCTIONS = CHECK_NAMES.map((name) => CHECKS[name]);
 
 export function isBetterLevel(level: VerdictLevel, otherLevel: VerdictLevel): boolean {
   return LEVEL_RANKS[level] > LEVEL_RANKS[otherLevel];
@@ -24,8 +23,8 @@ export function computeLevel(
 ): VerdictLevel {
   let marginalCount = 0;
   let hasMissingValue = false;
-  for (let index = 0; index < CHECK_FUNCTIONS.length; index++) {
-    const status = CHECK_FUNCTIONS[index]!(hour, activity, conditions);
+  for (const name of CHECK_NAMES) {
+    const status = CHECKS[name](hour, activity, conditions);
     if (status === 'fail') return 'no';
     if (status === 'marginal') marginalCount++;
     else if (status === 'missing') hasMissingValue = true;
