@@ -1,5 +1,10 @@
 import { MAX_SPOT_COUNT } from '@/domain/spot';
-import { businessCollection, checklistCollection, feedSourceCollection, spotCollection } from '@/stores/collections';
+import {
+  businessCollection,
+  checklistCollection,
+  feedSourceCollection,
+  spotCollection,
+} from '@/stores/collections';
 import { updateSettings } from '@/stores/settings';
 import { addSpot, updateSpot } from '@/stores/spots';
 

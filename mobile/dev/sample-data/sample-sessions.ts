@@ -1,9 +1,9 @@
 import type { Activity } from '@/domain/activity';
 import { getShoreAngle } from '@/domain/compass';
 import type { Session } from '@/domain/sessions/session';
-import { copyActivity, copySpot, toSession } from '@/lib/forms/session-form';
 import type { Spot } from '@/domain/spot';
 import { DAY_MS, HOUR_MS } from '@/domain/time';
+import { copyActivity, copySpot, toSession } from '@/lib/forms/session-form';
 
 import { getFakeWeather } from '../../test/fakes/fake-weather';
 import { addFakeSnapshot } from '../../test/helpers/realistic-sessions';

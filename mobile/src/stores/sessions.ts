@@ -5,26 +5,18 @@ import type { Session } from '@/domain/sessions/session';
 
 import { sessionStore } from './collections';
 
-/** Starts reading the sessions if they are unread. Returns true until they are in memory. */
-function useIsLoading(): boolean {
-  const isLoading = useStore(sessionStore.store, (state) => state.isLoading);
+/** Returns every session, newest first. Starts reading them if they are unread. */
+export function useSessions(): { sessions: Session[]; isLoading: boolean } {
+  const { sessions, isLoading } = useStore(sessionStore.store);
   useEffect(() => {
     if (isLoading) void sessionStore.readAll();
   }, [isLoading]);
-  return isLoading;
-}
-
-/** Returns every session, newest first. */
-export function useSessions(): { sessions: Session[]; isLoading: boolean } {
-  const sessions = useStore(sessionStore.store, (state) => state.sessions);
-  return { sessions, isLoading: useIsLoading() };
+  return { sessions, isLoading };
 }
 
 export function useSession(sessionId: string | undefined) {
-  const session = useStore(sessionStore.store, () =>
-    sessionId === undefined ? undefined : sessionStore.getSession(sessionId),
-  );
-  return { session, isLoading: useIsLoading() };
+  const { sessions, isLoading } = useSessions();
+  return { session: sessions.find(({ id }) => id === sessionId), isLoading };
 }
 
 /** Adds or replaces `session`. Never rejects: a failed write is a storage problem. */

@@ -11,10 +11,6 @@ export function useSpots(): Spot[] {
   return useStore(spotCollection.store, useShallow(sortSpots));
 }
 
-export function useSpot(spotId: string | null | undefined): Spot | undefined {
-  return useStore(spotCollection.store, (spots) => spots.find((spot) => spot.id === spotId));
-}
-
 /** Adds a spot at the end of the list and returns it. */
 export function addSpot(details: SpotDetails): Spot {
   const spots = spotCollection.getValue();

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
 import type { KeyValueStorage } from '@/services/key-value-storage';
-import { deletePersonalData, readPersonalData, replacePersonalData } from '@/stores/personal-data';
-import { RollbackError } from '@/stores/storage/replace-entries';
 import { reporterCollection, spotCollection } from '@/stores/collections';
+import { deletePersonalData, readPersonalData, replacePersonalData } from '@/stores/personal-data';
 import { getOrCreateDeviceTag } from '@/stores/reporter';
 import { saveSession } from '@/stores/sessions';
+import { RollbackError } from '@/stores/storage/replace-entries';
 import { getPersistentCache, openStorage } from '@/stores/storage/storage-handle';
 
 import { createMemoryLogger } from '../fakes/memory-logger';

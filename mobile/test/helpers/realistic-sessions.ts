@@ -15,7 +15,8 @@ export async function addFakeSnapshot(session: Session): Promise<Session> {
   const sea = session.spot.isFlatWater
     ? 'flatWater'
     : await provider.fetchPastMarine(session.spot, range);
-  const forecast = buildSpotForecast({ model: 'mixed', weather, fill: null, sea, fetchedAt: 0 });
+  const inputs = { weather, fill: null, sea, longRangeSea: null, fetchedAt: 0 } as const;
+  const forecast = buildSpotForecast({ model: 'mixed', ...inputs });
   return {
     ...session,
     spot: { ...session.spot, timeZone: weather.timeZone },

@@ -11,7 +11,14 @@ import type { Session } from '@/domain/sessions/session';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 import type { Spot } from '@/domain/spot';
 import { ServicesContext, type Services } from '@/services/services';
-import { activityCollection, businessCollection, checklistCollection, feedSourceCollection, settingsCollection, spotCollection } from '@/stores/collections';
+import {
+  activityCollection,
+  businessCollection,
+  checklistCollection,
+  feedSourceCollection,
+  settingsCollection,
+  spotCollection,
+} from '@/stores/collections';
 import { usePendingConfirmation } from '@/stores/confirmation';
 import { encodeSession } from '@/stores/session-format';
 import { openStorage } from '@/stores/storage/storage-handle';

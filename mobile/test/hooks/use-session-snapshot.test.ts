@@ -4,8 +4,8 @@ import type { Session } from '@/domain/sessions/session';
 import { DAY_MS } from '@/domain/time';
 import { useSessionSnapshot } from '@/hooks/forecast/use-session-snapshot';
 import { useSpotForecast } from '@/hooks/forecast/use-spot-states';
-import { decodeSession, encodeSession } from '@/stores/session-format';
 import { sessionStore } from '@/stores/collections';
+import { decodeSession, encodeSession } from '@/stores/session-format';
 import { deleteSession, saveSession, useSession } from '@/stores/sessions';
 
 import { createConstantForecastProvider } from '../fakes/constant-forecast-provider';

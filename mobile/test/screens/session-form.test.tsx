@@ -1,8 +1,8 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { DAY_MS, HOUR_MS } from '@/domain/time';
-import { encodeSession } from '@/stores/session-format';
 import { sessionStore } from '@/stores/collections';
+import { encodeSession } from '@/stores/session-format';
 
 import { createConstantForecastProvider } from '../fakes/constant-forecast-provider';
 import { createMemoryStorage } from '../fakes/memory-storage';

@@ -2,8 +2,8 @@ import type { Beacon } from '@/domain/forecast/beacon';
 import { listTileBoxes, type BeaconTile, type BoundingBox } from '@/domain/forecast/beacon-tile';
 import type { BeaconProvider } from '@/services/beacon-provider';
 
-import { parseMetarResponse, parseStationResponse } from './beacon-responses';
 import { sendRequest } from '../http';
+import { parseMetarResponse, parseStationResponse } from './beacon-responses';
 
 const NO_CONTENT_STATUS = 204;
 

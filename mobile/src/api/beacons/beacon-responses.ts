@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import type { Beacon } from '@/domain/forecast/beacon';
 import { roundDecimal } from '@/domain/decimal';
+import type { Beacon } from '@/domain/forecast/beacon';
 import { positionSchema } from '@/domain/spot';
 import { convertToKnots } from '@/domain/units';
 

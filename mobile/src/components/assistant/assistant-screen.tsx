@@ -12,9 +12,9 @@ import { HeroCard, HeroText } from '@/components/ui/hero-card';
 import { BackButton, Screen, ScreenScroll } from '@/components/ui/screen';
 import { RADIUS, SPACING } from '@/constants/theme';
 import type { Spot } from '@/domain/spot';
+import { useSummaryDraft } from '@/hooks/forecast/use-summary-draft';
 import { useAssistant, type Transcript } from '@/hooks/use-assistant';
 import { useColors } from '@/hooks/use-colors';
-import { useSummaryDraft } from '@/hooks/forecast/use-summary-draft';
 import { useSpots } from '@/stores/spots';
 
 import { TranscriptCard } from './transcript-card';

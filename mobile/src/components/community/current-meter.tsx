@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { SPACING } from '@/constants/theme';
-import { CURRENT_FEELS } from '@/lib/forms/report-form';
 import { useColors } from '@/hooks/use-colors';
+import { CURRENT_FEELS } from '@/lib/forms/report-form';
 
 export function CurrentMeter({ level }: { level: number }) {
   const { t } = useTranslation();

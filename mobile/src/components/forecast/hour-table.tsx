@@ -66,7 +66,7 @@ function MixedNotice({ view, hour, isFirstRow }: MixedNoticeProps) {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
   const message = t(isFirstRow ? 'forecast.dayFromMixed' : 'forecast.filledFromMixed', {
-    model: t(`models.${view.model}`),
+    model: t(`models.${view.forecast.model}`),
     time: formatTime(hour.time, view.forecast.timeZone),
   });
   return (

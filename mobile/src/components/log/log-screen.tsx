@@ -8,8 +8,8 @@ import { useSessions } from '@/stores/sessions';
 
 import { BestSessionsCard } from './best-sessions-card';
 import { LogEmptyState } from './log-empty-state';
-import { openSession, openSessionPicker } from './log-navigation';
 import { LogSkeleton } from './log-skeleton';
+import { openSessionPicker } from './open-session-picker';
 import { SessionList } from './session-list';
 import { YearTotalsCard } from './year-totals-card';
 
@@ -33,7 +33,7 @@ export function LogScreen() {
     <Screen title={t('log.title')} headerRight={compareButton}>
       <SessionList
         sessions={sessions}
-        onPress={openSession}
+        onPress={(id) => router.push({ pathname: '/log/[id]', params: { id } })}
         header={
           <>
             <YearTotalsCard sessions={sessions} />

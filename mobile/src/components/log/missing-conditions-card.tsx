@@ -7,8 +7,8 @@ import { Card } from '@/components/ui/card';
 import { Skeleton } from '@/components/ui/skeleton';
 import type { Session } from '@/domain/sessions/session';
 import { PAST_FORECAST_DAY_COUNT } from '@/domain/sessions/session-snapshot';
-import { useIsOnline } from '@/hooks/use-is-online';
 import { useSessionSnapshot } from '@/hooks/forecast/use-session-snapshot';
+import { useIsOnline } from '@/hooks/use-is-online';
 
 const SKELETON_BLOCKS = [{ height: 60 }, { height: 60 }];
 

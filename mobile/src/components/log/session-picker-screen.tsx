@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +9,6 @@ import { SPACING } from '@/constants/theme';
 import { useSession, useSessions } from '@/stores/sessions';
 
 import { LogEmptyState } from './log-empty-state';
-import { openComparison } from './log-navigation';
 import { LogSkeleton } from './log-skeleton';
 import { SessionList } from './session-list';
 import { useSessionText } from './use-session-text';
@@ -23,10 +22,12 @@ export function SessionPickerScreen() {
   const { sessions, isLoading } = useSessions();
   const { session: selected } = useSession(selectedId);
 
-  function toggleSession(sessionId: string): void {
-    if (!selected) setSelectedId(sessionId);
-    else if (selected.id === sessionId) setSelectedId(undefined);
-    else openComparison(selected.id, sessionId);
+  function toggleSession(id: string): void {
+    if (!selected) setSelectedId(id);
+    else if (selected.id === id) setSelectedId(undefined);
+    // Replacing the picker makes Back return to the screen that opened it.
+    else
+      router.replace({ pathname: '/log/compare', params: { firstId: selected.id, secondId: id } });
   }
 
   const prompt = selected

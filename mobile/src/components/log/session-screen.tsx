@@ -10,10 +10,10 @@ import type { Session } from '@/domain/sessions/session';
 import { deleteSession, useSessions } from '@/stores/sessions';
 
 import { DeleteSessionButton } from './delete-session-button';
-import { openSessionPicker } from './log-navigation';
 import { LogSkeleton } from './log-skeleton';
 import { MissingConditionsCard } from './missing-conditions-card';
 import { MissingSeaBanner } from './missing-sea-banner';
+import { openSessionPicker } from './open-session-picker';
 import { SessionConditionsCard } from './session-conditions-card';
 import { SessionNotes } from './session-notes';
 import { SessionSummaryCard } from './session-summary-card';

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { Pill, PillStrip } from '@/components/ui/pill';
 import { SPACING } from '@/constants/theme';
-import { useColors } from '@/hooks/use-colors';
 import type { SourceFeed } from '@/hooks/news/use-source-feeds';
+import { useColors } from '@/hooks/use-colors';
 
 import { describeFeedError } from './describe-feed-error';
 

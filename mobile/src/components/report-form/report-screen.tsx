@@ -3,15 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { BackButton, Screen } from '@/components/ui/screen';
-import { useSpot, useSpots } from '@/stores/spots';
+import { useSpots } from '@/stores/spots';
 
 import { ReportForm } from './report-form';
 
 export function ReportScreen() {
   const { t } = useTranslation();
   const { spotId } = useLocalSearchParams<{ spotId?: string }>();
-  const initialSpot = useSpot(spotId);
-  const [firstSpot, ...otherSpots] = useSpots();
+  const spots = useSpots();
+  const initialSpot = spots.find(({ id }) => id === spotId);
+  const [firstSpot, ...otherSpots] = spots;
   if (firstSpot) return <ReportForm spots={[firstSpot, ...otherSpots]} initialSpot={initialSpot} />;
   return (
     <Screen title={t('reportForm.title')} headerLeft={<BackButton />}>

@@ -5,9 +5,9 @@ import { getDistanceM } from '@/domain/distance';
 import { MAX_REPORTER_DISTANCE_M, toSpotKey } from '@/domain/reports/report';
 import { getCooldownMinutes } from '@/domain/reports/reporter';
 import type { Spot } from '@/domain/spot';
+import type { ReporterPosition } from '@/hooks/reports/use-reporter-position';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
-import type { ReporterPosition } from '@/hooks/reports/use-reporter-position';
 import { useReporter } from '@/stores/reporter';
 
 /** Returns the banner that says why the rider cannot report on `spot` now, or null if they can. */

@@ -9,8 +9,8 @@ import { FieldError, FieldLabel } from '@/components/ui/text-field';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { SEA_STATES, type SeaState } from '@/domain/reports/report';
-import { CURRENT_FEELS, type ReportFormValues } from '@/lib/forms/report-form';
 import { useColors } from '@/hooks/use-colors';
+import { CURRENT_FEELS, type ReportFormValues } from '@/lib/forms/report-form';
 
 const WAVE_PATHS: Record<SeaState, string> = {
   flat: 'M2 12q5.5 -1.5 11 0t11 0t11 0t11 0',

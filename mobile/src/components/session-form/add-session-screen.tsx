@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { BackButton, Screen } from '@/components/ui/screen';
-import { createSessionValues } from '@/lib/forms/session-form';
 import { useNow } from '@/hooks/use-now';
+import { createSessionValues } from '@/lib/forms/session-form';
 import { useActivities } from '@/stores/activities';
 import { useSessions } from '@/stores/sessions';
 import { useSpots } from '@/stores/spots';

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { SpotPickerSheet } from '@/components/spots/spot-picker-sheet';
 import { Icon } from '@/components/ui/icon';
 import { ListCard, ListRow } from '@/components/ui/list';
-import { copySpot, type SessionFormValues } from '@/lib/forms/session-form';
 import type { Spot } from '@/domain/spot';
+import { copySpot, type SessionFormValues } from '@/lib/forms/session-form';
 import { useSpots } from '@/stores/spots';
 
 import { FormField } from './form-field';

@@ -1,5 +1,6 @@
 import { TZDate } from '@date-fns/tz';
 
+import { HOUR_MS } from '../time';
 import {
   FORECAST_DAY_COUNT,
   type ForecastDay,
@@ -8,7 +9,6 @@ import {
   type SpotForecast,
   type SunTimes,
 } from './forecast';
-import { HOUR_MS } from '../time';
 
 type DayRange = Pick<ForecastDay, 'start' | 'end'>;
 

@@ -4,14 +4,9 @@ import { z } from 'zod';
 /** One value per hour from the series' `startTime`. Values past the end are missing, like null. */
 export type Column = (number | null)[];
 
-// A plain loop instead of z.array: each cache entry holds thousands of values.
+// Not z.array, which copies its input: each cache entry holds thousands of values.
 function isColumn(values: unknown): boolean {
-  if (!Array.isArray(values)) return false;
-  for (let index = 0; index < values.length; index++) {
-    const value: unknown = values[index];
-    if (typeof value !== 'number' && value !== null) return false;
-  }
-  return true;
+  return Array.isArray(values) && values.every((item) => typeof item === 'number' || item === null);
 }
 
 export const columnSchema = z.custom<Column>(isColumn, 'Expected an array of numbers and nulls');

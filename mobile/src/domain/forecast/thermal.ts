@@ -1,9 +1,9 @@
 import { TZDate } from '@date-fns/tz';
 import { computeDestinationPoint } from 'geolib';
 
-import type { Column, LandSeries } from './forecast-series';
 import type { Position } from '../spot';
 import { HOUR_MS } from '../time';
+import type { Column, LandSeries } from './forecast-series';
 
 /** Indexed by score. */
 const THERMAL_LEVELS = ['none', 'weak', 'moderate', 'strong'] as const;

@@ -1,6 +1,6 @@
+import { DAY_MS } from '../time';
 import { shortenUrl, type FeedSource } from './feed-source';
 import type { NewsItem } from './news-item';
-import { DAY_MS } from '../time';
 
 /** Covers a publisher's wrong clock or time zone. A date further ahead is ignored. */
 const FUTURE_TOLERANCE_MS = DAY_MS;

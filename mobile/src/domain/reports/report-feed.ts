@@ -1,4 +1,5 @@
 import { findNearest } from '../distance';
+import type { Spot } from '../spot';
 import {
   parseSpotKey,
   REPORT_MAX_AGE_MS,
@@ -6,7 +7,6 @@ import {
   toSpotKey,
   type Report,
 } from './report';
-import type { Spot } from '../spot';
 
 /** A report with the spot that it is listed under. */
 export interface SpotReport {

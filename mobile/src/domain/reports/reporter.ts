@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
+import { MINUTE_MS } from '../time';
 import { REPORT_INTERVAL_MS } from './report';
 import { isReportCurrent } from './report-feed';
-import { MINUTE_MS } from '../time';
 
 const reportReferenceSchema = z.object({ id: z.string(), createdAt: z.iso.datetime() });
 

@@ -1,7 +1,7 @@
 import { MAX_EXPORT_BYTES } from '../personal-data';
-import { getSessionDurationMs, type Session } from './session';
 import { countUtf8Bytes } from '../text';
 import { HOUR_MS } from '../time';
+import { getSessionDurationMs, type Session } from './session';
 
 /** The import limit, less 2 MB for the other collections at their own limits. */
 export const MAX_LOG_BYTES = MAX_EXPORT_BYTES - 2 * 1024 * 1024;

@@ -1,8 +1,8 @@
 import type { Activity } from '../activity';
-import { getSessionDurationMs, type Session } from './session';
-import { computeMeanWindKt, computeWeightedMean } from './session-summary';
 import { HOUR_MS } from '../time';
 import { getUtcOffsetMs } from '../time-zone';
+import { getSessionDurationMs, type Session } from './session';
+import { computeMeanWindKt, computeWeightedMean } from './session-summary';
 
 export const MIN_BEST_SESSION_COUNT = 3;
 const MIN_BEST_RATING = 4;

@@ -39,10 +39,8 @@ export function useSourceFeeds(): SourceFeed[] {
 /** Returns a function that downloads `feeds` again. It never rejects. */
 export function useRefreshFeeds(): (feeds: SourceFeed[]) => Promise<unknown> {
   const runtime = useRuntime();
-  return (feeds) =>
-    loadResources(
-      runtime,
-      feeds.map(({ source }) => createFeedResource(runtime, source)),
-      'manual',
-    );
+  return (feeds) => {
+    const resources = feeds.map(({ source }) => createFeedResource(runtime, source));
+    return loadResources(runtime, resources, 'manual');
+  };
 }

@@ -1,4 +1,5 @@
-import { useEffect } from 'react';
+import { focusManager } from '@tanstack/react-query';
+import { useEffect, useSyncExternalStore } from 'react';
 
 import { REPORT_RADIUS_KM } from '@/domain/reports/report';
 import { listSpotKeys } from '@/domain/reports/report-feed';
@@ -7,7 +8,6 @@ import { useIsLive } from '@/stores/live-connection';
 import { useSpots } from '@/stores/spots';
 
 import { useRuntime } from '../runtime-provider';
-import { useIsForeground } from '../use-is-foreground';
 import { useIsOnline } from '../use-is-online';
 import { useResources } from '../use-resources';
 
@@ -17,7 +17,7 @@ export function ReportsSync(): null {
   const spotKeys = listSpotKeys(useSpots());
   const isLive = useIsLive();
   const isOnline = useIsOnline();
-  const isForeground = useIsForeground();
+  const isForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
   useResources(spotKeys.length > 0 ? [createReportsResource(runtime, spotKeys, isLive)] : []);
 
   // Starring, renaming or reordering a spot leaves this text, and so the subscription, unchanged.

@@ -6,8 +6,8 @@ import { assignReports, isReportCurrent, listSpotKeys } from '@/domain/reports/r
 import { MINUTE_MS } from '@/domain/time';
 import { NEVER_FETCHED, refreshReports, REPORTS_QUERY_KEY } from '@/queries/reports';
 import { hasFailed } from '@/queries/resource';
-import { useReporter } from '@/stores/reporter';
 import { spotCollection } from '@/stores/collections';
+import { useReporter } from '@/stores/reporter';
 import type { CacheEntry } from '@/stores/storage/persistent-cache';
 
 import { useRuntime } from '../runtime-provider';

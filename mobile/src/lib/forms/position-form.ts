@@ -9,7 +9,8 @@ import {
   type PositionText,
 } from '@/domain/coordinates';
 import type { Position } from '@/domain/spot';
-import type { Formatter } from '@/lib/formatter';
+
+import type { Formatter } from '../formatter';
 
 function getProblemMessage(t: TFunction, axis: Axis, problem: CoordinateProblem): string {
   switch (problem) {

@@ -3,8 +3,8 @@ import type { TFunction } from 'i18next';
 import type { Activity } from '@/domain/activity';
 import { getExtent } from '@/domain/extent';
 import type { ForecastHour } from '@/domain/forecast/forecast';
-import type { Spot } from '@/domain/spot';
 import type { GoWindow } from '@/domain/planner/windows';
+import type { Spot } from '@/domain/spot';
 
 import type { Formatter } from '../formatter';
 

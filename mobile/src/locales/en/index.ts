@@ -5,23 +5,23 @@ import { businesses } from './businesses';
 import { checklists } from './checklists';
 import { common } from './common';
 import { community } from './community';
-import { recovery } from './recovery';
-import { reportForm } from './report-form';
 import { controls } from './controls';
-import { log } from './log';
 import { data } from './data';
-import { more } from './more';
-import { news } from './news';
-import { tutorial } from './tutorial';
 import { forecast } from './forecast';
 import { forecastCards } from './forecast-cards';
-import { spots } from './spots';
-import { summary } from './summary';
-import { verdict } from './verdict';
+import { log } from './log';
+import { more } from './more';
+import { news } from './news';
 import { planner } from './planner';
 import { position } from './position';
+import { recovery } from './recovery';
+import { reportForm } from './report-form';
 import { sessionForm } from './session-form';
 import { spotForm } from './spot-form';
+import { spots } from './spots';
+import { summary } from './summary';
+import { tutorial } from './tutorial';
+import { verdict } from './verdict';
 
 export const en = {
   ...common,
