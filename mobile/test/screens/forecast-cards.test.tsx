@@ -184,3 +184,10 @@ describe('requests', () => {
     expect(callCounts).toEqual([5, 2, 1]);
   });
 });
+
+test('the hour table names the model that Mixed replaces', async () => {
+  await renderForecast();
+  await applyUpdate(() => updateForecastSelection({ model: 'arome' }));
+  await selectLaterDay();
+  expect(screen.getByText('AROME doesn’t reach this day. Showing Mixed.')).toBeOnTheScreen();
+});
