@@ -86,6 +86,23 @@ export const WEATHER_SCENES: Scene[] = [
     },
   },
   {
+    devState: { serviceModes: { marine: 'failing' } },
+    states: {
+      'planner-sea-missing': chainSteps(openPlanner, waitForPlanner),
+    },
+  },
+  {
+    states: {
+      'forecast-model-fallback': chainSteps(
+        waitForSpots,
+        goOffline,
+        tapTestId('spot-card', 2),
+        ({ page }) => page.getByRole('radio', { name: 'AROME' }).click(),
+        waitForText('forecast.fallback.offline'),
+      ),
+    },
+  },
+  {
     devState: { isOffline: true },
     states: {
       'spots-offline-uncached': waitForText('forecast.offline.title'),
