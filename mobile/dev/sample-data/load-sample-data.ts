@@ -1,4 +1,5 @@
 import { MAX_SPOT_COUNT } from '@/domain/spot';
+import { DEFAULT_SPOT_RULES } from '@/domain/spot-rules';
 import {
   businessCollection,
   checklistCollection,
@@ -21,7 +22,7 @@ export function loadSampleData(): void {
     0,
     MAX_SPOT_COUNT - storedNames.length,
   )) {
-    updateSpot(addSpot(details).id, { favourite });
+    updateSpot(addSpot({ ...DEFAULT_SPOT_RULES, ...details }).id, { favourite });
   }
   void checklistCollection.update((stored) => (stored.length > 0 ? stored : SAMPLE_CHECKLISTS));
   void businessCollection.update((stored) => (stored.length > 0 ? stored : SAMPLE_BUSINESSES));

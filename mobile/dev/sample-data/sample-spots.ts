@@ -1,7 +1,9 @@
 import type { Sport } from '@/domain/activity';
 import type { SpotDetails } from '@/domain/spot';
+import type { SpotRules } from '@/domain/spot-rules';
 
-type SampleSpot = SpotDetails & { activityIds: Sport[]; favourite: boolean };
+type SampleSpot = Omit<SpotDetails, keyof SpotRules> &
+  Partial<SpotRules> & { activityIds: Sport[]; favourite: boolean };
 
 export const SAMPLE_SPOTS: SampleSpot[] = [
   {

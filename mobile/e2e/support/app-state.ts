@@ -6,6 +6,13 @@ import type { Checklist } from '@/domain/checklist';
 import type { Session } from '@/domain/sessions/session';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 import type { Spot } from '@/domain/spot';
+import {
+  settingsCollection,
+  spotCollection,
+  activityCollection,
+  checklistCollection,
+  businessCollection,
+} from '@/stores/collections';
 import { encodeSession } from '@/stores/session-format';
 
 import { DEV_STATE_KEY, type DevState } from '../../dev/dev-state';
@@ -38,16 +45,15 @@ export async function openApp(page: Page, options: OpenAppOptions = {}): Promise
     ...options.settings,
   };
   const items: Record<string, string> = { [DEV_STATE_KEY]: encodeDevState(devState) };
-  for (const [name, data] of Object.entries({
-    spots,
-    activities,
-    checklists,
-    businesses,
-    settings,
-  })) {
-    if (data) items[`data:${name}`] = JSON.stringify({ version: 1, data });
-  }
-  for (const [key, text] of options.sessions?.map(encodeSession) ?? []) items[key] = text;
+  const entries = [
+    settingsCollection.toStorageEntry(settings),
+    spots && spotCollection.toStorageEntry(spots),
+    activities && activityCollection.toStorageEntry(activities),
+    checklists && checklistCollection.toStorageEntry(checklists),
+    businesses && businessCollection.toStorageEntry(businesses),
+    ...(options.sessions ?? []).map(encodeSession),
+  ];
+  for (const [key, text] of entries.filter((entry) => entry !== undefined)) items[key] = text;
   for (const [key, value] of Object.entries(options.storage ?? {})) {
     items[key] = JSON.stringify(value);
   }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { SECTORS_DEG } from './compass';
+import { SECTORS_DEG, sectorsSchema } from './compass';
 import { createTextSchema } from './text';
 
 export const SPORTS = [
@@ -18,6 +18,7 @@ export type Sport = (typeof SPORTS)[number];
 export const MAX_ACTIVITY_COUNT = 30;
 export const MAX_ACTIVITY_NAME_LENGTH = 24;
 export const DEFAULT_GUST_MARGIN_KT = 10;
+export const DEFAULT_ONSHORE_WIND_MAX_KT = 8;
 
 export const activitySchema = z
   .object({
@@ -28,16 +29,14 @@ export const activitySchema = z
     name: createTextSchema(MAX_ACTIVITY_NAME_LENGTH).min(1).nullable(),
     windMinKt: z.number().min(0),
     windMaxKt: z.number().min(0),
-    /** Null is no limit, here and in the next two fields. */
+    /** Null is no limit, here and in the next three fields. Applies to onshore and cross-on wind. */
+    onshoreWindMaxKt: z.number().min(0).nullable(),
     swellMinM: z.number().min(0).nullable(),
     swellMaxM: z.number().min(0).nullable(),
     swellPeriodMinS: z.number().min(0).nullable(),
     rainMaxMmH: z.number().min(0),
-    /** Sectors that the wind may come from, without repeats. */
-    dirsAllowed: z
-      .array(z.literal(SECTORS_DEG))
-      .min(1)
-      .refine((sectors) => new Set(sectors).size === sectors.length),
+    /** Sectors that the wind may come from. */
+    dirsAllowed: sectorsSchema,
     daylightOnly: z.boolean(),
     /** Gusts above `windMaxKt` plus this margin are a safety stop. Null disables the stop. */
     gustMarginKt: z.number().min(0).nullable(),
@@ -60,6 +59,7 @@ const DEFAULT_LIMITS = {
   surf: {
     windMinKt: 0,
     windMaxKt: 15,
+    onshoreWindMaxKt: DEFAULT_ONSHORE_WIND_MAX_KT,
     swellMinM: 0.6,
     swellMaxM: 1.8,
     swellPeriodMinS: 6,
@@ -85,6 +85,7 @@ export function createStartingActivity(sport: Sport): Activity {
     id: sport,
     sport,
     name: null,
+    onshoreWindMaxKt: null,
     swellMinM: 0,
     swellPeriodMinS: null,
     rainMaxMmH: 2.5,
@@ -94,6 +95,10 @@ export function createStartingActivity(sport: Sport): Activity {
     avoidsOffshore: true,
     ...DEFAULT_LIMITS[sport],
   };
+}
+
+export function isWaterSport({ sport }: Pick<Activity, 'sport'>): boolean {
+  return sport !== 'hiking';
 }
 
 /** Returns the members of `activities` whose id is in `activityIds`, in the order of `activities`. */

@@ -1,6 +1,20 @@
+import { z } from 'zod';
+
 /** Centres of the eight 45° sectors, clockwise from north. */
 export const SECTORS_DEG = [0, 45, 90, 135, 180, 225, 270, 315] as const;
 export type SectorDeg = (typeof SECTORS_DEG)[number];
+
+/** One or more sectors, without repeats. */
+export const sectorsSchema = z
+  .array(z.literal(SECTORS_DEG))
+  .min(1)
+  .refine((sectors) => new Set(sectors).size === sectors.length);
+
+/** Returns the angle between two bearings, from 0 to 180. */
+export function getAngleBetween(bearingDeg: number, otherBearingDeg: number): number {
+  const differenceDeg = Math.abs(bearingDeg - otherBearingDeg);
+  return differenceDeg > 180 ? 360 - differenceDeg : differenceDeg;
+}
 
 /** Returns the sector that contains `bearingDeg` (0 to 360). North is 337.5° up to 22.5°. */
 export function getSector(bearingDeg: number): SectorDeg {
@@ -11,8 +25,7 @@ export type ShoreAngle = 'onshore' | 'crossOn' | 'crossShore' | 'crossOff' | 'of
 
 /** Classifies a wind from `windFromDeg` at a beach whose water lies towards `orientationDeg`. */
 export function getShoreAngle(windFromDeg: number, orientationDeg: number): ShoreAngle {
-  const differenceDeg = Math.abs(windFromDeg - orientationDeg);
-  const angleDeg = differenceDeg > 180 ? 360 - differenceDeg : differenceDeg;
+  const angleDeg = getAngleBetween(windFromDeg, orientationDeg);
   if (angleDeg < 22.5) return 'onshore';
   if (angleDeg < 67.5) return 'crossOn';
   if (angleDeg < 112.5) return 'crossShore';

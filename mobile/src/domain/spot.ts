@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { spotRulesSchema } from './spot-rules';
 import { createTextSchema } from './text';
 
 export const MAX_SPOT_COUNT = 100;
@@ -14,9 +15,10 @@ export type Position = z.infer<typeof positionSchema>;
 export const spotSchema = positionSchema.extend({
   id: z.string().min(1),
   name: createTextSchema(MAX_SPOT_NAME_LENGTH).min(1),
-  /** Bearing from the beach to the water. 0 is north; null is not set. */
+  /** Bearing from the beach to the water. 0 is north; null uses the shoreline's estimate. */
   orientationDeg: z.number().min(0).lt(360).nullable(),
   isFlatWater: z.boolean(),
+  ...spotRulesSchema.shape,
   activityIds: z.array(z.string()),
   favourite: z.boolean(),
   /** Sort key within the spot's group (favourites or others). */

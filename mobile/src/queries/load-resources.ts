@@ -19,10 +19,11 @@ export async function loadResources(
 ): Promise<ResourceReader> {
   await Promise.allSettled(
     resources.map((resource) =>
-      runtime.queryClient.fetchQuery({
-        ...createQueryOptions(runtime, resource, trigger),
-        ...(trigger === 'manual' && { staleTime: 0 }),
-      }),
+      runtime.queryClient.fetchQuery(
+        trigger === 'manual' && !resource.isLocal
+          ? { ...createQueryOptions(runtime, resource, trigger), staleTime: 0 }
+          : createQueryOptions(runtime, resource),
+      ),
     ),
   );
   return createResourceReader(runtime);

@@ -57,7 +57,7 @@ async function loadEntry<Value>(
       queryClient.setQueryData([key], previous);
     }
   }
-  if (trigger === 'automatic' && !onlineManager.isOnline()) {
+  if (trigger === 'automatic' && !resource.isLocal && !onlineManager.isOnline()) {
     throw new ServiceError('unreachable', `Cannot download ${kind} while offline`);
   }
 
@@ -71,7 +71,7 @@ async function loadEntry<Value>(
     if (!signal.aborted) void cache.write(resource, entry);
     return entry;
   } catch (error) {
-    if (!signal.aborted && onlineManager.isOnline()) {
+    if (!signal.aborted && (resource.isLocal || onlineManager.isOnline())) {
       if (trigger === 'automatic') countFailure(failures, key);
       services.logger.logError(`Download ${kind}`, error);
     }

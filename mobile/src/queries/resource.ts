@@ -2,12 +2,14 @@ import type { QueryState } from '@tanstack/query-core';
 
 import type { CacheEntry, CacheEntryDefinition } from '@/stores/storage/persistent-cache';
 
-/** Remote data that is kept in the persistent cache. */
+/** Downloaded or derived data that is kept in the persistent cache. */
 export interface Resource<Value> extends CacheEntryDefinition<Value> {
   /** How long a download stays fresh. */
   staleTimeMs: number;
   /** Downloads the resource after its stored entry is restored, even if that entry is fresh. */
   revalidatesOnRestore?: boolean;
+  /** Derived from bundled data: it loads offline, and a manual refresh repeats only a failure. */
+  isLocal?: boolean;
   fetchValue(signal: AbortSignal): Promise<Value>;
   /** True when `value` lacks data that `previous` has. The download then counts as failed. */
   hasLostData?(value: Value, previous: CacheEntry<Value>): boolean;

@@ -13,17 +13,21 @@ import { reporterSchema } from '@/domain/reports/reporter';
 import { DEFAULT_SETTINGS, settingsSchema } from '@/domain/settings';
 import { MAX_SPOT_COUNT, spotSchema } from '@/domain/spot';
 
+import { migrateSpotsToVersion2, migrateActivitiesToVersion2 } from './migrations';
 import { SessionStore } from './session-store';
 import { Collection } from './storage/collection';
 
 export const spotCollection = new Collection(
   'spots',
-  { schema: z.array(spotSchema).max(MAX_SPOT_COUNT), migrations: [] },
+  { schema: z.array(spotSchema).max(MAX_SPOT_COUNT), migrations: [migrateSpotsToVersion2] },
   [],
 );
 export const activityCollection = new Collection(
   'activities',
-  { schema: z.array(activitySchema).max(MAX_ACTIVITY_COUNT), migrations: [] },
+  {
+    schema: z.array(activitySchema).max(MAX_ACTIVITY_COUNT),
+    migrations: [migrateActivitiesToVersion2],
+  },
   SPORTS.map(createStartingActivity),
 );
 export const checklistCollection = new Collection(

@@ -4,8 +4,10 @@ import path from 'node:path';
 import fc from 'fast-check';
 
 import { RECORD_COLLECTION_NAMES } from '@/domain/personal-data';
+import { DEFAULT_SPOT_RULES } from '@/domain/spot-rules';
 import { COLLECTIONS, reporterCollection } from '@/stores/collections';
 import { decodeExportFile, encodeExportFile } from '@/stores/export-file';
+import { migrateActivitiesToVersion2 } from '@/stores/migrations';
 import { readPersonalData, replacePersonalData } from '@/stores/personal-data';
 import { openStorage } from '@/stores/storage/storage-handle';
 
@@ -75,6 +77,29 @@ describe('the samples of format 1', () => {
       data: { ...sampleData, feedSources: feedSourcesStorage['data:feedSources'].data },
       unreadableNames: [],
     });
+  });
+});
+
+describe('migrating format 1', () => {
+  const { spots, activities } = decodeExportFile(
+    readFileSync(path.join(__dirname, '../fixtures/format-1/export.json')),
+  ).data;
+
+  test('gives each spot no rules of its own', () => {
+    expect(spots).toEqual(sampleData.spots.map((spot) => ({ ...spot, ...DEFAULT_SPOT_RULES })));
+  });
+
+  test('keeps the limits of each activity', () => {
+    expect(activities).toEqual(
+      sampleData.activities.map((activity) => expect.objectContaining(activity)),
+    );
+  });
+
+  test.each([
+    ['surf', 8],
+    ['kitesurf', null],
+  ])('gives %s an onshore wind maximum of %s', (sport, onshoreWindMaxKt) => {
+    expect(migrateActivitiesToVersion2([{ sport }])).toEqual([{ sport, onshoreWindMaxKt }]);
   });
 });
 

@@ -4,6 +4,7 @@ import type { Checklist } from '@/domain/checklist';
 import type { ForecastHour } from '@/domain/forecast/forecast';
 import type { FeedSource } from '@/domain/news/feed-source';
 import type { Spot } from '@/domain/spot';
+import { DEFAULT_SPOT_RULES } from '@/domain/spot-rules';
 import { type SpotConditions, getSpotConditions } from '@/domain/verdict/spot-conditions';
 
 import { createHourConditions } from '../fakes/constant-forecast-provider';
@@ -20,6 +21,7 @@ export function buildSpot(overrides: Partial<Spot> = {}): Spot {
     lon: -3.1372,
     orientationDeg: 270,
     isFlatWater: false,
+    ...DEFAULT_SPOT_RULES,
     activityIds: ['kitesurf'],
     favourite: false,
     order: 0,

@@ -8,8 +8,8 @@ import {
 } from '@/domain/business';
 import { MAX_CHECKLIST_ITEM_LENGTH, MAX_CHECKLIST_NAME_LENGTH } from '@/domain/checklist';
 import { SECTORS_DEG } from '@/domain/compass';
-import { MAX_FEED_TITLE_LENGTH } from '@/domain/news/feed-source';
 import { FORECAST_MODELS } from '@/domain/forecast/forecast';
+import { MAX_FEED_TITLE_LENGTH } from '@/domain/news/feed-source';
 import type { PersonalData } from '@/domain/personal-data';
 import {
   compareSessions,
@@ -20,6 +20,12 @@ import {
 } from '@/domain/sessions/session';
 import { settingsSchema } from '@/domain/settings';
 import { MAX_SPOT_NAME_LENGTH } from '@/domain/spot';
+import {
+  TIDE_STAGES,
+  MAX_TIDE_SPAN_MINUTES,
+  MAX_TIDE_SHIFT_MINUTES,
+  MAX_SPOT_NOTE_LENGTH,
+} from '@/domain/spot-rules';
 import { SPEED_UNITS } from '@/domain/units';
 
 const createText = (maxLength: number, minLength = 1) =>
@@ -34,6 +40,7 @@ const id = fc.uuid();
 const time = fc.integer({ min: 0, max: Date.UTC(2100, 0) });
 const instant = time.map((value) => new Date(value).toISOString());
 const measure = fc.option(createNumber(0, 100));
+const sectors = fc.subarray([...SECTORS_DEG], { minLength: 1 });
 const position = { lat: createNumber(-90, 90), lon: createNumber(-180, 180) };
 const spotDetails = {
   ...position,
@@ -49,6 +56,20 @@ const activityIdentity = {
 const spot = fc.record({
   ...spotDetails,
   id,
+  tideRule: fc.option(
+    fc.record({
+      stage: fc.constantFrom(...TIDE_STAGES),
+      minutesBefore: fc.nat(MAX_TIDE_SPAN_MINUTES),
+      minutesAfter: fc.nat(MAX_TIDE_SPAN_MINUTES),
+    }),
+  ),
+  tideSource: fc.option(id),
+  tideShiftMinutes: fc.integer({ min: -MAX_TIDE_SHIFT_MINUTES, max: MAX_TIDE_SHIFT_MINUTES }),
+  windSectors: fc.option(sectors),
+  swellSectors: fc.option(sectors),
+  isOffshoreSafe: fc.boolean(),
+  note: createText(MAX_SPOT_NOTE_LENGTH, 0),
+  isPaused: fc.boolean(),
   activityIds: fc.array(id),
   favourite: fc.boolean(),
   order: fc.integer(),
@@ -63,7 +84,8 @@ const activity = fc
     windMaxKt: createNumber(15, 60),
     swellPeriodMinS: measure,
     gustMarginKt: measure,
-    dirsAllowed: fc.subarray([...SECTORS_DEG], { minLength: 1 }),
+    onshoreWindMaxKt: measure,
+    dirsAllowed: sectors,
     daylightOnly: fc.boolean(),
   })
   .map((fields) => ({ ...createStartingActivity(fields.sport), ...fields }));

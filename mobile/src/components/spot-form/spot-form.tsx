@@ -11,6 +11,7 @@ import { FormTextField } from '@/components/ui/form-text-field';
 import { ListCard, SwitchRow } from '@/components/ui/list';
 import { MAX_SPOT_NAME_LENGTH, type Spot } from '@/domain/spot';
 import { getDefaultActivityIds } from '@/domain/spot-defaults';
+import { DEFAULT_SPOT_RULES } from '@/domain/spot-rules';
 import { useRuntime } from '@/hooks/runtime-provider';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -71,7 +72,7 @@ export function SpotForm({ spot, otherSpots }: SpotFormProps) {
       evictUnusedCache(spot);
       leaveForm();
     } else {
-      addSpot({ ...fields, ...position });
+      addSpot({ ...DEFAULT_SPOT_RULES, ...fields, ...position });
       leaveForm(returnToSpots);
     }
   });

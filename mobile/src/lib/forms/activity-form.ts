@@ -136,6 +136,7 @@ export function applyActivityValues(
   return activitySchema.parse({
     ...values,
     id: activity.id,
+    onshoreWindMaxKt: activity.onshoreWindMaxKt,
     name: activity.name === null && values.name === sportName ? null : values.name,
     swellMinM: null,
     swellMaxM: null,

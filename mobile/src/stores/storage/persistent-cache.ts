@@ -5,8 +5,8 @@ import { countUtf8Bytes } from '@/domain/text';
 import type { StorageConnection } from './storage-connection';
 import { CACHE_KEY_PREFIX, listKeys } from './storage-keys';
 
-/** Half of AsyncStorage's default size on Android. The rest is left for the rider's data. */
-export const MAX_CACHE_BYTES = 3 * 1024 * 1024;
+/** Holds Mixed, the sea, the shore and the gauges of 100 spots. */
+export const MAX_CACHE_BYTES = 4 * 1024 * 1024;
 
 /** Entries with this key prefix have their own size limit, and evict only each other. */
 export const NEWS_KEY_PREFIX = 'news:';

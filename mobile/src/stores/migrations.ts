@@ -1,0 +1,26 @@
+import { z } from 'zod';
+
+// Each migration states its own values, so that a later change of a default cannot alter it.
+
+const recordsSchema = z.array(z.looseObject({}));
+
+export function migrateSpotsToVersion2(spots: unknown): unknown {
+  return recordsSchema.parse(spots).map((spot) => ({
+    ...spot,
+    tideRule: null,
+    tideSource: null,
+    tideShiftMinutes: 0,
+    windSectors: null,
+    swellSectors: null,
+    isOffshoreSafe: false,
+    note: '',
+    isPaused: false,
+  }));
+}
+
+export function migrateActivitiesToVersion2(activities: unknown): unknown {
+  return recordsSchema.parse(activities).map((activity) => ({
+    ...activity,
+    onshoreWindMaxKt: activity.sport === 'surf' ? 8 : null,
+  }));
+}
