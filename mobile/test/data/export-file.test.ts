@@ -124,7 +124,7 @@ describe('decodeExportFile', () => {
     ['a newer file', '{"format":"shorecall-export","version":2}', { kind: 'newerVersion' }],
     [
       'a newer collection',
-      JSON_TEXT.replace('"spots":{"version":1', '"spots":{"version":99'),
+      JSON_TEXT.replace('"spots":{"version":2', '"spots":{"version":99'),
       { kind: 'newerVersion' },
     ],
     [
