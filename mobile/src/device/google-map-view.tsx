@@ -35,6 +35,7 @@ function fitRegion(markers: MapMarker[]): Region | null {
 export function GoogleMapView({
   center,
   pin,
+  mapType,
   onPickPosition,
   markers = [],
   onSelectMarker,
@@ -73,6 +74,8 @@ export function GoogleMapView({
       provider={PROVIDER_GOOGLE}
       accessibilityLabel={accessibilityLabel}
       userInterfaceStyle={scheme}
+      // 'hybrid' is the satellite layer with place names.
+      mapType={mapType === 'satellite' ? 'hybrid' : 'standard'}
       initialRegion={center ? getRegion(center) : (fittedRegion ?? WESTERN_EUROPE)}
       // North stays up, as on the shore dial.
       rotateEnabled={false}

@@ -13,6 +13,8 @@ export interface MapMarker {
   content: ReactNode;
 }
 
+export type MapType = 'standard' | 'satellite';
+
 /** A map that fills its parent. */
 export interface MapViewProps {
   /**
@@ -22,6 +24,8 @@ export interface MapViewProps {
   center: Position | null;
   /** The picked position, drawn as a pin. */
   pin?: Position | null;
+  /** Defaults to 'standard'. */
+  mapType?: MapType;
   onPickPosition?: (position: Position) => void;
   markers?: MapMarker[];
   onSelectMarker?: (markerId: string) => void;
