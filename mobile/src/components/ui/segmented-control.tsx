@@ -1,0 +1,69 @@
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, SHADOWS, SPACING } from '@/constants/theme';
+import { useColors } from '@/hooks/use-colors';
+
+import { AppText } from './app-text';
+import { Touchable } from './touchable';
+
+interface SegmentedControlProps<Value extends string> {
+  /** Names the group for screen readers. */
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** One choice among a few short options, in a row that fills the available width. */
+export function SegmentedControl<Value extends string>(props: SegmentedControlProps<Value>) {
+  const { label, options, value, onChange } = props;
+  const colors = useColors();
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, { backgroundColor: colors.muted }]}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            label={option.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.segment}
+          >
+            <View
+              style={[
+                styles.thumb,
+                isSelected && { backgroundColor: colors.card, boxShadow: SHADOWS.card },
+              ]}
+            >
+              <AppText
+                variant={isSelected ? 'strong' : 'label'}
+                color={isSelected ? 'text' : 'textSecondary'}
+                isCentered
+                isDense
+              >
+                {option.label}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', borderRadius: RADIUS.pill },
+  segment: { flexGrow: 1, flexShrink: 1, padding: 3 },
+  thumb: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADIUS.pill,
+  },
+});
