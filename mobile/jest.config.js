@@ -10,6 +10,7 @@ const UNTRANSPILED_PACKAGES = [
   'domutils',
   'dom-serializer',
   'p-limit',
+  'pbf',
   'yocto-queue',
 ];
 

@@ -1,5 +1,6 @@
 /** Wrappers that apply the dev panel's state to a real adapter or to a stand-in. */
 import type { BeaconProvider } from '@/services/beacon-provider';
+import type { BundledData } from '@/services/bundled-data';
 import { FeedError, type FeedReader } from '@/services/feed-reader';
 import type { ForecastProvider } from '@/services/forecast-provider';
 import type { LocationProvider } from '@/services/location-provider';
@@ -87,6 +88,17 @@ export function controlSummaryModel(model: SummaryModel): SummaryModel {
   return {
     writeSummary: async (...args) =>
       devStore.getState().isOffline ? { failure: 'unreachable' } : model.writeSummary(...args),
+  };
+}
+
+export function controlBundledData(data: BundledData): BundledData {
+  return {
+    async readBytes(...args) {
+      if (devStore.getState().isBundledDataUnreadable) {
+        throw new Error(`Asset ${args[0]}: isBundledDataUnreadable is true`);
+      }
+      return data.readBytes(...args);
+    },
   };
 }
 

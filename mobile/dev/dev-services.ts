@@ -10,6 +10,7 @@ import { createFakeBeaconProvider } from '../test/fakes/fake-beacon-provider';
 import { createFakeForecastProvider } from '../test/fakes/fake-forecast-provider';
 import {
   controlBeacons,
+  controlBundledData,
   controlFeeds,
   controlForecast,
   controlLocation,
@@ -57,6 +58,7 @@ export function createDevServices(urls: ServiceUrls): DevServices {
     reports: controlReports(reports),
     feeds: controlFeeds(addSampleFeeds(createFeedReader())),
     summaryModel: controlSummaryModel(fakeSummaryModel),
+    bundledData: controlBundledData(platformServices.bundledData),
     network: controlNetwork(platformServices.network),
     location: controlLocation(platformServices.location),
     loadSampleReports: () => loadSampleReports(reports, reportsApiUrl),

@@ -38,6 +38,8 @@ export interface DevState {
   isOffline: boolean;
   /** A service without an entry is 'normal'. */
   serviceModes: Partial<Record<RemoteService, ServiceMode>>;
+  /** Makes every read of the shoreline and the tide gauges fail. */
+  isBundledDataUnreadable: boolean;
   /** Replaces the device's position. */
   position: Position | null;
   isLocationDenied: boolean;
@@ -50,6 +52,7 @@ export const DEFAULT_DEV_STATE: DevState = {
   hasSampleReports: false,
   isOffline: false,
   serviceModes: {},
+  isBundledDataUnreadable: false,
   position: null,
   isLocationDenied: false,
   constantWeather: null,

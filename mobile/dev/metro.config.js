@@ -2,7 +2,7 @@ const path = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
 
-const IMPORTED_DIRECTORIES = ['../src', '../test/fakes', '../../node_modules'];
+const IMPORTED_DIRECTORIES = ['../src', '../assets', '../test/fakes', '../../node_modules'];
 
 const config = getDefaultConfig(__dirname);
 

@@ -106,6 +106,13 @@ export function DevPanel({ services, onClose }: { services: DevServices; onClose
               Changes apply to the next request: a refresh, another model or a new spot.
             </AppText>
           </Card>
+          <Card title="Bundled data">
+            <SwitchRow
+              title="Unreadable shoreline and gauges"
+              value={state.isBundledDataUnreadable}
+              onChange={(isBundledDataUnreadable) => devStore.setState({ isBundledDataUnreadable })}
+            />
+          </Card>
           <Card title="Location">
             <SwitchRow
               title="Deny location"

@@ -6,6 +6,7 @@ import { createFixedLocationProvider } from '../../test/fakes/fixed-location-pro
 import { createManualNetworkMonitor } from '../../test/fakes/manual-network-monitor';
 import { createMemoryLogger } from '../../test/fakes/memory-logger';
 import { createMemorySecretStorage } from '../../test/fakes/memory-secret-storage';
+import { browserBundledData } from './browser-bundled-data';
 import { BrowserDateTimeInput } from './browser-date-time-input';
 import { browserFileExchange } from './browser-file-exchange';
 import { browserSpeech } from './browser-speech';
@@ -16,6 +17,7 @@ export const browserServices = {
   storage: AsyncStorage,
   secrets: createMemorySecretStorage(),
   speech: browserSpeech,
+  bundledData: browserBundledData,
   files: browserFileExchange,
   network: createManualNetworkMonitor(),
   location: createFixedLocationProvider(),

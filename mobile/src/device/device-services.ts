@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { Services } from '@/services/services';
 
+import { bundledData } from './bundled-data';
 import { NativeDateTimeInput } from './date-time-input';
 import { fileExchange } from './file-exchange';
 import { fileLogger } from './file-logger';
@@ -17,6 +18,7 @@ export const deviceServices = {
   storage: AsyncStorage,
   secrets: secretStorage,
   speech,
+  bundledData,
   files: fileExchange,
   network: networkMonitor,
   location: locationProvider,

@@ -7,7 +7,7 @@ import { createMemoize } from './memoize';
 
 export type RuntimeServices = Pick<
   Services,
-  'forecast' | 'beacons' | 'reports' | 'feeds' | 'network' | 'logger'
+  'forecast' | 'beacons' | 'reports' | 'feeds' | 'bundledData' | 'network' | 'logger'
 >;
 
 /** The state that all loading shares, with or without React. */

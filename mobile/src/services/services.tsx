@@ -3,6 +3,7 @@ import { createContext, use, type ComponentType } from 'react';
 import type { Settings } from '@/domain/settings';
 
 import type { BeaconProvider } from './beacon-provider';
+import type { BundledData } from './bundled-data';
 import type { DateTimeInputProps } from './date-time-input';
 import type { FeedReader } from './feed-reader';
 import type { FileExchange } from './file-exchange';
@@ -27,6 +28,7 @@ export interface Services {
   speech: Speech;
   storage: KeyValueStorage;
   secrets: SecretStorage;
+  bundledData: BundledData;
   files: FileExchange;
   network: NetworkMonitor;
   location: LocationProvider;

@@ -27,6 +27,7 @@ import { fakeSummaryModel } from '../../dev/stand-ins/fake-summary-model';
 import { createMemoryReportsApi } from '../../dev/stand-ins/memory-reports-api';
 import { sampleFeedReader } from '../../dev/stand-ins/sample-feed-reader';
 import { createConstantForecastProvider } from '../fakes/constant-forecast-provider';
+import { createFileBundledData } from '../fakes/file-bundled-data';
 import { createFixedLocationProvider } from '../fakes/fixed-location-provider';
 import { createManualNetworkMonitor } from '../fakes/manual-network-monitor';
 import { createMemoryFileExchange } from '../fakes/memory-file-exchange';
@@ -66,6 +67,7 @@ function createTestServices(overrides: Partial<Services> = {}): Services {
     speech: createRecordingSpeech(),
     storage: createMemoryStorage(),
     secrets: createMemorySecretStorage(),
+    bundledData: createFileBundledData(),
     files: createMemoryFileExchange(),
     network: createManualNetworkMonitor(),
     location: createFixedLocationProvider(),

@@ -5,6 +5,7 @@ import { createPersistentCache } from '@/stores/storage/persistent-cache';
 import { createMemoryReportsApi } from '../../dev/stand-ins/memory-reports-api';
 import { sampleFeedReader } from '../../dev/stand-ins/sample-feed-reader';
 import { createConstantForecastProvider } from '../fakes/constant-forecast-provider';
+import { createFileBundledData } from '../fakes/file-bundled-data';
 import { createManualNetworkMonitor } from '../fakes/manual-network-monitor';
 import { createMemoryLogger } from '../fakes/memory-logger';
 import { createMemoryStorage } from '../fakes/memory-storage';
@@ -22,6 +23,7 @@ export function createTestRuntime(
       beacons: {},
       reports: createMemoryReportsApi(),
       feeds: sampleFeedReader,
+      bundledData: createFileBundledData(),
       network: createManualNetworkMonitor(),
       logger: createMemoryLogger(),
       ...services,
