@@ -1,7 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/theme';
@@ -9,6 +13,7 @@ import { useColors } from '@/hooks/use-colors';
 import { goBack } from '@/lib/navigation';
 
 import { TextButton } from './button';
+import { FormScrollContext } from './form-section';
 import { Screen, screenStyles } from './screen';
 
 interface FormScreenProps {
@@ -25,6 +30,17 @@ export function FormScreen({ title, footer, top, children }: FormScreenProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const contentRef = useRef<View>(null);
+
+  // Not animated: it runs during the screen's opening transition.
+  function scrollToView(view: View): void {
+    if (!contentRef.current) return;
+    view.measureLayout(contentRef.current, (_x, y) =>
+      scrollRef.current?.scrollTo({ y: Math.max(0, y - SPACING.xl), animated: false }),
+    );
+  }
+
   return (
     <Screen
       title={title}
@@ -37,12 +53,17 @@ export function FormScreen({ title, footer, top, children }: FormScreenProps) {
       }
     >
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={footerHeight + SPACING.xl}
         keyboardShouldPersistTaps="handled"
         style={styles.scroll}
       >
-        {top}
-        <View style={screenStyles.content}>{children}</View>
+        <FormScrollContext value={scrollToView}>
+          <View ref={contentRef} collapsable={false}>
+            {top}
+            <View style={screenStyles.content}>{children}</View>
+          </View>
+        </FormScrollContext>
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
         <ScreenFooter onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
