@@ -2,6 +2,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 
 import { pickActivities, type Activity } from '@/domain/activity';
+import { findMatchingLevel, getLevelLimits, type Level } from '@/domain/levels';
 import type { Spot } from '@/domain/spot';
 
 import { activityCollection, spotCollection } from './collections';
@@ -23,14 +24,31 @@ export function saveActivity(activity: Activity): void {
   void activityCollection.update((activities) => upsertRecord(activities, activity));
 }
 
+/** Applies `level` to every activity whose limits equal a preset. The rider's own limits stay. */
+export function applyRiderLevel(level: Level): void {
+  void activityCollection.update((activities) =>
+    activities.map((activity) =>
+      findMatchingLevel(activity.sport, activity)
+        ? { ...activity, ...getLevelLimits(activity.sport, level) }
+        : activity,
+    ),
+  );
+}
+
+/** Adds the activity to the spots in `spotIds`, and removes it from every other spot. */
+export function setActivitySpots(activityId: string, spotIds: string[]): void {
+  void spotCollection.update((spots) =>
+    spots.map((spot) => {
+      const isIncluded = spotIds.includes(spot.id);
+      if (isIncluded === spot.activityIds.includes(activityId)) return spot;
+      const otherIds = spot.activityIds.filter((id) => id !== activityId);
+      return { ...spot, activityIds: isIncluded ? [...otherIds, activityId] : otherIds };
+    }),
+  );
+}
+
 /** Deletes the activity and removes it from every spot. */
 export function deleteActivity(activityId: string): void {
   void activityCollection.update((activities) => activities.filter(({ id }) => id !== activityId));
-  void spotCollection.update((spots) =>
-    spots.map((spot) =>
-      spot.activityIds.includes(activityId)
-        ? { ...spot, activityIds: spot.activityIds.filter((id) => id !== activityId) }
-        : spot,
-    ),
-  );
+  setActivitySpots(activityId, []);
 }

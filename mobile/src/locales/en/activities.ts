@@ -2,6 +2,8 @@ export const activities = {
   title: 'Activities & conditions',
   header: 'Activities',
   add: 'Add an activity',
+  new: 'New activity',
+  levels: { beginner: 'Beginner', intermediate: 'Intermediate', advanced: 'Advanced' },
   notSafetyLimits:
     'The starting values are not safety limits. Adjust them to your level and your gear.',
   summary: { swell: 'swell {{range}}', anySwell: 'any swell', period: '{{period}} or more' },

@@ -4,6 +4,8 @@ export const activities: typeof english = {
   title: 'Activités et conditions',
   header: 'Activités',
   add: 'Ajouter une activité',
+  new: 'Nouvelle activité',
+  levels: { beginner: 'Débutant', intermediate: 'Intermédiaire', advanced: 'Confirmé' },
   notSafetyLimits:
     'Les valeurs de départ ne sont pas des limites de sécurité. Adaptez-les à votre niveau et à votre matériel.',
   summary: { swell: 'houle {{range}}', anySwell: 'toute houle', period: '{{period}} ou plus' },
