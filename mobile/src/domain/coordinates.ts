@@ -136,8 +136,14 @@ export function parseCoordinate(text: string, axis: Axis): CoordinateResult {
   return { degrees: isNegative && magnitude > 0 ? -magnitude : magnitude };
 }
 
-/** Returns null unless both fields are valid. */
-export function parsePosition({ latitude, longitude }: PositionText): Position | null {
+/** Returns the two coordinates of a pair that either field holds, else `text` itself. */
+export function resolveCoordinatePair(text: PositionText): PositionText {
+  return splitCoordinatePair(text.latitude) ?? splitCoordinatePair(text.longitude) ?? text;
+}
+
+/** Returns null unless both coordinates are valid. */
+export function parsePosition(text: PositionText): Position | null {
+  const { latitude, longitude } = resolveCoordinatePair(text);
   const lat = parseCoordinate(latitude, 'latitude');
   const lon = parseCoordinate(longitude, 'longitude');
   return 'degrees' in lat && 'degrees' in lon ? { lat: lat.degrees, lon: lon.degrees } : null;

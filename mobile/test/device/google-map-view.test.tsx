@@ -40,6 +40,14 @@ test('opens a Google map on the centre', () => {
   expect(getMapProps()).toMatchObject({ provider: 'google', initialRegion: BEACH_COORDINATE });
 });
 
+test.each([
+  [undefined, 'standard'],
+  ['satellite', 'hybrid'],
+] as const)('passes mapType %s to the native map as %s', (mapType, expectedType) => {
+  render(createMap({ mapType }));
+  expect(screen.getByLabelText('Map')).toHaveProp('mapType', expectedType);
+});
+
 test('uses the dark style in the dark scheme', () => {
   jest.spyOn(ReactNative, 'useColorScheme').mockReturnValueOnce('dark');
   render(createMap());

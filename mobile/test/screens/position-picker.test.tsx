@@ -1,8 +1,10 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
+import { businessCollection, spotCollection } from '@/stores/collections';
+
 import { createFixedLocationProvider } from '../fakes/fixed-location-provider';
 import { buildSpot } from '../helpers/builders';
-import { enterText } from '../helpers/enter-text';
+import { enterText, typeText } from '../helpers/enter-text';
 import { pressControl } from '../helpers/press-control';
 import { advanceTime, renderApp } from '../helpers/render-app';
 
@@ -33,10 +35,7 @@ test.each(['Latitude', 'Longitude'])(
 
 test('splits a typed pair only once it is complete', async () => {
   await renderApp({ url });
-  const pairText = '47.65, -2.76';
-  for (let length = 1; length <= pairText.length; length++) {
-    await enterText('Latitude', pairText.slice(0, length));
-  }
+  await typeText('Latitude', '47.65, -2.76');
   await blurField('Latitude');
   expect(getFieldTexts()).toEqual(['47.65', '-2.76']);
 });
@@ -125,4 +124,41 @@ test('centres the map on the first spot without location', async () => {
     services: { location: createFixedLocationProvider({ status: 'denied' }) },
   });
   expect(getMapCenter()).toMatchObject({ lat: 36, lon: -5.6 });
+});
+
+describe('a typed pair whose field still has the focus', () => {
+  const position = { lat: 47.65, lon: -2.76 };
+
+  test.each([
+    ['/spot/new', 'Latitude', spotCollection],
+    ['/spot/new', 'Longitude', spotCollection],
+    ['/business/new', 'Latitude', businessCollection],
+  ])('is saved by %s from %s', async (formUrl, label, collection) => {
+    await renderApp({ url: formUrl });
+    await enterText('Name', 'Conleau');
+    await typeText(label, '47.65, -2.76');
+    await pressControl('button', /^Save/);
+    expect(collection.getValue()).toMatchObject([position]);
+  });
+
+  test('replaces both coordinates of a stored spot', async () => {
+    await renderApp({ url: '/spot/spot-1', spots: [buildSpot()] });
+    await typeText('Latitude', '47.65, -2.76');
+    await pressControl('button', 'Save spot');
+    expect(spotCollection.getValue()).toMatchObject([position]);
+  });
+});
+
+test('switches the map to the satellite layer', async () => {
+  await renderApp({ url });
+  await pressControl('switch', 'Satellite view');
+  expect(screen.getByTestId('map')).toHaveProp('mapType', 'satellite');
+});
+
+test('returns from the full-screen map centred on the pin placed there', async () => {
+  await renderApp({ url });
+  await pressControl('button', 'Full-screen map');
+  fireEvent(screen.getAllByTestId('map').at(-1)!, 'pickPosition', { lat: 47.65, lon: -2.76 });
+  await pressControl('button', 'Done');
+  expect(getMapCenter()).toEqual({ lat: 47.65, lon: -2.76 });
 });

@@ -44,11 +44,11 @@ export function BusinessForm({ business }: { business?: Business }) {
     },
   });
   const { control, handleSubmit, setFocus } = form;
-  const { isDirty, dirtyFields, isSubmitSuccessful } = useFormState({ control });
+  const { isDirty, isSubmitSuccessful } = useFormState({ control });
   const leaveForm = useDiscardGuard(isDirty);
 
   const submitForm = handleSubmit(({ latitude, longitude, ...fields }) => {
-    const position = getSubmittedPosition({ latitude, longitude }, dirtyFields, business);
+    const position = getSubmittedPosition({ latitude, longitude }, business);
     saveBusiness({ id, ...fields, ...position });
     leaveForm();
   });

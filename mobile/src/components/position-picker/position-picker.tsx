@@ -1,21 +1,20 @@
 import { useState } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, View } from 'react-native';
+import { Keyboard, Linking, StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
 import { Banner } from '@/components/ui/banner';
-import { RADIUS, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import { parsePosition, type PositionText } from '@/domain/coordinates';
 import type { Position } from '@/domain/spot';
-import { useColors } from '@/hooks/use-colors';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useKnownPosition, useLocationRequest } from '@/hooks/use-location';
 import { formatPositionText } from '@/lib/forms/position-form';
-import { useServices } from '@/services/services';
+import type { MapType } from '@/services/map-view';
 
 import { CoordinateField } from './coordinate-field';
-import { MyLocationButton } from './my-location-button';
+import { FullScreenMap } from './full-screen-map';
+import { PickerMap } from './picker-map';
 import { useEnteredPosition } from './use-entered-position';
 
 interface PositionPickerProps {
@@ -27,16 +26,17 @@ interface PositionPickerProps {
 
 /**
  * A map above the `latitude` and `longitude` fields of the enclosing FormProvider, whose schema
- * extends `createPositionSchema`. It is drawn edge to edge, as FormScreen's `top`.
+ * extends `createPositionSchema` inside `acceptCoordinatePair`. It is
+ * drawn edge to edge, as FormScreen's `top`.
  */
 export function PositionPicker({ fallbackCenter, onSubmitEditing }: PositionPickerProps) {
   const { t } = useTranslation();
-  const colors = useColors();
   const formatter = useFormatter();
-  const { MapView } = useServices();
   const { getValues, setValue, setFocus } = useFormContext<PositionText>();
   const pin = useEnteredPosition();
   const [enteredCenter, setEnteredCenter] = useState(pin);
+  const [mapType, setMapType] = useState<MapType>('standard');
+  const [isFullScreen, setIsFullScreen] = useState(false);
   const knownPosition = useKnownPosition();
   const { status, requestLocation } = useLocationRequest((position, isPrecise) =>
     isPrecise
@@ -57,33 +57,46 @@ export function PositionPicker({ fallbackCenter, onSubmitEditing }: PositionPick
     if (position) setEnteredCenter(position);
   }
 
+  /** The map that appears opens on the pin, wherever the other one was. */
+  function toggleFullScreen(): void {
+    Keyboard.dismiss();
+    if (pin) setEnteredCenter(pin);
+    setIsFullScreen(!isFullScreen);
+  }
+
+  const mapProps = {
+    center: enteredCenter ?? knownPosition ?? fallbackCenter,
+    pin,
+    onPickPosition: (position: Position) =>
+      setFields(formatPositionText(formatter, position), true),
+    mapType,
+    onChangeMapType: setMapType,
+    isLocating: status === 'pending',
+    onLocate: requestLocation,
+  };
+  const locationNotice = (
+    <>
+      {(status === 'denied' || status === 'approximate') && (
+        <Banner
+          isAnnounced
+          message={t(`position.${status}`)}
+          action={{ label: t('position.openSettings'), onPress: () => Linking.openSettings() }}
+        />
+      )}
+      {status === 'unavailable' && <Banner isAnnounced message={t('position.unavailable')} />}
+    </>
+  );
+
   return (
     <View>
-      <View style={[styles.map, { backgroundColor: colors.sea }]}>
-        <MapView
-          center={enteredCenter ?? knownPosition ?? fallbackCenter}
-          pin={pin}
-          onPickPosition={(position) => setFields(formatPositionText(formatter, position), true)}
-          accessibilityLabel={t('position.map')}
-        />
-        {!pin && (
-          <View aria-hidden style={[styles.hint, { backgroundColor: colors.card }]}>
-            <AppText variant="caption" color="textSecondary" isCentered isDense>
-              {t('position.mapHint')}
-            </AppText>
-          </View>
-        )}
-        <MyLocationButton isBusy={status === 'pending'} onPress={requestLocation} />
-      </View>
+      <PickerMap {...mapProps} onExpand={toggleFullScreen} style={styles.map} />
+      {isFullScreen && (
+        <FullScreenMap notice={locationNotice} onClose={toggleFullScreen}>
+          <PickerMap {...mapProps} style={styles.fullScreenMap} />
+        </FullScreenMap>
+      )}
       <View style={styles.fields}>
-        {(status === 'denied' || status === 'approximate') && (
-          <Banner
-            isAnnounced
-            message={t(`position.${status}`)}
-            action={{ label: t('position.openSettings'), onPress: () => Linking.openSettings() }}
-          />
-        )}
-        {status === 'unavailable' && <Banner isAnnounced message={t('position.unavailable')} />}
+        {!isFullScreen && locationNotice}
         <View style={styles.row}>
           <CoordinateField
             axis="latitude"
@@ -98,15 +111,8 @@ export function PositionPicker({ fallbackCenter, onSubmitEditing }: PositionPick
 }
 
 const styles = StyleSheet.create({
-  map: { height: 210, overflow: 'hidden' },
-  hint: {
-    alignSelf: 'center',
-    margin: SPACING.sm,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.xs,
-    borderRadius: RADIUS.pill,
-    pointerEvents: 'none',
-  },
+  map: { height: 180 },
+  fullScreenMap: { flex: 1 },
   fields: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });

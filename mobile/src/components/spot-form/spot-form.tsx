@@ -54,7 +54,7 @@ export function SpotForm({ spot, otherSpots }: SpotFormProps) {
     },
   });
   const { control, handleSubmit, setFocus } = form;
-  const { isDirty, dirtyFields, isSubmitting, isSubmitSuccessful } = useFormState({ control });
+  const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control });
   const leaveForm = useDiscardGuard(isDirty);
 
   /** The cache is keyed by position, so it stays while any spot is at that of `previousSpot`. */
@@ -66,7 +66,7 @@ export function SpotForm({ spot, otherSpots }: SpotFormProps) {
   }
 
   const saveSpot = handleSubmit(({ latitude, longitude, ...fields }) => {
-    const position = getSubmittedPosition({ latitude, longitude }, dirtyFields, spot);
+    const position = getSubmittedPosition({ latitude, longitude }, spot);
     if (spot) {
       updateSpot(spot.id, { ...fields, ...position });
       evictUnusedCache(spot);

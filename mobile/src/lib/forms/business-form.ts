@@ -8,10 +8,10 @@ import {
 } from '@/domain/business';
 import { createTextFieldSchema } from '@/domain/text';
 
-import { createPositionSchema } from './position-form';
+import { acceptCoordinatePair, createPositionSchema } from './position-form';
 
 export function createBusinessFormSchema(t: TFunction) {
-  return createPositionSchema(t).extend({
+  const schema = createPositionSchema(t).extend({
     name: createTextFieldSchema(
       MAX_BUSINESS_NAME_LENGTH,
       t('businesses.form.nameTooLong', { limit: MAX_BUSINESS_NAME_LENGTH }),
@@ -22,6 +22,7 @@ export function createBusinessFormSchema(t: TFunction) {
       t('businesses.form.noteTooLong', { limit: MAX_BUSINESS_NOTE_LENGTH }),
     ),
   });
+  return acceptCoordinatePair(schema);
 }
 
 export type BusinessFormValues = z.input<ReturnType<typeof createBusinessFormSchema>>;

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import {
   COORDINATE_DECIMALS,
   parseCoordinate,
+  resolveCoordinatePair,
   type Axis,
   type CoordinateProblem,
   type PositionText,
@@ -11,6 +12,9 @@ import {
 import type { Position } from '@/domain/spot';
 
 import type { Formatter } from '../formatter';
+
+/** Just over half of the last decimal that the fields show. */
+const ROUNDING_ERROR_DEG = 0.51 / 10 ** COORDINATE_DECIMALS;
 
 function getProblemMessage(t: TFunction, axis: Axis, problem: CoordinateProblem): string {
   switch (problem) {
@@ -41,6 +45,15 @@ export function createPositionSchema(t: TFunction) {
   });
 }
 
+/** Makes `schema` read a pair that is still in one field, because that field has the focus. */
+export function acceptCoordinatePair<Output, Input extends PositionText>(
+  schema: z.ZodType<Output, Input>,
+) {
+  return z
+    .transform((values: Input): Input => ({ ...values, ...resolveCoordinatePair(values) }))
+    .pipe(schema);
+}
+
 export function formatPositionText(
   { formatNumber }: Formatter,
   position: Position | undefined,
@@ -52,14 +65,17 @@ export function formatPositionText(
   };
 }
 
-/** The fields show rounded values, so an unedited field keeps its coordinate from `stored`. */
+function restorePrecision(enteredDeg: number, storedDeg = enteredDeg): number {
+  return Math.abs(enteredDeg - storedDeg) < ROUNDING_ERROR_DEG ? storedDeg : enteredDeg;
+}
+
+/** The fields show rounded values, so an unchanged coordinate keeps its value from `stored`. */
 export function getSubmittedPosition(
   { latitude, longitude }: Record<Axis, number>,
-  dirtyFields: Partial<Record<Axis, boolean>>,
   stored: Position | undefined,
 ): Position {
   return {
-    lat: stored && !dirtyFields.latitude ? stored.lat : latitude,
-    lon: stored && !dirtyFields.longitude ? stored.lon : longitude,
+    lat: restorePrecision(latitude, stored?.lat),
+    lon: restorePrecision(longitude, stored?.lon),
   };
 }

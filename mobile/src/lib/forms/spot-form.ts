@@ -4,10 +4,10 @@ import type { z } from 'zod';
 import { MAX_SPOT_NAME_LENGTH, spotSchema } from '@/domain/spot';
 import { createTextFieldSchema } from '@/domain/text';
 
-import { createPositionSchema } from './position-form';
+import { acceptCoordinatePair, createPositionSchema } from './position-form';
 
 export function createSpotFormSchema(t: TFunction) {
-  return createPositionSchema(t).extend({
+  const schema = createPositionSchema(t).extend({
     name: createTextFieldSchema(
       MAX_SPOT_NAME_LENGTH,
       t('spotForm.name.tooLong', { limit: MAX_SPOT_NAME_LENGTH }),
@@ -16,6 +16,7 @@ export function createSpotFormSchema(t: TFunction) {
     orientationDeg: spotSchema.shape.orientationDeg,
     isFlatWater: spotSchema.shape.isFlatWater,
   });
+  return acceptCoordinatePair(schema);
 }
 
 export type SpotFormValues = z.input<ReturnType<typeof createSpotFormSchema>>;

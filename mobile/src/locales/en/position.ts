@@ -1,6 +1,10 @@
 export const position = {
   map: 'Map. Tap to place the pin.',
   mapHint: 'Tap the map to place the pin',
+  expand: 'Full-screen map',
+  fullScreenTitle: 'Place the pin',
+  satellite: 'Satellite view',
+  done: 'Done',
   myLocation: 'My location',
   openSettings: 'Settings',
   denied: 'Shorecall is not allowed to use your location. Tap the map or type the coordinates.',

@@ -3,6 +3,10 @@ import type { position as english } from '../en/position';
 export const position: typeof english = {
   map: 'Carte. Touchez pour placer le repère.',
   mapHint: 'Touchez la carte pour placer le repère',
+  expand: 'Carte en plein écran',
+  fullScreenTitle: 'Placer le repère',
+  satellite: 'Vue satellite',
+  done: 'Terminé',
   myLocation: 'Ma position',
   openSettings: 'Réglages',
   denied:
