@@ -3,12 +3,14 @@ import type { Scene, Step } from './scene';
 import {
   chainSteps,
   closeDialog,
+  fillField,
   goOffline,
   openDialog,
   tapBack,
   tapControl,
   tapTestId,
   waitForRole,
+  waitForSection,
   waitForTestId,
   waitForText,
 } from './steps';
@@ -123,7 +125,31 @@ export const RECORD_SCENES: Scene[] = [
     states: {
       activities: waitForText('activities.notSafetyLimits'),
       'activity-form': chainSteps(tapControl('activities.add'), waitForRole('switch')),
+      'activity-duplicate-name': chainSteps(
+        fillField('activities.form.name', 'kayak'),
+        waitForText('activities.errors.nameTaken'),
+      ),
+      'activity-new-spots': chainSteps(
+        fillField('activities.form.name', 'Big air'),
+        tapControl('activities.form.save'),
+        tapControl('activities.spots.all', 'checkbox'),
+      ),
     },
   },
-  { url: '/activity/windsurf', states: { 'activity-edit': waitForRole('switch') } },
+  {
+    url: '/activity/windsurf',
+    states: {
+      'activity-edit': waitForRole('switch'),
+      'activity-level': tapControl('activities.levels.beginner', 'radio'),
+      'activity-spots': chainSteps(
+        tapControl('activities.spots.title'),
+        waitForText('activities.spots.question'),
+      ),
+    },
+  },
+  {
+    url: '/activity/surf?section=onshoreWind',
+    states: { 'activity-onshore-link': waitForSection },
+  },
+  { url: '/activity/kitesurf?section=gusts', states: { 'activity-gusts-link': waitForSection } },
 ];

@@ -38,6 +38,10 @@ export function waitForRole(role: Role): Step {
 
 export const waitForSkeleton = waitForRole('progressbar');
 
+/** Waits until the form section that the URL targets is scrolled into view. */
+export const waitForSection: Step = ({ page }) =>
+  expect(page.getByTestId(/^highlight-/)).toBeInViewport({ ratio: 1 });
+
 export const waitForContent: Step = ({ page }) =>
   expect(page.locator('[role=progressbar]:not([aria-valuenow]):visible')).toHaveCount(0);
 

@@ -101,6 +101,10 @@ export function isWaterSport({ sport }: Pick<Activity, 'sport'>): boolean {
   return sport !== 'hiking';
 }
 
+export function isWindSport({ sport }: Pick<Activity, 'sport'>): boolean {
+  return sport === 'kitesurf' || sport === 'windsurf' || sport === 'wingfoil';
+}
+
 /** Returns the members of `activities` whose id is in `activityIds`, in the order of `activities`. */
 export function pickActivities(activities: Activity[], activityIds: string[]): Activity[] {
   return activities.filter((activity) => activityIds.includes(activity.id));

@@ -1,3 +1,6 @@
+/** Typed and stepped values are rounded to this many decimals. */
+export const INPUT_DECIMALS = 1;
+
 const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)$/;
 
 /**

@@ -72,7 +72,10 @@ export function getLevelLimits(sport: Sport, level: Level): LevelLimits {
 }
 
 /** Returns the level whose preset equals `limits`, or null for the rider's own limits. */
-export function findMatchingLevel(sport: Sport, limits: Partial<LevelLimits>): Level | null {
+export function findMatchingLevel(
+  sport: Sport,
+  limits: Partial<Record<keyof LevelLimits, number | null>>,
+): Level | null {
   if (!hasLevels(sport)) return null;
   const matchingLevel = LEVELS.find((level) => {
     const preset = getLevelLimits(sport, level);

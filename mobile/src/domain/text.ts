@@ -23,6 +23,14 @@ export function createTextFieldSchema(lengthLimit: number, tooLongMessage: strin
     .refine((text) => countCodePoints(text) <= lengthLimit, tooLongMessage);
 }
 
+/** Returns a key that is equal for texts that differ only in case, whitespace or accents. */
+export function getComparisonKey(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\s\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
+
 export function countUtf8Bytes(text: string): number {
   return new TextEncoder().encode(text).length;
 }

@@ -19,6 +19,15 @@ export function useSpotActivities(spot: Spot): Activity[] {
   );
 }
 
+export function useActivitySpotIds(activityId: string): string[] {
+  return useStore(
+    spotCollection.store,
+    useShallow((spots) =>
+      spots.filter((spot) => spot.activityIds.includes(activityId)).map(({ id }) => id),
+    ),
+  );
+}
+
 /** Replaces the activity that has `activity.id`, or adds `activity` if there is none. */
 export function saveActivity(activity: Activity): void {
   void activityCollection.update((activities) => upsertRecord(activities, activity));

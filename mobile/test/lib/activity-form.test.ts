@@ -8,7 +8,7 @@ import {
 
 import { formatter, listIssues, t } from '../helpers/form-issues';
 
-const schema = createActivityFormSchema(t, formatter);
+const schema = createActivityFormSchema(t, formatter, ['Big air']);
 
 function getIssues(changes: Partial<ActivityFormValues>): string[] {
   const values = { ...getActivityValues(createStartingActivity('surf'), 'Surf'), ...changes };
@@ -24,6 +24,8 @@ test.each(SPORTS)('an unchanged form returns the default %s activity', (sport) =
 test.each<[Partial<ActivityFormValues>, string]>([
   [{ name: '  ' }, 'name: Give this activity a name.'],
   [{ name: 'a'.repeat(25) }, 'name: Use 24 characters or fewer.'],
+  [{ name: 'bigair' }, 'name: You already have an activity called Big air.'],
+  [{ onshoreWindMaxKt: null }, 'onshoreWindMaxKt: Enter a number from 0 to 70 kt.'],
   [{ windMinKt: 16 }, 'windMinKt: The minimum cannot be above the maximum.'],
   [{ swellMinM: 1.9 }, 'swellMinM: The minimum cannot be above the maximum.'],
   [{ windMaxKt: null }, 'windMaxKt: Enter a number from 0 to 70 kt.'],

@@ -1,3 +1,5 @@
+import { convertToKnots } from '@/domain/units';
+import { createFormatter } from '@/lib/formatter';
 import { createReportFormSchema, getInitialReportValues } from '@/lib/forms/report-form';
 
 import { buildHour } from '../helpers/builders';
@@ -13,6 +15,17 @@ function listInvalidFields(values: object): string[] {
 test('the wind starts from the rounded forecast', () => {
   const values = getInitialReportValues(buildHour({ windKt: 19.6, gustKt: 24.2, dirDeg: 350 }));
   expect(values).toMatchObject({ windKt: 20, gustKt: 24, dirDeg: 0 });
+});
+
+test('a gust equal to the displayed wind in km/h is stored as the wind', () => {
+  const kmhSchema = createReportFormSchema(t, createFormatter(t, 'en', 'kmh'));
+  const values = {
+    ...buildReportDraft(),
+    comment: '',
+    windKt: 12,
+    gustKt: convertToKnots(22, 'kmh'),
+  };
+  expect(kmhSchema.parse(values).gustKt).toBe(12);
 });
 
 test('without a forecast, every field but the comment must be entered', () => {

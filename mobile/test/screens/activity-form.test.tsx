@@ -1,6 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import type { Activity } from '@/domain/activity';
+import { createStartingActivity, type Activity } from '@/domain/activity';
 import type { SpeedUnit } from '@/domain/units';
 import { activityCollection } from '@/stores/collections';
 
@@ -33,6 +33,17 @@ describe('units', () => {
     await openForm('kmh');
     await enterText('Minimum wind', '37');
     expect((await saveForm())?.windMinKt).toBeCloseTo(19.98);
+  });
+
+  test.each([
+    ['kmh', '22'],
+    ['ms', '6.2'],
+  ] as const)('a maximum equal to the displayed minimum is accepted in %s', async (units, text) => {
+    await openForm(units, buildActivity({ windMinKt: 12.1 }));
+    await enterText('Maximum wind', text);
+    const activity = await saveForm();
+    expect(activity?.windMaxKt).toBeLessThan(12.1);
+    expect(activity?.windMinKt).toBe(activity?.windMaxKt);
   });
 
   test('an increment and a decrement in km/h keep the stored knots', async () => {
@@ -130,4 +141,56 @@ describe('name', () => {
     await pressControl('radio', 'Kayak');
     expect(await saveForm()).toMatchObject({ name: 'Kitesurf', sport: 'kayak' });
   });
+
+  test('follows the language again when the icon is changed back', async () => {
+    await openForm('kt', buildActivity({ name: 'Kitesurf', sport: 'kayak' }));
+    await pressControl('radio', 'Kitesurf');
+    expect(await saveForm()).toMatchObject({ name: null, sport: 'kitesurf' });
+  });
+
+  test.each(['wingfoil', ' Wing  foil', 'WÏNGFOIL'])('"%s" is a duplicate', async (name) => {
+    await renderApp({ url: '/activity/kitesurf' });
+    await enterText('Name', name);
+    expect((await saveForm())?.name).toBeNull();
+    expect(screen.getByText(/already have an activity called Wingfoil/)).toBeOnTheScreen();
+  });
+
+  test('that is already stored twice does not block other edits', async () => {
+    const activities = [buildActivity(), buildActivity({ id: 'copy' })];
+    await renderApp({ url: '/activity/kitesurf', activities });
+    await enterText('Maximum wind', '22');
+    expect((await saveForm())?.windMaxKt).toBe(22);
+  });
+});
+
+describe('the onshore wind maximum', () => {
+  const surfOptions = { url: '/activity/surf', activities: [createStartingActivity('surf')] };
+
+  test('is edited for surf', async () => {
+    await renderApp(surfOptions);
+    await enterText('Maximum onshore wind', '11');
+    expect((await saveForm())?.onshoreWindMaxKt).toBe(11);
+  });
+
+  test('is 8 kt when the sport becomes surf', async () => {
+    await openForm();
+    await pressControl('radio', 'Surf');
+    expect((await saveForm())?.onshoreWindMaxKt).toBe(8);
+  });
+
+  test('is removed when the sport is no longer surf', async () => {
+    await renderApp(surfOptions);
+    await pressControl('radio', 'Kayak');
+    expect((await saveForm())?.onshoreWindMaxKt).toBeNull();
+  });
+});
+
+test.each([
+  ['surf', /maximum applies to the total sea/],
+  ['wingfoil', /at least twice the wind/],
+])('%s has a help text that kayak lacks', async (sport, helpText) => {
+  await renderApp({ url: `/activity/${sport}` });
+  expect(screen.getByText(helpText)).toBeOnTheScreen();
+  await pressControl('radio', 'Kayak');
+  expect(screen.queryByText(helpText)).not.toBeOnTheScreen();
 });

@@ -13,6 +13,8 @@ import { SECTORS_DEG } from '@/domain/compass';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useActivities } from '@/stores/activities';
 
+import { useSpotCountText } from './use-spot-count-text';
+
 export function ActivitiesScreen() {
   const { t } = useTranslation();
   const activities = useActivities();
@@ -48,6 +50,7 @@ function ActivityRow({ activity }: { activity: Activity }) {
   const { formatActivityName, formatDirection, formatNumber, formatQuantity, formatSpeedRange } =
     useFormatter();
   const { windMinKt, windMaxKt, swellMinM, swellMaxM, swellPeriodMinS, dirsAllowed } = activity;
+  const spotCountText = useSpotCountText(activity.id);
   const swellRange = `${formatNumber(swellMinM ?? 0, 1)}–${formatQuantity(swellMaxM, 'm', 1)}`;
   const summaryParts = [
     formatSpeedRange(windMinKt, windMaxKt),
@@ -57,6 +60,7 @@ function ActivityRow({ activity }: { activity: Activity }) {
     swellPeriodMinS !== null &&
       t('activities.summary.period', { period: formatQuantity(swellPeriodMinS, 's', 1) }),
     dirsAllowed.length < SECTORS_DEG.length && dirsAllowed.map(formatDirection).join(', '),
+    spotCountText,
   ];
   return (
     <ListRow

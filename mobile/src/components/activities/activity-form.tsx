@@ -2,14 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { FormProvider, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
 import { DeleteButton } from '@/components/ui/delete-button';
 import { FormScreen } from '@/components/ui/form-screen';
-import { DividedList, ListCard } from '@/components/ui/list';
 import { FieldError } from '@/components/ui/text-field';
 import type { Activity } from '@/domain/activity';
+import { getComparisonKey } from '@/domain/text';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useFormatter } from '@/hooks/use-formatter';
 import {
@@ -18,26 +16,32 @@ import {
   getActivityValues,
   type ActivityFormValues,
 } from '@/lib/forms/activity-form';
-import { deleteActivity, saveActivity } from '@/stores/activities';
+import { deleteActivity, saveActivity, useActivities } from '@/stores/activities';
 
-import { DirectionsCard } from './directions-card';
 import { IdentityCard } from './identity-card';
-import { NumberField, RangeFields } from './number-field';
-import { SwitchField } from './switch-field';
-import { WindCard } from './wind-card';
+import { LevelCard } from './level-card';
+import { LimitCards } from './limit-cards';
+import { SpotsCard } from './spots-card';
 
 interface ActivityFormProps {
   activity: Activity;
   /** True when `activity` is not stored yet and only supplies the initial values. */
   isNew?: boolean;
+  /** Replaces going back after a save. */
+  navigateAfterSave?: () => void;
 }
 
-export function ActivityForm({ activity, isNew = false }: ActivityFormProps) {
+export function ActivityForm({ activity, isNew = false, navigateAfterSave }: ActivityFormProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const name = isNew ? '' : formatter.formatActivityName(activity);
+  // The initial name is excluded, so that a stored duplicate does not block other edits.
+  const reservedNames = useActivities()
+    .filter(({ id }) => id !== activity.id)
+    .map(formatter.formatActivityName)
+    .filter((otherName) => getComparisonKey(otherName) !== getComparisonKey(name));
   const form = useForm({
-    resolver: zodResolver(createActivityFormSchema(t, formatter)),
+    resolver: zodResolver(createActivityFormSchema(t, formatter, reservedNames)),
     defaultValues: getActivityValues(activity, name),
     mode: 'onChange',
   });
@@ -47,7 +51,7 @@ export function ActivityForm({ activity, isNew = false }: ActivityFormProps) {
 
   function saveValues(values: ActivityFormValues): void {
     saveActivity(applyActivityValues(activity, values, t(`sports.${values.sport}`)));
-    leaveForm();
+    leaveForm(navigateAfterSave);
   }
 
   function deleteAndLeave(): void {
@@ -66,28 +70,9 @@ export function ActivityForm({ activity, isNew = false }: ActivityFormProps) {
           </>
         }
       >
-        {isNew && <IdentityCard />}
-        <Banner tone="info" message={t('activities.notSafetyLimits')} />
-        <WindCard />
-        <Card title={t('activities.form.swell')}>
-          <DividedList>
-            <SwitchField name="hasSwellLimits" dependentNames={['swellMinM', 'swellMaxM']}>
-              <RangeFields minName="swellMinM" maxName="swellMaxM" />
-            </SwitchField>
-            <SwitchField name="hasMinPeriod" dependentNames={['swellPeriodMinS']}>
-              <NumberField name="swellPeriodMinS" />
-            </SwitchField>
-          </DividedList>
-        </Card>
-        <DirectionsCard />
-        <ListCard>
-          <NumberField name="rainMaxMmH" />
-          <SwitchField name="hasGustMargin" dependentNames={['gustMarginKt']}>
-            <NumberField name="gustMarginKt" />
-          </SwitchField>
-          <SwitchField name="avoidsOffshore" />
-          <SwitchField name="daylightOnly" />
-        </ListCard>
+        {isNew ? <IdentityCard /> : <SpotsCard activityId={activity.id} />}
+        <LevelCard />
+        <LimitCards />
         {!isNew && (
           <>
             <IdentityCard />

@@ -1,4 +1,4 @@
-import { useController } from 'react-hook-form';
+import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,7 +8,7 @@ import { SportIcon } from '@/components/ui/sport-icon';
 import { FieldLabel } from '@/components/ui/text-field';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACING } from '@/constants/theme';
-import { MAX_ACTIVITY_NAME_LENGTH, SPORTS } from '@/domain/activity';
+import { MAX_ACTIVITY_NAME_LENGTH, SPORTS, type Sport } from '@/domain/activity';
 import { useColors } from '@/hooks/use-colors';
 import type { ActivityFormValues } from '@/lib/forms/activity-form';
 
@@ -38,6 +38,17 @@ function SportField() {
   const { t } = useTranslation();
   const colors = useColors();
   const { field } = useController<ActivityFormValues, 'sport'>({ name: 'sport' });
+  const { setValue, trigger } = useFormContext<ActivityFormValues>();
+
+  function selectSport(sport: Sport): void {
+    if (sport === field.value) return;
+    field.onChange(sport);
+    if (sport === 'surf' || field.value === 'surf') {
+      setValue('hasOnshoreLimit', sport === 'surf', { shouldDirty: true });
+      void trigger('onshoreWindMaxKt');
+    }
+  }
+
   return (
     <>
       <FieldLabel label={t('activities.form.icon')} />
@@ -50,7 +61,7 @@ function SportField() {
               role="radio"
               label={t(`sports.${sport}`)}
               aria-checked={isSelected}
-              onPress={() => field.onChange(sport)}
+              onPress={() => selectSport(sport)}
               style={[styles.option, { backgroundColor: isSelected ? colors.brand : colors.muted }]}
             >
               <SportIcon sport={sport} size={24} color={isSelected ? 'onBrand' : 'textSecondary'} />

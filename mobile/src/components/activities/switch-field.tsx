@@ -10,13 +10,15 @@ type SwitchName = FieldPathByValue<ActivityFormValues, boolean>;
 
 interface SwitchFieldProps {
   name: SwitchName;
+  /** Replaces the switch's default help text. */
+  hint?: string;
   /** The fields in `children`, which are validated only while the switch is on. */
   dependentNames?: NumberFieldName[];
   /** Shown while the switch is on. */
   children?: ReactNode;
 }
 
-export function SwitchField({ name, dependentNames, children }: SwitchFieldProps) {
+export function SwitchField({ name, hint, dependentNames, children }: SwitchFieldProps) {
   const { t } = useTranslation();
   const { field } = useController<ActivityFormValues, SwitchName>({
     name,
@@ -26,7 +28,7 @@ export function SwitchField({ name, dependentNames, children }: SwitchFieldProps
     <View>
       <SwitchRow
         title={t(`activities.form.switches.${name}.title`)}
-        subtitle={t(`activities.form.switches.${name}.hint`)}
+        subtitle={hint ?? t(`activities.form.switches.${name}.hint`)}
         value={field.value}
         onChange={field.onChange}
       />

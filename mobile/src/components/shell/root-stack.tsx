@@ -18,6 +18,7 @@ export function RootStack() {
         <Stack.Screen name="spot/[id]" options={FORM_OPTIONS} />
         <Stack.Screen name="activity/new" options={FORM_OPTIONS} />
         <Stack.Screen name="activity/[id]" options={FORM_OPTIONS} />
+        <Stack.Screen name="activity/spots/[id]" options={FORM_OPTIONS} />
         <Stack.Screen name="session/new" options={FORM_OPTIONS} />
         <Stack.Screen name="session/edit/[id]" options={FORM_OPTIONS} />
         <Stack.Screen name="checklist/new" options={FORM_OPTIONS} />

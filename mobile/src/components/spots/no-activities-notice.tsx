@@ -10,7 +10,10 @@ export function NoActivitiesNotice({ spotId }: { spotId: string }) {
     <Banner
       tone="info"
       message={t('spots.noActivities')}
-      action={{ label: t('spots.chooseActivities'), onPress: () => router.push(`/spot/${spotId}`) }}
+      action={{
+        label: t('spots.chooseActivities'),
+        onPress: () => router.push(`/spot/${spotId}?section=activities`),
+      }}
     />
   );
 }

@@ -2,15 +2,13 @@ import { useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { Pressable, StyleSheet, TextInput, View } from 'react-native';
 
 import { DENSE_FONT_SCALE_LIMIT, MIN_TARGET_SIZE, SPACING, TEXT_VARIANTS } from '@/constants/theme';
-import { parseDecimal, roundDecimal } from '@/domain/decimal';
+import { INPUT_DECIMALS, parseDecimal, roundDecimal } from '@/domain/decimal';
 import { useColors } from '@/hooks/use-colors';
 import { useFormatter } from '@/hooks/use-formatter';
 
 import { AppText } from './app-text';
 import { tileStyles, useTileColors, VALUE_VARIANTS, type TileSide } from './value-tile';
 
-/** Typed and stepped values are rounded to this many decimals. */
-export const INPUT_DECIMALS = 1;
 const MAX_TEXT_LENGTH = 5;
 
 export interface EditableTileProps {

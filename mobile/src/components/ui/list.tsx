@@ -118,6 +118,25 @@ export function SwitchRow({ title, subtitle, value, onChange }: SwitchRowProps) 
   );
 }
 
+export function CheckboxRow({ title, subtitle, value, onChange }: SwitchRowProps) {
+  return (
+    <Touchable
+      label={[title, subtitle].filter(Boolean).join(', ')}
+      role="checkbox"
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
+      <Icon
+        name={value ? 'checkmark-circle' : 'ellipse-outline'}
+        size={26}
+        color={value ? 'brand' : 'textSecondary'}
+      />
+      <RowText title={title} subtitle={subtitle} />
+    </Touchable>
+  );
+}
+
 function RowText({ title, subtitle, error }: Pick<ListRowProps, 'title' | 'subtitle' | 'error'>) {
   return (
     <View style={styles.rowText}>

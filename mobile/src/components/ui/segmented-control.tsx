@@ -10,7 +10,8 @@ interface SegmentedControlProps<Value extends string> {
   /** Names the group for screen readers. */
   label: string;
   options: readonly { value: Value; label: string }[];
-  value: Value;
+  /** Null selects no option. */
+  value: Value | null;
   onChange: (value: Value) => void;
 }
 

@@ -1,20 +1,11 @@
 import { useState } from 'react';
 
-import { roundDecimal } from '@/domain/decimal';
-import {
-  convertFromKnots,
-  convertToKnots,
-  getMaxSpeed,
-  SPEED_DECIMALS,
-  type SpeedUnit,
-} from '@/domain/units';
+import { convertToKnots, getDisplayedSpeed, getMaxSpeed, type SpeedUnit } from '@/domain/units';
 import { useFormatter } from '@/hooks/use-formatter';
 
-import { INPUT_DECIMALS } from './editable-tile';
 import { Stepper, type StepperProps } from './stepper';
 
 const SPEED_STEPS: Record<SpeedUnit, number> = { kt: 1, kmh: 1, ms: 0.5 };
-const FLOAT_TOLERANCE = 1e-9;
 
 interface SpeedStepperProps extends Omit<
   StepperProps,
@@ -56,12 +47,4 @@ export function SpeedStepper({
       {...stepperProps}
     />
   );
-}
-
-/** Preserves the decimals of a speed that was typed in `unit`, and rounds any other speed. */
-function getDisplayedSpeed(speedKt: number | null, unit: SpeedUnit): number | null {
-  if (speedKt === null) return null;
-  const speed = convertFromKnots(speedKt, unit);
-  const isExact = Math.abs(speed - roundDecimal(speed, INPUT_DECIMALS)) < FLOAT_TOLERANCE;
-  return roundDecimal(speed, isExact ? INPUT_DECIMALS : SPEED_DECIMALS[unit]);
 }

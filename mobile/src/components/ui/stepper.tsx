@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS } from '@/constants/theme';
-import { roundDecimal } from '@/domain/decimal';
+import { INPUT_DECIMALS, roundDecimal } from '@/domain/decimal';
 import { useColors } from '@/hooks/use-colors';
 
-import { EditableTile, INPUT_DECIMALS, type EditableTileProps } from './editable-tile';
+import { EditableTile, type EditableTileProps } from './editable-tile';
 import { Icon, type IconName } from './icon';
 import { Touchable } from './touchable';
 

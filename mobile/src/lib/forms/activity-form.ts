@@ -4,11 +4,14 @@ import { z } from 'zod';
 import {
   activitySchema,
   DEFAULT_GUST_MARGIN_KT,
+  DEFAULT_ONSHORE_WIND_MAX_KT,
   MAX_ACTIVITY_NAME_LENGTH,
   type Activity,
 } from '@/domain/activity';
 import { SECTORS_DEG } from '@/domain/compass';
-import { createTextFieldSchema } from '@/domain/text';
+import type { LevelLimits } from '@/domain/levels';
+import { createTextFieldSchema, getComparisonKey } from '@/domain/text';
+import { isSpeedRangeInverted } from '@/domain/units';
 
 import type { Formatter } from '../formatter';
 
@@ -16,6 +19,7 @@ import type { Formatter } from '../formatter';
 export const FIELD_MAXIMUMS = {
   windMinKt: 70,
   windMaxKt: 70,
+  onshoreWindMaxKt: 70,
   swellMinM: 15,
   swellMaxM: 15,
   swellPeriodMinS: 25,
@@ -46,6 +50,8 @@ function createFieldsSchema(t: TFunction) {
     sport: activitySchema.shape.sport,
     windMinKt: numberFieldSchema,
     windMaxKt: numberFieldSchema,
+    hasOnshoreLimit: z.boolean(),
+    onshoreWindMaxKt: numberFieldSchema,
     hasSwellLimits: z.boolean(),
     swellMinM: numberFieldSchema,
     swellMaxM: numberFieldSchema,
@@ -63,23 +69,19 @@ function createFieldsSchema(t: TFunction) {
 export type ActivityFormValues = z.infer<ReturnType<typeof createFieldsSchema>>;
 
 /** Returns the number fields that apply. A field whose switch is off is neither checked nor saved. */
-function pickEnabledNumbers(
+export function pickEnabledNumbers(
   values: ActivityFormValues,
 ): Partial<Pick<ActivityFormValues, NumberFieldName>> {
   return {
     windMinKt: values.windMinKt,
     windMaxKt: values.windMaxKt,
     rainMaxMmH: values.rainMaxMmH,
+    ...(values.hasOnshoreLimit && { onshoreWindMaxKt: values.onshoreWindMaxKt }),
     ...(values.hasSwellLimits && { swellMinM: values.swellMinM, swellMaxM: values.swellMaxM }),
     ...(values.hasMinPeriod && { swellPeriodMinS: values.swellPeriodMinS }),
     ...(values.hasGustMargin && { gustMarginKt: values.gustMarginKt }),
   };
 }
-
-const RANGE_FIELDS = [
-  ['windMinKt', 'windMaxKt'],
-  ['swellMinM', 'swellMaxM'],
-] as const;
 
 function formatMaximum(name: NumberFieldName, formatter: Formatter): string {
   const scale = FIXED_UNIT_SCALES[name];
@@ -87,9 +89,13 @@ function formatMaximum(name: NumberFieldName, formatter: Formatter): string {
   return scale ? formatter.formatQuantity(maximum, scale.unit) : formatter.formatMaxSpeed(maximum);
 }
 
-export function createActivityFormSchema(t: TFunction, formatter: Formatter) {
+export function createActivityFormSchema(
+  t: TFunction,
+  formatter: Formatter,
+  reservedNames: string[],
+) {
   return createFieldsSchema(t).superRefine((values, context) => {
-    const addIssue = (name: NumberFieldName, message: string) =>
+    const addIssue = (name: keyof ActivityFormValues, message: string) =>
       context.addIssue({ code: 'custom', path: [name], message });
     const numbers = pickEnabledNumbers(values);
     for (const [name, value] of Object.entries(numbers) as [NumberFieldName, number | null][]) {
@@ -100,33 +106,52 @@ export function createActivityFormSchema(t: TFunction, formatter: Formatter) {
         );
       }
     }
-    for (const [minName, maxName] of RANGE_FIELDS) {
-      if ((numbers[minName] ?? -Infinity) > (numbers[maxName] ?? Infinity)) {
-        addIssue(minName, t('activities.errors.aboveMaximum'));
-      }
+    const { windMinKt, windMaxKt } = values;
+    if (
+      windMinKt !== null &&
+      windMaxKt !== null &&
+      isSpeedRangeInverted(windMinKt, windMaxKt, formatter.unit)
+    ) {
+      addIssue('windMinKt', t('activities.errors.aboveMaximum'));
     }
+    if ((numbers.swellMinM ?? -Infinity) > (numbers.swellMaxM ?? Infinity)) {
+      addIssue('swellMinM', t('activities.errors.aboveMaximum'));
+    }
+    const nameKey = getComparisonKey(values.name);
+    const duplicateName = reservedNames.find((name) => getComparisonKey(name) === nameKey);
+    if (duplicateName) addIssue('name', t('activities.errors.nameTaken', { name: duplicateName }));
   });
 }
 
 /** A null limit gets a default value, which is displayed once its switch is on. */
+export function getLimitValues(limits: LevelLimits) {
+  return {
+    windMinKt: limits.windMinKt,
+    windMaxKt: limits.windMaxKt,
+    hasSwellLimits: limits.swellMinM !== null || limits.swellMaxM !== null,
+    swellMinM: limits.swellMinM ?? 0,
+    swellMaxM: limits.swellMaxM ?? DEFAULT_SWELL_MAX_M,
+    hasMinPeriod: limits.swellPeriodMinS !== null,
+    swellPeriodMinS: limits.swellPeriodMinS ?? DEFAULT_PERIOD_MIN_S,
+    hasGustMargin: limits.gustMarginKt !== null,
+    gustMarginKt: limits.gustMarginKt ?? DEFAULT_GUST_MARGIN_KT,
+  };
+}
+
 export function getActivityValues(activity: Activity, displayName: string): ActivityFormValues {
   const { id, ...fields } = activity;
   return {
     ...fields,
+    ...getLimitValues(activity),
     name: displayName,
-    hasSwellLimits: activity.swellMinM !== null || activity.swellMaxM !== null,
-    swellMinM: activity.swellMinM ?? 0,
-    swellMaxM: activity.swellMaxM ?? DEFAULT_SWELL_MAX_M,
-    hasMinPeriod: activity.swellPeriodMinS !== null,
-    swellPeriodMinS: activity.swellPeriodMinS ?? DEFAULT_PERIOD_MIN_S,
-    hasGustMargin: activity.gustMarginKt !== null,
-    gustMarginKt: activity.gustMarginKt ?? DEFAULT_GUST_MARGIN_KT,
+    hasOnshoreLimit: activity.onshoreWindMaxKt !== null,
+    onshoreWindMaxKt: activity.onshoreWindMaxKt ?? DEFAULT_ONSHORE_WIND_MAX_KT,
   };
 }
 
 /**
  * Returns `activity` with the validated `values` applied. `sportName` is the translated name of
- * `values.sport`: a null name stays null while the form still shows it.
+ * `values.sport`: a name equal to it is stored as null, so that it follows the language.
  */
 export function applyActivityValues(
   activity: Activity,
@@ -136,12 +161,14 @@ export function applyActivityValues(
   return activitySchema.parse({
     ...values,
     id: activity.id,
-    onshoreWindMaxKt: activity.onshoreWindMaxKt,
-    name: activity.name === null && values.name === sportName ? null : values.name,
+    name: values.name === sportName ? null : values.name,
+    onshoreWindMaxKt: null,
     swellMinM: null,
     swellMaxM: null,
     swellPeriodMinS: null,
     gustMarginKt: null,
     ...pickEnabledNumbers(values),
+    // Two speeds that are displayed as equal can be inverted in knots.
+    windMinKt: Math.min(values.windMinKt ?? 0, values.windMaxKt ?? 0),
   });
 }

@@ -10,6 +10,7 @@ import {
   SEA_STATES,
 } from '@/domain/reports/report';
 import { createTextFieldSchema } from '@/domain/text';
+import { isSpeedRangeInverted } from '@/domain/units';
 
 import type { Formatter } from '../formatter';
 
@@ -24,7 +25,7 @@ function createSpeedSchema(maxKt: number, message: string) {
   return createRequiredSchema(z.number(message).min(0, message).max(maxKt, message));
 }
 
-export function createReportFormSchema(t: TFunction, { formatMaxSpeed }: Formatter) {
+export function createReportFormSchema(t: TFunction, { formatMaxSpeed, unit }: Formatter) {
   const windMessage = t('reportForm.errors.windKt', { limit: formatMaxSpeed(MAX_REPORT_WIND_KT) });
   const gustMessage = t('reportForm.errors.gustKt', { limit: formatMaxSpeed(MAX_REPORT_GUST_KT) });
   const limit = MAX_COMMENT_LENGTH;
@@ -39,7 +40,11 @@ export function createReportFormSchema(t: TFunction, { formatMaxSpeed }: Formatt
       ),
       comment: createTextFieldSchema(limit, t('reportForm.errors.comment', { limit })),
     })
-    .refine(({ windKt, gustKt }) => gustKt >= windKt, { path: ['gustKt'], error: gustMessage });
+    .refine(({ windKt, gustKt }) => !isSpeedRangeInverted(windKt, gustKt, unit), {
+      path: ['gustKt'],
+      error: gustMessage,
+    })
+    .overwrite((values) => ({ ...values, gustKt: Math.max(values.windKt, values.gustKt) }));
 }
 
 export type ReportFormValues = z.input<ReturnType<typeof createReportFormSchema>>;

@@ -15,10 +15,22 @@ export const activities = {
     title: 'Your list is full',
     message: 'You can keep up to {{limit}} activities. Delete one to add another.',
   },
+  spots: {
+    title: 'Spots',
+    question: 'Where do you want a verdict for {{name}}?',
+    all: 'All spots',
+    none: 'On no spot',
+    count_one: 'On {{count}} spot',
+    count_other: 'On {{count}} spots',
+    lastActivity: 'This spot will have no activity.',
+    save: 'Save spots',
+  },
   form: {
     newTitle: 'New activity',
     name: 'Name',
     icon: 'Icon',
+    level: 'Level',
+    ownLimits: 'These are your own limits. Picking a level replaces them.',
     wind: 'Wind',
     swell: 'Swell',
     minimum: 'Minimum',
@@ -29,25 +41,38 @@ export const activities = {
     fields: {
       windMinKt: 'Minimum wind',
       windMaxKt: 'Maximum wind',
+      onshoreWindMaxKt: 'Maximum onshore wind',
       swellMinM: 'Minimum swell',
       swellMaxM: 'Maximum swell',
       swellPeriodMinS: 'Minimum period',
       rainMaxMmH: 'Maximum rain',
       gustMarginKt: 'Gusts above my maximum',
     },
+    hints: {
+      surfHeight:
+        'The minimum applies to the swell. The maximum applies to the total sea, chop included.',
+      surfPeriod: 'Applies to the swell, not to the chop.',
+      gustyStop:
+        'Stronger gusts make the hour a No. So do gusts that are at least twice the wind and more than this margin above it.',
+    },
     switches: {
+      hasOnshoreLimit: {
+        title: 'Limit onshore wind',
+        hint: 'Onshore and cross-on wind spoil the waves.',
+      },
       hasSwellLimits: { title: 'Limit the swell', hint: 'Turn off if waves do not matter.' },
       hasMinPeriod: { title: 'Require a wave period', hint: 'Rules out short chop.' },
       hasGustMargin: { title: 'Limit the gusts', hint: 'Stronger gusts make the hour a No.' },
       avoidsOffshore: {
         title: 'Avoid offshore wind',
-        hint: 'Checked at spots with a shore orientation.',
+        hint: 'Wind that blows you out to sea makes the hour a No.',
       },
       daylightOnly: { title: 'Daylight only', hint: 'Hours in the dark are a No.' },
     },
   },
   errors: {
     nameMissing: 'Give this activity a name.',
+    nameTaken: 'You already have an activity called {{name}}.',
     nameTooLong: 'Use {{limit}} characters or fewer.',
     outOfRange: 'Enter a number from 0 to {{limit}}.',
     aboveMaximum: 'The minimum cannot be above the maximum.',

@@ -17,10 +17,22 @@ export const activities: typeof english = {
     title: 'Votre liste est pleine',
     message: 'Vous pouvez garder {{limit}} activités au plus. Supprimez-en une pour en ajouter.',
   },
+  spots: {
+    title: 'Spots',
+    question: 'Sur quels spots voulez-vous un verdict pour {{name}} ?',
+    all: 'Tous les spots',
+    none: 'Sur aucun spot',
+    count_one: 'Sur {{count}} spot',
+    count_other: 'Sur {{count}} spots',
+    lastActivity: 'Ce spot n’aura plus d’activité.',
+    save: 'Enregistrer les spots',
+  },
   form: {
     newTitle: 'Ajouter',
     name: 'Nom',
     icon: 'Icône',
+    level: 'Niveau',
+    ownLimits: 'Ce sont vos propres limites. Choisir un niveau les remplace.',
     wind: 'Vent',
     swell: 'Houle',
     minimum: 'Minimum',
@@ -31,13 +43,24 @@ export const activities: typeof english = {
     fields: {
       windMinKt: 'Vent minimum',
       windMaxKt: 'Vent maximum',
+      onshoreWindMaxKt: 'Vent de mer maximum',
       swellMinM: 'Houle minimum',
       swellMaxM: 'Houle maximum',
       swellPeriodMinS: 'Période minimum',
       rainMaxMmH: 'Pluie maximum',
       gustMarginKt: 'Rafales au-delà de mon maximum',
     },
+    hints: {
+      surfHeight: 'Le minimum porte sur la houle, le maximum sur la mer totale, clapot compris.',
+      surfPeriod: 'Porte sur la houle, pas sur le clapot.',
+      gustyStop:
+        'Au-delà, le verdict est Non. De même si les rafales atteignent le double du vent et le dépassent de plus de cette marge.',
+    },
     switches: {
+      hasOnshoreLimit: {
+        title: 'Limiter le vent de mer',
+        hint: 'De face ou de trois quarts, il abîme les vagues.',
+      },
       hasSwellLimits: {
         title: 'Limiter la houle',
         hint: 'À désactiver si les vagues importent peu.',
@@ -46,13 +69,14 @@ export const activities: typeof english = {
       hasGustMargin: { title: 'Limiter les rafales', hint: 'Au-delà, le verdict est Non.' },
       avoidsOffshore: {
         title: 'Éviter le vent de terre',
-        hint: 'Vérifié sur les spots dont l’orientation est réglée.',
+        hint: 'Si le vent pousse vers le large, le verdict est Non.',
       },
       daylightOnly: { title: 'De jour seulement', hint: 'De nuit, le verdict est Non.' },
     },
   },
   errors: {
     nameMissing: 'Donnez un nom à cette activité.',
+    nameTaken: 'Vous avez déjà une activité nommée {{name}}.',
     nameTooLong: 'Utilisez {{limit}} caractères au plus.',
     outOfRange: 'Saisissez un nombre entre 0 et {{limit}}.',
     aboveMaximum: 'Le minimum ne peut pas dépasser le maximum.',

@@ -1,0 +1,1 @@
+export { ActivitySpotsScreen as default } from '@/components/activities/activity-spots-screen';

@@ -1,0 +1,44 @@
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/app-text';
+import { Banner } from '@/components/ui/banner';
+import { Card } from '@/components/ui/card';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { findMatchingLevel, getLevelLimits, hasLevels, LEVELS, type Level } from '@/domain/levels';
+import {
+  getLimitValues,
+  pickEnabledNumbers,
+  type ActivityFormValues,
+} from '@/lib/forms/activity-form';
+
+/** The presets of the selected sport, with the one that the form's values match. */
+export function LevelCard() {
+  const { t } = useTranslation();
+  const { control, setValue, trigger } = useFormContext<ActivityFormValues>();
+  const sport = useWatch({ control, name: 'sport' });
+  const numbers = useWatch({ control, compute: pickEnabledNumbers });
+  const matchingLevel = findMatchingLevel(sport, numbers);
+
+  function applyLevel(level: Level): void {
+    const limitValues = getLimitValues(getLevelLimits(sport, level));
+    const names = Object.keys(limitValues) as (keyof typeof limitValues)[];
+    for (const name of names) setValue(name, limitValues[name], { shouldDirty: true });
+    void trigger(names);
+  }
+
+  if (!hasLevels(sport)) return <Banner tone="info" message={t('activities.notSafetyLimits')} />;
+  return (
+    <Card title={t('activities.form.level')}>
+      <SegmentedControl
+        label={t('activities.form.level')}
+        options={LEVELS.map((value) => ({ value, label: t(`activities.levels.${value}`) }))}
+        value={matchingLevel}
+        onChange={applyLevel}
+      />
+      <AppText variant="caption" color="textSecondary">
+        {t(matchingLevel ? 'activities.notSafetyLimits' : 'activities.form.ownLimits')}
+      </AppText>
+    </Card>
+  );
+}
