@@ -44,7 +44,7 @@ describe('a saved new activity', () => {
 
   test('is listed as on no spot when the offer is cancelled', async () => {
     await pressControl('button', 'Cancel');
-    expect(screen.getByRole('button', { name: /^Big air.*On no spot$/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Big air.*On no spot$/s })).toBeOnTheScreen();
   });
 });
 

@@ -60,13 +60,13 @@ function ActivityRow({ activity }: { activity: Activity }) {
     swellPeriodMinS !== null &&
       t('activities.summary.period', { period: formatQuantity(swellPeriodMinS, 's', 1) }),
     dirsAllowed.length < SECTORS_DEG.length && dirsAllowed.map(formatDirection).join(', '),
-    spotCountText,
   ];
+  const summary = summaryParts.filter(Boolean).join(' · ');
   return (
     <ListRow
       icon={<SportIcon sport={activity.sport} size={22} />}
       title={formatActivityName(activity)}
-      subtitle={summaryParts.filter(Boolean).join(' · ')}
+      subtitle={spotCountText ? `${summary}\n${spotCountText}` : summary}
       onPress={() => router.push(`/activity/${activity.id}`)}
     />
   );

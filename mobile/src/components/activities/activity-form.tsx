@@ -19,7 +19,7 @@ import {
 import { deleteActivity, saveActivity, useActivities } from '@/stores/activities';
 
 import { IdentityCard } from './identity-card';
-import { LevelCard } from './level-card';
+import { LevelField } from './level-field';
 import { LimitCards } from './limit-cards';
 import { SpotsCard } from './spots-card';
 
@@ -71,7 +71,7 @@ export function ActivityForm({ activity, isNew = false, navigateAfterSave }: Act
         }
       >
         {isNew ? <IdentityCard /> : <SpotsCard activityId={activity.id} />}
-        <LevelCard />
+        <LevelField />
         <LimitCards />
         {!isNew && (
           <>

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, SHADOWS, SPACING } from '@/constants/theme';
+import { MIN_TARGET_SIZE, RADIUS, SHADOWS, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 
 import { AppText } from './app-text';
@@ -59,12 +59,13 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', borderRadius: RADIUS.pill },
+  // Segments that do not fit wrap to another row, so that no label breaks inside a word.
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: MIN_TARGET_SIZE / 2 },
   segment: { flexGrow: 1, flexShrink: 1, padding: 3 },
   thumb: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xxs,
     borderRadius: RADIUS.pill,
   },
 });

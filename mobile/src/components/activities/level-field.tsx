@@ -1,10 +1,12 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Banner } from '@/components/ui/banner';
-import { Card } from '@/components/ui/card';
 import { SegmentedControl } from '@/components/ui/segmented-control';
+import { FieldLabel } from '@/components/ui/text-field';
+import { SPACING } from '@/constants/theme';
 import { findMatchingLevel, getLevelLimits, hasLevels, LEVELS, type Level } from '@/domain/levels';
 import {
   getLimitValues,
@@ -13,7 +15,7 @@ import {
 } from '@/lib/forms/activity-form';
 
 /** The presets of the selected sport, with the one that the form's values match. */
-export function LevelCard() {
+export function LevelField() {
   const { t } = useTranslation();
   const { control, setValue, trigger } = useFormContext<ActivityFormValues>();
   const sport = useWatch({ control, name: 'sport' });
@@ -29,7 +31,8 @@ export function LevelCard() {
 
   if (!hasLevels(sport)) return <Banner tone="info" message={t('activities.notSafetyLimits')} />;
   return (
-    <Card title={t('activities.form.level')}>
+    <View style={styles.field}>
+      <FieldLabel label={t('activities.form.level')} />
       <SegmentedControl
         label={t('activities.form.level')}
         options={LEVELS.map((value) => ({ value, label: t(`activities.levels.${value}`) }))}
@@ -39,6 +42,10 @@ export function LevelCard() {
       <AppText variant="caption" color="textSecondary">
         {t(matchingLevel ? 'activities.notSafetyLimits' : 'activities.form.ownLimits')}
       </AppText>
-    </Card>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { gap: SPACING.xs },
+});
