@@ -3,6 +3,7 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 /** Packages that ship only ES modules or untranspiled source. */
 const UNTRANSPILED_PACKAGES = [
   '@exodus/bytes',
+  '@neaps/tide-predictor',
   'htmlparser2',
   'entities',
   'domelementtype',
@@ -15,7 +16,11 @@ const UNTRANSPILED_PACKAGES = [
 ];
 
 const sharedConfig = {
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    // Its only export condition is "import", which Jest's CommonJS resolution does not match.
+    '^@neaps/tide-predictor$': '<rootDir>/../node_modules/@neaps/tide-predictor/dist/index.js',
+  },
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', `(?!(${UNTRANSPILED_PACKAGES.join('|')}|`),
   ),

@@ -73,6 +73,7 @@ function createProject(name: string) {
 export default defineConfig({
   projects: [...SUITE_NAMES, ...SCENE_SUITE_NAMES].map(createProject),
   outputDir: path.join(outputDirectory, 'artifacts'),
+  tsconfig: path.join(__dirname, 'e2e/tsconfig.playwright.json'),
   fullyParallel: true,
   workers: 2,
   forbidOnly: Boolean(process.env.CI),

@@ -13,7 +13,7 @@ const WEATHER_VARIABLES =
   'wind_speed_10m,wind_gusts_10m,wind_direction_10m,temperature_2m,cloud_cover,precipitation,is_day,weather_code';
 const MIN_THUNDER_CODE = 95;
 
-function getRequiredSetting(name: string, environment = process.env): string {
+export function getRequiredSetting(name: string, environment = process.env): string {
   const value = environment[name];
   if (!value) throw new Error(`${name} is required by the captures suite. See docs/testing.md.`);
   return value;

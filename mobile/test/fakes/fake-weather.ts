@@ -4,15 +4,13 @@ import type { Position } from '@/domain/spot';
 import { HOUR_MS } from '@/domain/time';
 
 import { getSeasonFactor, getSolarHour, isSunUp } from './fake-geography';
+import { getFakeSeaLevelM } from './fake-tide';
 import type { LandConditions, MarineConditions, WeatherConditions } from './series-builders';
 
 /** Each quantity reads its own noise sequence. The models take the seeds from `model` up. */
 const SEEDS = { wind: 1, front: 2, direction: 3, swell: 4, cloud: 5, gust: 6, model: 7 };
 
 const DELAY_HOURS_PER_DEGREE = { east: 4, south: 6 };
-
-const LUNAR_TIDE_PERIOD_HOURS = 12.42;
-const SOLAR_TIDE_PERIOD_HOURS = 12;
 
 /** Hashes two integers to a number from 0 to under 1. */
 function hashToUnit(seed: number, index: number): number {
@@ -109,18 +107,12 @@ export function getFakeLand(position: Position, time: number): LandConditions {
 export function getFakeSea(position: Position, time: number): MarineConditions {
   const windSeaM = (getGradientWindKt(position, time - 3 * HOUR_MS) / 21) ** 2;
   const groundSwell = sampleNoise(position, SEEDS.swell, time, 55);
-  const tideHours = time / HOUR_MS + position.lon / 4 + position.lat / 3;
-  const getTide = (periodHours: number) => Math.cos((2 * Math.PI * tideHours) / periodHours);
 
   return {
     swellM: roundDecimal(0.1 + Math.hypot(windSeaM, 1.6 * groundSwell ** 2), 2),
     swellPeriodS: roundDecimal(4 + 8 * groundSwell, 1),
     swellDirDeg: Math.round(235 + 55 * groundSwell),
-    // The two constituents drift in and out of phase, which gives spring and neap tides.
-    seaLevelM: roundDecimal(
-      1.5 * getTide(LUNAR_TIDE_PERIOD_HOURS) + 0.5 * getTide(SOLAR_TIDE_PERIOD_HOURS),
-      2,
-    ),
+    seaLevelM: roundDecimal(getFakeSeaLevelM(position, time), 2),
     waterTempC: roundDecimal(Math.max(-1, 4 + 0.8 * getSeasonalTempC(position, time)), 1),
   };
 }

@@ -1,49 +1,43 @@
-import { Circle, Path } from 'react-native-svg';
+import { Circle, Path, Rect } from 'react-native-svg';
 
 import { getExtent } from '@/domain/extent';
 import type { ForecastHour } from '@/domain/forecast/forecast';
-import { getLevelAt, type TideExtremum, type TidePoint } from '@/domain/tides/tides';
+import type { TideExtremum, TidePoint } from '@/domain/tides/tide';
+import type { TimeRange } from '@/domain/time';
 import { useColors } from '@/hooks/use-colors';
 
 import { ChartCanvas, ChartLabel, useChartWidth } from './chart-canvas';
 import { getAxisHours, HourLabels, NightShading } from './chart-layers';
-import { createChartScale, spreadLabels, VALUE_AXIS_WIDTH, type ChartScale } from './chart-scale';
+import { createChartScale, spreadLabels, VALUE_AXIS_WIDTH } from './chart-scale';
 
 const PLOT_TOP = 2;
 const PLOT_BOTTOM = 104;
 /** The curve's vertical inset in the plot, reserved for a row of labels on each side. */
 const LABEL_ROW_HEIGHT = 22;
 const LABEL_BASELINES = { high: PLOT_TOP + 14, low: PLOT_BOTTOM - 6 };
-const LABEL_WIDTH = 68;
+const LABEL_WIDTH = 76;
 const AXIS_BASELINE = 120;
 /** The minimum range of the y axis, so that a range of a few centimetres is not magnified. */
 const MIN_SCALE_RANGE_M = 0.5;
 
 interface TideChartProps {
   hours: ForecastHour[];
-  segments: TidePoint[][];
+  curve: TidePoint[];
   extrema: (TideExtremum & { label: string })[];
+  /** When the spot's tide rule holds. */
+  spans: TimeRange[];
+  currentPoint: TidePoint | null;
   timeZone: string;
-  now: number;
   /** The chart's text equivalent. */
   label: string;
 }
 
-function buildCurvePath(segment: TidePoint[], scale: ChartScale): string {
-  const points = segment.map(({ time, levelM }) => `${scale.getX(time)} ${scale.getY(levelM)}`);
-  return `M${points.join('L')}`;
-}
-
-function buildAreaPath(segment: TidePoint[], scale: ChartScale): string {
-  const startX = scale.getX(segment[0]?.time ?? 0);
-  return `${buildCurvePath(segment, scale)}V${PLOT_BOTTOM}H${startX}Z`;
-}
-
 /** One day's sea level, with its high and low waters. */
-export function TideChart({ hours, segments, extrema, timeZone, now, label }: TideChartProps) {
+export function TideChart(props: TideChartProps) {
+  const { hours, curve, extrema, spans, currentPoint, timeZone, label } = props;
   const colors = useColors();
   const chartWidth = useChartWidth();
-  const { min, max } = getExtent(segments.flat().map(({ levelM }) => levelM));
+  const { min, max } = getExtent(curve.map(({ levelM }) => levelM));
   const minM = min ?? 0;
   const scale = createChartScale(
     hours,
@@ -56,18 +50,27 @@ export function TideChart({ hours, segments, extrema, timeZone, now, label }: Ti
     minM,
     Math.max(max ?? 0, minM + MIN_SCALE_RANGE_M),
   );
-  const currentLevelM = getLevelAt(segments, now);
+  const points = curve.map(({ time, levelM }) => `${scale.getX(time)} ${scale.getY(levelM)}`);
+  const curvePath = `M${points.join('L')}`;
+  const areaPath = `${curvePath}V${PLOT_BOTTOM}H${scale.getX(curve[0]?.time ?? 0)}Z`;
 
   return (
     <ChartCanvas {...chartWidth} height={AXIS_BASELINE + 2} label={label}>
       <NightShading hours={hours} scale={{ ...scale, top: PLOT_TOP, bottom: PLOT_BOTTOM }} />
+      {spans.map(({ startTime, endTime }) => (
+        <Rect
+          key={startTime}
+          x={scale.getX(startTime)}
+          y={PLOT_TOP}
+          width={scale.getX(endTime) - scale.getX(startTime)}
+          height={PLOT_BOTTOM - PLOT_TOP}
+          fill={colors.go}
+          opacity={0.16}
+        />
+      ))}
+      <Path d={areaPath} fill={colors.brand} opacity={0.13} />
       <Path
-        d={segments.map((segment) => buildAreaPath(segment, scale)).join('')}
-        fill={colors.brand}
-        opacity={0.13}
-      />
-      <Path
-        d={segments.map((segment) => buildCurvePath(segment, scale)).join('')}
+        d={curvePath}
         fill="none"
         stroke={colors.brand}
         strokeWidth={2}
@@ -86,10 +89,10 @@ export function TideChart({ hours, segments, extrema, timeZone, now, label }: Ti
           </ChartLabel>
         ));
       })}
-      {currentLevelM !== null && (
+      {currentPoint && (
         <Circle
-          cx={scale.getX(now)}
-          cy={scale.getY(currentLevelM)}
+          cx={scale.getX(currentPoint.time)}
+          cy={scale.getY(currentPoint.levelM)}
           r={5}
           fill={colors.brand}
           stroke={colors.card}

@@ -33,6 +33,7 @@ export function DataCredits() {
           <AppText>{t('forecast.credits.weather')}</AppText>
           <AppText>{t('forecast.credits.marine')}</AppText>
           <AppText>{t('forecast.credits.changes')}</AppText>
+          <AppText>{t('tides.credit')}</AppText>
           <View style={styles.links}>
             <ExternalLink label={t('forecast.credits.provider')} url={PROVIDER_URL} />
             <ExternalLink label={t('forecast.credits.licence')} url={LICENCE_URL} />

@@ -2,13 +2,23 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { TideChart } from '@/components/charts/tide-chart';
+import { useTideSourceText } from '@/components/tides/use-tide-source-text';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { Skeleton } from '@/components/ui/skeleton';
 import { SPACING } from '@/constants/theme';
-import { getDayTide } from '@/domain/tides/tides';
+import {
+  getTideState,
+  listTideExtrema,
+  sampleTideCurve,
+  type SpotTide,
+  type TideExtremum,
+} from '@/domain/tides/tide';
+import { listTideSpans } from '@/domain/tides/tide-rule';
+import { useSpotTide } from '@/hooks/forecast/use-spot-tide';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
+import { formatTideRule, formatTideState } from '@/lib/tide-text';
 
 import { CardFailure } from './card-notices';
 import type { ForecastView } from './forecast-view';
@@ -17,86 +27,125 @@ const SKELETON_BLOCKS = [{ height: 122 }, { height: 20, width: 180 }];
 
 interface TideCardProps {
   view: ForecastView;
+  /** Downloads the forecast again, which holds the model's sea level. */
   onRetry: () => unknown;
 }
 
 export function TideCard({ view, onRetry }: TideCardProps) {
   const { t } = useTranslation();
-  const { seaStatus } = view.forecast;
-  if (seaStatus === 'flatWater') return null;
-  const hasFailed =
-    seaStatus === 'failed' ||
-    (seaStatus === 'partial' && view.forecast.hours.every(({ seaLevelM }) => seaLevelM === null));
+  const { tide, refresh } = useSpotTide(view.spot, view.forecast);
+  if (!tide && !view.spot.tideRule) return null;
+  const attribution = typeof tide === 'object' ? tide?.gauge?.attribution : undefined;
   return (
     <Card
       testID="tide-card"
-      title={t('forecastCards.tide.title')}
-      info={t('forecastCards.tide.info')}
+      title={t('tides.title')}
+      info={[t('tides.card.info'), attribution].filter(Boolean).join('\n\n')}
     >
-      {seaStatus === 'loading' && <Skeleton blocks={SKELETON_BLOCKS} />}
-      {hasFailed && <CardFailure message={t('forecastCards.tide.failed')} onRetry={onRetry} />}
-      {seaStatus !== 'loading' && !hasFailed && <DayTide view={view} />}
+      {tide === null && <AppText color="textSecondary">{t('tides.card.absent')}</AppText>}
+      {tide === 'loading' && <Skeleton blocks={SKELETON_BLOCKS} />}
+      {tide === 'failed' && (
+        <CardFailure
+          message={t('tides.card.failed')}
+          onRetry={() => Promise.all([refresh(), onRetry()])}
+        />
+      )}
+      {tide && typeof tide === 'object' && (
+        <>
+          <DayTide view={view} tide={tide} />
+          <TideFooter view={view} tide={tide} />
+        </>
+      )}
     </Card>
   );
 }
 
-function DayTide({ view: { forecast, day } }: { view: ForecastView }) {
-  const { t } = useTranslation();
-  const { formatTemperature, formatTime } = useFormatter();
-  const now = useNow();
-  const { timeZone } = forecast;
-  const tide = getDayTide(forecast, day);
+interface DayTideProps {
+  view: ForecastView;
+  tide: SpotTide;
+}
 
-  if (tide.segments.length === 0) {
-    const hasLevels = forecast.hours.some((hour) => hour.seaLevelM !== null);
+function DayTide({ view: { spot, forecast, day }, tide }: DayTideProps) {
+  const { t } = useTranslation();
+  const { formatQuantity, formatTime } = useFormatter();
+  const now = useNow();
+  const range = { startTime: day.start, endTime: day.end };
+  const curve = sampleTideCurve(tide, range);
+  const state = now >= day.start && now < day.end ? getTideState(tide, now) : null;
+
+  if (curve.length < 2) {
     return (
       <AppText color="textSecondary">
-        {t(hasLevels ? 'forecastCards.tide.pastData' : 'forecastCards.tide.absent')}
+        {t(tide.gauge ? 'tides.card.negligible' : 'tides.card.pastData')}
       </AppText>
     );
   }
 
-  const extrema = tide.extrema.map((extremum) => ({
+  function formatExtremum({ time, levelM }: TideExtremum): string {
+    const timeText = formatTime(time, forecast.timeZone);
+    if (!tide.gauge) return t('tides.card.about', { time: timeText });
+    return `${timeText} · ${formatQuantity(levelM, 'm', 1)}`;
+  }
+
+  const extrema = listTideExtrema(tide, range).map((extremum) => ({
     ...extremum,
-    label: t(`forecastCards.tide.${extremum.kind}`, { time: formatTime(extremum.time, timeZone) }),
+    label: formatExtremum(extremum),
   }));
-  const extremaText = extrema.map(({ label }) => label).join(', ');
-  const waterTempsC = day.hours.flatMap((hour) => hour.waterTempC ?? []);
-  const meanWaterTempC = waterTempsC.reduce((sum, tempC) => sum + tempC, 0) / waterTempsC.length;
+  const extremaText = extrema
+    .map(({ kind, label }) => t(`tides.card.${kind}`, { time: label }))
+    .join(', ');
 
   return (
     <>
+      {state && (
+        <AppText variant="strong">
+          {t(`tides.card.${state.trend}`, { state: formatTideState(t, tide, now) })}
+        </AppText>
+      )}
       <TideChart
         hours={day.hours}
-        segments={tide.segments}
+        curve={curve}
         extrema={extrema}
-        timeZone={timeZone}
-        now={now}
-        label={t('forecastCards.tide.summary', {
-          extrema: extremaText || t('forecastCards.tide.noExtrema'),
-        })}
+        spans={spot.tideRule ? listTideSpans(spot.tideRule, tide, range) : []}
+        currentPoint={state && { time: now, levelM: state.levelM }}
+        timeZone={forecast.timeZone}
+        label={t('tides.card.summary', { extrema: extremaText || t('tides.card.noExtrema') })}
       />
-      <View style={styles.footer}>
-        {waterTempsC.length > 0 && (
-          <AppText variant="strong">
-            {t('forecast.current.water', { temperature: formatTemperature(meanWaterTempC) })}
-          </AppText>
-        )}
-        <AppText variant="caption" color="textSecondary" style={styles.warning}>
-          {t('forecastCards.tide.warning')}
+      {spot.tideRule && (
+        <AppText variant="captionStrong" color="go">
+          {t('tides.card.rule', { rule: formatTideRule(t, spot.tideRule) })}
         </AppText>
-      </View>
+      )}
     </>
   );
 }
 
+function TideFooter({ view: { day }, tide }: DayTideProps) {
+  const { t } = useTranslation();
+  const { formatTemperature } = useFormatter();
+  const sourceText = useTideSourceText(tide.gauge, tide.shiftMinutes);
+  const waterTempsC = day.hours.flatMap((hour) => hour.waterTempC ?? []);
+  const meanWaterTempC = waterTempsC.reduce((sum, tempC) => sum + tempC, 0) / waterTempsC.length;
+  return (
+    <View style={styles.footer}>
+      <View style={styles.source}>
+        <AppText variant="caption" color="textSecondary">
+          {sourceText}
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          {t('tides.card.warning')}
+        </AppText>
+      </View>
+      {waterTempsC.length > 0 && (
+        <AppText variant="strong">
+          {t('forecast.current.water', { temperature: formatTemperature(meanWaterTempC) })}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  footer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.md,
-  },
-  warning: { flexShrink: 1 },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
+  source: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
 });

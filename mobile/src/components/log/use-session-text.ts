@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Session } from '@/domain/sessions/session';
 import { MINUTE_MS } from '@/domain/time';
 import { useFormatter } from '@/hooks/use-formatter';
+import { formatMinutes } from '@/lib/duration-text';
 import { capitalize } from '@/lib/capitalize';
 import { useActivities } from '@/stores/activities';
 import { useSpots } from '@/stores/spots';
@@ -31,14 +32,8 @@ export function useSessionText() {
     return capitalize(formatDate(Date.parse(start), pattern, spot.timeZone ?? undefined));
   }
 
-  /** Returns "45 min", "2 h" or "2 h 05". */
   function formatDuration(durationMs: number): string {
-    const totalMinutes = Math.round(durationMs / MINUTE_MS);
-    const hours = Math.floor(totalMinutes / 60);
-    const minutes = totalMinutes % 60;
-    if (hours === 0) return t('log.duration.minutes', { minutes });
-    if (minutes === 0) return t('log.duration.hours', { hours });
-    return t('log.duration.both', { hours, minutes: String(minutes).padStart(2, '0') });
+    return formatMinutes(t, Math.round(durationMs / MINUTE_MS));
   }
 
   return { getSpotName, getActivity, getActivityName, formatStart, formatDuration };

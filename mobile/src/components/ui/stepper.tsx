@@ -53,7 +53,7 @@ interface StepButtonProps {
   onStep: () => void;
 }
 
-function StepButton({ icon, label, onStep }: StepButtonProps) {
+export function StepButton({ icon, label, onStep }: StepButtonProps) {
   const colors = useColors();
   const [isHeld, setIsHeld] = useState(false);
   const repeatStep = useEffectEvent(onStep);

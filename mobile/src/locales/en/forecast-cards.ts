@@ -1,18 +1,6 @@
 export const forecastCards = {
   offline: 'Not saved on this phone. It will load when you are back online.',
   stale: 'Couldn’t refresh. Last updated {{age}}.',
-  tide: {
-    title: 'Tide',
-    info: 'The curve is the sea level that a model expects near this spot, and the dot is now. High and low water are estimated between hours and can be well off in bays and estuaries. Use official tide tables for navigation.',
-    high: 'High {{time}}',
-    low: 'Low {{time}}',
-    summary: 'Tide: {{extrema}}',
-    noExtrema: 'no high or low water on this day',
-    warning: 'Approximate. Not for navigation.',
-    pastData: 'The tide forecast doesn’t reach this day.',
-    absent: 'No tide forecast for this spot.',
-    failed: 'The tide didn’t load.',
-  },
   thermal: {
     title: 'Thermal potential',
     info: 'When the land heats up, it can draw a breeze in from the water in the afternoon. The day earns one bar if the land warms by 6° from morning to afternoon, another at 10°, and one for a clear afternoon. The same bars show on each day above. It is a hint, and changes no verdict.',

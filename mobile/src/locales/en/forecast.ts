@@ -77,7 +77,8 @@ export const forecast = {
     title: 'Data sources',
     weather:
       'Forecasts come through Open-Meteo from Météo-France (AROME, ARPEGE), ECMWF, NOAA (GFS) and, in Mixed, other national services such as DWD, KNMI, MET Norway and the Met Office (CC BY-SA).',
-    marine: 'Waves and tides come from Météo-France, Copernicus Marine, DWD, ECMWF and NOAA.',
+    marine:
+      'Waves and the sea level come from Météo-France, Copernicus Marine, DWD, ECMWF and NOAA.',
     changes:
       'Shorecall converts units, aligns gusts and rain with the hour that they cover, and fills the end of short models from Mixed.',
     licence: 'CC BY 4.0 licence',

@@ -3,18 +3,6 @@ import type { forecastCards as english } from '../en/forecast-cards';
 export const forecastCards: typeof english = {
   offline: 'Rien d’enregistré sur ce téléphone. Le chargement reprendra au retour du réseau.',
   stale: 'Actualisation impossible. Dernière mise à jour : {{age}}.',
-  tide: {
-    title: 'Marée',
-    info: 'La courbe est le niveau de la mer prévu par un modèle près de ce spot, et le point marque l’instant présent. Les heures de pleine et de basse mer sont estimées et peuvent être très décalées dans les baies et les estuaires. Pour naviguer, consultez l’annuaire officiel des marées.',
-    high: 'Haute {{time}}',
-    low: 'Basse {{time}}',
-    summary: 'Marée : {{extrema}}',
-    noExtrema: 'ni pleine ni basse mer ce jour-là',
-    warning: 'Approximatif. Ne pas utiliser pour la navigation.',
-    pastData: 'La prévision de marée n’atteint pas ce jour.',
-    absent: 'Pas de prévision de marée pour ce spot.',
-    failed: 'La marée ne s’est pas chargée.',
-  },
   thermal: {
     title: 'Potentiel thermique',
     info: 'Quand la terre chauffe, elle peut attirer une brise venue de l’eau l’après-midi. La journée gagne une barre si la terre prend 6° entre le matin et l’après-midi, une autre à 10°, et une pour un après-midi dégagé. Les mêmes barres figurent sur chaque jour, plus haut. C’est un indice, qui ne change aucun verdict.',

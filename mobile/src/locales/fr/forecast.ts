@@ -80,7 +80,7 @@ export const forecast: typeof english = {
     weather:
       'Les prévisions viennent, via Open-Meteo, de Météo-France (AROME, ARPEGE), de l’ECMWF, de la NOAA (GFS) et, en Mixte, d’autres services nationaux comme le DWD, le KNMI, MET Norway et le Met Office (CC BY-SA).',
     marine:
-      'Les vagues et les marées viennent de Météo-France, de Copernicus Marine, du DWD, de l’ECMWF et de la NOAA.',
+      'Les vagues et le niveau de la mer viennent de Météo-France, de Copernicus Marine, du DWD, de l’ECMWF et de la NOAA.',
     changes:
       'Shorecall convertit les unités, cale les rafales et la pluie sur l’heure qu’elles couvrent, et complète les modèles courts avec le modèle Mixte.',
     licence: 'Licence CC BY 4.0',

@@ -20,6 +20,7 @@ import { sessionForm } from './session-form';
 import { spotForm } from './spot-form';
 import { spots } from './spots';
 import { summary } from './summary';
+import { tides } from './tides';
 import { tutorial } from './tutorial';
 import { verdict } from './verdict';
 
@@ -38,6 +39,7 @@ export const fr = {
   data,
   more,
   news,
+  tides,
   tutorial,
   forecast,
   forecastCards,

@@ -1,0 +1,87 @@
+import { PbfReader } from 'pbf';
+
+import { getDistanceM } from '../distance';
+import type { Position } from '../spot';
+import { NEARBY_GAUGE_COUNT, type NearbyGauge } from './gauge';
+
+// The asset is the index's length, the index, and one record for each gauge. The index is a table
+// of shared strings, then one row for each gauge: its latitude and longitude, and its record's
+// offset and length. scripts/tide-gauges writes it.
+const HEADER_BYTES = 4;
+const ROW_BYTES = 16;
+
+/** About 330 km. A gauge beyond it says nothing about a spot. */
+const SEARCH_RADIUS_DEG = 3;
+
+type ByteReader = (offset: number, length: number) => Promise<Uint8Array>;
+
+/** Returns the nearest of the rows that follow `index.pos`, ranked on a plane. */
+function findNearestRows({ dataView, pos, length }: PbfReader, position: Position) {
+  const lonScale = Math.cos((position.lat * Math.PI) / 180);
+  const rows = [];
+  for (let rowOffset = pos; rowOffset < length; rowOffset += ROW_BYTES) {
+    const lat = dataView.getFloat32(rowOffset, true);
+    if (Math.abs(lat - position.lat) > SEARCH_RADIUS_DEG) continue;
+    const lon = dataView.getFloat32(rowOffset + 4, true);
+    const lonDifferenceDeg = ((lon - position.lon + 540) % 360) - 180;
+    const distanceDeg = Math.hypot(lat - position.lat, lonDifferenceDeg * lonScale);
+    if (distanceDeg > SEARCH_RADIUS_DEG) continue;
+    const recordOffset = dataView.getUint32(rowOffset + 8, true);
+    const recordLength = dataView.getUint32(rowOffset + 12, true);
+    rows.push({ lat, lon, distanceDeg, recordOffset, recordLength });
+  }
+  return rows.sort((a, b) => a.distanceDeg - b.distanceDeg).slice(0, NEARBY_GAUGE_COUNT);
+}
+
+function decodeGauge(record: PbfReader, sharedStrings: string[]): Omit<NearbyGauge, 'distanceM'> {
+  const readSharedString = () => sharedStrings[record.readVarint()]!;
+  const readScaled = (scale: number) => record.readSVarint() / scale;
+  const gauge = {
+    id: record.readString(),
+    name: record.readString(),
+    attribution: readSharedString(),
+    meanLevelM: readScaled(1000),
+    constituents: Array.from({ length: record.readVarint() }, (): [string, number, number] => [
+      readSharedString(),
+      readScaled(1000),
+      readScaled(10),
+    ]),
+  };
+  // Only a subordinate gauge's record continues.
+  if (record.pos === record.length) return gauge;
+  return {
+    ...gauge,
+    offsets: {
+      time: { high: readScaled(1), low: readScaled(1) },
+      height: {
+        high: readScaled(1000),
+        low: readScaled(1000),
+        type: record.readBoolean() ? 'fixed' : 'ratio',
+      },
+    },
+  };
+}
+
+/** Resolves to at most NEARBY_GAUGE_COUNT gauges, nearest first. */
+export async function readNearbyGauges(
+  readBytes: ByteReader,
+  position: Position,
+): Promise<NearbyGauge[]> {
+  async function readSection(offset: number, length: number): Promise<PbfReader> {
+    const bytes = await readBytes(offset, length);
+    if (bytes.length === length) return new PbfReader(bytes);
+    throw new RangeError(`The gauge asset has ${bytes.length} of ${length} bytes at ${offset}`);
+  }
+
+  const indexLength = (await readSection(0, HEADER_BYTES)).readFixed32();
+  const index = await readSection(HEADER_BYTES, indexLength);
+  const sharedStrings = index.readString().split('\n');
+  const gauges = await Promise.all(
+    findNearestRows(index, position).map(async (row) => {
+      const offset = HEADER_BYTES + indexLength + row.recordOffset;
+      const gauge = decodeGauge(await readSection(offset, row.recordLength), sharedStrings);
+      return { ...gauge, distanceM: getDistanceM(position, row) };
+    }),
+  );
+  return gauges.sort((a, b) => a.distanceM - b.distanceM);
+}
