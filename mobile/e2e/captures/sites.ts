@@ -6,6 +6,8 @@ import { createStartingActivity, type Sport } from '@/domain/activity';
 import type { ForecastHour } from '@/domain/forecast/forecast';
 import { computeVerdict } from '@/domain/verdict/verdict';
 
+import { buildConditions } from '../../test/helpers/builders';
+import { ENCLOSED_WATER } from '../../test/helpers/verdict';
 import { openApp } from '../support/app-state';
 import { fetchServedHours, getReplayServerUrl } from '../support/replay-server';
 import { addSpot, getButton, getHourRows, readLabels, selectDay } from '../support/screens';
@@ -72,7 +74,11 @@ export async function expectDayRows(
     formatValue(hour.swellM, 'm', 1),
     formatValue(hour.swellPeriodS, 's'),
     LEVEL_LABELS[
-      computeVerdict(hour, createStartingActivity(sport), { orientationDeg: null }).level
+      computeVerdict(
+        hour,
+        createStartingActivity(sport),
+        buildConditions({ exposure: ENCLOSED_WATER }),
+      ).level
     ],
   ]);
   await selectDay(page, dayIndex);

@@ -125,7 +125,7 @@ export const WEATHER_SCENES: Scene[] = [
       },
     },
     states: {
-      'spots-safety-stop': waitForText('spots.offshoreUnchecked'),
+      'spots-safety-stop': waitForText('spots.stops.thunder'),
       'planner-no-window': chainSteps(openPlanner, waitForText('planner.noWindow.title')),
       'forecast-card-errors': chainSteps(tapTab('forecast'), waitForText('beacons.failure.all')),
       'community-no-reports': chainSteps(

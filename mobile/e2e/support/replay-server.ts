@@ -12,6 +12,7 @@ type Columns = Record<string, (number | null)[]>;
 const WEATHER_VARIABLES =
   'wind_speed_10m,wind_gusts_10m,wind_direction_10m,temperature_2m,cloud_cover,precipitation,is_day,weather_code';
 const MIN_THUNDER_CODE = 95;
+const FOG_CODES = [45, 48];
 
 export function getRequiredSetting(name: string, environment = process.env): string {
   const value = environment[name];
@@ -60,6 +61,7 @@ export async function fetchServedHours(
     const windKt = readValue('wind_speed_10m');
     // The protocol's gust and rain describe the preceding hour.
     const gustKt = readValue('wind_gusts_10m', 1);
+    const code = readValue('weather_code');
     const weatherCodes = [-1, 0, 1].map((offset) => readValue('weather_code', offset) ?? 0);
     return buildHour({
       time: seconds! * 1000,
@@ -71,8 +73,10 @@ export async function fetchServedHours(
       tempC: readValue('temperature_2m'),
       cloudPct: readValue('cloud_cover'),
       rainMmH: readValue('precipitation', 1),
-      isDay: readValue('is_day') === 1 && readValue('is_day', 1) === 1,
+      // The server's sunset is at the end of its last daylight hour.
+      isDay: readValue('is_day') === 1,
       isThunderNear: Math.max(...weatherCodes) >= MIN_THUNDER_CODE,
+      hasFog: code === null ? null : FOG_CODES.includes(code),
     });
   });
   return hours.slice(24);

@@ -105,6 +105,10 @@ export function isWindSport({ sport }: Pick<Activity, 'sport'>): boolean {
   return sport === 'kitesurf' || sport === 'windsurf' || sport === 'wingfoil';
 }
 
+export function needsSeaData({ swellMinM, swellMaxM, swellPeriodMinS }: Activity): boolean {
+  return Boolean(swellMinM || swellMaxM !== null || swellPeriodMinS);
+}
+
 /** Returns the members of `activities` whose id is in `activityIds`, in the order of `activities`. */
 export function pickActivities(activities: Activity[], activityIds: string[]): Activity[] {
   return activities.filter((activity) => activityIds.includes(activity.id));

@@ -13,16 +13,23 @@ export function getDistanceM(a: Position, b: Position): number {
   return getDistance({ lat: a.lat, lon: a.lon }, { lat: b.lat, lon: b.lon });
 }
 
-/** Returns the nearest of `candidates` within `radiusM` (inclusive) of `position`, or null. */
+/** Returns the `candidates` within `radiusM` (inclusive) of `position`, nearest first. */
+export function listWithinRadius<Candidate extends Position>(
+  position: Position,
+  candidates: readonly Candidate[],
+  radiusM: number,
+): { candidate: Candidate; distanceM: number }[] {
+  return candidates
+    .filter(({ lat }) => Math.abs(lat - position.lat) * MIN_LATITUDE_DEGREE_M <= radiusM)
+    .map((candidate) => ({ candidate, distanceM: getDistanceM(position, candidate) }))
+    .filter(({ distanceM }) => distanceM <= radiusM)
+    .sort((a, b) => a.distanceM - b.distanceM);
+}
+
 export function findNearest<Candidate extends Position>(
   position: Position,
   candidates: readonly Candidate[],
   radiusM: number,
 ): { candidate: Candidate; distanceM: number } | null {
-  const matches = candidates
-    .filter(({ lat }) => Math.abs(lat - position.lat) * MIN_LATITUDE_DEGREE_M <= radiusM)
-    .map((candidate) => ({ candidate, distanceM: getDistanceM(position, candidate) }))
-    .filter(({ distanceM }) => distanceM <= radiusM)
-    .sort((a, b) => a.distanceM - b.distanceM);
-  return matches[0] ?? null;
+  return listWithinRadius(position, candidates, radiusM)[0] ?? null;
 }

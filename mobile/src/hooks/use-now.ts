@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-import { MINUTE_MS } from '@/domain/time';
+import { HOUR_BOUNDARY_RESOLUTION_MS, MINUTE_MS } from '@/domain/time';
 
 const listeners = new Set<() => void>();
 let stopClock: (() => void) | undefined;
@@ -49,5 +49,7 @@ export function useNow(resolutionMs = MINUTE_MS): number {
   );
 }
 
-/** Every time zone's hours start on a quarter hour, so this resolution finds the current hour. */
-export const HOUR_BOUNDARY_RESOLUTION_MS = 15 * MINUTE_MS;
+/** Like `useNow`, at the resolution that finds the current hour in every time zone. */
+export function useQuarterHour(): number {
+  return useNow(HOUR_BOUNDARY_RESOLUTION_MS);
+}

@@ -5,12 +5,14 @@ import { fr } from 'date-fns/locale/fr';
 import type { TFunction } from 'i18next';
 
 import type { Activity } from '@/domain/activity';
-import { getSector, getShoreAngle } from '@/domain/compass';
+import { getSector } from '@/domain/compass';
 import { roundDecimal } from '@/domain/decimal';
 import type { Language } from '@/domain/settings';
+import type { Exposure } from '@/domain/shore/shore';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { getUtcOffsetMs } from '@/domain/time-zone';
 import { convertFromKnots, getMaxSpeed, SPEED_DECIMALS, type SpeedUnit } from '@/domain/units';
+import { getWindAngle } from '@/domain/verdict/wind-angle';
 
 export const MISSING_VALUE = '–';
 const NO_BREAK_SPACE = '\u00A0';
@@ -82,13 +84,13 @@ export function createFormatter(t: TFunction, language: Language, unit: SpeedUni
     return t(`compass.long.${getSector(bearingDeg)}`);
   }
 
-  /** Returns a label such as "cross-shore". Undefined without both bearings. */
+  /** Returns a label such as "cross-shore". Without an orientation, only "offshore" is known. */
   function formatShoreAngle(
     windFromDeg: number | null,
-    orientationDeg: number | null,
+    exposure: Exposure | null,
   ): string | undefined {
-    if (windFromDeg === null || orientationDeg === null) return undefined;
-    return t(`shoreAngles.${getShoreAngle(windFromDeg, orientationDeg)}`);
+    const angle = windFromDeg !== null && exposure && getWindAngle(windFromDeg, exposure);
+    return angle ? t(`shoreAngles.${angle}`) : undefined;
   }
 
   /** `pattern` is a date-fns pattern. Without `timeZone`, the phone's zone applies. */

@@ -5,30 +5,34 @@ import { getBeaconTile } from '@/domain/forecast/beacon-tile';
 import type { Position } from '@/domain/spot';
 import { MINUTE_MS } from '@/domain/time';
 
-import { createResourceReader, loadResources } from './load-resources';
-import { getRemainingFreshMs, hasFailed, type Resource } from './resource';
+import { type Resource } from './resource';
 import type { Runtime } from './runtime';
 
 export const BEACON_STALE_TIME_MS = 5 * MINUTE_MS;
-/** The station network allows one download a minute. */
-const MIN_REFRESH_INTERVAL_MS = MINUTE_MS;
 const BEACON_OPTIONS = {
   version: 1,
   schema: z.array(beaconSchema),
   staleTimeMs: BEACON_STALE_TIME_MS,
+  // The station network allows one download a minute.
+  minRefreshIntervalMs: MINUTE_MS,
   hasLostData: (beacons, previous) => beacons.length === 0 && previous.value.length > 0,
 } satisfies Partial<Resource<Beacon[]>>;
 
 type BeaconResource = Resource<Beacon[]> & { kind: BeaconKind };
 
+/** One download of the station network serves every spot. Null when it is not configured. */
+export function createStationsResource({ services }: Runtime): BeaconResource | null {
+  const fetchValue = services.beacons.fetchStations;
+  return fetchValue
+    ? { ...BEACON_OPTIONS, kind: 'station', key: 'beacons:stations', fetchValue }
+    : null;
+}
+
 /** Returns a resource for each configured source. */
-export function listBeaconResources({ services }: Runtime, position: Position): BeaconResource[] {
-  const { fetchStations, fetchAirfields } = services.beacons;
-  const resources: BeaconResource[] = [];
-  if (fetchStations) {
-    const key = 'beacons:stations';
-    resources.push({ ...BEACON_OPTIONS, kind: 'station', key, fetchValue: fetchStations });
-  }
+export function listBeaconResources(runtime: Runtime, position: Position): BeaconResource[] {
+  const { fetchAirfields } = runtime.services.beacons;
+  const stations = createStationsResource(runtime);
+  const resources = stations ? [stations] : [];
   if (fetchAirfields) {
     const tile = getBeaconTile(position);
     resources.push({
@@ -39,16 +43,4 @@ export function listBeaconResources({ services }: Runtime, position: Position): 
     });
   }
   return resources;
-}
-
-/** Downloads the sources of `position`, except those that were just downloaded. Never rejects. */
-export async function refreshBeacons(runtime: Runtime, position: Position): Promise<void> {
-  const readResource = createResourceReader(runtime);
-  const resources = listBeaconResources(runtime, position).filter((resource) => {
-    const state = readResource(resource);
-    return (
-      hasFailed(state) || !getRemainingFreshMs(state.data, MIN_REFRESH_INTERVAL_MS, Date.now())
-    );
-  });
-  await loadResources(runtime, resources, 'manual');
 }

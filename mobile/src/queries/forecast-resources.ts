@@ -32,7 +32,7 @@ function hasLostData(series: object | null, previous: CacheEntry<object | null>)
 }
 
 const MARINE_KEY_SUFFIXES: Record<WaveModel, string> = { default: 'marine', longRange: 'waves' };
-const SERIES_OPTIONS = { version: 1, staleTimeMs: HOUR_MS, hasLostData };
+const SERIES_OPTIONS = { version: 2, staleTimeMs: HOUR_MS, hasLostData };
 
 /** The prefix of every cache key that belongs to the spot at this position. */
 export function getForecastKeyPrefix({ lat, lon }: Position): string {

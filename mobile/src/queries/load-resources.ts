@@ -1,10 +1,16 @@
 import type { CacheEntry } from '@/stores/storage/persistent-cache';
 
 import { createQueryOptions, type Trigger } from './query-options';
-import { UNREQUESTED_STATE, type Resource, type ResourceReader } from './resource';
+import {
+  getRemainingFreshMs,
+  hasFailed,
+  UNREQUESTED_STATE,
+  type Resource,
+  type ResourceReader,
+} from './resource';
 import type { Runtime } from './runtime';
 
-export function createResourceReader({ queryClient }: Runtime): ResourceReader {
+function createResourceReader({ queryClient }: Runtime): ResourceReader {
   return ({ key }) => queryClient.getQueryState([key]) ?? UNREQUESTED_STATE;
 }
 
@@ -17,16 +23,23 @@ export async function loadResources(
   resources: Resource<unknown>[],
   trigger: Trigger = 'automatic',
 ): Promise<ResourceReader> {
+  const readResource = createResourceReader(runtime);
+  function isForced(resource: Resource<unknown>): boolean {
+    if (trigger !== 'manual' || resource.isLocal) return false;
+    const state = readResource(resource);
+    const minAgeMs = resource.minRefreshIntervalMs ?? 0;
+    return hasFailed(state) || getRemainingFreshMs(state.data, minAgeMs, Date.now()) === 0;
+  }
   await Promise.allSettled(
     resources.map((resource) =>
       runtime.queryClient.fetchQuery(
-        trigger === 'manual' && !resource.isLocal
+        isForced(resource)
           ? { ...createQueryOptions(runtime, resource, trigger), staleTime: 0 }
           : createQueryOptions(runtime, resource),
       ),
     ),
   );
-  return createResourceReader(runtime);
+  return readResource;
 }
 
 /** Resolves to a reader of the stored entries of `resources`, whatever their age. */

@@ -10,9 +10,9 @@ export interface PlannerRowState extends PlannerRow {
   status: SpotState['status'] | 'seaMissing';
 }
 
-/** Also true while the spot has wind data and its first sea data is pending. */
-export function isSpotLoading({ forecast, status }: SpotState): boolean {
-  return status === 'loading' || forecast?.seaStatus === 'loading';
+/** Also true while the spot has wind data and its first sea data or its conditions are pending. */
+export function isSpotLoading({ forecast, status, areConditionsLoading }: SpotState): boolean {
+  return status === 'loading' || areConditionsLoading || forecast?.seaStatus === 'loading';
 }
 
 function selectPlannerRow(
@@ -25,7 +25,7 @@ function selectPlannerRow(
   if (isSpotLoading(state)) return { spot, activity, plan: undefined, status: 'loading' };
   if (!forecast) return { spot, activity, plan: undefined, status: 'unavailable' };
 
-  const inputs = [activity, now, ...Object.values(conditions)];
+  const inputs = [activity, now, conditions];
   const plan = runtime.memoize(forecast, `${spot.id}:${activity.id}`, inputs, () =>
     buildSpotPlan(forecast, activity, conditions, now),
   );
@@ -33,7 +33,7 @@ function selectPlannerRow(
   return { spot, activity, plan, status: !hasSea && plan.hasMissingData ? 'seaMissing' : 'ready' };
 }
 
-/** Returns a row for each of `activities` at each spot of `states` that has it. */
+/** Returns a row for each of `activities` at each spot of `states` that has it and is not paused. */
 export function selectPlannerRows(
   runtime: Runtime,
   states: SpotState[],
@@ -42,7 +42,7 @@ export function selectPlannerRows(
 ): PlannerRowState[] {
   return activities.flatMap((activity) =>
     states
-      .filter(({ spot }) => spot.activityIds.includes(activity.id))
+      .filter(({ spot }) => !spot.isPaused && spot.activityIds.includes(activity.id))
       .map((state) => selectPlannerRow(runtime, state, activity, now)),
   );
 }

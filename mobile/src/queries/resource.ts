@@ -10,6 +10,8 @@ export interface Resource<Value> extends CacheEntryDefinition<Value> {
   revalidatesOnRestore?: boolean;
   /** Derived from bundled data: it loads offline, and a manual refresh repeats only a failure. */
   isLocal?: boolean;
+  /** A manual refresh leaves out a download that is younger than this. */
+  minRefreshIntervalMs?: number;
   fetchValue(signal: AbortSignal): Promise<Value>;
   /** True when `value` lacks data that `previous` has. The download then counts as failed. */
   hasLostData?(value: Value, previous: CacheEntry<Value>): boolean;

@@ -12,8 +12,8 @@ export type ForecastSpot = Pick<Spot, 'lat' | 'lon' | 'isFlatWater'>;
 
 function createResources(runtime: Runtime, spot: ForecastSpot, model: ForecastModel) {
   return {
-    weather: createWeatherResource(runtime, spot, model),
     mixed: model === 'mixed' ? null : createWeatherResource(runtime, spot, 'mixed'),
+    weather: createWeatherResource(runtime, spot, model),
     sea: spot.isFlatWater ? null : createMarineResource(runtime, spot, 'default'),
     longRangeSea: spot.isFlatWater ? null : createMarineResource(runtime, spot, 'longRange'),
   };
@@ -29,7 +29,8 @@ export function listForecastResources(
 
 /**
  * Builds the forecast from the resources that have arrived. Every caller gets the same object
- * until one of them changes. Undefined while `model` is loading, and without any wind.
+ * until one of them changes. Undefined without any wind, and while `model` or Mixed, which has
+ * hazards of its own, is loading.
  */
 export function selectSpotForecast(
   runtime: Runtime,
@@ -39,18 +40,19 @@ export function selectSpotForecast(
 ): SpotForecast | undefined {
   const resources = createResources(runtime, spot, model);
   const weather = getValueOrStatus(readResource(resources.weather));
-  const fill = (resources.mixed && readResource(resources.mixed).data?.value) ?? null;
+  const mixed = resources.mixed && getValueOrStatus(readResource(resources.mixed));
   const entries = Object.values(resources).flatMap((resource) => {
     const entry = resource && readResource<unknown>(resource).data;
     return entry?.value ? entry : [];
   });
   const fetchedAt = getExtent(entries.map((entry) => entry.fetchedAt)).min;
-  if (weather === 'loading' || !entries[0] || fetchedAt === null) return undefined;
+  if (weather === 'loading' || mixed === 'loading' || !entries[0] || fetchedAt === null)
+    return undefined;
 
   const inputs = {
     model,
     weather,
-    fill,
+    fill: mixed === 'failed' ? null : mixed,
     sea: resources.sea ? getValueOrStatus(readResource(resources.sea)) : ('flatWater' as const),
     longRangeSea: resources.longRangeSea && getValueOrStatus(readResource(resources.longRangeSea)),
     fetchedAt,

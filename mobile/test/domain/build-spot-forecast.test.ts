@@ -2,6 +2,7 @@ import { buildSpotForecast } from '@/domain/forecast/build-spot-forecast';
 import type { ForecastHour, SpotForecast } from '@/domain/forecast/forecast';
 import { HOUR_MS } from '@/domain/time';
 
+import type { HourConditions } from '../fakes/constant-forecast-provider';
 import {
   buildForecast,
   createMarine,
@@ -60,6 +61,33 @@ describe('thunder', () => {
     });
     expect(getColumn(forecast, 'isThunderNear')).toEqual([true, true]);
   });
+});
+
+describe("Mixed's share in another model's hour", () => {
+  const buildFirstHour = (own: Partial<HourConditions>, mixed: Partial<HourConditions>) =>
+    buildForecast({ model: 'arome', weather: createWeather([own]), fill: createWeather([mixed]) })
+      .hours[0];
+
+  test.each([
+    ['thunder', {}, { hasThunder: true }, { isThunderNear: true }],
+    ['fog', {}, { hasFog: true }, { hasFog: true }],
+    ['no clearing of fog', { hasFog: true }, {}, { hasFog: true }],
+    ['a missing gust', { gustKt: null }, { gustKt: 31 }, { gustKt: 31 }],
+    ['a missing weather code', { hasThunder: null }, {}, { isThunderNear: false, hasFog: false }],
+    ['nothing that it lacks too', { gustKt: null }, { gustKt: null }, { gustKt: null }],
+  ])('is %s', (_name, own, mixed, expected) => {
+    expect(buildFirstHour(own, mixed)).toMatchObject({ model: 'arome', ...expected });
+  });
+});
+
+test.each([
+  [45, { hasFog: true, isThunderNear: false }],
+  [48, { hasFog: true, isThunderNear: false }],
+  [86, { hasFog: false, isThunderNear: false }],
+  [99, { hasFog: false, isThunderNear: true }],
+])('weather code %i is %j', (code, expected) => {
+  const weather = { ...createWeather([{}]), weatherCode: [code] };
+  expect(buildForecast({ weather }).hours[0]).toMatchObject(expected);
 });
 
 describe('fill from Mixed', () => {

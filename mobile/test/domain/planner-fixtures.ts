@@ -3,9 +3,14 @@ import type { PlannerRow } from '@/domain/planner/planner';
 import { buildSpotPlan } from '@/domain/planner/spot-plan';
 import type { Spot } from '@/domain/spot';
 import { HOUR_MS } from '@/domain/time';
-import { getSpotConditions } from '@/domain/verdict/spot-conditions';
 
-import { buildActivity, buildHour, buildSpot, TEST_NOW } from '../helpers/builders';
+import {
+  buildActivity,
+  buildConditions,
+  buildHour,
+  buildSpot,
+  TEST_NOW,
+} from '../helpers/builders';
 
 /** Builds a forecast in Europe/Paris with one hour for each element of `conditions`. */
 export function buildHourlyForecast(
@@ -40,6 +45,6 @@ export function buildPlannerRow(forecast: SpotForecast, overrides: Partial<Spot>
   return {
     spot,
     activity,
-    plan: buildSpotPlan(forecast, activity, getSpotConditions(spot), TEST_NOW),
+    plan: buildSpotPlan(forecast, activity, buildConditions(), TEST_NOW),
   };
 }

@@ -12,6 +12,11 @@ test('continues the waves from the long-range model', () => {
   });
 });
 
+test("the swell's period does not follow the total sea's from mean to peak", () => {
+  const longRange = createMarine(repeatHour(2, { swellPeriodS: 12, surfPeriodS: 7.2 }));
+  expect(joinWaveModels(WAVES, longRange).marine?.surfPeriodS).toEqual([7, 7.2]);
+});
+
 test.each<[string, SeaInput, SeaInput, string]>([
   ['both have no sea', null, null, 'absent'],
   ['one has no sea and the other is loading', null, 'loading', 'loading'],

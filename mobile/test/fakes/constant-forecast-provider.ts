@@ -26,7 +26,7 @@ export interface ConstantForecastOptions {
 
 /** Fills in values that are Go for kitesurf: 20 kt, gusts 5 kt over the wind, dry, daylight. */
 export function createHourConditions(conditions: Partial<HourConditions> = {}): HourConditions {
-  const { windKt = 20 } = conditions;
+  const { windKt = 20, swellM = 1, swellPeriodS = 8, swellDirDeg = 260 } = conditions;
   return {
     windKt,
     gustKt: windKt === null ? null : windKt + 5,
@@ -36,9 +36,13 @@ export function createHourConditions(conditions: Partial<HourConditions> = {}): 
     rainMmH: 0,
     isDay: true,
     hasThunder: false,
-    swellM: 1,
-    swellPeriodS: 8,
-    swellDirDeg: 260,
+    hasFog: false,
+    swellM,
+    swellPeriodS,
+    swellDirDeg,
+    surfHeightM: swellM,
+    surfPeriodS: swellPeriodS,
+    surfDirDeg: swellDirDeg,
     seaLevelM: 0,
     waterTempC: 15,
     ...conditions,

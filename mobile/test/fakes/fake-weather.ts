@@ -91,6 +91,7 @@ export function getFakeWeather(
     rainMmH: roundDecimal(Math.max(0, front - 0.3) * (1 + 6 * gustiness), 1),
     isDay: isSunUp(position, time) && isSunUp(position, time + HOUR_MS),
     hasThunder: front > 0.85 && gustiness > 0.7,
+    hasFog: windKt < 6 && heating < -0.3 && gustiness > 0.6,
   };
 }
 
@@ -112,6 +113,9 @@ export function getFakeSea(position: Position, time: number): MarineConditions {
     swellM: roundDecimal(0.1 + Math.hypot(windSeaM, 1.6 * groundSwell ** 2), 2),
     swellPeriodS: roundDecimal(4 + 8 * groundSwell, 1),
     swellDirDeg: Math.round(235 + 55 * groundSwell),
+    surfHeightM: roundDecimal(0.1 + 1.6 * groundSwell ** 2, 2),
+    surfPeriodS: roundDecimal(6 + 8 * groundSwell, 1),
+    surfDirDeg: Math.round(240 + 55 * groundSwell),
     seaLevelM: roundDecimal(getFakeSeaLevelM(position, time), 2),
     waterTempC: roundDecimal(Math.max(-1, 4 + 0.8 * getSeasonalTempC(position, time)), 1),
   };

@@ -12,14 +12,21 @@ import { DAY_MS, HOUR_MS } from '@/domain/time';
 
 export type WeatherConditions = Pick<
   ForecastHour,
-  'windKt' | 'gustKt' | 'dirDeg' | 'tempC' | 'cloudPct' | 'rainMmH' | 'isDay'
+  'windKt' | 'gustKt' | 'dirDeg' | 'tempC' | 'cloudPct' | 'rainMmH' | 'isDay' | 'hasFog'
 > & { hasThunder: boolean | null };
 
 export type LandConditions = Pick<ForecastHour, 'tempC' | 'cloudPct'>;
 
 export type MarineConditions = Pick<
   ForecastHour,
-  'swellM' | 'swellPeriodS' | 'swellDirDeg' | 'seaLevelM' | 'waterTempC'
+  | 'swellM'
+  | 'swellPeriodS'
+  | 'swellDirDeg'
+  | 'surfHeightM'
+  | 'surfPeriodS'
+  | 'surfDirDeg'
+  | 'seaLevelM'
+  | 'waterTempC'
 >;
 
 /** Yesterday, the forecast days and one more, like the real adapter's requests. */
@@ -42,6 +49,12 @@ function convertFlag(flag: boolean | null): number | null {
   return flag === null ? null : Number(flag);
 }
 
+function getWeatherCode({ hasThunder, hasFog }: WeatherConditions): number | null {
+  if (hasThunder === null) return null;
+  if (hasThunder) return 95;
+  return hasFog ? 45 : 0;
+}
+
 export function buildWeatherSeries(
   timeZone: string,
   startTime: number,
@@ -58,7 +71,7 @@ export function buildWeatherSeries(
     cloudPct: hours.map((hour) => hour.cloudPct),
     rainMmH: hours.map((hour) => hour.rainMmH),
     daylight: hours.map((hour) => convertFlag(hour.isDay)),
-    thunder: hours.map((hour) => convertFlag(hour.hasThunder)),
+    weatherCode: hours.map(getWeatherCode),
     sunTimes,
   };
 }
@@ -69,6 +82,9 @@ export function buildMarineSeries(startTime: number, hours: MarineConditions[]):
     swellM: hours.map((hour) => hour.swellM),
     swellPeriodS: hours.map((hour) => hour.swellPeriodS),
     swellDirDeg: hours.map((hour) => hour.swellDirDeg),
+    surfHeightM: hours.map((hour) => hour.surfHeightM),
+    surfPeriodS: hours.map((hour) => hour.surfPeriodS),
+    surfDirDeg: hours.map((hour) => hour.surfDirDeg),
     seaLevelM: hours.map((hour) => hour.seaLevelM),
     waterTempC: hours.map((hour) => hour.waterTempC),
   };

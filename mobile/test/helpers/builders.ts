@@ -3,9 +3,10 @@ import type { Business } from '@/domain/business';
 import type { Checklist } from '@/domain/checklist';
 import type { ForecastHour } from '@/domain/forecast/forecast';
 import type { FeedSource } from '@/domain/news/feed-source';
+import { getStraightExposure } from '@/domain/shore/shore';
 import type { Spot } from '@/domain/spot';
 import { DEFAULT_SPOT_RULES } from '@/domain/spot-rules';
-import { type SpotConditions, getSpotConditions } from '@/domain/verdict/spot-conditions';
+import { type SpotConditions } from '@/domain/verdict/spot-conditions';
 
 import { createHourConditions } from '../fakes/constant-forecast-provider';
 
@@ -35,8 +36,18 @@ export function buildActivity(overrides: Partial<Activity> = {}): Activity {
   return { ...createStartingActivity(overrides.sport ?? 'kitesurf'), ...overrides };
 }
 
+/** Builds the conditions of the default spot. */
 export function buildConditions(overrides: Partial<SpotConditions> = {}): SpotConditions {
-  return { ...getSpotConditions(buildSpot()), ...overrides };
+  return {
+    exposure: getStraightExposure(270),
+    isOffshoreSafe: false,
+    windSectors: null,
+    swellSectors: null,
+    tideRule: null,
+    tide: null,
+    liveWind: null,
+    ...overrides,
+  };
 }
 
 /** Builds an hour that is Go for the default activity and spot. Gusts default to the wind + 5 kt. */

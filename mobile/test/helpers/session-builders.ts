@@ -1,5 +1,5 @@
 import type { ForecastHour } from '@/domain/forecast/forecast';
-import type { Session } from '@/domain/sessions/session';
+import { snapshotHourSchema, type Session } from '@/domain/sessions/session';
 import { HOUR_MS } from '@/domain/time';
 
 import { buildHour, buildSpot } from './builders';
@@ -11,7 +11,7 @@ export function buildSnapshot(
 ): ForecastHour[] {
   const firstHour = Math.floor(Date.parse(start) / HOUR_MS);
   return Array.from({ length: Math.ceil(Date.parse(end) / HOUR_MS) - firstHour }, (_, index) =>
-    buildHour({ ...conditions, time: (firstHour + index) * HOUR_MS }),
+    snapshotHourSchema.parse(buildHour({ ...conditions, time: (firstHour + index) * HOUR_MS })),
   );
 }
 

@@ -5,16 +5,17 @@ import { buildSpotPlan } from '@/domain/planner/spot-plan';
 import type { Language } from '@/domain/settings';
 import type { Spot } from '@/domain/spot';
 import type { SpeedUnit } from '@/domain/units';
-import { getSpotConditions } from '@/domain/verdict/spot-conditions';
+import type { SpotConditions } from '@/domain/verdict/spot-conditions';
 import { createFormatter } from '@/lib/formatter';
 import { i18n } from '@/lib/i18n';
 import { createSummaryDraft, type SummaryDraft } from '@/lib/summary/draft';
 import { createSpeechFormatter } from '@/lib/summary/speech-formatter';
 
 import { buildHourlyForecast } from '../domain/planner-fixtures';
-import { buildActivity, buildSpot, TEST_NOW } from './builders';
+import { buildActivity, buildConditions, buildSpot, TEST_NOW } from './builders';
 
 export interface SpotScenario extends Partial<Spot> {
+  conditions?: Partial<SpotConditions>;
   /** Daylight hours by hour of the day, today and tomorrow. Null is a spot without a forecast. */
   getHour?: ((hourOfDay: number) => Partial<ForecastHour>) | null;
 }
@@ -29,7 +30,7 @@ interface DraftOptions {
 /** Summarises forecasts fetched at TEST_NOW, with daylight from 07:00 to 21:00. */
 export function buildDraft(scenarios: SpotScenario[], options: DraftOptions = {}): SummaryDraft {
   const { activities = [buildActivity()], language = 'en', unit = 'kt', now = TEST_NOW } = options;
-  const entries = scenarios.map(({ getHour, ...overrides }, order) => {
+  const entries = scenarios.map(({ getHour, conditions, ...overrides }, order) => {
     const spot = buildSpot({ id: `spot-${order}`, order, ...overrides });
     const hours = Array.from({ length: 36 }, (_, index) => {
       const hourOfDay = (12 + index) % 24;
@@ -39,7 +40,7 @@ export function buildDraft(scenarios: SpotScenario[], options: DraftOptions = {}
     const rows = activities.map((activity) => ({
       spot,
       activity,
-      plan: forecast && buildSpotPlan(forecast, activity, getSpotConditions(spot), now),
+      plan: forecast && buildSpotPlan(forecast, activity, buildConditions(conditions), now),
     }));
     return { spot, rows };
   });

@@ -1,5 +1,6 @@
 import { HOUR_MS } from '@/domain/time';
 
+import { buildBeacon } from '../helpers/beacon-builders';
 import { buildActivity, TEST_NOW } from '../helpers/builders';
 import { buildDraft, type SpotScenario } from '../helpers/summary-builders';
 
@@ -58,13 +59,21 @@ describe('the local summary', () => {
   test.each<[string, SpotScenario, string]>([
     ['no forecast', { getHour: null }, 'summary.\nNone of your spots has a forecast.'],
     ['no swell', { getHour: () => ({ swellM: null }) }, 'No verdict for Kitesurf'],
-    ['no orientation', { orientationDeg: null }, 'Offshore wind is not checked at Penthièvre'],
+    ['an unknown shore', { conditions: { exposure: null } }, 'No verdict for Kitesurf'],
+    ['no gusts', { getHour: () => ({ gustKt: null }) }, 'No verdict for Kitesurf'],
+    ['fog', { getHour: () => ({ hasFog: true }) }, 'for Kitesurf: fog between now and 9 pm'],
+    ['gusty wind', { getHour: () => ({ windKt: 15, gustKt: 35 }) }, ': very gusty wind between'],
+    ['a wind rule', { conditions: { windSectors: [0] } }, 'wrong wind direction for the spot'],
     [
-      'no orientation and a window tomorrow',
-      { orientationDeg: null, getHour: (hour) => (hour < 10 ? {} : { windKt: 5 }) },
-      'Offshore wind is not checked',
+      'a strong live reading',
+      { conditions: { liveWind: { station: buildBeacon({ gustKt: 39 }), now: TEST_NOW } } },
+      'a nearby station reads gusts of 39 knots between now and 1 pm',
     ],
-    ['no gusts', { getHour: () => ({ gustKt: null }) }, 'Gusts are not checked at Penthièvre'],
+    [
+      'two spells of offshore wind',
+      { getHour: (hour) => (hour === 13 || hour === 18 ? { dirDeg: 90 } : {}) },
+      'offshore wind between 6 pm and 7 pm',
+    ],
     ['a marginal wind', { getHour: () => ({ windKt: 27 }) }, 'Marginal at best for Kitesurf'],
   ])('reports a spot with %s', (_, scenario, expected) => {
     expect(buildLocalText([scenario])).toContain(expected);

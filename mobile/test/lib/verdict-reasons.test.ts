@@ -25,8 +25,10 @@ test.each([
   [{ windKt: 25.2 }, 'Wind is 0.2 kt over your maximum. Everything else suits.'],
   [{ gustKt: 38 }, 'Safety stop: gusts of 38 kt exceed your limit of 35 kt.'],
   [{ dirDeg: 90 }, 'Safety stop: the wind blows away from the shore.'],
-  [{ swellM: null }, 'There is no verdict, because the forecast lacks: swell.'],
-  [{ gustKt: null }, 'Everything suits. Not checked: gusts.'],
+  [{ swellM: null }, 'There is no verdict, because data is missing for: swell.'],
+  [{ gustKt: null }, 'There is no verdict, because data is missing for: gusts, very gusty.'],
+  [{ windKt: 15, gustKt: 35 }, 'Safety stop: the wind jumps from 15 kt to 35 kt.'],
+  [{ hasFog: true }, 'Safety stop: fog is forecast.'],
   [
     { windKt: 27, swellM: 2.1 },
     'Wind is 2 kt over your maximum. Swell is 0.1 m over your maximum. More than one measure is out of range, so it is a No.',

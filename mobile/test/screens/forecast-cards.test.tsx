@@ -68,8 +68,8 @@ describe('thermal potential', () => {
     expect(screen.getByLabelText(/^Today, .*, moderate thermal$/)).toBeOnTheScreen();
   });
 
-  test('is neither shown nor requested without an orientation', async () => {
-    const forecast = await renderForecast({ orientationDeg: null });
+  test('is neither shown nor requested inland', async () => {
+    const forecast = await renderForecast({ lat: 45.76, lon: 4.84, orientationDeg: null });
     expect(screen.queryByTestId('thermal-card')).toBeNull();
     expect(forecast.fetchLand).not.toHaveBeenCalled();
   });

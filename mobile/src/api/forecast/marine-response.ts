@@ -14,6 +14,9 @@ const waveVariablesSchema = z.object({
   wave_height: columnSchema,
   wave_period: optionalColumnSchema,
   wave_direction: optionalColumnSchema,
+  swell_wave_height: optionalColumnSchema,
+  swell_wave_period: optionalColumnSchema,
+  swell_wave_direction: optionalColumnSchema,
 });
 const marineVariablesSchema = waveVariablesSchema.extend({
   sea_level_height_msl: optionalColumnSchema,
@@ -41,6 +44,9 @@ export function parseMarineResponse(text: string): MarineSeries | null {
     swellM,
     swellPeriodS: sanitizeColumn(hourly.wave_period, 0, 40, 2),
     swellDirDeg: sanitizeBearingColumn(hourly.wave_direction),
+    surfHeightM: sanitizeColumn(hourly.swell_wave_height, 0, 35, 2),
+    surfPeriodS: sanitizeColumn(hourly.swell_wave_period, 0, 40, 2),
+    surfDirDeg: sanitizeBearingColumn(hourly.swell_wave_direction),
     seaLevelM: sanitizeColumn(hourly.sea_level_height_msl, -15, 15, 2),
     waterTempC: sanitizeColumn(hourly.sea_surface_temperature, -5, 45, 1),
   };

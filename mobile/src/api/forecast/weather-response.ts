@@ -7,7 +7,7 @@ import {
   type Column,
   type WeatherSeries,
 } from '@/domain/forecast/forecast-series';
-import { DAY_MS } from '@/domain/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 
 import {
   optionalColumnSchema,
@@ -19,7 +19,7 @@ import {
 } from './hourly-response';
 
 const MAX_WIND_KT = 250;
-const MIN_THUNDER_CODE = 95;
+const DAWN_MS = 30 * MINUTE_MS;
 const MAX_WEATHER_CODE = 99;
 
 const variablesSchema = z.object({
@@ -48,20 +48,23 @@ const responseSchema = z.object({
   daily: z.object({ sunrise: columnSchema, sunset: columnSchema }),
 });
 
-/** `isDay` is instantaneous; an hour is daylight when both its start and its end are. */
-function buildDaylightColumn(isDay: Column): Column {
+/**
+ * An hour is daylight from 30 minutes before sunrise, and must end by sunset. The instantaneous
+ * `isDay` decides the others, which covers polar days.
+ */
+function buildDaylightColumn(isDay: Column, startTime: number, sunTimes: SunTimes[]): Column {
   const daylight = isDay.map((atStart, index) => {
+    const time = startTime + index * HOUR_MS;
+    if (
+      sunTimes.some(({ sunrise, sunset }) => time >= sunrise - DAWN_MS && time + HOUR_MS <= sunset)
+    ) {
+      return 1;
+    }
     const atEnd = isDay[index + 1];
     if (atStart === 0 || atEnd === 0) return 0;
     return atStart === 1 && atEnd === 1 ? 1 : null;
   });
   return trimColumn(daylight);
-}
-
-function buildThunderColumn(weatherCodes: Column): Column {
-  return sanitizeColumn(weatherCodes, 0, MAX_WEATHER_CODE, 0).map((code) =>
-    code === null ? null : Number(code >= MIN_THUNDER_CODE),
-  );
 }
 
 /** Leaves out polar nights and days, which the provider writes as 0 and 24 hours of daylight. */
@@ -84,6 +87,7 @@ export function parseWeatherResponse(text: string): WeatherSeries | null {
   const windKt = sanitizeColumn(hourly.wind_speed_10m, 0, MAX_WIND_KT, 1);
   if (windKt.length === 0) return null;
 
+  const sunTimes = buildSunTimes(daily.sunrise, daily.sunset);
   return {
     timeZone: response.timezone,
     startTime: hourly.time,
@@ -94,8 +98,8 @@ export function parseWeatherResponse(text: string): WeatherSeries | null {
     // The provider's gust and rain describe the preceding hour, so both move up one row.
     gustKt: sanitizeColumn(hourly.wind_gusts_10m.slice(1), 0, MAX_WIND_KT, 1),
     rainMmH: sanitizeColumn(hourly.precipitation.slice(1), 0, 500, 2),
-    daylight: buildDaylightColumn(hourly.is_day),
-    thunder: buildThunderColumn(hourly.weather_code),
-    sunTimes: buildSunTimes(daily.sunrise, daily.sunset),
+    daylight: buildDaylightColumn(hourly.is_day, hourly.time, sunTimes),
+    weatherCode: sanitizeColumn(hourly.weather_code, 0, MAX_WEATHER_CODE, 0),
+    sunTimes,
   };
 }

@@ -11,7 +11,7 @@ import { FORECAST_MODELS, type ForecastHour, type ForecastModel } from '@/domain
 import { getHourAt } from '@/domain/forecast/forecast-days';
 import { useColors } from '@/hooks/use-colors';
 import { useFormatter } from '@/hooks/use-formatter';
-import { HOUR_BOUNDARY_RESOLUTION_MS, useNow } from '@/hooks/use-now';
+import { useQuarterHour } from '@/hooks/use-now';
 import type { SpotState } from '@/queries/spot-state';
 import { updateForecastSelection } from '@/stores/forecast-selection';
 
@@ -30,14 +30,14 @@ interface CurrentConditionsProps {
 export function CurrentConditions({ result, model }: CurrentConditionsProps) {
   const { t } = useTranslation();
   const colors = useColors();
-  const now = useNow(HOUR_BOUNDARY_RESOLUTION_MS);
+  const now = useQuarterHour();
   const hour = result.forecast && getHourAt(result.forecast, now);
   return (
     <View style={[styles.block, { backgroundColor: colors.card, borderColor: colors.border }]}>
       <View testID="current-conditions" style={styles.conditions}>
         <ShoreDial
           size={DIAL_SIZE}
-          orientationDeg={result.conditions.orientationDeg}
+          orientationDeg={result.conditions.exposure?.orientationDeg ?? null}
           windDirDeg={hour?.dirDeg}
         />
         <View style={styles.values}>
@@ -70,7 +70,7 @@ function ConditionLines({ state, hour }: { state: SpotState; hour: ForecastHour 
 
   const windParts = [
     formatDirection(hour.dirDeg),
-    formatShoreAngle(hour.dirDeg, conditions.orientationDeg),
+    formatShoreAngle(hour.dirDeg, conditions.exposure),
   ];
 
   function describeSea(): string {

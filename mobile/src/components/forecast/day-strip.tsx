@@ -10,10 +10,15 @@ import { DENSE_FONT_SCALE_LIMIT, RADIUS, SPACING } from '@/constants/theme';
 import type { ForecastDay } from '@/domain/forecast/forecast';
 import type { LandSeries } from '@/domain/forecast/forecast-series';
 import { computeThermalPotential } from '@/domain/forecast/thermal';
-import { findBestHour, getPeakWindKt, getRemainingHours } from '@/domain/verdict/outlook';
+import {
+  findBestHour,
+  findClosestHour,
+  getPeakWindKt,
+  getRemainingHours,
+} from '@/domain/verdict/outlook';
 import { useColors } from '@/hooks/use-colors';
 import { useFormatter } from '@/hooks/use-formatter';
-import { HOUR_BOUNDARY_RESOLUTION_MS, useNow } from '@/hooks/use-now';
+import { useQuarterHour } from '@/hooks/use-now';
 import { updateForecastSelection } from '@/stores/forecast-selection';
 
 import { isFilledFromMixed, type ForecastView } from './forecast-view';
@@ -78,7 +83,7 @@ function DayCell({ view, day, land, isToday, width }: DayCellProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const { formatDate, formatSpeed, formatSpeedValue } = useFormatter();
-  const now = useNow(HOUR_BOUNDARY_RESOLUTION_MS);
+  const now = useQuarterHour();
   const { conditions, forecast, activity } = view;
   const isSelected = day === view.day;
   const hours = getRemainingHours(day.hours, now);
@@ -102,7 +107,8 @@ function DayCell({ view, day, land, isToday, width }: DayCellProps) {
   if (hasMixedHours) labelParts.push(t('models.mixed'));
 
   function handlePress(): void {
-    if (isSelected && best) view.explainHour(best.hour);
+    const closestHour = isSelected && activity && findClosestHour(hours, activity, conditions);
+    if (closestHour) view.explainHour(closestHour);
     else updateForecastSelection({ dayTime: day.start });
   }
 
@@ -133,7 +139,9 @@ function DayCell({ view, day, land, isToday, width }: DayCellProps) {
       </AppText>
       <ValueTile size="small" windKt={windKt} value={formatSpeedValue(windKt)} />
       {best && <VerdictBadge level={best.level} />}
-      {conditions.orientationDeg !== null && <ThermalMark score={thermal?.score ?? 0} />}
+      {typeof conditions.exposure?.orientationDeg === 'number' && (
+        <ThermalMark score={thermal?.score ?? 0} />
+      )}
       {hasMixedHours && (
         <AppText variant="micro" color="textSecondary" isDense>
           {t('models.mixed')}

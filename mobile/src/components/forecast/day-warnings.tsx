@@ -1,22 +1,21 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/banner';
-import { SafetyStopLine, SkippedStopLines } from '@/components/verdict/safety-notes';
-import { getExtent } from '@/domain/extent';
-import { HOUR_MS } from '@/domain/time';
-import { getRemainingHours, listSafetyStops, type UpcomingStop } from '@/domain/verdict/outlook';
-import { computeVerdict } from '@/domain/verdict/verdict';
+import { SafetyStopLine } from '@/components/verdict/safety-stop-line';
+import { CHECKS } from '@/domain/verdict/checks';
+import { getRemainingHours, listStopSpells, type StopSpell } from '@/domain/verdict/outlook';
 import { useFormatter } from '@/hooks/use-formatter';
-import { HOUR_BOUNDARY_RESOLUTION_MS, useNow } from '@/hooks/use-now';
+import { useQuarterHour } from '@/hooks/use-now';
+import { describeSpell } from '@/lib/verdict/stop-texts';
 
 import type { ForecastView } from './forecast-view';
 
-/** Qualifies the selected day's verdict: its safety stops, skipped stops and missing swell. */
+/** Qualifies the selected day's verdict: its safety stops and missing swell. */
 export function DayWarnings({ view }: { view: ForecastView }) {
   const { t } = useTranslation();
-  const { formatSpeed, formatTime } = useFormatter();
-  const now = useNow(HOUR_BOUNDARY_RESOLUTION_MS);
-  const { spot, conditions, forecast, activity, day } = view;
+  const formatter = useFormatter();
+  const now = useQuarterHour();
+  const { conditions, forecast, activity, day } = view;
   if (!activity) return null;
 
   const hours = getRemainingHours(day.hours, now).filter(
@@ -24,17 +23,14 @@ export function DayWarnings({ view }: { view: ForecastView }) {
   );
   const isPastSeaData =
     forecast.seaStatus === 'available' &&
-    hours.some((hour) => computeVerdict(hour, activity, conditions).swell === 'missing');
+    hours.some((hour) => CHECKS.swell(hour, activity, conditions) === 'missing');
 
-  function describeStop({ stop, hour, hours: stoppedHours }: UpcomingStop): string {
-    const endTime = (stoppedHours.at(-1) ?? hour).time + HOUR_MS;
-    return t(`spots.stops.${stop}`, {
-      gust: formatSpeed(getExtent(stoppedHours.map(({ gustKt }) => gustKt)).max),
-      when: t('spots.stops.between', {
-        start: formatTime(hour.time, forecast.timeZone),
-        end: formatTime(endTime, forecast.timeZone),
-      }),
+  function formatSpell(spell: StopSpell): string {
+    const when = t('spots.stops.between', {
+      start: formatter.formatTime(spell.start, forecast.timeZone),
+      end: formatter.formatTime(spell.end, forecast.timeZone),
     });
+    return describeSpell(spell, conditions, when, t, formatter);
   }
 
   return (
@@ -42,15 +38,9 @@ export function DayWarnings({ view }: { view: ForecastView }) {
       {isPastSeaData && (
         <Banner tone="info" icon="water-outline" message={t('forecast.sea.pastData')} />
       )}
-      {listSafetyStops(hours, [activity], conditions).map((upcomingStop) => (
-        <SafetyStopLine key={upcomingStop.stop} text={describeStop(upcomingStop)} />
+      {listStopSpells(hours, [activity], conditions).map((spell) => (
+        <SafetyStopLine key={`${spell.stop}:${spell.start}`} text={formatSpell(spell)} />
       ))}
-      <SkippedStopLines
-        spotId={spot.id}
-        conditions={conditions}
-        hours={hours}
-        activities={[activity]}
-      />
     </>
   );
 }

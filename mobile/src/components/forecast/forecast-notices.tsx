@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { NoActivitiesNotice } from '@/components/spots/no-activities-notice';
+import { SpotNotices } from '@/components/spots/spot-notices';
 import { Banner } from '@/components/ui/banner';
 import { SPACING } from '@/constants/theme';
 import { hasDifferentUtcOffset } from '@/domain/time-zone';
@@ -11,7 +11,6 @@ import { useNow } from '@/hooks/use-now';
 
 import { ForecastBanners } from './forecast-banners';
 import type { ForecastView } from './forecast-view';
-import { SeaNotice } from './sea-notice';
 
 interface ForecastNoticesProps {
   view: ForecastView;
@@ -23,7 +22,7 @@ export function ForecastNotices({ view, result }: ForecastNoticesProps) {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatter();
   const now = useNow();
-  const { spot, forecast, activity } = view;
+  const { spot, forecast } = view;
   const { timeZone, model } = forecast;
   return (
     <View style={styles.notices}>
@@ -31,8 +30,8 @@ export function ForecastNotices({ view, result }: ForecastNoticesProps) {
       {forecast.modelStatus === 'notCovered' && (
         <Banner tone="info" message={t('forecast.notCovered', { model: t(`models.${model}`) })} />
       )}
-      <SeaNotice spotId={spot.id} seaStatus={forecast.seaStatus} onRetry={result.refresh} />
-      {!activity && <NoActivitiesNotice spotId={spot.id} />}
+      <SpotNotices result={result} />
+      {spot.note !== '' && <Banner tone="info" icon="document-text-outline" message={spot.note} />}
       {hasDifferentUtcOffset(timeZone, now) && (
         <Banner
           tone="info"

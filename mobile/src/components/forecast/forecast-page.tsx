@@ -15,9 +15,10 @@ import { useModelComparisons } from '@/hooks/forecast/use-model-comparisons';
 import { useSpotState } from '@/hooks/forecast/use-spot-states';
 import { useRefreshReports } from '@/hooks/reports/use-report-feed';
 import { useRuntime } from '@/hooks/runtime-provider';
-import { HOUR_BOUNDARY_RESOLUTION_MS, useNow } from '@/hooks/use-now';
+import { useQuarterHour } from '@/hooks/use-now';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
-import { refreshBeacons } from '@/queries/beacons';
+import { listBeaconResources } from '@/queries/beacons';
+import { loadResources } from '@/queries/load-resources';
 import { useSpotActivities } from '@/stores/activities';
 import { useForecastSelection } from '@/stores/forecast-selection';
 import { useSetting } from '@/stores/settings';
@@ -53,12 +54,12 @@ export function ForecastPage({ spot }: { spot: Spot }) {
       result.refresh(),
       land.refresh(),
       models.refresh(),
-      refreshBeacons(runtime, spot),
+      loadResources(runtime, listBeaconResources(runtime, spot), 'manual'),
       refreshReports(),
     ]),
   );
   const activities = useSpotActivities(spot);
-  const now = useNow(HOUR_BOUNDARY_RESOLUTION_MS);
+  const now = useQuarterHour();
   const [explainedTime, setExplainedTime] = useState<number | null>(null);
 
   const isFocused = useIsFocused();

@@ -9,7 +9,7 @@ import { SPACING } from '@/constants/theme';
 import type { ForecastHour } from '@/domain/forecast/forecast';
 import { getRemainingHours } from '@/domain/verdict/outlook';
 import { useFormatter } from '@/hooks/use-formatter';
-import { HOUR_BOUNDARY_RESOLUTION_MS, useNow } from '@/hooks/use-now';
+import { useQuarterHour } from '@/hooks/use-now';
 
 import { isFilledFromMixed, type ForecastView } from './forecast-view';
 import { ColumnHeadings } from './hour-cells';
@@ -19,7 +19,7 @@ import { HourRow } from './hour-row';
 export function HourTable({ view }: { view: ForecastView }) {
   const { t } = useTranslation();
   const { speedUnitLabel } = useFormatter();
-  const now = useNow(HOUR_BOUNDARY_RESOLUTION_MS);
+  const now = useQuarterHour();
   const [showsEarlyHours, setShowsEarlyHours] = useState(false);
   const remainingHours = getRemainingHours(view.day.hours, now);
   const startsAtDawn = view.day.start > now && view.activity?.daylightOnly && !showsEarlyHours;

@@ -15,7 +15,7 @@ import {
 } from '@/domain/planner/model-agreement';
 import { findBestHour, getRemainingHours } from '@/domain/verdict/outlook';
 import { useFormatter } from '@/hooks/use-formatter';
-import { HOUR_BOUNDARY_RESOLUTION_MS, useNow } from '@/hooks/use-now';
+import { useQuarterHour } from '@/hooks/use-now';
 import type { ModelComparison } from '@/queries/model-comparison';
 
 import { CardAge, CardFailure } from './card-notices';
@@ -70,7 +70,7 @@ export function ModelsCard({ view, models, onRetry }: ModelsCardProps) {
 function DayModels({ view, models }: Omit<ModelsCardProps, 'onRetry'>) {
   const { t } = useTranslation();
   const { formatSpeed } = useFormatter();
-  const now = useNow(HOUR_BOUNDARY_RESOLUTION_MS);
+  const now = useQuarterHour();
   const { conditions, forecast, activity, day } = view;
   const { forecasts, isLoading } = models;
   const lines = listModelLines(forecasts, day.hours);

@@ -18,7 +18,7 @@ const SKELETON_BLOCKS = [{ height: 27, width: 140 }, { height: 40 }];
 
 export function ThermalCard({ view, land }: { view: ForecastView; land: LandForecastResult }) {
   const { t } = useTranslation();
-  if (view.conditions.orientationDeg === null) return null;
+  if ((view.conditions.exposure?.orientationDeg ?? null) === null) return null;
   const { entry, hasFailed } = land;
   return (
     <Card

@@ -7,12 +7,12 @@ import type { Session } from '@/domain/sessions/session';
 import { computeYearTotals, groupSessionsByMonth } from '@/domain/sessions/session-log';
 import { HOUR_MS } from '@/domain/time';
 import { useFormatter } from '@/hooks/use-formatter';
-import { HOUR_BOUNDARY_RESOLUTION_MS, useNow } from '@/hooks/use-now';
+import { useQuarterHour } from '@/hooks/use-now';
 
 export function YearTotalsCard({ sessions }: { sessions: Session[] }) {
   const { t } = useTranslation();
   const { formatNumber, formatQuantity, formatSpeed } = useFormatter();
-  const year = new Date(useNow(HOUR_BOUNDARY_RESOLUTION_MS)).getFullYear();
+  const year = new Date(useQuarterHour()).getFullYear();
   const totals = computeYearTotals(groupSessionsByMonth(sessions), year);
   const hours = totals.durationMs / HOUR_MS;
   const figures = [

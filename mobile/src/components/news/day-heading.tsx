@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { SectionTitle } from '@/components/ui/card';
 import { SPACING } from '@/constants/theme';
 import { useFormatter } from '@/hooks/use-formatter';
-import { HOUR_BOUNDARY_RESOLUTION_MS, useNow } from '@/hooks/use-now';
+import { useQuarterHour } from '@/hooks/use-now';
 
 interface DayHeadingProps {
   /** Null for an undated item. */
@@ -20,7 +20,7 @@ interface DayHeadingProps {
 export function DayHeading({ time, previousTime }: DayHeadingProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
-  const now = useNow(HOUR_BOUNDARY_RESOLUTION_MS);
+  const now = useQuarterHour();
   if (time === previousTime || (time && previousTime && isSameDay(time, previousTime))) return null;
 
   function formatDay(dayTime: number): string {

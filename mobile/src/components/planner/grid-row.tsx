@@ -54,11 +54,6 @@ export const GridRow = memo(function GridRow(props: PlannerRowState & { now: num
             {` · ${t('planner.grid.seaMissing')}`}
           </AppText>
         )}
-        {activity.avoidsOffshore && plan?.conditions.orientationDeg === null && (
-          <AppText variant="caption" color="textSecondary">
-            {` · ${t('planner.windows.skippedStops.offshore')}`}
-          </AppText>
-        )}
       </AppText>
       {hasOwnDates && <DateHeader dates={dates} />}
       {plan ? (

@@ -99,6 +99,18 @@ function ActivityPlanner({ spots, activities, activity }: ActivityPlannerProps) 
   const { formatActivityName } = useFormatter();
   const planner = usePlanner(spots, activities, activity);
 
+  if (
+    planner.rows.length === 0 &&
+    spots.some(({ activityIds }) => activityIds.includes(activity.id))
+  ) {
+    return (
+      <EmptyState
+        icon="pause"
+        title={t('planner.allPaused.title')}
+        message={t('planner.allPaused.message')}
+      />
+    );
+  }
   if (planner.rows.length === 0) {
     return (
       <EmptyState

@@ -9,7 +9,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 export interface WindowText extends WindowSummary {
   /** Such as "Sun 16 · 10:00–16:00", in the spot's time. Names the zone if it is not the phone's. */
   timeText: string;
-  /** The shore angle, or the warning that a safety stop is not checked. */
+  /** The shore angle. */
   shoreText: string | undefined;
   /** The strongest wind and gust, for screen readers. */
   windText: string;
@@ -20,7 +20,7 @@ export function useWindowText(spotWindow: SpotWindow): WindowText {
   const { formatDate, formatShoreAngle, formatTime, formatWindAndGust } = useFormatter();
   const { conditions, timeZone, dayIndex, window } = spotWindow;
   const { start, end } = window;
-  const summary = summarizeWindow(spotWindow);
+  const summary = summarizeWindow(window);
 
   const startDay =
     dayIndex === 0 ? `${t('planner.windows.today')} ` : formatDate(start, 'EEE d · ', timeZone);
@@ -29,20 +29,10 @@ export function useWindowText(spotWindow: SpotWindow): WindowText {
   const startText = startDay + formatTime(start, timeZone);
   const endText = endDay + formatTime(end, timeZone);
 
-  function getShoreText(): string | undefined {
-    const [skippedStop, ...otherSkippedStops] = summary.skippedStops;
-    if (skippedStop) {
-      return t(
-        `planner.windows.skippedStops.${otherSkippedStops.length > 0 ? 'several' : skippedStop}`,
-      );
-    }
-    return formatShoreAngle(summary.dirDeg, conditions.orientationDeg);
-  }
-
   return {
     ...summary,
     timeText: `${startText}${endDay ? ' – ' : '–'}${endText}${zone}`,
-    shoreText: getShoreText(),
+    shoreText: formatShoreAngle(summary.dirDeg, conditions.exposure),
     windText: formatWindAndGust(summary.windKt, summary.gustKt),
   };
 }

@@ -4,7 +4,6 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { WindSparkline } from '@/components/charts/wind-sparkline';
 import { openForecast } from '@/components/forecast/open-forecast';
-import { SeaNotice } from '@/components/forecast/sea-notice';
 import { AppText } from '@/components/ui/app-text';
 import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
@@ -16,12 +15,13 @@ import type { Spot } from '@/domain/spot';
 import { CARD_HOUR_COUNT } from '@/domain/verdict/outlook';
 import { useSpotState, type SpotResult } from '@/hooks/forecast/use-spot-states';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { HOUR_BOUNDARY_RESOLUTION_MS, useNow } from '@/hooks/use-now';
+import { useQuarterHour } from '@/hooks/use-now';
 import { useSetting } from '@/stores/settings';
 import { moveSpot } from '@/stores/spots';
 
 import { CurrentWind } from './current-wind';
 import { FavouriteButton } from './favourite-button';
+import { SpotNotices } from './spot-notices';
 import { SpotSubtitle } from './spot-subtitle';
 import { SpotVerdicts } from './spot-verdicts';
 
@@ -80,7 +80,7 @@ export const SpotCard = memo(function SpotCard({ spot, isDragged, onDragStart }:
 
 function SpotCardBody({ result }: { result: SpotResult }) {
   const { t } = useTranslation();
-  const now = useNow(HOUR_BOUNDARY_RESOLUTION_MS);
+  const now = useQuarterHour();
   const isOnline = useIsOnline();
   const { spot, conditions, forecast, status, refresh } = result;
 
@@ -106,7 +106,7 @@ function SpotCardBody({ result }: { result: SpotResult }) {
         forecast={forecast}
         hours={hours.slice(0, CARD_HOUR_COUNT)}
       />
-      <SeaNotice spotId={spot.id} seaStatus={forecast.seaStatus} onRetry={refresh} />
+      <SpotNotices result={result} />
     </>
   );
 }

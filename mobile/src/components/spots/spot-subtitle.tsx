@@ -18,7 +18,7 @@ export function SpotSubtitle({ state: { spot, conditions, forecast } }: { state:
   const newestReport = useReportFeed().spotReports.find((item) => item.spot.id === spot.id)?.report;
   const dirDeg = (forecast && getHourAt(forecast, now)?.dirDeg) ?? null;
 
-  const shoreText = formatShoreAngle(dirDeg, conditions.orientationDeg);
+  const shoreText = formatShoreAngle(dirDeg, conditions.exposure);
 
   const parts = shoreText ? [capitalize(shoreText)] : [];
   if (forecast && hasDifferentUtcOffset(forecast.timeZone, now)) {

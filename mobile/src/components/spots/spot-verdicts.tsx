@@ -4,17 +4,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { Touchable } from '@/components/ui/touchable';
 import { VerdictChip } from '@/components/ui/verdict';
-import { SafetyStopLine, SkippedStopLines } from '@/components/verdict/safety-notes';
+import { SafetyStopLine } from '@/components/verdict/safety-stop-line';
 import { VerdictSheet } from '@/components/verdict/verdict-sheet';
 import { SPACING } from '@/constants/theme';
 import type { ForecastHour, SpotForecast } from '@/domain/forecast/forecast';
 import type { Spot } from '@/domain/spot';
-import { findBestHour, listSafetyStops, type UpcomingStop } from '@/domain/verdict/outlook';
+import { findBestHour, listStopSpells, type StopSpell } from '@/domain/verdict/outlook';
 import type { SpotConditions } from '@/domain/verdict/spot-conditions';
 import { useFormatter } from '@/hooks/use-formatter';
+import { describeSpell } from '@/lib/verdict/stop-texts';
 import { useSpotActivities } from '@/stores/activities';
-
-import { NoActivitiesNotice } from './no-activities-notice';
 
 interface SpotVerdictsProps {
   spot: Spot;
@@ -27,10 +26,11 @@ interface SpotVerdictsProps {
 /** A chip with each activity's best verdict, then the safety stops in those hours. */
 export function SpotVerdicts({ spot, conditions, forecast, hours }: SpotVerdictsProps) {
   const { t } = useTranslation();
-  const { formatActivityName, formatSpeed, formatTime } = useFormatter();
+  const formatter = useFormatter();
+  const { formatActivityName, formatTime } = formatter;
   const activities = useSpotActivities(spot);
   const [explainedActivityId, setExplainedActivityId] = useState<string | null>(null);
-  if (activities.length === 0) return <NoActivitiesNotice spotId={spot.id} />;
+  if (activities.length === 0) return null;
 
   const outlooks = activities.flatMap((activity) => {
     const best = findBestHour(hours, activity, conditions);
@@ -38,14 +38,14 @@ export function SpotVerdicts({ spot, conditions, forecast, hours }: SpotVerdicts
   });
   const explainedOutlook = outlooks.find(({ activity }) => activity.id === explainedActivityId);
 
-  function describeStop({ stop, hour, activities: stoppedActivities }: UpcomingStop): string {
+  function formatSpell(spell: StopSpell): string {
     const when =
-      hour === hours[0]
+      spell.start === hours[0]?.time
         ? t('spots.stops.now')
-        : t('spots.stops.from', { time: formatTime(hour.time, forecast.timeZone) });
-    const text = t(`spots.stops.${stop}`, { when, gust: formatSpeed(hour.gustKt) });
-    if (stoppedActivities.length === activities.length) return text;
-    return `${text} (${stoppedActivities.map(formatActivityName).join(', ')})`;
+        : t('spots.stops.from', { time: formatTime(spell.start, forecast.timeZone) });
+    const text = describeSpell(spell, conditions, when, t, formatter);
+    if (spell.activities.length === activities.length) return text;
+    return `${text} (${spell.activities.map(formatActivityName).join(', ')})`;
   }
 
   return (
@@ -70,18 +70,9 @@ export function SpotVerdicts({ spot, conditions, forecast, hours }: SpotVerdicts
           );
         })}
       </View>
-      {listSafetyStops(hours, activities, conditions).map((upcomingStop) => (
-        <SafetyStopLine
-          key={`${upcomingStop.stop}:${upcomingStop.hour.time}`}
-          text={describeStop(upcomingStop)}
-        />
+      {listStopSpells(hours, activities, conditions).map((spell) => (
+        <SafetyStopLine key={`${spell.stop}:${spell.start}`} text={formatSpell(spell)} />
       ))}
-      <SkippedStopLines
-        spotId={spot.id}
-        conditions={conditions}
-        hours={hours}
-        activities={activities}
-      />
       {explainedOutlook && (
         <VerdictSheet
           spot={spot}

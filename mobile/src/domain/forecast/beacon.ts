@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { roundDecimal } from '../decimal';
-import { getDistanceM } from '../distance';
+import { getDistanceM, listWithinRadius } from '../distance';
 import type { Position } from '../spot';
 import { HOUR_MS, MINUTE_MS } from '../time';
 import { convertFromKnots, SPEED_DECIMALS, type SpeedUnit } from '../units';
@@ -17,6 +17,8 @@ const MAX_LIVE_AGE_MS: Record<BeaconKind, number> = {
   station: 30 * MINUTE_MS,
   airfield: 90 * MINUTE_MS,
 };
+/** A station this close measures the wind at the spot. */
+const SPOT_STATION_RADIUS_M = 3000;
 const CALM_LIMIT_KT = 0.5;
 
 export const beaconSchema = z.object({
@@ -42,6 +44,28 @@ export interface NearbyBeacon {
   isLive: boolean;
 }
 
+/** The absolute value keeps a reading that is dated in the future from staying live. */
+function getAgeMs({ observedAt }: Beacon, now: number): number {
+  return Math.abs(now - Date.parse(observedAt));
+}
+
+export function getPeakSpeedKt({ windKt, gustKt }: Beacon): number {
+  return Math.max(windKt, gustKt ?? 0);
+}
+
+export function listSpotStations(stations: readonly Beacon[], position: Position): Beacon[] {
+  return listWithinRadius(position, stations, SPOT_STATION_RADIUS_M).map(
+    ({ candidate }) => candidate,
+  );
+}
+
+/** Returns the member of `stations` with the strongest reading that is under 30 minutes old. */
+export function findLiveStation(stations: readonly Beacon[], now: number): Beacon | undefined {
+  return stations
+    .filter((station) => getAgeMs(station, now) < MAX_LIVE_AGE_MS.station)
+    .sort((a, b) => getPeakSpeedKt(b) - getPeakSpeedKt(a))[0];
+}
+
 /** Returns the beacons to show for `position` at `now`, nearest first. */
 export function selectNearbyBeacons(
   beacons: readonly Beacon[],
@@ -50,8 +74,7 @@ export function selectNearbyBeacons(
 ): NearbyBeacon[] {
   return beacons
     .flatMap((beacon) => {
-      // The absolute value keeps a reading that is dated in the future from staying live.
-      const ageMs = Math.abs(now - Date.parse(beacon.observedAt));
+      const ageMs = getAgeMs(beacon, now);
       const distanceM = getDistanceM(position, beacon);
       if (ageMs > MAX_READING_AGE_MS || distanceM > BEACON_RADIUS_KM * 1000) return [];
       return { beacon, distanceM, isLive: ageMs <= MAX_LIVE_AGE_MS[beacon.kind] };

@@ -7,20 +7,29 @@ export interface SpotForecastInputs {
   model: ForecastModel;
   /** The series of `model`; null when it does not cover the spot. */
   weather: WeatherSeries | null | 'failed';
-  /** The Mixed series, for the hours that `weather` lacks. */
+  /** The Mixed series, for the hours and gusts that `weather` lacks, and for its hazards. */
   fill: WeatherSeries | null;
   sea: SeaInput;
   longRangeSea: SeaInput;
   fetchedAt: number;
 }
 
+const MIN_THUNDER_CODE = 95;
+
 const EMPTY_MARINE_COLUMNS: Omit<MarineSeries, 'startTime'> = {
   swellM: [],
   swellPeriodS: [],
   swellDirDeg: [],
+  surfHeightM: [],
+  surfPeriodS: [],
+  surfDirDeg: [],
   seaLevelM: [],
   waterTempC: [],
 };
+
+function isFogCode(weatherCode: number): boolean {
+  return weatherCode === 45 || weatherCode === 48;
+}
 
 /** Daylight is astronomical, so that column continues past a model's horizon. */
 function getEndTime(series: WeatherSeries): number {
@@ -50,6 +59,7 @@ function buildHours(
   const marineOffset = (startTime - marine.startTime) / HOUR_MS;
   const hourCount = (endTime - startTime) / HOUR_MS;
   const { swellM, swellPeriodS, swellDirDeg, seaLevelM, waterTempC } = marine;
+  const { surfHeightM, surfPeriodS, surfDirDeg } = marine;
   const hours: ForecastHour[] = [];
   const thunderIndexes: number[] = [];
 
@@ -68,10 +78,15 @@ function buildHours(
     const row = isFilled ? fillRow : weatherRow;
 
     const windKt = source.windKt[row] ?? null;
-    const gustKt = source.gustKt[row] ?? null;
+    const gustKt = source.gustKt[row] ?? fill?.gustKt[fillRow] ?? null;
     const daylight = source.daylight[row] ?? null;
-    const thunder = source.thunder[row] ?? null;
-    if (thunder === 1) thunderIndexes.push(index);
+    // A hazard counts if either model has it.
+    const fillCode = fill?.weatherCode[fillRow];
+    const code = weather.weatherCode[weatherRow] ?? fillCode ?? null;
+    const otherCode = fillCode ?? 0;
+    const hasThunder =
+      code === null ? null : code >= MIN_THUNDER_CODE || otherCode >= MIN_THUNDER_CODE;
+    if (hasThunder) thunderIndexes.push(index);
 
     hours.push({
       time: startTime + index * HOUR_MS,
@@ -82,13 +97,17 @@ function buildHours(
       swellM: isFlatWater ? 0 : (swellM[marineRow] ?? null),
       swellPeriodS: isFlatWater ? 0 : (swellPeriodS[marineRow] ?? null),
       swellDirDeg: swellDirDeg[marineRow] ?? null,
+      surfHeightM: isFlatWater ? 0 : (surfHeightM[marineRow] ?? null),
+      surfPeriodS: isFlatWater ? 0 : (surfPeriodS[marineRow] ?? null),
+      surfDirDeg: surfDirDeg[marineRow] ?? null,
       seaLevelM: seaLevelM[marineRow] ?? null,
       waterTempC: waterTempC[marineRow] ?? null,
       tempC: source.tempC[row] ?? null,
       cloudPct: source.cloudPct[row] ?? null,
       rainMmH: source.rainMmH[row] ?? null,
       isDay: daylight === null ? null : daylight === 1,
-      isThunderNear: thunder === null ? null : thunder === 1,
+      isThunderNear: hasThunder,
+      hasFog: code === null ? null : isFogCode(code) || isFogCode(otherCode),
     });
   }
 

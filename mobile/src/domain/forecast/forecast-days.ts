@@ -50,6 +50,9 @@ function createEmptyHour(time: number, model: ForecastModel): ForecastHour {
     swellM: null,
     swellPeriodS: null,
     swellDirDeg: null,
+    surfHeightM: null,
+    surfPeriodS: null,
+    surfDirDeg: null,
     seaLevelM: null,
     waterTempC: null,
     tempC: null,
@@ -57,6 +60,7 @@ function createEmptyHour(time: number, model: ForecastModel): ForecastHour {
     rainMmH: null,
     isDay: null,
     isThunderNear: null,
+    hasFog: null,
   };
 }
 

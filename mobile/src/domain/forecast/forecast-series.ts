@@ -26,10 +26,10 @@ export const weatherSeriesSchema = z.object({
   tempC: columnSchema,
   cloudPct: columnSchema,
   rainMmH: columnSchema,
-  /** 1 when both the start and the end of the hour are in daylight, else 0. */
+  /** 1 when the hour counts as daylight, else 0. */
   daylight: columnSchema,
-  /** 1 when the hour's weather code is a thunderstorm, else 0. */
-  thunder: columnSchema,
+  /** WMO codes. */
+  weatherCode: columnSchema,
   sunTimes: z.array(z.object({ sunrise: z.number(), sunset: z.number() })),
 });
 export type WeatherSeries = z.infer<typeof weatherSeriesSchema>;
@@ -41,6 +41,9 @@ export const marineSeriesSchema = z.object({
   swellM: columnSchema,
   swellPeriodS: columnSchema,
   swellDirDeg: columnSchema,
+  surfHeightM: columnSchema,
+  surfPeriodS: columnSchema,
+  surfDirDeg: columnSchema,
   seaLevelM: columnSchema,
   waterTempC: columnSchema,
 });

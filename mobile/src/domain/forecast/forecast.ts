@@ -23,15 +23,21 @@ export interface ForecastHour {
   swellPeriodS: number | null;
   /** Bearing that the waves come from. */
   swellDirDeg: number | null;
+  /** The swell component of the sea, without wind waves. 0 on flat water. */
+  surfHeightM: number | null;
+  surfPeriodS: number | null;
+  surfDirDeg: number | null;
   seaLevelM: number | null;
   waterTempC: number | null;
   tempC: number | null;
   cloudPct: number | null;
   rainMmH: number | null;
-  /** True when both the start and the end of the hour are in daylight. */
+  /** True from 30 minutes before sunrise, for an hour that ends by sunset. */
   isDay: boolean | null;
   /** True with thunder in this hour or an adjacent one; null when this hour has no weather code. */
   isThunderNear: boolean | null;
+  /** Null when this hour has no weather code. */
+  hasFog: boolean | null;
 }
 
 /** Epoch milliseconds. Polar days and nights have no entry. */

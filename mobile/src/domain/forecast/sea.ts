@@ -5,6 +5,8 @@ import { hasWaves, type Column, type MarineSeries } from './forecast-series';
 /** A wave model's answer (null for no sea data), or the reason why there is none. */
 export type SeaInput = MarineSeries | null | 'flatWater' | 'loading' | 'failed';
 
+type WaveColumn = Exclude<keyof MarineSeries, 'startTime'>;
+
 function getSeries(input: SeaInput): MarineSeries | null {
   return input && typeof input === 'object' && hasWaves(input.swellM) ? input : null;
 }
@@ -13,19 +15,22 @@ function getSeries(input: SeaInput): MarineSeries | null {
 function extendWaves(series: MarineSeries, longRange: MarineSeries): MarineSeries {
   const offset = (series.startTime - longRange.startTime) / HOUR_MS;
   const length = Math.max(series.swellM.length, longRange.swellM.length - offset);
-  function mergeColumn(name: 'swellM' | 'swellPeriodS' | 'swellDirDeg'): Column {
+  function mergeColumn(name: WaveColumn, heightName: WaveColumn): Column {
     const column = series[name].slice();
     for (let index = 0; index < length; index++) {
-      if (typeof series.swellM[index] === 'number') continue;
+      if (typeof series[heightName][index] === 'number') continue;
       column[index] = longRange[name][index + offset] ?? null;
     }
     return column;
   }
   return {
     ...series,
-    swellM: mergeColumn('swellM'),
-    swellPeriodS: mergeColumn('swellPeriodS'),
-    swellDirDeg: mergeColumn('swellDirDeg'),
+    swellM: mergeColumn('swellM', 'swellM'),
+    swellPeriodS: mergeColumn('swellPeriodS', 'swellM'),
+    swellDirDeg: mergeColumn('swellDirDeg', 'swellM'),
+    surfHeightM: mergeColumn('surfHeightM', 'surfHeightM'),
+    surfPeriodS: mergeColumn('surfPeriodS', 'surfHeightM'),
+    surfDirDeg: mergeColumn('surfDirDeg', 'surfHeightM'),
   };
 }
 

@@ -1,9 +1,10 @@
 import type { Activity } from '../activity';
+import type { Beacon } from '../forecast/beacon';
 import type { ForecastHour } from '../forecast/forecast';
 import { sortSpots, type Spot } from '../spot';
-import { type SafetyStop, SAFETY_STOPS } from '../verdict/check-names';
-import { findBestHour, listSkippedStops } from '../verdict/outlook';
-import { computeVerdict, type VerdictLevel } from '../verdict/verdict';
+import { CHECKS } from '../verdict/checks';
+import { findBestHour, listStopSpells, type StopSpell } from '../verdict/outlook';
+import { computeLevel, type VerdictLevel } from '../verdict/verdict';
 import { type LimitingFactor, findMainLimitingFactor } from './limiting-factors';
 import {
   findNextWindow,
@@ -26,10 +27,9 @@ export interface ActivityFacts {
   /** The day's longest window. */
   window: GoWindow | undefined;
   limitingFactor: LimitingFactor | undefined;
-  /** The hours in which each safety stop applies. A stop that never applies is absent. */
-  stops: { stop: SafetyStop; hours: ForecastHour[] }[];
-  /** The stops that lack their input in a Go or Marginal hour. */
-  uncheckedStops: SafetyStop[];
+  stops: StopSpell[];
+  /** The reading behind a live-wind stop. */
+  liveStation: Beacon | undefined;
   /** The day's remaining hours, except those that darkness rules out. */
   hours: ForecastHour[];
   hasMissingData: boolean;
@@ -63,7 +63,7 @@ type PlannedRow = PlannerRow & { plan: SpotPlan };
 
 function listRideableHours({ activity, plan }: PlannedRow, dayIndex: number): ForecastHour[] {
   return (plan.days[dayIndex]?.hours ?? []).filter(
-    (hour) => computeVerdict(hour, activity, plan.conditions).daylight !== 'fail',
+    (hour) => CHECKS.daylight(hour, activity, plan.conditions) !== 'fail',
   );
 }
 
@@ -80,7 +80,6 @@ function restrictToDay(row: PlannedRow, dayIndex: number): PlannedRow {
 function buildActivityFacts(row: PlannedRow, now: number): ActivityFacts {
   const { activity, plan } = row;
   const hours = listRideableHours(row, 0);
-  const verdicts = hours.map((hour) => computeVerdict(hour, activity, plan.conditions));
   const bestHour = findBestHour(hours, activity, plan.conditions);
   return {
     activity,
@@ -88,13 +87,12 @@ function buildActivityFacts(row: PlannedRow, now: number): ActivityFacts {
     bestTime: bestHour?.hour.time,
     window: pickBestWindows(listWindows([row], now))[0]?.window,
     limitingFactor: findMainLimitingFactor([row])?.factor,
-    stops: SAFETY_STOPS.map((stop) => ({
-      stop,
-      hours: hours.filter((_, index) => verdicts[index]?.[stop] === 'fail'),
-    })).filter((entry) => entry.hours.length > 0),
-    uncheckedStops: listSkippedStops(hours, [activity], plan.conditions),
+    stops: listStopSpells(hours, [activity], plan.conditions),
+    liveStation: plan.conditions.liveWind?.station,
     hours,
-    hasMissingData: verdicts.some(({ level }) => level === 'noData'),
+    hasMissingData: hours.some(
+      (hour) => computeLevel(hour, activity, plan.conditions) === 'noData',
+    ),
   };
 }
 

@@ -16,7 +16,7 @@ function listHourFactors(hour: ForecastHour, activity: Activity, verdict: Verdic
     (check): LimitingFactor => {
       if (check === 'wind') return (hour.windKt ?? 0) < activity.windMinKt ? 'windLow' : 'windHigh';
       if (check !== 'swell') return check;
-      return (hour.swellM ?? 0) < (activity.swellMinM ?? 0) ? 'swellLow' : 'swellHigh';
+      return (hour.swellM ?? 0) > (activity.swellMaxM ?? Infinity) ? 'swellHigh' : 'swellLow';
     },
   );
 }

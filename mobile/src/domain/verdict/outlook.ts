@@ -1,10 +1,12 @@
 import type { Activity } from '../activity';
 import { getExtent } from '../extent';
 import type { ForecastHour } from '../forecast/forecast';
+import { type HourRun, groupIntoRuns } from '../forecast/hour-runs';
 import { HOUR_MS } from '../time';
-import { SAFETY_STOPS, type SafetyStop } from './check-names';
+import { CHECK_NAMES, SAFETY_STOPS, type SafetyStop } from './check-names';
 import { CHECKS } from './checks';
 import type { SpotConditions } from './spot-conditions';
+import { getGustLimitKt } from './stop-checks';
 import { computeLevel, computeVerdict, isBetterLevel, type VerdictLevel } from './verdict';
 
 /** A spot card judges the current hour and the next two. */
@@ -49,51 +51,62 @@ export function getPeakWindKt(hours: ForecastHour[]): number | null {
   return getExtent(peakHours.map((hour) => hour.windKt)).max;
 }
 
-export interface UpcomingStop {
+/** Returns the hour to explain a day by: its best, or else the daylight hour that comes closest. */
+export function findClosestHour(
+  hours: ForecastHour[],
+  activity: Activity,
+  conditions: SpotConditions,
+): ForecastHour | undefined {
+  const daylightHours = hours.filter(
+    (hour) => CHECKS.daylight(hour, activity, conditions) !== 'fail',
+  );
+  const candidates = daylightHours.length > 0 ? daylightHours : hours;
+  const best = findBestHour(candidates, activity, conditions);
+  if (best?.level !== 'no') return best?.hour;
+
+  const scoredHours = candidates.map((hour) => {
+    const verdict = computeVerdict(hour, activity, conditions);
+    const windKt = hour.windKt ?? 0;
+    return {
+      hour,
+      failureCount: CHECK_NAMES.filter((check) => verdict[check] === 'fail').length,
+      excessKt:
+        Math.max(0, activity.windMinKt - windKt, windKt - activity.windMaxKt) +
+        Math.max(0, (hour.gustKt ?? 0) - (getGustLimitKt(activity) ?? Infinity)),
+    };
+  });
+  return scoredHours.sort((a, b) => a.failureCount - b.failureCount || a.excessKt - b.excessKt)[0]
+    ?.hour;
+}
+
+/** Consecutive hours in which a safety stop applies. */
+export interface StopSpell extends HourRun {
   stop: SafetyStop;
-  /** The first hour in which the stop applies. */
-  hour: ForecastHour;
-  /** The hours in which the stop applies to any of `activities`. */
-  hours: ForecastHour[];
-  /** The activities for which the stop starts in `hour`. */
+  /** The activities for which the spell starts at `start`. It lasts as long as any is stopped. */
   activities: Activity[];
 }
 
-/**
- * Lists the safety stops within `hours`. Gust limits differ between activities, so a stop has one
- * entry for each hour in which it starts for some of `activities`.
- */
-export function listSafetyStops(
+/** Lists each spell of each safety stop within `hours`. */
+export function listStopSpells(
   hours: ForecastHour[],
   activities: Activity[],
   conditions: SpotConditions,
-): UpcomingStop[] {
+): StopSpell[] {
   return SAFETY_STOPS.flatMap((stop) => {
-    const isStopped = (hour: ForecastHour, activity: Activity) =>
-      CHECKS[stop](hour, activity, conditions) === 'fail';
-    const firstHours = activities.map((activity) =>
-      hours.find((hour) => isStopped(hour, activity)),
-    );
-    return hours
-      .filter((hour) => firstHours.includes(hour))
-      .map((hour) => {
-        const stoppedActivities = activities.filter((_, index) => firstHours[index] === hour);
-        const stoppedHours = hours.filter((candidate) =>
-          stoppedActivities.some((activity) => isStopped(candidate, activity)),
-        );
-        return { stop, hour, hours: stoppedHours, activities: stoppedActivities };
-      });
+    const spellsByStart = new Map<number, StopSpell>();
+    for (const activity of activities) {
+      const stoppedHours = hours.filter(
+        (hour) => CHECKS[stop](hour, activity, conditions) === 'fail',
+      );
+      for (const run of groupIntoRuns(stoppedHours)) {
+        const other = spellsByStart.get(run.start);
+        spellsByStart.set(run.start, {
+          ...(other && other.end > run.end ? other : run),
+          stop,
+          activities: [...(other?.activities ?? []), activity],
+        });
+      }
+    }
+    return [...spellsByStart.values()].sort((a, b) => a.start - b.start);
   });
-}
-
-/** Lists the safety stops that lack their input in a Go or Marginal member of `hours`. */
-export function listSkippedStops(
-  hours: ForecastHour[],
-  activities: Activity[],
-  conditions: SpotConditions,
-): SafetyStop[] {
-  const verdicts = activities
-    .flatMap((activity) => hours.map((hour) => computeVerdict(hour, activity, conditions)))
-    .filter(({ level }) => level === 'go' || level === 'marginal');
-  return SAFETY_STOPS.filter((stop) => verdicts.some((verdict) => verdict[stop] === 'skipped'));
 }

@@ -1,11 +1,25 @@
-import type { Spot } from '../spot';
+import type { Beacon } from '../forecast/beacon';
+import { getStraightExposure, type Exposure } from '../shore/shore';
+import type { SpotRules } from '../spot-rules';
+import type { SpotTide } from '../tides/tide';
 
 /** Everything about a spot, besides its forecast, that a verdict depends on. */
-export interface SpotConditions {
-  /** The bearing from the beach to the water, or null when it is not set. */
-  orientationDeg: number | null;
+export interface SpotConditions extends Pick<
+  SpotRules,
+  'tideRule' | 'windSectors' | 'swellSectors' | 'isOffshoreSafe'
+> {
+  /** From the rider's orientation, or else the shoreline. Null while it is unknown. */
+  exposure: Exposure | null;
+  /** Null without a tide rule, and without tide data. */
+  tide: SpotTide | null;
+  /** The strongest reading at the spot. It applies to the hour that contains `now`. */
+  liveWind: { station: Beacon; now: number } | null;
 }
 
-export function getSpotConditions({ orientationDeg }: Spot): SpotConditions {
-  return { orientationDeg };
+/** An orientation that the rider has set wins over the `estimate` from the shoreline. */
+export function getExposure(
+  orientationDeg: number | null,
+  estimate: Exposure | null,
+): Exposure | null {
+  return orientationDeg === null ? estimate : getStraightExposure(orientationDeg);
 }

@@ -6,7 +6,8 @@ import { useRuntime } from '../runtime-provider';
 import { useResources } from '../use-resources';
 
 /** Returns the land forecast behind a spot that has an orientation, requested after its wind. */
-export function useLandForecast({ spot, conditions: { orientationDeg }, forecast }: SpotState) {
+export function useLandForecast({ spot, conditions, forecast }: SpotState) {
+  const orientationDeg = conditions.exposure?.orientationDeg ?? null;
   const runtime = useRuntime();
   const resource =
     forecast && orientationDeg !== null && createLandResource(runtime, spot, orientationDeg);

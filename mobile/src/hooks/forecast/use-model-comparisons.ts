@@ -2,13 +2,13 @@ import type { Spot } from '@/domain/spot';
 import { listComparisonResources, selectModelComparison } from '@/queries/model-comparison';
 
 import { useRuntime } from '../runtime-provider';
-import { HOUR_BOUNDARY_RESOLUTION_MS, useNow } from '../use-now';
+import { useQuarterHour } from '../use-now';
 import { useResources } from '../use-resources';
 
 /** Keeps the compared models of `spots` downloaded, and returns them by spot id. */
 export function useModelComparisons(spots: readonly Spot[]) {
   const runtime = useRuntime();
-  const now = useNow(HOUR_BOUNDARY_RESOLUTION_MS);
+  const now = useQuarterHour();
   const { readResource, refresh } = useResources(
     spots.flatMap((spot) => listComparisonResources(runtime, spot)),
     // These include each spot's sea, whose failure has its own retry delay.

@@ -1,7 +1,7 @@
 import { getExtent } from '@/domain/extent';
 import { selectNearbyBeacons } from '@/domain/forecast/beacon';
 import type { Position } from '@/domain/spot';
-import { BEACON_STALE_TIME_MS, listBeaconResources, refreshBeacons } from '@/queries/beacons';
+import { BEACON_STALE_TIME_MS, listBeaconResources } from '@/queries/beacons';
 import { hasFailed } from '@/queries/resource';
 
 import { useRuntime } from '../runtime-provider';
@@ -13,7 +13,7 @@ export function useNearbyBeacons(position: Position, isOnScreen: boolean) {
   const runtime = useRuntime();
   const now = useNow();
   const resources = listBeaconResources(runtime, position);
-  const { readResource } = useResources(resources, { enabled: isOnScreen });
+  const { readResource, refresh } = useResources(resources, { enabled: isOnScreen });
   const states = resources.map(readResource);
   const failedResources = resources.filter((resource) => readResource(resource).error);
   const beacons = states.flatMap(({ data }) => data?.value ?? []);
@@ -33,7 +33,7 @@ export function useNearbyBeacons(position: Position, isOnScreen: boolean) {
       ({ data, fetchStatus }) =>
         fetchStatus === 'fetching' && (!data || now - data.fetchedAt >= 2 * BEACON_STALE_TIME_MS),
     ),
-    refresh: () => refreshBeacons(runtime, position),
+    refresh,
   };
 }
 

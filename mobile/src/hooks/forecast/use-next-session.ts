@@ -4,16 +4,16 @@ import type { SpotState } from '@/queries/spot-state';
 import { useActivities } from '@/stores/activities';
 
 import { useRuntime } from '../runtime-provider';
-import { HOUR_BOUNDARY_RESOLUTION_MS, useNow } from '../use-now';
+import { useQuarterHour } from '../use-now';
 
 export type NextSession =
   /** `isPartial` is true while a spot lacks a forecast, and so might have an earlier window. */
   | { status: 'found'; spotWindow: SpotWindow; isPartial: boolean }
-  | { status: 'loading' | 'noActivities' | 'incomplete' | 'none' };
+  | { status: 'loading' | 'paused' | 'noActivities' | 'incomplete' | 'none' };
 
 /** Finds the next window among all spots and activities. Empty `states` count as loading. */
 export function useNextSession(states: SpotState[]): NextSession {
-  const now = useNow(HOUR_BOUNDARY_RESOLUTION_MS);
+  const now = useQuarterHour();
   const rows = selectPlannerRows(useRuntime(), states, useActivities(), now);
   const spotWindow = findNextWindow(rows, now);
   const isPartial = rows.some(({ status }) => status !== 'ready');
@@ -21,6 +21,7 @@ export function useNextSession(states: SpotState[]): NextSession {
   if (states.length === 0 || rows.some(({ status }) => status === 'loading')) {
     return { status: 'loading' };
   }
+  if (states.every(({ spot }) => spot.isPaused)) return { status: 'paused' };
   if (rows.length === 0) return { status: 'noActivities' };
   return { status: rows.some(({ plan }) => !plan || plan.hasMissingData) ? 'incomplete' : 'none' };
 }

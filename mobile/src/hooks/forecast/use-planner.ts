@@ -5,14 +5,14 @@ import { selectPlannerRows } from '@/queries/planner-rows';
 import { useSetting } from '@/stores/settings';
 
 import { useRuntime } from '../runtime-provider';
-import { HOUR_BOUNDARY_RESOLUTION_MS, useNow } from '../use-now';
+import { useQuarterHour } from '../use-now';
 import { useModelComparisons } from './use-model-comparisons';
 import { useSpotStates } from './use-spot-states';
 
 /** Plans `selectedActivity` at `spots`. No query depends on which activity is selected. */
 export function usePlanner(spots: Spot[], activities: Activity[], selectedActivity: Activity) {
   const runtime = useRuntime();
-  const now = useNow(HOUR_BOUNDARY_RESOLUTION_MS);
+  const now = useQuarterHour();
   const { states, refresh } = useSpotStates(spots, useSetting('defaultModel'));
   const selectRows = (activity: Activity) => selectPlannerRows(runtime, states, [activity], now);
   // Every spot's wind is already queued by then, so the compared models come after it.

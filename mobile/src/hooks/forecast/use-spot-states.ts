@@ -5,19 +5,19 @@ import {
   selectSpotForecast,
   type ForecastSpot,
 } from '@/queries/spot-forecast';
-import { selectSpotState } from '@/queries/spot-state';
+import { listSpotResources, selectSpotState } from '@/queries/spot-state';
 import { useSetting } from '@/stores/settings';
 
 import { useRuntime } from '../runtime-provider';
-import { HOUR_BOUNDARY_RESOLUTION_MS, useNow } from '../use-now';
+import { useNow } from '../use-now';
 import { useResources } from '../use-resources';
 
 /** Keeps the forecasts of `spots` downloaded, and returns their states in the same order. */
 export function useSpotStates(spots: readonly Spot[], model: ForecastModel) {
   const runtime = useRuntime();
-  const now = useNow(HOUR_BOUNDARY_RESOLUTION_MS);
+  const now = useNow();
   const { readResource, refresh } = useResources(
-    spots.flatMap((spot) => listForecastResources(runtime, spot, model)),
+    spots.flatMap((spot) => listSpotResources(runtime, spot, model)),
   );
   const states = spots.map((spot) => selectSpotState(runtime, readResource, spot, model, now));
   return { states, refresh };

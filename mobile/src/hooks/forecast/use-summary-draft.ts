@@ -13,8 +13,9 @@ import { useRuntime } from '../runtime-provider';
 import { useFormatter } from '../use-formatter';
 import { useSpotStates } from './use-spot-states';
 
-/** Loads the forecasts of `spots`. `createDraft` summarises them at the time of the call. */
-export function useSummaryDraft(spots: Spot[]) {
+/** Loads the forecasts of the spots that are not paused. `createDraft` summarises them at the time of the call. */
+export function useSummaryDraft(allSpots: Spot[]) {
+  const spots = allSpots.filter(({ isPaused }) => !isPaused);
   const { t } = useTranslation();
   const formatter = useFormatter();
   const activities = useActivities();

@@ -1,37 +1,41 @@
 import { getExtent } from '@/domain/extent';
-import {
-  lacksForecast,
-  type ActivityFacts,
-  type DayFacts,
-  type SpotFacts,
-} from '@/domain/planner/day-facts';
-import type { Spot } from '@/domain/spot';
+import { type Beacon, getPeakSpeedKt } from '@/domain/forecast/beacon';
+import { lacksForecast, type DayFacts, type SpotFacts } from '@/domain/planner/day-facts';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { hasDifferentUtcOffset } from '@/domain/time-zone';
 import { SAFETY_STOPS } from '@/domain/verdict/check-names';
-import { listSkippedStops } from '@/domain/verdict/outlook';
+import type { StopSpell } from '@/domain/verdict/outlook';
 
 import { mergeSentences, type SpeechFormatter } from './speech-formatter';
 
 const OLD_FORECAST_AGE_MS = 3 * HOUR_MS;
+
+function describeHazard(
+  { stop, hours }: StopSpell,
+  liveStation: Beacon | undefined,
+  { t, formatSpeed }: SpeechFormatter,
+): string {
+  if (stop === 'liveWind' && liveStation) {
+    return t('summary.liveHazard', { gust: formatSpeed(getPeakSpeedKt(liveStation)) });
+  }
+  const gustKt = getExtent(hours.map((hour) => hour.gustKt)).max;
+  return stop === 'gusts' && gustKt !== null
+    ? t('summary.gustHazard', { gust: formatSpeed(gustKt) })
+    : t(`summary.hazards.${stop}`);
+}
 
 function describeSpotStops(
   { spot, timeZone, activities }: SpotFacts,
   speechFormatter: SpeechFormatter,
 ): string[] {
   const { t, formatTime } = speechFormatter;
-  const sentences = activities.flatMap(({ activity, stops }) =>
-    stops.map(({ stop, hours }) => {
-      const times = hours.map((hour) => hour.time);
-      const gustKt = getExtent(hours.map((hour) => hour.gustKt)).max;
+  const sentences = activities.flatMap(({ activity, stops, liveStation }) =>
+    stops.map((spell) => {
       const values = {
         spot: speechFormatter.formatSpot(spot),
-        hazard:
-          stop === 'gusts' && gustKt !== null
-            ? t('summary.gustHazard', { gust: speechFormatter.formatSpeed(gustKt) })
-            : t(`summary.hazards.${stop}`),
-        start: formatTime(Math.min(...times), timeZone),
-        end: formatTime(Math.max(...times) + HOUR_MS, timeZone),
+        hazard: describeHazard(spell, liveStation, speechFormatter),
+        start: formatTime(spell.start, timeZone),
+        end: formatTime(spell.end, timeZone),
       };
       return {
         activity,
@@ -42,21 +46,9 @@ function describeSpotStops(
   return mergeSentences(sentences, speechFormatter);
 }
 
-function formatMatchingSpots(
-  spots: SpotFacts[],
-  isMatch: (facts: ActivityFacts, spot: Spot) => boolean,
-  speechFormatter: SpeechFormatter,
-): string {
-  return speechFormatter.formatList(
-    spots
-      .filter(({ spot, activities }) => activities.some((facts) => isMatch(facts, spot)))
-      .map(({ spot }) => speechFormatter.formatSpot(spot)),
-  );
-}
-
-/** Formats every safety stop, in full at featured spots, and the stops that could not be checked. */
+/** Formats every safety stop, in full at featured spots. */
 export function listSafetyWarnings(
-  { spots, nextWindow }: DayFacts,
+  { spots }: DayFacts,
   speechFormatter: SpeechFormatter,
 ): string[] {
   const { t } = speechFormatter;
@@ -71,31 +63,16 @@ export function listSafetyWarnings(
       facts.isFeatured ? describeSpotStops(facts, speechFormatter) : [],
     ),
     ...SAFETY_STOPS.flatMap((stop) => {
-      const names = formatMatchingSpots(
-        otherSpots,
-        ({ stops }) => stops.some((entry) => entry.stop === stop),
-        speechFormatter,
+      const names = speechFormatter.formatList(
+        otherSpots
+          .filter(({ activities }) =>
+            activities.some(({ stops }) => stops.some((spell) => spell.stop === stop)),
+          )
+          .map(({ spot }) => speechFormatter.formatSpot(spot)),
       );
       return names
         ? [t('summary.otherStops', { hazard: t(`summary.hazards.${stop}`), spots: names })]
         : [];
-    }),
-    ...SAFETY_STOPS.flatMap((stop) => {
-      const isNextWindowUnchecked =
-        nextWindow &&
-        listSkippedStops(
-          nextWindow.window.hours,
-          [nextWindow.activity],
-          nextWindow.conditions,
-        ).includes(stop);
-      const names = formatMatchingSpots(
-        spots,
-        ({ uncheckedStops }, spot) =>
-          uncheckedStops.includes(stop) ||
-          (isNextWindowUnchecked === true && spot.id === nextWindow?.spot.id),
-        speechFormatter,
-      );
-      return names ? [t(`summary.unchecked.${stop}`, { spots: names })] : [];
     }),
     ...(unforecastNames.length > 0
       ? [t('summary.noForecast', { spots: speechFormatter.formatList(unforecastNames) })]

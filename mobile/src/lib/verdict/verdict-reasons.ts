@@ -26,8 +26,5 @@ export function listVerdictReasons(context: VerdictContext): string[] {
   if (verdict.level === 'noData') {
     return [t('verdict.reasons.missing', { checks: formatChecks('missing') }), ...reasons];
   }
-  reasons.push(t(verdict.level === 'go' ? 'verdict.reasons.allSuit' : 'verdict.reasons.restSuits'));
-  const skippedChecks = formatChecks('skipped');
-  if (skippedChecks) reasons.push(t('verdict.reasons.skipped', { checks: skippedChecks }));
-  return reasons;
+  return [...reasons, t(`verdict.reasons.${verdict.level === 'go' ? 'allSuit' : 'restSuits'}`)];
 }

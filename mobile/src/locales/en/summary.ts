@@ -52,12 +52,15 @@ export const summary = {
   stop: 'Safety stop at {{spot}} for {{activities}}: {{hazard}} between {{start}} and {{end}}.',
   gustHazard: 'gusts up to {{gust}}',
   otherStops: 'Safety stop for {{hazard}} at {{spots}}.',
-  hazards: { thunder: 'thunder', gusts: 'gusts', offshore: 'offshore wind' },
-  unchecked: {
-    thunder: 'Thunder is not checked at {{spots}}: the forecast lacks it.',
-    gusts: 'Gusts are not checked at {{spots}}: the forecast lacks them.',
-    offshore: 'Offshore wind is not checked at {{spots}}: no shore orientation is set.',
+  hazards: {
+    gusty: 'very gusty wind',
+    fog: 'fog',
+    liveWind: 'a strong live reading',
+    thunder: 'thunder',
+    gusts: 'gusts',
+    offshore: 'offshore wind',
   },
+  liveHazard: 'a nearby station reads gusts of {{gust}}',
   localTimes: 'Times are local to each spot.',
   age: {
     fresh: 'The forecast was updated {{age}}.',

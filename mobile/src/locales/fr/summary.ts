@@ -53,12 +53,15 @@ export const summary: typeof english = {
   stop: 'Alerte sécurité à {{spot}} en {{activities}} : {{hazard}} entre {{start}} et {{end}}.',
   gustHazard: 'rafales jusqu’à {{gust}}',
   otherStops: 'Alerte sécurité à {{spots}} : {{hazard}}.',
-  hazards: { thunder: 'orage', gusts: 'rafales', offshore: 'vent de terre' },
-  unchecked: {
-    thunder: 'L’orage n’est pas vérifié à {{spots}}, faute de prévision.',
-    gusts: 'Les rafales ne sont pas vérifiées à {{spots}}, faute de prévision.',
-    offshore: 'Le vent de terre n’est pas vérifié à {{spots}}, faute d’orientation du rivage.',
+  hazards: {
+    gusty: 'vent très irrégulier',
+    fog: 'brouillard',
+    liveWind: 'vent mesuré trop fort',
+    thunder: 'orage',
+    gusts: 'rafales',
+    offshore: 'vent de terre',
   },
+  liveHazard: 'une station proche mesure des rafales à {{gust}}',
   localTimes: 'Les heures sont celles de chaque spot.',
   age: {
     fresh: 'Les prévisions ont été mises à jour {{age}}.',

@@ -1,0 +1,113 @@
+import type { TFunction } from 'i18next';
+
+import { getExtent } from '@/domain/extent';
+import type { Beacon } from '@/domain/forecast/beacon';
+import type { SafetyStop } from '@/domain/verdict/check-names';
+import type { StopSpell } from '@/domain/verdict/outlook';
+import type { SpotConditions } from '@/domain/verdict/spot-conditions';
+import {
+  getGustLimitKt,
+  OFFSHORE_GUST_ABOVE_KT,
+  OFFSHORE_WIND_ABOVE_KT,
+} from '@/domain/verdict/stop-checks';
+
+import { MISSING_VALUE, type Formatter } from '../formatter';
+import type { CheckText, DescribeCheck, VerdictContext } from './check-texts';
+
+const GUST_SETTING = { form: 'activity', section: 'gusts' } as const;
+
+function formatReading(station: Beacon | undefined, t: TFunction, formatter: Formatter): string {
+  const wind = formatter.formatSpeed(station?.windKt ?? null);
+  if (!station?.gustKt) return wind;
+  return t('verdict.values.gusting', { wind, gust: formatter.formatSpeed(station.gustKt) });
+}
+
+function describeHazard(stop: 'thunder' | 'fog', isPresent: boolean | null, t: TFunction) {
+  return {
+    value:
+      isPresent === null ? MISSING_VALUE : t(`verdict.values.${isPresent ? 'forecast' : 'none'}`),
+    note: t(`verdict.notes.${isPresent === null ? 'notForecast' : stop}`),
+    reason: t(`verdict.reasons.${stop}`),
+    setting: null,
+  };
+}
+
+function describeOffshore({ hour, activity, conditions, t, formatter }: VerdictContext): CheckText {
+  const { exposure, isOffshoreSafe } = conditions;
+  let note: string = t('verdict.notes.offshoreAbove', {
+    wind: formatter.formatSpeed(OFFSHORE_WIND_ABOVE_KT),
+    gust: formatter.formatSpeed(OFFSHORE_GUST_ABOVE_KT),
+  });
+  if (exposure?.offshoreArcs.length === 0) note = t('verdict.notes.noOffshore');
+  if (!exposure) note = t('verdict.notes.shoreUnknown');
+  if (isOffshoreSafe) note = t('verdict.notes.offshoreSafe');
+  const unangledValue = exposure && hour.dirDeg !== null ? t('verdict.values.no') : MISSING_VALUE;
+  return {
+    value: formatter.formatShoreAngle(hour.dirDeg, exposure) ?? unangledValue,
+    note,
+    reason: t('verdict.reasons.offshore'),
+    setting: { form: 'spot', section: isOffshoreSafe ? 'offshore' : 'shore' },
+    isAlwaysListed: activity.avoidsOffshore,
+  };
+}
+
+export const STOP_TEXTS: Record<SafetyStop, DescribeCheck> = {
+  gusts({ verdict, hour, activity, t, formatter }) {
+    const gust = formatter.formatSpeed(hour.gustKt, 1);
+    const limit = formatter.formatSpeed(getGustLimitKt(activity), 1);
+    let note: string = t('verdict.notes.upTo', { limit });
+    if (verdict.gusts === 'unused') note = t('verdict.notes.gustStopOff');
+    if (verdict.gusts === 'missing') note = t('verdict.notes.notForecast');
+    const reason = t('verdict.reasons.gusts', { gust, limit });
+    return { value: gust, note, reason, setting: GUST_SETTING, isAlwaysListed: true };
+  },
+
+  gusty({ verdict, hour, activity, t, formatter }) {
+    const value = verdict.gusty === 'fail' ? t('verdict.values.yes') : t('verdict.values.no');
+    return {
+      value: verdict.gusty === 'missing' ? MISSING_VALUE : value,
+      note: t('verdict.notes.gusty', { margin: formatter.formatSpeed(activity.gustMarginKt, 1) }),
+      reason: t('verdict.reasons.gusty', {
+        wind: formatter.formatSpeed(hour.windKt, 1),
+        gust: formatter.formatSpeed(hour.gustKt, 1),
+      }),
+      setting: GUST_SETTING,
+    };
+  },
+
+  liveWind({ activity, conditions, timeZone, t, formatter }) {
+    const station = conditions.liveWind?.station;
+    const values = {
+      station: station?.name,
+      reading: formatReading(station, t, formatter),
+      time: station && formatter.formatTime(Date.parse(station.observedAt), timeZone),
+      limit: formatter.formatSpeed(getGustLimitKt(activity), 1),
+    };
+    return {
+      value: values.reading,
+      note: t('verdict.notes.liveWind', values),
+      reason: t('verdict.reasons.liveWind', values),
+      setting: GUST_SETTING,
+    };
+  },
+
+  offshore: describeOffshore,
+  thunder: ({ hour, t }) => describeHazard('thunder', hour.isThunderNear, t),
+  fog: ({ hour, t }) => describeHazard('fog', hour.hasFog, t),
+};
+
+/** Names a spell of a safety stop in one line. `when` is its time in words. */
+export function describeSpell(
+  { stop, hours }: StopSpell,
+  { liveWind }: SpotConditions,
+  when: string,
+  t: TFunction,
+  formatter: Formatter,
+): string {
+  return t(`spots.stops.${stop}`, {
+    when,
+    gust: formatter.formatSpeed(getExtent(hours.map(({ gustKt }) => gustKt)).max),
+    station: liveWind?.station.name,
+    reading: formatReading(liveWind?.station, t, formatter),
+  });
+}
