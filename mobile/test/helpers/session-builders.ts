@@ -8,7 +8,7 @@ import { buildHour, buildSpot } from './builders';
 export function buildSnapshot(
   { start, end }: Pick<Session, 'start' | 'end'>,
   conditions: Partial<ForecastHour> = {},
-): ForecastHour[] {
+): Session['snapshot'] {
   const firstHour = Math.floor(Date.parse(start) / HOUR_MS);
   return Array.from({ length: Math.ceil(Date.parse(end) / HOUR_MS) - firstHour }, (_, index) =>
     snapshotHourSchema.parse(buildHour({ ...conditions, time: (firstHour + index) * HOUR_MS })),

@@ -99,11 +99,11 @@ test('another spot of the region makes no request', async () => {
   expect(beacons.fetchAirfields).toHaveBeenCalledTimes(1);
 });
 
-test('polling stops on another tab', async () => {
-  const fetchStations = createSource();
-  await renderBeacons({ fetchStations });
+test('polling of airfields stops on another tab', async () => {
+  const fetchAirfields = createSource();
+  await renderBeacons({ fetchAirfields });
   await advanceTime(6 * MINUTE_MS);
   fireEvent.press(screen.getByText('More'));
   await advanceTime(6 * MINUTE_MS);
-  expect(fetchStations).toHaveBeenCalledTimes(2);
+  expect(fetchAirfields).toHaveBeenCalledTimes(2);
 });

@@ -42,7 +42,7 @@ test("today's rows start at the current hour", async () => {
 test('an hour row opens the explanation of its verdict', async () => {
   await renderForecast();
   await press('button', /^15:00/);
-  expect(screen.getByText('Tuesday 15:00')).toBeOnTheScreen();
+  expect(screen.getByText('Tue 16 Jun · 15:00')).toBeOnTheScreen();
 });
 
 test('the chart reads out the hour under the finger', async () => {
