@@ -1,18 +1,26 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Svg, { Circle, Ellipse, G, Path } from 'react-native-svg';
+import { Circle, Ellipse, G, Path } from 'react-native-svg';
 
+import { CoastDrawing, type CoastPalette } from '@/components/shore/coast-drawing';
 import { Touchable } from '@/components/ui/touchable';
 import { fitMapArea, wrapLongitude, type MapArea } from '@/domain/map-area';
+import { DEGREE_M } from '@/domain/shore/coast';
 import type { Position } from '@/domain/spot';
 import { useColors } from '@/hooks/use-colors';
 import type { MapViewProps } from '@/services/map-view';
 
-import { CoastArtwork } from './coast-artwork';
-
 const DEFAULT_CENTER: Position = { lat: 47.553, lon: -3.134 };
 const LATITUDE_DEG_PER_POINT = 0.0001;
+/** A wider view, which only scattered markers need, would decode too many tiles. */
+const MIN_DRAWN_SCALE = 0.02;
+const SATELLITE_PALETTE: CoastPalette = {
+  sea: '#12384F',
+  shallows: '#24697A',
+  land: '#4C5B3A',
+  shoreline: '#D9CBA0',
+};
 const PIN_PATH = 'M0 0C-6-8-15-16-15-26A15 15 0 1 1 15-26C15-16 6-8 0 0Z';
 
 function getLongitudeDegPerPoint({ lat }: Position): number {
@@ -41,10 +49,11 @@ function getFittingScale(area: MapArea, width: number, height: number): number {
   );
 }
 
-/** Replaces the Google map in a browser. It renders the same coast for any `center`. */
+/** Replaces the Google map in a browser. It draws the bundled shoreline. */
 export function CoastMapView({
   center,
   pin,
+  mapType,
   onPickPosition,
   markers = [],
   onSelectMarker,
@@ -66,20 +75,27 @@ export function CoastMapView({
           role="img"
           aria-label={accessibilityLabel}
           onLayout={(event) => setSize(event.nativeEvent.layout)}
-          style={StyleSheet.absoluteFill}
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.land }]}
         >
-          <Svg width={width} height={height}>
-            <G transform={`translate(${width / 2} ${height / 2})`}>
-              <CoastArtwork />
-              {pin && (
-                <G transform={`translate(${getOffset(origin, pin).join(' ')})`}>
-                  <Ellipse rx={7} ry={2.5} fill={colors.backdrop} opacity={0.5} />
-                  <Path d={PIN_PATH} fill={colors.brand} stroke={colors.card} strokeWidth={2} />
-                  <Circle cy={-26} r={5.5} fill={colors.card} />
-                </G>
-              )}
-            </G>
-          </Svg>
+          {width > 0 && scale >= MIN_DRAWN_SCALE && (
+            <CoastDrawing
+              position={origin}
+              width={width}
+              height={height}
+              metresPerPoint={(LATITUDE_DEG_PER_POINT * DEGREE_M) / scale}
+              palette={mapType === 'satellite' ? SATELLITE_PALETTE : undefined}
+            >
+              <G transform={`translate(${width / 2} ${height / 2})`}>
+                {pin && (
+                  <G transform={`translate(${getOffset(origin, pin).join(' ')})`}>
+                    <Ellipse rx={7} ry={2.5} fill={colors.backdrop} opacity={0.5} />
+                    <Path d={PIN_PATH} fill={colors.brand} stroke={colors.card} strokeWidth={2} />
+                    <Circle cy={-26} r={5.5} fill={colors.card} />
+                  </G>
+                )}
+              </G>
+            </CoastDrawing>
+          )}
         </View>
       </GestureDetector>
       {markers.map(({ id, position, label, isSelected, content }) => {

@@ -1,6 +1,9 @@
 import type { QueryObserverOptions } from '@tanstack/query-core';
 
+import { analyzeShore } from '@/domain/shore/analyze-shore';
+import type { Coast } from '@/domain/shore/coast';
 import { shoreSchema, type Shore } from '@/domain/shore/shore';
+import { readCoast } from '@/domain/shore/shoreline-format';
 import type { Position } from '@/domain/spot';
 
 import { getForecastKeyPrefix } from './forecast-resources';
@@ -10,9 +13,23 @@ import type { Runtime } from './runtime';
 /** Increase it when the analysis or the shoreline asset changes, to discard stored results. */
 const SHORE_VERSION = 1;
 
-async function loadShore({ services }: Runtime, { lat }: Position): Promise<Shore> {
-  const bytes = await services.bundledData.readBytes('shoreline', 0, 8);
-  throw new Error(`The shoreline index has ${bytes.length} bytes for latitude ${Math.round(lat)}`);
+const MEMORY_QUERY_OPTIONS = {
+  staleTime: Infinity,
+  networkMode: 'always',
+  retry: false,
+  structuralSharing: false,
+} as const;
+
+function loadCoast({ services }: Runtime, origin: Position, radiusM: number): Promise<Coast> {
+  return readCoast(
+    (offset, length) => services.bundledData.readBytes('shoreline', offset, length),
+    origin,
+    radiusM,
+  );
+}
+
+function loadShore(runtime: Runtime, position: Position): Promise<Shore> {
+  return analyzeShore(position, (radiusM) => loadCoast(runtime, position, radiusM));
 }
 
 /** The shore of a saved spot, which is computed once and then stored. */
@@ -30,11 +47,18 @@ export function createShoreResource(runtime: Runtime, { lat, lon }: Position): R
 /** The shore of any position, such as a moving pin. It is kept in memory only. */
 export function createShoreQueryOptions(runtime: Runtime, position: Position | null) {
   return {
+    ...MEMORY_QUERY_OPTIONS,
     queryKey: ['shore', position?.lat, position?.lon],
     queryFn: () => position && loadShore(runtime, position),
     enabled: position !== null,
-    staleTime: Infinity,
-    networkMode: 'always',
-    retry: false,
   } satisfies QueryObserverOptions<Shore | null>;
+}
+
+/** The outlines to draw around `origin`. They are kept in memory only. */
+export function createCoastQueryOptions(runtime: Runtime, { lat, lon }: Position, radiusM: number) {
+  return {
+    ...MEMORY_QUERY_OPTIONS,
+    queryKey: ['coast', lat, lon, radiusM],
+    queryFn: () => loadCoast(runtime, { lat, lon }, radiusM),
+  } satisfies QueryObserverOptions<Coast>;
 }

@@ -1,0 +1,114 @@
+import { getAngleBetween } from '../compass';
+import { getBearingDeg, getUnitVector, ORIGIN, sumVectors, type Point } from './coast';
+import { DRIFT_RANGE_M, getUpwindArc, listOpenBearingsDeg, mergeArcs } from './drift';
+import {
+  getClearanceM,
+  getHitDistanceM,
+  getLengthWithinM,
+  getNearestPoint,
+  getNormal,
+  type Segment,
+} from './segments';
+import { getStraightExposure, isOffshoreWind, type Exposure } from './shore';
+
+/** A shore at most this much farther than the nearest one can be the rider's launch as well. */
+const LAUNCH_TOLERANCE_M = 300;
+const MIN_LAUNCH_SPACING_M = 60;
+const START_OFFSET_M = 100;
+/** The drift from any launch stays within this distance beyond the nearest shore. */
+export const REACH_M = LAUNCH_TOLERANCE_M + 2 * START_OFFSET_M + DRIFT_RANGE_M;
+const ORIENTATION_RADIUS_M = 500;
+/** The length of the shore's mean normal: 1 on a straight beach, 0 between opposite banks. */
+const MIN_STRAIGHTNESS = 0.7;
+const MIN_ANGLE_BETWEEN_SIDES_DEG = 120;
+
+export const NO_EXPOSURE: Exposure = { orientationDeg: null, facingsDeg: [], offshoreArcs: [] };
+
+interface Launch {
+  shorePoint: Point;
+  /** Where a drift starts: off the shore, or in the middle of a narrower channel. */
+  start: Point;
+  openBearingsDeg: number[];
+}
+
+/** Returns the possible launches, nearest first. */
+function listLaunches(segments: Segment[], nearestM: number): Launch[] {
+  const adjacentSegments = segments.filter(
+    ({ distanceM }) => distanceM <= nearestM + LAUNCH_TOLERANCE_M + 2 * START_OFFSET_M,
+  );
+  const launches: Launch[] = [];
+  for (const segment of segments) {
+    if (segment.distanceM > nearestM + LAUNCH_TOLERANCE_M) break;
+    // From the very end of a segment, the step off the shore could land on the next one.
+    const shorePoint = getNearestPoint(segment, ORIGIN, 0.05);
+    const normal = getNormal(segment);
+    const channelWidthM = Math.min(
+      ...adjacentSegments.map((other) => getHitDistanceM(other, shorePoint, normal)),
+    );
+    const offsetM = Math.min(START_OFFSET_M, channelWidthM / 2);
+    const start = { x: shorePoint.x + offsetM * normal.x, y: shorePoint.y + offsetM * normal.y };
+    const isDuplicate = launches.some(
+      (other) =>
+        Math.hypot(other.start.x - start.x, other.start.y - start.y) <
+        Math.min(offsetM, MIN_LAUNCH_SPACING_M),
+    );
+    if (!isDuplicate)
+      launches.push({ shorePoint, start, openBearingsDeg: listOpenBearingsDeg(segments, start) });
+  }
+  return launches;
+}
+
+/** Returns the mean normal of the shore that faces `launch`, or null where it is not straight. */
+function getOrientationDeg(segments: Segment[], { shorePoint, start }: Launch): number | null {
+  const sum = { x: 0, y: 0 };
+  let totalLengthM = 0;
+  for (const segment of segments) {
+    if (getClearanceM(segment, start) <= 0) continue;
+    const lengthM = getLengthWithinM(segment, shorePoint, ORIENTATION_RADIUS_M);
+    const normal = getNormal(segment);
+    sum.x += lengthM * normal.x;
+    sum.y += lengthM * normal.y;
+    totalLengthM += lengthM;
+  }
+  return Math.hypot(sum.x, sum.y) > MIN_STRAIGHTNESS * totalLengthM ? getBearingDeg(sum) : null;
+}
+
+function getMeanBearingDeg(bearingsDeg: number[]): number {
+  return getBearingDeg(sumVectors(bearingsDeg.map(getUnitVector)));
+}
+
+function isOppositeSide({ openBearingsDeg }: Launch, other: Launch): boolean {
+  return (
+    !openBearingsDeg.some((bearingDeg) => other.openBearingsDeg.includes(bearingDeg)) &&
+    getAngleBetween(getMeanBearingDeg(openBearingsDeg), getMeanBearingDeg(other.openBearingsDeg)) >=
+      MIN_ANGLE_BETWEEN_SIDES_DEG
+  );
+}
+
+/** `segments` is sorted by distance, and the first is `nearestM` from the origin. */
+export function computeExposure(segments: Segment[], nearestM: number): Exposure {
+  const openLaunches = listLaunches(segments, nearestM).filter(
+    ({ openBearingsDeg }) => openBearingsDeg.length > 0,
+  );
+  const [nearest] = openLaunches;
+  if (!nearest) return NO_EXPOSURE;
+  const openBearingsDeg = new Set(openLaunches.flatMap((launch) => launch.openBearingsDeg));
+  const offshoreArcs = mergeArcs([...openBearingsDeg].map(getUpwindArc));
+  const drift = { ...NO_EXPOSURE, offshoreArcs };
+
+  const opposite = openLaunches.find((launch) => isOppositeSide(nearest, launch));
+  if (opposite) {
+    const facingsDeg = [nearest, opposite].map(
+      (launch) => getOrientationDeg(segments, launch) ?? getMeanBearingDeg(launch.openBearingsDeg),
+    );
+    return { ...drift, facingsDeg };
+  }
+
+  const orientationDeg = getOrientationDeg(segments, nearest);
+  // At the tip of a headland, wind that the orientation calls onshore also blows out to sea.
+  if (orientationDeg === null || isOffshoreWind(orientationDeg, drift)) {
+    return { ...drift, facingsDeg: [getMeanBearingDeg(nearest.openBearingsDeg)] };
+  }
+  const straight = getStraightExposure(orientationDeg);
+  return { ...straight, offshoreArcs: mergeArcs([...offshoreArcs, ...straight.offshoreArcs]) };
+}
