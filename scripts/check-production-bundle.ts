@@ -1,8 +1,9 @@
 /**
- * Checks the modules, fonts and size of each platform's production bundle.
+ * Checks the modules, fonts, data assets and size of each platform's production bundle.
  * Usage: check-production-bundle.ts <output directory of `expo export --source-maps`>
  */
 import assert from 'node:assert/strict';
+import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
@@ -13,6 +14,13 @@ const ICON_FONT_NAMES = ['Ionicons', 'MaterialSymbols_400Regular'];
 const TARGET_BYTECODE_MB = 6;
 /** The bundles exceed the target (see docs/performance.md), so only this limit fails the check. */
 const MAX_BYTECODE_MB = 6.5;
+const DATA_DIRECTORY = path.join(__dirname, '../mobile/assets/data');
+const DATA_FILE_NAMES = ['shoreline.db', 'tide-gauges.db'];
+const MAX_DATA_MB = 14;
+
+interface ExportMetadata {
+  fileMetadata: Record<string, { assets: { path: string }[] }>;
+}
 
 function listFiles(directory: string, extension: string): string[] {
   return readdirSync(directory)
@@ -66,6 +74,25 @@ function checkBytecodeSize(platform: string, bundleDirectory: string): void {
   }
 }
 
+/** An export names each asset by the MD5 hash of its content. */
+function checkDataAssets(platform: string, exportDirectory: string): void {
+  const metadataText = readFileSync(path.join(exportDirectory, 'metadata.json'), 'utf8');
+  const assets = (JSON.parse(metadataText) as ExportMetadata).fileMetadata[platform]?.assets ?? [];
+  let sizeMb = 0;
+  for (const fileName of DATA_FILE_NAMES) {
+    const content = readFileSync(path.join(DATA_DIRECTORY, fileName));
+    const hash = createHash('md5').update(content).digest('hex');
+    assert(
+      content.length > 0 && assets.some((asset) => path.basename(asset.path) === hash),
+      `${fileName} is empty or is not an asset of the ${platform} export.`,
+    );
+    sizeMb += content.length / 1e6;
+  }
+  const summary = `${platform}: ${sizeMb.toFixed(2)} MB of data assets`;
+  assert(sizeMb <= MAX_DATA_MB, `${summary} exceed the limit of ${MAX_DATA_MB} MB.`);
+  console.log(`${summary}, of at most ${MAX_DATA_MB} MB.`);
+}
+
 const outputDirectory = process.argv[2];
 assert(outputDirectory, 'Usage: check-production-bundle.ts <output directory>');
 
@@ -74,5 +101,6 @@ for (const platform of ['ios', 'android']) {
   const modulePaths = readModulePaths(bundleDirectory);
   checkProjectModules(platform, modulePaths);
   checkFonts(platform, modulePaths);
+  checkDataAssets(platform, outputDirectory);
   checkBytecodeSize(platform, bundleDirectory);
 }

@@ -23,14 +23,20 @@ ROUGH_TOLERANCE_KM = 0.07
 
 SCHEMA = """
 name: "shoreline.proto" syntax: "proto3"
-message_type { name: "Ring" field { name: "deltas" number: 1 label: LABEL_REPEATED type: TYPE_SINT32 } }
+message_type {
+  name: "Ring"
+  field { name: "deltas" number: 1 label: LABEL_REPEATED type: TYPE_SINT32 }
+}
 message_type {
   name: "Tile"
   field { name: "land" number: 1 label: LABEL_REPEATED type_name: "Ring" }
   field { name: "lakes" number: 2 label: LABEL_REPEATED type_name: "Ring" }
   field { name: "islets" number: 3 label: LABEL_REPEATED type_name: "Ring" }
 }
-message_type { name: "Block" field { name: "tiles" number: 1 label: LABEL_REPEATED type_name: "Tile" } }
+message_type {
+  name: "Block"
+  field { name: "tiles" number: 1 label: LABEL_REPEATED type_name: "Tile" }
+}
 """
 Block = message_factory.GetMessages([Parse(SCHEMA, descriptor_pb2.FileDescriptorProto())])["Block"]
 
@@ -52,7 +58,7 @@ def convert_to_units(polygons):
 
 
 def split_into_tiles(polygons, west, south, east, north):
-    """Yields the column, the row and the polygons of each tile with any, or None for a full tile."""
+    """Yields the column, row and polygons of each non-empty tile, with None for a full tile."""
     box = shapely.box(*np.multiply([west, south, east, north], TILE_UNITS))
     polygons = polygons[shapely.intersects(shapely.envelope(polygons), box)]
     is_inside = shapely.covers(box, shapely.envelope(polygons))

@@ -10,6 +10,8 @@ import { SPACING } from '@/constants/theme';
 
 const PROVIDER_URL = 'https://open-meteo.com/';
 const LICENCE_URL = 'https://creativecommons.org/licenses/by/4.0/';
+const COAST_LICENCE_URL = 'https://www.openstreetmap.org/copyright';
+const LAKE_LICENCE_URL = 'https://www.gnu.org/licenses/lgpl-3.0.html';
 
 /** The reminder and the credit that the data's licence asks for, under any display of forecasts. */
 export function DataCredits() {
@@ -34,9 +36,12 @@ export function DataCredits() {
           <AppText>{t('forecast.credits.marine')}</AppText>
           <AppText>{t('forecast.credits.changes')}</AppText>
           <AppText>{t('tides.credit')}</AppText>
+          <AppText>{t('forecast.credits.shoreline')}</AppText>
           <View style={styles.links}>
             <ExternalLink label={t('forecast.credits.provider')} url={PROVIDER_URL} />
             <ExternalLink label={t('forecast.credits.licence')} url={LICENCE_URL} />
+            <ExternalLink label={t('forecast.credits.coastLicence')} url={COAST_LICENCE_URL} />
+            <ExternalLink label={t('forecast.credits.lakeLicence')} url={LAKE_LICENCE_URL} />
           </View>
         </Sheet>
       )}

@@ -82,5 +82,9 @@ export const forecast = {
     changes:
       'Shorecall converts units, aligns gusts and rain with the hour that they cover, and fills the end of short models from Mixed.',
     licence: 'CC BY 4.0 licence',
+    shoreline:
+      'Coasts are © OpenStreetMap contributors (ODbL). Lakes and lagoons come from GSHHG, by Wessel and Smith (LGPL). Shorecall simplifies their outlines.',
+    coastLicence: 'OpenStreetMap licence',
+    lakeLicence: 'LGPL licence',
   },
 };

@@ -84,5 +84,9 @@ export const forecast: typeof english = {
     changes:
       'Shorecall convertit les unités, cale les rafales et la pluie sur l’heure qu’elles couvrent, et complète les modèles courts avec le modèle Mixte.',
     licence: 'Licence CC BY 4.0',
+    shoreline:
+      'Les côtes sont © les contributeurs d’OpenStreetMap (ODbL). Les lacs et les lagunes viennent de GSHHG, de Wessel et Smith (LGPL). Shorecall simplifie leurs contours.',
+    coastLicence: 'Licence OpenStreetMap',
+    lakeLicence: 'Licence LGPL',
   },
 };
