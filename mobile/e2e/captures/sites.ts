@@ -7,7 +7,7 @@ import type { ForecastHour } from '@/domain/forecast/forecast';
 import { computeVerdict } from '@/domain/verdict/verdict';
 
 import { buildConditions } from '../../test/helpers/builders';
-import { ENCLOSED_WATER } from '../../test/helpers/verdict';
+import { findShore } from '../../test/helpers/shore';
 import { openApp } from '../support/app-state';
 import { fetchServedHours, getReplayServerUrl } from '../support/replay-server';
 import { addSpot, getButton, getHourRows, readLabels, selectDay } from '../support/screens';
@@ -67,19 +67,14 @@ export async function expectDayRows(
   { site, hours, sport }: { site: Site; hours: ForecastHour[]; sport: Sport },
   dayIndex: number,
 ): Promise<string[][]> {
+  const conditions = buildConditions({ exposure: await findShore(site) });
   const expectedRows = getDayHours(site, hours, dayIndex).map((hour) => [
     format(new TZDate(hour.time, site.timeZone), 'HH:mm'),
     formatValue(hour.windKt, 'kt'),
     formatValue(hour.gustKt, 'kt'),
     formatValue(hour.swellM, 'm', 1),
     formatValue(hour.swellPeriodS, 's'),
-    LEVEL_LABELS[
-      computeVerdict(
-        hour,
-        createStartingActivity(sport),
-        buildConditions({ exposure: ENCLOSED_WATER }),
-      ).level
-    ],
+    LEVEL_LABELS[computeVerdict(hour, createStartingActivity(sport), conditions).level],
   ]);
   await selectDay(page, dayIndex);
   const showEarlyButton = getButton(page, 'Show the hours before dawn');

@@ -1,4 +1,4 @@
-import { onlineManager, type QueryObserverOptions } from '@tanstack/query-core';
+import { focusManager, onlineManager, type QueryObserverOptions } from '@tanstack/query-core';
 
 import { MINUTE_MS } from '@/domain/time';
 import { ServiceError } from '@/services/service-error';
@@ -97,10 +97,12 @@ export function createQueryOptions<Value>(
       state.dataUpdatedAt > Date.now()
         ? 0
         : getRemainingFreshMs(state.data, staleTimeMs, state.dataUpdatedAt),
-    refetchInterval: ({ state }) =>
-      state.error
-        ? getRetryDelayMs(state.error, runtime.failures.get(key)?.count)
-        : getRemainingFreshMs(state.data, staleTimeMs, Date.now()) || INITIAL_RETRY_DELAY_MS,
+    refetchInterval({ state }) {
+      if (state.error) return getRetryDelayMs(state.error, runtime.failures.get(key)?.count);
+      // The return to the foreground refetches every stale query.
+      if (state.fetchStatus !== 'idle' || !focusManager.isFocused()) return false;
+      return Math.max(1, getRemainingFreshMs(state.data, staleTimeMs, Date.now()));
+    },
     // The query function also runs offline, to read the stored entry.
     networkMode: 'always',
     refetchOnReconnect: true,

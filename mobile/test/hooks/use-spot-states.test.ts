@@ -67,8 +67,8 @@ describe('models', () => {
     rerender('ecmwf');
     await advanceTime();
     expect(harness.fetchWeather.mock.calls.map(([, model]) => model)).toEqual([
-      'gfs',
       'mixed',
+      'gfs',
       'ecmwf',
     ]);
     expect(harness.fetchMarine).toHaveBeenCalledTimes(2);
