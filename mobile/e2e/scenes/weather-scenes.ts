@@ -3,7 +3,6 @@ import type { Scene } from './scene';
 import {
   chainSteps,
   closeDialog,
-  fillField,
   goOffline,
   openDialog,
   tapBack,
@@ -147,19 +146,6 @@ export const WEATHER_SCENES: Scene[] = [
       'log-empty': chainSteps(tapTab('log'), waitForText('log.empty.title')),
     },
   },
-  {
-    url: '/spot/new',
-    states: {
-      'spot-form': waitForText('spotForm.addTitle'),
-      'spot-form-errors': chainSteps(
-        fillField('position.latitude.label', '95'),
-        tapControl('spotForm.save'),
-        waitForText('position.latitude.outOfRange'),
-      ),
-      'discard-dialog': openDialog('actions.cancel'),
-    },
-  },
-  { url: '/spot/spot-0', states: { 'spot-edit': waitForText('spotForm.editTitle') } },
   {
     url: '/report',
     devState: { serviceModes: { reports: 'failing' } },

@@ -1,27 +1,16 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { screen } from 'expo-router/testing-library';
 
+import { getLevelLimits } from '@/domain/levels';
 import { MAX_SPOT_COUNT } from '@/domain/spot';
-import { spotCollection } from '@/stores/collections';
+import { activityCollection } from '@/stores/collections';
 
-import { buildSpot } from '../helpers/builders';
+import { buildActivity, buildSpot } from '../helpers/builders';
 import { enterText } from '../helpers/enter-text';
 import { pressControl } from '../helpers/press-control';
-import { advanceTime, renderApp } from '../helpers/render-app';
-import { fillRequiredFields } from '../helpers/spot-form';
+import { renderApp } from '../helpers/render-app';
+import { fillRequiredFields, saveSpot } from '../helpers/spot-form';
 
 const url = '/spot/new';
-
-async function saveSpot() {
-  await pressControl('button', 'Save spot');
-  return spotCollection.getValue().at(-1);
-}
-
-async function adjustDial(actionName: string): Promise<void> {
-  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', { nativeEvent: { actionName } });
-  await advanceTime(0);
-}
 
 test('stores the spot and returns to Spots', async () => {
   const app = await renderApp({ url });
@@ -102,36 +91,39 @@ test('states the limit instead of the form when the list is full', async () => {
   expect(screen.queryByLabelText('Name')).toBeNull();
 });
 
-describe('shore dial', () => {
-  beforeEach(async () => {
+describe('the level', () => {
+  const beginnerLimits = getLevelLimits('kitesurf', 'beginner');
+
+  test('is asked with the first spot, with Intermediate selected', async () => {
+    await renderApp({ url });
+    expect(screen.getByRole('radio', { name: 'Intermediate' })).toBeChecked();
+  });
+
+  test('is not asked with a later spot', async () => {
+    await renderApp({ url, spots: [buildSpot()] });
+    expect(screen.queryByRole('radio', { name: 'Intermediate' })).toBeNull();
+  });
+
+  test('sets the limits of the activities', async () => {
     await renderApp({ url });
     await fillRequiredFields();
+    await pressControl('radio', 'Beginner');
+    await saveSpot();
+    expect(activityCollection.getValue()[0]).toMatchObject(beginnerLimits);
   });
 
-  test('stores north as 0', async () => {
-    await adjustDial('increment');
-    expect(screen.getByText('Water to the N')).toBeOnTheScreen();
-    expect((await saveSpot())?.orientationDeg).toBe(0);
+  test('does not raise lowered limits when it is left as preselected', async () => {
+    await renderApp({ url, activities: [buildActivity(beginnerLimits)] });
+    await fillRequiredFields();
+    await saveSpot();
+    expect(activityCollection.getValue()[0]).toMatchObject(beginnerLimits);
   });
+});
 
-  test('wraps around north', async () => {
-    await adjustDial('increment');
-    await adjustDial('decrement');
-    expect((await saveSpot())?.orientationDeg).toBe(345);
-  });
-
-  test('stores the bearing of a tap', async () => {
-    await act(async () =>
-      fireGestureHandler(getByGestureTestId('orientation-tap'), [
-        { state: State.ACTIVE, x: 10, y: 60 },
-      ]),
-    );
-    expect((await saveSpot())?.orientationDeg).toBe(270);
-  });
-
-  test('can be cleared', async () => {
-    await adjustDial('increment');
-    await pressControl('button', 'Clear');
-    expect((await saveSpot())?.orientationDeg).toBeNull();
-  });
+test('ticks an activity that is created from the form', async () => {
+  await renderApp({ url });
+  await pressControl('button', 'New activity');
+  await enterText('Name', 'Foil');
+  await pressControl('button', 'Save conditions');
+  expect(screen.getByRole('checkbox', { name: 'Foil' })).toBeChecked();
 });

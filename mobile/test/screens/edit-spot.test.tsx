@@ -34,9 +34,9 @@ test('changes only the name when only the name is edited', async () => {
 
 test('keeps the stored longitude when only the latitude is edited', async () => {
   await openForm();
-  await enterText('Latitude', '48');
+  await enterText('Latitude', '47.125');
   await pressControl('button', 'Save spot');
-  expect(spotCollection.getValue()).toEqual([{ ...spot, lat: 48 }]);
+  expect(spotCollection.getValue()).toEqual([{ ...spot, lat: 47.125 }]);
 });
 
 test('does not warn that the spot is near itself', async () => {

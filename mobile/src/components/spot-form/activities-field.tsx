@@ -1,10 +1,9 @@
-import { router } from 'expo-router';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { NewActivityButton } from '@/components/activities/new-activity-button';
 import { ActivityPill } from '@/components/ui/activity-pill';
-import { TextButton } from '@/components/ui/button';
 import { PillWrap } from '@/components/ui/pill';
 import { FieldError, FieldLabel } from '@/components/ui/text-field';
 import type { SpotFormValues } from '@/lib/forms/spot-form';
@@ -39,12 +38,7 @@ export function ActivitiesField() {
             onPress={() => toggleActivity(activity.id)}
           />
         ))}
-        {activities.length === 0 && (
-          <TextButton
-            label={t('spotForm.activities.add')}
-            onPress={() => router.push('/activity/new')}
-          />
-        )}
+        <NewActivityButton onCreate={toggleActivity} />
       </PillWrap>
     </View>
   );

@@ -1,31 +1,40 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { router } from 'expo-router';
-import { Controller, FormProvider, useForm, useFormState } from 'react-hook-form';
+import { router, useLocalSearchParams } from 'expo-router';
+import { FormProvider, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { PositionPicker } from '@/components/position-picker/position-picker';
 import { Button } from '@/components/ui/button';
 import { DeleteButton } from '@/components/ui/delete-button';
 import { FormScreen } from '@/components/ui/form-screen';
+import { FormSection } from '@/components/ui/form-section';
 import { FormTextField } from '@/components/ui/form-text-field';
-import { ListCard, SwitchRow } from '@/components/ui/list';
+import { DEFAULT_LEVEL } from '@/domain/levels';
+import { getSettingsAt } from '@/domain/position-settings';
 import { MAX_SPOT_NAME_LENGTH, type Spot } from '@/domain/spot';
 import { getDefaultActivityIds } from '@/domain/spot-defaults';
-import { DEFAULT_SPOT_RULES } from '@/domain/spot-rules';
 import { useRuntime } from '@/hooks/runtime-provider';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useFormatter } from '@/hooks/use-formatter';
-import { formatPositionText, getSubmittedPosition } from '@/lib/forms/position-form';
-import { createSpotFormSchema, type SpotFormValues } from '@/lib/forms/spot-form';
+import { getSubmittedPosition } from '@/lib/forms/position-form';
+import {
+  createSpotFormSchema,
+  getSpotFormValues,
+  type SpotFormValues,
+} from '@/lib/forms/spot-form';
 import { getForecastKeyPrefix } from '@/queries/forecast-resources';
 import { removeResources } from '@/queries/runtime';
-import { useActivities } from '@/stores/activities';
+import { applyRiderLevel, useActivities } from '@/stores/activities';
 import { spotCollection } from '@/stores/collections';
 import { addSpot, deleteSpot, updateSpot } from '@/stores/spots';
 
 import { ActivitiesField } from './activities-field';
+import { LevelField } from './level-field';
+import { MovedPinNotice } from './moved-pin-notice';
 import { NearbySpotWarning } from './nearby-spot-warning';
-import { OrientationField } from './orientation-field';
+import { ShoreCard } from './shore-card';
+import { RULES_SECTIONS, SpotRulesScreen } from './spot-rules-screen';
+import { SpotSettingsCard } from './spot-settings-card';
 
 interface SpotFormProps {
   /** The spot to edit. Without it, the form adds one. */
@@ -43,19 +52,19 @@ export function SpotForm({ spot, otherSpots }: SpotFormProps) {
   const formatter = useFormatter();
   const activities = useActivities();
   const runtime = useRuntime();
+  const { section = '' } = useLocalSearchParams<{ section?: string }>();
+  const isRulesOpen = RULES_SECTIONS.includes(section);
   const form = useForm({
     resolver: zodResolver(createSpotFormSchema(t)),
-    defaultValues: {
-      ...formatPositionText(formatter, spot),
-      name: spot?.name ?? '',
-      activityIds: spot?.activityIds ?? getDefaultActivityIds(otherSpots, activities),
-      orientationDeg: spot?.orientationDeg ?? null,
-      isFlatWater: spot?.isFlatWater ?? false,
-    },
+    defaultValues: getSpotFormValues(
+      formatter,
+      spot,
+      getDefaultActivityIds(otherSpots, activities),
+    ),
   });
   const { control, handleSubmit, setFocus } = form;
   const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control });
-  const leaveForm = useDiscardGuard(isDirty);
+  const leaveForm = useDiscardGuard(isDirty && !isRulesOpen);
 
   /** The cache is keyed by position, so it stays while any spot is at that of `previousSpot`. */
   function evictUnusedCache(previousSpot: Spot): void {
@@ -65,14 +74,18 @@ export function SpotForm({ spot, otherSpots }: SpotFormProps) {
     }
   }
 
-  const saveSpot = handleSubmit(({ latitude, longitude, ...fields }) => {
+  const saveSpot = handleSubmit(({ latitude, longitude, level, anchoredSettings, ...fields }) => {
     const position = getSubmittedPosition({ latitude, longitude }, spot);
+    const settings = getSettingsAt(anchoredSettings, { lat: latitude, lon: longitude });
+    const details = { ...fields, ...position, ...settings };
     if (spot) {
-      updateSpot(spot.id, { ...fields, ...position });
+      updateSpot(spot.id, details);
       evictUnusedCache(spot);
       leaveForm();
     } else {
-      addSpot({ ...DEFAULT_SPOT_RULES, ...fields, ...position });
+      // The preselected level must not raise limits that the rider has lowered.
+      if (level !== DEFAULT_LEVEL) applyRiderLevel(level);
+      addSpot(details);
       leaveForm(returnToSpots);
     }
   });
@@ -81,6 +94,14 @@ export function SpotForm({ spot, otherSpots }: SpotFormProps) {
     deleteSpot(deletedSpot.id);
     evictUnusedCache(deletedSpot);
     leaveForm(returnToSpots);
+  }
+
+  if (isRulesOpen) {
+    return (
+      <FormProvider {...form}>
+        <SpotRulesScreen onClose={() => router.setParams({ section: 'rules' })} />
+      </FormProvider>
+    );
   }
 
   return (
@@ -101,6 +122,7 @@ export function SpotForm({ spot, otherSpots }: SpotFormProps) {
           />
         }
       >
+        <MovedPinNotice />
         <NearbySpotWarning otherSpots={otherSpots} />
         <FormTextField<SpotFormValues>
           name="name"
@@ -111,22 +133,14 @@ export function SpotForm({ spot, otherSpots }: SpotFormProps) {
           autoCorrect={false}
           returnKeyType="done"
         />
-        <ActivitiesField />
-        <OrientationField />
-        <ListCard>
-          <Controller
-            control={control}
-            name="isFlatWater"
-            render={({ field: { value, onChange } }) => (
-              <SwitchRow
-                title={t('spotForm.flatWater.title')}
-                subtitle={t('spotForm.flatWater.subtitle')}
-                value={value}
-                onChange={onChange}
-              />
-            )}
-          />
-        </ListCard>
+        <FormSection name="shore">
+          <ShoreCard />
+        </FormSection>
+        {!spot && otherSpots.length === 0 && <LevelField />}
+        <FormSection name="activities">
+          <ActivitiesField />
+        </FormSection>
+        <SpotSettingsCard onOpenRules={() => router.setParams({ section: 'top' })} />
         {spot && (
           <DeleteButton
             label={t('spotForm.delete.action')}

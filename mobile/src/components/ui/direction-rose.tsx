@@ -10,16 +10,20 @@ import { getPolarPoint } from '@/lib/polar';
 import { AppText } from './app-text';
 import { Touchable } from './touchable';
 
+/** The radii of the drawing, in the units of its view box. */
 const OUTER_RADIUS = 90;
 const INNER_RADIUS = 36;
-/** The smallest radius at which adjacent 44 pt targets do not overlap. */
-const TARGET_RADIUS = 63;
-const DIAMETER = 2 * OUTER_RADIUS;
+const VIEW_BOX = [-OUTER_RADIUS, -OUTER_RADIUS, 2 * OUTER_RADIUS, 2 * OUTER_RADIUS].join(' ');
+
+/** 63 is the smallest radius at which adjacent 44 pt targets do not overlap. */
+const REGULAR_SIZE = { diameter: 180, targetRadius: 63 };
+/** Two fit side by side on a 375 pt screen. Only the corners of the targets overlap. */
+const COMPACT_SIZE = { diameter: 160, targetRadius: 57 };
 
 const ARC_END = getPolarPoint(22.5, OUTER_RADIUS);
 const NORTH_SECTOR_PATH = `M0 0L${-ARC_END.x} ${ARC_END.y}A${OUTER_RADIUS} ${OUTER_RADIUS} 0 0 1 ${ARC_END.x} ${ARC_END.y}Z`;
 
-type DirectionRoseProps = { label: string } & (
+type DirectionRoseProps = { label: string; isCompact?: boolean } & (
   | { mode: 'single'; value: SectorDeg | null; onChange: (sector: SectorDeg) => void }
   | { mode: 'multiple'; value: SectorDeg[]; onChange: (sectors: SectorDeg[]) => void }
 );
@@ -28,6 +32,7 @@ type DirectionRoseProps = { label: string } & (
 export function DirectionRose(props: DirectionRoseProps) {
   const { t } = useTranslation();
   const colors = useColors();
+  const { diameter, targetRadius } = props.isCompact ? COMPACT_SIZE : REGULAR_SIZE;
   const isSingleSelect = props.mode === 'single';
 
   function isSelected(sector: SectorDeg): boolean {
@@ -47,14 +52,10 @@ export function DirectionRose(props: DirectionRoseProps) {
     <View
       role={isSingleSelect ? 'radiogroup' : 'group'}
       aria-label={props.label}
-      style={styles.rose}
+      style={[styles.rose, { width: diameter, height: diameter }]}
     >
       <View aria-hidden style={StyleSheet.absoluteFill}>
-        <Svg
-          width={DIAMETER}
-          height={DIAMETER}
-          viewBox={[-OUTER_RADIUS, -OUTER_RADIUS, DIAMETER, DIAMETER].join(' ')}
-        >
+        <Svg width={diameter} height={diameter} viewBox={VIEW_BOX}>
           {SECTORS_DEG.map((sector) => (
             <Path
               key={sector}
@@ -72,8 +73,8 @@ export function DirectionRose(props: DirectionRoseProps) {
         {t('controls.rose.centre')}
       </AppText>
       {SECTORS_DEG.map((sector) => {
-        const { x, y } = getPolarPoint(sector, TARGET_RADIUS);
-        const offset = OUTER_RADIUS - MIN_TARGET_SIZE / 2;
+        const { x, y } = getPolarPoint(sector, targetRadius);
+        const offset = (diameter - MIN_TARGET_SIZE) / 2;
         return (
           <Touchable
             key={sector}
@@ -98,6 +99,6 @@ export function DirectionRose(props: DirectionRoseProps) {
 }
 
 const styles = StyleSheet.create({
-  rose: { width: DIAMETER, height: DIAMETER, alignItems: 'center', justifyContent: 'center' },
+  rose: { alignItems: 'center', justifyContent: 'center' },
   sector: { position: 'absolute', alignItems: 'center' },
 });

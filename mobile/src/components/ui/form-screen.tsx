@@ -14,7 +14,7 @@ import { goBack } from '@/lib/navigation';
 
 import { TextButton } from './button';
 import { FormScrollContext } from './form-section';
-import { Screen, screenStyles } from './screen';
+import { BackButton, Screen, screenStyles } from './screen';
 
 interface FormScreenProps {
   title: string;
@@ -22,11 +22,13 @@ interface FormScreenProps {
   footer: ReactNode;
   /** Drawn edge to edge above the fields, such as a map. */
   top?: ReactNode;
+  /** Replaces Cancel, for a form's second page. */
+  hasBackButton?: boolean;
   children: ReactNode;
 }
 
 /** A full-screen form with Cancel. Pair it with `useDiscardGuard`. */
-export function FormScreen({ title, footer, top, children }: FormScreenProps) {
+export function FormScreen({ title, footer, top, hasBackButton, children }: FormScreenProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -45,11 +47,15 @@ export function FormScreen({ title, footer, top, children }: FormScreenProps) {
     <Screen
       title={title}
       headerLeft={
-        <TextButton
-          label={t('actions.cancel')}
-          onPress={goBack}
-          style={screenStyles.headerAction}
-        />
+        hasBackButton ? (
+          <BackButton />
+        ) : (
+          <TextButton
+            label={t('actions.cancel')}
+            onPress={goBack}
+            style={screenStyles.headerAction}
+          />
+        )
       }
     >
       <KeyboardAwareScrollView

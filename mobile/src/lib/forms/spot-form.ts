@@ -1,10 +1,26 @@
 import type { TFunction } from 'i18next';
-import type { z } from 'zod';
+import { z } from 'zod';
 
-import { MAX_SPOT_NAME_LENGTH, spotSchema } from '@/domain/spot';
+import { DEFAULT_LEVEL, LEVELS } from '@/domain/levels';
+import {
+  anchoredSettingsSchema,
+  DEFAULT_POSITION_SETTINGS,
+  positionSettingsSchema,
+} from '@/domain/position-settings';
+import { MAX_SPOT_NAME_LENGTH, spotSchema, type Spot } from '@/domain/spot';
+import { DEFAULT_SPOT_RULES, MAX_SPOT_NOTE_LENGTH } from '@/domain/spot-rules';
 import { createTextFieldSchema } from '@/domain/text';
 
-import { acceptCoordinatePair, createPositionSchema } from './position-form';
+import type { Formatter } from '../formatter';
+import { acceptCoordinatePair, createPositionSchema, formatPositionText } from './position-form';
+
+const portableRulesSchema = spotSchema.pick({
+  tideRule: true,
+  windSectors: true,
+  swellSectors: true,
+  note: true,
+  isPaused: true,
+});
 
 export function createSpotFormSchema(t: TFunction) {
   const schema = createPositionSchema(t).extend({
@@ -13,10 +29,34 @@ export function createSpotFormSchema(t: TFunction) {
       t('spotForm.name.tooLong', { limit: MAX_SPOT_NAME_LENGTH }),
     ).min(1, t('spotForm.name.empty')),
     activityIds: spotSchema.shape.activityIds.min(1, t('spotForm.activities.empty')),
-    orientationDeg: spotSchema.shape.orientationDeg,
-    isFlatWater: spotSchema.shape.isFlatWater,
+    level: z.enum(LEVELS),
+    anchoredSettings: anchoredSettingsSchema,
+    ...portableRulesSchema.shape,
+    note: createTextFieldSchema(
+      MAX_SPOT_NOTE_LENGTH,
+      t('spotForm.note.tooLong', { limit: MAX_SPOT_NOTE_LENGTH }),
+    ),
   });
   return acceptCoordinatePair(schema);
 }
 
 export type SpotFormValues = z.input<ReturnType<typeof createSpotFormSchema>>;
+
+/** Returns the values that edit `spot`, or those of a new spot with `defaultActivityIds`. */
+export function getSpotFormValues(
+  formatter: Formatter,
+  spot: Spot | undefined,
+  defaultActivityIds: string[],
+): SpotFormValues {
+  return {
+    ...formatPositionText(formatter, spot),
+    name: spot?.name ?? '',
+    activityIds: spot?.activityIds ?? defaultActivityIds,
+    level: DEFAULT_LEVEL,
+    anchoredSettings: {
+      anchor: spot ? { lat: spot.lat, lon: spot.lon } : null,
+      settings: positionSettingsSchema.parse(spot ?? DEFAULT_POSITION_SETTINGS),
+    },
+    ...portableRulesSchema.parse(spot ?? DEFAULT_SPOT_RULES),
+  };
+}
