@@ -1,3 +1,5 @@
+import { createTideRule } from '@/domain/tides/tide-rule';
+
 import { buildSpot } from '../../test/helpers/builders';
 import type { Scene } from './scene';
 import {
@@ -99,6 +101,38 @@ export const WEATHER_SCENES: Scene[] = [
         ({ page }) => page.getByRole('radio', { name: 'AROME' }).click(),
         waitForText('forecast.fallback.offline'),
       ),
+    },
+  },
+  {
+    spots: [
+      buildSpot({ lat: 47.5505, lon: -3.1335, orientationDeg: null }),
+      buildSpot({
+        id: 'spot-2',
+        name: 'Gâvres',
+        lat: 47.703,
+        lon: -3.333,
+        isPaused: true,
+        order: 1,
+      }),
+    ],
+    devState: { constantWeather: { windKt: 15, gustKt: 35, hasFog: true } },
+    states: {
+      'spots-two-sides': chainSteps(waitForSpots, waitForText('spots.stops.offshore')),
+      'verdict-sheet-stops': chainSteps(tapControl('verdict.chip'), waitForRole('dialog')),
+    },
+  },
+  {
+    url: '/forecast',
+    spots: [
+      buildSpot({
+        activityIds: ['surf'],
+        note: 'Oyster beds to the east',
+        tideRule: createTideRule('high'),
+      }),
+    ],
+    states: {
+      'forecast-surf': waitForForecast,
+      'verdict-sheet-surf': chainSteps(tapTestId('hour-row', 1), waitForRole('dialog')),
     },
   },
   {

@@ -31,6 +31,14 @@ describe('a spot without an orientation', () => {
     expect(await screen.findByText(`Kitesurf · ${expected}`)).toBeOnTheScreen();
   });
 
+  test('on an isthmus counts both sides until one is picked on the card', async () => {
+    const isthmus = buildSpot({ lat: 47.5505, lon: -3.1335, orientationDeg: null });
+    await renderSpots({ dirDeg: 270 }, { spots: [isthmus] });
+    expect(await screen.findByText('Kitesurf · No')).toBeOnTheScreen();
+    fireEvent.press(screen.getByText('West'));
+    expect(await screen.findByText('Kitesurf · Go')).toBeOnTheScreen();
+  });
+
   test('has no verdict when the shoreline cannot be read', async () => {
     const bundledData = { readBytes: () => Promise.reject(new Error('Read failed')) };
     await renderSpots({}, { spots, services: { bundledData } });

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { SeaNotice } from '@/components/forecast/sea-notice';
+import { SidePicker } from '@/components/spot-form/side-picker';
 import { Banner } from '@/components/ui/banner';
 import { isWaterSport, needsSeaData } from '@/domain/activity';
 import type { SpotResult } from '@/hooks/forecast/use-spot-states';
@@ -29,6 +30,9 @@ export function SpotNotices({ result }: { result: SpotResult }) {
           message={t('spots.shoreUnreadable')}
           action={{ label: t('spots.setOrientation'), onPress: () => openSection('shore') }}
         />
+      )}
+      {isOnWater && typeof shore === 'object' && shore?.kind === 'twoSided' && (
+        <SidePicker spotId={spot.id} shore={shore} />
       )}
       {isOnWater && conditions.tideRule && !conditions.tide && !areConditionsLoading && (
         <Banner
