@@ -1,3 +1,5 @@
+import { createTidePredictor } from '@neaps/tide-predictor';
+
 import type { Position } from '@/domain/spot';
 import { selectGauge } from '@/domain/tides/gauge';
 import { readNearbyGauges } from '@/domain/tides/gauge-asset';
@@ -97,6 +99,30 @@ describe('predictGaugeTide', () => {
   ] as const)('applies the %s offsets of a subordinate gauge', (type, expectedExtrema) => {
     const offsets = { time: { high: 20, low: -10 }, height: { high: 0.8, low: 0.5, type } };
     expect(listExtrema(buildGauge({ offsets }))).toEqual(expectedExtrema);
+  });
+
+  test.each([
+    ['a reference', { lat: 48.64, lon: -2.03 }],
+    ['a subordinate', { lat: 21.87, lon: -160.235 }],
+  ])('agrees with the predictor’s own search at %s gauge', async (_, position) => {
+    const gauge = (await readGauges(position))[0]!;
+    const longRange = { startTime, endTime: startTime + 15 * DAY_MS };
+    const expectedExtrema = createTidePredictor(
+      gauge.constituents.map(([name, amplitude, phase]) => ({ name, amplitude, phase })),
+      { offset: gauge.meanLevelM },
+    ).getExtremesPrediction({
+      start: new Date(startTime - DAY_MS),
+      end: new Date(longRange.endTime + DAY_MS),
+      offsets: gauge.offsets,
+    });
+
+    const extrema = listTideExtrema(predictGaugeTide(gauge, longRange), longRange);
+
+    expect(extrema.length).toBeGreaterThan(40);
+    for (const { time, levelM } of extrema) {
+      const match = expectedExtrema.find((item) => Math.abs(+item.time - time) <= 2 * MINUTE_MS);
+      expect(match?.level).toBeCloseTo(levelM, 1);
+    }
   });
 
   test('has no extremum at a gauge without a tide', () => {

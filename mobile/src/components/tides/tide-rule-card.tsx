@@ -12,9 +12,9 @@ import type { Position } from '@/domain/spot';
 import { TIDE_STAGES, type SpotRules } from '@/domain/spot-rules';
 import { selectGauge } from '@/domain/tides/gauge';
 import { createTideRule } from '@/domain/tides/tide-rule';
+import { useShore } from '@/hooks/forecast/use-shore';
 import { useRuntime } from '@/hooks/runtime-provider';
 import { formatTideRule } from '@/lib/tide-text';
-import { createShoreQueryOptions } from '@/queries/shore';
 import { createGaugesQueryOptions } from '@/queries/tides';
 
 import { TideSourceSheet } from './tide-source-sheet';
@@ -35,7 +35,8 @@ interface TideRuleCardProps {
 /** Edits a spot's tide rule, gauge and shift. */
 export function TideRuleCard({ position, value, onChange }: TideRuleCardProps) {
   const { t } = useTranslation();
-  const { data: shore } = useQuery(createShoreQueryOptions(useRuntime(), position));
+  const shoreResult = useShore(position);
+  const shore = typeof shoreResult === 'object' ? shoreResult : undefined;
   const { tideRule, tideSource, tideShiftMinutes } = value;
   const applyChanges = (changes: Partial<TideSettings>) =>
     onChange({ tideRule, tideSource, tideShiftMinutes, ...changes });

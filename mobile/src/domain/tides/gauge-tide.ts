@@ -1,7 +1,6 @@
-import { createTidePredictor } from '@neaps/tide-predictor';
-
 import { DAY_MS, HOUR_MS, MINUTE_MS, type TimeRange } from '../time';
 import type { NearbyGauge } from './gauge';
+import { findHarmonicExtrema } from './harmonics';
 import type { SpotTide, TideExtremum } from './tide';
 
 /** Predicted beyond each end of a range, so that an extremum lies outside it on both sides. */
@@ -28,8 +27,8 @@ function isMinorChange(earlier: TideExtremum | undefined, last: TideExtremum, ne
 }
 
 /**
- * Returns alternating high and low waters. The predictor can give two of a kind in a row, and
- * reports the dip of a double high water as a low water, at which a low-tide rule would pass.
+ * Returns alternating high and low waters. The dip of a double high water is a turning point but
+ * no low water: a low-tide rule must not pass there.
  */
 export function removeMinorExtrema(candidates: readonly TideExtremum[]): TideExtremum[] {
   const extrema: TideExtremum[] = [];
@@ -47,27 +46,29 @@ export function removeMinorExtrema(candidates: readonly TideExtremum[]): TideExt
   return extrema;
 }
 
-/** Predicts the tide of `gauge` over any past or future `range`, to the minute. */
+/** Applies a subordinate gauge's height offset to `levelM`, which is above chart datum. */
+function correctLevel({ offsets }: NearbyGauge, kind: TideExtremum['kind'], levelM: number) {
+  if (!offsets) return levelM;
+  const { height } = offsets;
+  return height.type === 'fixed' ? levelM + height[kind] : levelM * height[kind];
+}
+
+/** Predicts the tide of `gauge` to the minute, over any past or future `range` of a few weeks. */
 export function predictGaugeTide(
   gauge: NearbyGauge,
   { startTime, endTime }: TimeRange,
   shiftMinutes = 0,
 ): SpotTide {
-  const predictor = createTidePredictor(
-    gauge.constituents.map(([name, amplitude, phase]) => ({ name, amplitude, phase })),
-    { offset: gauge.meanLevelM },
-  );
-  const candidates = predictor
-    .getExtremesPrediction({
-      start: new Date(startTime - MARGIN_MS),
-      end: new Date(endTime + MARGIN_MS),
-      offsets: gauge.offsets,
+  const paddedRange = { startTime: startTime - MARGIN_MS, endTime: endTime + MARGIN_MS };
+  const candidates = findHarmonicExtrema(gauge.constituents, paddedRange)
+    .map(({ kind, time, levelM }) => {
+      const offsetMinutes = (gauge.offsets?.time[kind] ?? 0) + shiftMinutes;
+      return {
+        kind,
+        time: (Math.round(time / MINUTE_MS) + offsetMinutes) * MINUTE_MS,
+        levelM: correctLevel(gauge, kind, gauge.meanLevelM + levelM),
+      };
     })
-    .map(({ high, time, level }): TideExtremum => ({
-      kind: high ? 'high' : 'low',
-      time: (Math.round(time.getTime() / MINUTE_MS) + shiftMinutes) * MINUTE_MS,
-      levelM: level,
-    }))
     // Different time offsets for high and low water can reorder two close extrema.
     .sort((a, b) => a.time - b.time);
   return { gauge, shiftMinutes, extrema: removeMinorExtrema(candidates) };
