@@ -1,7 +1,14 @@
 import { MORE_SCENES } from './more-scenes';
 import { RECORD_SCENES } from './record-scenes';
 import { SPOT_FORM_SCENES } from './spot-form-scenes';
+import { TIDE_SCENES } from './tide-scenes';
 import { WEATHER_SCENES } from './weather-scenes';
 
 /** Every screen and sheet, in each of its states. The audit and the screenshots share it. */
-export const SCENES = [...WEATHER_SCENES, ...SPOT_FORM_SCENES, ...RECORD_SCENES, ...MORE_SCENES];
+export const SCENES = [
+  ...WEATHER_SCENES,
+  ...TIDE_SCENES,
+  ...SPOT_FORM_SCENES,
+  ...RECORD_SCENES,
+  ...MORE_SCENES,
+];

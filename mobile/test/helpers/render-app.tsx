@@ -57,7 +57,7 @@ export interface RenderAppOptions {
   now?: number;
 }
 
-function createTestServices(overrides: Partial<Services> = {}): Services {
+export function createTestServices(overrides: Partial<Services> = {}): Services {
   return {
     forecast: createConstantForecastProvider(),
     beacons: { fetchStations: async () => [] },
