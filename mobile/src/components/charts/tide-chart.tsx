@@ -15,7 +15,7 @@ const PLOT_BOTTOM = 104;
 /** The curve's vertical inset in the plot, reserved for a row of labels on each side. */
 const LABEL_ROW_HEIGHT = 22;
 const LABEL_BASELINES = { high: PLOT_TOP + 14, low: PLOT_BOTTOM - 6 };
-const LABEL_WIDTH = 76;
+const LABEL_WIDTH = 82;
 const AXIS_BASELINE = 120;
 /** The minimum range of the y axis, so that a range of a few centimetres is not magnified. */
 const MIN_SCALE_RANGE_M = 0.5;

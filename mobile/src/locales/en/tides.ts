@@ -20,7 +20,7 @@ export const tides = {
   },
   source: {
     gauge: 'Gauge: {{name}}, {{distance}}',
-    model: 'Sea-level model, approximate',
+    model: 'Sea-level model',
     shifted: '{{source}} · shifted {{shift}}',
   },
   card: {

@@ -22,7 +22,7 @@ export const tides: typeof english = {
   },
   source: {
     gauge: 'Marégraphe : {{name}}, {{distance}}',
-    model: 'Modèle de niveau de la mer, approximatif',
+    model: 'Modèle de niveau de la mer',
     shifted: '{{source}} · décalage {{shift}}',
   },
   card: {
