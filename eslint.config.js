@@ -119,4 +119,9 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    // The root `npm ci` does not install this script's packages.
+    files: ['scripts/tide-gauges/*.mjs'],
+    rules: { 'import/no-unresolved': 'off' },
+  },
 ]);

@@ -2,7 +2,6 @@
 import { Buffer } from 'node:buffer';
 import { writeFileSync } from 'node:fs';
 
-// eslint-disable-next-line import/no-unresolved -- Only this directory's `npm ci` installs it.
 import { stations } from '@neaps/tide-database';
 import { PbfWriter } from 'pbf';
 
