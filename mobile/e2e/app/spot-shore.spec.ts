@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { buildSpot } from '../../test/helpers/builders';
 import { openApp } from '../support/app-state';
 import { expect, test } from '../support/fixtures';
-import { addSpot, getButton, getHourRows, getSpotCard, openForecast } from '../support/screens';
+import { addSpot, getButton, getSpotCard, openForecast } from '../support/screens';
 
 const NAME = 'Kerhillio';
 
@@ -38,8 +38,8 @@ test('the same beach is No outside its tide span', async ({ page }) => {
   await getButton(page, 'Save spot').click();
 
   // High water is at 18:33, and the span is 2 h either side.
-  await expect(getHourRows(page).nth(14)).toHaveAccessibleName(/^14:00.*, No$/);
-  await expect(getHourRows(page).nth(18)).toHaveAccessibleName(/^18:00.*, Go$/);
+  await expect(getButton(page, /^14:00.*, No$/)).toBeVisible();
+  await expect(getButton(page, /^18:00.*, Go$/)).toBeVisible();
 });
 
 test('the form reads the shore and the tide gauges while the phone is offline', async ({
