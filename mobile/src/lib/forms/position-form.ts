@@ -49,9 +49,7 @@ export function createPositionSchema(t: TFunction) {
 export function acceptCoordinatePair<Output, Input extends PositionText>(
   schema: z.ZodType<Output, Input>,
 ) {
-  return z
-    .transform((values: Input): Input => ({ ...values, ...resolveCoordinatePair(values) }))
-    .pipe(schema);
+  return z.preprocess((values: Input) => ({ ...values, ...resolveCoordinatePair(values) }), schema);
 }
 
 export function formatPositionText(
