@@ -49,7 +49,12 @@ export function createShoreQueryOptions(runtime: Runtime, position: Position | n
   return {
     ...MEMORY_QUERY_OPTIONS,
     queryKey: ['shore', position?.lat, position?.lon],
-    queryFn: () => position && loadShore(runtime, position),
+    queryFn: () =>
+      position &&
+      loadShore(runtime, position).catch((error: unknown) => {
+        runtime.services.logger.logError('Read the shore', error);
+        throw error;
+      }),
     enabled: position !== null,
   } satisfies QueryObserverOptions<Shore | null>;
 }
