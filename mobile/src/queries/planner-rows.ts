@@ -12,7 +12,9 @@ export interface PlannerRowState extends PlannerRow {
 
 /** Also true while the spot has wind data and its first sea data or its conditions are pending. */
 export function isSpotLoading({ forecast, status, areConditionsLoading }: SpotState): boolean {
-  return status === 'loading' || areConditionsLoading || forecast?.seaStatus === 'loading';
+  // The model's tide stays pending without a forecast, even one that has failed.
+  if (!forecast) return status === 'loading';
+  return areConditionsLoading || forecast.seaStatus === 'loading';
 }
 
 function selectPlannerRow(

@@ -2,6 +2,7 @@ import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 
 import { listWindows } from '@/domain/planner/planner';
+import { createTideRule } from '@/domain/tides/tide-rule';
 import { selectPlannerRows } from '@/queries/planner-rows';
 import { loadSpotStates } from '@/queries/spot-state';
 
@@ -32,6 +33,17 @@ test("three spots loaded without React have the planner screen's windows", async
       return `${startText}–${format(new TZDate(end, timeZone), 'HH:mm')}, ${spot.name}`;
     }),
   ).toEqual(THREE_SPOT_WINDOWS);
+});
+
+test('a spot with a model tide rule is unavailable after its forecast fails', async () => {
+  const forecast = createThreeSpotProvider();
+  jest.spyOn(forecast, 'fetchWeather').mockRejectedValue(new Error('No network'));
+  const runtime = createTestRuntime({ forecast });
+  const spot = buildSpot({ tideRule: createTideRule('high'), tideSource: 'model' });
+  const states = await loadSpotStates(runtime, [spot], 'mixed');
+  expect(selectPlannerRows(runtime, states, ACTIVITIES, TEST_NOW)).toMatchObject([
+    { status: 'unavailable' },
+  ]);
 });
 
 describe('a plan', () => {
