@@ -185,6 +185,27 @@ describe('the onshore wind maximum', () => {
   });
 });
 
+describe('the offshore stop', () => {
+  test.each(['Hiking', 'Surf'])('is off when the sport becomes %s', async (sportName) => {
+    await openForm();
+    await pressControl('radio', sportName);
+    expect((await saveForm())?.avoidsOffshore).toBe(false);
+  });
+
+  test.each(['hiking', 'surf'] as const)('is on when %s becomes kayak', async (sport) => {
+    await renderApp({ url: `/activity/${sport}`, activities: [createStartingActivity(sport)] });
+    await pressControl('radio', 'Kayak');
+    expect((await saveForm())?.avoidsOffshore).toBe(true);
+  });
+
+  test('is on again after a change to hiking and back', async () => {
+    await openForm();
+    await pressControl('radio', 'Hiking');
+    await pressControl('radio', 'Kitesurf');
+    expect((await saveForm())?.avoidsOffshore).toBe(true);
+  });
+});
+
 test.each([
   ['surf', /maximum applies to the total sea/],
   ['wingfoil', /at least twice the wind/],

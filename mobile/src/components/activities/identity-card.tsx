@@ -8,7 +8,12 @@ import { SportIcon } from '@/components/ui/sport-icon';
 import { FieldLabel } from '@/components/ui/text-field';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACING } from '@/constants/theme';
-import { MAX_ACTIVITY_NAME_LENGTH, SPORTS, type Sport } from '@/domain/activity';
+import {
+  createStartingActivity,
+  MAX_ACTIVITY_NAME_LENGTH,
+  SPORTS,
+  type Sport,
+} from '@/domain/activity';
 import { useColors } from '@/hooks/use-colors';
 import type { ActivityFormValues } from '@/lib/forms/activity-form';
 
@@ -46,6 +51,10 @@ function SportField() {
     if (sport === 'surf' || field.value === 'surf') {
       setValue('hasOnshoreLimit', sport === 'surf', { shouldDirty: true });
       void trigger('onshoreWindMaxKt');
+    }
+    const { avoidsOffshore } = createStartingActivity(sport);
+    if (avoidsOffshore !== createStartingActivity(field.value).avoidsOffshore) {
+      setValue('avoidsOffshore', avoidsOffshore, { shouldDirty: true });
     }
   }
 
