@@ -12,7 +12,7 @@ export const tutorial = {
     },
     reasons: {
       title: 'See the reason',
-      text: 'Tap any verdict to see what passed and what did not. Strong gusts, offshore wind or thunder turn an hour into a No.',
+      text: 'Tap any verdict to see what passed and what did not. Strong gusts, offshore wind, fog or thunder turn an hour into a No.',
     },
     models: {
       title: '12 days, five models',

@@ -14,7 +14,7 @@ export const tutorial: typeof english = {
     },
     reasons: {
       title: 'Comprenez pourquoi',
-      text: 'Touchez un verdict pour voir ce qui passe et ce qui bloque. Fortes rafales, vent de terre ou orage : c’est Non.',
+      text: 'Touchez un verdict pour voir ce qui passe et ce qui bloque. Fortes rafales, vent de terre, brouillard ou orage : c’est Non.',
     },
     models: {
       title: '12 jours, cinq modèles',
