@@ -106,7 +106,7 @@ test('the shift stops at 3 hours', async () => {
   expect(getValue()?.tideShiftMinutes).toBe(180);
 });
 
-test('a lake offers only to remove its rule', async () => {
+test('a lake offers to remove its rule', async () => {
   const getValue = await renderCard({ lat: 45.868, lon: 10.872 }, { tideRule: HIGH_RULE });
   expect(screen.getByText('A lake has no tide.')).toBeOnTheScreen();
   press('button', 'Remove the tide rule');

@@ -10,7 +10,7 @@ import { SegmentedControl } from '@/components/ui/segmented-control';
 import { SPACING } from '@/constants/theme';
 import type { Position } from '@/domain/spot';
 import { TIDE_STAGES, type SpotRules } from '@/domain/spot-rules';
-import { selectGauge } from '@/domain/tides/gauge';
+import { hasTide, selectGauge } from '@/domain/tides/gauge';
 import { createTideRule } from '@/domain/tides/tide-rule';
 import { useShore } from '@/hooks/forecast/use-shore';
 import { useRuntime } from '@/hooks/runtime-provider';
@@ -46,7 +46,7 @@ export function TideRuleCard({ position, value, onChange }: TideRuleCardProps) {
     applyChanges({ tideRule: stage === 'any' ? null : createTideRule(stage) });
   }
 
-  if (shore?.isLake) {
+  if (shore?.isLake && tideSource === null) {
     return (
       <Card testID="tide-rule-card" title={t('tides.title')}>
         <AppText color="textSecondary">{t('tides.editor.lake')}</AppText>
@@ -60,6 +60,7 @@ export function TideRuleCard({ position, value, onChange }: TideRuleCardProps) {
             />
           </>
         )}
+        <TideSourceRow position={position} isInland value={value} onChange={applyChanges} />
       </Card>
     );
   }
@@ -78,7 +79,7 @@ export function TideRuleCard({ position, value, onChange }: TideRuleCardProps) {
       <TideSpanEditor rule={tideRule} onChange={(rule) => applyChanges({ tideRule: rule })} />
       <TideSourceRow
         position={position}
-        isInland={shore?.kind === 'inland'}
+        isInland={shore !== undefined && !hasTide(shore, null)}
         value={value}
         onChange={applyChanges}
       />

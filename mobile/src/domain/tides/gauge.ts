@@ -50,9 +50,9 @@ export function selectGauge(
 }
 
 /**
- * A lake has no tide. An inland position has one only if the rider picks its source, since the
- * shoreline lacks some estuaries and lagoons.
+ * A lake or an inland position has a tide only if the rider picks its source, since the shoreline
+ * lacks some estuaries and counts some tidal lagoons as lakes.
  */
 export function hasTide(shore: Pick<Shore, 'kind' | 'isLake'>, tideSource: string | null): boolean {
-  return !shore.isLake && (shore.kind !== 'inland' || tideSource !== null);
+  return tideSource !== null || (!shore.isLake && shore.kind !== 'inland');
 }

@@ -26,7 +26,7 @@ export const spotForm: typeof english = {
   shore: {
     noPin: {
       title: 'Le rivage',
-      message: 'Placez le repère : Shorecall en déduit quels vents sont de terre.',
+      message: 'Placez le repère : Shorecall en déduit quels vents sont de terre.',
     },
     loading: { title: 'Lecture du rivage', message: 'Vous pouvez enregistrer sans attendre.' },
     failed: {
@@ -35,7 +35,7 @@ export const spotForm: typeof english = {
         'Tant que vous n’indiquez pas où est l’eau, les sports qui évitent le vent de terre restent sans données.',
     },
     twoSided: {
-      title: 'De quel côté partez-vous ?',
+      title: 'De quel côté partez-vous ?',
       message: 'Sans votre choix, un vent de terre d’un côté ou de l’autre donne Non.',
     },
     sides: {
@@ -50,7 +50,7 @@ export const spotForm: typeof english = {
     },
     enclosed: {
       title: 'Plan d’eau fermé',
-      message: 'La terre est proche de tous côtés : aucun vent ne compte comme vent de terre.',
+      message: 'La terre est proche de tous côtés : aucun vent ne compte comme vent de terre.',
     },
     inland: {
       title: 'Pas de plan d’eau proche',
@@ -59,12 +59,12 @@ export const spotForm: typeof english = {
     sea: 'Mer ouverte côté {{direction}}',
     lake: 'Lac côté {{direction}}',
     unclear: 'Rivage découpé',
-    offshore: 'Un vent de secteur {{ranges}} vous pousserait au large : c’est un vent de terre.',
+    offshore: 'Un vent de secteur {{ranges}} vous pousserait au large : c’est un vent de terre.',
     range: '{{start}} à {{end}}',
     rangeSeparator: ' ou ',
     allDirections: 'quelconque',
     noOffshore: 'Ici, aucun vent ne compte comme vent de terre.',
-    markedSafe: 'Vous avez indiqué que le vent de terre est sans danger ici : il ne donne pas Non.',
+    markedSafe: 'Vous avez indiqué que le vent de terre est sans danger ici : il ne donne pas Non.',
     checkLake: 'Le contour des lacs est approximatif. Vérifiez que la flèche pointe vers l’eau.',
     checkLakePicture: 'Le contour des lacs est approximatif. Ajustez si l’image est fausse.',
     adjust: 'Ajuster',
@@ -72,12 +72,12 @@ export const spotForm: typeof english = {
     useEstimate: 'Revenir à l’estimation',
   },
   moved: {
-    message: 'Le repère a bougé de plus de {{distance}}. Réglages effacés : {{settings}}.',
+    message: 'Le repère a bougé de plus de {{distance}}. Réglages effacés : {{settings}}.',
     orientationDeg: 'orientation',
     isFlatWater: 'eau plate',
     tideSource: 'marégraphe',
     tideShiftMinutes: 'décalage de la marée',
-    isOffshoreSafe: '« Vent de terre sans danger ici »',
+    isOffshoreSafe: '« Vent de terre sans danger ici »',
   },
   level: 'Votre niveau (fixe vos limites de départ)',
   rules: {
