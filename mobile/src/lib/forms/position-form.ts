@@ -49,7 +49,10 @@ export function createPositionSchema(t: TFunction) {
 export function acceptCoordinatePair<Output, Input extends PositionText>(
   schema: z.ZodType<Output, Input>,
 ) {
-  return z.preprocess((values: Input) => ({ ...values, ...resolveCoordinatePair(values) }), schema);
+  return z
+    .custom<Input>()
+    .overwrite((values) => ({ ...values, ...resolveCoordinatePair(values) }))
+    .pipe(schema);
 }
 
 export function formatPositionText(
