@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { FORECAST_MODELS } from './forecast/forecast';
+import { freeHoursSchema, ALWAYS_FREE } from './planner/free-hours';
 import { SPEED_UNITS } from './units';
 
 const LANGUAGES = ['en', 'fr'] as const;
@@ -11,6 +12,7 @@ export const settingsSchema = z.object({
   defaultModel: z.enum(FORECAST_MODELS),
   language: z.enum(['system', ...LANGUAGES]),
   appearance: z.enum(['system', 'light', 'dark']),
+  freeHours: freeHoursSchema,
   tutorialDone: z.boolean(),
   disclaimerAccepted: z.boolean(),
   /** The spot that the Forecast tab shows. */
@@ -23,6 +25,7 @@ export const DEFAULT_SETTINGS: Settings = {
   defaultModel: 'mixed',
   language: 'system',
   appearance: 'system',
+  freeHours: ALWAYS_FREE,
   tutorialDone: false,
   disclaimerAccepted: false,
   lastSpotId: null,

@@ -109,6 +109,14 @@ export function createFormatter(t: TFunction, language: Language, unit: SpeedUni
     return formatTime(time, timeZone).slice(0, 2);
   }
 
+  /** Returns "13–19h". */
+  function formatHourSpan(
+    { start, end }: { start: number; end: number },
+    timeZone?: string,
+  ): string {
+    return `${Number(formatHour(start, timeZone))}–${Number(formatHour(end, timeZone)) || 24}h`;
+  }
+
   function formatAge(time: number, now: number): string {
     const ageMs = now - time;
     if (ageMs < MINUTE_MS) return t('age.justNow');
@@ -140,6 +148,7 @@ export function createFormatter(t: TFunction, language: Language, unit: SpeedUni
     formatDate,
     formatTime,
     formatHour,
+    formatHourSpan,
     formatAge,
     formatActivityName,
   };

@@ -1,6 +1,7 @@
 import type { Activity } from '@/domain/activity';
 import type { PlannerRow } from '@/domain/planner/planner';
 import { buildSpotPlan } from '@/domain/planner/spot-plan';
+import { HOUR_BOUNDARY_RESOLUTION_MS } from '@/domain/time';
 
 import type { Runtime } from './runtime';
 import type { SpotState } from './spot-state';
@@ -17,7 +18,7 @@ export function isSpotLoading({ forecast, status, areConditionsLoading }: SpotSt
   return areConditionsLoading || forecast.seaStatus === 'loading';
 }
 
-function selectPlannerRow(
+export function selectPlannerRow(
   runtime: Runtime,
   state: SpotState,
   activity: Activity,
@@ -27,7 +28,9 @@ function selectPlannerRow(
   if (isSpotLoading(state)) return { spot, activity, plan: undefined, status: 'loading' };
   if (!forecast) return { spot, activity, plan: undefined, status: 'unavailable' };
 
-  const inputs = [activity, now, conditions];
+  // Hours start, and windows lapse, only on quarter hours.
+  const quarterCount = now / HOUR_BOUNDARY_RESOLUTION_MS;
+  const inputs = [activity, conditions, Math.floor(quarterCount), Math.ceil(quarterCount)];
   const plan = runtime.memoize(forecast, `${spot.id}:${activity.id}`, inputs, () =>
     buildSpotPlan(forecast, activity, conditions, now),
   );

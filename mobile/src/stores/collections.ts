@@ -13,7 +13,11 @@ import { reporterSchema } from '@/domain/reports/reporter';
 import { DEFAULT_SETTINGS, settingsSchema } from '@/domain/settings';
 import { MAX_SPOT_COUNT, spotSchema } from '@/domain/spot';
 
-import { migrateSpotsToVersion2, migrateActivitiesToVersion2 } from './migrations';
+import {
+  migrateSpotsToVersion2,
+  migrateActivitiesToVersion2,
+  migrateSettingsToVersion2,
+} from './migrations';
 import { SessionStore } from './session-store';
 import { Collection } from './storage/collection';
 
@@ -47,7 +51,7 @@ export const feedSourceCollection = new Collection(
 );
 export const settingsCollection = new Collection(
   'settings',
-  { schema: settingsSchema, migrations: [] },
+  { schema: settingsSchema, migrations: [migrateSettingsToVersion2] },
   DEFAULT_SETTINGS,
 );
 export const reporterCollection = new Collection(

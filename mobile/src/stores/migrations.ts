@@ -24,3 +24,11 @@ export function migrateActivitiesToVersion2(activities: unknown): unknown {
     onshoreWindMaxKt: activity.sport === 'surf' ? 8 : null,
   }));
 }
+
+export function migrateSettingsToVersion2(settings: unknown): unknown {
+  const allDay = { startHour: 0, endHour: 24 };
+  return {
+    ...z.looseObject({}).parse(settings),
+    freeHours: { weekdays: allDay, weekends: allDay },
+  };
+}

@@ -41,6 +41,7 @@ const time = fc.integer({ min: 0, max: Date.UTC(2100, 0) });
 const instant = time.map((value) => new Date(value).toISOString());
 const measure = fc.option(createNumber(0, 100));
 const sectors = fc.subarray([...SECTORS_DEG], { minLength: 1 });
+const freeSpan = fc.record({ startHour: fc.nat(12), endHour: fc.integer({ min: 12, max: 24 }) });
 const position = { lat: createNumber(-90, 90), lon: createNumber(-180, 180) };
 const spotDetails = {
   ...position,
@@ -162,6 +163,7 @@ export const personalDataArbitrary: fc.Arbitrary<PersonalData> = fc.record({
     defaultModel: fc.constantFrom(...FORECAST_MODELS),
     language: fc.constantFrom(...settingsSchema.shape.language.options),
     appearance: fc.constantFrom(...settingsSchema.shape.appearance.options),
+    freeHours: fc.record({ weekdays: freeSpan, weekends: freeSpan }),
     tutorialDone: fc.boolean(),
     disclaimerAccepted: fc.boolean(),
     lastSpotId: fc.option(id),

@@ -47,7 +47,7 @@ export function buildDraft(scenarios: SpotScenario[], options: DraftOptions = {}
   const facts = buildDayFacts(
     entries.map(({ spot }) => spot),
     entries.flatMap(({ rows }) => rows),
-    now,
+    { now },
   );
   const t = i18n.getFixedT(language);
   return createSummaryDraft(

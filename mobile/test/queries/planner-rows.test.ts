@@ -26,7 +26,9 @@ afterEach(() => jest.useRealTimers());
 test("three spots loaded without React have the planner screen's windows", async () => {
   const runtime = createTestRuntime({ forecast: createThreeSpotProvider() });
   const states = await loadSpotStates(runtime, THREE_SPOTS, 'mixed');
-  const windows = listWindows(selectPlannerRows(runtime, states, ACTIVITIES, TEST_NOW), TEST_NOW);
+  const windows = listWindows(selectPlannerRows(runtime, states, ACTIVITIES, TEST_NOW), {
+    now: TEST_NOW,
+  });
   expect(
     windows.map(({ spot, window: { start, end }, timeZone }) => {
       const startText = format(new TZDate(start, timeZone), 'EEE d · HH:mm');

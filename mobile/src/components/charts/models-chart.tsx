@@ -2,7 +2,8 @@ import Svg, { Path, Rect } from 'react-native-svg';
 
 import type { ColorName } from '@/constants/theme';
 import type { ForecastHour } from '@/domain/forecast/forecast';
-import type { ComparedModel, HourSpan } from '@/domain/planner/model-agreement';
+import type { HourRun } from '@/domain/forecast/hour-runs';
+import type { ComparedModel } from '@/domain/planner/model-agreement';
 import { useColors } from '@/hooks/use-colors';
 
 import { ChartCanvas, useChartWidth } from './chart-canvas';
@@ -35,7 +36,7 @@ interface ModelsChartProps {
   hours: ForecastHour[];
   lines: ModelLine[];
   /** Underlined on the time axis. */
-  highlightedSpan?: HourSpan;
+  highlightedSpan?: HourRun;
   timeZone: string;
   /** The chart's text equivalent. */
   label: string;

@@ -1,19 +1,21 @@
 import { useTranslation } from 'react-i18next';
 
 import { ModelsChart, type ModelLine } from '@/components/charts/models-chart';
-import { AppText } from '@/components/ui/app-text';
+import { ConfidenceLabel } from '@/components/planner/confidence-label';
 import { Card } from '@/components/ui/card';
 import { Skeleton } from '@/components/ui/skeleton';
 import { getExtent } from '@/domain/extent';
 import type { ForecastHour } from '@/domain/forecast/forecast';
+import { getConfidence } from '@/domain/planner/confidence';
 import {
   COMPARED_MODELS,
-  findDayAgreement,
   getModelHour,
+  measureAgreement,
   type ModelForecasts,
-  type SpanAgreement,
 } from '@/domain/planner/model-agreement';
-import { findBestHour, getRemainingHours } from '@/domain/verdict/outlook';
+import { groupIntoWindows } from '@/domain/planner/windows';
+import { getRemainingHours } from '@/domain/verdict/outlook';
+import { computeLevel } from '@/domain/verdict/verdict';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useQuarterHour } from '@/hooks/use-now';
 import type { ModelComparison } from '@/queries/model-comparison';
@@ -74,13 +76,16 @@ function DayModels({ view, models }: Omit<ModelsCardProps, 'onRetry'>) {
   const { conditions, forecast, activity, day } = view;
   const { forecasts, isLoading } = models;
   const lines = listModelLines(forecasts, day.hours);
+  const [goWindow] = activity
+    ? groupIntoWindows(
+        getRemainingHours(day.hours, now).filter(
+          (hour) => computeLevel(hour, activity, conditions) === 'go',
+        ),
+        now,
+      )
+    : [];
   const agreement =
-    activity && !isLoading
-      ? findDayAgreement(forecasts, getRemainingHours(day.hours, now), activity, conditions)
-      : undefined;
-  const modelHours = lines.flatMap(({ hours }) => hours).filter((hour) => hour.windKt !== null);
-  const bestHour =
-    activity && findBestHour(getRemainingHours(modelHours, now), activity, conditions);
+    activity && goWindow && measureAgreement(forecasts, goWindow.hours, activity, conditions);
   const ranges = lines.map(({ model, hours }) => {
     const { min, max } = getExtent(hours.map((hour) => hour.windKt));
     return t('forecastCards.models.range', {
@@ -96,57 +101,16 @@ function DayModels({ view, models }: Omit<ModelsCardProps, 'onRetry'>) {
         <ModelsChart
           hours={day.hours}
           lines={lines}
-          highlightedSpan={agreement?.span}
+          highlightedSpan={goWindow}
           timeZone={forecast.timeZone}
           label={t('forecastCards.models.summary', { ranges: ranges.join(', ') })}
         />
       )}
       <ModelsLegend drawnModels={lines.map(({ model }) => model)} statuses={models.statuses} />
       {activity && isLoading && <Skeleton blocks={SENTENCE_SKELETON_BLOCKS} />}
-      {activity && !isLoading && lines.length > 0 && (
-        <AgreementSentence
-          agreement={agreement}
-          hasVerdict={bestHour !== undefined && bestHour.level !== 'noData'}
-          isToday={day.start <= now}
-          timeZone={forecast.timeZone}
-        />
+      {goWindow && !isLoading && (
+        <ConfidenceLabel confidence={getConfidence(goWindow.start - now, agreement ?? null)} />
       )}
     </>
-  );
-}
-
-interface AgreementSentenceProps {
-  agreement: SpanAgreement | undefined;
-  /** False when a missing value, such as swell, may be all that keeps the models from Go. */
-  hasVerdict: boolean;
-  isToday: boolean;
-  timeZone: string;
-}
-
-function AgreementSentence({ agreement, hasVerdict, isToday, timeZone }: AgreementSentenceProps) {
-  const { t } = useTranslation();
-  const { formatTime } = useFormatter();
-
-  function describeCount(): string {
-    if (!hasVerdict) return t('forecastCards.models.noVerdict');
-    if (!agreement || agreement.goCount === 0) return t('forecastCards.models.noAgreement');
-    const { goCount, modelCount } = agreement;
-    if (modelCount === 1) return t('forecastCards.models.agreementOfOne');
-    return t('forecastCards.models.agreement', { count: goCount, total: modelCount });
-  }
-
-  function describePeriod(): string {
-    if (!agreement) return t(`forecastCards.models.${isToday ? 'restOfToday' : 'wholeDay'}`);
-    const { start, end } = agreement.span;
-    return t(`forecastCards.models.${agreement.goCount > 0 ? 'span' : 'wholeSpan'}`, {
-      start: formatTime(start, timeZone),
-      end: formatTime(end, timeZone).replace('00:00', '24:00'),
-    });
-  }
-
-  return (
-    <AppText>
-      <AppText variant="strong">{describeCount()}</AppText> {describePeriod()}
-    </AppText>
   );
 }

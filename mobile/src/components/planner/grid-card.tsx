@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { SPACING } from '@/constants/theme';
+import type { PlanOptions } from '@/domain/planner/planner';
 import { listCalendarDates } from '@/lib/calendar-dates';
 import type { PlannerRowState } from '@/queries/planner-rows';
 
@@ -11,12 +12,12 @@ import { GridRow } from './grid-row';
 
 interface GridCardProps {
   rows: PlannerRowState[];
-  now: number;
+  options: PlanOptions;
   hasTitle: boolean;
 }
 
 /** A section of the grid. Each has the dates, so that they stay in view in a long grid. */
-export function GridCard({ rows, now, hasTitle }: GridCardProps) {
+export function GridCard({ rows, options, hasTitle }: GridCardProps) {
   const { t } = useTranslation();
   return (
     <Card
@@ -24,10 +25,10 @@ export function GridCard({ rows, now, hasTitle }: GridCardProps) {
       info={t('planner.grid.info')}
       style={styles.card}
     >
-      <DateHeader dates={listCalendarDates(now)} />
+      <DateHeader dates={listCalendarDates(options.now)} />
       <View>
         {rows.map((row) => (
-          <GridRow key={row.spot.id} now={now} {...row} />
+          <GridRow key={row.spot.id} options={options} {...row} />
         ))}
       </View>
     </Card>

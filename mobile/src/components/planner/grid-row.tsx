@@ -6,23 +6,25 @@ import { openForecast } from '@/components/forecast/open-forecast';
 import { AppText } from '@/components/ui/app-text';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Touchable } from '@/components/ui/touchable';
-import { LEVEL_COLORS, VerdictBadge } from '@/components/ui/verdict';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '@/constants/theme';
-import type { DayPlan } from '@/domain/planner/spot-plan';
+import { type DayOutlook, listDayOutlooks } from '@/domain/planner/day-outlook';
+import type { PlanOptions } from '@/domain/planner/planner';
 import { hasDifferentUtcOffset } from '@/domain/time-zone';
-import { useColors } from '@/hooks/use-colors';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { listCalendarDates } from '@/lib/calendar-dates';
 import type { PlannerRowState } from '@/queries/planner-rows';
 
 import { DateHeader } from './date-header';
+import { useDayCellText, DayCell } from './day-cell';
 
 const TILE_HEIGHT = 32;
 
 /** Memoized, so that the arrival of one spot's forecast renders only that row. */
-export const GridRow = memo(function GridRow(props: PlannerRowState & { now: number }) {
-  const { spot, activity, plan, status, now } = props;
+export const GridRow = memo(function GridRow(props: PlannerRowState & { options: PlanOptions }) {
+  const { spot, activity, plan, status, options } = props;
+  const { now } = options;
+  const describeDay = useDayCellText();
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const isOnline = useIsOnline();
@@ -31,12 +33,11 @@ export const GridRow = memo(function GridRow(props: PlannerRowState & { now: num
   const dates = listCalendarDates(now, spotTimeZone);
   const hasOwnDates = dates[0] !== listCalendarDates(now)[0];
 
-  function getCellLabel({ level, goHourCount }: DayPlan, dayIndex: number): string {
+  function getCellLabel(day: DayOutlook, dayIndex: number): string {
     return t('planner.grid.cell', {
       spot: spot.name,
       date: formatDate(dates[dayIndex]!, 'EEEE d MMMM'),
-      verdict:
-        level === 'go' ? t('planner.grid.goHours', { count: goHourCount }) : t(`levels.${level}`),
+      verdict: describeDay(day),
     });
   }
 
@@ -58,14 +59,14 @@ export const GridRow = memo(function GridRow(props: PlannerRowState & { now: num
       {hasOwnDates && <DateHeader dates={dates} />}
       {plan ? (
         <View style={styles.cells}>
-          {plan.days.map((day, dayIndex) => (
+          {listDayOutlooks({ spot, activity, plan }, options).map((day, dayIndex) => (
             <Touchable
               key={day.start}
               label={getCellLabel(day, dayIndex)}
               onPress={() => openForecast(spot.id, { activityId: activity.id, dayTime: day.start })}
               style={styles.cell}
             >
-              <DayTile day={day} />
+              <DayCell day={day} height={TILE_HEIGHT} />
             </Touchable>
           ))}
         </View>
@@ -83,21 +84,6 @@ export const GridRow = memo(function GridRow(props: PlannerRowState & { now: num
     </View>
   );
 });
-
-function DayTile({ day: { level, goHourCount } }: { day: DayPlan }) {
-  const colors = useColors();
-  return (
-    <View style={[styles.tile, { backgroundColor: colors[LEVEL_COLORS[level].fill] }]}>
-      {level === 'go' ? (
-        <AppText variant="value" color="onGo" numberOfLines={1} adjustsFontSizeToFit isDense>
-          {goHourCount}
-        </AppText>
-      ) : (
-        <VerdictBadge level={level} size={18} />
-      )}
-    </View>
-  );
-}
 
 const styles = StyleSheet.create({
   cells: { flexDirection: 'row' },

@@ -8,7 +8,8 @@ import { TextButton } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/list';
 import { screenStyles } from '@/components/ui/screen';
 import { SPACING } from '@/constants/theme';
-import { listWindows, pickBestWindows, type SpotWindow } from '@/domain/planner/planner';
+import { type SpotWindow } from '@/domain/planner/planner';
+import { pickBestWindows } from '@/domain/planner/ranking';
 import type { Planner } from '@/hooks/forecast/use-planner';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
 import { splitIntoChunks } from '@/lib/chunk';
@@ -31,12 +32,11 @@ type Item = { key: string } & (
 );
 
 export function PlannerList({ planner }: { planner: Planner }) {
-  const { rows, now, states, comparisons, refresh } = planner;
+  const { rows, options, states, windows: allWindows, refresh } = planner;
   const { t } = useTranslation();
   const refreshControlProps = useRefreshControl(refresh);
   const [showsAllSpots, setShowsAllSpots] = useState(false);
   const [showsAllWindows, setShowsAllWindows] = useState(false);
-  const allWindows = listWindows(rows, now);
   const bestWindows = pickBestWindows(allWindows);
 
   const items = splitIntoChunks(
@@ -58,7 +58,7 @@ export function PlannerList({ planner }: { planner: Planner }) {
         return (
           <View style={styles.grid}>
             {index === 0 && <ForecastBanners states={states} onRetry={refresh} />}
-            <GridCard rows={item.rows} now={now} hasTitle={index === 0} />
+            <GridCard rows={item.rows} options={options} hasTitle={index === 0} />
           </View>
         );
       case 'spotsToggle':
@@ -87,7 +87,6 @@ export function PlannerList({ planner }: { planner: Planner }) {
               <WindowRow
                 key={`${spotWindow.spot.id}:${spotWindow.window.start}`}
                 spotWindow={spotWindow}
-                models={comparisons.get(spotWindow.spot.id)}
               />
             ))}
           </ListCard>

@@ -7,33 +7,19 @@ import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
 import { WindPair } from '@/components/ui/wind-pair';
 import { SPACING } from '@/constants/theme';
-import { countAgreeingModels } from '@/domain/planner/model-agreement';
 import type { SpotWindow } from '@/domain/planner/planner';
-import type { ModelComparison } from '@/queries/model-comparison';
 
 import { useWindowText } from './use-window-text';
 
 interface WindowRowProps {
   spotWindow: SpotWindow;
-  /** Undefined for a spot that is not compared. */
-  models: ModelComparison | undefined;
 }
 
-export function WindowRow({ spotWindow, models }: WindowRowProps) {
+export function WindowRow({ spotWindow }: WindowRowProps) {
   const { t } = useTranslation();
-  const { spot, activity, conditions, window } = spotWindow;
+  const { spot, activity, confidence, window } = spotWindow;
   const { timeText, shoreText, windText, windKt, gustKt } = useWindowText(spotWindow);
-  const { goCount, modelCount } = countAgreeingModels(
-    models && !models.isLoading ? models.forecasts : {},
-    window,
-    activity,
-    conditions,
-  );
-  const details = [
-    spot.name,
-    shoreText,
-    modelCount > 0 && t('planner.windows.models', { goCount, count: modelCount }),
-  ].filter(Boolean);
+  const details = [spot.name, shoreText, t(`windows.confidences.${confidence}`)].filter(Boolean);
 
   return (
     <Touchable

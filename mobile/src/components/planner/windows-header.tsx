@@ -5,7 +5,7 @@ import { Banner } from '@/components/ui/banner';
 import { InfoButton, SectionTitle } from '@/components/ui/card';
 import { Skeleton } from '@/components/ui/skeleton';
 import { SPACING } from '@/constants/theme';
-import { MAX_COMPARED_SPOT_COUNT } from '@/domain/planner/planner';
+import { MAX_COMPARED_SPOT_COUNT } from '@/hooks/forecast/use-planner';
 import type { PlannerRowState } from '@/queries/planner-rows';
 
 import { NoWindowCard } from './no-window-card';

@@ -10,7 +10,7 @@ import {
   type SunTimes,
 } from './forecast';
 
-type DayRange = Pick<ForecastDay, 'start' | 'end'>;
+type DayRange = Pick<ForecastDay, 'start' | 'end' | 'isWeekend'>;
 
 /** Time zone conversion is slow on Hermes, so each zone's ranges are kept until its day changes. */
 const dayRangesByTimeZone = new Map<string, DayRange[]>();
@@ -33,7 +33,8 @@ function listDayRanges(timeZone: string, now: number): DayRange[] {
   let start = getMidnight(0);
   while (ranges.length < FORECAST_DAY_COUNT) {
     const end = getMidnight(ranges.length + 1);
-    ranges.push({ start, end });
+    const weekday = (today.getDay() + ranges.length) % 7;
+    ranges.push({ start, end, isWeekend: weekday === 0 || weekday === 6 });
     start = end;
   }
   dayRangesByTimeZone.set(timeZone, ranges);
@@ -99,8 +100,7 @@ function findSunTimes(forecast: SpotForecast, { start, end }: DayRange): SunTime
 /** Returns FORECAST_DAY_COUNT days, starting with the spot's day that contains `now`. */
 export function listForecastDays(forecast: SpotForecast, now: number): ForecastDay[] {
   return listDayRanges(forecast.timeZone, now).map((range) => ({
-    start: range.start,
-    end: range.end,
+    ...range,
     hours: sliceHours(
       forecast,
       Math.ceil(getHourOffset(forecast, range.start)),

@@ -75,6 +75,7 @@ export interface ForecastDay {
   start: number;
   /** The next local midnight. */
   end: number;
+  isWeekend: boolean;
   /** Every hour of the day (23 to 25); an hour without data has null values. */
   hours: ForecastHour[];
   sunTimes: SunTimes | null;

@@ -8,12 +8,14 @@ import { computeLevel, type VerdictLevel } from '../verdict/verdict';
 import { type LimitingFactor, findMainLimitingFactor } from './limiting-factors';
 import {
   findNextWindow,
+  hasPlan,
   listWindows,
-  pickBestWindows,
+  type PlannedRow,
   type PlannerRow,
+  type PlanOptions,
   type SpotWindow,
 } from './planner';
-import type { SpotPlan } from './spot-plan';
+import { pickBestWindows } from './ranking';
 import { groupIntoWindows, type GoWindow } from './windows';
 
 /** Without favourites, this many spots from the top of the list are featured. */
@@ -24,7 +26,7 @@ export interface ActivityFacts {
   level: VerdictLevel;
   /** The start of the earliest hour with `level`. */
   bestTime: number | undefined;
-  /** The day's longest window. */
+  /** The day's best window. */
   window: GoWindow | undefined;
   limitingFactor: LimitingFactor | undefined;
   stops: StopSpell[];
@@ -59,8 +61,6 @@ export function lacksForecast({ spot, activities }: SpotFacts): boolean {
   return activities.length === 0 && spot.activityIds.length > 0;
 }
 
-type PlannedRow = PlannerRow & { plan: SpotPlan };
-
 function listRideableHours({ activity, plan }: PlannedRow, dayIndex: number): ForecastHour[] {
   return (plan.days[dayIndex]?.hours ?? []).filter(
     (hour) => CHECKS.daylight(hour, activity, plan.conditions) !== 'fail',
@@ -68,11 +68,12 @@ function listRideableHours({ activity, plan }: PlannedRow, dayIndex: number): Fo
 }
 
 /** Returns `row` with one day, and with its windows cut at that day's bounds. */
-function restrictToDay(row: PlannedRow, dayIndex: number): PlannedRow {
+function restrictToDay(row: PlannedRow, dayIndex: number, now: number): PlannedRow {
   const days = row.plan.days.slice(dayIndex, dayIndex + 1);
   const goHours = new Set(row.plan.windows.flatMap(({ hours }) => hours));
   const windows = groupIntoWindows(
     days.flatMap(({ hours }) => hours).filter((hour) => goHours.has(hour)),
+    now,
   );
   return { ...row, plan: { ...row.plan, days, windows } };
 }
@@ -85,7 +86,7 @@ function buildActivityFacts(row: PlannedRow, now: number): ActivityFacts {
     activity,
     level: bestHour?.level ?? 'no',
     bestTime: bestHour?.hour.time,
-    window: pickBestWindows(listWindows([row], now))[0]?.window,
+    window: pickBestWindows(listWindows([row], { now }))[0]?.window,
     limitingFactor: findMainLimitingFactor([row])?.factor,
     stops: listStopSpells(hours, [activity], plan.conditions),
     liveStation: plan.conditions.liveWind?.station,
@@ -97,13 +98,14 @@ function buildActivityFacts(row: PlannedRow, now: number): ActivityFacts {
 }
 
 /** `rows` has one entry for each activity of each of `spots`. */
-export function buildDayFacts(spots: Spot[], rows: PlannerRow[], now: number): DayFacts {
-  const plannedRows = rows.filter((row): row is PlannedRow => row.plan !== undefined);
+export function buildDayFacts(spots: Spot[], rows: PlannerRow[], options: PlanOptions): DayFacts {
+  const { now } = options;
+  const plannedRows = rows.filter(hasPlan);
   const isTodayOver =
     plannedRows.length > 0 && plannedRows.every((row) => listRideableHours(row, 0).length === 0);
-  const dayRows = plannedRows.map((row) => restrictToDay(row, isTodayOver ? 1 : 0));
-  const [bestWindow] = pickBestWindows(listWindows(dayRows, now));
-  const nextWindow = bestWindow ? undefined : findNextWindow(plannedRows, now);
+  const dayRows = plannedRows.map((row) => restrictToDay(row, isTodayOver ? 1 : 0, now));
+  const [bestWindow] = pickBestWindows(listWindows(dayRows, options));
+  const nextWindow = bestWindow ? undefined : findNextWindow(listWindows(plannedRows, options));
   const hasFavourite = spots.some((spot) => spot.favourite);
 
   return {

@@ -1,11 +1,11 @@
 import type { Activity } from '../activity';
 import type { Spot } from '../spot';
 import type { SpotConditions } from '../verdict/spot-conditions';
+import { getConfidence, type Agreement, type Confidence } from './confidence';
+import { isAlwaysFree, isFreeHour, type FreeHours } from './free-hours';
+import { measureAgreement, type ModelForecasts } from './model-agreement';
 import type { SpotPlan } from './spot-plan';
-import type { GoWindow } from './windows';
-
-/** Bounds the planner's extra downloads, which are one request per spot and model. */
-export const MAX_COMPARED_SPOT_COUNT = 12;
+import { groupIntoWindows, type GoWindow } from './windows';
 
 export interface PlannerRow {
   spot: Spot;
@@ -13,6 +13,8 @@ export interface PlannerRow {
   /** Undefined while the spot has no forecast. */
   plan: SpotPlan | undefined;
 }
+
+export type PlannedRow = PlannerRow & { plan: SpotPlan };
 
 export interface SpotWindow {
   spot: Spot;
@@ -22,59 +24,73 @@ export interface SpotWindow {
   /** The spot's day on which the window starts. 0 is today. */
   dayIndex: number;
   window: GoWindow;
+  agreement: Agreement | null;
+  confidence: Confidence;
 }
 
-/** Windows in progress at `now` are tied, whatever their time zone. Favourites win ties. */
-function sortByStart(spotWindows: SpotWindow[], now: number): SpotWindow[] {
-  return spotWindows.sort(
-    (a, b) =>
-      Math.max(a.window.start, now) - Math.max(b.window.start, now) ||
-      Number(b.spot.favourite) - Number(a.spot.favourite),
-  );
+export interface PlanOptions {
+  now: number;
+  /** Trims the windows. */
+  freeHours?: FreeHours;
+  /** The compared models of each spot whose models have all loaded or failed. */
+  modelsBySpotId?: ReadonlyMap<string, ModelForecasts>;
 }
 
-function listRowWindows({ spot, activity, plan }: PlannerRow, maxCount?: number): SpotWindow[] {
-  if (!plan) return [];
-  const { timeZone, conditions, days, windows } = plan;
-  return windows.slice(0, maxCount).map((window) => {
-    const dayIndex = days.findLastIndex((day) => day.start <= window.start);
-    return { spot, activity, conditions, timeZone, dayIndex, window };
-  });
+export function hasPlan<Row extends PlannerRow>(row: Row): row is Row & PlannedRow {
+  return row.plan !== undefined;
 }
 
-/** Returns every window of `rows`, in time order. */
-export function listWindows(rows: PlannerRow[], now: number): SpotWindow[] {
-  const spotWindows = rows.flatMap((row) => listRowWindows(row));
-  return sortByStart(spotWindows, now);
+/** Gives `window`, which consists of hours of `row`, its day and its confidence. */
+export function rateWindow(
+  { spot, activity, plan: { timeZone, conditions, days } }: PlannedRow,
+  window: GoWindow,
+  { now, modelsBySpotId }: PlanOptions,
+): SpotWindow {
+  const dayIndex = days.findLastIndex((day) => day.start <= window.start);
+  const models = modelsBySpotId?.get(spot.id);
+  const agreement = models ? measureAgreement(models, window.hours, activity, conditions) : null;
+  const confidence = getConfidence(window.start - now, agreement);
+  return { spot, activity, conditions, timeZone, dayIndex, window, agreement, confidence };
 }
 
-export function findNextWindow(rows: PlannerRow[], now: number): SpotWindow | undefined {
-  const firstWindows = rows.flatMap((row) => listRowWindows(row, 1));
-  return sortByStart(firstWindows, now)[0];
+function listFreeWindows({ days, windows }: SpotPlan, { now, freeHours }: PlanOptions): GoWindow[] {
+  if (!freeHours || isAlwaysFree(freeHours)) return windows;
+  const hours = windows
+    .flatMap((window) => window.hours)
+    .filter(({ time }) =>
+      isFreeHour(
+        time,
+        days.find(({ end }) => time < end)!,
+        freeHours,
+      ),
+    );
+  return groupIntoWindows(hours, now);
 }
 
-function isBetterWindow(candidate: SpotWindow, best: SpotWindow): boolean {
-  const extraHourCount = candidate.window.hours.length - best.window.hours.length;
-  if (extraHourCount !== 0) return extraHourCount > 0;
-  return candidate.spot.favourite && !best.spot.favourite;
+/** Returns every window of `rows` in time order. Those in progress tie, and favourites win ties. */
+export function listWindows(rows: PlannerRow[], options: PlanOptions): SpotWindow[] {
+  const { now } = options;
+  return rows
+    .filter(hasPlan)
+    .flatMap((row) =>
+      listFreeWindows(row.plan, options).map((window) => rateWindow(row, window, options)),
+    )
+    .sort(
+      (a, b) =>
+        Math.max(a.window.start, now) - Math.max(b.window.start, now) ||
+        Number(b.spot.favourite) - Number(a.spot.favourite),
+    );
 }
 
-/** Keeps the longest of `spotWindows` on each day, in their order. Favourites win ties. */
-export function pickBestWindows(spotWindows: SpotWindow[]): SpotWindow[] {
-  const bestByDayIndex = new Map<number, SpotWindow>();
-  for (const candidate of spotWindows) {
-    const best = bestByDayIndex.get(candidate.dayIndex);
-    if (!best || isBetterWindow(candidate, best)) bestByDayIndex.set(candidate.dayIndex, candidate);
-  }
-  return spotWindows.filter((candidate) => bestByDayIndex.get(candidate.dayIndex) === candidate);
+/** Returns the first of `spotWindows` that is not uncertain, or else the first. */
+export function findNextWindow(spotWindows: SpotWindow[]): SpotWindow | undefined {
+  return spotWindows.find(({ confidence }) => confidence !== 'uncertain') ?? spotWindows[0];
 }
 
-/**
- * Returns the spots whose other models to download: those of the best windows of every activity,
- * soonest first. `rowsByActivity` holds all activities, so selecting one needs no request.
- */
-export function pickComparedSpots(rowsByActivity: PlannerRow[][], now: number): Spot[] {
-  const bestWindows = rowsByActivity.flatMap((rows) => pickBestWindows(listWindows(rows, now)));
-  const spots = new Set(sortByStart(bestWindows, now).map(({ spot }) => spot));
-  return [...spots].slice(0, MAX_COMPARED_SPOT_COUNT);
+/** Returns the first `maxCount` spots of `spotWindows` whose confidence models could change. */
+export function pickComparedSpots(spotWindows: SpotWindow[], maxCount: number): Spot[] {
+  const spots = spotWindows
+    .filter(({ confidence }) => confidence !== 'uncertain')
+    .map(({ spot }) => spot);
+  return [...new Set(spots)].slice(0, maxCount);
 }

@@ -1,19 +1,16 @@
 import type { Activity } from '../activity';
-import type { ForecastHour, SpotForecast } from '../forecast/forecast';
+import type { ForecastDay, ForecastHour, SpotForecast } from '../forecast/forecast';
 import { listForecastDays } from '../forecast/forecast-days';
 import { getRemainingHours } from '../verdict/outlook';
 import type { SpotConditions } from '../verdict/spot-conditions';
 import { computeLevel, isBetterLevel, type VerdictLevel } from '../verdict/verdict';
 import { groupIntoWindows, type GoWindow } from './windows';
 
-export interface DayPlan {
-  /** Local midnight, in epoch milliseconds. */
-  start: number;
+export interface DayPlan extends Pick<ForecastDay, 'start' | 'end' | 'isWeekend'> {
   /** The hours that have not ended. */
   hours: ForecastHour[];
   /** The best verdict of `hours`. */
   level: VerdictLevel;
-  goHourCount: number;
 }
 
 /** One activity at one spot, from the current hour to the end of the last forecast day. */
@@ -38,7 +35,6 @@ export function buildSpotPlan(
 
   const days = listForecastDays(forecast, now).map((day) => {
     const hours = day.start < now ? getRemainingHours(day.hours, now) : day.hours;
-    const previousGoHourCount = goHours.length;
     let bestLevel: VerdictLevel = 'no';
     for (const hour of hours) {
       const level = computeLevel(hour, activity, conditions);
@@ -46,10 +42,9 @@ export function buildSpotPlan(
       else if (level === 'noData') hasMissingData = true;
       if (level !== bestLevel && isBetterLevel(level, bestLevel)) bestLevel = level;
     }
-    const goHourCount = goHours.length - previousGoHourCount;
-    return { start: day.start, hours, level: bestLevel, goHourCount };
+    return { start: day.start, end: day.end, isWeekend: day.isWeekend, hours, level: bestLevel };
   });
 
-  const windows = groupIntoWindows(goHours);
+  const windows = groupIntoWindows(goHours, now);
   return { timeZone: forecast.timeZone, conditions, days, windows, hasMissingData };
 }

@@ -1,15 +1,19 @@
 import { getExtent } from '../extent';
 import type { ForecastHour } from '../forecast/forecast';
 import { type HourRun, groupIntoRuns } from '../forecast/hour-runs';
+import { MINUTE_MS } from '../time';
 
-const MIN_WINDOW_HOUR_COUNT = 2;
+/** Two hours, or what is left of a window in progress. */
+const MIN_WINDOW_MS = 90 * MINUTE_MS;
 
 /** Consecutive Go hours. */
 export type GoWindow = HourRun;
 
-/** Groups `goHours`, which are in time order, into windows. An isolated hour is dropped. */
-export function groupIntoWindows(goHours: ForecastHour[]): GoWindow[] {
-  return groupIntoRuns(goHours).filter(({ hours }) => hours.length >= MIN_WINDOW_HOUR_COUNT);
+/** Groups `goHours`, which are in time order, into windows. Shorter runs are dropped. */
+export function groupIntoWindows(goHours: ForecastHour[], now: number): GoWindow[] {
+  return groupIntoRuns(goHours).filter(
+    ({ start, end }) => end - Math.max(start, now) >= MIN_WINDOW_MS,
+  );
 }
 
 export interface WindowSummary {

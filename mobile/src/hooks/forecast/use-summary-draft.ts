@@ -27,7 +27,7 @@ export function useSummaryDraft(allSpots: Spot[]) {
     const rows = selectPlannerRows(runtime, states, activities, now);
     const fetchedAt = getExtent(states.map(({ forecast }) => forecast?.fetchedAt ?? null)).min;
     return createSummaryDraft(
-      buildDayFacts(spots, rows, now),
+      buildDayFacts(spots, rows, { now }),
       fetchedAt,
       createSpeechFormatter(t, formatter, now),
     );

@@ -23,6 +23,7 @@ import { summary } from './summary';
 import { tides } from './tides';
 import { tutorial } from './tutorial';
 import { verdict } from './verdict';
+import { windows } from './windows';
 
 export const en = {
   ...common,
@@ -46,6 +47,7 @@ export const en = {
   spots,
   summary,
   verdict,
+  windows,
   planner,
   position,
   sessionForm,

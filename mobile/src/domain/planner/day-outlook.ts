@@ -1,0 +1,23 @@
+import { groupIntoRuns } from '../forecast/hour-runs';
+import { rateWindow, type PlannedRow, type PlanOptions, type SpotWindow } from './planner';
+import { rankWindows } from './ranking';
+import type { DayPlan } from './spot-plan';
+
+export interface DayOutlook extends DayPlan {
+  /** The day's best window, cut at midnight. A day whose Go hours are isolated has none. */
+  bestWindow: SpotWindow | undefined;
+}
+
+/** Returns what each day of `row` offers. Free hours do not apply, as they change no verdict. */
+export function listDayOutlooks(row: PlannedRow, options: PlanOptions): DayOutlook[] {
+  return row.plan.days.map((day) => {
+    const hours = row.plan.windows
+      .filter(({ start, end }) => start < day.end && end > day.start)
+      .flatMap((window) => window.hours)
+      .filter(({ time }) => time >= day.start && time < day.end);
+    const [bestWindow] = rankWindows(
+      groupIntoRuns(hours).map((run) => rateWindow(row, run, options)),
+    );
+    return { ...day, bestWindow };
+  });
+}
