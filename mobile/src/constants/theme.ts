@@ -27,6 +27,8 @@ const lightColors = {
   shallows: '#DFF0FA',
   land: '#EFE6D2',
   shoreline: '#C2B28C',
+  windArrow: 'rgba(11, 22, 35, 0.3)',
+  swellLine: 'rgba(10, 111, 179, 0.35)',
   seriesTeal: '#0B8F7E',
   seriesViolet: '#7C3AED',
   seriesOrange: '#D9660A',
@@ -65,6 +67,8 @@ const darkColors: Colors = {
   shallows: '#23527A',
   land: '#3A3629',
   shoreline: '#7A7052',
+  windArrow: 'rgba(241, 245, 249, 0.35)',
+  swellLine: 'rgba(93, 185, 242, 0.5)',
   seriesTeal: '#3DD6B5',
   seriesViolet: '#C0A2FF',
   seriesOrange: '#FFA44D',
@@ -77,6 +81,14 @@ export const COLOR_SCHEMES = { light: lightColors, dark: darkColors };
 
 /** Colours that are the same in both schemes. */
 export const HERO_GRADIENT = ['#0A3556', '#0A6FB3'] as const;
+export const HERO_COAST_COLORS = {
+  sea: '#0A5C96',
+  shallows: '#1B6FAB',
+  land: '#2A88C8',
+  shoreline: '#7CC8F7',
+  windArrow: 'rgba(255, 255, 255, 0.35)',
+  swellLine: 'rgba(255, 255, 255, 0.3)',
+};
 export const ON_HERO_COLOR = '#FFFFFF';
 export const ON_WIND_COLOR = '#0B1623';
 
