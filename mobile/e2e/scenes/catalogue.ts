@@ -1,3 +1,4 @@
+import { FORECAST_SCENES } from './forecast-scenes';
 import { MORE_SCENES } from './more-scenes';
 import { RECORD_SCENES } from './record-scenes';
 import { SPOT_FORM_SCENES } from './spot-form-scenes';
@@ -7,6 +8,7 @@ import { WEATHER_SCENES } from './weather-scenes';
 /** Every screen and sheet, in each of its states. The audit and the screenshots share it. */
 export const SCENES = [
   ...WEATHER_SCENES,
+  ...FORECAST_SCENES,
   ...TIDE_SCENES,
   ...SPOT_FORM_SCENES,
   ...RECORD_SCENES,

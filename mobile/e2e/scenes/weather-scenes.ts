@@ -1,5 +1,3 @@
-import { createTideRule } from '@/domain/tides/tide-rule';
-
 import { buildSpot } from '../../test/helpers/builders';
 import type { Scene } from './scene';
 import {
@@ -20,7 +18,6 @@ import {
 
 const openPlanner = tapControl('planner.open');
 const waitForSpots = chainSteps(waitForTestId('spot-card'), waitForContent);
-const waitForForecast = chainSteps(waitForTestId('models-card'), waitForContent);
 const waitForPlanner = chainSteps(waitForTestId('planner-row'), waitForContent);
 
 export const WEATHER_SCENES: Scene[] = [
@@ -37,26 +34,6 @@ export const WEATHER_SCENES: Scene[] = [
       ),
       'planner-offline': chainSteps(tapTab('spots'), waitForPlanner),
       'spots-offline': chainSteps(tapBack, waitForSpots),
-    },
-  },
-  {
-    url: '/forecast',
-    states: {
-      forecast: waitForForecast,
-      'spot-picker-sheet': openDialog('forecast.switchSpot'),
-      'card-info-sheet': chainSteps(closeDialog, openDialog('actions.about')),
-      'verdict-sheet': chainSteps(closeDialog, tapTestId('hour-row', 1), waitForRole('dialog')),
-      'data-sources-sheet': chainSteps(closeDialog, openDialog('forecast.credits.title')),
-    },
-  },
-  {
-    url: '/forecast',
-    states: {
-      'forecast-offline': chainSteps(
-        waitForForecast,
-        goOffline,
-        waitForText('forecast.freshness.offline'),
-      ),
     },
   },
   {
@@ -93,17 +70,6 @@ export const WEATHER_SCENES: Scene[] = [
     },
   },
   {
-    states: {
-      'forecast-model-fallback': chainSteps(
-        waitForSpots,
-        goOffline,
-        tapTestId('spot-card', 2),
-        ({ page }) => page.getByRole('radio', { name: 'AROME' }).click(),
-        waitForText('forecast.fallback.offline'),
-      ),
-    },
-  },
-  {
     spots: [
       buildSpot({ lat: 47.5505, lon: -3.1335, orientationDeg: null }),
       buildSpot({
@@ -119,20 +85,6 @@ export const WEATHER_SCENES: Scene[] = [
     states: {
       'spots-two-sides': chainSteps(waitForSpots, waitForText('spots.stops.offshore')),
       'verdict-sheet-stops': chainSteps(tapControl('verdict.chip'), waitForRole('dialog')),
-    },
-  },
-  {
-    url: '/forecast',
-    spots: [
-      buildSpot({
-        activityIds: ['surf'],
-        note: 'Oyster beds to the east',
-        tideRule: createTideRule('high'),
-      }),
-    ],
-    states: {
-      'forecast-surf': waitForForecast,
-      'verdict-sheet-surf': chainSteps(tapTestId('hour-row', 1), waitForRole('dialog')),
     },
   },
   {
