@@ -22,9 +22,9 @@ export function NextSessionCard({ states }: { states: SpotState[] }) {
   }
   return (
     <SessionLayout
-      heading={t('planner.nextSession.title')}
-      title={t(`planner.nextSession.${session.status}.title`)}
-      message={t(`planner.nextSession.${session.status}.message`)}
+      heading={t('spots.nextSession.title')}
+      title={t(`spots.nextSession.${session.status}.title`)}
+      message={t(`spots.nextSession.${session.status}.message`)}
     />
   );
 }
@@ -36,9 +36,9 @@ function FoundSession({ spotWindow, isPartial }: { spotWindow: SpotWindow; isPar
   const { spot, activity } = spotWindow;
   return (
     <SessionLayout
-      heading={t(isPartial ? 'planner.nextSession.partialTitle' : 'planner.nextSession.title')}
+      heading={t(isPartial ? 'spots.nextSession.partialTitle' : 'spots.nextSession.title')}
       title={timeText}
-      message={t('planner.nextSession.location', {
+      message={t('spots.nextSession.location', {
         activity: formatActivityName(activity),
         spot: spot.name,
       })}

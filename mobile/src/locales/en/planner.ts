@@ -68,15 +68,4 @@ export const planner = {
     message: 'Add an activity to see when it is on.',
     action: 'Add an activity',
   },
-  nextSession: {
-    title: 'Next session',
-    partialTitle: 'Next session so far',
-    location: '{{activity}} at {{spot}}',
-    loading: { title: 'Checking your spots…', message: 'Looking at the next 12 days' },
-    none: { title: 'Nothing in the next 12 days', message: 'See what stands in the way' },
-    paused: { title: 'All your spots are paused', message: 'Resume one to plan it' },
-    notFree: { title: 'Nothing in your free hours', message: 'It works at other times' },
-    incomplete: { title: 'No session found yet', message: 'Some forecasts are missing' },
-    noActivities: { title: 'No activities chosen', message: 'Choose one for your spots' },
-  },
 };

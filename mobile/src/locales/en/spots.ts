@@ -19,6 +19,17 @@ export const spots = {
   paused: 'Paused: left out of the planner.',
   resume: 'Resume',
   setOrientation: 'Set the orientation',
+  nextSession: {
+    title: 'Next session',
+    partialTitle: 'Next session so far',
+    location: '{{activity}} at {{spot}}',
+    loading: { title: 'Checking your spots…', message: 'Looking at the next 12 days' },
+    none: { title: 'Nothing in the next 12 days', message: 'See what stands in the way' },
+    paused: { title: 'All your spots are paused', message: 'Resume one to plan it' },
+    notFree: { title: 'Nothing in your free hours', message: 'It works at other times' },
+    incomplete: { title: 'No session found yet', message: 'Some forecasts are missing' },
+    noActivities: { title: 'No activities chosen', message: 'Choose one for your spots' },
+  },
   stops: {
     thunder: 'Thunder {{when}}',
     gusts: 'Gusts of {{gust}} {{when}}',

@@ -22,6 +22,17 @@ export const spots: typeof english = {
   paused: 'En pause : absent du planning.',
   resume: 'Reprendre',
   setOrientation: 'Orienter le spot',
+  nextSession: {
+    title: 'Prochaine session',
+    partialTitle: 'Prochaine session connue',
+    location: '{{activity}} · {{spot}}',
+    loading: { title: 'Recherche en cours…', message: 'Sur les 12 prochains jours' },
+    none: { title: 'Rien d’ici 12 jours', message: 'Voyez ce qui bloque' },
+    paused: { title: 'Tous vos spots sont en pause', message: 'Reprenez-en un pour le planifier' },
+    notFree: { title: 'Rien pendant vos heures libres', message: 'Ça marche à d’autres moments' },
+    incomplete: { title: 'Rien pour l’instant', message: 'Il manque des prévisions' },
+    noActivities: { title: 'Aucune activité choisie', message: 'Choisissez-en une pour vos spots' },
+  },
   stops: {
     thunder: 'Orage {{when}}',
     gusts: 'Rafales à {{gust}} {{when}}',
