@@ -3,6 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import type { Activity } from '@/domain/activity';
 import type { Business } from '@/domain/business';
 import type { Checklist } from '@/domain/checklist';
+import type { GearItem } from '@/domain/gear';
 import type { Session } from '@/domain/sessions/session';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 import type { Spot } from '@/domain/spot';
@@ -12,6 +13,7 @@ import {
   activityCollection,
   checklistCollection,
   businessCollection,
+  gearCollection,
 } from '@/stores/collections';
 import { encodeSession } from '@/stores/session-format';
 
@@ -22,6 +24,7 @@ export interface OpenAppOptions {
   spots?: Spot[];
   sessions?: Session[];
   activities?: Activity[];
+  gear?: GearItem[];
   checklists?: Checklist[];
   businesses?: Business[];
   settings?: Partial<Settings>;
@@ -37,7 +40,7 @@ function encodeDevState(state: Partial<DevState>): string {
 
 /** Opens the app with the disclaimer accepted. A reload keeps what the app has stored since. */
 export async function openApp(page: Page, options: OpenAppOptions = {}): Promise<void> {
-  const { url = '/', spots, activities, checklists, businesses, devState = {} } = options;
+  const { url = '/', spots, activities, gear, checklists, businesses, devState = {} } = options;
   const settings = {
     ...DEFAULT_SETTINGS,
     tutorialDone: true,
@@ -49,6 +52,7 @@ export async function openApp(page: Page, options: OpenAppOptions = {}): Promise
     settingsCollection.toStorageEntry(settings),
     spots && spotCollection.toStorageEntry(spots),
     activities && activityCollection.toStorageEntry(activities),
+    gear && gearCollection.toStorageEntry(gear),
     checklists && checklistCollection.toStorageEntry(checklists),
     businesses && businessCollection.toStorageEntry(businesses),
     ...(options.sessions ?? []).map(encodeSession),

@@ -1,6 +1,7 @@
 import type { Activity } from './activity';
 import type { Business } from './business';
 import type { Checklist } from './checklist';
+import type { GearItem } from './gear';
 import type { FeedSource } from './news/feed-source';
 import type { Reporter } from './reports/reporter';
 import type { Session } from './sessions/session';
@@ -14,6 +15,7 @@ export const MAX_EXPORT_BYTES = MAX_EXPORT_MEGABYTES * 1024 * 1024;
 export interface PersonalData {
   spots: Spot[];
   activities: Activity[];
+  gear: GearItem[];
   sessions: Session[];
   checklists: Checklist[];
   businesses: Business[];
@@ -26,6 +28,7 @@ export interface PersonalData {
 export const RECORD_COLLECTION_NAMES = [
   'spots',
   'activities',
+  'gear',
   'sessions',
   'checklists',
   'businesses',

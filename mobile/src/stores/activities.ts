@@ -6,6 +6,7 @@ import { findMatchingLevel, getLevelLimits, type Level } from '@/domain/levels';
 import type { Spot } from '@/domain/spot';
 
 import { activityCollection, spotCollection } from './collections';
+import { deleteActivityGear } from './gear';
 import { upsertRecord } from './upsert-record';
 
 export function useActivities(): Activity[] {
@@ -56,8 +57,9 @@ export function setActivitySpots(activityId: string, spotIds: string[]): void {
   );
 }
 
-/** Deletes the activity and removes it from every spot. */
+/** Deletes the activity and its gear, and removes it from every spot. */
 export function deleteActivity(activityId: string): void {
   void activityCollection.update((activities) => activities.filter(({ id }) => id !== activityId));
   setActivitySpots(activityId, []);
+  deleteActivityGear(activityId);
 }

@@ -8,6 +8,7 @@ import {
 } from '@/domain/activity';
 import { businessSchema, MAX_BUSINESS_COUNT } from '@/domain/business';
 import { checklistSchema, MAX_CHECKLIST_COUNT } from '@/domain/checklist';
+import { gearItemSchema, MAX_GEAR_COUNT } from '@/domain/gear';
 import { feedSourceSchema, MAX_FEED_SOURCE_COUNT } from '@/domain/news/feed-source';
 import { reporterSchema } from '@/domain/reports/reporter';
 import { DEFAULT_SETTINGS, settingsSchema } from '@/domain/settings';
@@ -33,6 +34,11 @@ export const activityCollection = new Collection(
     migrations: [migrateActivitiesToVersion2],
   },
   SPORTS.map(createStartingActivity),
+);
+export const gearCollection = new Collection(
+  'gear',
+  { schema: z.array(gearItemSchema).max(MAX_GEAR_COUNT), migrations: [] },
+  [],
 );
 export const checklistCollection = new Collection(
   'checklists',
@@ -64,6 +70,7 @@ export const sessionStore = new SessionStore();
 export const COLLECTIONS = [
   spotCollection,
   activityCollection,
+  gearCollection,
   checklistCollection,
   businessCollection,
   feedSourceCollection,

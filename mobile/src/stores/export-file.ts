@@ -12,6 +12,7 @@ import {
   businessCollection,
   checklistCollection,
   feedSourceCollection,
+  gearCollection,
   reporterCollection,
   settingsCollection,
   spotCollection,
@@ -67,6 +68,7 @@ export function encodeExportFile({ exportedAt, data, corruptEntries }: ExportFil
   const collections: Record<CollectionName, unknown> = {
     spots: createEnvelope(spotCollection.format, data.spots),
     activities: createEnvelope(activityCollection.format, data.activities),
+    gear: createEnvelope(gearCollection.format, data.gear),
     sessions: data.sessions.map(packSession),
     checklists: createEnvelope(checklistCollection.format, data.checklists),
     businesses: createEnvelope(businessCollection.format, data.businesses),
@@ -128,7 +130,8 @@ function readCollections(collections: Record<string, unknown>): PersonalData {
     ),
     checklists: readValue('checklists', checklistCollection.format),
     businesses: readValue('businesses', businessCollection.format),
-    // feedSources is optional in version 1 of the file.
+    // gear and feedSources are optional in version 1 of the file.
+    gear: 'gear' in collections ? readValue('gear', gearCollection.format) : [],
     feedSources:
       'feedSources' in collections ? readValue('feedSources', feedSourceCollection.format) : [],
     settings: readValue('settings', settingsCollection.format),

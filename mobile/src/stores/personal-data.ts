@@ -7,6 +7,7 @@ import {
   checklistCollection,
   COLLECTIONS,
   feedSourceCollection,
+  gearCollection,
   reporterCollection,
   sessionStore,
   settingsCollection,
@@ -35,6 +36,7 @@ export async function readPersonalData(): Promise<StoredPersonalData> {
   const data = {
     spots: spotCollection.getValue(),
     activities: activityCollection.getValue(),
+    gear: gearCollection.getValue(),
     sessions,
     checklists: checklistCollection.getValue(),
     businesses: businessCollection.getValue(),
@@ -61,6 +63,7 @@ function createStorageEntries(data: PersonalData): StorageEntry[] {
   const entriesByName: Record<CollectionName, StorageEntry[]> = {
     spots: [spotCollection.toStorageEntry(data.spots)],
     activities: [activityCollection.toStorageEntry(data.activities)],
+    gear: [gearCollection.toStorageEntry(data.gear)],
     sessions: data.sessions.map(encodeSession),
     checklists: [checklistCollection.toStorageEntry(data.checklists)],
     businesses: [businessCollection.toStorageEntry(data.businesses)],

@@ -16,6 +16,7 @@ import { createMemoryStorage } from '../fakes/memory-storage';
 import sampleData from '../fixtures/format-1/expected-data.json';
 import feedSourcesStorage from '../fixtures/format-1/feed-sources-storage.json';
 import initialStorage from '../fixtures/format-1/storage.json';
+import gearStorage from '../fixtures/gear-1/storage.json';
 import { personalDataArbitrary } from '../helpers/personal-data-arbitrary';
 import { buildPersonalData } from '../helpers/personal-data-builders';
 
@@ -56,11 +57,15 @@ test('an export omits the device tag', async () => {
 });
 
 describe('the samples of format 1', () => {
-  const sampleStorage = { ...initialStorage, ...feedSourcesStorage };
+  const sampleStorage = { ...initialStorage, ...feedSourcesStorage, ...gearStorage };
 
-  test('the export file opens, although it has no feed sources', () => {
+  test('the export file opens, although it has no gear or feed sources', () => {
     const bytes = readFileSync(path.join(__dirname, '../fixtures/format-1/export.json'));
-    expect(decodeExportFile(bytes).data).toMatchObject({ ...sampleData, feedSources: [] });
+    expect(decodeExportFile(bytes).data).toMatchObject({
+      ...sampleData,
+      gear: [],
+      feedSources: [],
+    });
   });
 
   test.each(COLLECTIONS.map(({ name }) => name))('the storage has a key for %s', (name) => {
@@ -74,7 +79,11 @@ describe('the samples of format 1', () => {
     );
     await openStorage(storage, createMemoryLogger());
     expect(await readPersonalData()).toMatchObject({
-      data: { ...sampleData, feedSources: feedSourcesStorage['data:feedSources'].data },
+      data: {
+        ...sampleData,
+        gear: gearStorage['data:gear'].data,
+        feedSources: feedSourcesStorage['data:feedSources'].data,
+      },
       unreadableNames: [],
     });
   });

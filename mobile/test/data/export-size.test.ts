@@ -6,6 +6,7 @@ import {
   MAX_CHECKLIST_ITEM_COUNT,
   MAX_CHECKLIST_ITEM_LENGTH,
 } from '@/domain/checklist';
+import { MAX_GEAR_COUNT } from '@/domain/gear';
 import { MAX_FEED_SOURCE_COUNT, MAX_FEED_URL_LENGTH } from '@/domain/news/feed-source';
 import {
   estimateSessionBytes,
@@ -19,7 +20,13 @@ import { MAX_SPOT_COUNT } from '@/domain/spot';
 import { countUtf8Bytes } from '@/domain/text';
 import { encodeExportFile } from '@/stores/export-file';
 
-import { buildBusiness, buildChecklist, buildFeedSource, buildSpot } from '../helpers/builders';
+import {
+  buildBusiness,
+  buildChecklist,
+  buildFeedSource,
+  buildGearItem,
+  buildSpot,
+} from '../helpers/builders';
 import { buildPersonalData } from '../helpers/personal-data-builders';
 import { buildSession } from '../helpers/session-builders';
 
@@ -66,6 +73,7 @@ test('a full log and full lists fit the import limit', () => {
   };
   const data = buildPersonalData({
     spots: repeatRecord(buildSpot(), MAX_SPOT_COUNT),
+    gear: repeatRecord(buildGearItem(), MAX_GEAR_COUNT),
     sessions: FULL_LOG,
     checklists: repeatRecord(
       buildChecklist({ items: repeatRecord(item, MAX_CHECKLIST_ITEM_COUNT) }),

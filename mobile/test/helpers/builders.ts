@@ -2,6 +2,7 @@ import { createStartingActivity, type Activity } from '@/domain/activity';
 import type { Business } from '@/domain/business';
 import type { Checklist } from '@/domain/checklist';
 import type { ForecastHour } from '@/domain/forecast/forecast';
+import type { GearItem } from '@/domain/gear';
 import type { FeedSource } from '@/domain/news/feed-source';
 import { getStraightExposure } from '@/domain/shore/shore';
 import type { Spot } from '@/domain/spot';
@@ -78,6 +79,17 @@ export function buildBusiness(overrides: Partial<Business> = {}): Business {
     lat: 47.5588,
     lon: -3.1372,
     note: '',
+    ...overrides,
+  };
+}
+
+export function buildGearItem(overrides: Partial<GearItem> = {}): GearItem {
+  return {
+    id: 'gear-1',
+    activityId: 'kitesurf',
+    name: '9 m² kite',
+    windMinKt: 18,
+    windMaxKt: 25,
     ...overrides,
   };
 }

@@ -9,6 +9,7 @@ import {
 import { MAX_CHECKLIST_ITEM_LENGTH, MAX_CHECKLIST_NAME_LENGTH } from '@/domain/checklist';
 import { SECTORS_DEG } from '@/domain/compass';
 import { FORECAST_MODELS } from '@/domain/forecast/forecast';
+import { MAX_GEAR_NAME_LENGTH } from '@/domain/gear';
 import { MAX_FEED_TITLE_LENGTH } from '@/domain/news/feed-source';
 import type { PersonalData } from '@/domain/personal-data';
 import {
@@ -146,6 +147,15 @@ const business = fc.record({
 export const personalDataArbitrary: fc.Arbitrary<PersonalData> = fc.record({
   spots: createRecords(spot),
   activities: createRecords(activity),
+  gear: createRecords(
+    fc.record({
+      id,
+      activityId: id,
+      name: createText(MAX_GEAR_NAME_LENGTH),
+      windMinKt: createNumber(0, 15),
+      windMaxKt: createNumber(15, 60),
+    }),
+  ),
   sessions: createRecords(session).map((sessions) => sessions.sort(compareSessions)),
   checklists: createRecords(
     fc.record({

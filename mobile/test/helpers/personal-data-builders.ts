@@ -2,7 +2,14 @@ import { createStartingActivity } from '@/domain/activity';
 import type { PersonalData } from '@/domain/personal-data';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 
-import { buildBusiness, buildChecklist, buildFeedSource, buildSpot, TEST_NOW } from './builders';
+import {
+  buildBusiness,
+  buildChecklist,
+  buildFeedSource,
+  buildGearItem,
+  buildSpot,
+  TEST_NOW,
+} from './builders';
 import { buildSession } from './session-builders';
 
 /** Builds data in which no collection has its first-run value. */
@@ -11,6 +18,7 @@ export function buildPersonalData(overrides: Partial<PersonalData> = {}): Person
   return {
     spots: [buildSpot()],
     activities: [{ ...createStartingActivity('kitesurf'), windMinKt: 17 }],
+    gear: [buildGearItem()],
     sessions: [buildSession({ gearNotes: '9 m', notes: 'Glassy, "perfect"\nà refaire 🪁' })],
     checklists: [buildChecklist()],
     businesses: [buildBusiness()],

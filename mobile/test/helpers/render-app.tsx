@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import type { Activity } from '@/domain/activity';
 import type { Business } from '@/domain/business';
 import type { Checklist } from '@/domain/checklist';
+import type { GearItem } from '@/domain/gear';
 import type { FeedSource } from '@/domain/news/feed-source';
 import type { Session } from '@/domain/sessions/session';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
@@ -16,6 +17,7 @@ import {
   businessCollection,
   checklistCollection,
   feedSourceCollection,
+  gearCollection,
   settingsCollection,
   spotCollection,
 } from '@/stores/collections';
@@ -47,6 +49,7 @@ export interface RenderAppOptions {
   sessions?: Session[];
   /** Defaults to the eight starting activities. */
   activities?: Activity[];
+  gear?: GearItem[];
   checklists?: Checklist[];
   businesses?: Business[];
   feedSources?: FeedSource[];
@@ -82,13 +85,14 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
 /** Writes only the given collections, so that a storage from an earlier render keeps the others. */
 async function seedStorage(
   { storage, logger }: Services,
-  { spots, activities, checklists, businesses, feedSources, settings }: RenderAppOptions,
+  { spots, activities, gear, checklists, businesses, feedSources, settings }: RenderAppOptions,
 ): Promise<void> {
   const keys = await storage.getAllKeys();
   const hasSettings = keys.includes('data:settings');
   if (
     !spots &&
     !activities &&
+    !gear &&
     !checklists &&
     !businesses &&
     !feedSources &&
@@ -99,6 +103,7 @@ async function seedStorage(
   await openStorage(storage, logger);
   if (spots) await spotCollection.update(() => spots);
   if (activities) await activityCollection.update(() => activities);
+  if (gear) await gearCollection.update(() => gear);
   if (checklists) await checklistCollection.update(() => checklists);
   if (businesses) await businessCollection.update(() => businesses);
   if (feedSources) await feedSourceCollection.update(() => feedSources);

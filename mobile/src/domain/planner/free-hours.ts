@@ -29,3 +29,26 @@ export function isFreeHour(
   const hourOfDay = Math.max(0, 24 - (day.end - time) / HOUR_MS);
   return hourOfDay >= startHour && hourOfDay < endHour;
 }
+
+/** A shorter span could hold no window. */
+const MIN_SPAN_HOUR_COUNT = 2;
+
+/** Sets `bound` to the whole hour nearest to `hour` that leaves the span room for a window. */
+export function moveSpanBound(span: FreeSpan, bound: keyof FreeSpan, hour: number): FreeSpan {
+  const [min, max] =
+    bound === 'startHour'
+      ? [0, span.endHour - MIN_SPAN_HOUR_COUNT]
+      : [span.startHour + MIN_SPAN_HOUR_COUNT, 24];
+  const clampedHour = Math.min(Math.max(Math.round(hour), min), max);
+  return { ...span, [bound]: Math.max(0, clampedHour) };
+}
+
+/** Moves the bound nearest to `fromHour` to `toHour`. On an empty span, draws one between them. */
+export function dragFreeSpan(span: FreeSpan, fromHour: number, toHour: number): FreeSpan {
+  if (span.startHour === span.endHour) {
+    const openSpan = moveSpanBound(ALL_DAY, 'startHour', Math.min(fromHour, toHour));
+    return moveSpanBound(openSpan, 'endHour', Math.max(fromHour, toHour));
+  }
+  const isNearerStart = fromHour < (span.startHour + span.endHour) / 2;
+  return moveSpanBound(span, isNearerStart ? 'startHour' : 'endHour', toHour);
+}

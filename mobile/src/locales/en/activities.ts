@@ -83,6 +83,6 @@ export const activities = {
     action: 'Delete activity',
     title: 'Delete {{name}}?',
     message:
-      'Its conditions and verdicts will be removed from all your spots. Your sessions are kept.',
+      'Its conditions and its gear will be deleted, and its verdicts removed from all your spots. Your sessions are kept.',
   },
 };

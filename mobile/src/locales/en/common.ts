@@ -87,6 +87,7 @@ export const common = {
     collections: {
       spots: 'spots',
       activities: 'activities',
+      gear: 'gear items',
       checklists: 'checklists',
       businesses: 'businesses',
       feedSources: 'news sources',

@@ -4,7 +4,7 @@ export const data = {
   logFull: 'Your log is full. Export your data to keep it, then delete some old sessions.',
   export: {
     title: 'Export',
-    text: 'Your spots, activities, sessions, checklists, businesses, news sources and settings live only on this phone. Save them as one file, to keep or to move to a new phone.',
+    text: 'Your spots, activities, gear, sessions, checklists, businesses, news sources and settings live only on this phone. Save them as one file, to keep or to move to a new phone.',
     action: 'Export my data',
     anyway: 'Export anyway',
     incomplete:
@@ -24,6 +24,7 @@ export const data = {
     collections: {
       spots: 'Spots',
       activities: 'Activities',
+      gear: 'Gear',
       sessions: 'Sessions',
       checklists: 'Checklists',
       businesses: 'Businesses',
@@ -60,7 +61,7 @@ export const data = {
     action: 'Delete all data',
     confirmTitle: 'Delete all data?',
     confirmMessage:
-      'Your spots, activities, sessions, checklists, businesses, news sources, settings and AI key will be erased for good. To keep your data, export it first.',
+      'Your spots, activities, gear, sessions, checklists, businesses, news sources, settings and AI key will be erased for good. To keep your data, export it first.',
     confirm: 'Delete everything',
     failed: 'Some of your data could not be deleted. Try again.',
   },

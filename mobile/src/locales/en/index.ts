@@ -9,6 +9,7 @@ import { controls } from './controls';
 import { data } from './data';
 import { forecast } from './forecast';
 import { forecastCards } from './forecast-cards';
+import { gear } from './gear';
 import { log } from './log';
 import { more } from './more';
 import { news } from './news';
@@ -23,6 +24,7 @@ import { summary } from './summary';
 import { tides } from './tides';
 import { tutorial } from './tutorial';
 import { verdict } from './verdict';
+import { week } from './week';
 import { windows } from './windows';
 
 export const en = {
@@ -36,6 +38,7 @@ export const en = {
   recovery,
   reportForm,
   controls,
+  gear,
   log,
   data,
   more,
@@ -47,6 +50,7 @@ export const en = {
   spots,
   summary,
   verdict,
+  week,
   windows,
   planner,
   position,

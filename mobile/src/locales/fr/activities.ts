@@ -87,6 +87,6 @@ export const activities: typeof english = {
     action: 'Supprimer l’activité',
     title: 'Supprimer {{name}} ?',
     message:
-      'Ses conditions seront perdues et ses verdicts disparaîtront de tous vos spots. Vos sessions sont conservées.',
+      'Ses conditions et son matériel seront supprimés, et ses verdicts disparaîtront de tous vos spots. Vos sessions sont conservées.',
   },
 };

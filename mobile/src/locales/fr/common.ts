@@ -95,6 +95,7 @@ export const common: typeof english = {
     collections: {
       spots: 'spots',
       activities: 'activités',
+      gear: 'équipements',
       checklists: 'checklists',
       businesses: 'commerces',
       feedSources: 'sources d’actualités',

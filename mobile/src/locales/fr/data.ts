@@ -7,7 +7,7 @@ export const data: typeof english = {
     'Votre journal est plein. Exportez vos données pour les garder, puis supprimez d’anciennes sessions.',
   export: {
     title: 'Exporter',
-    text: 'Vos spots, activités, sessions, checklists, commerces, sources d’actualités et réglages ne sont que sur ce téléphone. Enregistrez-les dans un fichier, à conserver ou pour changer de téléphone.',
+    text: 'Vos spots, activités, équipements, sessions, checklists, commerces, sources d’actualités et réglages ne sont que sur ce téléphone. Enregistrez-les dans un fichier, à conserver ou pour changer de téléphone.',
     action: 'Exporter mes données',
     anyway: 'Exporter quand même',
     incomplete:
@@ -27,6 +27,7 @@ export const data: typeof english = {
     collections: {
       spots: 'Spots',
       activities: 'Activités',
+      gear: 'Matériel',
       sessions: 'Sessions',
       checklists: 'Checklists',
       businesses: 'Commerces',
@@ -65,7 +66,7 @@ export const data: typeof english = {
     action: 'Tout supprimer',
     confirmTitle: 'Supprimer toutes les données ?',
     confirmMessage:
-      'Vos spots, activités, sessions, checklists, commerces, sources d’actualités, réglages et clé d’IA seront effacés pour de bon. Pour garder vos données, exportez-les d’abord.',
+      'Vos spots, activités, équipements, sessions, checklists, commerces, sources d’actualités, réglages et clé d’IA seront effacés pour de bon. Pour garder vos données, exportez-les d’abord.',
     confirm: 'Supprimer définitivement',
     failed: 'Une partie de vos données n’a pas pu être supprimée. Réessayez.',
   },

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/app-text';
+import { Card } from '@/components/ui/card';
+import { BackButton, Screen, ScreenScroll } from '@/components/ui/screen';
+import { updateSettings, useSetting } from '@/stores/settings';
+
+import { FreeSpanField } from './free-span-field';
+
+export function WeekScreen() {
+  const { t } = useTranslation();
+  const freeHours = useSetting('freeHours');
+  return (
+    <Screen title={t('week.title')} headerLeft={<BackButton />}>
+      <ScreenScroll>
+        <Card title={t('week.freeHours')} info={t('week.info')}>
+          {(['weekdays', 'weekends'] as const).map((days) => (
+            <FreeSpanField
+              key={days}
+              title={t(`week.${days}`)}
+              span={freeHours[days]}
+              onChange={(span) => updateSettings({ freeHours: { ...freeHours, [days]: span } })}
+            />
+          ))}
+          <AppText variant="caption" color="textSecondary">
+            {t('week.hint')}
+          </AppText>
+        </Card>
+      </ScreenScroll>
+    </Screen>
+  );
+}

@@ -1,0 +1,20 @@
+export const week = {
+  title: 'My week',
+  freeHours: 'When I can ride',
+  info: 'The planner, your next session and the assistant offer only windows within these hours, in each spot’s local time. Verdicts stay the same.',
+  hint: 'Drag the ends of a bar, or tap its hours.',
+  weekdays: 'Monday to Friday',
+  weekends: 'Saturday and Sunday',
+  span: {
+    allDay: 'All day',
+    someHours: 'Set hours',
+    never: 'Not at all',
+    from: 'From {{start}}',
+    until: 'Until {{end}}',
+    between: '{{start}}–{{end}}',
+  },
+  startHour: { label: 'From', earlier: 'Start earlier', later: 'Start later' },
+  endHour: { label: 'Until', earlier: 'End earlier', later: 'End later' },
+  midnight: 'Midnight',
+  done: 'Done',
+};
