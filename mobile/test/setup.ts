@@ -7,6 +7,11 @@ import { format } from 'node:util';
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
+// expo-router's test library installs this mock, which lacks useReducedMotion.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+}));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 
 /** Emitted by react-native-draggable-flatlist 4. Other callers' warnings are still printed. */

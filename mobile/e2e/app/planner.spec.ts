@@ -13,7 +13,7 @@ test('with 100 spots, the next session leads to the grid and a cell to its day',
   );
   await openApp(page, { spots, devState: { constantWeather: { windKt: 20 } } });
 
-  await getButton(page, /^Next session, Today 12:00.*Kitesurf at Beach 0/).click();
+  await getButton(page, /^Next session, Now.*Kitesurf at Beach 0/).click();
   await getButton(page, 'Show all 100 spots').click();
   await expect(getButton(page, /^Beach 12, Tuesday 16 June/)).toBeAttached();
   expect(await page.getByTestId('planner-row').count()).toBeLessThan(MAX_SPOT_COUNT / 2);

@@ -1,5 +1,6 @@
 import { FORECAST_SCENES } from './forecast-scenes';
 import { MORE_SCENES } from './more-scenes';
+import { PLANNER_SCENES } from './planner-scenes';
 import { RECORD_SCENES } from './record-scenes';
 import { SPOT_FORM_SCENES } from './spot-form-scenes';
 import { TIDE_SCENES } from './tide-scenes';
@@ -9,6 +10,7 @@ import { WEATHER_SCENES } from './weather-scenes';
 export const SCENES = [
   ...WEATHER_SCENES,
   ...FORECAST_SCENES,
+  ...PLANNER_SCENES,
   ...TIDE_SCENES,
   ...SPOT_FORM_SCENES,
   ...RECORD_SCENES,

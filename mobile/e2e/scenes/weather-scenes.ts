@@ -5,7 +5,6 @@ import {
   closeDialog,
   goOffline,
   openDialog,
-  tapBack,
   tapControl,
   tapTab,
   tapTestId,
@@ -16,15 +15,12 @@ import {
   waitForText,
 } from './steps';
 
-const openPlanner = tapControl('planner.open');
 const waitForSpots = chainSteps(waitForTestId('spot-card'), waitForContent);
-const waitForPlanner = chainSteps(waitForTestId('planner-row'), waitForContent);
 
 export const WEATHER_SCENES: Scene[] = [
   {
     states: {
       spots: waitForSpots,
-      planner: chainSteps(openPlanner, waitForPlanner),
       community: chainSteps(tapTab('community'), waitForTestId('report-card')),
       'community-hide-dialog': openDialog('community.hide.label'),
       'community-offline': chainSteps(
@@ -32,15 +28,13 @@ export const WEATHER_SCENES: Scene[] = [
         goOffline,
         waitForText('forecast.freshness.offline'),
       ),
-      'planner-offline': chainSteps(tapTab('spots'), waitForPlanner),
-      'spots-offline': chainSteps(tapBack, waitForSpots),
+      'spots-offline': chainSteps(tapTab('spots'), waitForSpots),
     },
   },
   {
     devState: { serviceModes: { weather: 'pending', marine: 'pending', reports: 'pending' } },
     states: {
       'spots-loading': waitForSkeleton,
-      'planner-loading': chainSteps(openPlanner, waitForText('planner.title'), waitForSkeleton),
     },
   },
   {
@@ -55,18 +49,11 @@ export const WEATHER_SCENES: Scene[] = [
     devState: { serviceModes: { weather: 'failing', reports: 'failing' } },
     states: {
       'spots-error': waitForText('forecast.failed.title'),
-      'planner-error': chainSteps(openPlanner, waitForText('forecast.failed.message')),
       'forecast-error': chainSteps(tapTab('forecast'), waitForText('forecast.failed.message')),
       'community-error': chainSteps(
         tapTab('community'),
         waitForText('community.unavailable.title'),
       ),
-    },
-  },
-  {
-    devState: { serviceModes: { marine: 'failing' } },
-    states: {
-      'planner-sea-missing': chainSteps(openPlanner, waitForPlanner),
     },
   },
   {
@@ -111,7 +98,6 @@ export const WEATHER_SCENES: Scene[] = [
     },
     states: {
       'spots-safety-stop': waitForText('spots.stops.thunder'),
-      'planner-no-window': chainSteps(openPlanner, waitForText('planner.noWindow.title')),
       'forecast-card-errors': chainSteps(tapTab('forecast'), waitForText('beacons.failure.all')),
       'community-no-reports': chainSteps(
         tapTab('community'),

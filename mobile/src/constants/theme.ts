@@ -90,6 +90,8 @@ export const HERO_COAST_COLORS = {
   swellLine: 'rgba(255, 255, 255, 0.3)',
 };
 export const ON_HERO_COLOR = '#FFFFFF';
+export const SWELL_COLOR = '#A9D6F5';
+/** Text on the wind scale and on SWELL_COLOR. */
 export const ON_WIND_COLOR = '#0B1623';
 
 export const WIND_SCALE = {

@@ -105,6 +105,11 @@ export function isWindSport({ sport }: Pick<Activity, 'sport'>): boolean {
   return sport === 'kitesurf' || sport === 'windsurf' || sport === 'wingfoil';
 }
 
+/** True when screens show the swell first, in place of the wind. */
+export function isLedBySwell({ sport }: Pick<Activity, 'sport'>): boolean {
+  return sport === 'surf';
+}
+
 export function needsSeaData({ swellMinM, swellMaxM, swellPeriodMinS }: Activity): boolean {
   return Boolean(swellMinM || swellMaxM !== null || swellPeriodMinS);
 }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { HeroCard, HeroText } from '@/components/ui/hero-card';
 import { Touchable } from '@/components/ui/touchable';
 import { ValueTile } from '@/components/ui/value-tile';
+import { useWindowText } from '@/components/window/use-window-text';
 import { SPACING } from '@/constants/theme';
 import type { SpotWindow } from '@/domain/planner/planner';
 import { useNextSession } from '@/hooks/forecast/use-next-session';
@@ -12,7 +13,6 @@ import { useFormatter } from '@/hooks/use-formatter';
 import type { SpotState } from '@/queries/spot-state';
 
 import { openPlanner } from './open-planner';
-import { useWindowText } from './use-window-text';
 
 export function NextSessionCard({ states }: { states: SpotState[] }) {
   const { t } = useTranslation();

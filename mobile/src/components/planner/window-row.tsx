@@ -6,10 +6,9 @@ import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
 import { WindPair } from '@/components/ui/wind-pair';
+import { useWindowText } from '@/components/window/use-window-text';
 import { SPACING } from '@/constants/theme';
 import type { SpotWindow } from '@/domain/planner/planner';
-
-import { useWindowText } from './use-window-text';
 
 interface WindowRowProps {
   spotWindow: SpotWindow;

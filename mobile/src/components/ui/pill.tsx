@@ -1,5 +1,13 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { createContext, useContext, useEffect, useRef, useState, type ReactNode } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type LayoutChangeEvent,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { RADIUS, SPACING, type ColorName } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
@@ -7,6 +15,9 @@ import { useColors } from '@/hooks/use-colors';
 import { AppText } from './app-text';
 import { Icon } from './icon';
 import { Touchable } from './touchable';
+
+/** Receives the horizontal centre of a strip's selected pill. Null outside a strip. */
+const SelectedCenterContext = createContext<((centerX: number) => void) | null>(null);
 
 interface PillProps {
   label: string;
@@ -32,8 +43,20 @@ export function Pill({
 }: PillProps) {
   const colors = useColors();
   const textColor = isSelected ? 'onSelected' : 'textSecondary';
+  const setSelectedCenterX = useContext(SelectedCenterContext);
+  const centerXRef = useRef<number>(null);
+  useEffect(() => {
+    if (isSelected && centerXRef.current !== null) setSelectedCenterX?.(centerXRef.current);
+  }, [isSelected, setSelectedCenterX]);
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    centerXRef.current = layout.x + layout.width / 2;
+    if (isSelected) setSelectedCenterX?.(centerXRef.current);
+  }
+
   return (
     <Touchable
+      onLayout={setSelectedCenterX ? handleLayout : undefined}
       label={error ? `${label}, ${error}` : label}
       role={role}
       aria-checked={isSelected}
@@ -62,10 +85,22 @@ interface PillGroupProps {
   children: ReactNode;
 }
 
-/** One scrolling row of single-choice pills, with the page's side padding. */
+/** One scrolling row of single-choice pills, which keeps the selected one in view. */
 export function PillStrip({ label, style, children }: PillGroupProps) {
+  const scrollRef = useRef<ScrollView>(null);
+  const isMotionReduced = useReducedMotion();
+  const [width, setWidth] = useState(0);
+  const [selectedCenterX, setSelectedCenterX] = useState<number | null>(null);
+  useEffect(() => {
+    if (selectedCenterX === null || width === 0) return;
+    const x = Math.max(0, selectedCenterX - width / 2);
+    scrollRef.current?.scrollTo({ x, animated: !isMotionReduced });
+  }, [selectedCenterX, width, isMotionReduced]);
+
   return (
     <ScrollView
+      ref={scrollRef}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       horizontal
       role="radiogroup"
       aria-label={label}
@@ -73,7 +108,7 @@ export function PillStrip({ label, style, children }: PillGroupProps) {
       style={[styles.strip, style]}
       contentContainerStyle={styles.stripContent}
     >
-      {children}
+      <SelectedCenterContext value={setSelectedCenterX}>{children}</SelectedCenterContext>
     </ScrollView>
   );
 }

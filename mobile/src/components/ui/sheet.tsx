@@ -17,6 +17,7 @@ const ENTRY_OFFSET = 240;
 
 interface SheetProps {
   title: string;
+  subtitle?: string;
   /** Drawn beside the title. */
   accessory?: ReactNode;
   onClose: () => void;
@@ -24,7 +25,7 @@ interface SheetProps {
 }
 
 /** A bottom sheet, open while it is mounted. iOS shows one modal at a time: never nest two. */
-export function Sheet({ title, accessory, onClose, children }: SheetProps) {
+export function Sheet({ title, subtitle, accessory, onClose, children }: SheetProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -63,9 +64,16 @@ export function Sheet({ title, accessory, onClose, children }: SheetProps) {
               <View collapsable={false}>
                 <View style={[styles.handle, { backgroundColor: colors.fieldBorder }]} />
                 <View style={styles.header}>
-                  <AppText variant="title" role="heading" style={styles.title}>
-                    {title}
-                  </AppText>
+                  <View style={styles.title}>
+                    <AppText variant="title" role="heading">
+                      {title}
+                    </AppText>
+                    {subtitle && (
+                      <AppText variant="caption" color="textSecondary">
+                        {subtitle}
+                      </AppText>
+                    )}
+                  </View>
                   {accessory}
                 </View>
               </View>

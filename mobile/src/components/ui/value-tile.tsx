@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { ON_WIND_COLOR, RADIUS, SPACING, type TextVariant } from '@/constants/theme';
+import { ON_WIND_COLOR, RADIUS, SPACING, SWELL_COLOR, type TextVariant } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 import { getWindColor } from '@/lib/wind-color';
 
@@ -15,11 +15,15 @@ export const VALUE_VARIANTS: Record<TileSize, TextVariant> = {
   hero: 'valueHero',
 };
 
+const SWELL_TILE_COLORS = { backgroundColor: SWELL_COLOR, color: ON_WIND_COLOR };
+
 interface ValueTileProps {
   value: string;
   unit?: string;
   /** Colours the tile from the wind scale. Without it the tile is grey. */
   windKt?: number | null;
+  /** Colours the tile as a swell height or period. */
+  isSwell?: boolean;
   size?: TileSize;
   /** The tile's position in a pair, whose outer corners are square. */
   side?: TileSide;
@@ -32,8 +36,16 @@ export function useTileColors(windKt: number | null): { backgroundColor: string;
 }
 
 /** A number on a tile that is skewed to the angle of the italic font. */
-export function ValueTile({ value, unit, windKt = null, size = 'large', side }: ValueTileProps) {
-  const { backgroundColor, ...textStyle } = useTileColors(windKt);
+export function ValueTile({
+  value,
+  unit,
+  windKt = null,
+  isSwell,
+  size = 'large',
+  side,
+}: ValueTileProps) {
+  const windColors = useTileColors(windKt);
+  const { backgroundColor, ...textStyle } = isSwell ? SWELL_TILE_COLORS : windColors;
   return (
     <View
       style={[tileStyles.tile, tileStyles[size], side && tileStyles[side], { backgroundColor }]}
@@ -63,6 +75,7 @@ export const tileStyles = StyleSheet.create({
   small: { minWidth: 34, minHeight: 26, paddingHorizontal: SPACING.xxs, borderRadius: 5 },
   large: { minWidth: 52, minHeight: 40, paddingHorizontal: SPACING.sm, borderRadius: RADIUS.md },
   hero: { minWidth: 68, minHeight: 58, paddingHorizontal: 10, borderRadius: RADIUS.lg },
+  pair: { flexDirection: 'row', gap: 3 },
   left: { borderTopLeftRadius: 0, borderBottomRightRadius: 0 },
   right: { borderTopRightRadius: 0, borderBottomLeftRadius: 0 },
 });

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useFormatter } from '@/hooks/use-formatter';
 
-import { ValueTile, type TileSize } from './value-tile';
+import { tileStyles, ValueTile, type TileSize } from './value-tile';
 
 interface WindPairProps {
   windKt: number | null;
@@ -20,7 +20,7 @@ export function WindPair({ windKt, gustKt, size = 'large', isMuted }: WindPairPr
   const { formatSpeedValue, speedUnitLabel } = useFormatter();
   const hasUnits = size !== 'small';
   return (
-    <View style={styles.pair}>
+    <View style={tileStyles.pair}>
       <ValueTile
         side="left"
         size={size}
@@ -38,7 +38,3 @@ export function WindPair({ windKt, gustKt, size = 'large', isMuted }: WindPairPr
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', gap: 3 },
-});

@@ -16,22 +16,19 @@ export function groupIntoWindows(goHours: ForecastHour[], now: number): GoWindow
   );
 }
 
-export interface WindowSummary {
-  /** The strongest mean wind. */
-  windKt: number | null;
-  /** The strongest gust. */
-  gustKt: number | null;
-  /** The direction in the hour of the strongest mean wind. */
-  dirDeg: number | null;
+/** The wind of the hour with the strongest mean, the strongest gust, and the highest swell. */
+export type WindowSummary = Pick<
+  ForecastHour,
+  'windKt' | 'gustKt' | 'dirDeg' | 'surfHeightM' | 'surfPeriodS' | 'surfDirDeg'
+>;
+
+function findPeakHour(hours: ForecastHour[], measure: 'windKt' | 'surfHeightM'): ForecastHour {
+  return hours.reduce((peak, hour) => ((hour[measure] ?? 0) > (peak[measure] ?? 0) ? hour : peak));
 }
 
 export function summarizeWindow({ hours }: GoWindow): WindowSummary {
-  const peakHour = hours.reduce((peak, hour) =>
-    (hour.windKt ?? 0) > (peak.windKt ?? 0) ? hour : peak,
-  );
-  return {
-    windKt: peakHour.windKt,
-    gustKt: getExtent(hours.map((hour) => hour.gustKt)).max,
-    dirDeg: peakHour.dirDeg,
-  };
+  const { windKt, dirDeg } = findPeakHour(hours, 'windKt');
+  const { surfHeightM, surfPeriodS, surfDirDeg } = findPeakHour(hours, 'surfHeightM');
+  const gustKt = getExtent(hours.map((hour) => hour.gustKt)).max;
+  return { windKt, gustKt, dirDeg, surfHeightM, surfPeriodS, surfDirDeg };
 }

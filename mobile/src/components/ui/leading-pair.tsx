@@ -1,0 +1,35 @@
+import { View } from 'react-native';
+
+import { isLedBySwell, type Activity } from '@/domain/activity';
+import type { ForecastHour } from '@/domain/forecast/forecast';
+import { useFormatter } from '@/hooks/use-formatter';
+
+import { tileStyles, ValueTile, type TileSize } from './value-tile';
+import { WindPair } from './wind-pair';
+
+interface LeadingPairProps {
+  /** Without one, the wind leads. */
+  activity: Pick<Activity, 'sport'> | undefined;
+  /** A forecast hour, or the summary of a window. */
+  values: Pick<ForecastHour, 'windKt' | 'gustKt' | 'surfHeightM' | 'surfPeriodS'>;
+  size?: TileSize;
+  /** Draws grey tiles, for outdated values. */
+  isMuted?: boolean;
+}
+
+/** The measure that leads for `activity`: swell height and period for surf, else wind and gust. */
+export function LeadingPair({ activity, values, size = 'large', isMuted }: LeadingPairProps) {
+  const { formatNumber } = useFormatter();
+  const { windKt, gustKt, surfHeightM, surfPeriodS } = values;
+  if (!activity || !isLedBySwell(activity)) {
+    return <WindPair windKt={windKt} gustKt={gustKt} size={size} isMuted={isMuted} />;
+  }
+  const tileProps = { size, isSwell: !isMuted && surfHeightM !== null };
+  return (
+    <View style={tileStyles.pair}>
+      <ValueTile side="left" value={formatNumber(surfHeightM, 1)} unit="m" {...tileProps} />
+      {/* Flat water has a period of 0, which means none. */}
+      <ValueTile side="right" value={formatNumber(surfPeriodS || null)} unit="s" {...tileProps} />
+    </View>
+  );
+}

@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+
+import { isLedBySwell } from '@/domain/activity';
+import { getExtent } from '@/domain/extent';
+import type { SpotWindow } from '@/domain/planner/planner';
+import { summarizeWindow, type WindowSummary } from '@/domain/planner/windows';
+import { DAY_MS } from '@/domain/time';
+import { hasDifferentUtcOffset } from '@/domain/time-zone';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useNow } from '@/hooks/use-now';
+
+export interface WindowText extends WindowSummary {
+  /** "Sat 15 · 13:00–19:00" or "Now–19:00", in the spot's time, with its zone if not the phone's. */
+  timeText: string;
+  /** `timeText` without the first day and the zone: "13:00–19:00". */
+  hoursText: string;
+  /** "19–22 kt W", or for surf "1.5 m at 13 s · offshore". */
+  measureText: string;
+  /** "19–22 kt". */
+  windRangeText: string;
+  /** "1.5 m at 13 s". */
+  swellText: string;
+  /** The shore angle. */
+  shoreText: string | undefined;
+  /** The strongest wind and gust, for screen readers. */
+  windText: string;
+}
+
+export function useWindowText(spotWindow: SpotWindow): WindowText {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { formatDate, formatTime, formatQuantity } = formatter;
+  const { activity, conditions, timeZone, dayIndex, window } = spotWindow;
+  const { start, end } = window;
+  const isInProgress = start <= useNow();
+  const summary = summarizeWindow(window);
+
+  const formatDay = (time: number) => formatDate(time, 'EEE d', timeZone);
+  const startText = isInProgress ? t('windows.now') : formatTime(start, timeZone);
+  const hoursText =
+    end - start >= DAY_MS
+      ? `${startText} – ${formatDay(end)} · ${formatTime(end, timeZone)}`
+      : `${startText}–${formatTime(end, timeZone)}`;
+  const dayText = dayIndex === 0 ? t('windows.today') : formatDay(start);
+  const zoneText = hasDifferentUtcOffset(timeZone, start) ? formatDate(start, ' O', timeZone) : '';
+
+  const wind = getExtent(window.hours.map(({ windKt }) => windKt));
+  const windRangeText =
+    formatter.formatSpeedValue(wind.min) === formatter.formatSpeedValue(wind.max)
+      ? formatter.formatSpeed(wind.max)
+      : formatter.formatSpeedRange(wind.min!, wind.max!);
+  const swellText = t('windows.swell', {
+    height: formatQuantity(summary.surfHeightM, 'm', 1),
+    period: formatQuantity(summary.surfPeriodS, 's'),
+  });
+  const shoreText = formatter.formatShoreAngle(summary.dirDeg, conditions.exposure);
+
+  return {
+    ...summary,
+    timeText: (isInProgress ? hoursText : `${dayText} · ${hoursText}`) + zoneText,
+    hoursText,
+    measureText: isLedBySwell(activity)
+      ? [swellText, shoreText].filter(Boolean).join(' · ')
+      : `${windRangeText} ${formatter.formatDirection(summary.dirDeg)}`,
+    windRangeText,
+    swellText,
+    shoreText,
+    windText: formatter.formatWindAndGust(summary.windKt, summary.gustKt),
+  };
+}
