@@ -4,6 +4,8 @@ import 'react-native-gesture-handler/jestSetup';
 
 import { format } from 'node:util';
 
+import { IRISH_PHONE, setPhoneLocale } from './fakes/phone-locales';
+
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
@@ -13,6 +15,7 @@ jest.mock('react-native-reanimated/mock', () => ({
   useReducedMotion: () => false,
 }));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('expo-localization', () => jest.requireActual('./fakes/phone-locales').fakeLocalization);
 
 /** Emitted by react-native-draggable-flatlist 4. Other callers' warnings are still printed. */
 const DRAG_LIST_WARNING = /outdated JSX transform|^InteractionManager has been deprecated/;
@@ -26,6 +29,7 @@ console.warn = (...args) => {
 let consoleErrors: string[];
 
 beforeEach(() => {
+  setPhoneLocale(IRISH_PHONE);
   consoleErrors = [];
   jest.spyOn(console, 'error').mockImplementation((...args) => {
     consoleErrors.push(format(...args));

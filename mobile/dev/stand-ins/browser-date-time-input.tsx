@@ -1,13 +1,12 @@
 import { TZDate } from '@date-fns/tz';
+import { format } from 'date-fns/format';
 import { View } from 'react-native';
 
-import { useFormatter } from '@/hooks/use-formatter';
 import type { DateTimeInputProps } from '@/services/date-time-input';
 
 /** The browser's own date or time input, invisible over `children`. */
 export function BrowserDateTimeInput(props: DateTimeInputProps) {
   const { label, mode, value, timeZone, children, onChange } = props;
-  const { formatDate } = useFormatter();
 
   function applyText(text: string): void {
     if (text === '') return;
@@ -24,7 +23,7 @@ export function BrowserDateTimeInput(props: DateTimeInputProps) {
       <input
         type={mode}
         aria-label={label}
-        value={formatDate(value, mode === 'date' ? 'yyyy-MM-dd' : 'HH:mm', timeZone)}
+        value={format(new TZDate(value, timeZone), mode === 'date' ? 'yyyy-MM-dd' : 'HH:mm')}
         onClick={(event) => event.currentTarget.showPicker()}
         onChange={(event) => applyText(event.target.value)}
         style={{

@@ -22,7 +22,7 @@ export function useWindowGear({
   window,
 }: Pick<SpotWindow, 'activity' | 'window'>): WindowGearTexts {
   const { t } = useTranslation();
-  const { formatTemperature } = useFormatter();
+  const { formatDegrees } = useFormatter();
   const { items, water } = chooseWindowGear(useGear(), activity, window.hours);
   const [first, second] = items.map(({ name }) => name);
   return {
@@ -30,7 +30,7 @@ export function useWindowGear({
     wetsuitText: water ? t(`gear.wetsuits.${water.wetsuit}`) : undefined,
     waterText: water
       ? t(water.isCold ? 'gear.coldWater' : 'gear.water', {
-          temperature: formatTemperature(water.tempC),
+          temperature: formatDegrees(water.tempC),
         })
       : undefined,
     isColdWater: water?.isCold ?? false,

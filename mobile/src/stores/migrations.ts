@@ -29,6 +29,11 @@ export function migrateSettingsToVersion2(settings: unknown): unknown {
   const allDay = { startHour: 0, endHour: 24 };
   return {
     ...z.looseObject({}).parse(settings),
+    heightUnit: 'm',
+    temperatureUnit: 'celsius',
+    distanceUnit: 'km',
+    rainUnit: 'mm',
+    clock: '24h',
     freeHours: { weekdays: allDay, weekends: allDay },
   };
 }

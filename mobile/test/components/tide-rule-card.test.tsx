@@ -8,6 +8,7 @@ import { TideRuleCard, type TideSettings } from '@/components/tides/tide-rule-ca
 import type { Position } from '@/domain/spot';
 import { RuntimeProvider } from '@/hooks/runtime-provider';
 import { FormatterContext } from '@/hooks/use-formatter';
+import { METRIC_UNITS } from '@/domain/units';
 import { createFormatter } from '@/lib/formatter';
 import { i18n } from '@/lib/i18n';
 import { ServicesContext, type Services } from '@/services/services';
@@ -44,7 +45,7 @@ async function renderCard(
     <SafeAreaProvider initialMetrics={SAFE_AREA}>
       <ServicesContext value={createTestServices(services)}>
         <RuntimeProvider>
-          <FormatterContext value={createFormatter(i18n.t, 'en', 'kt')}>
+          <FormatterContext value={createFormatter(i18n.t, 'en', METRIC_UNITS)}>
             <ControlledCard />
           </FormatterContext>
         </RuntimeProvider>

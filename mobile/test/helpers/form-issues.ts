@@ -1,10 +1,11 @@
 import type { z } from 'zod';
 
+import { METRIC_UNITS } from '@/domain/units';
 import { createFormatter } from '@/lib/formatter';
 import { i18n } from '@/lib/i18n';
 
 export const t = i18n.getFixedT('en');
-export const formatter = createFormatter(t, 'en', 'kt');
+export const formatter = createFormatter(t, 'en', METRIC_UNITS);
 
 /** Returns each issue as "path: message", with ordinary spaces. */
 export function listIssues(schema: z.ZodType, values: unknown): string[] {

@@ -27,7 +27,14 @@ import {
   MAX_TIDE_SHIFT_MINUTES,
   MAX_SPOT_NOTE_LENGTH,
 } from '@/domain/spot-rules';
-import { SPEED_UNITS } from '@/domain/units';
+import {
+  CLOCKS,
+  DISTANCE_UNITS,
+  HEIGHT_UNITS,
+  RAIN_UNITS,
+  SPEED_UNITS,
+  TEMPERATURE_UNITS,
+} from '@/domain/units';
 
 const createText = (maxLength: number, minLength = 1) =>
   fc.string({ unit: 'binary', minLength, maxLength });
@@ -170,6 +177,11 @@ export const personalDataArbitrary: fc.Arbitrary<PersonalData> = fc.record({
   ),
   settings: fc.record({
     units: fc.constantFrom(...SPEED_UNITS),
+    heightUnit: fc.constantFrom(...HEIGHT_UNITS),
+    temperatureUnit: fc.constantFrom(...TEMPERATURE_UNITS),
+    distanceUnit: fc.constantFrom(...DISTANCE_UNITS),
+    rainUnit: fc.constantFrom(...RAIN_UNITS),
+    clock: fc.constantFrom(...CLOCKS),
     defaultModel: fc.constantFrom(...FORECAST_MODELS),
     language: fc.constantFrom(...settingsSchema.shape.language.options),
     appearance: fc.constantFrom(...settingsSchema.shape.appearance.options),

@@ -4,7 +4,7 @@ import { buildDayFacts } from '@/domain/planner/day-facts';
 import { buildSpotPlan } from '@/domain/planner/spot-plan';
 import type { Language } from '@/domain/settings';
 import type { Spot } from '@/domain/spot';
-import type { SpeedUnit } from '@/domain/units';
+import { METRIC_UNITS, type SpeedUnit } from '@/domain/units';
 import type { SpotConditions } from '@/domain/verdict/spot-conditions';
 import { createFormatter } from '@/lib/formatter';
 import { i18n } from '@/lib/i18n';
@@ -53,6 +53,6 @@ export function buildDraft(scenarios: SpotScenario[], options: DraftOptions = {}
   return createSummaryDraft(
     facts,
     TEST_NOW,
-    createSpeechFormatter(t, createFormatter(t, language, unit), now),
+    createSpeechFormatter(t, createFormatter(t, language, { ...METRIC_UNITS, speed: unit }), now),
   );
 }

@@ -1,10 +1,10 @@
 import type { Language } from '@/domain/settings';
-import type { SpeedUnit } from '@/domain/units';
+import { METRIC_UNITS, type SpeedUnit } from '@/domain/units';
 import { createFormatter } from '@/lib/formatter';
 import { i18n } from '@/lib/i18n';
 
 function buildFormatter(unit: SpeedUnit = 'kt', language: Language = 'en') {
-  return createFormatter(i18n.getFixedT(language), language, unit);
+  return createFormatter(i18n.getFixedT(language), language, { ...METRIC_UNITS, speed: unit });
 }
 
 test.each([
@@ -20,7 +20,7 @@ test('French uses a decimal comma', () => {
 });
 
 test('-0.3 °C shows as 0°', () => {
-  expect(buildFormatter().formatTemperature(-0.3)).toBe('0°');
+  expect(buildFormatter().formatDegrees(-0.3)).toBe('0°');
 });
 
 test('a missing value shows as a dash', () => {

@@ -1,4 +1,5 @@
 import { convertToKnots } from '@/domain/units';
+import { METRIC_UNITS } from '@/domain/units';
 import { createFormatter } from '@/lib/formatter';
 import { createReportFormSchema, getInitialReportValues } from '@/lib/forms/report-form';
 
@@ -18,7 +19,10 @@ test('the wind starts from the rounded forecast', () => {
 });
 
 test('a gust equal to the displayed wind in km/h is stored as the wind', () => {
-  const kmhSchema = createReportFormSchema(t, createFormatter(t, 'en', 'kmh'));
+  const kmhSchema = createReportFormSchema(
+    t,
+    createFormatter(t, 'en', { ...METRIC_UNITS, speed: 'kmh' }),
+  );
   const values = {
     ...buildReportDraft(),
     comment: '',

@@ -1,5 +1,6 @@
 import type { ForecastHour } from '@/domain/forecast/forecast';
 import { computeVerdict } from '@/domain/verdict/verdict';
+import { METRIC_UNITS } from '@/domain/units';
 import { createFormatter } from '@/lib/formatter';
 import { i18n } from '@/lib/i18n';
 import { listVerdictReasons } from '@/lib/verdict/verdict-reasons';
@@ -12,7 +13,7 @@ function formatReasons(overrides: Partial<ForecastHour>): string {
   const activity = buildActivity();
   const conditions = buildConditions();
   const verdict = computeVerdict(hour, activity, conditions);
-  const formatter = createFormatter(t, 'en', 'kt');
+  const formatter = createFormatter(t, 'en', METRIC_UNITS);
   const day = { sunTimes: null, timeZone: 'Europe/Paris' };
   return listVerdictReasons({ verdict, hour, activity, conditions, ...day, t, formatter })
     .join(' ')

@@ -88,7 +88,8 @@ function useWindLabel(beacon: Beacon): string {
 /** Returns null when `forecast` has no wind for the hour of the reading. */
 function useDifferenceText(beacon: Beacon, forecast: SpotForecast | undefined): string | null {
   const { t } = useTranslation();
-  const { formatQuantity, speedUnitLabel, unit } = useFormatter();
+  const { formatQuantity, speedUnitLabel, units } = useFormatter();
+  const unit = units.speed;
   const hour = forecast && getHourAt(forecast, Date.parse(beacon.observedAt));
   if (!hour || hour.windKt === null) return null;
 

@@ -50,7 +50,7 @@ export function WindBars({ hours, scale }: LayerProps) {
 /** Grid lines at round speeds in the rider's unit, on a scale in knots up to `maxKt`. */
 export function SpeedGrid({ scale, maxKt }: { scale: ChartScale; maxKt: number }) {
   const colors = useColors();
-  const { unit } = useFormatter();
+  const unit = useFormatter().units.speed;
   const maxSpeed = convertFromKnots(maxKt, unit);
   const step = GRID_STEPS.find((candidate) => maxSpeed / candidate <= MAX_GRID_LINE_COUNT) ?? 100;
   return Array.from({ length: Math.floor(maxSpeed / step) }, (_, index) => {

@@ -22,13 +22,13 @@ function describeProblem(t: TFunction, problem: ImportProblem): string {
 /** The preview is inline, because iOS cannot present a modal while its file chooser closes. */
 export function ImportCard() {
   const { t } = useTranslation();
-  const { formatDate } = useFormatter();
+  const { formatDateTime } = useFormatter();
   const { state, pickFile, confirmImport, cancelImport } = useDataImport();
 
   if ('preview' in state) {
     const { preview } = state;
     const isWriting = state.status === 'writing';
-    const date = formatDate(Date.parse(preview.file.exportedAt), 'd MMMM yyyy, HH:mm');
+    const date = formatDateTime(Date.parse(preview.file.exportedAt), 'date');
     return (
       <Card title={t('data.import.title')}>
         <AppText variant="rowTitle">{t('data.import.exportedAt', { date })}</AppText>

@@ -66,7 +66,8 @@ export function CurrentConditions({ result, model }: CurrentConditionsProps) {
 function ConditionLines({ state, hour }: { state: SpotState; hour: ForecastHour }) {
   const { spot, conditions } = state;
   const { t } = useTranslation();
-  const { formatDirection, formatQuantity, formatShoreAngle, formatTemperature } = useFormatter();
+  const { formatDirection, formatHeight, formatPeriod, formatShoreAngle, formatDegrees } =
+    useFormatter();
 
   const windParts = [
     formatDirection(hour.dirDeg),
@@ -77,18 +78,16 @@ function ConditionLines({ state, hour }: { state: SpotState; hour: ForecastHour 
     if (spot.isFlatWater) return t('spots.flatWater');
     if (hour.swellM === null) return t('forecast.current.noSwell');
     const swell = t('forecast.current.swell', {
-      height: formatQuantity(hour.swellM, 'm', 1),
-      period: formatQuantity(hour.swellPeriodS, 's'),
+      height: formatHeight(hour.swellM),
+      period: formatPeriod(hour.swellPeriodS),
     });
     if (hour.swellDirDeg === null) return swell;
     return t('forecast.current.swellFrom', { swell, direction: formatDirection(hour.swellDirDeg) });
   }
 
-  const temperatures = [t('forecast.current.air', { temperature: formatTemperature(hour.tempC) })];
+  const temperatures = [t('forecast.current.air', { temperature: formatDegrees(hour.tempC) })];
   if (hour.waterTempC !== null) {
-    temperatures.push(
-      t('forecast.current.water', { temperature: formatTemperature(hour.waterTempC) }),
-    );
+    temperatures.push(t('forecast.current.water', { temperature: formatDegrees(hour.waterTempC) }));
   }
 
   return (

@@ -92,7 +92,7 @@ function DayCell({ view, day, land, isToday, width }: DayCellProps) {
   const hasMixedHours = hours.some((hour) => isFilledFromMixed(hour, view));
   const dateText = isToday
     ? t('forecast.today')
-    : formatDate(day.start, 'EEE d', forecast.timeZone);
+    : formatDate(day.start, 'shortWeekdayDay', forecast.timeZone);
   const thermal = land && computeThermalPotential(land, day.start, forecast.timeZone);
   const labelParts: string[] = [
     t('forecast.days.day', {

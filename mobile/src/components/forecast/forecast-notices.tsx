@@ -37,7 +37,7 @@ export function ForecastNotices({ view, result }: ForecastNoticesProps) {
           tone="info"
           icon="time-outline"
           message={t('forecast.timeZone', {
-            zone: formatDate(now, 'O', timeZone),
+            zone: formatDate(now, 'utcOffset', timeZone),
             time: formatTime(now, timeZone),
           })}
         />

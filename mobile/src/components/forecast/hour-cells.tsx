@@ -13,12 +13,12 @@ import { useIsNarrow } from '@/hooks/use-is-narrow';
 export function useHourText(hour: SnapshotHour, timeZone: string | undefined) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { formatNumber, formatQuantity, formatSpeed } = formatter;
+  const { formatNumber, formatHeight, formatPeriod, formatRain, formatSpeed } = formatter;
   const time = formatter.formatTime(hour.time, timeZone);
   const direction = formatter.formatDirection(hour.dirDeg);
-  const swell = formatQuantity(hour.swellM, 'm', 1);
-  const period = formatQuantity(hour.swellPeriodS, 's');
-  const temperature = formatter.formatTemperature(hour.tempC);
+  const swell = formatHeight(hour.swellM);
+  const period = formatPeriod(hour.swellPeriodS);
+  const temperature = formatter.formatDegrees(hour.tempC);
   const cloud = hour.cloudPct === null ? formatNumber(null) : `${formatNumber(hour.cloudPct)}%`;
   const description = t('forecast.hours.row', {
     time,
@@ -28,7 +28,7 @@ export function useHourText(hour: SnapshotHour, timeZone: string | undefined) {
     period,
     temperature,
     cloud,
-    rain: formatQuantity(hour.rainMmH, 'mm/h', 1),
+    rain: formatRain(hour.rainMmH),
   });
   const rain = formatNumber(hour.rainMmH, 1);
   return { time, direction, swell, period, temperature, cloud, rain, description };

@@ -67,7 +67,7 @@ interface DayTideProps {
 
 function DayTide({ view: { spot, forecast, day }, tide }: DayTideProps) {
   const { t } = useTranslation();
-  const { formatQuantity, formatTime } = useFormatter();
+  const { formatHeight, formatTime } = useFormatter();
   const now = useNow();
   const range = { startTime: day.start, endTime: day.end };
   const curve = sampleTideCurve(tide, range);
@@ -84,7 +84,7 @@ function DayTide({ view: { spot, forecast, day }, tide }: DayTideProps) {
   function formatExtremum({ time, levelM }: TideExtremum): string {
     const timeText = formatTime(time, forecast.timeZone);
     if (!tide.gauge) return t('tides.card.about', { time: timeText });
-    return `${timeText} · ${formatQuantity(levelM, 'm', 1)}`;
+    return `${timeText} · ${formatHeight(levelM)}`;
   }
 
   const extrema = listTideExtrema(tide, range).map((extremum) => ({
@@ -122,7 +122,7 @@ function DayTide({ view: { spot, forecast, day }, tide }: DayTideProps) {
 
 function TideFooter({ view: { day }, tide }: DayTideProps) {
   const { t } = useTranslation();
-  const { formatTemperature } = useFormatter();
+  const { formatDegrees } = useFormatter();
   const sourceText = useTideSourceText(tide.gauge, tide.shiftMinutes);
   const waterTempsC = day.hours.flatMap((hour) => hour.waterTempC ?? []);
   const meanWaterTempC = waterTempsC.reduce((sum, tempC) => sum + tempC, 0) / waterTempsC.length;
@@ -138,7 +138,7 @@ function TideFooter({ view: { day }, tide }: DayTideProps) {
       </View>
       {waterTempsC.length > 0 && (
         <AppText variant="strong">
-          {t('forecast.current.water', { temperature: formatTemperature(meanWaterTempC) })}
+          {t('forecast.current.water', { temperature: formatDegrees(meanWaterTempC) })}
         </AppText>
       )}
     </View>

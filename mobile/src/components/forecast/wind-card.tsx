@@ -27,7 +27,7 @@ export function WindCard({ view }: { view: ForecastView }) {
   const cursorHour = day.hours.find((hour) => hour.time === cursorTime);
   const levels = activity ? day.hours.map((hour) => computeLevel(hour, activity, conditions)) : [];
   const title = t('forecast.wind.title', {
-    date: formatDate(day.start, 'EEEE d MMM', forecast.timeZone),
+    date: formatDate(day.start, 'weekdayDayShortMonth', forecast.timeZone),
   });
 
   return (

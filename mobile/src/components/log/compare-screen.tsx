@@ -73,7 +73,7 @@ function SessionHeading({ session }: { session: Session }) {
         {text.getSpotName(session)}
       </AppText>
       <AppText variant="caption" color="textSecondary" isCentered>
-        {`${text.formatStart(session, 'EEE d MMM yyyy')}\n${text.formatStart(session, 'HH:mm')} · ${text.getActivityName(session)}`}
+        {`${text.formatStart(session, 'shortWeekdayDate')}\n${text.formatStartTime(session)} · ${text.getActivityName(session)}`}
       </AppText>
       <Stars rating={session.rating} />
       <SessionDial session={session} />

@@ -13,7 +13,7 @@ export function DeleteSessionButton({ session, onConfirm }: DeleteSessionButtonP
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const { spot, start } = session;
-  const date = formatDate(Date.parse(start), 'd MMMM y', spot.timeZone ?? undefined);
+  const date = formatDate(Date.parse(start), 'date', spot.timeZone ?? undefined);
   return (
     <DeleteButton
       label={t('log.detail.delete')}

@@ -91,7 +91,7 @@ export function SessionList({ sessions, header, selectedId, onPress }: SessionLi
       }
       renderSectionHeader={({ section }) => (
         <View style={styles.month}>
-          <SectionTitle title={formatDate(section.time, 'LLLL yyyy')} />
+          <SectionTitle title={formatDate(section.time, 'monthYear')} />
         </View>
       )}
       renderItem={({ item, index, section }) => (

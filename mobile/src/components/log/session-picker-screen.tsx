@@ -32,7 +32,7 @@ export function SessionPickerScreen() {
 
   const prompt = selected
     ? t('log.compare.pickSecond', {
-        session: `${text.getSpotName(selected)}, ${text.formatStart(selected, 'd MMMM')}`,
+        session: `${text.getSpotName(selected)}, ${text.formatStart(selected, 'dayMonth')}`,
       })
     : t('log.compare.pickFirst');
   const placeholder = isLoading ? <LogSkeleton /> : <LogEmptyState />;

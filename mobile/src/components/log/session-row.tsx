@@ -33,7 +33,7 @@ export function SessionRow({ session, isFirst, isLast, isSelected, onPress }: Se
   const text = useSessionText();
   const { windKt, gustKt, durationMs } = summarizeSession(session);
   const spotName = text.getSpotName(session);
-  const timeText = `${text.formatStart(session, 'EEE d · HH:mm')} · ${text.formatDuration(durationMs)}`;
+  const timeText = `${text.formatStart(session, 'shortWeekdayDay')} · ${text.formatStartTime(session)} · ${text.formatDuration(durationMs)}`;
   const label = [
     spotName,
     text.getActivityName(session),

@@ -35,7 +35,7 @@ export function SessionSummaryCard({ session }: { session: Session }) {
             </AppText>
           </View>
           <AppText color="textSecondary">
-            {`${text.formatStart(session, 'EEEE d MMMM yyyy')}\n${timeRange} · ${text.formatDuration(getSessionDurationMs(session))}`}
+            {`${text.formatStart(session, 'weekdayDate')}\n${timeRange} · ${text.formatDuration(getSessionDurationMs(session))}`}
           </AppText>
           {timeZone && hasDifferentUtcOffset(timeZone, Date.parse(session.start)) && (
             <AppText variant="caption" color="textSecondary">

@@ -5,13 +5,14 @@ import { MINUTE_MS } from '@/domain/time';
 import { useFormatter } from '@/hooks/use-formatter';
 import { formatMinutes } from '@/lib/duration-text';
 import { capitalize } from '@/lib/capitalize';
+import type { DatePattern } from '@/lib/formatting/time-format';
 import { useActivities } from '@/stores/activities';
 import { useSpots } from '@/stores/spots';
 
 /** Names follow a rename, and come from the session's own copies after a deletion. */
 export function useSessionText() {
   const { t } = useTranslation();
-  const { formatDate, formatActivityName } = useFormatter();
+  const { formatDate, formatTime, formatActivityName } = useFormatter();
   const spots = useSpots();
   const activities = useActivities();
 
@@ -27,14 +28,25 @@ export function useSessionText() {
     return formatActivityName(getActivity(session));
   }
 
-  /** `pattern` is a date-fns pattern, applied in the spot's time zone. */
-  function formatStart({ start, spot }: Session, pattern: string): string {
+  /** Uses the spot's time zone. */
+  function formatStart({ start, spot }: Session, pattern: DatePattern): string {
     return capitalize(formatDate(Date.parse(start), pattern, spot.timeZone ?? undefined));
+  }
+
+  function formatStartTime({ start, spot }: Session): string {
+    return formatTime(Date.parse(start), spot.timeZone ?? undefined);
   }
 
   function formatDuration(durationMs: number): string {
     return formatMinutes(t, Math.round(durationMs / MINUTE_MS));
   }
 
-  return { getSpotName, getActivity, getActivityName, formatStart, formatDuration };
+  return {
+    getSpotName,
+    getActivity,
+    getActivityName,
+    formatStart,
+    formatStartTime,
+    formatDuration,
+  };
 }

@@ -27,7 +27,7 @@ export function DayHeading({ time, previousTime }: DayHeadingProps) {
     const ageInDays = differenceInCalendarDays(now, dayTime);
     if (ageInDays === 0) return t('news.days.today');
     if (ageInDays === 1) return t('news.days.yesterday');
-    return formatDate(dayTime, isSameYear(now, dayTime) ? 'EEEE d MMMM' : 'd MMMM yyyy');
+    return formatDate(dayTime, isSameYear(now, dayTime) ? 'weekdayDayMonth' : 'date');
   }
 
   return (

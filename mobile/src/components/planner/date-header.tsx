@@ -18,7 +18,7 @@ export function DateHeader({ dates }: { dates: number[] }) {
           isDense
           style={styles.date}
         >
-          {`${formatDate(date, 'EEEEE')}\n${formatDate(date, 'd')}`}
+          {`${formatDate(date, 'weekdayInitial')}\n${formatDate(date, 'day')}`}
         </AppText>
       ))}
     </View>

@@ -36,7 +36,7 @@ export const GridRow = memo(function GridRow(props: PlannerRowState & { options:
   function getCellLabel(day: DayOutlook, dayIndex: number): string {
     return t('planner.grid.cell', {
       spot: spot.name,
-      date: formatDate(dates[dayIndex]!, 'EEEE d MMMM'),
+      date: formatDate(dates[dayIndex]!, 'weekdayDayMonth'),
       verdict: describeDay(day),
     });
   }
@@ -47,7 +47,7 @@ export const GridRow = memo(function GridRow(props: PlannerRowState & { options:
         {spot.name}
         {spotTimeZone && (
           <AppText variant="caption" color="textSecondary">
-            {formatDate(now, ' · O', spotTimeZone)}
+            {` · ${formatDate(now, 'utcOffset', spotTimeZone)}`}
           </AppText>
         )}
         {status === 'seaMissing' && (

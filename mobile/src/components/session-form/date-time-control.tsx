@@ -19,7 +19,7 @@ export function DateTimeControl(props: DateTimeControlProps) {
   const colors = useColors();
   const { language, formatDate, formatTime } = useFormatter();
   const text =
-    mode === 'date' ? formatDate(value, 'd MMM y', timeZone) : formatTime(value, timeZone);
+    mode === 'date' ? formatDate(value, 'shortDate', timeZone) : formatTime(value, timeZone);
   return (
     <DateTimeInput {...props} valueText={text} language={language} accentColor={colors.brand}>
       <View style={[styles.chip, { backgroundColor: colors.muted }]}>

@@ -65,7 +65,7 @@ export function TimeFields({ timeZone }: { timeZone: string | undefined }) {
       </ListCard>
       {timeZone && hasDifferentUtcOffset(timeZone, startTime) && (
         <AppText variant="caption" color="textSecondary">
-          {t('sessionForm.timeZone', { zone: formatDate(startTime, 'O', timeZone) })}
+          {t('sessionForm.timeZone', { zone: formatDate(startTime, 'utcOffset', timeZone) })}
         </AppText>
       )}
     </FormField>

@@ -1,18 +1,20 @@
+import { useLocales } from 'expo-localization';
 import { useLayoutEffect, useMemo, type ReactNode } from 'react';
 
 import { FormatterContext } from '@/hooks/use-formatter';
 import { useLanguage } from '@/hooks/use-language';
 import { createFormatter } from '@/lib/formatter';
 import { i18n } from '@/lib/i18n';
-import { useSetting } from '@/stores/settings';
+import { useUnits } from '@/stores/settings';
 
-/** Applies the rider's language and speed unit. */
+/** Applies the rider's language, units and clock, and the date order of the phone's region. */
 export function LocaleProvider({ children }: { children: ReactNode }) {
   const language = useLanguage();
-  const unit = useSetting('units');
+  const units = useUnits();
+  const dateOrder = useLocales()[0].regionCode === 'US' ? 'monthFirst' : 'dayFirst';
   const formatter = useMemo(
-    () => createFormatter(i18n.getFixedT(language), language, unit),
-    [language, unit],
+    () => createFormatter(i18n.getFixedT(language), language, units, dateOrder),
+    [language, units, dateOrder],
   );
 
   useLayoutEffect(() => {

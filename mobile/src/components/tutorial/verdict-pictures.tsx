@@ -44,11 +44,11 @@ export function VerdictPicture() {
 
 export function ReasonsPicture() {
   const { t } = useTranslation();
-  const { formatDirection, formatQuantity, formatSpeed } = useFormatter();
+  const { formatDirection, formatHeight, formatRain, formatSpeed } = useFormatter();
   const checks = [
     { name: 'wind', level: 'marginal', value: formatSpeed(27) },
-    { name: 'swell', level: 'go', value: formatQuantity(1.2, 'm', 1) },
-    { name: 'rain', level: 'go', value: formatQuantity(0, 'mm/h') },
+    { name: 'swell', level: 'go', value: formatHeight(1.2) },
+    { name: 'rain', level: 'go', value: formatRain(0) },
   ] as const;
   return (
     <PictureCard tiltDeg={2}>

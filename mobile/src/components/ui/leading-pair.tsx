@@ -19,7 +19,7 @@ interface LeadingPairProps {
 
 /** The measure that leads for `activity`: swell height and period for surf, else wind and gust. */
 export function LeadingPair({ activity, values, size = 'large', isMuted }: LeadingPairProps) {
-  const { formatNumber } = useFormatter();
+  const { formatHeightValue, formatPeriodValue, heightUnitLabel, periodUnitLabel } = useFormatter();
   const { windKt, gustKt, surfHeightM, surfPeriodS } = values;
   if (!activity || !isLedBySwell(activity)) {
     return <WindPair windKt={windKt} gustKt={gustKt} size={size} isMuted={isMuted} />;
@@ -27,9 +27,19 @@ export function LeadingPair({ activity, values, size = 'large', isMuted }: Leadi
   const tileProps = { size, isSwell: !isMuted && surfHeightM !== null };
   return (
     <View style={tileStyles.pair}>
-      <ValueTile side="left" value={formatNumber(surfHeightM, 1)} unit="m" {...tileProps} />
+      <ValueTile
+        side="left"
+        value={formatHeightValue(surfHeightM)}
+        unit={heightUnitLabel}
+        {...tileProps}
+      />
       {/* Flat water has a period of 0, which means none. */}
-      <ValueTile side="right" value={formatNumber(surfPeriodS || null)} unit="s" {...tileProps} />
+      <ValueTile
+        side="right"
+        value={formatPeriodValue(surfPeriodS || null)}
+        unit={periodUnitLabel}
+        {...tileProps}
+      />
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 
 import { Stepper, type StepperProps } from './stepper';
 
-const SPEED_STEPS: Record<SpeedUnit, number> = { kt: 1, kmh: 1, ms: 0.5 };
+const SPEED_STEPS: Record<SpeedUnit, number> = { kt: 1, kmh: 1, ms: 0.5, mph: 1 };
 
 interface SpeedStepperProps extends Omit<
   StepperProps,
@@ -26,7 +26,8 @@ export function SpeedStepper({
   hasWindColor = true,
   ...stepperProps
 }: SpeedStepperProps) {
-  const { unit, speedUnitLabel } = useFormatter();
+  const { units, speedUnitLabel } = useFormatter();
+  const unit = units.speed;
   const [initialKt] = useState(valueKt);
 
   function handleChange(speed: number | null): void {

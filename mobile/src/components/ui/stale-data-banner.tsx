@@ -20,7 +20,7 @@ interface StaleDataBannerProps {
 export function StaleDataBanner(props: StaleDataBannerProps) {
   const { fetchedAt, hasRefreshFailed, isOutdated = false, onRetry } = props;
   const { t } = useTranslation();
-  const { formatAge, formatDate } = useFormatter();
+  const { formatAge, formatDateTime, formatTime } = useFormatter();
   const isOnline = useIsOnline();
   const now = useNow();
   const isPending = isOnline && !hasRefreshFailed;
@@ -29,7 +29,10 @@ export function StaleDataBanner(props: StaleDataBannerProps) {
   const failure = isOnline ? 'failed' : 'offline';
   const sentences: string[] = [t(`forecast.freshness.${isPending ? 'refreshing' : failure}`)];
   if (fetchedAt !== null) {
-    const time = formatDate(fetchedAt, now - fetchedAt < DAY_MS ? 'HH:mm' : 'EEE d MMM HH:mm');
+    const time =
+      now - fetchedAt < DAY_MS
+        ? formatTime(fetchedAt)
+        : formatDateTime(fetchedAt, 'shortWeekdayDayMonth');
     sentences.push(t('forecast.freshness.lastUpdated', { time, age: formatAge(fetchedAt, now) }));
   }
   if (isPending) return <Banner icon="time-outline" message={sentences.join(' ')} />;

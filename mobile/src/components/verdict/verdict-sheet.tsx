@@ -68,7 +68,7 @@ export function VerdictSheet(props: VerdictSheetProps) {
 
   return (
     <Sheet
-      title={formatter.formatDate(hour.time, 'EEE d MMM · HH:mm', timeZone)}
+      title={formatter.formatDateTime(hour.time, 'shortWeekdayDayMonth', timeZone)}
       accessory={<VerdictChip level={verdict.level} sport={activity.sport} text={chipText} />}
       onClose={onClose}
     >

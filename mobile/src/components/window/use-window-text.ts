@@ -29,20 +29,22 @@ export interface WindowText extends WindowSummary {
 export function useWindowText(spotWindow: SpotWindow): WindowText {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { formatDate, formatTime, formatQuantity } = formatter;
+  const { formatDate, formatTime } = formatter;
   const { activity, conditions, timeZone, dayIndex, window } = spotWindow;
   const { start, end } = window;
   const isInProgress = start <= useNow();
   const summary = summarizeWindow(window);
 
-  const formatDay = (time: number) => formatDate(time, 'EEE d', timeZone);
+  const formatDay = (time: number) => formatDate(time, 'shortWeekdayDay', timeZone);
   const startText = isInProgress ? t('windows.now') : formatTime(start, timeZone);
   const hoursText =
     end - start >= DAY_MS
       ? `${startText} – ${formatDay(end)} · ${formatTime(end, timeZone)}`
       : `${startText}–${formatTime(end, timeZone)}`;
   const dayText = dayIndex === 0 ? t('windows.today') : formatDay(start);
-  const zoneText = hasDifferentUtcOffset(timeZone, start) ? formatDate(start, ' O', timeZone) : '';
+  const zoneText = hasDifferentUtcOffset(timeZone, start)
+    ? ` ${formatDate(start, 'utcOffset', timeZone)}`
+    : '';
 
   const wind = getExtent(window.hours.map(({ windKt }) => windKt));
   const windRangeText =
@@ -50,8 +52,8 @@ export function useWindowText(spotWindow: SpotWindow): WindowText {
       ? formatter.formatSpeed(wind.max)
       : formatter.formatSpeedRange(wind.min!, wind.max!);
   const swellText = t('windows.swell', {
-    height: formatQuantity(summary.surfHeightM, 'm', 1),
-    period: formatQuantity(summary.surfPeriodS, 's'),
+    height: formatter.formatHeight(summary.surfHeightM),
+    period: formatter.formatPeriod(summary.surfPeriodS),
   });
   const shoreText = formatter.formatShoreAngle(summary.dirDeg, conditions.exposure);
 

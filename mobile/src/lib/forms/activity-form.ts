@@ -110,7 +110,7 @@ export function createActivityFormSchema(
     if (
       windMinKt !== null &&
       windMaxKt !== null &&
-      isSpeedRangeInverted(windMinKt, windMaxKt, formatter.unit)
+      isSpeedRangeInverted(windMinKt, windMaxKt, formatter.units.speed)
     ) {
       addIssue('windMinKt', t('activities.errors.aboveMaximum'));
     }

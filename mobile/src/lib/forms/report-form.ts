@@ -25,7 +25,7 @@ function createSpeedSchema(maxKt: number, message: string) {
   return createRequiredSchema(z.number(message).min(0, message).max(maxKt, message));
 }
 
-export function createReportFormSchema(t: TFunction, { formatMaxSpeed, unit }: Formatter) {
+export function createReportFormSchema(t: TFunction, { formatMaxSpeed, units }: Formatter) {
   const windMessage = t('reportForm.errors.windKt', { limit: formatMaxSpeed(MAX_REPORT_WIND_KT) });
   const gustMessage = t('reportForm.errors.gustKt', { limit: formatMaxSpeed(MAX_REPORT_GUST_KT) });
   const limit = MAX_COMMENT_LENGTH;
@@ -40,7 +40,7 @@ export function createReportFormSchema(t: TFunction, { formatMaxSpeed, unit }: F
       ),
       comment: createTextFieldSchema(limit, t('reportForm.errors.comment', { limit })),
     })
-    .refine(({ windKt, gustKt }) => !isSpeedRangeInverted(windKt, gustKt, unit), {
+    .refine(({ windKt, gustKt }) => !isSpeedRangeInverted(windKt, gustKt, units.speed), {
       path: ['gustKt'],
       error: gustMessage,
     })

@@ -45,7 +45,8 @@ function describeHeadline(
       }),
     ];
   }
-  const datePattern = window.start - speechFormatter.now < 6 * DAY_MS ? 'EEEE' : 'EEEE d MMMM';
+  const datePattern =
+    window.start - speechFormatter.now < 6 * DAY_MS ? 'weekday' : 'weekdayDayMonth';
   const date = speechFormatter.formatDate(window.start, datePattern, timeZone);
   const dayKey = (['today', 'tomorrow'] as const)[dayIndex] ?? 'later';
   return [

@@ -7,6 +7,7 @@ import type { GoWindow } from '@/domain/planner/windows';
 import type { Spot } from '@/domain/spot';
 
 import type { Formatter } from '../formatter';
+import { getClockTime } from '../formatting/time-format';
 
 export const PLACEHOLDER_PATTERN = /\{(?:SPOT|ACTIVITY)\d+\}/g;
 
@@ -52,7 +53,7 @@ export function createSpeechFormatter(t: TFunction, formatter: Formatter, now: n
   function formatSpeed(maxKt: number, minKt = maxKt): string {
     const min = formatter.formatSpeedValue(minKt);
     const max = formatter.formatSpeedValue(maxKt);
-    return t(`summary.speed.${formatter.unit}`, {
+    return t(`summary.speed.${formatter.units.speed}`, {
       count: Number(max.replace(',', '.')),
       value: min === max ? max : t('summary.range', { min, max }),
     });
@@ -76,12 +77,15 @@ export function createSpeechFormatter(t: TFunction, formatter: Formatter, now: n
 
   function formatTime(time: number, timeZone: string | undefined): string {
     if (time <= now) return t('summary.time.now');
-    const clockTime = formatter.formatTime(time, timeZone);
-    if (clockTime === '12:00') return t('summary.time.noon');
-    if (clockTime === '00:00') return t('summary.time.midnight');
-    const wholeHourPattern = clockTime === '01:00' ? 'oneOClockPattern' : 'hourPattern';
-    const pattern = clockTime.endsWith(':00') ? wholeHourPattern : 'minutePattern';
-    return formatter.formatDate(time, t(`summary.time.${pattern}`), timeZone);
+    const { hour, hour12, minutes, meridiem } = getClockTime(time, timeZone);
+    if (minutes === '00' && hour === 12) return t('summary.time.noon');
+    if (minutes === '00' && hour === 0) return t('summary.time.midnight');
+    const { clock } = formatter.units;
+    return t(`summary.time.${clock}.${minutes === '00' ? 'hour' : 'minute'}`, {
+      count: clock === '24h' ? hour : hour12,
+      minutes,
+      meridiem: t(`summary.time.${meridiem}`),
+    });
   }
 
   function formatSpan({ start, end }: GoWindow, timeZone: string | undefined): string {

@@ -7,6 +7,7 @@ import { common } from './common';
 import { community } from './community';
 import { controls } from './controls';
 import { data } from './data';
+import { dates } from './dates';
 import { forecast } from './forecast';
 import { forecastCards } from './forecast-cards';
 import { gear } from './gear';
@@ -41,6 +42,7 @@ export const en = {
   gear,
   log,
   data,
+  dates,
   more,
   news,
   tides,

@@ -26,6 +26,7 @@ export const more = {
       kt: 'Knots (kt)',
       kmh: 'Kilometres per hour (km/h)',
       ms: 'Metres per second (m/s)',
+      mph: 'Miles per hour (mph)',
     },
     defaultModel: 'Default model',
     modelDescriptions: {

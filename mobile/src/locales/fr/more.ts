@@ -28,6 +28,7 @@ export const more: typeof english = {
       kt: 'Nœuds (nd)',
       kmh: 'Kilomètres par heure (km/h)',
       ms: 'Mètres par seconde (m/s)',
+      mph: 'Miles par heure (mph)',
     },
     defaultModel: 'Modèle par défaut',
     modelDescriptions: {

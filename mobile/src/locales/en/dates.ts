@@ -1,0 +1,37 @@
+/** date-fns patterns. */
+const dayFirst = {
+  weekday: 'EEEE', // Saturday
+  shortWeekday: 'EEE', // Sat
+  weekdayInitial: 'EEEEE', // S
+  day: 'd', // 16
+  shortWeekdayDay: 'EEE d', // Sat 16
+  weekdayDay: 'EEEE d', // Saturday 16
+  shortDayMonth: 'd MMM', // 16 Jan
+  dayMonth: 'd MMMM', // 16 January
+  shortWeekdayDayMonth: 'EEE d MMM', // Sat 16 Jan
+  weekdayDayShortMonth: 'EEEE d MMM', // Saturday 16 Jan
+  weekdayDayMonth: 'EEEE d MMMM', // Saturday 16 January
+  shortDate: 'd MMM y', // 16 Jan 2027
+  date: 'd MMMM y', // 16 January 2027
+  shortWeekdayDate: 'EEE d MMM y', // Sat 16 Jan 2027
+  weekdayDate: 'EEEE d MMMM y', // Saturday 16 January 2027
+  monthYear: 'LLLL y', // January 2027
+  utcOffset: 'O', // GMT+1
+};
+
+export const dates = {
+  dayFirst,
+  /** For phones in the United States. */
+  monthFirst: {
+    ...dayFirst,
+    shortDayMonth: 'MMM d',
+    dayMonth: 'MMMM d',
+    shortWeekdayDayMonth: 'EEE, MMM d',
+    weekdayDayShortMonth: 'EEEE, MMM d',
+    weekdayDayMonth: 'EEEE, MMMM d',
+    shortDate: 'MMM d, y',
+    date: 'MMMM d, y',
+    shortWeekdayDate: 'EEE, MMM d, y',
+    weekdayDate: 'EEEE, MMMM d, y',
+  },
+};
