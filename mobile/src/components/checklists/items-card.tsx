@@ -1,10 +1,9 @@
-import { impactAsync } from 'expo-haptics';
 import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
-import DraggableFlatList from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
 
 import { Card } from '@/components/ui/card';
+import { DragList } from '@/components/ui/drag-list';
 import { MAX_CHECKLIST_ITEM_COUNT, sortChecklistItems } from '@/domain/checklist';
 import { addChecklistItem, moveChecklistItem, useChecklistValue } from '@/stores/checklists';
 
@@ -37,7 +36,7 @@ export function ItemsCard({ checklistId }: { checklistId: string }) {
 
   return (
     <Card style={styles.card}>
-      <DraggableFlatList
+      <DragList
         ref={listRef}
         data={itemIds}
         keyExtractor={(itemId) => itemId}
@@ -49,7 +48,6 @@ export function ItemsCard({ checklistId }: { checklistId: string }) {
             onDragStart={drag}
           />
         )}
-        onDragBegin={() => void impactAsync()}
         onDragEnd={({ from, to }) => moveChecklistItem(checklistId, itemIds[from]!, to - from)}
         onContentSizeChange={scrollToAddedItem}
         activationDistance={DRAG_ACTIVATION_DISTANCE}

@@ -1,12 +1,12 @@
-import { impactAsync } from 'expo-haptics';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
+import { type RenderItemParams } from 'react-native-draggable-flatlist';
 import { RefreshControl } from 'react-native-gesture-handler';
 
 import { DataCredits } from '@/components/forecast/data-credits';
 import { SectionTitle } from '@/components/ui/card';
+import { DragList } from '@/components/ui/drag-list';
 import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui/floating-button';
 import { SPACING } from '@/constants/theme';
 import type { Spot } from '@/domain/spot';
@@ -35,11 +35,6 @@ export function SpotList({ spots, header, onRefresh }: SpotListProps) {
   const [droppedRows, setDroppedRows] = useState<Row[] | null>(null);
   const [isDragging, setIsDragging] = useState(false);
 
-  function handleDragBegin(): void {
-    void impactAsync();
-    setIsDragging(true);
-  }
-
   // The list clears a row's drag offset only when that row moves. So it shows the order as
   // dropped for one frame, also when a spot dropped in the other group returns to its own.
   function handleDragEnd({ data }: { data: Row[] }): void {
@@ -50,11 +45,11 @@ export function SpotList({ spots, header, onRefresh }: SpotListProps) {
   }
 
   return (
-    <DraggableFlatList
+    <DragList
       data={droppedRows ?? buildRows(spots)}
       keyExtractor={getRowKey}
       renderItem={renderRow}
-      onDragBegin={handleDragBegin}
+      onDragBegin={() => setIsDragging(true)}
       onDragEnd={handleDragEnd}
       activationDistance={DRAG_ACTIVATION_DISTANCE}
       autoscrollSpeed={AUTOSCROLL_SPEED}
