@@ -7,7 +7,6 @@ import {
   openDialog,
   tapControl,
   tapTab,
-  tapTestId,
   waitForContent,
   waitForRole,
   waitForSkeleton,
