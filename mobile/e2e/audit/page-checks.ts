@@ -38,12 +38,10 @@ export function findControlViolations(minSize: number): string[] {
     // A tap anywhere on an editable tile focuses its input.
     const target = control.closest<HTMLElement>('[data-testid=input-target]') ?? control;
     const { offsetWidth: width, offsetHeight: height } = target;
-    // The planner's 12 days share the width of one card.
-    const minWidth = control.closest('[data-testid=planner-row]') ? 0 : minSize;
     return [
       !control.matches(roleSelector) && 'no role',
       !label && 'no label',
-      (width < minWidth || height < minSize) && `target is ${width} × ${height}`,
+      (width < minSize || height < minSize) && `target is ${width} × ${height}`,
     ].flatMap((problem) =>
       problem ? `${problem}: ${label || control.outerHTML.slice(0, 120)}` : [],
     );

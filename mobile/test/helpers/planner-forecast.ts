@@ -4,7 +4,7 @@ import { createConstantForecastProvider } from '../fakes/constant-forecast-provi
 import { TEST_NOW } from './builders';
 
 /** Thursday 18 June, 14:00 in Paris. */
-const WINDOW_START = TEST_NOW + 2 * DAY_MS + 2 * HOUR_MS;
+export const WINDOW_START = TEST_NOW + 2 * DAY_MS + 2 * HOUR_MS;
 
 /** 5 kt, except for 20 kt on Thursday from 14:00 to 17:00 in every model but GFS. */
 export function createOneWindowProvider(timeZone?: string) {

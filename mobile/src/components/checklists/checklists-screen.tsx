@@ -4,11 +4,11 @@ import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '@/components/ui/floating-button';
-import { Icon } from '@/components/ui/icon';
-import { ListCard, ListRow } from '@/components/ui/list';
+import { ListCard } from '@/components/ui/list';
 import { BackButton, Screen, ScreenScroll } from '@/components/ui/screen';
-import { countDoneItems, type Checklist } from '@/domain/checklist';
 import { useChecklists } from '@/stores/checklists';
+
+import { ChecklistRow } from './checklist-row';
 
 export function ChecklistsScreen() {
   const { t } = useTranslation();
@@ -25,7 +25,7 @@ export function ChecklistsScreen() {
         <ScreenScroll contentContainerStyle={styles.content}>
           <ListCard>
             {checklists.map((checklist) => (
-              <ChecklistRow key={checklist.id} checklist={checklist} />
+              <ChecklistRow key={checklist.id} checklist={checklist} onSelect={openChecklist} />
             ))}
           </ListCard>
         </ScreenScroll>
@@ -35,17 +35,8 @@ export function ChecklistsScreen() {
   );
 }
 
-/** This screen stays mounted below an open checklist, so a toggle must re-render only one row. */
-function ChecklistRow({ checklist: { id, name, items } }: { checklist: Checklist }) {
-  const { t } = useTranslation();
-  return (
-    <ListRow
-      icon={<Icon name="checkbox-outline" color="brand" />}
-      title={name}
-      subtitle={t('checklists.progress', { done: countDoneItems(items), total: items.length })}
-      onPress={() => router.push({ pathname: '/more/checklists/[id]', params: { id } })}
-    />
-  );
+function openChecklist(id: string): void {
+  router.push({ pathname: '/more/checklists/[id]', params: { id } });
 }
 
 const styles = StyleSheet.create({

@@ -13,17 +13,24 @@ interface ConfidenceLabelProps {
   /** Follow the word, such as the spot and the gear. Empty ones are left out. */
   details?: (string | undefined)[];
   isOnHero?: boolean;
+  /** Larger and darker, where the confidence stands alone. */
+  isProminent?: boolean;
 }
 
 /** Three bars and a word. */
-export function ConfidenceLabel({ confidence, details = [], isOnHero }: ConfidenceLabelProps) {
+export function ConfidenceLabel({
+  confidence,
+  details = [],
+  isOnHero,
+  isProminent,
+}: ConfidenceLabelProps) {
   const { t } = useTranslation();
   const themeColors = useColors();
   const colors = isOnHero ? COLOR_SCHEMES.dark : themeColors;
   const filledCount = BAR_HEIGHTS.length - CONFIDENCES.indexOf(confidence);
   return (
     <View style={styles.label}>
-      <View aria-hidden style={styles.bars}>
+      <View aria-hidden style={[styles.bars, isProminent && styles.prominentBars]}>
         {BAR_HEIGHTS.map((height, index) => (
           <View
             key={height}
@@ -36,8 +43,8 @@ export function ConfidenceLabel({ confidence, details = [], isOnHero }: Confiden
         ))}
       </View>
       <AppText
-        variant="caption"
-        color="textSecondary"
+        variant={isProminent ? 'strong' : 'caption'}
+        color={isProminent ? 'text' : 'textSecondary'}
         style={[styles.text, isOnHero && { color: ON_HERO_COLOR }]}
       >
         {[t(`windows.confidences.${confidence}`), ...details].filter(Boolean).join(' · ')}
@@ -49,6 +56,7 @@ export function ConfidenceLabel({ confidence, details = [], isOnHero }: Confiden
 const styles = StyleSheet.create({
   label: { flexDirection: 'row', gap: 6 },
   bars: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.xxs, height: 14 },
+  prominentBars: { height: 16 },
   bar: { width: 4, borderRadius: 1 },
   emptyBar: { opacity: 0.4 },
   text: { flexShrink: 1 },

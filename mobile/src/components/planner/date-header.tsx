@@ -4,11 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { useFormatter } from '@/hooks/use-formatter';
 
+import { useGridSizes } from './grid-layout';
+
 /** The column headings of the grid. Each cell's label has its own date, for screen readers. */
 export function DateHeader({ dates }: { dates: number[] }) {
   const { formatDate } = useFormatter();
+  const { columnWidth, datesHeight } = useGridSizes();
   return (
-    <View aria-hidden style={styles.row}>
+    <View aria-hidden style={[styles.row, { height: datesHeight }]}>
       {dates.map((date) => (
         <AppText
           key={date}
@@ -16,9 +19,9 @@ export function DateHeader({ dates }: { dates: number[] }) {
           color={isWeekend(date) ? 'brand' : 'textSecondary'}
           isCentered
           isDense
-          style={styles.date}
+          style={{ width: columnWidth }}
         >
-          {`${formatDate(date, 'weekdayInitial')}\n${formatDate(date, 'day')}`}
+          {`${formatDate(date, 'shortWeekday')}\n${formatDate(date, 'day')}`}
         </AppText>
       ))}
     </View>
@@ -27,5 +30,4 @@ export function DateHeader({ dates }: { dates: number[] }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  date: { flex: 1 },
 });

@@ -5,20 +5,31 @@ import { Card } from '@/components/ui/card';
 import { findMainLimitingFactor } from '@/domain/planner/limiting-factors';
 import type { PlannerRow } from '@/domain/planner/planner';
 
-export function NoWindowCard({ rows }: { rows: PlannerRow[] }) {
+interface NoWindowCardProps {
+  rows: PlannerRow[];
+  /** True when `rows` have windows, all outside the rider's free hours. */
+  hasHiddenWindows: boolean;
+}
+
+export function NoWindowCard({ rows, hasHiddenWindows }: NoWindowCardProps) {
   const { t } = useTranslation();
-  const main = findMainLimitingFactor(rows);
+
+  function formatReason(): string {
+    if (hasHiddenWindows) return t('planner.notFree.message');
+    const main = findMainLimitingFactor(rows);
+    if (!main) return t('planner.noWindow.noReason');
+    return t('planner.noWindow.reason', {
+      factor: t(`planner.limitingFactors.${main.factor}`),
+      count: main.dayCount,
+    });
+  }
+
   return (
     <Card>
-      <AppText variant="subtitle">{t('planner.noWindow.title')}</AppText>
-      <AppText color="textSecondary">
-        {main
-          ? t('planner.noWindow.reason', {
-              factor: t(`planner.limitingFactors.${main.factor}`),
-              count: main.dayCount,
-            })
-          : t('planner.noWindow.noReason')}
+      <AppText variant="subtitle">
+        {t(`planner.${hasHiddenWindows ? 'notFree' : 'noWindow'}.title`)}
       </AppText>
+      <AppText color="textSecondary">{formatReason()}</AppText>
     </Card>
   );
 }

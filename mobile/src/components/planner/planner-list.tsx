@@ -1,85 +1,64 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, RefreshControl, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
+import { FlatList, RefreshControl, StyleSheet, type ListRenderItemInfo } from 'react-native';
 
 import { DataCredits } from '@/components/forecast/data-credits';
-import { ForecastBanners } from '@/components/forecast/forecast-banners';
 import { TextButton } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/list';
 import { screenStyles } from '@/components/ui/screen';
+import { WindowSheet } from '@/components/window/window-sheet';
 import { SPACING } from '@/constants/theme';
-import { type SpotWindow } from '@/domain/planner/planner';
-import { pickBestWindows } from '@/domain/planner/ranking';
+import type { SpotWindow } from '@/domain/planner/planner';
+import { pickBestWindows, rankWindows } from '@/domain/planner/ranking';
 import type { Planner } from '@/hooks/forecast/use-planner';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
 import { splitIntoChunks } from '@/lib/chunk';
 import type { PlannerRowState } from '@/queries/planner-rows';
 
 import { GridCard } from './grid-card';
+import { createScrollGroup } from './use-linked-scroll';
 import { WindowRow } from './window-row';
 import { WindowsHeader } from './windows-header';
 
 /** Cards are the unit of virtualization. */
 const SPOTS_PER_CARD = 6;
 const WINDOWS_PER_CARD = 12;
-/** Further spots are behind a button, so that the windows stay within reach. */
-const COLLAPSED_SPOT_COUNT = 12;
+const BEST_WINDOW_COUNT = 3;
 
 type Item = { key: string } & (
-  | { kind: 'grid'; rows: PlannerRowState[] }
   | { kind: 'windows'; spotWindows: SpotWindow[] }
-  | { kind: 'spotsToggle' | 'windowsHeader' | 'windowsToggle' }
+  | { kind: 'toggle' }
+  | { kind: 'grid'; rows: PlannerRowState[]; hasTitle: boolean }
 );
 
-export function PlannerList({ planner }: { planner: Planner }) {
-  const { rows, options, states, windows: allWindows, refresh } = planner;
-  const { t } = useTranslation();
-  const refreshControlProps = useRefreshControl(refresh);
-  const [showsAllSpots, setShowsAllSpots] = useState(false);
-  const [showsAllWindows, setShowsAllWindows] = useState(false);
-  const bestWindows = pickBestWindows(allWindows);
-
-  const items = splitIntoChunks(
-    showsAllSpots ? rows : rows.slice(0, COLLAPSED_SPOT_COUNT),
-    SPOTS_PER_CARD,
-  ).map((cardRows, index): Item => ({ kind: 'grid', key: `grid:${index}`, rows: cardRows }));
-  if (rows.length > COLLAPSED_SPOT_COUNT) items.push({ kind: 'spotsToggle', key: 'spotsToggle' });
-  items.push({ kind: 'windowsHeader', key: 'windowsHeader' });
-  splitIntoChunks(showsAllWindows ? allWindows : bestWindows, WINDOWS_PER_CARD).forEach(
-    (spotWindows, index) => items.push({ kind: 'windows', key: `windows:${index}`, spotWindows }),
-  );
-  if (allWindows.length > bestWindows.length) {
-    items.push({ kind: 'windowsToggle', key: 'windowsToggle' });
+/** The best windows are on different days. The others follow the toggle, which so stays in place. */
+function listItems({ rows, windows }: Planner, showsAllWindows: boolean): Item[] {
+  const bestWindows = pickBestWindows(windows).slice(0, BEST_WINDOW_COUNT);
+  const otherWindows = windows.filter((spotWindow) => !bestWindows.includes(spotWindow));
+  const items: Item[] = [];
+  if (bestWindows.length > 0)
+    items.push({ kind: 'windows', key: 'best', spotWindows: bestWindows });
+  if (otherWindows.length > 0) items.push({ kind: 'toggle', key: 'toggle' });
+  if (showsAllWindows) {
+    splitIntoChunks(rankWindows(otherWindows), WINDOWS_PER_CARD).forEach((spotWindows, index) =>
+      items.push({ kind: 'windows', key: `windows:${index}`, spotWindows }),
+    );
   }
+  splitIntoChunks(rows, SPOTS_PER_CARD).forEach((cardRows, index) =>
+    items.push({ kind: 'grid', key: `grid:${index}`, rows: cardRows, hasTitle: index === 0 }),
+  );
+  return items;
+}
 
-  function renderItem({ item, index }: ListRenderItemInfo<Item>) {
+export function PlannerList({ planner }: { planner: Planner }) {
+  const { t } = useTranslation();
+  const refreshControlProps = useRefreshControl(planner.refresh);
+  const [scrollGroup] = useState(createScrollGroup);
+  const [showsAllWindows, setShowsAllWindows] = useState(false);
+  const [openedWindow, setOpenedWindow] = useState<SpotWindow | null>(null);
+
+  function renderItem({ item }: ListRenderItemInfo<Item>) {
     switch (item.kind) {
-      case 'grid':
-        return (
-          <View style={styles.grid}>
-            {index === 0 && <ForecastBanners states={states} onRetry={refresh} />}
-            <GridCard rows={item.rows} options={options} hasTitle={index === 0} />
-          </View>
-        );
-      case 'spotsToggle':
-        return (
-          <TextButton
-            label={t(`planner.grid.${showsAllSpots ? 'showFewer' : 'showAll'}`, {
-              count: rows.length,
-            })}
-            onPress={() => setShowsAllSpots(!showsAllSpots)}
-            style={styles.toggle}
-          />
-        );
-      case 'windowsHeader':
-        return (
-          <WindowsHeader
-            title={t(`planner.windows.${showsAllWindows ? 'all' : 'best'}`)}
-            rows={rows}
-            hasWindows={allWindows.length > 0}
-            onRetry={refresh}
-          />
-        );
       case 'windows':
         return (
           <ListCard>
@@ -87,38 +66,54 @@ export function PlannerList({ planner }: { planner: Planner }) {
               <WindowRow
                 key={`${spotWindow.spot.id}:${spotWindow.window.start}`}
                 spotWindow={spotWindow}
+                onOpen={setOpenedWindow}
               />
             ))}
           </ListCard>
         );
-      case 'windowsToggle':
+      case 'toggle':
         return (
           <TextButton
             label={t(`planner.windows.${showsAllWindows ? 'showBest' : 'showAll'}`, {
-              count: allWindows.length,
+              count: planner.windows.length,
             })}
+            aria-expanded={showsAllWindows}
             onPress={() => setShowsAllWindows(!showsAllWindows)}
             style={styles.toggle}
+          />
+        );
+      case 'grid':
+        return (
+          <GridCard
+            rows={item.rows}
+            hasTitle={item.hasTitle}
+            options={planner.options}
+            scrollGroup={scrollGroup}
           />
         );
     }
   }
 
   return (
-    <FlatList
-      data={items}
-      renderItem={renderItem}
-      initialNumToRender={4}
-      maxToRenderPerBatch={2}
-      windowSize={3}
-      ListFooterComponent={DataCredits}
-      refreshControl={<RefreshControl {...refreshControlProps} />}
-      contentContainerStyle={screenStyles.content}
-    />
+    <>
+      <FlatList
+        data={listItems(planner, showsAllWindows)}
+        renderItem={renderItem}
+        initialNumToRender={3}
+        maxToRenderPerBatch={2}
+        windowSize={3}
+        ListHeaderComponent={<WindowsHeader planner={planner} />}
+        ListFooterComponent={DataCredits}
+        refreshControl={<RefreshControl {...refreshControlProps} />}
+        contentContainerStyle={screenStyles.content}
+      />
+      {openedWindow && (
+        <WindowSheet spotWindow={openedWindow} onClose={() => setOpenedWindow(null)} />
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { gap: SPACING.md },
-  toggle: { alignItems: 'center' },
+  toggle: { alignItems: 'center', marginVertical: -SPACING.sm },
 });

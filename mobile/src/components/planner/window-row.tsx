@@ -1,40 +1,50 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { openForecast } from '@/components/forecast/open-forecast';
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
+import { LeadingPair } from '@/components/ui/leading-pair';
 import { Touchable } from '@/components/ui/touchable';
-import { WindPair } from '@/components/ui/wind-pair';
 import { useWindowText } from '@/components/window/use-window-text';
 import { SPACING } from '@/constants/theme';
 import type { SpotWindow } from '@/domain/planner/planner';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
+import { useWindowGear } from '@/hooks/use-window-gear';
+
+import { ConfidenceLabel } from './confidence-label';
 
 interface WindowRowProps {
   spotWindow: SpotWindow;
+  onOpen: (spotWindow: SpotWindow) => void;
 }
 
-export function WindowRow({ spotWindow }: WindowRowProps) {
+export function WindowRow({ spotWindow, onOpen }: WindowRowProps) {
   const { t } = useTranslation();
-  const { spot, activity, confidence, window } = spotWindow;
-  const { timeText, shoreText, windText, windKt, gustKt } = useWindowText(spotWindow);
-  const details = [spot.name, shoreText, t(`windows.confidences.${confidence}`)].filter(Boolean);
+  const isNarrow = useIsNarrow();
+  const { spot, activity, confidence } = spotWindow;
+  const { timeText, measureText, ...summary } = useWindowText(spotWindow);
+  const { gearText } = useWindowGear(spotWindow);
+  const labels = [
+    timeText,
+    spot.name,
+    t(`windows.confidences.${confidence}`),
+    measureText,
+    gearText,
+  ];
 
   return (
     <Touchable
       testID="window-row"
-      label={[timeText, ...details, windText].join(', ')}
-      onPress={() => openForecast(spot.id, { activityId: activity.id, dayTime: window.start })}
+      label={labels.filter(Boolean).join(', ')}
+      onPress={() => onOpen(spotWindow)}
       style={styles.row}
     >
       <View style={styles.text}>
         <AppText variant="subtitle">{timeText}</AppText>
-        <AppText variant="caption" color="textSecondary">
-          {details.join(' · ')}
-        </AppText>
+        <ConfidenceLabel confidence={confidence} details={[spot.name, gearText]} />
       </View>
-      <WindPair size="small" windKt={windKt} gustKt={gustKt} />
-      <Icon name="chevron-forward" size={18} color="fieldBorder" />
+      <LeadingPair activity={activity} values={summary} size="small" />
+      {!isNarrow && <Icon name="chevron-forward" size={18} color="fieldBorder" />}
     </Touchable>
   );
 }

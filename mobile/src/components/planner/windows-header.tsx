@@ -1,54 +1,67 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ForecastBanners } from '@/components/forecast/forecast-banners';
 import { Banner } from '@/components/ui/banner';
-import { InfoButton, SectionTitle } from '@/components/ui/card';
+import { TextButton } from '@/components/ui/button';
+import { SectionTitle } from '@/components/ui/card';
 import { Skeleton } from '@/components/ui/skeleton';
 import { SPACING } from '@/constants/theme';
-import { MAX_COMPARED_SPOT_COUNT } from '@/hooks/forecast/use-planner';
+import { isAlwaysFree } from '@/domain/planner/free-hours';
+import type { Planner } from '@/hooks/forecast/use-planner';
 import type { PlannerRowState } from '@/queries/planner-rows';
+import { useSetting } from '@/stores/settings';
 
 import { NoWindowCard } from './no-window-card';
 
-interface WindowsHeaderProps {
-  title: string;
-  rows: PlannerRowState[];
-  hasWindows: boolean;
-  onRetry: () => unknown;
-}
-
 /** Titles the list of windows, and says why it is incomplete or empty. */
-export function WindowsHeader({ title, rows, hasWindows, onRetry }: WindowsHeaderProps) {
+export function WindowsHeader({
+  planner: { rows, states, windows, refresh },
+}: {
+  planner: Planner;
+}) {
   const { t } = useTranslation();
+  const hasFreeHours = !isAlwaysFree(useSetting('freeHours'));
   const countRows = (status: PlannerRowState['status']) =>
     rows.filter((row) => row.status === status).length;
   const loadingCount = countRows('loading');
   const missingCount = countRows('unavailable');
   const seaMissingCount = countRows('seaMissing');
-  const info = t('planner.windows.info', { count: MAX_COMPARED_SPOT_COUNT });
+  const hasWindows = windows.length > 0;
+  const hasHiddenWindows = rows.some(({ plan }) => plan?.windows.length);
   return (
     <View style={styles.header}>
-      <SectionTitle title={title} accessory={<InfoButton title={title} info={info} />} />
+      <ForecastBanners states={states} onRetry={refresh} />
+      <SectionTitle
+        title={t('planner.windows.best')}
+        accessory={
+          <TextButton
+            label={t(`planner.windows.${hasFreeHours ? 'inFreeHours' : 'setFreeHours'}`)}
+            onPress={() => router.push('/week')}
+            style={styles.link}
+          />
+        }
+      />
       {missingCount > 0 && <Banner message={t('planner.missingSpots', { count: missingCount })} />}
       {seaMissingCount > 0 && (
         <Banner
           message={t('planner.seaMissing', { count: seaMissingCount })}
-          action={{ label: t('actions.retry'), onPress: onRetry }}
+          action={{ label: t('actions.retry'), onPress: refresh }}
         />
       )}
       {hasWindows && loadingCount > 0 && (
         <Banner tone="info" message={t('planner.loadingSpots', { count: loadingCount })} />
       )}
-      {!hasWindows &&
-        (loadingCount > 0 ? (
-          <Skeleton blocks={[{ height: 104, isCard: true }]} />
-        ) : (
-          seaMissingCount === 0 && <NoWindowCard rows={rows} />
-        ))}
+      {!hasWindows && loadingCount > 0 && <Skeleton blocks={[{ height: 194, isCard: true }]} />}
+      {!hasWindows && loadingCount === 0 && (hasHiddenWindows || seaMissingCount === 0) && (
+        <NoWindowCard rows={rows} hasHiddenWindows={hasHiddenWindows} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md },
+  link: { marginVertical: -SPACING.md },
 });

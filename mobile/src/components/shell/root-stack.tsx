@@ -23,6 +23,7 @@ export function RootStack() {
         <Stack.Screen name="session/edit/[id]" options={FORM_OPTIONS} />
         <Stack.Screen name="checklist/new" options={FORM_OPTIONS} />
         <Stack.Screen name="checklist/[id]" options={FORM_OPTIONS} />
+        <Stack.Screen name="pack/[id]" />
         <Stack.Screen name="business/new" options={FORM_OPTIONS} />
         <Stack.Screen name="business/[id]" options={FORM_OPTIONS} />
         <Stack.Screen name="feed-source/new" options={FORM_OPTIONS} />

@@ -29,28 +29,26 @@ export interface WindowText extends WindowSummary {
 export function useWindowText(spotWindow: SpotWindow): WindowText {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { formatDate, formatTime } = formatter;
+  const { formatDate, formatShortTime, formatTimeSpan } = formatter;
   const { activity, conditions, timeZone, dayIndex, window } = spotWindow;
   const { start, end } = window;
   const isInProgress = start <= useNow();
   const summary = summarizeWindow(window);
 
   const formatDay = (time: number) => formatDate(time, 'shortWeekdayDay', timeZone);
-  const startText = isInProgress ? t('windows.now') : formatTime(start, timeZone);
+  const startText = isInProgress ? t('windows.now') : formatShortTime(start, timeZone);
+  const endText = formatShortTime(end, timeZone);
+  const sameDayText = isInProgress ? `${startText}–${endText}` : formatTimeSpan(window, timeZone);
   const hoursText =
-    end - start >= DAY_MS
-      ? `${startText} – ${formatDay(end)} · ${formatTime(end, timeZone)}`
-      : `${startText}–${formatTime(end, timeZone)}`;
+    end - start >= DAY_MS ? `${startText} – ${formatDay(end)} · ${endText}` : sameDayText;
   const dayText = dayIndex === 0 ? t('windows.today') : formatDay(start);
   const zoneText = hasDifferentUtcOffset(timeZone, start)
     ? ` ${formatDate(start, 'utcOffset', timeZone)}`
     : '';
 
   const wind = getExtent(window.hours.map(({ windKt }) => windKt));
-  const windRangeText =
-    formatter.formatSpeedValue(wind.min) === formatter.formatSpeedValue(wind.max)
-      ? formatter.formatSpeed(wind.max)
-      : formatter.formatSpeedRange(wind.min!, wind.max!);
+  // A Go hour always has a wind speed.
+  const windRangeText = formatter.formatSpeedRange(wind.min!, wind.max!);
   const swellText = t('windows.swell', {
     height: formatter.formatHeight(summary.surfHeightM),
     period: formatter.formatPeriod(summary.surfPeriodS),

@@ -1,32 +1,128 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { ForecastBanners } from '@/components/forecast/forecast-banners';
 import { openForecast } from '@/components/forecast/open-forecast';
-import { ConfidenceLabel } from '@/components/planner/confidence-label';
+import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
+import { VerdictChip } from '@/components/ui/verdict';
+import { SPACING } from '@/constants/theme';
 import type { SpotWindow } from '@/domain/planner/planner';
+import { findWindowChange } from '@/domain/planner/window-change';
+import { useCurrentWindow } from '@/hooks/forecast/use-current-window';
+import { useSeenWindows } from '@/hooks/forecast/use-seen-windows';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useNow } from '@/hooks/use-now';
+import { useChecklists } from '@/stores/checklists';
 
+import { ChecklistChoice, openPacking } from './checklist-choice';
+import { ModelAgreement } from './model-agreement';
 import { useWindowText } from './use-window-text';
+import { WindowFacts } from './window-facts';
 
 interface WindowSheetProps {
+  /** The window as it was when opened. The sheet then follows the current forecast. */
   spotWindow: SpotWindow;
   onClose: () => void;
 }
 
-export function WindowSheet({ spotWindow, onClose }: WindowSheetProps) {
+export function WindowSheet({ spotWindow: openedWindow, onClose }: WindowSheetProps) {
   const { t } = useTranslation();
-  const { spot, activity, confidence, window } = spotWindow;
-  const { timeText, measureText } = useWindowText(spotWindow);
+  const { formatActivityName, formatDate, formatTime } = useFormatter();
+  const now = useNow();
+  const checklists = useChecklists();
+  const [isChoosingChecklist, setIsChoosingChecklist] = useState(false);
+
+  const { spot, activity, timeZone, window: span } = openedWindow;
+  const target = { spot, activity, span, model: span.hours[0]!.model };
+  const { state, status, fullWindow, comparison, refresh, ...current } = useCurrentWindow(target);
+  const seenWindows = useSeenWindows(target, fullWindow);
+  const spotWindow = status === 'loading' ? openedWindow : current.spotWindow;
+  const { timeText } = useWindowText(spotWindow ?? openedWindow);
+  const { forecast } = state;
+
+  function pack(checklistId: string | undefined): void {
+    onClose();
+    openPacking(checklistId);
+  }
 
   function openDay(): void {
     onClose();
-    openForecast(spot.id, { activityId: activity.id, dayTime: window.start });
+    const dayTime = Math.max(now, (spotWindow?.window ?? span).start);
+    openForecast(spot.id, { activityId: activity.id, dayTime, model: target.model });
   }
 
+  // The choice replaces the content of the same modal, because iOS shows one at a time.
+  if (isChoosingChecklist) {
+    return (
+      <Sheet title={t('windows.sheet.chooseChecklist')} subtitle={timeText} onClose={onClose}>
+        <ChecklistChoice
+          checklists={checklists}
+          onSelect={pack}
+          onCancel={() => setIsChoosingChecklist(false)}
+        />
+      </Sheet>
+    );
+  }
+
+  const subtitle = forecast
+    ? t('windows.sheet.subtitle', {
+        spot: spot.name,
+        day: formatDate(forecast.fetchedAt, 'shortWeekday', timeZone),
+        time: formatTime(forecast.fetchedAt, timeZone),
+      })
+    : spot.name;
+  const chipText = `${formatActivityName(activity)} · ${t('levels.go')}`;
   return (
-    <Sheet title={timeText} subtitle={spot.name} onClose={onClose}>
-      <ConfidenceLabel confidence={confidence} details={[measureText]} />
-      <Button variant="secondary" label={t('windows.sheet.openDay')} onPress={openDay} />
+    <Sheet
+      title={timeText}
+      subtitle={subtitle}
+      accessory={spotWindow && <VerdictChip level="go" sport={activity.sport} text={chipText} />}
+      onClose={onClose}
+    >
+      <ForecastBanners states={[state]} onRetry={refresh} />
+      {spotWindow ? (
+        <>
+          <WindowFacts
+            spotWindow={spotWindow}
+            forecast={forecast}
+            change={fullWindow && findWindowChange(seenWindows, spotWindow.window, fullWindow, now)}
+          />
+          <ModelAgreement spotWindow={spotWindow} comparison={comparison} onRetry={refresh} />
+        </>
+      ) : (
+        <Banner
+          isAnnounced
+          message={t(`windows.sheet.${status === 'ready' ? 'gone' : 'unavailable'}`)}
+        />
+      )}
+      <View style={styles.actions}>
+        <Button
+          variant="secondary"
+          icon="partly-sunny-outline"
+          label={t('windows.sheet.openDay')}
+          onPress={openDay}
+          style={styles.action}
+        />
+        {spotWindow && (
+          <Button
+            variant="secondary"
+            icon="checkbox-outline"
+            label={t('windows.sheet.pack')}
+            onPress={() =>
+              checklists.length > 1 ? setIsChoosingChecklist(true) : pack(checklists[0]?.id)
+            }
+            style={styles.action}
+          />
+        )}
+      </View>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  action: { flexGrow: 1, paddingHorizontal: SPACING.md },
+});

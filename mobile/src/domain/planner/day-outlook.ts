@@ -8,16 +8,19 @@ export interface DayOutlook extends DayPlan {
   bestWindow: SpotWindow | undefined;
 }
 
+/** Returns the windows of `row` on `day`, cut at midnight. */
+export function listDayWindows(row: PlannedRow, day: DayPlan, options: PlanOptions): SpotWindow[] {
+  const hours = row.plan.windows
+    .filter(({ start, end }) => start < day.end && end > day.start)
+    .flatMap((window) => window.hours)
+    .filter(({ time }) => time >= day.start && time < day.end);
+  return groupIntoRuns(hours).map((run) => rateWindow(row, run, options));
+}
+
 /** Returns what each day of `row` offers. Free hours do not apply, as they change no verdict. */
 export function listDayOutlooks(row: PlannedRow, options: PlanOptions): DayOutlook[] {
-  return row.plan.days.map((day) => {
-    const hours = row.plan.windows
-      .filter(({ start, end }) => start < day.end && end > day.start)
-      .flatMap((window) => window.hours)
-      .filter(({ time }) => time >= day.start && time < day.end);
-    const [bestWindow] = rankWindows(
-      groupIntoRuns(hours).map((run) => rateWindow(row, run, options)),
-    );
-    return { ...day, bestWindow };
-  });
+  return row.plan.days.map((day) => ({
+    ...day,
+    bestWindow: rankWindows(listDayWindows(row, day, options))[0],
+  }));
 }

@@ -22,7 +22,10 @@ export type WindowSummary = Pick<
   'windKt' | 'gustKt' | 'dirDeg' | 'surfHeightM' | 'surfPeriodS' | 'surfDirDeg'
 >;
 
-function findPeakHour(hours: ForecastHour[], measure: 'windKt' | 'surfHeightM'): ForecastHour {
+export function findPeakHour(
+  hours: ForecastHour[],
+  measure: 'windKt' | 'swellM' | 'surfHeightM',
+): ForecastHour {
   return hours.reduce((peak, hour) => ((hour[measure] ?? 0) > (peak[measure] ?? 0) ? hour : peak));
 }
 

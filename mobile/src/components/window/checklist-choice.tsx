@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { ChecklistRow } from '@/components/checklists/checklist-row';
+import { Button } from '@/components/ui/button';
+import { DividedList } from '@/components/ui/list';
+import type { Checklist } from '@/domain/checklist';
+
+/** Opens a checklist above the current tab, or the form for a new one without `checklistId`. */
+export function openPacking(checklistId: string | undefined): void {
+  if (checklistId) router.push({ pathname: '/pack/[id]', params: { id: checklistId } });
+  else router.push('/checklist/new');
+}
+
+interface ChecklistChoiceProps {
+  checklists: Checklist[];
+  onSelect: (checklistId: string) => void;
+  onCancel: () => void;
+}
+
+export function ChecklistChoice({ checklists, onSelect, onCancel }: ChecklistChoiceProps) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <DividedList>
+        {checklists.map((checklist) => (
+          <ChecklistRow key={checklist.id} checklist={checklist} onSelect={onSelect} />
+        ))}
+      </DividedList>
+      <Button variant="secondary" label={t('actions.back')} onPress={onCancel} />
+    </>
+  );
+}
