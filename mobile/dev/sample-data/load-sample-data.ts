@@ -4,6 +4,7 @@ import {
   businessCollection,
   checklistCollection,
   feedSourceCollection,
+  gearCollection,
   spotCollection,
 } from '@/stores/collections';
 import { updateSettings } from '@/stores/settings';
@@ -12,6 +13,7 @@ import { addSpot, updateSpot } from '@/stores/spots';
 import { SAMPLE_BUSINESSES } from './sample-businesses';
 import { SAMPLE_CHECKLISTS } from './sample-checklists';
 import { SAMPLE_SOURCES } from './sample-feeds';
+import { SAMPLE_GEAR } from './sample-gear';
 import { SAMPLE_SPOTS } from './sample-spots';
 
 /** Adds the sample spots that are missing, up to the spot limit, and skips the first run. */
@@ -24,6 +26,7 @@ export function loadSampleData(): void {
   )) {
     updateSpot(addSpot({ ...DEFAULT_SPOT_RULES, ...details }).id, { favourite });
   }
+  void gearCollection.update((stored) => (stored.length > 0 ? stored : SAMPLE_GEAR));
   void checklistCollection.update((stored) => (stored.length > 0 ? stored : SAMPLE_CHECKLISTS));
   void businessCollection.update((stored) => (stored.length > 0 ? stored : SAMPLE_BUSINESSES));
   void feedSourceCollection.update((stored) => (stored.length > 0 ? stored : SAMPLE_SOURCES));

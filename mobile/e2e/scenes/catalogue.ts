@@ -15,4 +15,5 @@ export const SCENES = [
   ...SPOT_FORM_SCENES,
   ...RECORD_SCENES,
   ...MORE_SCENES,
+  ...RIDER_SCENES,
 ];

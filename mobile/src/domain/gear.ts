@@ -4,7 +4,7 @@ import { createTextSchema } from './text';
 
 export const MAX_GEAR_COUNT = 100;
 export const MAX_GEAR_NAME_LENGTH = 30;
-export const MAX_GEAR_WIND_KT = 60;
+export const MAX_GEAR_WIND_KT = 70;
 
 /** A range of whole knots covers the speeds that round into it. */
 const TOLERANCE_KT = 0.5;

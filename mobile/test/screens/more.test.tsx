@@ -8,6 +8,8 @@ import { renderApp } from '../helpers/render-app';
 describe('More', () => {
   test.each([
     [/^Activities & conditions, 8/, '/more/activities'],
+    [/^My week/, '/more/week'],
+    [/^Gear/, '/more/gear'],
     [/^Settings/, '/more/settings'],
     [/^Tutorial/, '/tutorial'],
     [/^Disclaimer/, '/more/disclaimer'],

@@ -7,9 +7,12 @@ import { SectionTitle } from '@/components/ui/card';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { ListCard, ListRow } from '@/components/ui/list';
 import { Screen, ScreenScroll } from '@/components/ui/screen';
+import { useFreeSpanText } from '@/components/week/use-free-span-text';
+import { isAlwaysFree } from '@/domain/planner/free-hours';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useActivities } from '@/stores/activities';
 import { useChecklists } from '@/stores/checklists';
+import { useGear } from '@/stores/gear';
 import { useSetting } from '@/stores/settings';
 
 export function MoreScreen() {
@@ -17,6 +20,13 @@ export function MoreScreen() {
   const { language, speedUnitLabel } = useFormatter();
   const activityCount = useActivities().length;
   const checklistCount = useChecklists().length;
+  const gearCount = useGear().length;
+  const freeHours = useSetting('freeHours');
+  const { formatSpan } = useFreeSpanText();
+  const weekSummary = t('week.summary', {
+    weekdays: formatSpan(freeHours.weekdays).toLowerCase(),
+    weekends: formatSpan(freeHours.weekends).toLowerCase(),
+  });
   const defaultModel = useSetting('defaultModel');
   const settingsSummary = [
     speedUnitLabel,
@@ -36,11 +46,26 @@ export function MoreScreen() {
             detail={String(activityCount)}
           />
           <LinkRow
+            href="/more/week"
+            icon="calendar-outline"
+            title={t('week.title')}
+            subtitle={isAlwaysFree(freeHours) ? undefined : weekSummary}
+          />
+          <LinkRow
+            href="/more/gear"
+            icon="bag-handle-outline"
+            title={t('gear.title')}
+            detail={gearCount > 0 ? String(gearCount) : undefined}
+          />
+          <LinkRow
             href="/more/checklists"
             icon="checkbox-outline"
             title={t('checklists.title')}
             detail={checklistCount > 0 ? String(checklistCount) : undefined}
           />
+        </ListCard>
+        <SectionTitle title={t('more.sections.tools')} />
+        <ListCard>
           <LinkRow href="/assistant" icon="volume-high-outline" title={t('assistant.title')} />
           <LinkRow href="/more/news" icon="newspaper-outline" title={t('news.title')} />
           <LinkRow

@@ -24,6 +24,7 @@ import { sessionStore } from '@/stores/collections';
 import { deleteSession, saveSession } from '@/stores/sessions';
 
 import { ActivityField } from './activity-field';
+import { GearField } from './gear-field';
 import { NotesField } from './notes-field';
 import { RatingField } from './rating-field';
 import { SpotField } from './spot-field';
@@ -105,7 +106,7 @@ export function SessionForm({ values, session }: SessionFormProps) {
         <TimeFields timeZone={timeZone} />
         <ActivityField initialChoice={initialValues} />
         <RatingField />
-        <NotesField name="gearNotes" />
+        <GearField />
         <NotesField name="notes" />
         {session && <DeleteSessionButton session={session} onConfirm={deleteAndLeave} />}
       </FormScreen>

@@ -19,6 +19,8 @@ export function RootStack() {
         <Stack.Screen name="activity/new" options={FORM_OPTIONS} />
         <Stack.Screen name="activity/[id]" options={FORM_OPTIONS} />
         <Stack.Screen name="activity/spots/[id]" options={FORM_OPTIONS} />
+        <Stack.Screen name="gear/new" options={FORM_OPTIONS} />
+        <Stack.Screen name="gear/[id]" options={FORM_OPTIONS} />
         <Stack.Screen name="session/new" options={FORM_OPTIONS} />
         <Stack.Screen name="session/edit/[id]" options={FORM_OPTIONS} />
         <Stack.Screen name="checklist/new" options={FORM_OPTIONS} />

@@ -1,5 +1,5 @@
 export const more = {
-  sections: { riding: 'Riding', app: 'App' },
+  sections: { riding: 'Riding', tools: 'Tools', app: 'App' },
   tutorial: 'Tutorial',
   version: 'Shorecall {{version}} · No account. Your data stays on this phone.',
   disclaimer: {
@@ -11,7 +11,7 @@ export const more = {
       },
       verdicts: {
         title: 'Go does not mean safe',
-        text: 'It means that the forecast matches the conditions you set. It knows nothing of your level or your gear.',
+        text: 'It means that the forecast matches the conditions you set. It knows nothing of how you ride today or the state of your gear.',
       },
       warnings: {
         title: 'Official warnings come first',

@@ -5,6 +5,7 @@ export const week = {
   hint: 'Drag the ends of a bar, or tap its hours.',
   weekdays: 'Monday to Friday',
   weekends: 'Saturday and Sunday',
+  summary: 'Weekdays {{weekdays}}, weekends {{weekends}}',
   span: {
     allDay: 'All day',
     someHours: 'Set hours',

@@ -1,7 +1,7 @@
 import type { more as english } from '../en/more';
 
 export const more: typeof english = {
-  sections: { riding: 'Pratique', app: 'Application' },
+  sections: { riding: 'Pratique', tools: 'Outils', app: 'Application' },
   tutorial: 'Tutoriel',
   version: 'Shorecall {{version}} · Sans compte. Vos données restent sur ce téléphone.',
   disclaimer: {
@@ -13,7 +13,7 @@ export const more: typeof english = {
       },
       verdicts: {
         title: 'Go ne veut pas dire sans danger',
-        text: 'Cela signifie que la prévision correspond à vos conditions. Elle ignore votre niveau et votre matériel.',
+        text: 'Cela signifie que la prévision correspond à vos conditions. Elle ignore votre forme du jour et l’état de votre matériel.',
       },
       warnings: {
         title: 'Les alertes officielles priment',

@@ -7,6 +7,7 @@ export const week: typeof english = {
   hint: 'Faites glisser les bords d’une barre, ou touchez ses horaires.',
   weekdays: 'Lundi à vendredi',
   weekends: 'Samedi et dimanche',
+  summary: 'En semaine {{weekdays}}, le week-end {{weekends}}',
   span: {
     allDay: 'À toute heure',
     someHours: 'Horaires',

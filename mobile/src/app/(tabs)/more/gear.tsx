@@ -1,0 +1,1 @@
+export { GearScreen as default } from '@/components/gear/gear-screen';

@@ -1,0 +1,1 @@
+export { EditGearScreen as default } from '@/components/gear/edit-gear-screen';

@@ -1,0 +1,1 @@
+export { AddGearScreen as default } from '@/components/gear/add-gear-screen';
