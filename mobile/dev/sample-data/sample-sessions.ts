@@ -23,12 +23,12 @@ const START_HOURS_UTC = [8, 10, 12, 14];
 const OFFSHORE_PENALTY_KT = 5;
 
 const SAMPLE_SESSIONS: SampleSession[] = [
-  ['Penthièvre', 'kitesurf', 21, 2.5, 5, '9 m, twin-tip', 'Steady from start to finish.'],
+  ['Penthièvre', 'kitesurf', 21, 2.5, 5, '9 m² kite, twin-tip', 'Steady from start to finish.'],
   ['La Torche', 'surf', 7, 1.5, 3, '7′2 funboard', 'Crowded at the point.'],
-  ['Kerhillio', 'kitesurf', 19, 2, 4, '10 m, twin-tip', 'Best once the tide turned.'],
+  ['Kerhillio', 'kitesurf', 19, 2, 4, '9 m² kite, twin-tip', 'Best once the tide turned.'],
   ['Lac de Guerlédan', 'kayak', 4, 3, 4, '', 'Down to the dam and back.'],
-  ['Kerhillio', 'wingfoil', 10, 1.25, 2, '5 m wing, 95 l board', 'More pumping than flying.'],
-  ['Penthièvre', 'kitesurf', 17, 2, 4, '12 m, surfboard', ''],
+  ['Kerhillio', 'wingfoil', 10, 1.25, 2, '5 m² wing, 95 l board', 'More pumping than flying.'],
+  ['Penthièvre', 'kitesurf', 17, 2, 4, '12 m² kite, surfboard', ''],
   ['La Torche', 'windsurf', 24, 1.75, 5, '4.7 m, 86 l wave board', 'Long, clean walls.'],
 ];
 

@@ -2,6 +2,7 @@ import { FORECAST_SCENES } from './forecast-scenes';
 import { MORE_SCENES } from './more-scenes';
 import { PLANNER_SCENES } from './planner-scenes';
 import { RECORD_SCENES } from './record-scenes';
+import { RIDER_SCENES } from './rider-scenes';
 import { SPOT_FORM_SCENES } from './spot-form-scenes';
 import { TIDE_SCENES } from './tide-scenes';
 import { WEATHER_SCENES } from './weather-scenes';

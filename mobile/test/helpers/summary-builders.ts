@@ -1,10 +1,12 @@
 import type { Activity } from '@/domain/activity';
 import type { ForecastHour } from '@/domain/forecast/forecast';
+import type { GearItem } from '@/domain/gear';
 import { buildDayFacts } from '@/domain/planner/day-facts';
+import type { PlanOptions } from '@/domain/planner/planner';
 import { buildSpotPlan } from '@/domain/planner/spot-plan';
 import type { Language } from '@/domain/settings';
 import type { Spot } from '@/domain/spot';
-import { METRIC_UNITS, type SpeedUnit } from '@/domain/units';
+import { METRIC_UNITS, type SpeedUnit, type Units } from '@/domain/units';
 import type { SpotConditions } from '@/domain/verdict/spot-conditions';
 import { createFormatter } from '@/lib/formatter';
 import { i18n } from '@/lib/i18n';
@@ -20,7 +22,9 @@ export interface SpotScenario extends Partial<Spot> {
   getHour?: ((hourOfDay: number) => Partial<ForecastHour>) | null;
 }
 
-interface DraftOptions {
+interface DraftOptions extends Omit<PlanOptions, 'now'> {
+  gear?: GearItem[];
+  units?: Partial<Units>;
   activities?: Activity[];
   language?: Language;
   unit?: SpeedUnit;
@@ -47,12 +51,17 @@ export function buildDraft(scenarios: SpotScenario[], options: DraftOptions = {}
   const facts = buildDayFacts(
     entries.map(({ spot }) => spot),
     entries.flatMap(({ rows }) => rows),
-    { now },
+    options.gear ?? [],
+    { ...options, now },
   );
   const t = i18n.getFixedT(language);
   return createSummaryDraft(
     facts,
     TEST_NOW,
-    createSpeechFormatter(t, createFormatter(t, language, { ...METRIC_UNITS, speed: unit }), now),
+    createSpeechFormatter(
+      t,
+      createFormatter(t, language, { ...METRIC_UNITS, speed: unit, ...options.units }),
+      now,
+    ),
   );
 }

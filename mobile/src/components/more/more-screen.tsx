@@ -22,7 +22,7 @@ export function MoreScreen() {
   const checklistCount = useChecklists().length;
   const gearCount = useGear().length;
   const freeHours = useSetting('freeHours');
-  const { formatSpan } = useFreeSpanText();
+  const formatSpan = useFreeSpanText();
   const weekSummary = t('week.summary', {
     weekdays: formatSpan(freeHours.weekdays).toLowerCase(),
     weekends: formatSpan(freeHours.weekends).toLowerCase(),

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { FONTS, type ColorName } from '@/constants/theme';
 import type { DayOutlook } from '@/domain/planner/day-outlook';
+import type { SpotWindow } from '@/domain/planner/planner';
 import { useColors } from '@/hooks/use-colors';
 import { useFormatter } from '@/hooks/use-formatter';
 
@@ -15,7 +16,14 @@ const VARIANTS = {
   noData: { fill: 'card', border: 'border', text: 'textSecondary', glyph: '–' },
 } satisfies Record<string, { fill: ColorName; border: ColorName; text: ColorName; glyph: string }>;
 
-function getVariant({ bestWindow, level }: DayOutlook): keyof typeof VARIANTS {
+/** The part of a day's outlook that a cell draws. */
+export interface DayCellValue extends Pick<DayOutlook, 'level'> {
+  bestWindow:
+    | (Pick<SpotWindow, 'timeZone' | 'confidence'> & { window: { start: number; end: number } })
+    | undefined;
+}
+
+function getVariant({ bestWindow, level }: DayCellValue): keyof typeof VARIANTS {
   if (bestWindow) return bestWindow.confidence === 'uncertain' ? 'uncertain' : 'window';
   return level === 'go' ? 'marginal' : level;
 }
@@ -35,7 +43,7 @@ export function useDayCellText(): (day: DayOutlook) => string {
 }
 
 /** The day's best window as hours, or its verdict as a glyph. It fills its parent's width. */
-export function DayCell({ day, height = 24 }: { day: DayOutlook; height?: number }) {
+export function DayCell({ day, height = 24 }: { day: DayCellValue; height?: number }) {
   const colors = useColors();
   const { formatHourSpan } = useFormatter();
   const { fill, border, text, glyph } = VARIANTS[getVariant(day)];

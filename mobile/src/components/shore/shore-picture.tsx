@@ -20,7 +20,7 @@ const ANCHOR_INSET = 0.18;
 interface ShorePictureProps {
   position: Position;
   /** Supplies the wind or the swell. Without it, only the coast is drawn. */
-  hour: ForecastHour | undefined;
+  hour: Partial<ForecastHour> | undefined;
   /** Surf draws swell lines. Any other sport draws wind arrows. */
   sport: Sport | undefined;
   /** Draws in the blues of `HeroCard`, and fades out on the left. */

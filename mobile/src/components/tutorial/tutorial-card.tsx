@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/app-text';
 import { SPACING } from '@/constants/theme';
 
 import { LifeRing } from './life-ring';
-import { ModelsPicture } from './models-picture';
+import { PlannerPicture } from './planner-picture';
 import { PrivacyPicture } from './privacy-picture';
 import { TutorialHero } from './tutorial-hero';
 import { ReasonsPicture, VerdictPicture } from './verdict-pictures';
@@ -30,7 +30,7 @@ export function TutorialCard({ name, width, height }: TutorialCardProps) {
   const pictures: Record<CardName, ReactNode> = {
     verdict: <VerdictPicture />,
     reasons: <ReasonsPicture />,
-    models: <ModelsPicture />,
+    models: <PlannerPicture />,
     privacy: <PrivacyPicture />,
     disclaimer: (
       <View style={styles.ring}>

@@ -1,43 +1,55 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ShorePicture } from '@/components/shore/shore-picture';
 import { AppText } from '@/components/ui/app-text';
-import { Icon } from '@/components/ui/icon';
+import { LeadingPair } from '@/components/ui/leading-pair';
 import { DividedList } from '@/components/ui/list';
 import { ShoreDial } from '@/components/ui/shore-dial';
 import { VerdictBadge, VerdictChip } from '@/components/ui/verdict';
-import { WindArrow } from '@/components/ui/wind-arrow';
-import { WindPair } from '@/components/ui/wind-pair';
-import { SPACING } from '@/constants/theme';
+import { RADIUS, SPACING } from '@/constants/theme';
 import type { Sport } from '@/domain/activity';
 import type { VerdictLevel } from '@/domain/verdict/verdict';
 import { useFormatter } from '@/hooks/use-formatter';
 
 import { PictureCard } from './picture-card';
+import { WeekCells } from './week-cells';
 
 const WIND_DIR_DEG = 225;
+const VALUES = {
+  windKt: 19,
+  gustKt: 25,
+  dirDeg: WIND_DIR_DEG,
+  surfHeightM: null,
+  surfPeriodS: null,
+};
+/** A beach that faces west, so that the wind is cross-on. */
+const BEACH_POSITION = { lat: 47.556, lon: -3.137 };
 
 export function VerdictPicture() {
   const { t } = useTranslation();
-  const { formatDirection } = useFormatter();
   return (
     <PictureCard tiltDeg={-3}>
-      <View style={styles.row}>
-        <AppText variant="title" style={styles.fill}>
-          {t('tutorial.pictures.beach')}
-        </AppText>
-        <Icon name="star" color="star" />
-      </View>
-      <View style={styles.row}>
-        <WindPair windKt={19} gustKt={25} />
-        <WindArrow dirDeg={WIND_DIR_DEG} />
-        <AppText variant="value">{formatDirection(WIND_DIR_DEG)}</AppText>
+      <View style={styles.shore}>
+        <ShorePicture position={BEACH_POSITION} hour={VALUES} sport="kitesurf" />
+        <AppText variant="title">{t('tutorial.pictures.beach')}</AppText>
+        <LeadingPair activity={undefined} values={VALUES} />
       </View>
       <View style={[styles.row, styles.chips]}>
         <SportChip sport="kitesurf" level="go" />
         <SportChip sport="surf" level="no" />
-        <SportChip sport="wingfoil" level="marginal" />
       </View>
+      <WeekCells
+        hasWeekdays
+        days={[
+          [14, 18, 'likely'],
+          'marginal',
+          [13, 19, 'likely'],
+          'no',
+          'no',
+          [15, 19, 'uncertain'],
+        ]}
+      />
     </PictureCard>
   );
 }
@@ -85,6 +97,16 @@ function SportChip({ sport, level }: { sport: Sport; level: VerdictLevel }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   fill: { flex: 1 },
+  shore: {
+    alignItems: 'flex-start',
+    gap: SPACING.md,
+    margin: -SPACING.lg,
+    marginBottom: 0,
+    padding: SPACING.lg,
+    borderTopLeftRadius: RADIUS.lg,
+    borderTopRightRadius: RADIUS.lg,
+    overflow: 'hidden',
+  },
   chips: { flexWrap: 'wrap', marginTop: SPACING.xs },
   verdict: { flex: 1, alignItems: 'flex-start', gap: SPACING.xs },
   check: { paddingVertical: SPACING.sm },

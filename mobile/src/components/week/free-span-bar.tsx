@@ -7,8 +7,7 @@ import { AppText } from '@/components/ui/app-text';
 import { MIN_TARGET_SIZE, RADIUS, SHADOWS, SPACING } from '@/constants/theme';
 import { dragFreeSpan, type FreeSpan } from '@/domain/planner/free-hours';
 import { useColors } from '@/hooks/use-colors';
-
-import { useFreeSpanText } from './use-free-span-text';
+import { useFormatter } from '@/hooks/use-formatter';
 
 const AXIS_HOURS = [6, 12, 18];
 const HANDLE_SIZE = 24;
@@ -29,7 +28,7 @@ const toPercent = (hourCount: number) => `${(hourCount / 24) * 100}%` as const;
 /** Hidden from screen readers, which use the buttons of FreeSpanSheet. */
 export function FreeSpanBar({ testId, span, draggedSpan, onDrag, onChange }: FreeSpanBarProps) {
   const colors = useColors();
-  const { formatHourOfDay } = useFreeSpanText();
+  const { formatHourOfDay } = useFormatter();
   const [trackWidth, setTrackWidth] = useState(1);
   const { startHour, endHour } = draggedSpan ?? span;
 

@@ -19,7 +19,7 @@ interface FreeSpanFieldProps {
 
 /** A span that is dragged on its bar, or set with buttons in the sheet that its row opens. */
 export function FreeSpanField({ title, span, onChange }: FreeSpanFieldProps) {
-  const { formatSpan } = useFreeSpanText();
+  const formatSpan = useFreeSpanText();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   // A drag is stored once, when it ends, since each change plans every spot again.
   const [draggedSpan, setDraggedSpan] = useState<FreeSpan | null>(null);

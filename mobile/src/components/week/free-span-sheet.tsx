@@ -7,8 +7,7 @@ import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Sheet } from '@/components/ui/sheet';
 import { StepButton } from '@/components/ui/stepper';
 import { ALL_DAY, moveSpanBound, type FreeSpan } from '@/domain/planner/free-hours';
-
-import { useFreeSpanText } from './use-free-span-text';
+import { useFormatter } from '@/hooks/use-formatter';
 
 const PRESETS = {
   allDay: ALL_DAY,
@@ -31,7 +30,7 @@ interface FreeSpanSheetProps {
 
 export function FreeSpanSheet({ title, span, onChange, onClose }: FreeSpanSheetProps) {
   const { t } = useTranslation();
-  const { formatHourOfDay } = useFreeSpanText();
+  const { formatHourOfDay } = useFormatter();
   const presetName = getPresetName(span);
   return (
     <Sheet title={title} onClose={onClose}>

@@ -1,16 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import type { FreeSpan } from '@/domain/planner/free-hours';
-import { HOUR_MS } from '@/domain/time';
 import { useFormatter } from '@/hooks/use-formatter';
 
-export function useFreeSpanText() {
+export function useFreeSpanText(): (span: FreeSpan) => string {
   const { t } = useTranslation();
-  const { formatTime } = useFormatter();
-
-  function formatHourOfDay(hour: number): string {
-    return formatTime(hour * HOUR_MS, 'UTC');
-  }
+  const { formatHourOfDay } = useFormatter();
 
   function formatSpan({ startHour, endHour }: FreeSpan): string {
     const times = { start: formatHourOfDay(startHour), end: formatHourOfDay(endHour) };
@@ -19,5 +14,5 @@ export function useFreeSpanText() {
     return t(endHour === 24 ? 'week.span.from' : 'week.span.between', times);
   }
 
-  return { formatHourOfDay, formatSpan };
+  return formatSpan;
 }

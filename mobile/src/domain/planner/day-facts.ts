@@ -1,6 +1,7 @@
 import type { Activity } from '../activity';
 import type { Beacon } from '../forecast/beacon';
 import type { ForecastHour } from '../forecast/forecast';
+import type { GearItem } from '../gear';
 import { sortSpots, type Spot } from '../spot';
 import { CHECKS } from '../verdict/checks';
 import { findBestHour, listStopSpells, type StopSpell } from '../verdict/outlook';
@@ -16,7 +17,8 @@ import {
   type SpotWindow,
 } from './planner';
 import { pickBestWindows } from './ranking';
-import { groupIntoWindows, type GoWindow } from './windows';
+import { chooseWindowGear, type WindowGear } from './window-gear';
+import { groupIntoWindows } from './windows';
 
 /** Without favourites, this many spots from the top of the list are featured. */
 const DEFAULT_FEATURED_SPOT_COUNT = 3;
@@ -26,8 +28,9 @@ export interface ActivityFacts {
   level: VerdictLevel;
   /** The start of the earliest hour with `level`. */
   bestTime: number | undefined;
-  /** The day's best window. */
-  window: GoWindow | undefined;
+  /** The day's best window within the free hours, or else outside them. */
+  spotWindow: SpotWindow | undefined;
+  hasFreeWindow: boolean;
   limitingFactor: LimitingFactor | undefined;
   stops: StopSpell[];
   /** The reading behind a live-wind stop. */
@@ -54,6 +57,8 @@ export interface DayFacts {
   bestWindow: SpotWindow | undefined;
   /** The next window on a later day. Set only when there is no `bestWindow`. */
   nextWindow: SpotWindow | undefined;
+  /** What to take for `bestWindow`, or else for `nextWindow`. */
+  windowGear: WindowGear | undefined;
   spots: SpotFacts[];
 }
 
@@ -78,15 +83,18 @@ function restrictToDay(row: PlannedRow, dayIndex: number, now: number): PlannedR
   return { ...row, plan: { ...row.plan, days, windows } };
 }
 
-function buildActivityFacts(row: PlannedRow, now: number): ActivityFacts {
+function buildActivityFacts(row: PlannedRow, options: PlanOptions): ActivityFacts {
   const { activity, plan } = row;
   const hours = listRideableHours(row, 0);
   const bestHour = findBestHour(hours, activity, plan.conditions);
+  const [freeWindow] = pickBestWindows(listWindows([row], options));
   return {
     activity,
     level: bestHour?.level ?? 'no',
     bestTime: bestHour?.hour.time,
-    window: pickBestWindows(listWindows([row], { now }))[0]?.window,
+    spotWindow:
+      freeWindow ?? pickBestWindows(listWindows([row], { ...options, freeHours: undefined }))[0],
+    hasFreeWindow: freeWindow !== undefined,
     limitingFactor: findMainLimitingFactor([row])?.factor,
     stops: listStopSpells(hours, [activity], plan.conditions),
     liveStation: plan.conditions.liveWind?.station,
@@ -98,7 +106,12 @@ function buildActivityFacts(row: PlannedRow, now: number): ActivityFacts {
 }
 
 /** `rows` has one entry for each activity of each of `spots`. */
-export function buildDayFacts(spots: Spot[], rows: PlannerRow[], options: PlanOptions): DayFacts {
+export function buildDayFacts(
+  spots: Spot[],
+  rows: PlannerRow[],
+  gear: GearItem[],
+  options: PlanOptions,
+): DayFacts {
   const { now } = options;
   const plannedRows = rows.filter(hasPlan);
   const isTodayOver =
@@ -106,6 +119,7 @@ export function buildDayFacts(spots: Spot[], rows: PlannerRow[], options: PlanOp
   const dayRows = plannedRows.map((row) => restrictToDay(row, isTodayOver ? 1 : 0, now));
   const [bestWindow] = pickBestWindows(listWindows(dayRows, options));
   const nextWindow = bestWindow ? undefined : findNextWindow(listWindows(plannedRows, options));
+  const leadingWindow = bestWindow ?? nextWindow;
   const hasFavourite = spots.some((spot) => spot.favourite);
 
   return {
@@ -113,6 +127,8 @@ export function buildDayFacts(spots: Spot[], rows: PlannerRow[], options: PlanOp
     day: isTodayOver ? 'tomorrow' : 'today',
     bestWindow,
     nextWindow,
+    windowGear:
+      leadingWindow && chooseWindowGear(gear, leadingWindow.activity, leadingWindow.window.hours),
     spots: sortSpots(spots).map((spot, index) => {
       const spotRows = dayRows.filter((row) => row.spot.id === spot.id);
       return {
@@ -121,7 +137,7 @@ export function buildDayFacts(spots: Spot[], rows: PlannerRow[], options: PlanOp
         isFeatured:
           spot.id === bestWindow?.spot.id ||
           (hasFavourite ? spot.favourite : index < DEFAULT_FEATURED_SPOT_COUNT),
-        activities: spotRows.map((row) => buildActivityFacts(row, now)),
+        activities: spotRows.map((row) => buildActivityFacts(row, options)),
       };
     }),
   };

@@ -29,7 +29,7 @@ export function findPeakHour(
   return hours.reduce((peak, hour) => ((hour[measure] ?? 0) > (peak[measure] ?? 0) ? hour : peak));
 }
 
-export function summarizeWindow({ hours }: GoWindow): WindowSummary {
+export function summarizeWindow({ hours }: Pick<GoWindow, 'hours'>): WindowSummary {
   const { windKt, dirDeg } = findPeakHour(hours, 'windKt');
   const { surfHeightM, surfPeriodS, surfDirDeg } = findPeakHour(hours, 'surfHeightM');
   const gustKt = getExtent(hours.map((hour) => hour.gustKt)).max;

@@ -7,10 +7,12 @@ import { createSummaryDraft, type SummaryDraft } from '@/lib/summary/draft';
 import { createSpeechFormatter } from '@/lib/summary/speech-formatter';
 import { isSpotLoading, selectPlannerRows } from '@/queries/planner-rows';
 import { useActivities } from '@/stores/activities';
+import { useGear } from '@/stores/gear';
 import { useSetting } from '@/stores/settings';
 
 import { useRuntime } from '../runtime-provider';
 import { useFormatter } from '../use-formatter';
+import { useModelComparisons } from './use-model-comparisons';
 import { useSpotStates } from './use-spot-states';
 
 /** Loads the forecasts of the spots that are not paused. `createDraft` summarises them at the time of the call. */
@@ -21,13 +23,16 @@ export function useSummaryDraft(allSpots: Spot[]) {
   const activities = useActivities();
   const runtime = useRuntime();
   const { states } = useSpotStates(spots, useSetting('defaultModel'));
+  const gear = useGear();
+  const freeHours = useSetting('freeHours');
+  const { modelsBySpotId } = useModelComparisons(spots, { isPassive: true });
 
   function createDraft(): SummaryDraft {
     const now = Date.now();
     const rows = selectPlannerRows(runtime, states, activities, now);
     const fetchedAt = getExtent(states.map(({ forecast }) => forecast?.fetchedAt ?? null)).min;
     return createSummaryDraft(
-      buildDayFacts(spots, rows, { now }),
+      buildDayFacts(spots, rows, gear, { now, freeHours, modelsBySpotId }),
       fetchedAt,
       createSpeechFormatter(t, formatter, now),
     );

@@ -40,7 +40,8 @@ export function createGearFormSchema(t: TFunction, formatter: Formatter, otherIt
         { path: ['name'], error: t('gear.form.nameTaken') },
       )
       .refine(
-        ({ windMinKt, windMaxKt }) => !isSpeedRangeInverted(windMinKt, windMaxKt, formatter.unit),
+        ({ windMinKt, windMaxKt }) =>
+          !isSpeedRangeInverted(windMinKt, windMaxKt, formatter.units.speed),
         {
           path: ['windMinKt'],
           error: t('activities.errors.aboveMaximum'),

@@ -1,68 +1,29 @@
+import { isLedBySwell } from '@/domain/activity';
 import {
   lacksForecast,
   type ActivityFacts,
   type DayFacts,
   type SpotFacts,
 } from '@/domain/planner/day-facts';
-import { DAY_MS } from '@/domain/time';
 
+import { describeHeadline } from './headline';
 import { mergeSentences, type SpeechFormatter } from './speech-formatter';
+import { describeMeasures, describeTide } from './window-details';
 
 const MAX_OTHER_SPOT_NAME_COUNT = 3;
 
-function describeHeadline(
-  { day, bestWindow, nextWindow, spots }: DayFacts,
-  speechFormatter: SpeechFormatter,
-): string[] {
-  const { t, formatSpot, formatActivities, formatSpan } = speechFormatter;
-  const dayName = t(`summary.days.${day}`);
-  const sentences: string[] = day === 'tomorrow' ? [t('summary.todayOver')] : [];
-  if (!bestWindow) {
-    const isIncomplete = spots.some(
-      (spotFacts) =>
-        lacksForecast(spotFacts) || spotFacts.activities.some((facts) => facts.hasMissingData),
-    );
-    sentences.push(
-      t(isIncomplete ? 'summary.noKnownWindow' : 'summary.noWindow', { day: dayName }),
-    );
-  }
-
-  const spotWindow = bestWindow ?? nextWindow;
-  if (!spotWindow) return sentences;
-  const { spot, activity, window, timeZone, dayIndex } = spotWindow;
-  const values = {
-    spot: formatSpot(spot),
-    activity: formatActivities([activity]),
-    span: formatSpan(window, timeZone),
-  };
-  if (bestWindow) {
-    return [
-      ...sentences,
-      t('summary.best', {
-        ...values,
-        day: dayName,
-        wind: speechFormatter.formatWind(window.hours),
-      }),
-    ];
-  }
-  const datePattern =
-    window.start - speechFormatter.now < 6 * DAY_MS ? 'weekday' : 'weekdayDayMonth';
-  const date = speechFormatter.formatDate(window.start, datePattern, timeZone);
-  const dayKey = (['today', 'tomorrow'] as const)[dayIndex] ?? 'later';
-  return [
-    ...sentences,
-    t('summary.next', { ...values, day: t(`summary.days.${dayKey}`, { date }) }),
-  ];
-}
-
 function describeVerdict(
-  { level, window, bestTime, limitingFactor }: ActivityFacts,
+  { level, spotWindow, hasFreeWindow, bestTime, limitingFactor }: ActivityFacts,
   activities: string,
   timeZone: string | undefined,
   { t, formatSpan, formatTime }: SpeechFormatter,
 ): string {
-  if (window)
-    return t('summary.verdicts.window', { activities, span: formatSpan(window, timeZone) });
+  if (spotWindow) {
+    const span = formatSpan(spotWindow.window, timeZone);
+    if (!hasFreeWindow) return t('summary.verdicts.notFree', { activities, span });
+    const isUncertain = spotWindow.confidence === 'uncertain';
+    return t(`summary.verdicts.${isUncertain ? 'uncertain' : 'window'}`, { activities, span });
+  }
   if (level === 'noData') return t('summary.verdicts.noData', { activities });
   if (level !== 'no' && bestTime !== undefined) {
     return t(`summary.verdicts.${level}`, { activities, time: formatTime(bestTime, timeZone) });
@@ -93,9 +54,20 @@ function describeSpot(
       })),
     speechFormatter,
   );
-  if (isBestSpot) return verdicts;
-  const wind = speechFormatter.formatWind(activities.flatMap(({ hours }) => hours));
-  return [t(wind ? 'summary.spot' : 'summary.spotWithoutWind', { spot: name, wind }), ...verdicts];
+  const hours = activities.flatMap((facts) => facts.hours);
+  const spotActivities = activities.map(({ activity }) => activity);
+  if (isBestSpot) {
+    const isSwellUnsaid = spotActivities.some(isLedBySwell) && !isLedBySwell(bestWindow.activity);
+    const swell = isSwellUnsaid ? speechFormatter.formatSwell(hours) : undefined;
+    return swell ? [t('summary.swell.alone', { swell }), ...verdicts] : verdicts;
+  }
+  const conditions = describeMeasures(hours, spotActivities, speechFormatter);
+  const spotWindow = activities.find((facts) => facts.spotWindow)?.spotWindow;
+  return [
+    t(conditions ? 'summary.spot' : 'summary.spotWithoutWind', { spot: name, conditions }),
+    ...verdicts,
+    ...(spotWindow ? describeTide(spotWindow, speechFormatter) : []),
+  ];
 }
 
 function describeOtherWindows(
@@ -103,7 +75,8 @@ function describeOtherWindows(
   { t, formatSpot, formatList }: SpeechFormatter,
 ): string[] {
   const otherSpots = spots.filter(
-    ({ isFeatured, activities }) => !isFeatured && activities.some(({ window }) => window),
+    ({ isFeatured, activities }) =>
+      !isFeatured && activities.some(({ hasFreeWindow }) => hasFreeWindow),
   );
   if (otherSpots.length === 0) return [];
   const names = otherSpots.slice(0, MAX_OTHER_SPOT_NAME_COUNT).map(({ spot }) => formatSpot(spot));

@@ -3,7 +3,12 @@ import type { SummaryPrompt } from '@/domain/summary-prompt';
 
 import { describeConditions } from './conditions';
 import { validateAnswer } from './model-answer';
-import { describeClosing, listAgeWarnings, listSafetyWarnings } from './safety';
+import {
+  describeClosing,
+  listAgeWarnings,
+  listColdWaterWarnings,
+  listSafetyWarnings,
+} from './safety';
 import type { SpeechFormatter } from './speech-formatter';
 
 export interface Summary {
@@ -27,7 +32,7 @@ function buildInstructions(languageName: string, maxLength: number): string {
   return [
     'Reword the facts of this wind-sports forecast as a friendly briefing to be read aloud.',
     `Write in ${languageName}, as plain sentences without Markdown, lists or emoji, in at most ${maxLength} characters.`,
-    'Keep every verdict as it is given. Add no fact, advice, greeting or safety reminder.',
+    'Keep every verdict and confidence as it is given. Add no fact, advice, greeting or safety reminder.',
     'Words in braces stand for names: use each one, exactly as written, with its braces.',
     'Copy numbers and times exactly, in digits, with their units as words. Do not convert or round.',
   ].join('\n');
@@ -54,7 +59,10 @@ export function createSummaryDraft(
 ): SummaryDraft {
   const { t, restoreNames } = speechFormatter;
   const conditions = describeConditions(facts, speechFormatter);
-  const warnings = listSafetyWarnings(facts, speechFormatter).map(restoreNames);
+  const warnings = [
+    ...listSafetyWarnings(facts, speechFormatter),
+    ...listColdWaterWarnings(facts, speechFormatter),
+  ].map(restoreNames);
   const closing = describeClosing(facts, fetchedAt, speechFormatter);
 
   function buildSummary(source: Summary['source'], text: string): Summary {

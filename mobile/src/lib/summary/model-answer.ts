@@ -4,8 +4,9 @@ import { PLACEHOLDER_PATTERN } from './speech-formatter';
 
 const NUMBER_PATTERN = /\d+(?:[.,]\d+)?/g;
 /** A unit that follows a word: the number is spelt out, and cannot be compared. */
-const SPELT_QUANTITY_PATTERN = /[a-z]\s+(?:knots?|n(?:œ|oe)uds?|(?:kilo)?m[eè]t(?:re|er)s?)\b/i;
-const MALFORMED_PLACEHOLDER_PATTERN = /[{}]|SPOT[ _]?\d|ACTIVITY[ _]?\d/;
+const SPELT_QUANTITY_PATTERN =
+  /[a-z]\s+(?:knots?|n(?:œ|oe)uds?|(?:kilo)?m[eè]t(?:re|er)s?|miles?|feet|pieds|seconde?s)\b/i;
+const MALFORMED_PLACEHOLDER_PATTERN = /[{}]|(?:SPOT|ACTIVITY|GEAR)[ _]?\d/;
 
 function getMaxAnswerLength(facts: string): number {
   return 2 * facts.length + 200;

@@ -80,6 +80,19 @@ export function listSafetyWarnings(
   ];
 }
 
+/** Returns the warning of cold water during the window that the summary leads with, or none. */
+export function listColdWaterWarnings(
+  { bestWindow, nextWindow, windowGear }: DayFacts,
+  { t, formatSpot, formatTemperature }: SpeechFormatter,
+): string[] {
+  const spot = (bestWindow ?? nextWindow)?.spot;
+  const water = windowGear?.water;
+  if (!spot || !water?.isCold) return [];
+  return [
+    t('summary.coldWater', { spot: formatSpot(spot), temperature: formatTemperature(water.tempC) }),
+  ];
+}
+
 function formatSpokenAge(ageMs: number, { t }: SpeechFormatter): string {
   if (ageMs < MINUTE_MS) return t('summary.age.justNow');
   if (ageMs >= DAY_MS) return t('age.days', { count: Math.floor(ageMs / DAY_MS) });

@@ -3,19 +3,20 @@ import type { TFunction } from 'i18next';
 import type { Activity } from '@/domain/activity';
 import { getExtent } from '@/domain/extent';
 import type { ForecastHour } from '@/domain/forecast/forecast';
-import type { GoWindow } from '@/domain/planner/windows';
+import type { GearItem } from '@/domain/gear';
+import { summarizeWindow, type GoWindow } from '@/domain/planner/windows';
 import type { Spot } from '@/domain/spot';
 
 import type { Formatter } from '../formatter';
 import { getClockTime } from '../formatting/time-format';
 
-export const PLACEHOLDER_PATTERN = /\{(?:SPOT|ACTIVITY)\d+\}/g;
+export const PLACEHOLDER_PATTERN = /\{(?:SPOT|ACTIVITY|GEAR)\d+\}/g;
 
 export type SpeechFormatter = ReturnType<typeof createSpeechFormatter>;
 
 /** Formats values for speech. Text that the rider typed becomes a placeholder until `restoreNames`. */
 export function createSpeechFormatter(t: TFunction, formatter: Formatter, now: number) {
-  const idsByKind = { SPOT: [] as string[], ACTIVITY: [] as string[] };
+  const idsByKind = { SPOT: [] as string[], ACTIVITY: [] as string[], GEAR: [] as string[] };
   const namesByPlaceholder = new Map<string, string>();
 
   function getPlaceholder(kind: keyof typeof idsByKind, id: string, name: string): string {
@@ -35,6 +36,10 @@ export function createSpeechFormatter(t: TFunction, formatter: Formatter, now: n
 
   function formatSpot({ id, name }: Spot): string {
     return getPlaceholder('SPOT', id, name);
+  }
+
+  function formatGearItem({ id, name }: GearItem): string {
+    return getPlaceholder('GEAR', id, name);
   }
 
   function formatList(items: string[]): string {
@@ -75,6 +80,23 @@ export function createSpeechFormatter(t: TFunction, formatter: Formatter, now: n
     return gustKt === null ? wind : t('summary.wind.gusts', { wind, gust: formatSpeed(gustKt) });
   }
 
+  /** Formats the highest swell of `hours`. Returns undefined on flat water and without data. */
+  function formatSwell(hours: ForecastHour[]): string | undefined {
+    if (hours.length === 0) return undefined;
+    const { surfHeightM, surfPeriodS } = summarizeWindow({ hours });
+    if (!surfHeightM || !surfPeriodS) return undefined;
+    const value = formatter.formatHeightValue(surfHeightM);
+    return t(`summary.swell.${formatter.units.height}`, {
+      count: Number(value.replace(',', '.')),
+      value,
+      period: formatter.formatPeriodValue(surfPeriodS),
+    });
+  }
+
+  function formatTemperature(tempC: number): string {
+    return t('summary.degrees', { count: Math.round(formatter.convertTemperature(tempC)) });
+  }
+
   function formatTime(time: number, timeZone: string | undefined): string {
     if (time <= now) return t('summary.time.now');
     const { hour, hour12, minutes, meridiem } = getClockTime(time, timeZone);
@@ -105,6 +127,9 @@ export function createSpeechFormatter(t: TFunction, formatter: Formatter, now: n
     formatActivities,
     formatSpeed,
     formatWind,
+    formatSwell,
+    formatTemperature,
+    formatGearItem,
     formatTime,
     formatSpan,
   };

@@ -93,7 +93,7 @@ export const data = {
       },
       assistant: {
         title: 'Assistant',
-        text: 'Only when you tap “Summarise my day”, the AI provider you chose gets your key and the day’s conditions and verdicts. It gets no spot names, coordinates, notes or sessions.',
+        text: 'Only when you tap “Summarise my day”, the AI provider you chose gets your key and the day’s conditions and verdicts. It gets no spot or gear names, coordinates, notes or sessions.',
       },
       maps: { title: 'Maps', text: 'Google receives the area of each map you look at.' },
     },

@@ -8,15 +8,15 @@ export const tutorial = {
   cards: {
     verdict: {
       title: 'Know when to go',
-      text: 'Set the wind and swell you like. Every spot gets a clear answer for every sport: Go, Marginal or No.',
+      text: 'Set the wind and swell you like. Every spot answers Go, Marginal or No, and shows the best hours of each day.',
     },
     reasons: {
       title: 'See the reason',
       text: 'Tap any verdict to see what passed and what did not. Strong gusts, offshore wind, fog or thunder turn an hour into a No.',
     },
     models: {
-      title: '12 days, five models',
-      text: 'Plan ahead hour by hour. Mixed picks the best model for your spot, and the other four are one tap away.',
+      title: '12 days, best first',
+      text: 'The planner finds the windows that fit your week, says how well the weather models agree, and names the gear to take.',
     },
     privacy: {
       title: 'Your spots stay yours',

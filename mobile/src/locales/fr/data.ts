@@ -98,7 +98,7 @@ export const data: typeof english = {
       },
       assistant: {
         title: 'Assistant',
-        text: 'Seulement quand vous touchez «\u00A0Résumer ma journée\u00A0», le fournisseur d’IA choisi reçoit votre clé, ainsi que les conditions et verdicts du jour. Il ne reçoit ni noms de spots, ni coordonnées, ni notes, ni sessions.',
+        text: 'Seulement quand vous touchez «\u00A0Résumer ma journée\u00A0», le fournisseur d’IA choisi reçoit votre clé, ainsi que les conditions et verdicts du jour. Il ne reçoit ni noms de spots ou de matériel, ni coordonnées, ni notes, ni sessions.',
       },
       maps: { title: 'Cartes', text: 'Google reçoit la zone de chaque carte que vous affichez.' },
     },

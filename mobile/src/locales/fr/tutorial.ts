@@ -10,15 +10,15 @@ export const tutorial: typeof english = {
   cards: {
     verdict: {
       title: 'Sachez quand y aller',
-      text: 'Réglez le vent et la houle que vous aimez. Chaque spot reçoit une réponse claire pour chaque sport : Go, Limite ou Non.',
+      text: 'Réglez le vent et la houle que vous aimez. Chaque spot répond Go, Limite ou Non, et montre les meilleures heures de chaque jour.',
     },
     reasons: {
       title: 'Comprenez pourquoi',
       text: 'Touchez un verdict pour voir ce qui passe et ce qui bloque. Fortes rafales, vent de terre, brouillard ou orage : c’est Non.',
     },
     models: {
-      title: '12 jours, cinq modèles',
-      text: 'Anticipez heure par heure. Mixte choisit le meilleur modèle pour votre spot, et les quatre autres sont à portée de doigt.',
+      title: '12 jours d’avance',
+      text: 'Le planning trouve les créneaux qui vont avec votre semaine, dit si les modèles météo s’accordent, et quel matériel prendre.',
     },
     privacy: {
       title: 'Vos spots sont à vous',

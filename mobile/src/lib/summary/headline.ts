@@ -1,0 +1,58 @@
+import { lacksForecast, type DayFacts, type SpotFacts } from '@/domain/planner/day-facts';
+import { DAY_MS } from '@/domain/time';
+
+import type { SpeechFormatter } from './speech-formatter';
+import { describeGear, describeMeasures, describeTide } from './window-details';
+
+function getNoWindowKey(spots: SpotFacts[]) {
+  const activities = spots.flatMap((spotFacts) => spotFacts.activities);
+  if (spots.some(lacksForecast) || activities.some((facts) => facts.hasMissingData)) {
+    return 'noKnownWindow';
+  }
+  return activities.some((facts) => facts.spotWindow) ? 'noFreeWindow' : 'noWindow';
+}
+
+/** Formats the day's best window, or else the next one, with its confidence, tide and gear. */
+export function describeHeadline(
+  { day, bestWindow, nextWindow, windowGear, spots }: DayFacts,
+  speechFormatter: SpeechFormatter,
+): string[] {
+  const { t, formatSpot, formatActivities, formatSpan } = speechFormatter;
+  const dayName = t(`summary.days.${day}`);
+  const sentences: string[] = day === 'tomorrow' ? [t('summary.todayOver')] : [];
+  if (!bestWindow) sentences.push(t(`summary.${getNoWindowKey(spots)}`, { day: dayName }));
+
+  const spotWindow = bestWindow ?? nextWindow;
+  if (!spotWindow) return sentences;
+  const { spot, activity, window, timeZone, dayIndex } = spotWindow;
+  const values = {
+    spot: formatSpot(spot),
+    activity: formatActivities([activity]),
+    span: formatSpan(window, timeZone),
+  };
+  const details = [
+    t(`summary.confidences.${spotWindow.confidence}`),
+    ...describeTide(spotWindow, speechFormatter),
+    ...(windowGear ? describeGear(windowGear, speechFormatter) : []),
+  ];
+  if (bestWindow) {
+    return [
+      ...sentences,
+      t('summary.best', {
+        ...values,
+        day: dayName,
+        conditions: describeMeasures(window.hours, [activity], speechFormatter),
+      }),
+      ...details,
+    ];
+  }
+  const datePattern =
+    window.start - speechFormatter.now < 6 * DAY_MS ? 'weekday' : 'weekdayDayMonth';
+  const date = speechFormatter.formatDate(window.start, datePattern, timeZone);
+  const dayKey = (['today', 'tomorrow'] as const)[dayIndex] ?? 'later';
+  return [
+    ...sentences,
+    t('summary.next', { ...values, day: t(`summary.days.${dayKey}`, { date }) }),
+    ...details,
+  ];
+}
