@@ -15,7 +15,7 @@ const GUSTY_SPOT: SpotScenario = {
 describe('the local summary', () => {
   test('says that it is local, then gives the best window, and ends with the reminder', () => {
     expect(buildLocalText([{}])).toMatch(
-      /^Here is the local summary\.\nPenthièvre is the pick today: Kitesurf is on from now until 9 pm, with wind of 20 knots from the [a-z-]+, gusting to 25 knots\.\n.*on site before you go out\.$/,
+      /^Here is the local summary\.\nPenthièvre is the pick today: Kitesurf is on from now until 9 pm, with wind of 20 knots from the [a-z-]+, gusting to 25 knots\. This window is possible.*\n.*on site before you go out\.$/,
     );
   });
 

@@ -4,7 +4,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { settingsCollection } from '@/stores/collections';
 
 import { pressControl } from '../helpers/press-control';
-import { renderApp } from '../helpers/render-app';
+import { advanceTime, renderApp } from '../helpers/render-app';
 
 const getFreeHours = () => settingsCollection.getValue().freeHours;
 
@@ -18,6 +18,7 @@ test('dragging the start of a bar sets its span', async () => {
   const testId = 'free-span-Monday to Friday';
   const track = screen.getByTestId(`${testId}-track`, { includeHiddenElements: true });
   fireEvent(track, 'layout', { nativeEvent: { layout: { width: 240 } } });
+  await advanceTime(0);
   await act(async () =>
     fireGestureHandler(getByGestureTestId(testId), [{ x: 182, translationX: 170 }]),
   );
