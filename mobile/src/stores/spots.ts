@@ -38,20 +38,28 @@ export function deleteSpot(spotId: string): void {
   void spotCollection.update((spots) => spots.filter((spot) => spot.id !== spotId));
 }
 
-/** Moves `spot` to the end of the other group. */
+/** `order` spans both groups and stays, so that a second call restores the spot's position. */
 export function toggleFavourite(spot: Spot): void {
-  const order = getNextOrder(spotCollection.getValue());
-  updateSpot(spot.id, { favourite: !spot.favourite, order });
+  updateSpot(spot.id, { favourite: !spot.favourite });
 }
 
-/** Orders the spots as in `spotIds`, which lists all of them. Each stays in its group. */
+/**
+ * Orders each group as in `spotIds`, which lists all spots. A group's members exchange their
+ * positions among themselves, so that their positions relative to the other group are kept.
+ */
 export function reorderSpots(spotIds: string[]): void {
-  void spotCollection.update((spots) =>
-    spots.map((spot) => {
-      const order = spotIds.indexOf(spot.id);
+  void spotCollection.update((spots) => {
+    const sortedSpots = [...spots].sort((a, b) => spotIds.indexOf(a.id) - spotIds.indexOf(b.id));
+    const favourites = sortedSpots.filter(({ favourite }) => favourite);
+    const others = sortedSpots.filter(({ favourite }) => !favourite);
+    const reorderedSpots = [...spots]
+      .sort((a, b) => a.order - b.order)
+      .map(({ favourite }) => (favourite ? favourites : others).shift());
+    return spots.map((spot) => {
+      const order = reorderedSpots.indexOf(spot);
       return order === spot.order ? spot : { ...spot, order };
-    }),
-  );
+    });
+  });
 }
 
 function getNextOrder(spots: Spot[]): number {

@@ -26,6 +26,7 @@ export function SpotSwitcher({ spot }: { spot: Spot }) {
       {isOpen && (
         <SpotPickerSheet
           selectedSpotId={spot.id}
+          showsVerdicts
           onSelect={({ id }) => updateSettings({ lastSpotId: id })}
           onClose={() => setIsOpen(false)}
         />

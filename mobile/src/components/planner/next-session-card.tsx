@@ -1,111 +1,116 @@
-import type { ReactNode } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { ShorePicture } from '@/components/shore/shore-picture';
 import { HeroCard, HeroText } from '@/components/ui/hero-card';
 import { Touchable } from '@/components/ui/touchable';
-import { ValueTile } from '@/components/ui/value-tile';
 import { useWindowText } from '@/components/window/use-window-text';
+import { WindowSheet } from '@/components/window/window-sheet';
 import { SPACING } from '@/constants/theme';
 import type { SpotWindow } from '@/domain/planner/planner';
-import { useNextSession } from '@/hooks/forecast/use-next-session';
+import { useNextSession, type NextSession } from '@/hooks/forecast/use-next-session';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
+import { useWindowGear } from '@/hooks/use-window-gear';
 import type { SpotState } from '@/queries/spot-state';
 
+import { ConfidenceLabel } from './confidence-label';
 import { openPlanner } from './open-planner';
 
 export function NextSessionCard({ states }: { states: SpotState[] }) {
-  const { t } = useTranslation();
   const session = useNextSession(states);
-  if (session.status === 'found') {
-    return <FoundSession spotWindow={session.spotWindow} isPartial={session.isPartial} />;
-  }
+  // The sheet stays on the window that it opened with, also if another becomes the next.
+  const [openedWindow, setOpenedWindow] = useState<SpotWindow | null>(null);
   return (
-    <SessionLayout
-      heading={t('spots.nextSession.title')}
-      title={t(`spots.nextSession.${session.status}.title`)}
-      message={t(`spots.nextSession.${session.status}.message`)}
-    />
+    <>
+      {session.status === 'found' ? (
+        <FoundSession {...session} onPress={() => setOpenedWindow(session.spotWindow)} />
+      ) : (
+        <MissingSession status={session.status} />
+      )}
+      {openedWindow && (
+        <WindowSheet spotWindow={openedWindow} onClose={() => setOpenedWindow(null)} />
+      )}
+    </>
   );
 }
 
-function FoundSession({ spotWindow, isPartial }: { spotWindow: SpotWindow; isPartial: boolean }) {
-  const { t } = useTranslation();
-  const { formatActivityName, formatSpeedValue, speedUnitLabel } = useFormatter();
-  const { timeText, shoreText, windText, windKt } = useWindowText(spotWindow);
-  const { spot, activity } = spotWindow;
-  return (
-    <SessionLayout
-      heading={t(isPartial ? 'spots.nextSession.partialTitle' : 'spots.nextSession.title')}
-      title={timeText}
-      message={t('spots.nextSession.location', {
-        activity: formatActivityName(activity),
-        spot: spot.name,
-      })}
-      note={shoreText}
-      tile={<ValueTile value={formatSpeedValue(windKt)} unit={speedUnitLabel} windKt={windKt} />}
-      tileLabel={windText}
-      activityId={activity.id}
-    />
-  );
+interface FoundSessionProps {
+  spotWindow: SpotWindow;
+  isPartial: boolean;
+  onPress: () => void;
 }
 
-interface SessionLayoutProps {
-  heading: string;
-  title: string;
-  message: string;
-  /** Follows `message`, and is never truncated. */
-  note?: string;
-  tile?: ReactNode;
-  tileLabel?: string;
-  activityId?: string;
-}
-
-/** Always three lines, so that the list below does not move when the state changes. */
-function SessionLayout(props: SessionLayoutProps) {
-  const { heading, title, message, note, tile, tileLabel, activityId } = props;
+function FoundSession({ spotWindow, isPartial, onPress }: FoundSessionProps) {
   const { t } = useTranslation();
+  const { formatActivityName } = useFormatter();
+  const { timeText, measureText } = useWindowText(spotWindow);
+  const { gearText } = useWindowGear(spotWindow);
+  const { spot, activity, confidence, window } = spotWindow;
+  const heading = t(isPartial ? 'spots.nextSession.partialTitle' : 'spots.nextSession.title');
+  const message = t('spots.nextSession.location', {
+    activity: formatActivityName(activity),
+    spot: spot.name,
+  });
+  const details = [measureText, gearText];
   return (
     <Touchable
-      label={[heading, title, message, note, tileLabel].filter(Boolean).join(', ')}
-      accessibilityHint={t('planner.open')}
-      onPress={() => openPlanner(activityId)}
+      label={[heading, timeText, message, t(`windows.confidences.${confidence}`), ...details]
+        .filter(Boolean)
+        .join(', ')}
+      accessibilityHint={t('spots.nextSession.openHint')}
+      onPress={onPress}
     >
       <HeroCard style={styles.card}>
-        <View style={styles.top}>
-          <View style={styles.titles}>
-            <HeroText variant="overline" numberOfLines={1} isDense>
-              {heading}
-            </HeroText>
-            <HeroText variant="title" numberOfLines={1} adjustsFontSizeToFit isDense>
-              {title}
-            </HeroText>
-          </View>
-          {tile}
-        </View>
-        <View style={styles.bottom}>
-          <HeroText variant="caption" numberOfLines={1} isDense style={styles.message}>
-            {message}
-          </HeroText>
-          {note && (
-            <HeroText
-              variant="caption"
-              numberOfLines={1}
-              isDense
-              style={styles.note}
-            >{`\u00A0· ${note}`}</HeroText>
-          )}
-        </View>
+        <ShorePicture
+          position={spot}
+          hour={window.hours[Math.floor(window.hours.length / 2)]}
+          sport={activity.sport}
+          isOnHero
+        />
+        <SessionLines heading={heading} title={timeText} message={message} />
+        <ConfidenceLabel confidence={confidence} details={details} isOnHero />
       </HeroCard>
     </Touchable>
   );
 }
 
+function MissingSession({ status }: { status: Exclude<NextSession['status'], 'found'> }) {
+  const { t } = useTranslation();
+  const heading = t('spots.nextSession.title');
+  const title = t(`spots.nextSession.${status}.title`);
+  const message = t(`spots.nextSession.${status}.message`);
+  return (
+    <Touchable
+      label={[heading, title, message].join(', ')}
+      accessibilityHint={t('planner.open')}
+      onPress={() => openPlanner()}
+    >
+      <HeroCard style={styles.card}>
+        <SessionLines heading={heading} title={title} message={message} />
+      </HeroCard>
+    </Touchable>
+  );
+}
+
+function SessionLines({ heading, title, message }: Record<'heading' | 'title' | 'message', string>) {
+  return (
+    <>
+      <HeroText variant="overline" numberOfLines={1} isDense>
+        {heading}
+      </HeroText>
+      <HeroText variant={useIsNarrow() ? 'title' : 'headline'} isDense>
+        {title}
+      </HeroText>
+      <HeroText variant="label" numberOfLines={1} isDense>
+        {message}
+      </HeroText>
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
-  card: { gap: SPACING.xs },
-  top: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  titles: { flex: 1, gap: SPACING.xxs },
-  bottom: { flexDirection: 'row' },
-  message: { flexShrink: 1 },
-  note: { flexShrink: 0 },
+  // Every state fits this height, so that the list does not move when the state changes.
+  card: { justifyContent: 'center', gap: SPACING.xxs, minHeight: 120, paddingVertical: SPACING.md },
 });

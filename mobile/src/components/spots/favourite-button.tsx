@@ -5,7 +5,7 @@ import { IconButton } from '@/components/ui/button';
 import type { Spot } from '@/domain/spot';
 import { toggleFavourite } from '@/stores/spots';
 
-export function FavouriteButton({ spot }: { spot: Spot }) {
+export function FavouriteButton({ spot, onLongPress }: { spot: Spot; onLongPress?: () => void }) {
   const { t } = useTranslation();
   return (
     <IconButton
@@ -16,6 +16,7 @@ export function FavouriteButton({ spot }: { spot: Spot }) {
         void selectionAsync();
         toggleFavourite(spot);
       }}
+      onLongPress={onLongPress}
     />
   );
 }

@@ -1,36 +1,36 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { WindSparkline } from '@/components/charts/wind-sparkline';
 import { openForecast } from '@/components/forecast/open-forecast';
 import { AppText } from '@/components/ui/app-text';
 import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Touchable } from '@/components/ui/touchable';
-import { SHADOWS, SPACING } from '@/constants/theme';
-import { getUpcomingHours } from '@/domain/forecast/forecast-days';
+import { DENSE_FONT_SCALE_LIMIT, SHADOWS, SPACING } from '@/constants/theme';
+import { isLedBySwell, isWaterSport } from '@/domain/activity';
+import { getHourAt } from '@/domain/forecast/forecast-days';
 import type { Spot } from '@/domain/spot';
-import { CARD_HOUR_COUNT } from '@/domain/verdict/outlook';
 import { useSpotState, type SpotResult } from '@/hooks/forecast/use-spot-states';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useQuarterHour } from '@/hooks/use-now';
+import { useSpotActivities } from '@/stores/activities';
 import { useSetting } from '@/stores/settings';
 import { moveSpot } from '@/stores/spots';
 
-import { CurrentWind } from './current-wind';
 import { FavouriteButton } from './favourite-button';
+import { LeadingMeasure, OtherMeasures } from './spot-measures';
 import { SpotNotices } from './spot-notices';
 import { SpotSubtitle } from './spot-subtitle';
 import { SpotVerdicts } from './spot-verdicts';
+import { SpotWeek, WeekPlaceholder } from './spot-week';
+import { TideLine } from './tide-line';
 
-const SPARKLINE_HOUR_COUNT = 24;
-const SKELETON_BLOCKS = [
-  { height: 40, width: '55%' },
-  { height: 44 },
-  { height: 28, width: '40%' },
-] as const;
+const SKELETON_BLOCKS = [{ height: 28, width: '45%' }, { height: 44 }] as const;
+/** A longer name takes the header's whole width, and the tiles go under it. */
+const MAX_INLINE_NAME_LENGTH = 24;
 
 interface SpotCardProps {
   spot: Spot;
@@ -41,7 +41,24 @@ interface SpotCardProps {
 export const SpotCard = memo(function SpotCard({ spot, isDragged, onDragStart }: SpotCardProps) {
   const { t } = useTranslation();
   const result = useSpotState(spot, useSetting('defaultModel'));
+  const { conditions, forecast } = result;
+  const activities = useSpotActivities(spot);
+  const now = useQuarterHour();
+  const hour = forecast && getHourAt(forecast, now);
+  const { fontScale } = useWindowDimensions();
+  const isStacked =
+    useIsNarrow() ||
+    fontScale > DENSE_FONT_SCALE_LIMIT ||
+    spot.name.length > MAX_INLINE_NAME_LENGTH;
+  // The week and the tide wait until the current conditions are on screen.
+  const showsOutlook = useDeferredValue(forecast !== undefined, false);
+  const showsTide = spot.tideRule ? activities.some(isWaterSport) : activities.some(isLedBySwell);
   const pressHandlers = { onPress: () => openForecast(spot.id), onLongPress: onDragStart };
+
+  const leading = hour && <LeadingMeasure hour={hour} activity={activities[0]} />;
+  const others = hour && (
+    <OtherMeasures spot={spot} hour={hour} activity={activities[0]} conditions={conditions} />
+  );
 
   // The whole card takes touches. Screen readers use its name, so that the chips stay reachable.
   return (
@@ -68,53 +85,55 @@ export const SpotCard = memo(function SpotCard({ spot, isDragged, onDragStart }:
             {...pressHandlers}
           >
             <AppText variant="title">{spot.name}</AppText>
+            {forecast && showsOutlook && showsTide && <TideLine spot={spot} forecast={forecast} />}
             <SpotSubtitle state={result} />
           </Touchable>
-          <FavouriteButton spot={spot} />
+          {!isStacked && leading}
+          <FavouriteButton spot={spot} onLongPress={onDragStart} />
         </View>
-        <SpotCardBody result={result} />
+        {forecast ? (
+          <>
+            {isStacked && (
+              <View style={styles.measures}>
+                {leading}
+                {others}
+              </View>
+            )}
+            <SpotVerdicts state={result} accessory={!isStacked && others} onLongPress={onDragStart} />
+            {activities.length > 0 &&
+              (showsOutlook ? (
+                <SpotWeek state={result} onLongPress={onDragStart} />
+              ) : (
+                <WeekPlaceholder activityCount={activities.length} />
+              ))}
+            <SpotNotices result={result} />
+          </>
+        ) : (
+          <MissingForecast result={result} />
+        )}
       </Card>
     </Pressable>
   );
 });
 
-function SpotCardBody({ result }: { result: SpotResult }) {
+function MissingForecast({ result: { status, refresh } }: { result: SpotResult }) {
   const { t } = useTranslation();
-  const now = useQuarterHour();
   const isOnline = useIsOnline();
-  const { spot, conditions, forecast, status, refresh } = result;
-
-  if (status === 'unavailable') {
-    return (
-      <Banner
-        icon="cloud-offline-outline"
-        message={t(`forecast.${isOnline ? 'failed' : 'offline'}.title`)}
-        action={{ label: t('actions.retry'), onPress: () => void refresh() }}
-      />
-    );
-  }
-  if (!forecast) return <Skeleton blocks={[...SKELETON_BLOCKS]} />;
-
-  const hours = getUpcomingHours(forecast, now, SPARKLINE_HOUR_COUNT);
+  if (status === 'loading') return <Skeleton blocks={[...SKELETON_BLOCKS]} />;
   return (
-    <>
-      <CurrentWind hour={hours[0]!} isFlatWater={spot.isFlatWater} />
-      <WindSparkline hours={hours} timeZone={forecast.timeZone} />
-      <SpotVerdicts
-        spot={spot}
-        conditions={conditions}
-        forecast={forecast}
-        hours={hours.slice(0, CARD_HOUR_COUNT)}
-      />
-      <SpotNotices result={result} />
-    </>
+    <Banner
+      icon="cloud-offline-outline"
+      message={t(`forecast.${isOnline ? 'failed' : 'offline'}.title`)}
+      action={{ label: t('actions.retry'), onPress: () => void refresh() }}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: SPACING.md },
+  card: { paddingVertical: 10 },
   pressed: { opacity: 0.8 },
   dragged: { boxShadow: SHADOWS.floating, transform: [{ scale: 1.02 }] },
   header: { flexDirection: 'row', alignItems: 'flex-start', marginRight: -10 },
-  name: { flex: 1 },
+  name: { flex: 1, marginRight: SPACING.sm },
+  measures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
 });

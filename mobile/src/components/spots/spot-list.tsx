@@ -7,13 +7,13 @@ import { RefreshControl } from 'react-native-gesture-handler';
 import { DataCredits } from '@/components/forecast/data-credits';
 import { SectionTitle } from '@/components/ui/card';
 import { DragList } from '@/components/ui/drag-list';
-import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui/floating-button';
 import { SPACING } from '@/constants/theme';
 import type { Spot } from '@/domain/spot';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
 import { reorderSpots } from '@/stores/spots';
 
 import { SpotCard } from './spot-card';
+import { useNewSpotScroll } from './use-new-spot-scroll';
 
 type GroupName = 'favourites' | 'others' | 'all';
 type Row = Spot | GroupName;
@@ -34,6 +34,7 @@ export function SpotList({ spots, header, onRefresh }: SpotListProps) {
   const refreshControlProps = useRefreshControl(onRefresh);
   const [droppedRows, setDroppedRows] = useState<Row[] | null>(null);
   const [isDragging, setIsDragging] = useState(false);
+  const { listRef, handleContentSizeChange } = useNewSpotScroll<Row>(spots.length);
 
   // The list clears a row's drag offset only when that row moves. So it shows the order as
   // dropped for one frame, also when a spot dropped in the other group returns to its own.
@@ -46,6 +47,8 @@ export function SpotList({ spots, header, onRefresh }: SpotListProps) {
 
   return (
     <DragList
+      ref={listRef}
+      onContentSizeChange={handleContentSizeChange}
       data={droppedRows ?? buildRows(spots)}
       keyExtractor={getRowKey}
       renderItem={renderRow}
@@ -98,6 +101,6 @@ function GroupTitle({ groupName }: { groupName: GroupName }) {
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  content: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  content: { paddingBottom: SPACING.lg },
   row: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
 });

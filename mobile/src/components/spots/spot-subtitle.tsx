@@ -1,26 +1,21 @@
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/app-text';
-import { getHourAt } from '@/domain/forecast/forecast-days';
 import { getReportTime } from '@/domain/reports/report-feed';
 import { hasDifferentUtcOffset } from '@/domain/time-zone';
 import { useReportFeed } from '@/hooks/reports/use-report-feed';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
-import { capitalize } from '@/lib/capitalize';
 import type { SpotState } from '@/queries/spot-state';
 
-/** The line under a spot card's name. */
-export function SpotSubtitle({ state: { spot, conditions, forecast } }: { state: SpotState }) {
+/** The spot's local time, if it differs from the phone's, and the age of its newest report. */
+export function SpotSubtitle({ state: { spot, forecast } }: { state: SpotState }) {
   const { t } = useTranslation();
-  const { formatAge, formatShoreAngle, formatTime } = useFormatter();
+  const { formatAge, formatTime } = useFormatter();
   const now = useNow();
   const newestReport = useReportFeed().spotReports.find((item) => item.spot.id === spot.id)?.report;
-  const dirDeg = (forecast && getHourAt(forecast, now)?.dirDeg) ?? null;
 
-  const shoreText = formatShoreAngle(dirDeg, conditions.exposure);
-
-  const parts = shoreText ? [capitalize(shoreText)] : [];
+  const parts: string[] = [];
   if (forecast && hasDifferentUtcOffset(forecast.timeZone, now)) {
     parts.push(t('spots.localTime', { time: formatTime(now, forecast.timeZone) }));
   }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,42 +7,37 @@ import { VerdictChip } from '@/components/ui/verdict';
 import { SafetyStopLine } from '@/components/verdict/safety-stop-line';
 import { VerdictSheet } from '@/components/verdict/verdict-sheet';
 import { SPACING } from '@/constants/theme';
-import type { ForecastHour, SpotForecast } from '@/domain/forecast/forecast';
-import type { Spot } from '@/domain/spot';
-import { findBestHour, listStopSpells, type StopSpell } from '@/domain/verdict/outlook';
-import type { SpotConditions } from '@/domain/verdict/spot-conditions';
+import { listStopSpells, type StopSpell } from '@/domain/verdict/outlook';
 import { useFormatter } from '@/hooks/use-formatter';
 import { describeSpell } from '@/lib/verdict/stop-texts';
-import { useSpotActivities } from '@/stores/activities';
+import type { SpotState } from '@/queries/spot-state';
+
+import { useCardVerdicts } from './use-card-verdicts';
 
 interface SpotVerdictsProps {
-  spot: Spot;
-  conditions: SpotConditions;
-  forecast: SpotForecast;
-  /** The hours that the card judges, starting with the current one. */
-  hours: ForecastHour[];
+  state: SpotState;
+  /** Follows the chips, on their line if it fits. */
+  accessory: ReactNode;
+  onLongPress: () => void;
 }
 
 /** A chip with each activity's best verdict, then the safety stops in those hours. */
-export function SpotVerdicts({ spot, conditions, forecast, hours }: SpotVerdictsProps) {
+export function SpotVerdicts({ state, accessory, onLongPress }: SpotVerdictsProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { formatActivityName, formatTime } = formatter;
-  const activities = useSpotActivities(spot);
+  const { spot, conditions, forecast } = state;
+  const { hours, verdicts } = useCardVerdicts(state);
   const [explainedActivityId, setExplainedActivityId] = useState<string | null>(null);
-  if (activities.length === 0) return null;
-
-  const outlooks = activities.flatMap((activity) => {
-    const best = findBestHour(hours, activity, conditions);
-    return best ? { activity, ...best } : [];
-  });
-  const explainedOutlook = outlooks.find(({ activity }) => activity.id === explainedActivityId);
+  const explainedVerdict = verdicts.find(({ activity }) => activity.id === explainedActivityId);
+  const activities = verdicts.map(({ activity }) => activity);
+  const spells = listStopSpells(hours, activities, conditions);
 
   function formatSpell(spell: StopSpell): string {
     const when =
       spell.start === hours[0]?.time
         ? t('spots.stops.now')
-        : t('spots.stops.from', { time: formatTime(spell.start, forecast.timeZone) });
+        : t('spots.stops.from', { time: formatTime(spell.start, forecast?.timeZone) });
     const text = describeSpell(spell, conditions, when, t, formatter);
     if (spell.activities.length === activities.length) return text;
     return `${text} (${spell.activities.map(formatActivityName).join(', ')})`;
@@ -50,36 +45,36 @@ export function SpotVerdicts({ spot, conditions, forecast, hours }: SpotVerdicts
 
   return (
     <>
-      <View style={styles.chips}>
-        {outlooks.map(({ activity, hour, level }) => {
-          const text = t(hour === hours[0] ? 'verdict.chip' : 'verdict.chipAt', {
-            activity: formatActivityName(activity),
-            level: t(`levels.${level}`),
-            time: formatTime(hour.time, forecast.timeZone),
-          });
-          return (
-            <Touchable
-              key={activity.id}
-              label={text}
-              accessibilityHint={t('verdict.explainHint')}
-              onPress={() => setExplainedActivityId(activity.id)}
-              style={styles.chip}
-            >
-              <VerdictChip level={level} sport={activity.sport} text={text} />
-            </Touchable>
-          );
-        })}
+      <View style={styles.row}>
+        {verdicts.map(({ activity, level, isPending, text }, index) => (
+          <Touchable
+            key={activity.id}
+            label={text}
+            aria-busy={isPending}
+            accessibilityHint={t('verdict.explainHint')}
+            onPress={() => setExplainedActivityId(activity.id)}
+            onLongPress={onLongPress}
+            style={[styles.chip, index === verdicts.length - 1 && styles.lastChip]}
+          >
+            <VerdictChip level={level} sport={activity.sport} text={text} />
+          </Touchable>
+        ))}
+        {accessory}
       </View>
-      {listStopSpells(hours, activities, conditions).map((spell) => (
-        <SafetyStopLine key={`${spell.stop}:${spell.start}`} text={formatSpell(spell)} />
-      ))}
-      {explainedOutlook && (
+      {spells.length > 0 && (
+        <View style={styles.stops}>
+          {spells.map((spell) => (
+            <SafetyStopLine key={`${spell.stop}:${spell.start}`} text={formatSpell(spell)} />
+          ))}
+        </View>
+      )}
+      {forecast && explainedVerdict && (
         <VerdictSheet
           spot={spot}
           conditions={conditions}
           forecast={forecast}
-          hour={explainedOutlook.hour}
-          activity={explainedOutlook.activity}
+          hour={explainedVerdict.hour}
+          activity={explainedVerdict.activity}
           onClose={() => setExplainedActivityId(null)}
         />
       )}
@@ -87,8 +82,10 @@ export function SpotVerdicts({ spot, conditions, forecast, hours }: SpotVerdicts
   );
 }
 
-// Negative margins cancel the empty part of each 44-point target.
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginVertical: -SPACING.xs },
-  chip: { maxWidth: '100%', marginVertical: -SPACING.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+  // Negative margins cancel the empty part of each 44-point target.
+  chip: { maxWidth: '100%', marginVertical: -SPACING.sm },
+  lastChip: { marginRight: 'auto' },
+  stops: { gap: SPACING.xxs },
 });

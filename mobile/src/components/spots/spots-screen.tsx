@@ -21,45 +21,56 @@ import { useSetting } from '@/stores/settings';
 import { useSpots } from '@/stores/spots';
 
 import { SpotList } from './spot-list';
+import { useTouchLock } from './use-touch-lock';
 
 export function SpotsScreen() {
   const { t } = useTranslation();
   const spots = useSpots();
   const runtime = useRuntime();
   const model = useSetting('defaultModel');
+  // A star moves the cards, so the second tap of a double tap would land on another spot.
+  const isTouchLocked = useTouchLock(spots.filter(({ favourite }) => favourite).length);
+  const addAction = { label: t('spots.add'), onPress: () => router.push('/spot/new') };
 
   return (
     <Screen
       title={<Wordmark />}
       headerLeft={
-        <IconButton
-          icon="calendar-outline"
-          label={t('planner.open')}
-          onPress={() => openPlanner()}
-        />
+        <>
+          <IconButton
+            icon="calendar-outline"
+            label={t('planner.open')}
+            onPress={() => openPlanner()}
+          />
+          <IconButton
+            icon="volume-high-outline"
+            label={t('assistant.title')}
+            onPress={() => router.push('/assistant')}
+          />
+        </>
       }
       headerRight={
-        <IconButton
-          icon="volume-high-outline"
-          label={t('assistant.title')}
-          onPress={() => router.push('/assistant')}
-        />
+        spots.length > 0 && <IconButton icon="add-circle" color="brand" size={32} {...addAction} />
       }
     >
       {spots.length === 0 ? (
-        <EmptyState
-          icon="location"
-          title={t('spots.empty.title')}
-          message={t('spots.empty.message')}
-        />
+        <>
+          <EmptyState
+            icon="location"
+            title={t('spots.empty.title')}
+            message={t('spots.empty.message')}
+          />
+          <FloatingButton showsLabel {...addAction} />
+        </>
       ) : (
-        <SpotList
-          spots={spots}
-          header={<SpotsHeader spots={spots} model={model} />}
-          onRefresh={() => loadSpotStates(runtime, spots, model, 'manual')}
-        />
+        <View style={[styles.list, isTouchLocked && styles.locked]}>
+          <SpotList
+            spots={spots}
+            header={<SpotsHeader spots={spots} model={model} />}
+            onRefresh={() => loadSpotStates(runtime, spots, model, 'manual')}
+          />
+        </View>
       )}
-      <FloatingButton label={t('spots.add')} onPress={() => router.push('/spot/new')} />
     </Screen>
   );
 }
@@ -79,5 +90,7 @@ function SpotsHeader({ spots, model }: { spots: Spot[]; model: ForecastModel }) 
 }
 
 const styles = StyleSheet.create({
+  list: { flex: 1 },
+  locked: { pointerEvents: 'none' },
   header: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
 });

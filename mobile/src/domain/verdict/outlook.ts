@@ -9,9 +9,6 @@ import type { SpotConditions } from './spot-conditions';
 import { getGustLimitKt } from './stop-checks';
 import { computeLevel, computeVerdict, isBetterLevel, type VerdictLevel } from './verdict';
 
-/** A spot card judges the current hour and the next two. */
-export const CARD_HOUR_COUNT = 3;
-
 /** Every model has had at least two newer runs by this age. */
 const OUTDATED_AGE_MS = 12 * HOUR_MS;
 

@@ -4,16 +4,14 @@ import {
   pickComparedSpots,
   type SpotWindow,
 } from '@/domain/planner/planner';
+import { HOUR_MS } from '@/domain/time';
 import { selectPlannerRows } from '@/queries/planner-rows';
 import type { SpotState } from '@/queries/spot-state';
 import { useActivities } from '@/stores/activities';
 
 import { useRuntime } from '../runtime-provider';
-import { useModelComparisons } from './use-model-comparisons';
+import { MAX_COMPARED_SPOT_COUNT, useBudgetedModels } from './use-budgeted-models';
 import { usePlanOptions } from './use-plan-options';
-
-/** Each costs four requests an hour. */
-const MAX_COMPARED_SPOT_COUNT = 3;
 
 export type NextSession =
   /** `isPartial` is true while a spot lacks a forecast, and so might have an earlier window. */
@@ -24,11 +22,15 @@ export type NextSession =
 export function useNextSession(states: SpotState[]): NextSession {
   const options = usePlanOptions();
   const rows = selectPlannerRows(useRuntime(), states, useActivities(), options.now);
-  // The candidates change as each spot arrives, so their models wait for the last.
   const isLoading = states.length === 0 || rows.some(({ status }) => status === 'loading');
-  const candidates = isLoading ? [] : listWindows(rows, options);
-  const { modelsBySpotId } = useModelComparisons(
-    pickComparedSpots(candidates, MAX_COMPARED_SPOT_COUNT),
+  // The candidates change as each spot arrives, so their models wait for the last.
+  const isRefreshing = states.some(
+    ({ forecast, hasRefreshFailed }) =>
+      forecast && !hasRefreshFailed && options.now - forecast.fetchedAt >= HOUR_MS,
+  );
+  const modelsBySpotId = useBudgetedModels(
+    pickComparedSpots(listWindows(rows, options), MAX_COMPARED_SPOT_COUNT),
+    isLoading || isRefreshing,
   );
   const spotWindow = findNextWindow(listWindows(rows, { ...options, modelsBySpotId }));
   const isPartial = rows.some(({ status }) => status !== 'ready');
