@@ -4,11 +4,13 @@ import { PLANNER_SCENES } from './planner-scenes';
 import { RECORD_SCENES } from './record-scenes';
 import { RIDER_SCENES } from './rider-scenes';
 import { SPOT_FORM_SCENES } from './spot-form-scenes';
+import { SPOTS_SCENES } from './spots-scenes';
 import { TIDE_SCENES } from './tide-scenes';
 import { WEATHER_SCENES } from './weather-scenes';
 
 /** Every screen and sheet, in each of its states. The audit and the screenshots share it. */
 export const SCENES = [
+  ...SPOTS_SCENES,
   ...WEATHER_SCENES,
   ...FORECAST_SCENES,
   ...PLANNER_SCENES,

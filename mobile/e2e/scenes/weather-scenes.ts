@@ -7,19 +7,14 @@ import {
   openDialog,
   tapControl,
   tapTab,
-  waitForContent,
-  waitForRole,
   waitForSkeleton,
   waitForTestId,
   waitForText,
 } from './steps';
 
-const waitForSpots = chainSteps(waitForTestId('spot-card'), waitForContent);
-
 export const WEATHER_SCENES: Scene[] = [
   {
     states: {
-      spots: waitForSpots,
       community: chainSteps(tapTab('community'), waitForTestId('report-card')),
       'community-hide-dialog': openDialog('community.hide.label'),
       'community-offline': chainSteps(
@@ -27,13 +22,6 @@ export const WEATHER_SCENES: Scene[] = [
         goOffline,
         waitForText('forecast.freshness.offline'),
       ),
-      'spots-offline': chainSteps(tapTab('spots'), waitForSpots),
-    },
-  },
-  {
-    devState: { serviceModes: { weather: 'pending', marine: 'pending', reports: 'pending' } },
-    states: {
-      'spots-loading': waitForSkeleton,
     },
   },
   {
@@ -47,7 +35,6 @@ export const WEATHER_SCENES: Scene[] = [
   {
     devState: { serviceModes: { weather: 'failing', reports: 'failing' } },
     states: {
-      'spots-error': waitForText('forecast.failed.title'),
       'forecast-error': chainSteps(tapTab('forecast'), waitForText('forecast.failed.message')),
       'community-error': chainSteps(
         tapTab('community'),
@@ -56,27 +43,8 @@ export const WEATHER_SCENES: Scene[] = [
     },
   },
   {
-    spots: [
-      buildSpot({ lat: 47.5505, lon: -3.1335, orientationDeg: null }),
-      buildSpot({
-        id: 'spot-2',
-        name: 'Gâvres',
-        lat: 47.703,
-        lon: -3.333,
-        isPaused: true,
-        order: 1,
-      }),
-    ],
-    devState: { constantWeather: { windKt: 15, gustKt: 35, hasFog: true } },
-    states: {
-      'spots-two-sides': chainSteps(waitForSpots, waitForText('spots.stops.offshore')),
-      'verdict-sheet-stops': chainSteps(tapControl('verdict.chip'), waitForRole('dialog')),
-    },
-  },
-  {
     devState: { isOffline: true },
     states: {
-      'spots-offline-uncached': waitForText('forecast.offline.title'),
       'forecast-offline-uncached': chainSteps(
         tapTab('forecast'),
         waitForText('forecast.offline.message'),
@@ -96,7 +64,6 @@ export const WEATHER_SCENES: Scene[] = [
       },
     },
     states: {
-      'spots-safety-stop': waitForText('spots.stops.thunder'),
       'forecast-card-errors': chainSteps(tapTab('forecast'), waitForText('beacons.failure.all')),
       'community-no-reports': chainSteps(
         tapTab('community'),
@@ -108,7 +75,6 @@ export const WEATHER_SCENES: Scene[] = [
     spots: [],
     sessions: [],
     states: {
-      'spots-empty': waitForText('spots.empty.title'),
       'forecast-empty': chainSteps(tapTab('forecast'), waitForText('forecast.empty.title')),
       'community-empty': chainSteps(
         tapTab('community'),

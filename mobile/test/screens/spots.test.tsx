@@ -1,7 +1,8 @@
-import { fireEvent, screen, within } from 'expo-router/testing-library';
+import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 
-import * as currentWind from '@/components/spots/current-wind';
+import * as spotSubtitle from '@/components/spots/spot-subtitle';
 import { HOUR_MS } from '@/domain/time';
+import { reorderSpots } from '@/stores/spots';
 
 import {
   createConstantForecastProvider,
@@ -32,7 +33,7 @@ function listCardNames() {
 
 test('a later Go hour is given with its time', async () => {
   await renderChangingWeather(2, { windKt: 20 });
-  expect(await screen.findByText('Kitesurf · Go at 14:00')).toBeOnTheScreen();
+  expect(await screen.findByText('Kitesurf · Go from 14:00')).toBeOnTheScreen();
 });
 
 test('a Go beyond the next two hours is not shown', async () => {
@@ -44,7 +45,7 @@ test('the verdict moves on with the clock', async () => {
   await renderChangingWeather(3, { windKt: 20 });
   await screen.findByText('Kitesurf · No');
   await advanceTime(HOUR_MS);
-  expect(await screen.findByText('Kitesurf · Go at 15:00')).toBeOnTheScreen();
+  expect(await screen.findByText('Kitesurf · Go from 15:00')).toBeOnTheScreen();
 });
 
 test('a safety stop within the next hours is named on the card', async () => {
@@ -73,10 +74,37 @@ test('starring a spot lists it first', async () => {
   expect(listCardNames()).toEqual(['B', 'A', 'C']);
 });
 
+test("a double tap on a favourite's star leaves the spot that moves under it", async () => {
+  await renderApp({ spots: THREE_SPOTS.map((spot) => ({ ...spot, favourite: true })) });
+  const pressFirstStar = () =>
+    fireEvent.press(screen.getAllByRole('button', { name: /favourites$/ })[0]!);
+  pressFirstStar();
+  await advanceTime(200);
+  pressFirstStar();
+  await advanceTime(1000);
+  expect(screen.getAllByRole('button', { name: /^Remove/ })).toHaveLength(2);
+});
+
+test('starring and unstarring a spot restores its position', async () => {
+  await renderApp({ spots: THREE_SPOTS });
+  fireEvent.press(screen.getByRole('button', { name: 'Add B to favourites' }));
+  await advanceTime(1000);
+  fireEvent.press(screen.getByRole('button', { name: 'Remove B from favourites' }));
+  await advanceTime(1000);
+  expect(listCardNames()).toEqual(['A', 'B', 'C']);
+});
+
+test("reordering the other spots keeps a favourite's position among them", async () => {
+  await renderApp({ spots: THREE_SPOTS.map((spot) => ({ ...spot, favourite: spot.id === 'B' })) });
+  act(() => reorderSpots(['B', 'C', 'A']));
+  fireEvent.press(screen.getByRole('button', { name: 'Remove B from favourites' }));
+  await advanceTime(1000);
+  expect(listCardNames()).toEqual(['C', 'B', 'A']);
+});
+
 test('starring a spot re-renders no other card', async () => {
-  const renderSpy = jest.spyOn(currentWind, 'CurrentWind');
-  const spots = THREE_SPOTS.map((spot) => ({ ...spot, isFlatWater: spot.id === 'B' }));
-  await renderApp({ spots });
+  const renderSpy = jest.spyOn(spotSubtitle, 'SpotSubtitle');
+  await renderApp({ spots: THREE_SPOTS });
   await advanceTime(1000);
   expect(renderSpy).toHaveBeenCalled();
   renderSpy.mockClear();
@@ -84,7 +112,7 @@ test('starring a spot re-renders no other card', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Add B to favourites' }));
   await advanceTime(1000);
 
-  const otherCardRenders = renderSpy.mock.calls.filter(([props]) => !props.isFlatWater);
+  const otherCardRenders = renderSpy.mock.calls.filter(([{ state }]) => state.spot.id !== 'B');
   expect(otherCardRenders).toEqual([]);
   renderSpy.mockRestore();
 });

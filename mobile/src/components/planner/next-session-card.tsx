@@ -94,7 +94,11 @@ function MissingSession({ status }: { status: Exclude<NextSession['status'], 'fo
   );
 }
 
-function SessionLines({ heading, title, message }: Record<'heading' | 'title' | 'message', string>) {
+function SessionLines({
+  heading,
+  title,
+  message,
+}: Record<'heading' | 'title' | 'message', string>) {
   return (
     <>
       <HeroText variant="overline" numberOfLines={1} isDense>

@@ -99,7 +99,11 @@ export const SpotCard = memo(function SpotCard({ spot, isDragged, onDragStart }:
                 {others}
               </View>
             )}
-            <SpotVerdicts state={result} accessory={!isStacked && others} onLongPress={onDragStart} />
+            <SpotVerdicts
+              state={result}
+              accessory={!isStacked && others}
+              onLongPress={onDragStart}
+            />
             {activities.length > 0 &&
               (showsOutlook ? (
                 <SpotWeek state={result} onLongPress={onDragStart} />

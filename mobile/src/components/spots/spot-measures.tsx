@@ -47,12 +47,12 @@ interface OtherMeasuresProps extends MeasureProps {
 export function OtherMeasures({ spot, hour, activity, conditions }: OtherMeasuresProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { formatDirection, formatQuantity, formatSpeed } = formatter;
+  const { formatDirection, formatHeight, formatPeriod, formatSpeed } = formatter;
   const station = conditions.liveWind?.station;
   const shoreText = formatter.formatShoreAngle(hour.dirDeg, conditions.exposure);
   const windText = `${formatSpeed(hour.windKt)} ${formatDirection(hour.dirDeg)}`;
-  const periodText = hour.swellPeriodS ? ` ${formatQuantity(hour.swellPeriodS, 's')}` : '';
-  const swellText = formatQuantity(hour.swellM, 'm', 1) + periodText;
+  const periodText = hour.swellPeriodS ? ` ${formatPeriod(hour.swellPeriodS)}` : '';
+  const swellText = formatHeight(hour.swellM) + periodText;
 
   return (
     <View style={styles.others}>

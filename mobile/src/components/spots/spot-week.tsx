@@ -47,12 +47,14 @@ export function SpotWeek({ state, onLongPress }: { state: SpotState; onLongPress
       >
         {week.days.slice(0, CARD_DAY_COUNT).map((day, dayIndex) => {
           const dayName =
-            dayIndex === 0 ? t('spots.week.today') : formatDate(day.start, 'EEE', forecast.timeZone);
+            dayIndex === 0
+              ? t('spots.week.today')
+              : formatDate(day.start, 'shortWeekday', forecast.timeZone);
           return (
             <Touchable
               key={day.start}
               label={t('spots.week.day', {
-                day: formatDate(day.start, 'EEEE d', forecast.timeZone),
+                day: formatDate(day.start, 'weekdayDay', forecast.timeZone),
                 activity: activityName,
                 outlook: describeDay(day),
               })}

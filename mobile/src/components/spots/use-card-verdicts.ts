@@ -11,7 +11,7 @@ import { useSpotActivities } from '@/stores/activities';
 /** Returns the hours that a card judges, and each activity's best verdict in them, with its text. */
 export function useCardVerdicts(state: SpotState) {
   const { t } = useTranslation();
-  const { formatActivityName, formatTime } = useFormatter();
+  const { formatActivityName, formatShortTime } = useFormatter();
   const { spot, conditions, forecast } = state;
   const activities = useSpotActivities(spot);
   const now = useQuarterHour();
@@ -27,8 +27,8 @@ export function useCardVerdicts(state: SpotState) {
     const text = t(isPending ? 'spots.chip.pending' : start === null ? endKey : startKey, {
       activity: formatActivityName(activity),
       level: t(`levels.${level}`),
-      start: start === null ? '' : formatTime(start, forecast?.timeZone),
-      end: end === null ? '' : formatTime(end, forecast?.timeZone),
+      start: start === null ? '' : formatShortTime(start, forecast?.timeZone),
+      end: end === null ? '' : formatShortTime(end, forecast?.timeZone),
     });
     return { activity, hour, level, isPending, text };
   });
