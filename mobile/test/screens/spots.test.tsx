@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 
-import * as spotSubtitle from '@/components/spots/spot-subtitle';
 import { HOUR_MS } from '@/domain/time';
+import * as spotStates from '@/hooks/forecast/use-spot-states';
 import { reorderSpots } from '@/stores/spots';
 
 import {
@@ -103,8 +103,9 @@ test("reordering the other spots keeps a favourite's position among them", async
 });
 
 test('starring a spot re-renders no other card', async () => {
-  const renderSpy = jest.spyOn(spotSubtitle, 'SpotSubtitle');
+  const renderSpy = jest.spyOn(spotStates, 'useSpotState');
   await renderApp({ spots: THREE_SPOTS });
+  await screen.findByText(/^Likely/);
   await advanceTime(1000);
   expect(renderSpy).toHaveBeenCalled();
   renderSpy.mockClear();
@@ -112,8 +113,8 @@ test('starring a spot re-renders no other card', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Add B to favourites' }));
   await advanceTime(1000);
 
-  const otherCardRenders = renderSpy.mock.calls.filter(([{ state }]) => state.spot.id !== 'B');
-  expect(otherCardRenders).toEqual([]);
+  const renderedSpotIds = renderSpy.mock.calls.map(([spot]) => spot.id);
+  expect(new Set(renderedSpotIds)).toEqual(new Set(['B']));
   renderSpy.mockRestore();
 });
 

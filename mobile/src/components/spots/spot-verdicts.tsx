@@ -83,7 +83,13 @@ export function SpotVerdicts({ state, accessory, onLongPress }: SpotVerdictsProp
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+    rowGap: SPACING.sm,
+  },
   // Negative margins cancel the empty part of each 44-point target.
   chip: { maxWidth: '100%', marginVertical: -SPACING.sm },
   lastChip: { marginRight: 'auto' },
