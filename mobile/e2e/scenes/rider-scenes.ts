@@ -29,6 +29,12 @@ export const RIDER_SCENES: Scene[] = [
       ),
     },
   },
+  {
+    url: '/session/new',
+    states: {
+      'session-form-gear': ({ page }) => page.getByRole('checkbox', { name: '9 m² kite' }).click(),
+    },
+  },
   { url: '/gear/sample-gear-0', states: { 'gear-edit': waitForText('gear.delete.action') } },
   {
     url: '/more/gear',

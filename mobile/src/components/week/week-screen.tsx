@@ -1,3 +1,4 @@
+import { Stack } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/app-text';
@@ -12,6 +13,8 @@ export function WeekScreen() {
   const freeHours = useSetting('freeHours');
   return (
     <Screen title={t('week.title')} headerLeft={<BackButton />}>
+      {/* From iOS 26, a swipe anywhere goes back, which conflicts with the bars. */}
+      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       <ScreenScroll>
         <Card title={t('week.freeHours')} info={t('week.info')}>
           {(['weekdays', 'weekends'] as const).map((days) => (
