@@ -9,9 +9,9 @@ test('a dragged span of free hours persists across a restart', async ({ page }) 
   await page.mouse.down();
   await page.mouse.move(track.x + (track.width * 17) / 24, y, { steps: 10 });
   await page.mouse.up();
-  await expect(page.getByText('From 17:00')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Monday to Friday, From 17:00' })).toBeVisible();
 
   await page.reload();
 
-  await expect(page.getByText('From 17:00')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Monday to Friday, From 17:00' })).toBeVisible();
 });
