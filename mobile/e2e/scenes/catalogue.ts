@@ -20,3 +20,6 @@ export const SCENES = [
   ...MORE_SCENES,
   ...RIDER_SCENES,
 ];
+
+/** Spots, Forecast and Planner, which the screenshots also show on a 12-hour clock. */
+export const MAIN_SCENES = [...WEATHER_SCENES, ...FORECAST_SCENES, ...PLANNER_SCENES];

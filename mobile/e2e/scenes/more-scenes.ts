@@ -53,7 +53,10 @@ export const MORE_SCENES: Scene[] = [
     url: '/more',
     states: {
       more: waitForText('more.sections.riding'),
-      settings: chainSteps(tapControl('more.settings.title'), waitForText('more.settings.units')),
+      settings: chainSteps(
+        tapControl('more.settings.title'),
+        waitForText('more.settings.unitsTitle'),
+      ),
       disclaimer: chainSteps(
         tapBack,
         tapControl('more.disclaimer.title'),

@@ -1,9 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import type { Language } from '@/domain/settings';
+import type { Language, Settings } from '@/domain/settings';
 import { i18n } from '@/lib/i18n';
 
+import { US_SETTINGS } from '../../test/helpers/units';
 import { openApp, type OpenAppOptions } from '../support/app-state';
 import { buildSceneData } from './scene-data';
 
@@ -28,6 +29,7 @@ export interface Variant {
   language: Language;
   viewport: { width: number; height: number };
   hasLongNames: boolean;
+  settings?: Partial<Settings>;
 }
 
 export const STANDARD_VARIANT: Variant = {
@@ -42,6 +44,9 @@ export const COMPACT_VARIANT: Variant = {
   viewport: { width: 320, height: 640 },
   hasLongNames: true,
 };
+
+/** The compact layout with United States units, whose times are the longest. */
+export const COMPACT_US_VARIANT: Variant = { ...COMPACT_VARIANT, settings: US_SETTINGS };
 
 export function getSceneName(scene: Scene): string {
   return Object.keys(scene.states).join(', ');
@@ -69,14 +74,14 @@ export async function waitForStableLayout(page: Page): Promise<void> {
 export async function playScene(
   page: Page,
   { states, ...options }: Scene,
-  { language, viewport, hasLongNames }: Variant,
+  { language, viewport, hasLongNames, settings }: Variant,
   inspectState: (stateName: string) => Promise<void>,
 ): Promise<void> {
   await page.setViewportSize(viewport);
   await openApp(page, {
     ...(await buildSceneData(SCENE_NOW, hasLongNames)),
     ...options,
-    settings: { language, ...options.settings },
+    settings: { language, ...settings, ...options.settings },
     devState: { hasSampleReports: true, ...options.devState },
   });
   for (const [stateName, runStep] of Object.entries(states)) {

@@ -2,8 +2,9 @@ import path from 'node:path';
 
 import type { Page } from '@playwright/test';
 
-import { SCENES } from '../scenes/catalogue';
+import { MAIN_SCENES, SCENES } from '../scenes/catalogue';
 import {
+  COMPACT_US_VARIANT,
   COMPACT_VARIANT,
   getSceneName,
   playScene,
@@ -54,5 +55,13 @@ for (const scene of SCENES) {
     playScene(page, scene, COMPACT_VARIANT, async (stateName) => {
       await saveScreenshot(page, 'compact', stateName);
       await saveFullScreenshot(page, 'compact', stateName);
+    }));
+}
+
+for (const scene of MAIN_SCENES) {
+  test(`12-hour clock: ${getSceneName(scene)}`, ({ page }) =>
+    playScene(page, scene, { ...COMPACT_US_VARIANT, language: 'en' }, async (stateName) => {
+      await saveScreenshot(page, '12-hour', stateName);
+      await saveFullScreenshot(page, '12-hour', stateName);
     }));
 }

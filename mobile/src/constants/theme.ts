@@ -142,6 +142,8 @@ export const TEXT_VARIANTS = {
   valueHero: { fontFamily: FONTS.display, fontSize: 44, lineHeight: 52 },
   valueLarge: { fontFamily: FONTS.display, fontSize: 28, lineHeight: 34 },
   value: { fontFamily: FONTS.display, fontSize: 18, lineHeight: 22 },
+  /** A compass point beside a value. In the display font, French "O" (west) reads as zero. */
+  direction: { fontFamily: FONTS.semibold, fontSize: 15, lineHeight: 22 },
   prose: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 24 },
   body: { fontFamily: FONTS.regular, fontSize: 14, lineHeight: 20 },
   rowTitle: { fontFamily: FONTS.medium, fontSize: 16, lineHeight: 22 },

@@ -4,8 +4,12 @@ import { Platform, Pressable, StyleSheet } from 'react-native';
 import { MIN_TARGET_SIZE } from '@/constants/theme';
 import type { DateTimeInputProps } from '@/services/date-time-input';
 
-/** Both locales have the 24-hour clock that the rest of the app shows. */
-const IOS_LOCALES = { en: 'en-GB', fr: 'fr-FR' };
+/** The iOS picker takes its clock and its date order from a locale. */
+function getIosLocale({ mode, language, is24Hour, isMonthFirst }: DateTimeInputProps): string {
+  const hasUsFormat = mode === 'time' ? !is24Hour : isMonthFirst && language === 'en';
+  if (hasUsFormat) return 'en-US';
+  return language === 'fr' ? 'fr-FR' : 'en-GB';
+}
 
 function getPickerProps({ mode, value, timeZone, onChange }: DateTimeInputProps) {
   return {
@@ -22,7 +26,7 @@ function IosDateTimeInput(props: DateTimeInputProps) {
     <DateTimePicker
       {...getPickerProps(props)}
       display="compact"
-      locale={IOS_LOCALES[props.language]}
+      locale={getIosLocale(props)}
       accentColor={props.accentColor}
       accessibilityLabel={props.label}
     />
@@ -36,7 +40,9 @@ function AndroidDateTimeInput(props: DateTimeInputProps) {
       role="button"
       aria-label={props.label}
       aria-valuetext={props.valueText}
-      onPress={() => DateTimePickerAndroid.open({ ...getPickerProps(props), is24Hour: true })}
+      onPress={() =>
+        DateTimePickerAndroid.open({ ...getPickerProps(props), is24Hour: props.is24Hour })
+      }
       style={({ pressed }) => [styles.button, pressed && styles.pressed]}
     >
       {props.children}

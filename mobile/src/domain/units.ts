@@ -47,23 +47,31 @@ export interface Scale {
   factor: number;
   /** Decimals that a forecast value is displayed with. */
   decimals: number;
+  /** Decimals that a typed value keeps. */
+  inputDecimals: number;
+  /** The increment of a stepper. */
+  step: number;
+}
+
+function createScale(factor: number, decimals: number, step: number): Scale {
+  return { factor, decimals, step, inputDecimals: Math.max(decimals, INPUT_DECIMALS) };
 }
 
 export function getSpeedScale(unit: SpeedUnit): Scale {
-  return { factor: UNITS_PER_KNOT[unit], decimals: SPEED_DECIMALS[unit] };
+  return createScale(UNITS_PER_KNOT[unit], SPEED_DECIMALS[unit], unit === 'ms' ? 0.5 : 1);
 }
 
 export const HEIGHT_SCALES: Record<Units['height'], Scale> = {
-  m: { factor: 1, decimals: 1 },
-  ft: { factor: 1 / METERS_PER_FOOT, decimals: 1 },
+  m: createScale(1, 1, 0.1),
+  ft: createScale(1 / METERS_PER_FOOT, 1, 0.5),
 };
 
 export const RAIN_SCALES: Record<Units['rain'], Scale> = {
-  mm: { factor: 1, decimals: 1 },
-  in: { factor: 1 / 25.4, decimals: 2 },
+  mm: createScale(1, 1, 0.5),
+  in: createScale(1 / 25.4, 2, 0.02),
 };
 
-export const PERIOD_SCALE: Scale = { factor: 1, decimals: 0 };
+export const PERIOD_SCALE = createScale(1, 0, 1);
 
 export function convertFromCelsius(tempC: number, unit: Units['temperature']): number {
   return unit === 'celsius' ? tempC : tempC * 1.8 + 32;
@@ -79,23 +87,25 @@ export function convertToKnots(speed: number, unit: SpeedUnit): number {
   return speed / UNITS_PER_KNOT[unit];
 }
 
-/** Returns the largest whole speed in `unit` that does not exceed `maxKt`. */
-export function getMaxSpeed(maxKt: number, unit: SpeedUnit): number {
-  return Math.floor(convertFromKnots(maxKt, unit));
+/** Returns the largest multiple of the scale's step that does not exceed the stored `max`. */
+export function getDisplayedMax(max: number, { factor, step, inputDecimals }: Scale): number {
+  return roundDecimal(Math.floor((max * factor) / step + FLOAT_TOLERANCE) * step, inputDecimals);
 }
 
-/** Preserves the decimals of a speed that was typed in `unit`, and rounds any other speed. */
-export function getDisplayedSpeed(speedKt: number | null, unit: SpeedUnit): number | null {
-  if (speedKt === null) return null;
-  const speed = convertFromKnots(speedKt, unit);
-  const isExact = Math.abs(speed - roundDecimal(speed, INPUT_DECIMALS)) < FLOAT_TOLERANCE;
-  return roundDecimal(speed, isExact ? INPUT_DECIMALS : SPEED_DECIMALS[unit]);
+/** Preserves the decimals of a stored `value` that was typed in `scale`, and rounds any other. */
+export function getDisplayedValue(value: number, scale: Scale): number {
+  const converted = value * scale.factor;
+  const typed = roundDecimal(converted, scale.inputDecimals);
+  return Math.abs(converted - typed) < FLOAT_TOLERANCE
+    ? typed
+    : roundDecimal(converted, scale.decimals);
 }
 
-/** True if `lowerKt` exceeds `upperKt`, both in knots and as a form displays them in `unit`. */
+/** True if `lower` exceeds `upper`, both as stored and as a form displays them in `scale`. */
+export function isRangeInverted(lower: number, upper: number, scale: Scale): boolean {
+  return lower > upper && getDisplayedValue(lower, scale) > getDisplayedValue(upper, scale);
+}
+
 export function isSpeedRangeInverted(lowerKt: number, upperKt: number, unit: SpeedUnit): boolean {
-  return (
-    lowerKt > upperKt &&
-    Number(getDisplayedSpeed(lowerKt, unit)) > Number(getDisplayedSpeed(upperKt, unit))
-  );
+  return isRangeInverted(lowerKt, upperKt, getSpeedScale(unit));
 }

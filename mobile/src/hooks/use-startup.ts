@@ -10,6 +10,8 @@ import { useEffect, useState } from 'react';
 import { useServices } from '@/services/services';
 import { openStorage } from '@/stores/storage/storage-handle';
 
+import { applyPhoneUnits } from './apply-phone-units';
+
 /** Loads the fonts and the rider's data. Returns true once the first screen can be drawn. */
 export function useStartup(): boolean {
   const { storage, logger } = useServices();
@@ -25,7 +27,9 @@ export function useStartup(): boolean {
   });
 
   useEffect(() => {
-    void openStorage(storage, logger).then(() => setIsDataLoaded(true));
+    void openStorage(storage, logger)
+      .then(applyPhoneUnits)
+      .then(() => setIsDataLoaded(true));
   }, [storage, logger]);
 
   useEffect(() => {

@@ -4,7 +4,7 @@ import type { Activity } from '@/domain/activity';
 import { getSector } from '@/domain/compass';
 import type { Language } from '@/domain/settings';
 import type { Exposure } from '@/domain/shore/shore';
-import { getMaxSpeed, type Units } from '@/domain/units';
+import type { Units } from '@/domain/units';
 import { getWindAngle } from '@/domain/verdict/wind-angle';
 
 import { createNumberFormat, MISSING_VALUE } from './formatting/number-format';
@@ -27,12 +27,7 @@ export function createFormatter(
 ) {
   const numberFormat = createNumberFormat(language);
   const quantityFormat = createQuantityFormat(t, units, numberFormat);
-  const { formatSpeed, speedUnitLabel } = quantityFormat;
-
-  /** Rounds down, so that the displayed limit is itself a valid value. */
-  function formatMaxSpeed(maxKt: number): string {
-    return numberFormat.formatQuantity(getMaxSpeed(maxKt, units.speed), speedUnitLabel);
-  }
+  const { formatSpeed } = quantityFormat;
 
   /** Returns the mean wind, followed by the gust if it is known. */
   function formatWindAndGust(windKt: number | null, gustKt: number | null): string {
@@ -68,10 +63,10 @@ export function createFormatter(
   return {
     language,
     units,
+    dateOrder,
     ...numberFormat,
     ...quantityFormat,
     ...createTimeFormat(t, language, units.clock, dateOrder),
-    formatMaxSpeed,
     formatWindAndGust,
     formatDirection,
     formatDirectionName,

@@ -40,7 +40,7 @@ export function describeShore(t: TFunction, shore: Shore): { title: string; mess
     shore.orientationDeg === null
       ? t('spotForm.shore.unclear')
       : t(shore.isLake ? 'spotForm.shore.lake' : 'spotForm.shore.sea', {
-          direction: t(`compass.short.${getSector(shore.orientationDeg)}`),
+          direction: t(`compass.title.${getSector(shore.orientationDeg)}`),
         });
   return { title, message: describeOffshoreWind(t, shore) };
 }

@@ -13,6 +13,8 @@ export interface DateTimeInputProps {
   /** An IANA zone. Defaults to the phone's. */
   timeZone?: string;
   language: Language;
+  is24Hour: boolean;
+  isMonthFirst: boolean;
   accentColor: string;
   /** The control's face and its text for screen readers, where the platform draws none. */
   children: ReactNode;

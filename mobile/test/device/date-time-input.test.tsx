@@ -20,7 +20,7 @@ jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => {
   };
 });
 
-function renderInput(mode: 'date' | 'time') {
+function renderInput(mode: 'date' | 'time', isUsFormat = false) {
   const onChange = jest.fn();
   render(
     <NativeDateTimeInput
@@ -30,6 +30,8 @@ function renderInput(mode: 'date' | 'time') {
       valueText="08:00"
       timeZone={TIME_ZONE}
       language="en"
+      is24Hour={!isUsFormat}
+      isMonthFirst={isUsFormat}
       accentColor="blue"
       onChange={onChange}
     >
@@ -52,6 +54,14 @@ if (Platform.OS === 'ios') {
     fireEvent(picker, 'change', { nativeEvent: { timestamp: PICKED_VALUE } });
     expect(onChange.mock.calls).toEqual([[PICKED_VALUE]]);
   });
+
+  test.each([
+    [false, 'en-GB'],
+    [true, 'en-US'],
+  ])('a 12-hour clock setting of %s selects the locale %s', (is12Hour, locale) => {
+    renderInput('time', is12Hour);
+    expect(screen.getByLabelText('Start').props).toMatchObject({ locale });
+  });
 } else {
   const pressInput = () => act(async () => fireEvent.press(screen.getByLabelText('Start')));
 
@@ -63,6 +73,13 @@ if (Platform.OS === 'ios') {
       expect.objectContaining({ value: VALUE, timeZoneName: TIME_ZONE }),
     );
     expect(onChange.mock.calls).toEqual([[PICKED_VALUE]]);
+  });
+
+  test.each([true, false])('opens the time dialog with is24Hour %s', async (is24Hour) => {
+    mockOpenDialog.mockResolvedValue({ action: 'dismissedAction' });
+    renderInput('time', !is24Hour);
+    await pressInput();
+    expect(mockOpenDialog).toHaveBeenLastCalledWith(expect.objectContaining({ is24Hour }));
   });
 
   test('keeps the value when the dialog is dismissed', async () => {

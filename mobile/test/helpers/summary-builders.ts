@@ -28,12 +28,15 @@ interface DraftOptions extends Omit<PlanOptions, 'now'> {
   activities?: Activity[];
   language?: Language;
   unit?: SpeedUnit;
+  /** Defaults to 12 hours in English and 24 in French. */
+  clock?: Units['clock'];
   now?: number;
 }
 
 /** Summarises forecasts fetched at TEST_NOW, with daylight from 07:00 to 21:00. */
 export function buildDraft(scenarios: SpotScenario[], options: DraftOptions = {}): SummaryDraft {
   const { activities = [buildActivity()], language = 'en', unit = 'kt', now = TEST_NOW } = options;
+  const { clock = language === 'en' ? '12h' : '24h' } = options;
   const entries = scenarios.map(({ getHour, conditions, ...overrides }, order) => {
     const spot = buildSpot({ id: `spot-${order}`, order, ...overrides });
     const hours = Array.from({ length: 36 }, (_, index) => {
@@ -60,7 +63,7 @@ export function buildDraft(scenarios: SpotScenario[], options: DraftOptions = {}
     TEST_NOW,
     createSpeechFormatter(
       t,
-      createFormatter(t, language, { ...METRIC_UNITS, speed: unit, ...options.units }),
+      createFormatter(t, language, { ...METRIC_UNITS, speed: unit, clock, ...options.units }),
       now,
     ),
   );

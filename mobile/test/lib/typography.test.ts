@@ -1,12 +1,10 @@
 import { en } from '@/locales/en';
 import { fr } from '@/locales/fr';
 
-/** Omits date patterns, in which a straight quote is syntax. */
 function listTexts(resource: object): string[] {
-  return Object.entries(resource).flatMap(([key, value]: [string, string | object]) => {
-    if (key.endsWith('Pattern')) return [];
-    return typeof value === 'string' ? value : listTexts(value);
-  });
+  return Object.values(resource).flatMap((value: string | object) =>
+    typeof value === 'string' ? value : listTexts(value),
+  );
 }
 
 test('both languages use the typographic apostrophe', () => {
@@ -15,4 +13,9 @@ test('both languages use the typographic apostrophe', () => {
 
 test('French punctuation has no breaking space beside it', () => {
   expect(listTexts(fr).filter((text) => / [:;?!»]|« /.test(text))).toEqual([]);
+});
+
+test('no text has a fixed metric quantity, which would ignore the rider’s units', () => {
+  const pattern = /(\d|\}\})\s?([kcm]?m|°C)(?![\p{L}²’])/u;
+  expect(listTexts({ en, fr }).filter((text) => pattern.test(text))).toEqual([]);
 });

@@ -18,6 +18,8 @@ import { createMemorySecretStorage } from '../fakes/memory-secret-storage';
 import { createMemoryStorage } from '../fakes/memory-storage';
 import { buildSpot } from '../helpers/builders';
 import { buildPersonalData } from '../helpers/personal-data-builders';
+import { setPhoneLocale, US_PHONE } from '../fakes/phone-locales';
+import { US_SETTINGS } from '../helpers/units';
 import { pressControl } from '../helpers/press-control';
 import { advanceTime, renderApp } from '../helpers/render-app';
 import { buildReport } from '../helpers/report-builders';
@@ -135,6 +137,13 @@ describe('Delete all data', () => {
     await openApp({});
     await deleteAllData();
     expect(screen).toHavePathname('/first-run');
+  });
+
+  test('takes the units from the phone again', async () => {
+    setPhoneLocale(US_PHONE);
+    await openApp({});
+    await deleteAllData();
+    expect((await readPersonalData()).data.settings).toMatchObject(US_SETTINGS);
   });
 
   test('erases nothing when cancelled', async () => {

@@ -47,18 +47,18 @@ export function ActivitiesScreen() {
 
 function ActivityRow({ activity }: { activity: Activity }) {
   const { t } = useTranslation();
-  const { formatActivityName, formatDirection, formatNumber, formatQuantity, formatSpeedRange } =
-    useFormatter();
+  const { formatActivityName, formatDirection, measures } = useFormatter();
   const { windMinKt, windMaxKt, swellMinM, swellMaxM, swellPeriodMinS, dirsAllowed } = activity;
   const spotCountText = useSpotCountText(activity.id);
-  const swellRange = `${formatNumber(swellMinM ?? 0, 1)}–${formatQuantity(swellMaxM, 'm', 1)}`;
   const summaryParts = [
-    formatSpeedRange(windMinKt, windMaxKt),
+    measures.speed.formatLimitRange(windMinKt, windMaxKt),
     swellMaxM === null
       ? t('activities.summary.anySwell')
-      : t('activities.summary.swell', { range: swellRange }),
+      : t('activities.summary.swell', {
+          range: measures.height.formatLimitRange(swellMinM ?? 0, swellMaxM),
+        }),
     swellPeriodMinS !== null &&
-      t('activities.summary.period', { period: formatQuantity(swellPeriodMinS, 's', 1) }),
+      t('activities.summary.period', { period: measures.period.formatLimit(swellPeriodMinS) }),
     dirsAllowed.length < SECTORS_DEG.length && dirsAllowed.map(formatDirection).join(', '),
   ];
   const summary = summaryParts.filter(Boolean).join(' · ');

@@ -3,14 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { MeasureStepper } from '@/components/ui/measure-stepper';
 import { SpeedStepper } from '@/components/ui/speed-stepper';
-import { Stepper } from '@/components/ui/stepper';
 import { FieldError, FieldLabel } from '@/components/ui/text-field';
 import type { TileSide } from '@/components/ui/value-tile';
 import { SPACING } from '@/constants/theme';
+import { useFormatter } from '@/hooks/use-formatter';
 import {
   FIELD_MAXIMUMS,
-  FIXED_UNIT_SCALES,
+  FIELD_MEASURES,
   type ActivityFormValues,
   type NumberFieldName,
 } from '@/lib/forms/activity-form';
@@ -32,7 +33,8 @@ function FieldStepper({ name, side, dependentName }: FieldStepperProps) {
     field: { value, onChange, ref },
     fieldState,
   } = useController<ActivityFormValues, NumberFieldName>({ name, rules: { deps: dependentName } });
-  const scale = FIXED_UNIT_SCALES[name];
+  const { measures } = useFormatter();
+  const measureName = FIELD_MEASURES[name];
   const max = FIELD_MAXIMUMS[name];
   const sharedProps = {
     label: t(`activities.form.fields.${name}`),
@@ -41,7 +43,10 @@ function FieldStepper({ name, side, dependentName }: FieldStepperProps) {
     hasError: fieldState.invalid,
     onChange,
   };
-  if (scale) return <Stepper ref={ref} value={value} max={max} {...scale} {...sharedProps} />;
+  if (measureName !== 'speed') {
+    const measure = measures[measureName];
+    return <MeasureStepper ref={ref} measure={measure} value={value} max={max} {...sharedProps} />;
+  }
   return (
     <SpeedStepper ref={ref} valueKt={value} maxKt={max} hasWindColor={!!side} {...sharedProps} />
   );

@@ -33,21 +33,18 @@ interface BeaconsCardProps {
 
 export function BeaconsCard({ position, forecast }: BeaconsCardProps) {
   const { t } = useTranslation();
+  const radius = useFormatter().formatDistance(BEACON_RADIUS_KM * 1000);
   const result = useNearbyBeacons(position, useIsFocused());
   const { nearbyBeacons, kinds, failedKinds, isLoading } = result;
   const isEmpty = nearbyBeacons.length === 0;
   const hasFailed = failedKinds.length > 0;
 
   return (
-    <Card
-      testID="beacons-card"
-      title={t('beacons.title')}
-      info={t('beacons.info', { radius: BEACON_RADIUS_KM })}
-    >
+    <Card testID="beacons-card" title={t('beacons.title')} info={t('beacons.info', { radius })}>
       {hasFailed && <FailureBanner {...result} />}
       {isEmpty && isLoading && <Skeleton blocks={SKELETON_BLOCKS} />}
       {isEmpty && !isLoading && !hasFailed && (
-        <AppText color="textSecondary">{t('beacons.empty', { radius: BEACON_RADIUS_KM })}</AppText>
+        <AppText color="textSecondary">{t('beacons.empty', { radius })}</AppText>
       )}
       {!isEmpty && (
         <View>

@@ -5,6 +5,7 @@ import { SectionTitle } from '@/components/ui/card';
 import { ListCard } from '@/components/ui/list';
 import { PointRow } from '@/components/ui/point-row';
 import { BackButton, Screen, ScreenScroll } from '@/components/ui/screen';
+import { useFormatter } from '@/hooks/use-formatter';
 
 import { DeleteCard } from './delete-card';
 import { ErrorLogCard } from './error-log-card';
@@ -21,8 +22,17 @@ const DISCLOSURES = [
   { name: 'assistant', icon: 'volume-high-outline' },
 ] as const;
 
+/** Coordinates with 2 and 3 decimals. */
+const WEATHER_PRECISION_M = 1000;
+const REPORT_PRECISION_M = 100;
+
 export function DataScreen() {
   const { t } = useTranslation();
+  const { formatDistance } = useFormatter();
+  const precisions = {
+    weatherPrecision: formatDistance(WEATHER_PRECISION_M),
+    reportPrecision: formatDistance(REPORT_PRECISION_M),
+  };
   return (
     <Screen title={t('data.title')} headerLeft={<BackButton />}>
       <ScreenScroll>
@@ -37,7 +47,7 @@ export function DataScreen() {
               key={name}
               icon={icon}
               title={t(`data.privacy.disclosures.${name}.title`)}
-              text={t(`data.privacy.disclosures.${name}.text`)}
+              text={t(`data.privacy.disclosures.${name}.text`, precisions)}
             />
           ))}
         </ListCard>

@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/card';
 import { Skeleton } from '@/components/ui/skeleton';
 import { SPACING } from '@/constants/theme';
 import type { LandSeries } from '@/domain/forecast/forecast-series';
-import { computeThermalPotential } from '@/domain/forecast/thermal';
+import { computeThermalPotential, RISE_THRESHOLDS_C } from '@/domain/forecast/thermal';
 import type { LandForecastResult } from '@/hooks/forecast/use-land-forecast';
 import { useFormatter } from '@/hooks/use-formatter';
 
@@ -18,13 +18,14 @@ const SKELETON_BLOCKS = [{ height: 27, width: 140 }, { height: 40 }];
 
 export function ThermalCard({ view, land }: { view: ForecastView; land: LandForecastResult }) {
   const { t } = useTranslation();
+  const [firstRise, secondRise] = RISE_THRESHOLDS_C.map(useFormatter().formatTemperatureRise);
   if ((view.conditions.exposure?.orientationDeg ?? null) === null) return null;
   const { entry, hasFailed } = land;
   return (
     <Card
       testID="thermal-card"
       title={t('forecastCards.thermal.title')}
-      info={t('forecastCards.thermal.info')}
+      info={t('forecastCards.thermal.info', { firstRise, secondRise })}
     >
       {entry && <DayThermal view={view} series={entry.value} />}
       {hasFailed && entry && <CardAge fetchedAt={entry.fetchedAt} />}
@@ -38,13 +39,13 @@ export function ThermalCard({ view, land }: { view: ForecastView; land: LandFore
 
 function DayThermal({ view, series }: { view: ForecastView; series: LandSeries }) {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatter();
+  const { formatTemperatureRise } = useFormatter();
   const thermal = computeThermalPotential(series, view.day.start, view.forecast.timeZone);
   if (!thermal) return <AppText color="textSecondary">{t('forecastCards.thermal.noData')}</AppText>;
 
   const warming =
     thermal.riseC > 0
-      ? t('forecastCards.thermal.rise', { rise: formatNumber(thermal.riseC, 1) })
+      ? t('forecastCards.thermal.rise', { rise: formatTemperatureRise(thermal.riseC) })
       : t('forecastCards.thermal.noRise');
   return (
     <>

@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { Skeleton } from '@/components/ui/skeleton';
 import { SPACING } from '@/constants/theme';
+import { MAX_GAUGE_DISTANCE_M } from '@/domain/tides/gauge';
 import {
   getTideState,
   listTideExtrema,
@@ -33,6 +34,7 @@ interface TideCardProps {
 
 export function TideCard({ view, onRetry }: TideCardProps) {
   const { t } = useTranslation();
+  const distance = useFormatter().formatDistance(MAX_GAUGE_DISTANCE_M);
   const { tide, refresh } = useSpotTide(view.spot, view.forecast);
   if (!tide && !view.spot.tideRule) return null;
   const attribution = typeof tide === 'object' ? tide?.gauge?.attribution : undefined;
@@ -40,7 +42,7 @@ export function TideCard({ view, onRetry }: TideCardProps) {
     <Card
       testID="tide-card"
       title={t('tides.title')}
-      info={[t('tides.card.info'), attribution].filter(Boolean).join('\n\n')}
+      info={[t('tides.card.info', { distance }), attribution].filter(Boolean).join('\n\n')}
     >
       {tide === null && <AppText color="textSecondary">{t('tides.card.absent')}</AppText>}
       {tide === 'loading' && <Skeleton blocks={SKELETON_BLOCKS} />}

@@ -15,12 +15,11 @@ import { useSessionText } from './use-session-text';
 
 export function SessionSummaryCard({ session }: { session: Session }) {
   const { t } = useTranslation();
-  const { formatTime } = useFormatter();
+  const { formatTimeSpan } = useFormatter();
   const text = useSessionText();
   const timeZone = session.spot.timeZone ?? undefined;
-  const timeRange = [session.start, session.end]
-    .map((time) => formatTime(Date.parse(time), timeZone))
-    .join('–');
+  const span = { start: Date.parse(session.start), end: Date.parse(session.end) };
+  const timeRange = formatTimeSpan(span, timeZone);
   return (
     <Card>
       <AppText variant="headline" role="heading">

@@ -27,7 +27,8 @@ export interface Measure {
 /** Returns the session's summary, ready to display. */
 export function useMeasures(session: Session): Record<MeasureName, Measure> {
   const { t } = useTranslation();
-  const { formatNumber, formatSpeedValue, speedUnitLabel } = useFormatter();
+  const formatter = useFormatter();
+  const { formatNumber, formatSpeedValue, speedUnitLabel } = formatter;
   const summary = summarizeSession(session);
 
   function createMeasure(
@@ -48,9 +49,17 @@ export function useMeasures(session: Session): Record<MeasureName, Measure> {
   return {
     windKt: createMeasure(windKt, formatSpeedValue(windKt), speedUnitLabel, true),
     gustKt: createMeasure(gustKt, formatSpeedValue(gustKt), speedUnitLabel, true),
-    swellM: createMeasure(swellM, formatNumber(swellM, 1), 'm'),
-    swellPeriodS: createMeasure(swellPeriodS, formatNumber(swellPeriodS), 's'),
-    tempC: createMeasure(tempC, formatNumber(tempC), '°C'),
+    swellM: createMeasure(swellM, formatter.formatHeightValue(swellM), formatter.heightUnitLabel),
+    swellPeriodS: createMeasure(
+      swellPeriodS,
+      formatter.formatPeriodValue(swellPeriodS),
+      formatter.periodUnitLabel,
+    ),
+    tempC: createMeasure(
+      tempC,
+      formatter.formatTemperatureValue(tempC),
+      formatter.temperatureUnitLabel,
+    ),
     duration: createMeasure(minutes, formatNumber(minutes), 'min'),
   };
 }

@@ -7,17 +7,15 @@ import { BackButton, Screen, ScreenScroll } from '@/components/ui/screen';
 import { settingsSchema, type Settings } from '@/domain/settings';
 import { updateSettings, useSetting } from '@/stores/settings';
 
+import { UnitsCard } from './units-card';
+
 export function SettingsScreen() {
   const { t } = useTranslation();
-  const { units, defaultModel, language, appearance } = settingsSchema.shape;
+  const { defaultModel, language, appearance } = settingsSchema.shape;
   return (
     <Screen title={t('more.settings.title')} headerLeft={<BackButton />}>
       <ScreenScroll>
-        <SettingChoices
-          name="units"
-          options={units.options}
-          describeOption={(unit) => ({ title: t(`more.settings.unitNames.${unit}`) })}
-        />
+        <UnitsCard />
         <SettingChoices
           name="defaultModel"
           options={defaultModel.options}
@@ -41,7 +39,7 @@ export function SettingsScreen() {
   );
 }
 
-type ChoiceName = 'units' | 'defaultModel' | 'language' | 'appearance';
+type ChoiceName = 'defaultModel' | 'language' | 'appearance';
 
 interface SettingChoicesProps<Name extends ChoiceName> {
   name: Name;

@@ -17,11 +17,18 @@ export function DateTimeControl(props: DateTimeControlProps) {
   const { mode, value, timeZone } = props;
   const { DateTimeInput } = useServices();
   const colors = useColors();
-  const { language, formatDate, formatTime } = useFormatter();
+  const { language, units, dateOrder, formatDate, formatTime } = useFormatter();
   const text =
     mode === 'date' ? formatDate(value, 'shortDate', timeZone) : formatTime(value, timeZone);
   return (
-    <DateTimeInput {...props} valueText={text} language={language} accentColor={colors.brand}>
+    <DateTimeInput
+      {...props}
+      valueText={text}
+      language={language}
+      is24Hour={units.clock === '24h'}
+      isMonthFirst={dateOrder === 'monthFirst'}
+      accentColor={colors.brand}
+    >
       <View style={[styles.chip, { backgroundColor: colors.muted }]}>
         <AppText variant="rowTitle" isDense style={styles.text}>
           {text}

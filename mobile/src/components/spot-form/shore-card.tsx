@@ -7,9 +7,9 @@ import { TextButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Divider } from '@/components/ui/list';
 import { SPACING } from '@/constants/theme';
+import { getSector } from '@/domain/compass';
 import { getStraightExposure } from '@/domain/shore/shore';
 import { useShore } from '@/hooks/forecast/use-shore';
-import { useFormatter } from '@/hooks/use-formatter';
 import { describeOffshoreWind, describeShore } from '@/lib/shore-text';
 
 import { OrientationEditor } from './orientation-editor';
@@ -20,7 +20,6 @@ import { usePositionSettings } from './use-position-settings';
 /** The shoreline's estimate at the pin, and the orientation with which the rider overrides it. */
 export function ShoreCard() {
   const { t } = useTranslation();
-  const { formatDirection } = useFormatter();
   const { pin, settings, changeSettings } = usePositionSettings();
   const { orientationDeg, isOffshoreSafe } = settings;
   const [isAdjusting, setIsAdjusting] = useState(false);
@@ -32,7 +31,9 @@ export function ShoreCard() {
   function getText() {
     if (orientationDeg !== null) {
       return {
-        title: t('spotForm.orientation.value', { direction: formatDirection(orientationDeg) }),
+        title: t('spotForm.orientation.value', {
+          direction: t(`compass.title.${getSector(orientationDeg)}`),
+        }),
         message: describeOffshoreWind(t, getStraightExposure(orientationDeg)),
       };
     }

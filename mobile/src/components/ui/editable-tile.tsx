@@ -18,6 +18,8 @@ export interface EditableTileProps {
   value: number | null;
   onChange: (value: number | null) => void;
   unit: string;
+  /** Decimals that a typed value keeps. */
+  decimals?: number;
   /** Colours the tile from the wind scale. */
   windKt?: number | null;
   size?: 'small' | 'large';
@@ -33,6 +35,7 @@ export function EditableTile({
   value,
   onChange,
   unit,
+  decimals = INPUT_DECIMALS,
   windKt = null,
   size = 'large',
   side,
@@ -46,7 +49,7 @@ export function EditableTile({
   const [isFocused, setIsFocused] = useState(false);
   // The draft text is shown while it represents `value`, so that a render preserves "2,".
   const [draft, setDraft] = useState<{ text: string; value: number | null } | null>(null);
-  const formattedValue = value === null ? '' : formatNumber(value, INPUT_DECIMALS);
+  const formattedValue = value === null ? '' : formatNumber(value, decimals);
   const text = draft?.value === value ? draft.text : formattedValue;
   const validBorderColor = isFocused ? colors.brand : backgroundColor;
 
@@ -57,7 +60,7 @@ export function EditableTile({
 
   function handleChangeText(typedText: string): void {
     const parsedValue = parseDecimal(typedText);
-    const typedValue = parsedValue === null ? null : roundDecimal(parsedValue, INPUT_DECIMALS);
+    const typedValue = parsedValue === null ? null : roundDecimal(parsedValue, decimals);
     setDraft({ text: typedText, value: typedValue });
     onChange(typedValue);
   }

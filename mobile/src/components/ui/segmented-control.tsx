@@ -9,7 +9,7 @@ import { Touchable } from './touchable';
 interface SegmentedControlProps<Value extends string> {
   /** Names the group for screen readers. */
   label: string;
-  options: readonly { value: Value; label: string }[];
+  options: readonly { value: Value; label: string; accessibilityLabel?: string }[];
   /** Null selects no option. */
   value: Value | null;
   onChange: (value: Value) => void;
@@ -31,7 +31,7 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
           <Touchable
             key={option.value}
             role="radio"
-            label={option.label}
+            label={option.accessibilityLabel ?? option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
             style={styles.segment}

@@ -22,11 +22,11 @@ export interface StepperProps extends EditableTileProps {
 /** A non-negative number that is typed, or changed by minus and plus buttons. */
 export function Stepper({ step, max, ...tileProps }: StepperProps) {
   const { t } = useTranslation();
-  const { label, value, onChange } = tileProps;
+  const { label, value, decimals = INPUT_DECIMALS, onChange } = tileProps;
 
   function changeValue(delta: number): void {
     const clampedValue = Math.min(Math.max((value ?? 0) + delta, 0), max);
-    onChange(roundDecimal(clampedValue, INPUT_DECIMALS));
+    onChange(roundDecimal(clampedValue, decimals));
   }
 
   return (

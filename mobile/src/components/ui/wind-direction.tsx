@@ -12,7 +12,7 @@ export function WindDirection({ dirDeg }: { dirDeg: number | null }) {
   return (
     <View style={styles.direction}>
       <WindArrow dirDeg={dirDeg} />
-      <AppText variant="value" isDense>
+      <AppText variant="direction" isDense>
         {formatDirection(dirDeg)}
       </AppText>
     </View>

@@ -13,7 +13,7 @@ const INLAND_DISTANCE_M = 4000;
 const MORNING_HOURS = [6, 7, 8, 9];
 const AFTERNOON_HOURS = [12, 13, 14, 15, 16, 17];
 /** Each threshold that the rise reaches adds a point. */
-const RISE_THRESHOLDS_C = [6, 10];
+export const RISE_THRESHOLDS_C = [6, 10];
 const CLEAR_SKY_MAX_CLOUD_PCT = 30;
 
 export interface ThermalPotential {

@@ -6,7 +6,7 @@ import type { Check } from './checks';
 
 const MARGINAL_RATIO = 0.15;
 /** Absorbs floating-point error, so that a value exactly on a boundary counts as inside. */
-export const EPSILON = 1e-9;
+const EPSILON = 1e-9;
 const DRY_BELOW_MM_H = 0.1;
 /** The onshore and cross-on bands. */
 const ONSHORE_BELOW_DEG = 67.5;
@@ -18,11 +18,20 @@ export function getRiddenWaves(hour: ForecastHour, { sport }: Pick<Activity, 'sp
     : { heightM: hour.swellM, periodS: hour.swellPeriodS, dirDeg: hour.swellDirDeg };
 }
 
+export function isAbove(value: number, limit: number): boolean {
+  return value > limit + EPSILON;
+}
+
+/** Returns the rain that is judged: a trace counts as dry. */
+export function getJudgedRainMmH({ rainMmH }: ForecastHour): number | null {
+  return rainMmH !== null && rainMmH < DRY_BELOW_MM_H ? 0 : rainMmH;
+}
+
 function checkRange(value: number | null, min: number | null, max: number | null): CheckStatus {
   if (!min && max === null) return 'unused';
   if (value === null) return 'missing';
-  if (min !== null && value < min - EPSILON) return checkExcess(min - value, min);
-  if (max !== null && value > max + EPSILON) return checkExcess(value - max, max);
+  if (min !== null && isAbove(min, value)) return checkExcess(min - value, min);
+  if (max !== null && isAbove(value, max)) return checkExcess(value - max, max);
   return 'pass';
 }
 
@@ -60,6 +69,5 @@ export const MEASURE_CHECKS: Record<MeasureCheck, Check> = {
       ? checkRange(getRiddenWaves(hour, activity).periodS, activity.swellPeriodMinS, null)
       : 'unused',
 
-  rain: ({ rainMmH }, { rainMaxMmH }) =>
-    checkRange(rainMmH !== null && rainMmH < DRY_BELOW_MM_H ? 0 : rainMmH, null, rainMaxMmH),
+  rain: (hour, { rainMaxMmH }) => checkRange(getJudgedRainMmH(hour), null, rainMaxMmH),
 };

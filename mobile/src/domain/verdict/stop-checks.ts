@@ -4,7 +4,7 @@ import { isOffshoreWind } from '../shore/shore';
 import { HOUR_MS } from '../time';
 import type { CheckStatus, SafetyStop } from './check-names';
 import type { Check } from './checks';
-import { EPSILON } from './measure-checks';
+import { isAbove } from './measure-checks';
 
 export const OFFSHORE_WIND_ABOVE_KT = 6;
 export const OFFSHORE_GUST_ABOVE_KT = 15;
@@ -15,11 +15,15 @@ export function getGustLimitKt({ windMaxKt, gustMarginKt }: Activity): number | 
   return gustMarginKt === null ? null : windMaxKt + gustMarginKt;
 }
 
+export function isGusty(wind: number, gust: number, margin: number): boolean {
+  return !isAbove(GUSTY_RATIO * wind, gust) && isAbove(gust - wind, margin);
+}
+
 function checkGustLimit(gustKt: number | null, activity: Activity): CheckStatus {
   const limitKt = getGustLimitKt(activity);
   if (limitKt === null) return 'unused';
   if (gustKt === null) return 'missing';
-  return gustKt > limitKt + EPSILON ? 'fail' : 'pass';
+  return isAbove(gustKt, limitKt) ? 'fail' : 'pass';
 }
 
 function checkHazard(isPresent: boolean | null): CheckStatus {
@@ -34,9 +38,7 @@ export const STOP_CHECKS: Record<SafetyStop, Check> = {
     const { gustMarginKt } = activity;
     if (gustMarginKt === null || !isWindSport(activity)) return 'unused';
     if (windKt === null || gustKt === null) return 'missing';
-    return checkHazard(
-      gustKt >= GUSTY_RATIO * windKt - EPSILON && gustKt - windKt > gustMarginKt + EPSILON,
-    );
+    return checkHazard(isGusty(windKt, gustKt, gustMarginKt));
   },
 
   liveWind({ time }, activity, { liveWind }) {

@@ -3,6 +3,8 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useServices } from '@/services/services';
 import { deletePersonalData } from '@/stores/personal-data';
 
+import { applyPhoneUnits } from '../apply-phone-units';
+
 /** Deletes everything that the app holds. Safe to repeat after a failure. */
 export function useDataDeletion() {
   const { files, logger, secrets } = useServices();
@@ -16,6 +18,7 @@ export function useDataDeletion() {
       // Last, because it opens the tutorial, where a failure could not be shown.
       await deletePersonalData();
       queryClient.clear();
+      await applyPhoneUnits();
     },
     onError: (error) => logger.logError('Delete all data', error),
   });

@@ -2,6 +2,8 @@ import type { TFunction } from 'i18next';
 
 import {
   convertFromCelsius,
+  getDisplayedMax,
+  getDisplayedValue,
   getSpeedScale,
   HEIGHT_SCALES,
   METERS_PER_FOOT,
@@ -35,7 +37,36 @@ function createMeasure(scale: Scale, unitLabel: string, numberFormat: NumberForm
       : `${formatValue(min)}–${format(max)}`;
   }
 
-  return { ...scale, unitLabel, convert, format, formatValue, formatRange };
+  /** Formats a limit that the rider set, as its form shows it: 16.5 kt is not rounded to 17. */
+  function formatLimit(limit: number): string {
+    return numberFormat.formatQuantity(
+      getDisplayedValue(limit, scale),
+      unitLabel,
+      scale.inputDecimals,
+    );
+  }
+
+  function formatLimitRange(min: number, max: number): string {
+    const minText = numberFormat.formatNumber(getDisplayedValue(min, scale), scale.inputDecimals);
+    return `${minText}–${formatLimit(max)}`;
+  }
+
+  /** Rounds a field's maximum down, so that the displayed number is itself a valid value. */
+  function formatMax(max: number): string {
+    return numberFormat.formatQuantity(getDisplayedMax(max, scale), unitLabel, scale.inputDecimals);
+  }
+
+  return {
+    ...scale,
+    unitLabel,
+    convert,
+    format,
+    formatValue,
+    formatRange,
+    formatLimit,
+    formatLimitRange,
+    formatMax,
+  };
 }
 
 /** Every parameter is a stored value: knots, metres, seconds, mm/h or °C. */
@@ -70,6 +101,10 @@ export function createQuantityFormat(t: TFunction, units: Units, numberFormat: N
     return tempC === null ? MISSING_VALUE : `${formatTemperatureValue(tempC)}°`;
   }
 
+  function formatTemperatureRise(riseC: number): string {
+    return `${formatNumber(convertTemperature(riseC) - convertTemperature(0), 1)}°`;
+  }
+
   function formatDistanceValue(distanceM: number): string {
     const distance = distanceM / longDistanceUnitM;
     return formatNumber(distance, distance < 10 ? 1 : 0);
@@ -93,6 +128,7 @@ export function createQuantityFormat(t: TFunction, units: Units, numberFormat: N
     formatSpeedValue: speed.formatValue,
     /** "15–22 kt" */
     formatSpeedRange: speed.formatRange,
+    formatMaxSpeed: speed.formatMax,
     /** Returns the unrounded number in the rider's unit, for chart axes. */
     convertSpeed: speed.convert,
 
@@ -122,6 +158,8 @@ export function createQuantityFormat(t: TFunction, units: Units, numberFormat: N
     formatTemperatureValue,
     /** "59°", for dense rows and lanes. */
     formatDegrees,
+    /** A difference of temperatures: "6°" or "10.8°". */
+    formatTemperatureRise,
     convertTemperature,
 
     distanceUnitLabel,

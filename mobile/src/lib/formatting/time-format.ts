@@ -5,11 +5,12 @@ import { fr } from 'date-fns/locale/fr';
 import type { TFunction } from 'i18next';
 
 import type { Language } from '@/domain/settings';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
+import { DAY_MS, HOUR_MS } from '@/domain/time';
 import { getUtcOffsetMs } from '@/domain/time-zone';
 import type { Units } from '@/domain/units';
 import type { dates } from '@/locales/en/dates';
 
+import { getAge } from './age';
 import { NO_BREAK_SPACE } from './number-format';
 
 const DATE_LOCALES = { en: enGB, fr };
@@ -102,13 +103,9 @@ export function createTimeFormat(
     return `${formatDate(time, pattern, timeZone)} · ${formatTime(time, timeZone)}`;
   }
 
-  /** Counts hours for two days, because "1 day ago" would understate 47 hours. */
   function formatAge(time: number, now: number): string {
-    const ageMs = now - time;
-    if (ageMs < MINUTE_MS) return t('age.justNow');
-    if (ageMs < HOUR_MS) return t('age.minutes', { count: Math.floor(ageMs / MINUTE_MS) });
-    if (ageMs < 2 * DAY_MS) return t('age.hours', { count: Math.floor(ageMs / HOUR_MS) });
-    return t('age.days', { count: Math.round(ageMs / DAY_MS) });
+    const age = getAge(now - time);
+    return age ? t(`age.${age.unit}`, { count: age.count }) : t('age.justNow');
   }
 
   return {

@@ -11,7 +11,7 @@ import {
 import { SECTORS_DEG } from '@/domain/compass';
 import type { LevelLimits } from '@/domain/levels';
 import { createTextFieldSchema, getComparisonKey } from '@/domain/text';
-import { isSpeedRangeInverted } from '@/domain/units';
+import { isRangeInverted } from '@/domain/units';
 
 import type { Formatter } from '../formatter';
 
@@ -28,13 +28,21 @@ export const FIELD_MAXIMUMS = {
 };
 export type NumberFieldName = keyof typeof FIELD_MAXIMUMS;
 
-/** Fields that are not listed are speeds, in the rider's unit. */
-export const FIXED_UNIT_SCALES: Partial<Record<NumberFieldName, { unit: string; step: number }>> = {
-  swellMinM: { unit: 'm', step: 0.1 },
-  swellMaxM: { unit: 'm', step: 0.1 },
-  swellPeriodMinS: { unit: 's', step: 1 },
-  rainMaxMmH: { unit: 'mm/h', step: 0.5 },
+export const FIELD_MEASURES: Record<NumberFieldName, keyof Formatter['measures']> = {
+  windMinKt: 'speed',
+  windMaxKt: 'speed',
+  onshoreWindMaxKt: 'speed',
+  swellMinM: 'height',
+  swellMaxM: 'height',
+  swellPeriodMinS: 'period',
+  rainMaxMmH: 'rain',
+  gustMarginKt: 'speed',
 };
+
+const RANGE_FIELDS = [
+  ['windMinKt', 'windMaxKt'],
+  ['swellMinM', 'swellMaxM'],
+] as const;
 
 const DEFAULT_SWELL_MAX_M = 2;
 const DEFAULT_PERIOD_MIN_S = 6;
@@ -83,39 +91,27 @@ export function pickEnabledNumbers(
   };
 }
 
-function formatMaximum(name: NumberFieldName, formatter: Formatter): string {
-  const scale = FIXED_UNIT_SCALES[name];
-  const maximum = FIELD_MAXIMUMS[name];
-  return scale ? formatter.formatQuantity(maximum, scale.unit) : formatter.formatMaxSpeed(maximum);
-}
-
 export function createActivityFormSchema(
   t: TFunction,
   formatter: Formatter,
   reservedNames: string[],
 ) {
+  const getMeasure = (name: NumberFieldName) => formatter.measures[FIELD_MEASURES[name]];
   return createFieldsSchema(t).superRefine((values, context) => {
     const addIssue = (name: keyof ActivityFormValues, message: string) =>
       context.addIssue({ code: 'custom', path: [name], message });
     const numbers = pickEnabledNumbers(values);
     for (const [name, value] of Object.entries(numbers) as [NumberFieldName, number | null][]) {
       if (value === null || value < 0 || value > FIELD_MAXIMUMS[name]) {
-        addIssue(
-          name,
-          t('activities.errors.outOfRange', { limit: formatMaximum(name, formatter) }),
-        );
+        const limit = getMeasure(name).formatMax(FIELD_MAXIMUMS[name]);
+        addIssue(name, t('activities.errors.outOfRange', { limit }));
       }
     }
-    const { windMinKt, windMaxKt } = values;
-    if (
-      windMinKt !== null &&
-      windMaxKt !== null &&
-      isSpeedRangeInverted(windMinKt, windMaxKt, formatter.units.speed)
-    ) {
-      addIssue('windMinKt', t('activities.errors.aboveMaximum'));
-    }
-    if ((numbers.swellMinM ?? -Infinity) > (numbers.swellMaxM ?? Infinity)) {
-      addIssue('swellMinM', t('activities.errors.aboveMaximum'));
+    for (const [minName, maxName] of RANGE_FIELDS) {
+      const { [minName]: min = null, [maxName]: max = null } = numbers;
+      if (min !== null && max !== null && isRangeInverted(min, max, getMeasure(minName))) {
+        addIssue(minName, t('activities.errors.aboveMaximum'));
+      }
     }
     const nameKey = getComparisonKey(values.name);
     const duplicateName = reservedNames.find((name) => getComparisonKey(name) === nameKey);
@@ -168,7 +164,10 @@ export function applyActivityValues(
     swellPeriodMinS: null,
     gustMarginKt: null,
     ...pickEnabledNumbers(values),
-    // Two speeds that are displayed as equal can be inverted in knots.
+    // Two values that are displayed as equal can be inverted in the stored unit.
     windMinKt: Math.min(values.windMinKt ?? 0, values.windMaxKt ?? 0),
+    ...(values.hasSwellLimits && {
+      swellMinM: Math.min(values.swellMinM ?? 0, values.swellMaxM ?? 0),
+    }),
   });
 }

@@ -1,11 +1,12 @@
 import { getExtent } from '@/domain/extent';
 import { type Beacon, getPeakSpeedKt } from '@/domain/forecast/beacon';
 import { lacksForecast, type DayFacts, type SpotFacts } from '@/domain/planner/day-facts';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
+import { HOUR_MS } from '@/domain/time';
 import { hasDifferentUtcOffset } from '@/domain/time-zone';
 import { SAFETY_STOPS } from '@/domain/verdict/check-names';
 import type { StopSpell } from '@/domain/verdict/outlook';
 
+import { getAge } from '../formatting/age';
 import { mergeSentences, type SpeechFormatter } from './speech-formatter';
 
 const OLD_FORECAST_AGE_MS = 3 * HOUR_MS;
@@ -94,11 +95,9 @@ export function listColdWaterWarnings(
 }
 
 function formatSpokenAge(ageMs: number, { t }: SpeechFormatter): string {
-  if (ageMs < MINUTE_MS) return t('summary.age.justNow');
-  if (ageMs >= DAY_MS) return t('age.days', { count: Math.floor(ageMs / DAY_MS) });
-  const [unit, unitMs] =
-    ageMs < HOUR_MS ? (['minutes', MINUTE_MS] as const) : (['hours', HOUR_MS] as const);
-  return t(`summary.age.${unit}`, { count: Math.floor(ageMs / unitMs) });
+  const age = getAge(ageMs);
+  if (!age) return t('summary.age.justNow');
+  return t(age.unit === 'days' ? 'age.days' : `summary.age.${age.unit}`, { count: age.count });
 }
 
 /** Returns the warning that precedes the verdicts of an old forecast, or none. */

@@ -12,6 +12,8 @@ import { getClockTime } from '../formatting/time-format';
 
 export const PLACEHOLDER_PATTERN = /\{(?:SPOT|ACTIVITY|GEAR)\d+\}/g;
 
+const EVENING_HOUR = 18;
+
 export type SpeechFormatter = ReturnType<typeof createSpeechFormatter>;
 
 /** Formats values for speech. Text that the rider typed becomes a placeholder until `restoreNames`. */
@@ -106,7 +108,7 @@ export function createSpeechFormatter(t: TFunction, formatter: Formatter, now: n
     return t(`summary.time.${clock}.${minutes === '00' ? 'hour' : 'minute'}`, {
       count: clock === '24h' ? hour : hour12,
       minutes,
-      meridiem: t(`summary.time.${meridiem}`),
+      meridiem: t(`summary.time.${hour >= EVENING_HOUR ? 'evening' : meridiem}`),
     });
   }
 

@@ -1,54 +1,74 @@
+import { roundDecimal } from '@/domain/decimal';
 import type { MeasureCheck } from '@/domain/verdict/check-names';
-import { getRiddenWaves } from '@/domain/verdict/measure-checks';
+import { getJudgedRainMmH, getRiddenWaves, isAbove } from '@/domain/verdict/measure-checks';
 
+import type { Measure } from '../formatting/quantity-format';
+import { findAgreeingDecimals } from './agreeing-decimals';
 import type { CheckText, DescribeCheck, VerdictContext } from './check-texts';
 
-interface Measure {
+interface Comparison {
+  measure: Measure;
   value: number | null;
   min?: number | null;
   max?: number | null;
-  formatValue: (value: number | null) => string;
   /** Replaces the check's name in the reason. */
   name?: string;
 }
 
-function describeMeasure(check: MeasureCheck, { t }: VerdictContext, measure: Measure): CheckText {
-  const { value, min, max = null, formatValue, name = t(`verdict.checks.${check}`) } = measure;
-  let note: string = t('verdict.notes.upTo', { limit: formatValue(max) });
+function findDecimals({ measure, value, min, max }: Comparison): number {
+  if (value === null) return measure.inputDecimals;
+  return findAgreeingDecimals(
+    measure,
+    [value, min ?? 0, max ?? Infinity],
+    (amount, lower, upper) => isAbove(lower, amount) || isAbove(amount, upper),
+  );
+}
+
+function describeMeasure(
+  check: MeasureCheck,
+  { t, formatter }: VerdictContext,
+  comparison: Comparison,
+  decimals = findDecimals(comparison),
+): CheckText {
+  const { measure, value, min, max = null, name = t(`verdict.checks.${check}`) } = comparison;
+  const format = (amount: number | null) => measure.format(amount, decimals);
+  const round = (amount?: number | null) => roundDecimal(measure.convert(amount ?? 0), decimals);
+
+  let note: string = t('verdict.notes.upTo', { limit: format(max) });
   if (min && max !== null) {
-    const [minText] = formatValue(min).split('\u00A0');
-    note = t('verdict.notes.range', { range: `${minText}–${formatValue(max)}` });
+    note = t('verdict.notes.range', {
+      range: `${measure.formatValue(min, decimals)}–${format(max)}`,
+    });
   } else if (min) {
-    note = t('verdict.notes.atLeast', { limit: formatValue(min) });
+    note = t('verdict.notes.atLeast', { limit: format(min) });
   }
-  const shortfall = (min ?? 0) - (value ?? 0);
-  const reason =
-    shortfall > 0
-      ? t('verdict.reasons.under', { measure: name, amount: formatValue(shortfall) })
-      : t('verdict.reasons.over', {
-          measure: name,
-          amount: formatValue((value ?? 0) - (max ?? 0)),
-        });
-  return { value: formatValue(value), note, reason, setting: { form: 'activity', section: check } };
+  // The amount is the difference of the displayed numbers, so that the three add up.
+  const isUnder = isAbove(min ?? 0, value ?? 0);
+  const difference = Math.abs(round(value) - round(isUnder ? min : max));
+  const reason = t(`verdict.reasons.${isUnder ? 'under' : 'over'}`, {
+    measure: name,
+    amount: formatter.formatQuantity(difference, measure.unitLabel, decimals),
+  });
+  return { value: format(value), note, reason, setting: { form: 'activity', section: check } };
 }
 
 function describeSwell(context: VerdictContext): CheckText {
   const { hour, activity, formatter, t } = context;
   const { swellMinM: min, swellMaxM: max } = activity;
-  const formatValue = (value: number | null) => formatter.formatQuantity(value, 'm', 2);
-  const { heightM } = getRiddenWaves(hour, activity);
-  const text = describeMeasure('swell', context, { value: heightM, min, max, formatValue });
-  if (activity.sport !== 'surf' || hour.swellM === null) return text;
+  const measure = formatter.measures.height;
+  const ridden = { measure, value: getRiddenWaves(hour, activity).heightM, min, max };
+  if (activity.sport !== 'surf' || hour.swellM === null)
+    return describeMeasure('swell', context, ridden);
 
   // Surf's maximum applies to the total sea.
-  const total = { value: hour.swellM, max, formatValue, name: t('verdict.totalSea') };
+  const total = { measure, value: hour.swellM, max, name: t('verdict.totalSea') };
+  const decimals = Math.max(findDecimals(ridden), findDecimals(total));
+  const riddenText = describeMeasure('swell', context, ridden, decimals);
+  const totalText = describeMeasure('swell', context, total, decimals);
   return {
-    ...text,
-    value: t('verdict.values.swellInSea', { swell: text.value, sea: formatValue(hour.swellM) }),
-    reason:
-      max !== null && hour.swellM > max
-        ? describeMeasure('swell', context, total).reason
-        : text.reason,
+    ...riddenText,
+    value: t('verdict.values.swellInSea', { swell: riddenText.value, sea: totalText.value }),
+    reason: max !== null && isAbove(hour.swellM, max) ? totalText.reason : riddenText.reason,
   };
 }
 
@@ -58,7 +78,7 @@ export const MEASURE_TEXTS: Record<MeasureCheck, DescribeCheck> = {
       value: context.hour.windKt,
       min: context.activity.windMinKt,
       max: context.activity.windMaxKt,
-      formatValue: (value) => context.formatter.formatSpeed(value, 1),
+      measure: context.formatter.measures.speed,
     }),
 
   onshoreWind(context) {
@@ -66,7 +86,7 @@ export const MEASURE_TEXTS: Record<MeasureCheck, DescribeCheck> = {
     const text = describeMeasure('onshoreWind', context, {
       value: hour.windKt,
       max: activity.onshoreWindMaxKt,
-      formatValue: (value) => formatter.formatSpeed(value, 1),
+      measure: formatter.measures.speed,
     });
     const angle = formatter.formatShoreAngle(hour.dirDeg, conditions.exposure);
     return { ...text, value: angle ? `${text.value} ${angle}` : text.value };
@@ -78,13 +98,13 @@ export const MEASURE_TEXTS: Record<MeasureCheck, DescribeCheck> = {
     describeMeasure('period', context, {
       value: getRiddenWaves(context.hour, context.activity).periodS,
       min: context.activity.swellPeriodMinS,
-      formatValue: (value) => context.formatter.formatQuantity(value, 's', 1),
+      measure: context.formatter.measures.period,
     }),
 
   rain: (context) =>
     describeMeasure('rain', context, {
-      value: context.hour.rainMmH,
+      value: getJudgedRainMmH(context.hour),
       max: context.activity.rainMaxMmH,
-      formatValue: (value) => context.formatter.formatQuantity(value, 'mm/h', 1),
+      measure: context.formatter.measures.rain,
     }),
 };

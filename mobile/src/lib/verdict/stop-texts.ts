@@ -1,25 +1,44 @@
 import type { TFunction } from 'i18next';
 
 import { getExtent } from '@/domain/extent';
-import type { Beacon } from '@/domain/forecast/beacon';
+import { getPeakSpeedKt, type Beacon } from '@/domain/forecast/beacon';
 import type { SafetyStop } from '@/domain/verdict/check-names';
+import { isAbove } from '@/domain/verdict/measure-checks';
 import type { StopSpell } from '@/domain/verdict/outlook';
 import type { SpotConditions } from '@/domain/verdict/spot-conditions';
 import {
   getGustLimitKt,
+  isGusty,
   OFFSHORE_GUST_ABOVE_KT,
   OFFSHORE_WIND_ABOVE_KT,
 } from '@/domain/verdict/stop-checks';
 
 import { MISSING_VALUE, type Formatter } from '../formatter';
+import { findAgreeingDecimals } from './agreeing-decimals';
 import type { CheckText, DescribeCheck, VerdictContext } from './check-texts';
 
 const GUST_SETTING = { form: 'activity', section: 'gusts' } as const;
 
-function formatReading(station: Beacon | undefined, t: TFunction, formatter: Formatter): string {
-  const wind = formatter.formatSpeed(station?.windKt ?? null);
+function findGustDecimals(
+  gustKt: number | null,
+  limitKt: number | null,
+  { measures }: Formatter,
+): number {
+  return findAgreeingDecimals(measures.speed, [gustKt ?? 0, limitKt ?? Infinity], isAbove);
+}
+
+function formatReading(
+  station: Beacon | undefined,
+  t: TFunction,
+  formatter: Formatter,
+  decimals?: number,
+): string {
+  const wind = formatter.formatSpeed(station?.windKt ?? null, decimals);
   if (!station?.gustKt) return wind;
-  return t('verdict.values.gusting', { wind, gust: formatter.formatSpeed(station.gustKt) });
+  return t('verdict.values.gusting', {
+    wind,
+    gust: formatter.formatSpeed(station.gustKt, decimals),
+  });
 }
 
 function describeHazard(stop: 'thunder' | 'fog', isPresent: boolean | null, t: TFunction) {
@@ -35,8 +54,8 @@ function describeHazard(stop: 'thunder' | 'fog', isPresent: boolean | null, t: T
 function describeOffshore({ hour, activity, conditions, t, formatter }: VerdictContext): CheckText {
   const { exposure, isOffshoreSafe } = conditions;
   let note: string = t('verdict.notes.offshoreAbove', {
-    wind: formatter.formatSpeed(OFFSHORE_WIND_ABOVE_KT),
-    gust: formatter.formatSpeed(OFFSHORE_GUST_ABOVE_KT),
+    wind: formatter.formatSpeed(OFFSHORE_WIND_ABOVE_KT, 1),
+    gust: formatter.formatSpeed(OFFSHORE_GUST_ABOVE_KT, 1),
   });
   if (exposure?.offshoreArcs.length === 0) note = t('verdict.notes.noOffshore');
   if (!exposure) note = t('verdict.notes.shoreUnknown');
@@ -53,8 +72,10 @@ function describeOffshore({ hour, activity, conditions, t, formatter }: VerdictC
 
 export const STOP_TEXTS: Record<SafetyStop, DescribeCheck> = {
   gusts({ verdict, hour, activity, t, formatter }) {
-    const gust = formatter.formatSpeed(hour.gustKt, 1);
-    const limit = formatter.formatSpeed(getGustLimitKt(activity), 1);
+    const limitKt = getGustLimitKt(activity);
+    const decimals = findGustDecimals(hour.gustKt, limitKt, formatter);
+    const gust = formatter.formatSpeed(hour.gustKt, decimals);
+    const limit = formatter.formatSpeed(limitKt, decimals);
     let note: string = t('verdict.notes.upTo', { limit });
     if (verdict.gusts === 'unused') note = t('verdict.notes.gustStopOff');
     if (verdict.gusts === 'missing') note = t('verdict.notes.notForecast');
@@ -63,13 +84,17 @@ export const STOP_TEXTS: Record<SafetyStop, DescribeCheck> = {
   },
 
   gusty({ verdict, hour, activity, t, formatter }) {
+    const speedsKt = [hour.windKt ?? 0, hour.gustKt ?? 0, activity.gustMarginKt ?? 0] as const;
+    const decimals = findAgreeingDecimals(formatter.measures.speed, speedsKt, isGusty);
     const value = verdict.gusty === 'fail' ? t('verdict.values.yes') : t('verdict.values.no');
     return {
       value: verdict.gusty === 'missing' ? MISSING_VALUE : value,
-      note: t('verdict.notes.gusty', { margin: formatter.formatSpeed(activity.gustMarginKt, 1) }),
+      note: t('verdict.notes.gusty', {
+        margin: formatter.formatSpeed(activity.gustMarginKt, decimals),
+      }),
       reason: t('verdict.reasons.gusty', {
-        wind: formatter.formatSpeed(hour.windKt, 1),
-        gust: formatter.formatSpeed(hour.gustKt, 1),
+        wind: formatter.formatSpeed(hour.windKt, decimals),
+        gust: formatter.formatSpeed(hour.gustKt, decimals),
       }),
       setting: GUST_SETTING,
     };
@@ -77,11 +102,13 @@ export const STOP_TEXTS: Record<SafetyStop, DescribeCheck> = {
 
   liveWind({ activity, conditions, timeZone, t, formatter }) {
     const station = conditions.liveWind?.station;
+    const limitKt = getGustLimitKt(activity);
+    const decimals = findGustDecimals(station ? getPeakSpeedKt(station) : null, limitKt, formatter);
     const values = {
       station: station?.name,
-      reading: formatReading(station, t, formatter),
+      reading: formatReading(station, t, formatter, decimals),
       time: station && formatter.formatTime(Date.parse(station.observedAt), timeZone),
-      limit: formatter.formatSpeed(getGustLimitKt(activity), 1),
+      limit: formatter.formatSpeed(limitKt, decimals),
     };
     return {
       value: values.reading,

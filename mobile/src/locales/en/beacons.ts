@@ -1,7 +1,7 @@
 export const beacons = {
   title: 'Live beacons',
-  info: 'Wind measured by the nearest stations and airfields, within {{radius}} km, compared with this spot’s forecast for the hour of the reading. An airfield inland often reads less than you will find on the water.\n\nA reading turns grey after 30 minutes (90 for an airfield) and disappears after 3 hours. VRB means that the direction keeps changing. A dash means that no value was reported.',
-  empty: 'No live beacon within {{radius}} km of this spot.',
+  info: 'Wind measured by the nearest stations and airfields, within {{radius}}, compared with this spot’s forecast for the hour of the reading. An airfield inland often reads less than you will find on the water.\n\nA reading turns grey after 30 minutes (90 for an airfield) and disappears after 3 hours. VRB means that the direction keeps changing. A dash means that no value was reported.',
+  empty: 'No live beacon within {{radius}} of this spot.',
   airfield: 'Airfield',
   notLive: 'Not live',
   calm: 'Calm',

@@ -28,6 +28,10 @@ export const common = {
     mi: 'mi',
     celsius: '°C',
     fahrenheit: '°F',
+    mm: 'mm',
+    in: 'in',
+    '24h': '24 h',
+    '12h': '12 h',
     rain: { mm: 'mm/h', in: 'in/h' },
   },
   wind: {
@@ -38,6 +42,16 @@ export const common = {
   },
   compass: {
     short: {
+      '0': 'N',
+      '45': 'NE',
+      '90': 'E',
+      '135': 'SE',
+      '180': 'S',
+      '225': 'SW',
+      '270': 'W',
+      '315': 'NW',
+    },
+    title: {
       '0': 'N',
       '45': 'NE',
       '90': 'E',

@@ -77,11 +77,11 @@ export const data = {
     disclosures: {
       weather: {
         title: 'Forecasts and beacons',
-        text: 'Your spots’ coordinates, rounded to about 1\u00A0km, go to the weather services. So do the date and time of a session, when its conditions are downloaded.',
+        text: 'Your spots’ coordinates, rounded to about {{weatherPrecision}}, go to the weather services. So do the date and time of a session, when its conditions are downloaded.',
       },
       readReports: {
         title: 'Reading reports',
-        text: 'Your spots’ coordinates, rounded to about 100\u00A0m, go to the Shorecall server. Their names do not.',
+        text: 'Your spots’ coordinates, rounded to about {{reportPrecision}}, go to the Shorecall server. Their names do not.',
       },
       postReports: {
         title: 'Reports you post',

@@ -3,10 +3,10 @@ export const forecastCards = {
   stale: 'Couldn’t refresh. Last updated {{age}}.',
   thermal: {
     title: 'Thermal potential',
-    info: 'When the land heats up, it can draw a breeze in from the water in the afternoon. The day earns one bar if the land warms by 6° from morning to afternoon, another at 10°, and one for a clear afternoon. The same bars show on each day above. It is a hint, and changes no verdict.',
+    info: 'When the land heats up, it can draw a breeze in from the water in the afternoon. The day earns one bar if the land warms by {{firstRise}} from morning to afternoon, another at {{secondRise}}, and one for a clear afternoon. The same bars show on each day above. It is a hint, and changes no verdict.',
     levels: { none: 'None', weak: 'Weak', moderate: 'Moderate', strong: 'Strong' },
     marks: { weak: 'weak thermal', moderate: 'moderate thermal', strong: 'strong thermal' },
-    rise: 'Land warms by {{rise}}° from morning to afternoon',
+    rise: 'Land warms by {{rise}} from morning to afternoon',
     noRise: 'Land doesn’t warm from morning to afternoon',
     reasons: {
       clear: '{{warming}}, under clear skies.',

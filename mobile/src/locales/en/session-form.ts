@@ -10,7 +10,7 @@ export const sessionForm = {
   activity: 'Activity',
   rating: 'Rating',
   gearNotes: 'Gear',
-  gearNotesPlaceholder: '9 m kite, 4/3 wetsuit',
+  gearNotesPlaceholder: '9 m² kite, 4/3 wetsuit',
   notes: 'Notes',
   notesPlaceholder: 'How did it go?',
   save: 'Save session',

@@ -18,9 +18,10 @@ export const summary = {
     midnight: 'midnight',
     am: 'am',
     pm: 'pm',
+    evening: 'pm',
     '24h': {
-      hour_one: '{{count}}:{{minutes}}',
-      hour_other: '{{count}}:{{minutes}}',
+      hour_one: '{{count}}:00',
+      hour_other: '{{count}}:00',
       minute_one: '{{count}}:{{minutes}}',
       minute_other: '{{count}}:{{minutes}}',
     },

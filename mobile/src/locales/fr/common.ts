@@ -36,6 +36,10 @@ export const common: typeof english = {
     mi: 'mi',
     celsius: '°C',
     fahrenheit: '°F',
+    mm: 'mm',
+    in: 'in',
+    '24h': '24 h',
+    '12h': '12 h',
     rain: { mm: 'mm/h', in: 'in/h' },
   },
   wind: {
@@ -54,6 +58,17 @@ export const common: typeof english = {
       '225': 'SO',
       '270': 'O',
       '315': 'NO',
+    },
+    /** For titles, whose font makes "O" read as zero. */
+    title: {
+      '0': 'nord',
+      '45': 'nord-est',
+      '90': 'est',
+      '135': 'sud-est',
+      '180': 'sud',
+      '225': 'sud-ouest',
+      '270': 'ouest',
+      '315': 'nord-ouest',
     },
     long: {
       '0': 'nord',

@@ -82,11 +82,11 @@ export const data: typeof english = {
     disclosures: {
       weather: {
         title: 'Prévisions et balises',
-        text: 'Les coordonnées de vos spots, arrondies à environ 1\u00A0km, vont aux services météo. La date et l’heure d’une session aussi, quand ses conditions sont téléchargées.',
+        text: 'Les coordonnées de vos spots, arrondies à environ {{weatherPrecision}}, vont aux services météo. La date et l’heure d’une session aussi, quand ses conditions sont téléchargées.',
       },
       readReports: {
         title: 'Lecture des relevés',
-        text: 'Les coordonnées de vos spots, arrondies à environ 100\u00A0m, vont au serveur de Shorecall. Pas leurs noms.',
+        text: 'Les coordonnées de vos spots, arrondies à environ {{reportPrecision}}, vont au serveur de Shorecall. Pas leurs noms.',
       },
       postReports: {
         title: 'Vos relevés',

@@ -5,10 +5,10 @@ export const forecastCards: typeof english = {
   stale: 'Actualisation impossible. Dernière mise à jour : {{age}}.',
   thermal: {
     title: 'Potentiel thermique',
-    info: 'Quand la terre chauffe, elle peut attirer une brise venue de l’eau l’après-midi. La journée gagne une barre si la terre prend 6° entre le matin et l’après-midi, une autre à 10°, et une pour un après-midi dégagé. Les mêmes barres figurent sur chaque jour, plus haut. C’est un indice, qui ne change aucun verdict.',
+    info: 'Quand la terre chauffe, elle peut attirer une brise venue de l’eau l’après-midi. La journée gagne une barre si la terre prend {{firstRise}} entre le matin et l’après-midi, une autre à {{secondRise}}, et une pour un après-midi dégagé. Les mêmes barres figurent sur chaque jour, plus haut. C’est un indice, qui ne change aucun verdict.',
     levels: { none: 'Nul', weak: 'Faible', moderate: 'Modéré', strong: 'Fort' },
     marks: { weak: 'thermique faible', moderate: 'thermique modéré', strong: 'thermique fort' },
-    rise: 'La terre gagne {{rise}}° entre le matin et l’après-midi',
+    rise: 'La terre gagne {{rise}} entre le matin et l’après-midi',
     noRise: 'La terre ne se réchauffe pas entre le matin et l’après-midi',
     reasons: {
       clear: '{{warming}}, sous un ciel dégagé.',

@@ -12,7 +12,7 @@ export const sessionForm: typeof english = {
   activity: 'Activité',
   rating: 'Appréciation',
   gearNotes: 'Matériel',
-  gearNotesPlaceholder: 'Aile de 9 m, combinaison 4/3',
+  gearNotesPlaceholder: 'Aile de 9 m², combinaison 4/3',
   notes: 'Notes',
   notesPlaceholder: 'Comment ça s’est passé ?',
   save: 'Enregistrer la session',

@@ -19,6 +19,7 @@ export const summary: typeof english = {
     midnight: 'minuit',
     am: 'du matin',
     pm: 'de l’après-midi',
+    evening: 'du soir',
     '24h': {
       hour_one: '{{count}} heure',
       hour_other: '{{count}} heures',

@@ -26,7 +26,7 @@ export const tides: typeof english = {
     shifted: '{{source}} · décalage {{shift}}',
   },
   card: {
-    info: 'La marée est calculée sur votre téléphone à partir d’un marégraphe, avec des hauteurs au-dessus de son zéro hydrographique. Sans marégraphe à moins de 40 km, un modèle donne des heures approximatives, sans hauteurs. Le point marque l’instant présent, et le vert les moments où votre règle de marée est remplie.\n\nLe vent et la pression modifient le niveau réel, et les baies et estuaires peuvent être en retard. Changez de marégraphe ou décalez les heures dans « Quand ça marche ici ». Pour naviguer, consultez l’annuaire officiel des marées.',
+    info: 'La marée est calculée sur votre téléphone à partir d’un marégraphe, avec des hauteurs au-dessus de son zéro hydrographique. Sans marégraphe à moins de {{distance}}, un modèle donne des heures approximatives, sans hauteurs. Le point marque l’instant présent, et le vert les moments où votre règle de marée est remplie.\n\nLe vent et la pression modifient le niveau réel, et les baies et estuaires peuvent être en retard. Changez de marégraphe ou décalez les heures dans « Quand ça marche ici ». Pour naviguer, consultez l’annuaire officiel des marées.',
     high: 'Haute {{time}}',
     low: 'Basse {{time}}',
     rising: 'Montante, {{state}}',
@@ -37,7 +37,7 @@ export const tides: typeof english = {
     rule: 'Praticable {{rule}}',
     warning: 'Ne pas utiliser pour la navigation.',
     pastData: 'La prévision de marée n’atteint pas ce jour.',
-    negligible: 'Ici, la marée n’est que de quelques centimètres.',
+    negligible: 'Ici, la marée est à peine perceptible.',
     absent:
       'Aucune marée n’est connue ici : la règle de marée de ce spot ne donne donc aucun verdict. Retirez-la dans « Quand ça marche ici ».',
     failed: 'La marée ne s’est pas chargée.',
