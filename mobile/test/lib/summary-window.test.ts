@@ -16,7 +16,9 @@ describe('free hours', () => {
   const earlySpot: SpotScenario = { getHour: (hour) => (hour < 16 ? {} : { windKt: 5 }) };
 
   test('trim the best window', () => {
-    expect(buildLocalText([{}], { freeHours })).toMatch(/Kitesurf is on from (17:00|5 pm) until/);
+    expect(buildLocalText([{}], { freeHours, units: { clock: '24h' } })).toMatch(
+      /Kitesurf is on from 17:00 until/,
+    );
   });
 
   test('are named when they exclude every window, and change no verdict', () => {
@@ -94,10 +96,10 @@ describe('surf', () => {
 });
 
 test.each([
-  [3.5, /High water is at (15:30|3:30 pm)\./],
+  [3.5, /High water is at 15:30\./],
   [0, /High water has passed\./],
 ])('a spot with a tide rule gives a high water that is %s h away', (hourCount, expected) => {
   const tide = buildTide(TEST_NOW + hourCount * HOUR_MS);
   const conditions = { tide, tideRule: createTideRule('high') };
-  expect(buildLocalText([{ conditions }])).toMatch(expected);
+  expect(buildLocalText([{ conditions }], { units: { clock: '24h' } })).toMatch(expected);
 });

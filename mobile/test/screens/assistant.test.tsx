@@ -148,3 +148,14 @@ test('Remove key deletes the credential', async () => {
   await pressButton('Delete');
   expect(await secrets.getCredential()).toBeNull();
 });
+
+test('the summary has the confidence of the next-session card', async () => {
+  const secrets = createMemorySecretStorage();
+  const credential = { provider: 'openai', ...AI_PROVIDER_DEFAULTS.openai } as const;
+  await saveCredential(secrets, { ...credential, apiKey: TEST_API_KEY });
+  await renderApp({ spots: [buildSpot()], services: { secrets } });
+  await screen.findByText(/^Likely/, {}, { timeout: 10_000 });
+  await pressButton('Assistant');
+  await pressButton('Summarise my day');
+  expect(screen.getByText(/This window is likely/)).toBeOnTheScreen();
+});
