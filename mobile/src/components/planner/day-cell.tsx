@@ -60,7 +60,7 @@ export function DayCell({ day, height = 24 }: { day: DayCellValue; height?: numb
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={1.15}
-        style={styles.text}
+        style={[styles.text, !bestWindow && styles.glyph]}
       >
         {bestWindow ? formatHourSpan(bestWindow.window, bestWindow.timeZone) : glyph}
       </AppText>
@@ -71,4 +71,5 @@ export function DayCell({ day, height = 24 }: { day: DayCellValue; height?: numb
 const styles = StyleSheet.create({
   cell: { alignSelf: 'stretch', justifyContent: 'center', borderWidth: 1.5, borderRadius: 6 },
   text: { fontFamily: FONTS.display, fontSize: 13, lineHeight: 16, textAlign: 'center' },
+  glyph: { fontFamily: FONTS.semibold, fontSize: 15 },
 });

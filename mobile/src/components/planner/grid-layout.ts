@@ -8,7 +8,7 @@ import { listCalendarDates } from '@/lib/calendar-dates';
 export function useGridSizes() {
   const scale = useDenseScale();
   return {
-    columnWidth: (MIN_TARGET_SIZE + SPACING.xs) * scale,
+    columnWidth: (MIN_TARGET_SIZE + SPACING.xxs) * scale,
     datesHeight: 2 * TEXT_VARIANTS.caption.lineHeight * scale,
     nameHeight: TEXT_VARIANTS.strong.lineHeight * scale + SPACING.xs,
   };

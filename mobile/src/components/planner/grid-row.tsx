@@ -53,5 +53,5 @@ export const GridRow = memo(function GridRow({
 
 const styles = StyleSheet.create({
   cells: { flexDirection: 'row', height: MIN_TARGET_SIZE },
-  cell: { paddingHorizontal: SPACING.xxs },
+  cell: { paddingHorizontal: 1.5 },
 });

@@ -9,7 +9,6 @@ import { useWindowText } from '@/components/window/use-window-text';
 import { SPACING } from '@/constants/theme';
 import type { SpotWindow } from '@/domain/planner/planner';
 import { useIsNarrow } from '@/hooks/use-is-narrow';
-import { useWindowGear } from '@/hooks/use-window-gear';
 
 import { ConfidenceLabel } from './confidence-label';
 
@@ -22,8 +21,7 @@ export function WindowRow({ spotWindow, onOpen }: WindowRowProps) {
   const { t } = useTranslation();
   const isNarrow = useIsNarrow();
   const { spot, activity, confidence } = spotWindow;
-  const { timeText, measureText, ...summary } = useWindowText(spotWindow);
-  const { gearText } = useWindowGear(spotWindow);
+  const { timeText, measureText, gearText, ...summary } = useWindowText(spotWindow);
   const labels = [
     timeText,
     spot.name,

@@ -118,6 +118,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   cells: { flex: 1, flexDirection: 'row', gap: SPACING.xxs },
   cell: { flex: 1, height: 16, marginVertical: 1, borderRadius: RADIUS.sm },
-  glyph: { fontFamily: FONTS.display, fontSize: 14, lineHeight: 16, textAlign: 'center' },
+  glyph: { fontFamily: FONTS.semibold, fontSize: 14, lineHeight: 16, textAlign: 'center' },
   range: { textAlign: 'right' },
 });

@@ -8,8 +8,9 @@ import { DAY_MS } from '@/domain/time';
 import { hasDifferentUtcOffset } from '@/domain/time-zone';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
+import { useWindowGear, type WindowGearTexts } from '@/hooks/use-window-gear';
 
-export interface WindowText extends WindowSummary {
+export interface WindowText extends WindowSummary, WindowGearTexts {
   /** "Sat 15 · 13:00–19:00" or "Now–19:00", in the spot's time, with its zone if not the phone's. */
   timeText: string;
   /** `timeText` without the first day and the zone: "13:00–19:00". */
@@ -33,6 +34,7 @@ export function useWindowText(spotWindow: SpotWindow): WindowText {
   const { activity, conditions, timeZone, dayIndex, window } = spotWindow;
   const { start, end } = window;
   const isInProgress = start <= useNow();
+  const gearTexts = useWindowGear(spotWindow);
   const summary = summarizeWindow(window);
 
   const formatDay = (time: number) => formatDate(time, 'shortWeekdayDay', timeZone);
@@ -57,6 +59,7 @@ export function useWindowText(spotWindow: SpotWindow): WindowText {
 
   return {
     ...summary,
+    ...gearTexts,
     timeText: (isInProgress ? hoursText : `${dayText} · ${hoursText}`) + zoneText,
     hoursText,
     measureText: isLedBySwell(activity)

@@ -15,7 +15,6 @@ import type { WindowChange } from '@/domain/planner/window-change';
 import { useSpotTide } from '@/hooks/forecast/use-spot-tide';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
-import { useWindowGear } from '@/hooks/use-window-gear';
 import { capitalize } from '@/lib/capitalize';
 
 import { formatChange, formatChangeLabel, formatSea, formatWindowTide } from './fact-texts';
@@ -38,22 +37,21 @@ interface Fact {
 export function WindowFacts({ spotWindow, forecast, change }: WindowFactsProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const { formatDirection } = formatter;
   const now = useNow();
   const { spot, activity, window, timeZone } = spotWindow;
   const { tide } = useSpotTide(spot, forecast);
-  const { windRangeText, swellText, shoreText, gustKt, dirDeg, surfDirDeg } =
-    useWindowText(spotWindow);
-  const { gearText, wetsuitText, waterText } = useWindowGear(spotWindow);
+  const texts = useWindowText(spotWindow);
+  const { windRangeText, swellText, shoreText, gustKt, dirDeg, surfDirDeg } = texts;
+  const { gearText, wetsuitText, waterText } = texts;
   const airTempC = getExtent(window.hours.map(({ tempC }) => tempC)).max;
   const isSwellFirst = isLedBySwell(activity);
-  const appendDirection = (text: string, bearingDeg: number | null) =>
-    bearingDeg === null ? text : `${text} ${formatter.formatDirection(bearingDeg)}`;
 
   const wind: Fact = {
     icon: <Icon name="flag-outline" />,
     label: t('windows.sheet.wind'),
     values: [
-      appendDirection(windRangeText, dirDeg),
+      dirDeg === null ? windRangeText : `${windRangeText} ${formatDirection(dirDeg)}`,
       gustKt !== null && t('windows.sheet.gusts', { gust: formatter.formatSpeedValue(gustKt) }),
       shoreText,
     ],
@@ -61,11 +59,13 @@ export function WindowFacts({ spotWindow, forecast, change }: WindowFactsProps) 
   const swell: Fact = {
     icon: <WavesIcon size={20} color="textSecondary" />,
     label: t('windows.sheet.swell'),
-    values: [
-      isSwellFirst
-        ? appendDirection(swellText, surfDirDeg)
-        : isWaterSport(activity) && formatSea(t, formatter, window),
-    ],
+    values: isSwellFirst
+      ? [
+          swellText,
+          surfDirDeg !== null &&
+            t('windows.sheet.from', { direction: formatDirection(surfDirDeg) }),
+        ]
+      : [isWaterSport(activity) && formatSea(t, formatter, window)],
   };
   const facts: Fact[] = [
     ...(isSwellFirst ? [swell, wind] : [wind, swell]),
@@ -79,7 +79,7 @@ export function WindowFacts({ spotWindow, forecast, change }: WindowFactsProps) 
       label: t('windows.sheet.temperature'),
       values: [
         airTempC !== null &&
-          t('windows.sheet.air', { temperature: formatter.formatTemperature(airTempC) }),
+          t('windows.sheet.air', { temperature: formatter.formatDegrees(airTempC) }),
         waterText,
       ],
     },

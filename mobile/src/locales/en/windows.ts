@@ -8,6 +8,7 @@ export const windows = {
     wind: 'Wind',
     gusts: 'gusts\u00A0{{gust}}',
     swell: 'Swell',
+    from: 'from\u00A0{{direction}}',
     temperature: 'Temperature',
     air: 'air {{temperature}}',
     take: 'Take',

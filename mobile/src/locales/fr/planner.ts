@@ -11,8 +11,8 @@ export const planner: typeof english = {
   },
   windows: {
     best: 'Meilleurs créneaux',
-    inFreeHours: 'Sur mon temps libre',
-    setFreeHours: 'Mes heures libres',
+    inFreeHours: 'Mes heures libres',
+    setFreeHours: 'Choisir mes heures',
     showAll: 'Voir les {{count}} créneaux',
     showBest: 'Voir seulement les meilleurs',
   },

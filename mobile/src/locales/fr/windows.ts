@@ -2,7 +2,7 @@ import type { windows as english } from '../en/windows';
 
 export const windows: typeof english = {
   confidences: { likely: 'Probable', possible: 'Possible', uncertain: 'Incertain' },
-  now: 'Maint.',
+  now: 'Maintenant',
   today: 'Auj.',
   swell: '{{height}} à {{period}}',
   sheet: {
@@ -10,6 +10,7 @@ export const windows: typeof english = {
     wind: 'Vent',
     gusts: 'rafales\u00A0{{gust}}',
     swell: 'Houle',
+    from: 'secteur\u00A0{{direction}}',
     temperature: 'Température',
     air: 'air {{temperature}}',
     take: 'À prendre',
