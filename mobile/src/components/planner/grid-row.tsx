@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { openForecast } from '@/components/forecast/open-forecast';
 import { Touchable } from '@/components/ui/touchable';
-import { MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
+import { MIN_TARGET_SIZE } from '@/constants/theme';
 import { listDayOutlooks } from '@/domain/planner/day-outlook';
 import { hasPlan, type PlannerRow, type PlanOptions } from '@/domain/planner/planner';
 import { useFormatter } from '@/hooks/use-formatter';

@@ -64,17 +64,15 @@ export function Sheet({ title, subtitle, accessory, onClose, children }: SheetPr
               <View collapsable={false}>
                 <View style={[styles.handle, { backgroundColor: colors.fieldBorder }]} />
                 <View style={styles.header}>
-                  <View style={styles.title}>
-                    <AppText variant="title" role="heading">
-                      {title}
-                    </AppText>
-                    {subtitle && (
-                      <AppText variant="caption" color="textSecondary">
-                        {subtitle}
-                      </AppText>
-                    )}
-                  </View>
+                  <AppText variant="title" role="heading" style={styles.title}>
+                    {title}
+                  </AppText>
                   {accessory}
+                  {subtitle && (
+                    <AppText variant="caption" color="textSecondary" style={styles.subtitle}>
+                      {subtitle}
+                    </AppText>
+                  )}
                 </View>
               </View>
             </GestureDetector>
@@ -116,5 +114,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   title: { flexShrink: 1 },
+  subtitle: { width: '100%', marginTop: -SPACING.xs },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
 });
