@@ -2,7 +2,7 @@ import { FORECAST_DAY_COUNT } from '@/domain/forecast/forecast';
 
 import { expect, test } from '../support/fixtures';
 import { fetchServedHours, readCapturedColumns } from '../support/replay-server';
-import { getButton, getDayTabs, getSpotCard, openForecast, selectPill } from '../support/screens';
+import { getButton, getDayTabs, getSpotCard, openForecast, selectModel } from '../support/screens';
 import {
   addSite,
   ARGENTINE_SITE,
@@ -60,7 +60,7 @@ test('swell carries on past the default wave model', async ({ page }) => {
 
   const rows = await expectDayRows(page, { site: COAST_SITE, hours, sport: 'sailing' }, dayIndex);
 
-  expect(rows[NOON_INDEX]).toContainEqual(expect.stringMatching(/^[\d.]+ m$/));
+  expect(rows[NOON_INDEX]).toContainEqual(expect.stringMatching(/^swell [\d.]+ m, /));
 });
 
 test("AROME's later days are filled from Mixed and marked", async ({ page }) => {
@@ -70,7 +70,7 @@ test("AROME's later days are filled from Mixed and marked", async ({ page }) => 
   const mixedHours = await addSite(page, COAST_SITE, ['Sailing']);
   await openForecast(page, COAST_SITE.name);
 
-  await selectPill(page, 'AROME');
+  await selectModel(page, 'AROME');
 
   await expect(getDayTabs(page).nth(4)).toHaveAccessibleName(/, Mixed$/);
   await expect(getDayTabs(page).nth(1)).not.toHaveAccessibleName(/Mixed/);
@@ -115,7 +115,7 @@ test('hours past all data show dashes and "No data"', async ({ page }) => {
     lastDayIndex,
   );
 
-  expect(rows).toContainEqual(['12:00', '–', '–', '–', '–', 'No data']);
+  expect(rows).toContainEqual(['12:00', '–', '–', 'swell –, –', 'No data']);
   await expect(getDayTabs(page).last()).toHaveAccessibleName(/wind up to –, No data$/);
 });
 
@@ -123,7 +123,7 @@ test('AROME says that it does not cover the Argentine site, and shows Mixed', as
   const hours = await addSite(page, ARGENTINE_SITE, ['Sailing']);
   await openForecast(page, ARGENTINE_SITE.name);
 
-  await selectPill(page, 'AROME');
+  await selectModel(page, 'AROME');
 
   await expect(page.getByText('AROME doesn’t cover this spot. Showing Mixed.')).toBeVisible();
   await expectDayRows(page, { site: ARGENTINE_SITE, hours, sport: 'sailing' }, 1);

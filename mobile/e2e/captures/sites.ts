@@ -4,6 +4,7 @@ import { differenceInCalendarDays, format } from 'date-fns';
 
 import { createStartingActivity, type Sport } from '@/domain/activity';
 import type { ForecastHour } from '@/domain/forecast/forecast';
+import { getRiddenWaves } from '@/domain/verdict/measure-checks';
 import { computeVerdict } from '@/domain/verdict/verdict';
 
 import { buildConditions } from '../../test/helpers/builders';
@@ -13,7 +14,8 @@ import { fetchServedHours, getReplayServerUrl } from '../support/replay-server';
 import { addSpot, getButton, getHourRows, readLabels, selectDay } from '../support/screens';
 
 const LEVEL_LABELS = { go: 'Go', marginal: 'Marginal', no: 'No', noData: 'No data' };
-const ROW_PATTERN = /^(.+?), Wind (.+?), gusts (.+?), from .+?, swell (.+?), (.+?), .*, (.+)$/;
+const ROW_PATTERN =
+  /^(.+?), Wind (.+?), gusts (.+?), from .+?, (no swell|swell .+?, .+?), .*, (.+)$/;
 
 export const COAST_SITE = { name: 'Conleau', lat: 47.65, lon: -2.76, timeZone: 'Europe/Paris' };
 export const INLAND_SITE = { name: 'Lyon', lat: 45.76, lon: 4.84, timeZone: 'Europe/Paris' };
@@ -61,6 +63,12 @@ async function readRows(page: Page): Promise<string[][]> {
   return labels.map((label) => ROW_PATTERN.exec(label)?.slice(1) ?? [label]);
 }
 
+function formatSwell(hour: ForecastHour, sport: Sport): string {
+  const { heightM, periodS } = getRiddenWaves(hour, { sport });
+  if (heightM === 0) return 'no swell';
+  return `swell ${formatValue(heightM, 'm', 1)}, ${formatValue(periodS, 's')}`;
+}
+
 /** Opens the day at `dayIndex`, expects its rows to equal those of `hours`, and returns them. */
 export async function expectDayRows(
   page: Page,
@@ -72,8 +80,7 @@ export async function expectDayRows(
     format(new TZDate(hour.time, site.timeZone), 'HH:mm'),
     formatValue(hour.windKt, 'kt'),
     formatValue(hour.gustKt, 'kt'),
-    formatValue(hour.swellM, 'm', 1),
-    formatValue(hour.swellPeriodS, 's'),
+    formatSwell(hour, sport),
     LEVEL_LABELS[computeVerdict(hour, createStartingActivity(sport), conditions).level],
   ]);
   await selectDay(page, dayIndex);

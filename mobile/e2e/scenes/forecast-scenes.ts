@@ -1,12 +1,14 @@
 import { createTideRule } from '@/domain/tides/tide-rule';
 
 import { buildSpot } from '../../test/helpers/builders';
-import type { Scene } from './scene';
+import type { Scene, Step } from './scene';
 import {
   chainSteps,
   closeDialog,
   goOffline,
   openDialog,
+  tapControl,
+  tapTab,
   tapTestId,
   waitForContent,
   waitForRole,
@@ -17,15 +19,36 @@ import {
 const waitForSpots = chainSteps(waitForTestId('spot-card'), waitForContent);
 const waitForForecast = chainSteps(waitForTestId('models-card'), waitForContent);
 
+function selectDay(index: number): Step {
+  return ({ page, t }) =>
+    page
+      .getByRole('tablist', { name: t('forecast.days.label') })
+      .getByRole('tab')
+      .nth(index)
+      .click();
+}
+
+function scrollTo(testId: string): Step {
+  return ({ page }) =>
+    page
+      .getByTestId(testId)
+      .first()
+      .evaluate((element) => element.scrollIntoView({ block: 'center' }));
+}
+
 export const FORECAST_SCENES: Scene[] = [
   {
     url: '/forecast',
     states: {
       forecast: waitForForecast,
-      'spot-picker-sheet': openDialog('forecast.switchSpot'),
+      'forecast-later-day': selectDay(4),
+      'forecast-model-menu': openDialog('forecast.model'),
+      'spot-picker-sheet': chainSteps(closeDialog, openDialog('forecast.switchSpot')),
       'card-info-sheet': chainSteps(closeDialog, openDialog('actions.about')),
       'verdict-sheet': chainSteps(closeDialog, tapTestId('hour-row', 1), waitForRole('dialog')),
-      'data-sources-sheet': chainSteps(closeDialog, openDialog('forecast.credits.title')),
+      'forecast-hours': chainSteps(closeDialog, scrollTo('hour-row')),
+      'forecast-models': scrollTo('models-card'),
+      'data-sources-sheet': openDialog('forecast.credits.title'),
     },
   },
   {
@@ -39,12 +62,15 @@ export const FORECAST_SCENES: Scene[] = [
     },
   },
   {
+    // Without a window, Spots downloads no model to rate it.
+    devState: { constantWeather: { windKt: 6 } },
     states: {
       'forecast-model-fallback': chainSteps(
         waitForSpots,
         goOffline,
-        tapTestId('spot-card', 2),
-        ({ page }) => page.getByRole('radio', { name: 'AROME' }).click(),
+        tapTab('forecast'),
+        openDialog('forecast.model'),
+        tapControl('models.arome', 'radio'),
         waitForText('forecast.fallback.offline'),
       ),
     },
@@ -62,5 +88,15 @@ export const FORECAST_SCENES: Scene[] = [
       'forecast-surf': waitForForecast,
       'verdict-sheet-surf': chainSteps(tapTestId('hour-row', 1), waitForRole('dialog')),
     },
+  },
+  {
+    url: '/forecast',
+    devState: { constantWeather: { windKt: 6, hasThunder: true } },
+    states: { 'forecast-no-day': chainSteps(waitForForecast, waitForText('forecast.answer.no')) },
+  },
+  {
+    url: '/forecast',
+    spots: [buildSpot({ activityIds: [], isFlatWater: true })],
+    states: { 'forecast-no-activities': waitForForecast },
   },
 ];

@@ -17,16 +17,16 @@ function buildTidalSpot(overrides: Partial<Spot> = {}): Spot {
   return buildSpot({ name: 'Gâvres', lat: 47.698, lon: -3.33, tideRule, ...overrides });
 }
 
-const showTideCard: Step = chainSteps(waitForTestId('tide-card'), waitForContent, ({ page }) =>
-  page.getByTestId('tide-card').evaluate((card) => card.scrollIntoView({ block: 'center' })),
+const showTimeline: Step = chainSteps(waitForTestId('timeline-card'), waitForContent, ({ page }) =>
+  page.getByTestId('timeline-card').evaluate((card) => card.scrollIntoView({ block: 'center' })),
 );
 
 export const TIDE_SCENES: Scene[] = [
-  { url: '/forecast', spots: [buildTidalSpot()], states: { 'tide-gauge': showTideCard } },
+  { url: '/forecast', spots: [buildTidalSpot()], states: { 'tide-gauge': showTimeline } },
   {
     url: '/forecast',
     spots: [buildTidalSpot({ tideSource: 'model', tideShiftMinutes: 30, tideRule: null })],
-    states: { 'tide-model': showTideCard },
+    states: { 'tide-model': showTimeline },
   },
   {
     url: '/spot/spot-1?section=tide',

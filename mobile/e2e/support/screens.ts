@@ -60,14 +60,25 @@ export async function openForecast(page: Page, spotName: string): Promise<void> 
   await expect(getDayTabs(page).first()).toBeVisible();
 }
 
-/** Selects a forecast model or an activity. */
+export function getModelMenu(page: Page): Locator {
+  return getButton(page, /^Forecast model, /);
+}
+
+export async function selectModel(page: Page, name: string): Promise<void> {
+  await getModelMenu(page).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('radio', { name: `${name}, ` })
+    .click();
+  await expect(getModelMenu(page)).toHaveAccessibleName(`Forecast model, ${name}`);
+}
+
 export async function selectPill(page: Page, name: string): Promise<void> {
   await page.getByRole('radio', { name, exact: true }).check();
 }
 
 export async function selectDay(page: Page, dayIndex: number): Promise<void> {
   const tab = getDayTabs(page).nth(dayIndex);
-  // A tap on the selected day would open its explanation.
-  if ((await tab.getAttribute('aria-selected')) !== 'true') await tab.click();
+  await tab.click();
   await expect(tab).toHaveAttribute('aria-selected', 'true');
 }

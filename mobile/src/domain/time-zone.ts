@@ -1,4 +1,4 @@
-import { tzOffset } from '@date-fns/tz';
+import { TZDate, tzOffset } from '@date-fns/tz';
 
 import { MINUTE_MS } from './time';
 
@@ -11,4 +11,10 @@ export function getUtcOffsetMs(time: number, timeZone?: string | null): number {
 /** True when the clocks in `timeZone` differ from the phone's at `time`. */
 export function hasDifferentUtcOffset(timeZone: string, time: number): boolean {
   return getUtcOffsetMs(time, timeZone) !== getUtcOffsetMs(time);
+}
+
+/** Returns noon in `targetZone` of the calendar date that `time` has in `sourceZone`. */
+export function getNoonOfSameDate(time: number, sourceZone: string, targetZone: string): number {
+  const date = new TZDate(time, sourceZone);
+  return new TZDate(date.getFullYear(), date.getMonth(), date.getDate(), 12, targetZone).getTime();
 }

@@ -3,7 +3,7 @@ import { HOUR_MS } from '@/domain/time';
 import {
   findBestHour,
   findClosestHour,
-  getPeakWindKt,
+  getDaylightPeak,
   getRemainingHours,
   listStopSpells,
 } from '@/domain/verdict/outlook';
@@ -34,11 +34,11 @@ test('the current hour is among the remaining hours', () => {
 });
 
 test('the peak wind ignores the night', () => {
-  expect(getPeakWindKt([buildHour({ windKt: 40, isDay: false }), go])).toBe(20);
+  expect(getDaylightPeak([buildHour({ windKt: 40, isDay: false }), go], 'windKt')).toBe(20);
 });
 
 test('the peak wind of hours without data is null', () => {
-  expect(getPeakWindKt([noData])).toBeNull();
+  expect(getDaylightPeak([noData], 'windKt')).toBeNull();
 });
 
 test('consecutive hours of a stop are one spell, and a gap starts another', () => {

@@ -5,13 +5,14 @@ import Svg, { Text, type TextProps } from 'react-native-svg';
 import { SPACING, TEXT_VARIANTS, type ColorName } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 
-/** Page padding, card padding and card border, on both sides. */
-const CARD_INSETS = 2 * (2 * SPACING.lg + 1);
+const CARD_BORDER_WIDTH = 1;
 
 /** Measures a chart's width. The initial value is a card's inner width, for the first render. */
-export function useChartWidth() {
+export function useChartWidth(cardPadding: number = SPACING.lg) {
   const { width: windowWidth } = useWindowDimensions();
-  const [width, setWidth] = useState(windowWidth - CARD_INSETS);
+  const [width, setWidth] = useState(
+    windowWidth - 2 * (SPACING.lg + cardPadding + CARD_BORDER_WIDTH),
+  );
   return { width, onWidthChange: setWidth };
 }
 

@@ -14,7 +14,7 @@ import { buildHourBlocksPath, type ChartScale } from './chart-scale';
 const MIN_BAR_HEIGHT = 3;
 const BAR_GAP = 2;
 const GRID_STEPS = [2, 5, 10, 20, 50, 100];
-const MAX_GRID_LINE_COUNT = 4;
+const MIN_GRID_SPACING = 16;
 
 export interface LayerProps {
   hours: ForecastHour[];
@@ -30,12 +30,12 @@ export function NightShading({ hours, scale }: LayerProps) {
 }
 
 export function WindBars({ hours, scale }: LayerProps) {
-  return hours.map(({ time, windKt }) => {
+  return hours.map(({ time, windKt }, index) => {
     if (windKt === null) return null;
     const height = Math.max(MIN_BAR_HEIGHT, scale.bottom - scale.getY(windKt));
     return (
       <Rect
-        key={time}
+        key={index}
         x={scale.getX(time) + BAR_GAP / 2}
         y={scale.bottom - height}
         width={scale.hourWidth - BAR_GAP}
@@ -52,14 +52,15 @@ export function SpeedGrid({ scale, maxKt }: { scale: ChartScale; maxKt: number }
   const colors = useColors();
   const unit = useFormatter().units.speed;
   const maxSpeed = convertFromKnots(maxKt, unit);
-  const step = GRID_STEPS.find((candidate) => maxSpeed / candidate <= MAX_GRID_LINE_COUNT) ?? 100;
+  const maxLineCount = (scale.bottom - scale.top) / MIN_GRID_SPACING;
+  const step = GRID_STEPS.find((candidate) => maxSpeed / candidate <= maxLineCount) ?? 100;
   return Array.from({ length: Math.floor(maxSpeed / step) }, (_, index) => {
     const speed = (index + 1) * step;
     const y = scale.getY(convertToKnots(speed, unit));
     return (
       <Fragment key={speed}>
         <Line x1={scale.left} x2={scale.right} y1={y} y2={y} stroke={colors.border} />
-        <ChartLabel x={scale.left - 5} y={y + 4} textAnchor="end">
+        <ChartLabel x={scale.left - 5} y={Math.max(y + 4, scale.top + 6)} textAnchor="end">
           {speed}
         </ChartLabel>
       </Fragment>
@@ -79,8 +80,8 @@ interface HourLabelsProps extends LayerProps {
 
 export function HourLabels({ hours, scale, y, timeZone }: HourLabelsProps) {
   const { formatHour } = useFormatter();
-  return hours.map(({ time }) => (
-    <ChartLabel key={time} x={scale.getX(time + HOUR_MS / 2)} y={y}>
+  return hours.map(({ time }, index) => (
+    <ChartLabel key={index} x={scale.getX(time + HOUR_MS / 2)} y={y}>
       {formatHour(time, timeZone)}
     </ChartLabel>
   ));

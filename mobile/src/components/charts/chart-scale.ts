@@ -4,7 +4,7 @@ import { HOUR_MS } from '@/domain/time';
 /** The margin for value labels. Every chart of a day has it, so that their time axes align. */
 export const VALUE_AXIS_WIDTH = 24;
 
-interface ChartBounds {
+export interface ChartBounds {
   left: number;
   right: number;
   top: number;

@@ -8,9 +8,15 @@ import { useIsOnline } from '@/hooks/use-is-online';
 import { useNow } from '@/hooks/use-now';
 import type { SpotState } from '@/queries/spot-state';
 
+interface ForecastBannersProps {
+  states: SpotState[];
+  /** The zone of the update time. Defaults to the phone's. */
+  timeZone?: string;
+  onRetry: () => unknown;
+}
+
 /** Says when the forecasts of `states` are old, or are Mixed in place of the selected model. */
-export function ForecastBanners(props: { states: SpotState[]; onRetry: () => unknown }) {
-  const { states, onRetry } = props;
+export function ForecastBanners({ states, timeZone, onRetry }: ForecastBannersProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const now = useNow();
@@ -21,6 +27,7 @@ export function ForecastBanners(props: { states: SpotState[]; onRetry: () => unk
     <>
       <StaleDataBanner
         fetchedAt={fetchedAt}
+        timeZone={timeZone}
         isOutdated={isForecastOutdated(fetchedAt, now)}
         hasRefreshFailed={states.some(({ hasRefreshFailed }) => hasRefreshFailed)}
         onRetry={onRetry}

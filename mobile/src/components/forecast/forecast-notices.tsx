@@ -4,10 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SpotNotices } from '@/components/spots/spot-notices';
 import { Banner } from '@/components/ui/banner';
 import { SPACING } from '@/constants/theme';
-import { hasDifferentUtcOffset } from '@/domain/time-zone';
 import type { SpotResult } from '@/hooks/forecast/use-spot-states';
-import { useFormatter } from '@/hooks/use-formatter';
-import { useNow } from '@/hooks/use-now';
 
 import { ForecastBanners } from './forecast-banners';
 import type { ForecastView } from './forecast-view';
@@ -20,32 +17,21 @@ interface ForecastNoticesProps {
 /** What the rider must know before reading the forecast below. */
 export function ForecastNotices({ view, result }: ForecastNoticesProps) {
   const { t } = useTranslation();
-  const { formatDate, formatTime } = useFormatter();
-  const now = useNow();
   const { spot, forecast } = view;
   const { timeZone, model } = forecast;
   return (
     <View style={styles.notices}>
-      <ForecastBanners states={[result]} onRetry={result.refresh} />
+      <ForecastBanners states={[result]} timeZone={timeZone} onRetry={result.refresh} />
       {forecast.modelStatus === 'notCovered' && (
         <Banner tone="info" message={t('forecast.notCovered', { model: t(`models.${model}`) })} />
       )}
       <SpotNotices result={result} />
       {spot.note !== '' && <Banner tone="info" icon="document-text-outline" message={spot.note} />}
-      {hasDifferentUtcOffset(timeZone, now) && (
-        <Banner
-          tone="info"
-          icon="time-outline"
-          message={t('forecast.timeZone', {
-            zone: formatDate(now, 'utcOffset', timeZone),
-            time: formatTime(now, timeZone),
-          })}
-        />
-      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  notices: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+  // An offset, unlike padding, takes no room when there is no notice.
+  notices: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, top: SPACING.xs },
 });

@@ -7,15 +7,14 @@ import { RiderReportsCard } from '@/components/community/rider-reports-card';
 import { LogSessionButton } from '@/components/session-form/log-session-button';
 import { screenStyles } from '@/components/ui/screen';
 import { VerdictSheet } from '@/components/verdict/verdict-sheet';
-import { SPACING } from '@/constants/theme';
-import { listForecastDays } from '@/domain/forecast/forecast-days';
 import type { Spot } from '@/domain/spot';
+import { useDayOutlooks } from '@/hooks/forecast/use-day-outlooks';
 import { useLandForecast } from '@/hooks/forecast/use-land-forecast';
 import { useModelComparisons } from '@/hooks/forecast/use-model-comparisons';
 import { useSpotState } from '@/hooks/forecast/use-spot-states';
+import { useSpotTide } from '@/hooks/forecast/use-spot-tide';
 import { useRefreshReports } from '@/hooks/reports/use-report-feed';
 import { useRuntime } from '@/hooks/runtime-provider';
-import { useQuarterHour } from '@/hooks/use-now';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
 import { listBeaconResources } from '@/queries/beacons';
 import { loadResources } from '@/queries/load-resources';
@@ -24,18 +23,17 @@ import { useForecastSelection } from '@/stores/forecast-selection';
 import { useSetting } from '@/stores/settings';
 
 import { ActivityBar } from './activity-bar';
-import { CurrentConditions } from './current-conditions';
 import { DataCredits } from './data-credits';
 import { DayStrip } from './day-strip';
-import { DayWarnings } from './day-warnings';
 import { ForecastNotices } from './forecast-notices';
 import { ForecastPlaceholder } from './forecast-placeholder';
 import type { ForecastView } from './forecast-view';
 import { HourTable } from './hour-table';
 import { ModelsCard } from './models-card';
+import { ShoreHeader } from './shore-header';
 import { ThermalCard } from './thermal-card';
-import { TideCard } from './tide-card';
-import { WindCard } from './wind-card';
+import { TimelineCard } from './timeline/timeline-card';
+import { useSelectedDay } from './use-selected-day';
 
 const DAY_STRIP_INDEX = 1;
 
@@ -48,6 +46,7 @@ export function ForecastPage({ spot }: { spot: Spot }) {
   const { forecast, conditions } = result;
   const land = useLandForecast(result);
   const models = useModelComparisons(forecast ? [spot] : []);
+  const { tide, refresh: refreshTide } = useSpotTide(spot, forecast);
   const refreshReports = useRefreshReports();
   const refreshControlProps = useRefreshControl(() =>
     Promise.all([
@@ -59,7 +58,9 @@ export function ForecastPage({ spot }: { spot: Spot }) {
     ]),
   );
   const activities = useSpotActivities(spot);
-  const now = useQuarterHour();
+  const activity = activities.find(({ id }) => id === selection.activityId) ?? activities[0];
+  const [plan] = useDayOutlooks(result, activity ? [activity] : [], models.modelsBySpotId);
+  const { days, dayIndex } = useSelectedDay(forecast);
   const [explainedTime, setExplainedTime] = useState<number | null>(null);
 
   const isFocused = useIsFocused();
@@ -68,39 +69,45 @@ export function ForecastPage({ spot }: { spot: Spot }) {
     [runtime, isFocused, spot],
   );
 
-  const activity = activities.find(({ id }) => id === selection.activityId) ?? activities[0];
-  const days = forecast ? listForecastDays(forecast, now) : [];
-  const day = days.find(({ end }) => (selection.dayTime ?? now) < end) ?? days[0];
+  const day = days[dayIndex];
   const view: ForecastView | undefined = forecast &&
     day && {
       spot,
       conditions,
       forecast,
       activity,
+      days,
+      outlooks: plan?.days ?? [],
+      dayIndex,
       day,
-      explainHour: (hour) => setExplainedTime(hour.time),
+      tide: tide && typeof tide === 'object' ? tide : undefined,
+      explainHour: (hour) => setExplainedTime(activity ? hour.time : null),
     };
   const explainedHour = day?.hours.find((hour) => hour.time === explainedTime);
 
   return (
     <>
       <ScrollView
+        testID="forecast-page"
         stickyHeaderIndices={[DAY_STRIP_INDEX]}
         refreshControl={<RefreshControl {...refreshControlProps} />}
       >
         <View>
-          <CurrentConditions result={result} model={model} />
+          <ShoreHeader spot={spot} view={view} />
+          <ActivityBar activities={activities} activityId={activity?.id} model={model} />
           {view && <ForecastNotices view={view} result={result} />}
-          {view && <ActivityBar view={view} activities={activities} />}
         </View>
-        <View>{view && <DayStrip view={view} days={days} land={land.entry?.value} />}</View>
+        <View>{view && <DayStrip view={view} land={land.entry?.value} />}</View>
         <View style={[screenStyles.content, view && styles.cards]}>
           {view ? (
             <>
-              <DayWarnings view={view} />
-              <WindCard view={view} />
+              <TimelineCard
+                view={view}
+                tideResult={tide}
+                hasRefreshFailed={result.hasRefreshFailed}
+                onRetry={() => Promise.all([refreshTide(), result.refresh()])}
+              />
               <HourTable view={view} />
-              <TideCard view={view} onRetry={result.refresh} />
               <ThermalCard view={view} land={land} />
               <ModelsCard
                 view={view}
@@ -132,5 +139,5 @@ export function ForecastPage({ spot }: { spot: Spot }) {
 }
 
 const styles = StyleSheet.create({
-  cards: { paddingTop: SPACING.xs },
+  cards: { paddingTop: 0 },
 });

@@ -5,6 +5,7 @@ import { FavouriteButton } from '@/components/spots/favourite-button';
 import { IconButton } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
+import { useForecastSelection } from '@/stores/forecast-selection';
 import { useSetting } from '@/stores/settings';
 import { useSpots } from '@/stores/spots';
 
@@ -15,6 +16,7 @@ export function ForecastScreen() {
   const { t } = useTranslation();
   const spots = useSpots();
   const lastSpotId = useSetting('lastSpotId');
+  const openCount = useForecastSelection((selection) => selection.openCount);
   const spot = spots.find(({ id }) => id === lastSpotId) ?? spots[0];
 
   if (!spot) {
@@ -43,7 +45,7 @@ export function ForecastScreen() {
         </>
       }
     >
-      <ForecastPage key={spot.id} spot={spot} />
+      <ForecastPage key={`${spot.id}:${openCount}`} spot={spot} />
     </Screen>
   );
 }

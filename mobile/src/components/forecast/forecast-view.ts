@@ -1,6 +1,8 @@
 import type { Activity } from '@/domain/activity';
 import type { ForecastDay, ForecastHour, SpotForecast } from '@/domain/forecast/forecast';
+import type { DayOutlook } from '@/domain/planner/day-outlook';
 import type { Spot } from '@/domain/spot';
+import type { SpotTide } from '@/domain/tides/tide';
 import type { SpotConditions } from '@/domain/verdict/spot-conditions';
 
 /** What the rider has selected on the Forecast page. Each card of the page draws from it. */
@@ -10,8 +12,15 @@ export interface ForecastView {
   forecast: SpotForecast;
   /** Undefined when the spot has no activities. */
   activity: Activity | undefined;
+  days: ForecastDay[];
+  /** One for each of `days`. Empty without an activity, and while the sea or the tide loads. */
+  outlooks: DayOutlook[];
+  /** 0 is today. */
+  dayIndex: number;
   day: ForecastDay;
-  /** Opens the explanation of the verdict for `hour`. */
+  /** Undefined unless the spot has a tide and it has loaded. */
+  tide: SpotTide | undefined;
+  /** Opens the explanation of the verdict for `hour`. Without an activity, it does nothing. */
   explainHour: (hour: ForecastHour) => void;
 }
 

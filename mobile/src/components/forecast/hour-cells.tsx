@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,40 +15,52 @@ export function useHourText(hour: SnapshotHour, timeZone: string | undefined) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { formatNumber, formatHeight, formatPeriod, formatRain, formatSpeed } = formatter;
-  const time = formatter.formatTime(hour.time, timeZone);
+  const time = formatter.formatHour(hour.time, timeZone);
   const direction = formatter.formatDirection(hour.dirDeg);
   const swell = formatHeight(hour.swellM);
   const period = formatPeriod(hour.swellPeriodS);
   const temperature = formatter.formatDegrees(hour.tempC);
   const cloud = hour.cloudPct === null ? formatNumber(null) : `${formatNumber(hour.cloudPct)}%`;
   const description = t('forecast.hours.row', {
-    time,
+    time: formatter.formatTime(hour.time, timeZone),
     wind: t('wind.pair', { wind: formatSpeed(hour.windKt), gust: formatSpeed(hour.gustKt) }),
     direction,
-    swell,
-    period,
+    swell:
+      hour.swellM === 0
+        ? t('forecast.hours.noSwell')
+        : t('forecast.hours.swell', { swell, period }),
     temperature,
     cloud,
     rain: formatRain(hour.rainMmH),
   });
-  const rain = formatNumber(hour.rainMmH, 1);
+  const rain = formatter.formatRainValue(hour.rainMmH);
   return { time, direction, swell, period, temperature, cloud, rain, description };
 }
 
 interface HourCellsProps {
   hour: SnapshotHour;
   text: ReturnType<typeof useHourText>;
+  /** Drawn under the hour. */
+  mark?: ReactNode;
 }
 
 /** The measures of one hour, for a parent that has the `hourColumns.row` style. */
-export function HourCells({ hour, text }: HourCellsProps) {
+export function HourCells({ hour, text, mark }: HourCellsProps) {
   const isNarrow = useIsNarrow();
   const { time, direction, swell, period, temperature, cloud, rain } = text;
   return (
     <>
-      <AppText variant="value" color="textSecondary" isDense style={hourColumns.hour}>
-        {time.slice(0, 2)}
-      </AppText>
+      <View style={hourColumns.hour}>
+        <AppText
+          variant="value"
+          color="textSecondary"
+          isDense
+          style={time.length > 2 && styles.longHour}
+        >
+          {time}
+        </AppText>
+        {mark}
+      </View>
       <View style={hourColumns.wind}>
         <WindPair size="small" windKt={hour.windKt} gustKt={hour.gustKt} />
       </View>
@@ -88,12 +101,13 @@ export function HourCells({ hour, text }: HourCellsProps) {
 
 export function ColumnHeadings({ hasVerdicts }: { hasVerdicts: boolean }) {
   const { t } = useTranslation();
+  const { temperatureUnitLabel } = useFormatter();
   const headings = [
     ['hour', ''],
     ['wind', t('forecast.hours.columns.wind')],
     ['from', t('forecast.hours.columns.from')],
     ['swell', t('forecast.hours.columns.swell')],
-    ['temperature', '°C'],
+    ['temperature', temperatureUnitLabel],
     ['cloud', t('forecast.hours.columns.cloud')],
     ['rain', t('forecast.hours.columns.rain')],
   ] as const;
@@ -119,8 +133,8 @@ export function ColumnHeadings({ hasVerdicts }: { hasVerdicts: boolean }) {
 /** On a narrow phone the two-part cells wrap. */
 export const hourColumns = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.sm },
-  hour: { flexBasis: 22, flexGrow: 1 },
-  wind: { flexBasis: 76, flexGrow: 0.5, alignItems: 'center' },
+  hour: { flexBasis: 26, flexGrow: 1, alignItems: 'center' },
+  wind: { flexBasis: 72, flexGrow: 0.5, alignItems: 'center' },
   from: { flexBasis: 26, flexGrow: 5 },
   swell: { flexBasis: 36, flexGrow: 8 },
   temperature: { flexBasis: 26, flexGrow: 1 },
@@ -130,6 +144,8 @@ export const hourColumns = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
+  // Such as "12pm".
+  longHour: { fontSize: 13 },
   headings: { paddingBottom: 6 },
   wrappingCell: {
     flexDirection: 'row',

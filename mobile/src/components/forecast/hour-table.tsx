@@ -18,7 +18,7 @@ import { HourRow } from './hour-row';
 /** Today starts at the current hour. A later day starts at dawn until the rider asks for more. */
 export function HourTable({ view }: { view: ForecastView }) {
   const { t } = useTranslation();
-  const { speedUnitLabel } = useFormatter();
+  const { rainUnitLabel, speedUnitLabel } = useFormatter();
   const now = useQuarterHour();
   const [showsEarlyHours, setShowsEarlyHours] = useState(false);
   const remainingHours = getRemainingHours(view.day.hours, now);
@@ -28,7 +28,7 @@ export function HourTable({ view }: { view: ForecastView }) {
   const hours = remainingHours.slice(hiddenHourCount);
   const firstMixedHour = hours.find((hour) => isFilledFromMixed(hour, view));
   const title = t('forecast.hours.title');
-  const info = t('forecast.hours.info', { unit: speedUnitLabel });
+  const info = t('forecast.hours.info', { unit: speedUnitLabel, rainUnit: rainUnitLabel });
 
   return (
     <Card style={styles.card}>

@@ -1,27 +1,21 @@
 import { useTranslation } from 'react-i18next';
 
 import { ModelsChart, type ModelLine } from '@/components/charts/models-chart';
-import { ConfidenceLabel } from '@/components/planner/confidence-label';
 import { Card } from '@/components/ui/card';
 import { Skeleton } from '@/components/ui/skeleton';
 import { getExtent } from '@/domain/extent';
 import type { ForecastHour } from '@/domain/forecast/forecast';
-import { getConfidence } from '@/domain/planner/confidence';
 import {
   COMPARED_MODELS,
   getModelHour,
-  measureAgreement,
   type ModelForecasts,
 } from '@/domain/planner/model-agreement';
-import { groupIntoWindows } from '@/domain/planner/windows';
-import { getRemainingHours } from '@/domain/verdict/outlook';
-import { computeLevel } from '@/domain/verdict/verdict';
 import { useFormatter } from '@/hooks/use-formatter';
-import { useQuarterHour } from '@/hooks/use-now';
 import type { ModelComparison } from '@/queries/model-comparison';
 
 import { CardAge, CardFailure } from './card-notices';
 import type { ForecastView } from './forecast-view';
+import { ModelAgreement } from './model-agreement';
 import { ModelsLegend } from './models-legend';
 
 const CHART_SKELETON_BLOCKS = [{ height: 136 }, { height: 16 }, { height: 20, width: 220 }];
@@ -72,20 +66,10 @@ export function ModelsCard({ view, models, onRetry }: ModelsCardProps) {
 function DayModels({ view, models }: Omit<ModelsCardProps, 'onRetry'>) {
   const { t } = useTranslation();
   const { formatSpeed } = useFormatter();
-  const now = useQuarterHour();
-  const { conditions, forecast, activity, day } = view;
+  const { forecast, activity, day } = view;
+  const outlook = view.outlooks[view.dayIndex];
   const { forecasts, isLoading } = models;
   const lines = listModelLines(forecasts, day.hours);
-  const [goWindow] = activity
-    ? groupIntoWindows(
-        getRemainingHours(day.hours, now).filter(
-          (hour) => computeLevel(hour, activity, conditions) === 'go',
-        ),
-        now,
-      )
-    : [];
-  const agreement =
-    activity && goWindow && measureAgreement(forecasts, goWindow.hours, activity, conditions);
   const ranges = lines.map(({ model, hours }) => {
     const { min, max } = getExtent(hours.map((hour) => hour.windKt));
     return t('forecastCards.models.range', {
@@ -101,15 +85,15 @@ function DayModels({ view, models }: Omit<ModelsCardProps, 'onRetry'>) {
         <ModelsChart
           hours={day.hours}
           lines={lines}
-          highlightedSpan={goWindow}
+          highlightedSpan={outlook?.bestWindow?.window}
           timeZone={forecast.timeZone}
           label={t('forecastCards.models.summary', { ranges: ranges.join(', ') })}
         />
       )}
       <ModelsLegend drawnModels={lines.map(({ model }) => model)} statuses={models.statuses} />
       {activity && isLoading && <Skeleton blocks={SENTENCE_SKELETON_BLOCKS} />}
-      {goWindow && !isLoading && (
-        <ConfidenceLabel confidence={getConfidence(goWindow.start - now, agreement ?? null)} />
+      {outlook && !isLoading && (
+        <ModelAgreement view={view} outlook={outlook} forecasts={forecasts} />
       )}
     </>
   );

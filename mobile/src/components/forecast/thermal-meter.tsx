@@ -5,7 +5,7 @@ import { RADIUS, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 
 const BAR_SCORES = [1, 2, 3];
-const MARK_HEIGHT = 12;
+const MARK_HEIGHT = 10;
 
 /** Three bars, of which `score` are filled. Decorative: the level is always given in words too. */
 export function ThermalMeter({ score, size }: { score: number; size: 'small' | 'large' }) {
@@ -42,7 +42,7 @@ export function ThermalMark({ score }: { score: number }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xxs },
   largeRow: { gap: 6 },
-  mark: { height: MARK_HEIGHT },
+  mark: { height: MARK_HEIGHT, marginTop: -2 },
   small: { width: 6, height: 5, borderRadius: 1.5, transform: [{ skewX: '-8deg' }] },
   large: { width: 36, height: 12, borderRadius: RADIUS.sm, transform: [{ skewX: '-8deg' }] },
 });

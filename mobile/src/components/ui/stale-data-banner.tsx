@@ -10,6 +10,8 @@ import { Banner } from './banner';
 interface StaleDataBannerProps {
   /** When the data on screen was downloaded; null when there is none. */
   fetchedAt: number | null;
+  /** The zone in which `fetchedAt` is shown. Defaults to the phone's. */
+  timeZone?: string;
   hasRefreshFailed: boolean;
   /** Also shows the banner while a refresh is pending. */
   isOutdated?: boolean;
@@ -18,7 +20,7 @@ interface StaleDataBannerProps {
 
 /** Shows the age of the displayed data, while offline or after a failed refresh. */
 export function StaleDataBanner(props: StaleDataBannerProps) {
-  const { fetchedAt, hasRefreshFailed, isOutdated = false, onRetry } = props;
+  const { fetchedAt, timeZone, hasRefreshFailed, isOutdated = false, onRetry } = props;
   const { t } = useTranslation();
   const { formatAge, formatDateTime, formatTime } = useFormatter();
   const isOnline = useIsOnline();
@@ -31,8 +33,8 @@ export function StaleDataBanner(props: StaleDataBannerProps) {
   if (fetchedAt !== null) {
     const time =
       now - fetchedAt < DAY_MS
-        ? formatTime(fetchedAt)
-        : formatDateTime(fetchedAt, 'shortWeekdayDayMonth');
+        ? formatTime(fetchedAt, timeZone)
+        : formatDateTime(fetchedAt, 'shortWeekdayDayMonth', timeZone);
     sentences.push(t('forecast.freshness.lastUpdated', { time, age: formatAge(fetchedAt, now) }));
   }
   if (isPending) return <Banner icon="time-outline" message={sentences.join(' ')} />;

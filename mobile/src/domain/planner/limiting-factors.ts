@@ -1,6 +1,7 @@
 import type { Activity } from '../activity';
 import { FORECAST_DAY_COUNT, type ForecastHour } from '../forecast/forecast';
 import { CHECK_NAMES, isOutOfLimits, type CheckName } from '../verdict/check-names';
+import type { SpotConditions } from '../verdict/spot-conditions';
 import { computeVerdict, type Verdict } from '../verdict/verdict';
 import type { PlannerRow } from './planner';
 
@@ -27,6 +28,19 @@ function findMostFrequent(factors: LimitingFactor[]): LimitingFactor | undefined
   for (const factor of factors) counts.set(factor, (counts.get(factor) ?? 0) + 1);
   const maxCount = Math.max(...counts.values());
   return factors.find((factor) => counts.get(factor) === maxCount);
+}
+
+/** Returns the factor that occurs in the most of `hours`, or undefined if only darkness applies. */
+export function findLimitingFactor(
+  hours: ForecastHour[],
+  activity: Activity,
+  conditions: SpotConditions,
+): LimitingFactor | undefined {
+  return findMostFrequent(
+    hours.flatMap((hour) =>
+      listHourFactors(hour, activity, computeVerdict(hour, activity, conditions)),
+    ),
+  );
 }
 
 function findDayFactor(rows: PlannerRow[], dayIndex: number): LimitingFactor | undefined {

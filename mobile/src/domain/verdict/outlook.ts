@@ -41,11 +41,14 @@ export function getRemainingHours(hours: ForecastHour[], now: number): ForecastH
   return hours.filter((hour) => hour.time + HOUR_MS > now);
 }
 
-/** Returns the strongest mean wind of `hours`: in daylight, unless none of them is. */
-export function getPeakWindKt(hours: ForecastHour[]): number | null {
+/** Returns the highest `measure` of `hours`: in daylight, unless none of them is. */
+export function getDaylightPeak(
+  hours: ForecastHour[],
+  measure: 'windKt' | 'surfHeightM',
+): number | null {
   const daylightHours = hours.filter((hour) => hour.isDay);
   const peakHours = daylightHours.length > 0 ? daylightHours : hours;
-  return getExtent(peakHours.map((hour) => hour.windKt)).max;
+  return getExtent(peakHours.map((hour) => hour[measure])).max;
 }
 
 /** Returns the hour to explain a day by: its best, or else the daylight hour that comes closest. */

@@ -24,7 +24,7 @@ export const tides = {
     shifted: '{{source}} · shifted {{shift}}',
   },
   card: {
-    info: 'The tide is predicted on your phone from a tide gauge, with heights above its chart datum. With no gauge within {{distance}}, a model gives approximate times and no heights. The dot is now, and green is when your tide rule holds.\n\nWind and pressure move the real level, and bays and estuaries can run late. Change the gauge or shift the times in the spot’s “When it works here”. Use official tide tables for navigation.',
+    info: 'The tide is predicted on your phone from a tide gauge, with heights above its chart datum. With no gauge within {{distance}}, a model gives approximate times and no heights. Green behind the curve is when your tide rule holds.\n\nWind and pressure move the real level, and bays and estuaries can run late. Change the gauge or shift the times in the spot’s “When it works here”. Use official tide tables for navigation.',
     high: 'High {{time}}',
     low: 'Low {{time}}',
     rising: 'Rising now, {{state}}',

@@ -26,7 +26,7 @@ export const tides: typeof english = {
     shifted: '{{source}} · décalage {{shift}}',
   },
   card: {
-    info: 'La marée est calculée sur votre téléphone à partir d’un marégraphe, avec des hauteurs au-dessus de son zéro hydrographique. Sans marégraphe à moins de {{distance}}, un modèle donne des heures approximatives, sans hauteurs. Le point marque l’instant présent, et le vert les moments où votre règle de marée est remplie.\n\nLe vent et la pression modifient le niveau réel, et les baies et estuaires peuvent être en retard. Changez de marégraphe ou décalez les heures dans « Quand ça marche ici ». Pour naviguer, consultez l’annuaire officiel des marées.',
+    info: 'La marée est calculée sur votre téléphone à partir d’un marégraphe, avec des hauteurs au-dessus de son zéro hydrographique. Sans marégraphe à moins de {{distance}}, un modèle donne des heures approximatives, sans hauteurs. Le vert derrière la courbe marque les moments où votre règle de marée est remplie.\n\nLe vent et la pression modifient le niveau réel, et les baies et estuaires peuvent être en retard. Changez de marégraphe ou décalez les heures dans « Quand ça marche ici ». Pour naviguer, consultez l’annuaire officiel des marées.',
     high: 'Haute {{time}}',
     low: 'Basse {{time}}',
     rising: 'Montante, {{state}}',

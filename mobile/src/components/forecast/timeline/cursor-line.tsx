@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { ChartScale } from '@/components/charts/chart-scale';
+import type { ForecastView } from '@/components/forecast/forecast-view';
+import { useCursorHour } from '@/components/forecast/use-cursor-hour';
+import { HOUR_MS } from '@/domain/time';
+import { useColors } from '@/hooks/use-colors';
+import { useNow } from '@/hooks/use-now';
+
+const LINE_WIDTH = 1.5;
+/** The labels that the cursor crosses stay legible. */
+const LINE_ALPHA = '80';
+const NOW_ALPHA = '50';
+const KNOB_SIZE = 12;
+
+/** The cursor, and a mark for now once it has left. They are views, so no SVG is redrawn. */
+export function CursorLine({ view, scale }: { view: ForecastView; scale: ChartScale }) {
+  const colors = useColors();
+  const now = useNow();
+  const { hour, isNow } = useCursorHour(view);
+  const getLineStyle = (time: number, backgroundColor: string) => [
+    styles.line,
+    { height: scale.bottom, backgroundColor, transform: [{ translateX: scale.getX(time) }] },
+  ];
+  return (
+    <>
+      {view.dayIndex === 0 && !isNow && (
+        <View style={getLineStyle(now, `${colors.brand}${NOW_ALPHA}`)} />
+      )}
+      <View
+        style={getLineStyle(isNow ? now : hour.time + HOUR_MS / 2, `${colors.text}${LINE_ALPHA}`)}
+      >
+        <View style={[styles.knob, { backgroundColor: colors.card, borderColor: colors.text }]} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    position: 'absolute',
+    top: 0,
+    left: -LINE_WIDTH / 2,
+    width: LINE_WIDTH,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  knob: { top: -2, width: KNOB_SIZE, height: KNOB_SIZE, borderWidth: 2, borderRadius: KNOB_SIZE },
+});

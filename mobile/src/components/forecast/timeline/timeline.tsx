@@ -1,0 +1,117 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+
+import { ChartCanvas, useChartWidth } from '@/components/charts/chart-canvas';
+import { getAxisHours, HourLabels, NightShading } from '@/components/charts/chart-layers';
+import { createChartScale, VALUE_AXIS_WIDTH } from '@/components/charts/chart-scale';
+import type { ForecastView } from '@/components/forecast/forecast-view';
+import { AppText } from '@/components/ui/app-text';
+import { SPACING } from '@/constants/theme';
+import { isLedBySwell } from '@/domain/activity';
+import { getExtent } from '@/domain/extent';
+import { getRiddenWaves } from '@/domain/verdict/measure-checks';
+import { useFormatter } from '@/hooks/use-formatter';
+
+import { createCursorGesture } from './cursor-actions';
+import { CursorLine } from './cursor-line';
+import { SkyRow } from './sky-row';
+import { SwellLane } from './swell-lane';
+import { TideLane } from './tide-lane';
+import { layOutLanes } from './timeline-layout';
+import { useDayTide, type DayTide } from './use-day-tide';
+import { VerdictLane } from './verdict-lane';
+import { WindLane } from './wind-lane';
+
+/** Without an activity, the waves are the total sea, as they are for a wind sport. */
+const DEFAULT_ACTIVITY = { sport: 'kitesurf' } as const;
+
+interface TimelineProps {
+  view: ForecastView;
+  /** Reserves the tide's lane, so that the page does not move when it loads. */
+  isTideLoading: boolean;
+}
+
+/** Sky and air, verdict, wind, swell and tide on one time axis, under one cursor. */
+export function Timeline({ view, isTideLoading }: TimelineProps) {
+  const { t } = useTranslation();
+  const chartWidth = useChartWidth(SPACING.md);
+  const { activity, conditions, forecast, day } = view;
+  const { hours } = day;
+  const tide = useDayTide(view);
+  const label = useTimelineLabel(view, tide);
+  const waveActivity = activity ?? DEFAULT_ACTIVITY;
+  const hasWind = hours.some(({ windKt }) => windKt !== null);
+  const hasSwell = hours.some((hour) => getRiddenWaves(hour, waveActivity).heightM);
+  const { lanes, plot, height } = layOutLanes(
+    { left: VALUE_AXIS_WIDTH, right: chartWidth.width },
+    {
+      verdict: activity !== undefined,
+      wind: hasWind,
+      swell: hasSwell || forecast.seaStatus === 'loading',
+      tide: tide !== undefined || isTideLoading,
+    },
+    isLedBySwell(waveActivity),
+  );
+  const scale = createChartScale(hours, plot, 0, 1);
+
+  return (
+    <>
+      {!hasWind && <AppText color="textSecondary">{t('forecast.timeline.noWind')}</AppText>}
+      {(lanes.wind ?? lanes.swell ?? lanes.tide) && (
+        <GestureDetector gesture={createCursorGesture(view, scale)}>
+          <View testID="timeline" collapsable={false}>
+            <SkyRow hours={hours} />
+            <View>
+              <ChartCanvas {...chartWidth} height={height} label={label}>
+                <NightShading hours={hours} scale={scale} />
+                {lanes.verdict && activity && (
+                  <VerdictLane {...{ hours, activity, conditions }} bounds={lanes.verdict} />
+                )}
+                {lanes.wind && <WindLane hours={hours} bounds={lanes.wind} idealWind={activity} />}
+                {lanes.swell && (
+                  <SwellLane hours={hours} bounds={lanes.swell} activity={waveActivity} />
+                )}
+                {lanes.tide && tide && <TideLane hours={hours} bounds={lanes.tide} tide={tide} />}
+                <HourLabels
+                  hours={getAxisHours(hours)}
+                  scale={scale}
+                  y={height - 2}
+                  timeZone={forecast.timeZone}
+                />
+              </ChartCanvas>
+              <CursorLine view={view} scale={scale} />
+            </View>
+          </View>
+        </GestureDetector>
+      )}
+    </>
+  );
+}
+
+/** Returns the text equivalent of the wind, swell and tide lanes. */
+function useTimelineLabel({ day, activity }: ForecastView, tide: DayTide | undefined): string {
+  const { t } = useTranslation();
+  const { formatHeightRange, formatPeriod, formatSpeed } = useFormatter();
+  const wind = getExtent(day.hours.map(({ windKt }) => windKt));
+  const waves = day.hours.map((hour) => getRiddenWaves(hour, activity ?? DEFAULT_ACTIVITY));
+  const height = getExtent(waves.map(({ heightM }) => heightM));
+  const extremaText = tide?.extrema
+    .map(({ kind, label }) => t(`tides.card.${kind}`, { time: label }))
+    .join(', ');
+  const sentences = [
+    wind.max !== null &&
+      t('forecast.timeline.wind', {
+        min: formatSpeed(wind.min),
+        max: formatSpeed(wind.max),
+        gust: formatSpeed(getExtent(day.hours.map(({ gustKt }) => gustKt)).max),
+      }),
+    height.max &&
+      t('forecast.timeline.swell', {
+        height: formatHeightRange(height.min!, height.max),
+        period: formatPeriod(getExtent(waves.map(({ periodS }) => periodS)).max),
+      }),
+    tide && t('tides.card.summary', { extrema: extremaText || t('tides.card.noExtrema') }),
+  ];
+  return sentences.filter(Boolean).join('. ');
+}
