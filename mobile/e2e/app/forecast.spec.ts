@@ -1,7 +1,9 @@
+import { SPORTS } from '@/domain/activity';
+
 import { buildSpot } from '../../test/helpers/builders';
 import { openApp } from '../support/app-state';
 import { expect, test } from '../support/fixtures';
-import { getDayTabs, openForecast } from '../support/screens';
+import { getDayTabs, openForecast, selectPill } from '../support/screens';
 
 const spot = buildSpot({ lat: 47.609, lon: -3.166 });
 const options = { spots: [spot], devState: { constantWeather: { windKt: 20 } } };
@@ -42,3 +44,29 @@ test('opening a spot again starts at the top of the page', async ({ page }) => {
 
   await expect(page.getByTestId('shore-header')).toBeInViewport();
 });
+
+test('the selected activity is in view when the page opens', async ({ page }) => {
+  await openApp(page, { ...options, spots: [{ ...spot, activityIds: [...SPORTS] }] });
+  await openForecast(page, spot.name);
+  await selectPill(page, 'Hiking');
+  await page.getByRole('tab', { name: 'Spots' }).click();
+
+  await openForecast(page, spot.name);
+
+  await expect(page.getByRole('radio', { name: 'Hiking' })).toBeInViewport({ ratio: 0.99 });
+});
+
+for (const [sport, testId] of [
+  ['kitesurf', 'wind-arrows'],
+  ['surf', 'swell-lines'],
+] as const) {
+  test(`the shore picture of ${sport} has ${testId}`, async ({ page }) => {
+    await openApp(page, {
+      ...options,
+      url: '/forecast',
+      spots: [{ ...spot, activityIds: [sport] }],
+    });
+
+    await expect(page.getByTestId('shore-header').getByTestId(testId)).toBeAttached();
+  });
+}

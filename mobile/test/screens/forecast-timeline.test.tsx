@@ -71,6 +71,7 @@ describe('the answer line', () => {
     await renderForecast();
     await selectWednesday();
     fireEvent.press(getAnswer());
+    await advanceTime(100);
     expect(screen.getByRole('heading', { name: /13:00–19:00/ })).toBeOnTheScreen();
   });
 });

@@ -171,7 +171,7 @@ describe('on Forecast', () => {
       isDay: Math.abs(time - noon) < 6 * HOUR_MS,
     }));
     fireEvent.press(screen.getByRole('tab', { name: /^Wed 17/ }));
-    fireEvent.press(screen.getByRole('tab', { name: /^Wed 17/ }));
+    fireEvent.press(screen.getByTestId('answer-line'));
     expect(screen.getByRole('heading', { name: 'Wed 17 Jun · 13:00' })).toBeOnTheScreen();
     expect(screen.getByText(/^Safety stop: gusts of 38.kt/)).toBeOnTheScreen();
   });

@@ -21,6 +21,8 @@ export function ForecastNotices({ view, result }: ForecastNoticesProps) {
   const { timeZone, model } = forecast;
   return (
     <View style={styles.notices}>
+      {/* The gap after this view is a top margin that exists only when there is a notice. */}
+      <View />
       <ForecastBanners states={[result]} timeZone={timeZone} onRetry={result.refresh} />
       {forecast.modelStatus === 'notCovered' && (
         <Banner tone="info" message={t('forecast.notCovered', { model: t(`models.${model}`) })} />
@@ -32,6 +34,5 @@ export function ForecastNotices({ view, result }: ForecastNoticesProps) {
 }
 
 const styles = StyleSheet.create({
-  // An offset, unlike padding, takes no room when there is no notice.
-  notices: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, top: SPACING.xs },
+  notices: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
 });

@@ -5,9 +5,8 @@ import { Skeleton } from '@/components/ui/skeleton';
 import { useIsOnline } from '@/hooks/use-is-online';
 
 const SKELETON_BLOCKS = [
-  { height: 32, width: '50%' as const },
   { height: 88 },
-  { height: 220, isCard: true },
+  { height: 340, isCard: true },
   { height: 160, isCard: true },
 ];
 
