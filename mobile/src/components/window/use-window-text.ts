@@ -23,8 +23,6 @@ export interface WindowText extends WindowSummary, WindowGearTexts {
   swellText: string;
   /** The shore angle. */
   shoreText: string | undefined;
-  /** The strongest wind and gust, for screen readers. */
-  windText: string;
 }
 
 export function useWindowText(spotWindow: SpotWindow): WindowText {
@@ -68,6 +66,5 @@ export function useWindowText(spotWindow: SpotWindow): WindowText {
     windRangeText,
     swellText,
     shoreText,
-    windText: formatter.formatWindAndGust(summary.windKt, summary.gustKt),
   };
 }

@@ -82,7 +82,7 @@ export function WindowSheet({ spotWindow: openedWindow, onClose }: WindowSheetPr
       accessory={spotWindow && <VerdictChip level="go" sport={activity.sport} text={chipText} />}
       onClose={onClose}
     >
-      <ForecastBanners states={[state]} onRetry={refresh} />
+      <ForecastBanners states={[state]} timeZone={timeZone} onRetry={refresh} />
       {spotWindow ? (
         <>
           <WindowFacts
