@@ -15,7 +15,7 @@ export const SAMPLE_CHECKLISTS: Checklist[] = [
     'sample-checklist-1',
     'Kite day',
     [
-      'Kites, 9 m and 12 m',
+      'Kites, 9 m² and 12 m²',
       'Bar and lines',
       'Harness',
       'Board',

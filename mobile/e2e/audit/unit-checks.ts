@@ -1,6 +1,6 @@
 /** Each function runs in the page, and returns one description per violation. */
 
-/** Finds metric units and 24-hour times in texts and labels. Wing and sail areas are always in m². */
+/** Finds metric units and 24-hour times in texts and labels. Gear sizes (m², wetsuits) are exempt. */
 export function findMetricViolations(): string[] {
   const pattern =
     /\d\s?(?:[kcm]?m|(?:kilo|centi|milli)?m[eè]tres?)(?![\p{L}²’])|^(?:k?m|mm(?:\/h)?)$|°C|\b\d?\d:\d\d(?![\d:]|\s?[ap]m|–\d?\d(?::\d\d)?\s[ap]m)|\d–\d+h\b/u;
@@ -11,8 +11,8 @@ export function findMetricViolations(): string[] {
       element.matches('[dir=auto]:not(textarea), text') ? element.textContent : null,
       ...['aria-label', 'aria-valuetext', 'placeholder'].map((name) => element.getAttribute(name)),
     ])
-    // The offset of a zone, such as GMT+5:30, is no time.
-    .map((text) => (text ?? '').replace(/GMT\S+/g, '').trim());
+    // Removes zone offsets, such as GMT+5:30, and the thickness of a wetsuit.
+    .map((text) => (text ?? '').replace(/GMT\S+|combinaison de [\d/]+\smillimètres/g, '').trim());
   return [...new Set(texts)]
     .filter((text) => pattern.test(text))
     .map((text) => `metric unit or 24-hour time: ${text}`);

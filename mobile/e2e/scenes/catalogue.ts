@@ -22,4 +22,9 @@ export const SCENES = [
 ];
 
 /** Spots, Forecast and Planner, which the screenshots also show on a 12-hour clock. */
-export const MAIN_SCENES = [...WEATHER_SCENES, ...FORECAST_SCENES, ...PLANNER_SCENES];
+export const MAIN_SCENES = [
+  ...SPOTS_SCENES,
+  ...WEATHER_SCENES,
+  ...FORECAST_SCENES,
+  ...PLANNER_SCENES,
+];

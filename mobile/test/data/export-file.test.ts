@@ -4,7 +4,9 @@ import path from 'node:path';
 import fc from 'fast-check';
 
 import { RECORD_COLLECTION_NAMES } from '@/domain/personal-data';
+import { getUnits } from '@/domain/settings';
 import { DEFAULT_SPOT_RULES } from '@/domain/spot-rules';
+import { METRIC_UNITS } from '@/domain/units';
 import { COLLECTIONS, reporterCollection } from '@/stores/collections';
 import { decodeExportFile, encodeExportFile } from '@/stores/export-file';
 import { migrateActivitiesToVersion2 } from '@/stores/migrations';
@@ -66,6 +68,12 @@ describe('the samples of format 1', () => {
       gear: [],
       feedSources: [],
     });
+  });
+
+  test('the export file opens in metric units, on the 24-hour clock', () => {
+    const bytes = readFileSync(path.join(__dirname, '../fixtures/format-1/export.json'));
+    const { settings } = decodeExportFile(bytes).data;
+    expect(getUnits(settings)).toEqual({ ...METRIC_UNITS, speed: sampleData.settings.units });
   });
 
   test.each(COLLECTIONS.map(({ name }) => name))('the storage has a key for %s', (name) => {

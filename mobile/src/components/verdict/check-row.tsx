@@ -39,7 +39,7 @@ export function CheckRow({ check, status, text, onOpenSetting }: CheckRowProps) 
         {name}
       </AppText>
       <View style={styles.result}>
-        <AppText variant="value" style={styles.rightAligned}>
+        <AppText variant={text.isDirection ? 'direction' : 'value'} style={styles.rightAligned}>
           {capitalize(value)}
         </AppText>
         <AppText variant="caption" color="textSecondary" style={styles.rightAligned}>

@@ -25,6 +25,8 @@ export interface VerdictContext {
 export interface CheckText {
   /** What the forecast says. */
   value: string;
+  /** True if `value` is a compass point, which has its own font. */
+  isDirection?: boolean;
   /** The rider's limit, or why the check does not apply. */
   note: string;
   /** The sentence that explains the check when it is out of limits. */

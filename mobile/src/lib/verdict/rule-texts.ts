@@ -27,6 +27,7 @@ export const RULE_TEXTS: Record<RuleCheck, DescribeCheck> = {
 
   direction: ({ hour, activity, t, formatter }) => ({
     value: formatter.formatDirection(hour.dirDeg),
+    isDirection: true,
     note: t('verdict.notes.directions', {
       directions: formatSectors(activity.dirsAllowed, formatter),
     }),
@@ -38,6 +39,7 @@ export const RULE_TEXTS: Record<RuleCheck, DescribeCheck> = {
 
   spotDirection: ({ hour, conditions, t, formatter }) => ({
     value: formatter.formatDirection(hour.dirDeg),
+    isDirection: true,
     note: t('verdict.notes.spotSectors', {
       directions: formatSectors(conditions.windSectors ?? [], formatter),
     }),
@@ -57,6 +59,7 @@ export const RULE_TEXTS: Record<RuleCheck, DescribeCheck> = {
     const direction = formatter.formatDirectionName(hour.surfDirDeg ?? 0);
     return {
       value: formatter.formatDirection(hour.surfDirDeg),
+      isDirection: true,
       note,
       reason: t('verdict.reasons.swellDirection', { direction }),
       setting: { form: 'spot', section: 'sectors' },
