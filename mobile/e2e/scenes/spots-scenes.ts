@@ -26,7 +26,7 @@ export const SPOTS_SCENES: Scene[] = [
   {
     spots: [
       buildSpot({ name: 'La Torche', lat: 47.838, lon: -4.354, activityIds: ['surf'] }),
-      buildSpot({ ...GAVRES, tideRule: createTideRule('high') }),
+      buildSpot({ ...GAVRES, name: 'Scheveningen Noord', tideRule: createTideRule('high') }),
     ],
     settings: { clock: '12h' },
     states: { 'spots-surf-and-tide': chainSteps(waitForSpots, waitForText('spots.tide.end')) },

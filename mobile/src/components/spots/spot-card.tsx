@@ -31,6 +31,7 @@ import { TideLine } from './tide-line';
 const SKELETON_BLOCKS = [{ height: 28, width: '45%' }, { height: 44 }] as const;
 /** A longer name takes the header's whole width, and the tiles go under it. */
 const MAX_INLINE_NAME_LENGTH = 24;
+const TITLE_LETTER_WIDTH = 10;
 
 interface SpotCardProps {
   spot: Spot;
@@ -71,24 +72,28 @@ export const SpotCard = memo(function SpotCard({ spot, isDragged, onDragStart }:
     >
       <Card style={[styles.card, isDragged && styles.dragged]}>
         <View style={styles.header}>
-          <Touchable
-            label={spot.name}
-            accessibilityHint={t('spots.openHint')}
-            accessibilityActions={[
-              { name: 'moveUp', label: t('actions.moveUp') },
-              { name: 'moveDown', label: t('actions.moveDown') },
-            ]}
-            onAccessibilityAction={({ nativeEvent }) =>
-              moveSpot(spot.id, nativeEvent.actionName === 'moveUp' ? -1 : 1)
-            }
-            style={styles.name}
-            {...pressHandlers}
-          >
-            <AppText variant="title">{spot.name}</AppText>
-            {forecast && showsOutlook && showsTide && <TideLine spot={spot} forecast={forecast} />}
-            <SpotSubtitle state={result} />
-          </Touchable>
-          {!isStacked && leading}
+          <View style={styles.headline}>
+            <Touchable
+              label={spot.name}
+              accessibilityHint={t('spots.openHint')}
+              accessibilityActions={[
+                { name: 'moveUp', label: t('actions.moveUp') },
+                { name: 'moveDown', label: t('actions.moveDown') },
+              ]}
+              onAccessibilityAction={({ nativeEvent }) =>
+                moveSpot(spot.id, nativeEvent.actionName === 'moveUp' ? -1 : 1)
+              }
+              style={[styles.name, { flexBasis: estimateWordWidth(spot.name) * fontScale }]}
+              {...pressHandlers}
+            >
+              <AppText variant="title">{spot.name}</AppText>
+              {forecast && showsOutlook && showsTide && (
+                <TideLine spot={spot} forecast={forecast} />
+              )}
+              <SpotSubtitle state={result} />
+            </Touchable>
+            {!isStacked && leading}
+          </View>
           <FavouriteButton spot={spot} onLongPress={onDragStart} />
         </View>
         {forecast ? (
@@ -120,6 +125,11 @@ export const SpotCard = memo(function SpotCard({ spot, isDragged, onDragStart }:
   );
 });
 
+/** Returns the width of the longest word of `name`. With less room, the tiles wrap under the name. */
+function estimateWordWidth(name: string): number {
+  return Math.max(...name.split(/[\s-]/).map((word) => word.length)) * TITLE_LETTER_WIDTH;
+}
+
 function MissingForecast({ result: { status, refresh } }: { result: SpotResult }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
@@ -138,6 +148,13 @@ const styles = StyleSheet.create({
   pressed: { opacity: 0.8 },
   dragged: { boxShadow: SHADOWS.floating, transform: [{ scale: 1.02 }] },
   header: { flexDirection: 'row', alignItems: 'flex-start', marginRight: -10 },
-  name: { flex: 1, marginRight: SPACING.sm },
+  headline: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    columnGap: SPACING.sm,
+  },
+  name: { flexGrow: 1, flexShrink: 1 },
   measures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
 });

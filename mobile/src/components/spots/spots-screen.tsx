@@ -29,6 +29,7 @@ export function SpotsScreen() {
   const runtime = useRuntime();
   const model = useSetting('defaultModel');
   // A star moves the cards, so the second tap of a double tap would land on another spot.
+  // An empty view over the list takes that tap.
   const isTouchLocked = useTouchLock(spots.filter(({ favourite }) => favourite).length);
   const addAction = { label: t('spots.add'), onPress: () => router.push('/spot/new') };
 
@@ -63,12 +64,13 @@ export function SpotsScreen() {
           <FloatingButton showsLabel {...addAction} />
         </>
       ) : (
-        <View style={[styles.list, isTouchLocked && styles.locked]}>
+        <View style={styles.list}>
           <SpotList
             spots={spots}
             header={<SpotsHeader spots={spots} model={model} />}
             onRefresh={() => loadSpotStates(runtime, spots, model, 'manual')}
           />
+          {isTouchLocked && <View collapsable={false} style={StyleSheet.absoluteFill} />}
         </View>
       )}
     </Screen>
@@ -91,6 +93,5 @@ function SpotsHeader({ spots, model }: { spots: Spot[]; model: ForecastModel }) 
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  locked: { pointerEvents: 'none' },
   header: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
 });

@@ -15,7 +15,7 @@ export const spots = {
     until: '{{activity}} · {{level}} until {{end}}',
     from: '{{activity}} · {{level}} from {{start}}',
     between: '{{activity}} · {{level}} {{start}}–{{end}}',
-    pending: '{{activity}} · Checking…',
+    pending: '{{activity}} · …',
   },
   tide: {
     rising: 'Tide rising',

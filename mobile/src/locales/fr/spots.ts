@@ -18,7 +18,7 @@ export const spots: typeof english = {
     until: '{{activity}} · {{level}} jusqu’à {{end}}',
     from: '{{activity}} · {{level}} dès {{start}}',
     between: '{{activity}} · {{level}} {{start}}–{{end}}',
-    pending: '{{activity}} · En cours…',
+    pending: '{{activity}} · …',
   },
   tide: {
     rising: 'Marée montante',
