@@ -46,3 +46,20 @@ test('a newly saved spot is in view at the end of a long list', async ({ page })
 
   await expect(getButton(page, 'Conleau')).toBeInViewport({ ratio: 1 });
 });
+
+for (const [controlName, label] of [
+  ['chip', 'Kitesurf · Go'],
+  ['day cell', /^Wednesday 17/],
+  ['star', 'Add Spot 0 to favourites'],
+] as const) {
+  test(`a long press on a ${controlName} lifts the card`, async ({ page }) => {
+    await openApp(page, { spots: buildSpots(1, 0), devState: { constantWeather: { windKt: 20 } } });
+    const name = getButton(page, 'Spot 0');
+    await getButton(page, label).hover();
+    const initialWidth = (await name.boundingBox())!.width;
+
+    await page.mouse.down();
+
+    await expect.poll(async () => (await name.boundingBox())!.width).toBeGreaterThan(initialWidth);
+  });
+}
