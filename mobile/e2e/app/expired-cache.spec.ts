@@ -10,6 +10,8 @@ import { getButton, getHourRows, getSpotCard } from '../support/screens';
 
 const SPOT_COUNT = 17;
 const CLOCK_STEP_MS = 50;
+/** The list ignores touches for this long after a star. */
+const TOUCH_LOCK_MS = 400;
 
 const spots = Array.from({ length: SPOT_COUNT }, (_, index) =>
   buildSpot({
@@ -48,6 +50,7 @@ test('17 expired spots show and respond before any request ends', async ({ page,
 
   await getButton(page, 'Add Beach 2 to favourites').click();
   await advanceUntilVisible(page, getButton(page, 'Remove Beach 2 from favourites'));
+  await page.clock.runFor(TOUCH_LOCK_MS);
   await getButton(page, 'Beach 2').click();
   await advanceUntilVisible(page, getHourRows(page).first());
 

@@ -55,6 +55,7 @@ for (const [controlName, label] of [
   test(`a long press on a ${controlName} lifts the card`, async ({ page }) => {
     await openApp(page, { spots: buildSpots(1, 0), devState: { constantWeather: { windKt: 20 } } });
     const name = getButton(page, 'Spot 0');
+    await expect(page.getByTestId('spot-week')).toBeVisible();
     await getButton(page, label).hover();
     const initialWidth = (await name.boundingBox())!.width;
 

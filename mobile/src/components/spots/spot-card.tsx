@@ -153,7 +153,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'flex-start',
-    columnGap: SPACING.sm,
+    gap: SPACING.xs,
   },
   name: { flexGrow: 1, flexShrink: 1 },
   measures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },

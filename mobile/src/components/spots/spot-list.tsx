@@ -34,7 +34,7 @@ export function SpotList({ spots, header, onRefresh }: SpotListProps) {
   const refreshControlProps = useRefreshControl(onRefresh);
   const [droppedRows, setDroppedRows] = useState<Row[] | null>(null);
   const [isDragging, setIsDragging] = useState(false);
-  const { listRef, handleContentSizeChange } = useNewSpotScroll<Row>(spots.length);
+  const { listRef, handleViewableItemsChanged } = useNewSpotScroll<Row>(spots);
 
   // The list clears a row's drag offset only when that row moves. So it shows the order as
   // dropped for one frame, also when a spot dropped in the other group returns to its own.
@@ -48,7 +48,7 @@ export function SpotList({ spots, header, onRefresh }: SpotListProps) {
   return (
     <DragList
       ref={listRef}
-      onContentSizeChange={handleContentSizeChange}
+      onViewableItemsChanged={handleViewableItemsChanged}
       data={droppedRows ?? buildRows(spots)}
       keyExtractor={getRowKey}
       renderItem={renderRow}

@@ -1,35 +1,46 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
+import type { ViewToken } from 'react-native';
 import type { FlatList } from 'react-native-gesture-handler';
 
-/** The list's height counts as final once it has not changed for this long. */
-const LAYOUT_TIMEOUT_MS = 600;
+import type { Spot } from '@/domain/spot';
+
+const SCROLL_INTERVAL_MS = 100;
+/** How long the new spot must stay in view, since the cards above it grow as they load. */
+const MIN_VIEW_DURATION_MS = 600;
 
 /**
- * Scrolls to the end of the list, where a new spot is, when `spotCount` grows by one. A virtualized
- * list grows as its rows mount, so the scroll repeats on each change of the content's size.
+ * Scrolls to the last of `spots` when it is new. A virtualized list grows as its rows mount, so the
+ * scroll repeats until that spot is in view.
  */
-export function useNewSpotScroll<Row>(spotCount: number) {
+export function useNewSpotScroll<Row>(spots: Spot[]) {
   const listRef = useRef<FlatList<Row>>(null);
   const isFocused = useIsFocused();
-  const [previousCount, setPreviousCount] = useState(spotCount);
-  // Null while no scroll is pending.
-  const [contentHeight, setContentHeight] = useState<number | null>(null);
-  if (spotCount !== previousCount) {
-    setPreviousCount(spotCount);
-    setContentHeight(spotCount === previousCount + 1 ? 0 : null);
+  const [previousSpots, setPreviousSpots] = useState(spots);
+  const lastSpotId = spots.at(-1)?.id;
+  const [status, setStatus] = useState<'idle' | 'outOfView' | 'inView'>('idle');
+  if (spots.length !== previousSpots.length) {
+    const isLastSpotNew = !previousSpots.some(({ id }) => id === lastSpotId);
+    setPreviousSpots(spots);
+    setStatus(isLastSpotNew ? 'outOfView' : 'idle');
   }
 
   useEffect(() => {
-    if (contentHeight === null || !isFocused) return;
-    listRef.current?.scrollToEnd({ animated: false });
-    const timeout = setTimeout(() => setContentHeight(null), LAYOUT_TIMEOUT_MS);
-    return () => clearTimeout(timeout);
-  }, [contentHeight, isFocused]);
+    if (status === 'idle' || !isFocused) return;
+    const scrollToEnd = () => listRef.current?.scrollToEnd({ animated: false });
+    const interval = setInterval(scrollToEnd, SCROLL_INTERVAL_MS);
+    const timeout =
+      status === 'inView' ? setTimeout(() => setStatus('idle'), MIN_VIEW_DURATION_MS) : undefined;
+    return () => {
+      clearInterval(interval);
+      clearTimeout(timeout);
+    };
+  }, [status, isFocused]);
 
-  function handleContentSizeChange(_width: number, height: number): void {
-    if (contentHeight !== null) setContentHeight(height);
+  function handleViewableItemsChanged({ viewableItems }: { viewableItems: ViewToken[] }): void {
+    if (status === 'idle') return;
+    setStatus(viewableItems.some(({ key }) => key === lastSpotId) ? 'inView' : 'outOfView');
   }
 
-  return { listRef, handleContentSizeChange };
+  return { listRef, handleViewableItemsChanged };
 }
