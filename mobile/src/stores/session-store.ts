@@ -14,8 +14,15 @@ const READ_BATCH_SIZE = 100;
 
 /** Returns the index that `session` has, or would have, in the sorted `sessions`. */
 function findSortedIndex(sessions: Session[], session: Session): number {
-  const index = sessions.findIndex((candidate) => compareSessions(candidate, session) >= 0);
-  return index === -1 ? sessions.length : index;
+  let low = 0;
+  let high = sessions.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    const candidate = sessions[middle];
+    if (candidate && compareSessions(candidate, session) < 0) low = middle + 1;
+    else high = middle;
+  }
+  return low;
 }
 
 /** Returns the sessions that can be read. Never rejects. */
