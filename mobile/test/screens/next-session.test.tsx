@@ -86,3 +86,19 @@ test('a session is provisional while another spot has no sea forecast', async ()
   });
   expect(await screen.findByText('Next session so far')).toBeOnTheScreen();
 });
+
+test('the card takes the confidence that the sheet of a fourth spot has loaded', async () => {
+  const spots = ['A', 'B', 'C', 'D'].map((name, order) =>
+    buildSpot({ id: name, name, order, lat: 47 + order / 4 }),
+  );
+  const provider = createConstantForecastProvider(
+    {},
+    { getOverrides: (_time, model) => (model === 'mixed' ? undefined : { windKt: 5 }) },
+  );
+  await renderSpots(provider, spots);
+
+  fireEvent.press(await screen.findByRole('button', { name: /^Next session.* at D, Possible/ }));
+  await advanceTime(100);
+
+  expect(await screen.findByLabelText(/^Next session.* at A, Uncertain/)).toBeOnTheScreen();
+});

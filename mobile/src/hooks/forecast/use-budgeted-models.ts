@@ -7,7 +7,7 @@ import { useNow } from '../use-now';
 import { useModelComparisons } from './use-model-comparisons';
 
 /** Each costs four requests an hour. */
-export const MAX_COMPARED_SPOT_COUNT = 3;
+const SLOT_COUNT = 3;
 
 interface Slot {
   spot: Spot;
@@ -15,15 +15,16 @@ interface Slot {
 }
 
 /**
- * Returns the compared models of `candidates`, and downloads those of MAX_COMPARED_SPOT_COUNT spots
- * an hour at most. A former candidate keeps its slot until an hour after its last download. While
- * `isPaused`, no slot is assigned.
+ * Returns the compared models of `spots`, whichever screen loaded them. The first SLOT_COUNT are
+ * candidates for a download, which needs a slot. A former candidate keeps its slot until an hour
+ * after its last download. While `isPaused`, no slot is assigned.
  */
-export function useBudgetedModels(candidates: Spot[], isPaused: boolean) {
+export function useBudgetedModels(spots: Spot[], isPaused: boolean) {
+  const candidates = spots.slice(0, SLOT_COUNT);
   const now = useNow();
   const [slots, setSlots] = useState<Slot[]>([]);
   const { comparisons, modelsBySpotId } = useModelComparisons(
-    [...slots.map(({ spot }) => spot), ...candidates],
+    [...slots.map(({ spot }) => spot), ...spots],
     { isPassive: true },
   );
 
@@ -34,7 +35,7 @@ export function useBudgetedModels(candidates: Spot[], isPaused: boolean) {
   const hasSlot = ({ id }: Spot) => keptSlots.some(({ spot }) => spot.id === id);
   const newSlots = (isPaused ? [] : candidates)
     .filter((spot) => !hasSlot(spot))
-    .slice(0, MAX_COMPARED_SPOT_COUNT - keptSlots.length)
+    .slice(0, SLOT_COUNT - keptSlots.length)
     .map((spot) => ({ spot, assignedAt: now }));
   if (keptSlots.length < slots.length || newSlots.length > 0) setSlots([...keptSlots, ...newSlots]);
 

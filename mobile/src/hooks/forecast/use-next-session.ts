@@ -10,8 +10,11 @@ import type { SpotState } from '@/queries/spot-state';
 import { useActivities } from '@/stores/activities';
 
 import { useRuntime } from '../runtime-provider';
-import { MAX_COMPARED_SPOT_COUNT, useBudgetedModels } from './use-budgeted-models';
+import { useBudgetedModels } from './use-budgeted-models';
 import { usePlanOptions } from './use-plan-options';
+
+/** Bounds the subscriptions to cached models, which are four for each spot. */
+const MAX_COMPARED_SPOT_COUNT = 12;
 
 export type NextSession =
   /** `isPartial` is true while a spot lacks a forecast, and so might have an earlier window. */
