@@ -18,7 +18,6 @@ import type { SpotWindow } from '@/domain/planner/planner';
 import { findClosestHour } from '@/domain/verdict/outlook';
 import type { VerdictLevel } from '@/domain/verdict/verdict';
 import { useFormatter } from '@/hooks/use-formatter';
-import { useWindowGear } from '@/hooks/use-window-gear';
 
 import type { ForecastView } from './forecast-view';
 
@@ -42,8 +41,7 @@ export function AnswerLine({ view }: { view: ForecastView }) {
 function WindowAnswer({ spotWindow }: { spotWindow: SpotWindow }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const { hoursText, measureText } = useWindowText(spotWindow);
-  const { gearText, wetsuitText } = useWindowGear(spotWindow);
+  const { hoursText, measureText, gearText, wetsuitText } = useWindowText(spotWindow);
   const { confidence } = spotWindow;
   const details = [measureText, [gearText, wetsuitText].filter(Boolean).join(', ')];
   return (

@@ -12,7 +12,6 @@ import type { SpotWindow } from '@/domain/planner/planner';
 import { useNextSession, type NextSession } from '@/hooks/forecast/use-next-session';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useIsNarrow } from '@/hooks/use-is-narrow';
-import { useWindowGear } from '@/hooks/use-window-gear';
 import type { SpotState } from '@/queries/spot-state';
 
 import { ConfidenceLabel } from './confidence-label';
@@ -45,8 +44,7 @@ interface FoundSessionProps {
 function FoundSession({ spotWindow, isPartial, onPress }: FoundSessionProps) {
   const { t } = useTranslation();
   const { formatActivityName } = useFormatter();
-  const { timeText, measureText } = useWindowText(spotWindow);
-  const { gearText } = useWindowGear(spotWindow);
+  const { timeText, measureText, gearText } = useWindowText(spotWindow);
   const { spot, activity, confidence, window } = spotWindow;
   const heading = t(isPartial ? 'spots.nextSession.partialTitle' : 'spots.nextSession.title');
   const message = t('spots.nextSession.location', {

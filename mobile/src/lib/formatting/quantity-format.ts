@@ -105,11 +105,6 @@ export function createQuantityFormat(t: TFunction, units: Units, numberFormat: N
     return `${formatNumber(convertTemperature(riseC) - convertTemperature(0), 1)}°`;
   }
 
-  function formatDistanceValue(distanceM: number): string {
-    const distance = distanceM / longDistanceUnitM;
-    return formatNumber(distance, distance < 10 ? 1 : 0);
-  }
-
   function formatDistance(distanceM: number): string {
     const shortDistance = Math.round(distanceM / shortDistanceUnitM / 10) * 10;
     if (shortDistance < 1000) return formatQuantity(shortDistance, shortDistanceUnitLabel);
@@ -129,27 +124,22 @@ export function createQuantityFormat(t: TFunction, units: Units, numberFormat: N
     /** "15–22 kt" */
     formatSpeedRange: speed.formatRange,
     formatMaxSpeed: speed.formatMax,
-    /** Returns the unrounded number in the rider's unit, for chart axes. */
-    convertSpeed: speed.convert,
 
     heightUnitLabel: height.unitLabel,
     /** "1.2 m" or "3.9 ft", for swell and tide. */
     formatHeight: height.format,
     formatHeightValue: height.formatValue,
     formatHeightRange: height.formatRange,
-    convertHeight: height.convert,
 
     periodUnitLabel: period.unitLabel,
     /** "11 s" */
     formatPeriod: period.format,
     formatPeriodValue: period.formatValue,
-    formatPeriodRange: period.formatRange,
 
     rainUnitLabel: rain.unitLabel,
     /** "0.5 mm/h" or "0.02 in/h" */
     formatRain: rain.format,
     formatRainValue: rain.formatValue,
-    convertRain: rain.convert,
 
     temperatureUnitLabel,
     /** "15 °C" or "59 °F" */
@@ -162,10 +152,7 @@ export function createQuantityFormat(t: TFunction, units: Units, numberFormat: N
     formatTemperatureRise,
     convertTemperature,
 
-    distanceUnitLabel,
     /** "3.2 km" or "2 mi". Short distances are in metres or feet: "200 m", "660 ft". */
     formatDistance,
-    /** Always in `distanceUnitLabel`. */
-    formatDistanceValue,
   };
 }

@@ -2,14 +2,11 @@
 const dayFirst = {
   weekday: 'EEEE', // Saturday
   shortWeekday: 'EEE', // Sat
-  weekdayInitial: 'EEEEE', // S
   day: 'd', // 16
   shortWeekdayDay: 'EEE d', // Sat 16
   weekdayDay: 'EEEE d', // Saturday 16
-  shortDayMonth: 'd MMM', // 16 Jan
   dayMonth: 'd MMMM', // 16 January
   shortWeekdayDayMonth: 'EEE d MMM', // Sat 16 Jan
-  weekdayDayShortMonth: 'EEEE d MMM', // Saturday 16 Jan
   weekdayDayMonth: 'EEEE d MMMM', // Saturday 16 January
   shortDate: 'd MMM y', // 16 Jan 2027
   date: 'd MMMM y', // 16 January 2027
@@ -24,10 +21,8 @@ export const dates = {
   /** For phones in the United States. */
   monthFirst: {
     ...dayFirst,
-    shortDayMonth: 'MMM d',
     dayMonth: 'MMMM d',
     shortWeekdayDayMonth: 'EEE, MMM d',
-    weekdayDayShortMonth: 'EEEE, MMM d',
     weekdayDayMonth: 'EEEE, MMMM d',
     shortDate: 'MMM d, y',
     date: 'MMMM d, y',
