@@ -1,5 +1,4 @@
-import { convertToKnots } from '@/domain/units';
-import { METRIC_UNITS } from '@/domain/units';
+import { convertToKnots, METRIC_UNITS } from '@/domain/units';
 import { createFormatter } from '@/lib/formatter';
 import { createReportFormSchema, getInitialReportValues } from '@/lib/forms/report-form';
 
