@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { alertSettingsSchema, DEFAULT_ALERT_SETTINGS } from './alerts/alert';
 import { FORECAST_MODELS } from './forecast/forecast';
 import { freeHoursSchema, ALWAYS_FREE } from './planner/free-hours';
 import {
@@ -27,6 +28,7 @@ export const settingsSchema = z.object({
   language: z.enum(['system', ...LANGUAGES]),
   appearance: z.enum(['system', 'light', 'dark']),
   freeHours: freeHoursSchema,
+  alerts: alertSettingsSchema,
   tutorialDone: z.boolean(),
   disclaimerAccepted: z.boolean(),
   /** The spot that the Forecast tab shows. */
@@ -45,6 +47,7 @@ export const DEFAULT_SETTINGS: Settings = {
   language: 'system',
   appearance: 'system',
   freeHours: ALWAYS_FREE,
+  alerts: DEFAULT_ALERT_SETTINGS,
   tutorialDone: false,
   disclaimerAccepted: false,
   lastSpotId: null,

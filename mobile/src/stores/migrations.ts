@@ -35,5 +35,6 @@ export function migrateSettingsToVersion2(settings: unknown): unknown {
     rainUnit: 'mm',
     clock: '24h',
     freeHours: { weekdays: allDay, weekends: allDay },
+    alerts: { isEveningOn: false, eveningMinutes: 1140, isChangeOn: false, wasOffered: false },
   };
 }

@@ -186,6 +186,12 @@ export const personalDataArbitrary: fc.Arbitrary<PersonalData> = fc.record({
     language: fc.constantFrom(...settingsSchema.shape.language.options),
     appearance: fc.constantFrom(...settingsSchema.shape.appearance.options),
     freeHours: fc.record({ weekdays: freeSpan, weekends: freeSpan }),
+    alerts: fc.record({
+      isEveningOn: fc.boolean(),
+      eveningMinutes: fc.nat(1439),
+      isChangeOn: fc.boolean(),
+      wasOffered: fc.boolean(),
+    }),
     tutorialDone: fc.boolean(),
     disclaimerAccepted: fc.boolean(),
     lastSpotId: fc.option(id),

@@ -1,0 +1,56 @@
+import { z } from 'zod';
+
+import type { LimitingFactor } from '../planner/limiting-factors';
+import type { SpotWindow } from '../planner/planner';
+
+export const alertSettingsSchema = z.object({
+  isEveningOn: z.boolean(),
+  /** Minutes after midnight, on the phone's clock. */
+  eveningMinutes: z.int().min(0).lt(1440),
+  isChangeOn: z.boolean(),
+  /** True once the app has offered alerts, or the rider has turned one on. */
+  wasOffered: z.boolean(),
+});
+export type AlertSettings = z.infer<typeof alertSettingsSchema>;
+
+export const DEFAULT_ALERT_SETTINGS: AlertSettings = {
+  isEveningOn: false,
+  eveningMinutes: 19 * 60,
+  isChangeOn: false,
+  wasOffered: false,
+};
+
+const alertRecordSchema = z.object({
+  id: z.string(),
+  /** 'appeared' and 'off' are the two changes of plan. */
+  kind: z.enum(['evening', 'appeared', 'off']),
+  fireAt: z.number(),
+  /** When the forecast behind the alert was downloaded. */
+  fetchedAt: z.number(),
+  /** The window that a tap opens. */
+  target: z.object({
+    spotId: z.string(),
+    activityId: z.string(),
+    start: z.number(),
+    end: z.number(),
+  }),
+});
+export type AlertRecord = z.infer<typeof alertRecordSchema>;
+
+/** What is kept between two runs. */
+export const alertHistorySchema = z.object({
+  /** Oldest first. */
+  delivered: z.array(alertRecordSchema),
+  scheduled: z.array(alertRecordSchema),
+});
+export type AlertHistory = z.infer<typeof alertHistorySchema>;
+
+export const EMPTY_ALERT_HISTORY: AlertHistory = { delivered: [], scheduled: [] };
+
+/** An alert to schedule, with what its text needs. */
+export interface Alert extends AlertRecord {
+  /** For 'off', its hours are the current forecast of the span that was announced. */
+  spotWindow: SpotWindow;
+  /** For 'off': what rules the window out. */
+  limitingFactor?: LimitingFactor;
+}
