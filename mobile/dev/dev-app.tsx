@@ -12,6 +12,7 @@ import { devStore } from './dev-store';
 import { DevPanel } from './panel/dev-panel';
 import { SampleDataStrip } from './panel/sample-data-strip';
 import { getServiceUrls } from './service-urls';
+import { persistNotificationsStandIn } from './stand-ins/alert-stand-ins';
 
 export function DevApp() {
   const [services, setServices] = useState<DevServices | null>(null);
@@ -23,6 +24,7 @@ export function DevApp() {
   // The dev state is rehydrated before the app sends its first request.
   useEffect(() => {
     void Promise.resolve(devStore.persist.rehydrate()).then(async () => {
+      await persistNotificationsStandIn();
       const state = devStore.getState();
       const devServices = createDevServices(getServiceUrls(state));
       if (state.hasSampleReports) await devServices.loadSampleReports();

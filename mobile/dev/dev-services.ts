@@ -20,6 +20,7 @@ import {
 } from './controlled-services';
 import type { ServiceUrls } from './dev-state';
 import { loadSampleReports } from './sample-data/load-sample-reports';
+import { backgroundTaskStandIn, notificationsStandIn } from './stand-ins/alert-stand-ins';
 import { browserServices } from './stand-ins/browser-services';
 import { fakeSummaryModel } from './stand-ins/fake-summary-model';
 import { createMemoryReportsApi } from './stand-ins/memory-reports-api';
@@ -61,6 +62,8 @@ export function createDevServices(urls: ServiceUrls): DevServices {
     bundledData: controlBundledData(platformServices.bundledData),
     network: controlNetwork(platformServices.network),
     location: controlLocation(platformServices.location),
+    notifications: notificationsStandIn,
+    backgroundTask: backgroundTaskStandIn,
     loadSampleReports: () => loadSampleReports(reports, reportsApiUrl),
   };
 }

@@ -5,6 +5,9 @@ import type { HourConditions } from '../test/fakes/constant-forecast-provider';
 /** Holds `{ "state": Partial<DevState>, "version": 0 }`. Browser tests preset it. */
 export const DEV_STATE_KEY = 'dev:state';
 
+/** Holds a `Partial<NotificationsState>`. */
+export const DEV_NOTIFICATIONS_KEY = 'dev:notifications';
+
 export const SLOW_DELAY_MS = 8_000;
 
 /** The remote services that can be made slow or failing, with their labels in the dev panel. */

@@ -24,6 +24,7 @@ import { devStore } from '../dev-store';
 import { loadSampleData } from '../sample-data/load-sample-data';
 import { loadSampleSessions } from '../sample-data/load-sample-sessions';
 import { SAMPLE_SPOTS } from '../sample-data/sample-spots';
+import { AlertsPanel } from './alerts-panel';
 import { ChoiceRow } from './choice-row';
 
 const MODE_OPTIONS: Record<string, ServiceMode> = {
@@ -106,6 +107,7 @@ export function DevPanel({ services, onClose }: { services: DevServices; onClose
               Changes apply to the next request: a refresh, another model or a new spot.
             </AppText>
           </Card>
+          <AlertsPanel onClose={onClose} />
           <Card title="Bundled data">
             <SwitchRow
               title="Unreadable shoreline and gauges"

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { Services } from '@/services/services';
 
+import { backgroundTask } from './background-task';
 import { bundledData } from './bundled-data';
 import { NativeDateTimeInput } from './date-time-input';
 import { fileExchange } from './file-exchange';
@@ -9,6 +10,7 @@ import { fileLogger } from './file-logger';
 import { GoogleMapView } from './google-map-view';
 import { locationProvider } from './location-provider';
 import { networkMonitor } from './network-monitor';
+import { notifications } from './notifications';
 import { secretStorage } from './secret-storage';
 import { speech } from './speech';
 import { setSystemAppearance } from './system-appearance';
@@ -22,6 +24,8 @@ export const deviceServices = {
   files: fileExchange,
   network: networkMonitor,
   location: locationProvider,
+  notifications,
+  backgroundTask,
   logger: fileLogger,
   DateTimeInput: NativeDateTimeInput,
   MapView: GoogleMapView,

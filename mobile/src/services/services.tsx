@@ -2,6 +2,7 @@ import { createContext, use, type ComponentType } from 'react';
 
 import type { Settings } from '@/domain/settings';
 
+import type { BackgroundTask } from './background-task';
 import type { BeaconProvider } from './beacon-provider';
 import type { BundledData } from './bundled-data';
 import type { DateTimeInputProps } from './date-time-input';
@@ -13,6 +14,7 @@ import type { LocationProvider } from './location-provider';
 import type { Logger } from './logger';
 import type { MapViewProps } from './map-view';
 import type { NetworkMonitor } from './network-monitor';
+import type { Notifications } from './notifications';
 import type { ReportsApi } from './reports-api';
 import type { SecretStorage } from './secret-storage';
 import type { Speech } from './speech';
@@ -32,6 +34,8 @@ export interface Services {
   files: FileExchange;
   network: NetworkMonitor;
   location: LocationProvider;
+  notifications: Notifications;
+  backgroundTask: BackgroundTask;
   logger: Logger;
   DateTimeInput: ComponentType<DateTimeInputProps>;
   MapView: ComponentType<MapViewProps>;

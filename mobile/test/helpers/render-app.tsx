@@ -31,9 +31,11 @@ import { sampleFeedReader } from '../../dev/stand-ins/sample-feed-reader';
 import { createConstantForecastProvider } from '../fakes/constant-forecast-provider';
 import { createFileBundledData } from '../fakes/file-bundled-data';
 import { createFixedLocationProvider } from '../fakes/fixed-location-provider';
+import { createManualBackgroundTask } from '../fakes/manual-background-task';
 import { createManualNetworkMonitor } from '../fakes/manual-network-monitor';
 import { createMemoryFileExchange } from '../fakes/memory-file-exchange';
 import { createMemoryLogger } from '../fakes/memory-logger';
+import { createMemoryNotifications } from '../fakes/memory-notifications';
 import { createMemorySecretStorage } from '../fakes/memory-secret-storage';
 import { createMemoryStorage } from '../fakes/memory-storage';
 import { createRecordingSpeech } from '../fakes/recording-speech';
@@ -74,6 +76,8 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     files: createMemoryFileExchange(),
     network: createManualNetworkMonitor(),
     location: createFixedLocationProvider(),
+    notifications: createMemoryNotifications(),
+    backgroundTask: createManualBackgroundTask(),
     logger: createMemoryLogger(),
     DateTimeInput: FakeDateTimeInput,
     MapView: FakeMapView,

@@ -20,6 +20,13 @@ export const DEFAULT_ALERT_SETTINGS: AlertSettings = {
   wasOffered: false,
 };
 
+export const alertTargetSchema = z.object({
+  spotId: z.string(),
+  activityId: z.string(),
+  start: z.number(),
+  end: z.number(),
+});
+
 const alertRecordSchema = z.object({
   id: z.string(),
   /** 'appeared' and 'off' are the two changes of plan. */
@@ -28,12 +35,7 @@ const alertRecordSchema = z.object({
   /** When the forecast behind the alert was downloaded. */
   fetchedAt: z.number(),
   /** The window that a tap opens. */
-  target: z.object({
-    spotId: z.string(),
-    activityId: z.string(),
-    start: z.number(),
-    end: z.number(),
-  }),
+  target: alertTargetSchema,
 });
 export type AlertRecord = z.infer<typeof alertRecordSchema>;
 

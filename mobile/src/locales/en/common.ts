@@ -1,4 +1,5 @@
 export const common = {
+  alertChannel: 'Session alerts',
   actions: {
     back: 'Back',
     cancel: 'Cancel',

@@ -1,6 +1,7 @@
 import type { common as english } from '../en/common';
 
 export const common: typeof english = {
+  alertChannel: 'Alertes de session',
   actions: {
     back: 'Retour',
     cancel: 'Annuler',
