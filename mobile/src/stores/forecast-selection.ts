@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
 import type { ForecastModel } from '@/domain/forecast/forecast';
+import type { WindowSpan } from '@/domain/planner/window-change';
 
 /** What the Forecast tab shows of its spot. Null selects the default. It is not stored. */
 export interface ForecastSelection {
@@ -10,6 +11,8 @@ export interface ForecastSelection {
   dayTime: number | null;
   /** The zone in which `dayTime` names its date. Null until the spot's forecast has given it. */
   dayTimeZone: string | null;
+  /** The window of `activityId` whose sheet an alert has opened. */
+  linkedSpan: WindowSpan | null;
   /** Counts the times that another screen has opened the tab. Each starts a new page. */
   openCount: number;
 }
@@ -19,6 +22,7 @@ export const useForecastSelection = create<ForecastSelection>(() => ({
   activityId: null,
   dayTime: null,
   dayTimeZone: null,
+  linkedSpan: null,
   openCount: 0,
 }));
 

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { FavouriteButton } from '@/components/spots/favourite-button';
 import { IconButton } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { Screen } from '@/components/ui/screen';
+import { Screen, type ScreenProps } from '@/components/ui/screen';
+import { LinkedWindowSheet } from '@/components/window/linked-window-sheet';
 import { useForecastSelection } from '@/stores/forecast-selection';
 import { useSetting } from '@/stores/settings';
 import { useSpots } from '@/stores/spots';
@@ -12,7 +13,7 @@ import { useSpots } from '@/stores/spots';
 import { ForecastPage } from './forecast-page';
 import { SpotSwitcher } from './spot-switcher';
 
-export function ForecastScreen() {
+export function ForecastScreen({ headerLeft }: Pick<ScreenProps, 'headerLeft'>) {
   const { t } = useTranslation();
   const spots = useSpots();
   const lastSpotId = useSetting('lastSpotId');
@@ -33,7 +34,8 @@ export function ForecastScreen() {
   }
   return (
     <Screen
-      title={<SpotSwitcher spot={spot} />}
+      title={<SpotSwitcher key={openCount} spot={spot} />}
+      headerLeft={headerLeft}
       headerRight={
         <>
           <FavouriteButton spot={spot} />
@@ -46,6 +48,7 @@ export function ForecastScreen() {
       }
     >
       <ForecastPage key={`${spot.id}:${openCount}`} spot={spot} />
+      <LinkedWindowSheet key={openCount} spot={spot} />
     </Screen>
   );
 }

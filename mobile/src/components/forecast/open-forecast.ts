@@ -7,15 +7,20 @@ import {
 } from '@/stores/forecast-selection';
 import { updateSettings } from '@/stores/settings';
 
-/** Shows a spot in the Forecast tab: now, on the default model, unless `selection` differs. */
-export function openForecast(spotId: string, selection: Partial<ForecastSelection> = {}): void {
+/** Selects what the Forecast tab shows: now, on the default model, unless `selection` differs. */
+export function selectForecast(spotId: string, selection: Partial<ForecastSelection> = {}): void {
   updateSettings({ lastSpotId: spotId });
   updateForecastSelection({
     model: null,
     dayTime: null,
     dayTimeZone: null,
+    linkedSpan: null,
     openCount: useForecastSelection.getState().openCount + 1,
     ...selection,
   });
+}
+
+export function openForecast(spotId: string, selection?: Partial<ForecastSelection>): void {
+  selectForecast(spotId, selection);
   router.navigate('/forecast');
 }

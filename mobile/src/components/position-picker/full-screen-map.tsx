@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal } from 'react-native';
@@ -18,8 +19,10 @@ interface FullScreenMapProps {
 export function FullScreenMap({ notice, onClose, children }: FullScreenMapProps) {
   const { t } = useTranslation();
   const title = t('position.fullScreenTitle');
+  const isFocused = useIsFocused();
   return (
     <Modal
+      visible={isFocused}
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"

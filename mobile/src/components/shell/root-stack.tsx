@@ -6,6 +6,8 @@ import { RecoveryScreen } from './recovery-screen';
 
 /** From iOS 26, a swipe anywhere goes back, which conflicts with the map, dial and carousel. */
 const FORM_OPTIONS = { animation: 'slide_from_bottom', fullScreenGestureEnabled: false } as const;
+/** A link's route usually leads on to another screen at once. */
+const LINK_OPTIONS = { animation: 'none' } as const;
 
 /** Every screen but the first-run tutorial needs the accepted disclaimer, also by deep link. */
 export function RootStack() {
@@ -34,6 +36,7 @@ export function RootStack() {
         <Stack.Screen name="assistant/key" options={FORM_OPTIONS} />
         <Stack.Screen name="report" options={FORM_OPTIONS} />
         <Stack.Screen name="tutorial" options={FORM_OPTIONS} />
+        <Stack.Screen name="window" options={LINK_OPTIONS} />
         <Stack.Screen name="+not-found" />
       </Stack.Protected>
       <Stack.Protected guard={!isDisclaimerAccepted}>

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
@@ -29,6 +30,8 @@ export function Sheet({ title, subtitle, accessory, onClose, children }: SheetPr
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  // A link can open another screen at any time, which the modal must not cover.
+  const isFocused = useIsFocused();
   const offsetY = useSharedValue(ENTRY_OFFSET);
   const panelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
   const dragGesture = Gesture.Pan()
@@ -40,6 +43,7 @@ export function Sheet({ title, subtitle, accessory, onClose, children }: SheetPr
 
   return (
     <Modal
+      visible={isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

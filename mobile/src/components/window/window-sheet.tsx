@@ -4,22 +4,22 @@ import { StyleSheet, View } from 'react-native';
 
 import { ForecastBanners } from '@/components/forecast/forecast-banners';
 import { openForecast } from '@/components/forecast/open-forecast';
-import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { VerdictChip } from '@/components/ui/verdict';
 import { SPACING } from '@/constants/theme';
 import type { SpotWindow } from '@/domain/planner/planner';
 import { findWindowChange } from '@/domain/planner/window-change';
-import { useCurrentWindow } from '@/hooks/forecast/use-current-window';
+import { useCurrentWindow, type WindowTarget } from '@/hooks/forecast/use-current-window';
 import { useSeenWindows } from '@/hooks/forecast/use-seen-windows';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
+import { formatWindowText } from '@/lib/window-text';
 import { useChecklists } from '@/stores/checklists';
 
 import { ChecklistChoice, openPacking } from './checklist-choice';
 import { ModelAgreement } from './model-agreement';
-import { useWindowText } from './use-window-text';
+import { NoWindowNotice } from './no-window-notice';
 import { WindowFacts } from './window-facts';
 
 interface WindowSheetProps {
@@ -28,20 +28,36 @@ interface WindowSheetProps {
   onClose: () => void;
 }
 
-export function WindowSheet({ spotWindow: openedWindow, onClose }: WindowSheetProps) {
+export function WindowSheet({ spotWindow, onClose }: WindowSheetProps) {
+  const { spot, activity, window: span } = spotWindow;
+  const target = { spot, activity, span, model: span.hours[0]!.model };
+  return <WindowTargetSheet target={target} openedWindow={spotWindow} onClose={onClose} />;
+}
+
+interface WindowTargetSheetProps {
+  target: WindowTarget;
+  /** Shown while the forecast loads. */
+  openedWindow?: SpotWindow;
+  onClose: () => void;
+}
+
+export function WindowTargetSheet({ target, openedWindow, onClose }: WindowTargetSheetProps) {
   const { t } = useTranslation();
-  const { formatActivityName, formatDate, formatTime } = useFormatter();
+  const formatter = useFormatter();
+  const { formatActivityName, formatDate, formatTime, formatTimeSpan } = formatter;
   const now = useNow();
   const checklists = useChecklists();
   const [isChoosingChecklist, setIsChoosingChecklist] = useState(false);
 
-  const { spot, activity, timeZone, window: span } = openedWindow;
-  const target = { spot, activity, span, model: span.hours[0]!.model };
+  const { spot, activity, span } = target;
   const { state, status, fullWindow, comparison, refresh, ...current } = useCurrentWindow(target);
   const seenWindows = useSeenWindows(target, fullWindow);
   const spotWindow = status === 'loading' ? openedWindow : current.spotWindow;
-  const { timeText } = useWindowText(spotWindow ?? openedWindow);
   const { forecast } = state;
+  const timeZone = forecast?.timeZone ?? openedWindow?.timeZone;
+  const timeText = spotWindow
+    ? formatWindowText(spotWindow, { t, formatter, now, gear: [] }).timeText
+    : `${formatDate(span.start, 'shortWeekdayDay', timeZone)} · ${formatTimeSpan(span, timeZone)}`;
 
   function pack(checklistId: string | undefined): void {
     onClose();
@@ -93,10 +109,7 @@ export function WindowSheet({ spotWindow: openedWindow, onClose }: WindowSheetPr
           <ModelAgreement spotWindow={spotWindow} comparison={comparison} onRetry={refresh} />
         </>
       ) : (
-        <Banner
-          isAnnounced
-          message={t(`windows.sheet.${status === 'ready' ? 'gone' : 'unavailable'}`)}
-        />
+        <NoWindowNotice target={target} state={state} status={status} onRetry={refresh} />
       )}
       <View style={styles.actions}>
         <Button

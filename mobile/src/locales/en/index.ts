@@ -19,6 +19,7 @@ import { position } from './position';
 import { recovery } from './recovery';
 import { reportForm } from './report-form';
 import { sessionForm } from './session-form';
+import { share } from './share';
 import { spotForm } from './spot-form';
 import { spots } from './spots';
 import { summary } from './summary';
@@ -57,5 +58,6 @@ export const en = {
   planner,
   position,
   sessionForm,
+  share,
   spotForm,
 };

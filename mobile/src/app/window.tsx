@@ -1,0 +1,1 @@
+export { WindowLinkScreen as default } from '@/components/window/window-link-screen';
