@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { FormProvider, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -16,6 +15,7 @@ import {
   getActivityValues,
   type ActivityFormValues,
 } from '@/lib/forms/activity-form';
+import { createResolver } from '@/lib/forms/schema-resolver';
 import { deleteActivity, saveActivity, useActivities } from '@/stores/activities';
 
 import { IdentityCard } from './identity-card';
@@ -41,7 +41,7 @@ export function ActivityForm({ activity, isNew = false, navigateAfterSave }: Act
     .map(formatter.formatActivityName)
     .filter((otherName) => getComparisonKey(otherName) !== getComparisonKey(name));
   const form = useForm({
-    resolver: zodResolver(createActivityFormSchema(t, formatter, reservedNames)),
+    resolver: createResolver(createActivityFormSchema(t, formatter, reservedNames)),
     defaultValues: getActivityValues(activity, name),
     mode: 'onChange',
   });

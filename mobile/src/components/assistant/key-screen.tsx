@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
@@ -25,6 +24,7 @@ import {
 } from '@/domain/ai-credential';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { createCredentialFormSchema } from '@/lib/forms/credential-form';
+import { createResolver } from '@/lib/forms/schema-resolver';
 import { useServices } from '@/services/services';
 import { readEndpoint, saveCredential } from '@/stores/ai-credential';
 
@@ -58,7 +58,7 @@ function KeyForm({ saved }: { saved: AiEndpoint | null }) {
   const [hasWriteFailed, setHasWriteFailed] = useState(false);
   const form = useForm<AiCredential>({
     defaultValues: { provider: 'openai', ...AI_PROVIDER_DEFAULTS.openai, ...saved, apiKey: '' },
-    resolver: zodResolver(createCredentialFormSchema(t, saved)),
+    resolver: createResolver(createCredentialFormSchema(t, saved)),
   });
   const { isDirty, isSubmitting } = form.formState;
   const [provider, baseUrl] = useWatch({ control: form.control, name: ['provider', 'baseUrl'] });

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
@@ -20,6 +19,7 @@ import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useFormatter } from '@/hooks/use-formatter';
 import { createBusinessFormSchema, type BusinessFormValues } from '@/lib/forms/business-form';
 import { formatPositionText, getSubmittedPosition } from '@/lib/forms/position-form';
+import { createResolver } from '@/lib/forms/schema-resolver';
 import { deleteBusiness, saveBusiness } from '@/stores/businesses';
 import { useSpots } from '@/stores/spots';
 
@@ -35,7 +35,7 @@ export function BusinessForm({ business }: { business?: Business }) {
   const [firstSpot = null] = useSpots();
   const [id] = useState(() => business?.id ?? randomUUID());
   const form = useForm({
-    resolver: zodResolver(createBusinessFormSchema(t)),
+    resolver: createResolver(createBusinessFormSchema(t)),
     defaultValues: {
       ...formatPositionText(formatter, business),
       name: business?.name ?? '',

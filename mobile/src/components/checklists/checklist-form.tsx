@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { FormProvider, useForm, useFormState } from 'react-hook-form';
@@ -16,6 +15,7 @@ import {
 } from '@/domain/checklist';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { createChecklistFormSchema, type ChecklistFormValues } from '@/lib/forms/checklist-form';
+import { createResolver } from '@/lib/forms/schema-resolver';
 import { deleteChecklist, saveChecklist } from '@/stores/checklists';
 
 import { createBlankItem, ItemFields } from './item-fields';
@@ -30,7 +30,7 @@ export function ChecklistForm({ checklist }: { checklist?: Checklist }) {
   const { t } = useTranslation();
   const [id] = useState(() => checklist?.id ?? randomUUID());
   const [defaultValues] = useState(() => createFormValues(checklist));
-  const form = useForm({ resolver: zodResolver(createChecklistFormSchema(t)), defaultValues });
+  const form = useForm({ resolver: createResolver(createChecklistFormSchema(t)), defaultValues });
   const { control, handleSubmit, setFocus } = form;
   const { isDirty, isSubmitSuccessful } = useFormState({ control });
   const leaveForm = useDiscardGuard(isDirty);

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { FormProvider, useForm, useFormState } from 'react-hook-form';
@@ -13,6 +12,7 @@ import { MAX_GEAR_NAME_LENGTH, type GearItem } from '@/domain/gear';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useFormatter } from '@/hooks/use-formatter';
 import { createGearFormSchema, type GearFormValues } from '@/lib/forms/gear-form';
+import { createResolver } from '@/lib/forms/schema-resolver';
 import { deleteGearItem, saveGearItem, useGear } from '@/stores/gear';
 
 import { WindRangeCard } from './wind-range-card';
@@ -25,7 +25,7 @@ export function GearForm({ activity, item }: { activity: Activity; item?: GearIt
   const otherItems = useGear().filter((other) => other.id !== id);
   const { windMinKt, windMaxKt } = item ?? activity;
   const form = useForm({
-    resolver: zodResolver(createGearFormSchema(t, formatter, otherItems)),
+    resolver: createResolver(createGearFormSchema(t, formatter, otherItems)),
     defaultValues: { name: item?.name ?? '', activityId: activity.id, windMinKt, windMaxKt },
   });
   const { isDirty, isSubmitSuccessful } = useFormState({ control: form.control });

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { FormProvider, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +12,7 @@ import { useAddFeedSource } from '@/hooks/news/use-add-feed-source';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { createAddSourceFormSchema } from '@/lib/forms/feed-source-form';
+import { createResolver } from '@/lib/forms/schema-resolver';
 import { useFeedSources } from '@/stores/feed-sources';
 
 import { describeFeedError } from './describe-feed-error';
@@ -37,7 +37,7 @@ function AddSourceForm() {
   const addSource = useAddFeedSource();
   const isOnline = useIsOnline();
   const form = useForm({
-    resolver: zodResolver(createAddSourceFormSchema(t)),
+    resolver: createResolver(createAddSourceFormSchema(t)),
     defaultValues: { address: '' },
   });
   const { control, handleSubmit, setError } = form;

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { FormProvider, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -14,6 +13,7 @@ import { useRuntime } from '@/hooks/runtime-provider';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useRouteRecord } from '@/hooks/use-route-record';
 import { createEditSourceFormSchema } from '@/lib/forms/feed-source-form';
+import { createResolver } from '@/lib/forms/schema-resolver';
 import { getFeedKey } from '@/queries/feed-resource';
 import { removeResources } from '@/queries/runtime';
 import { deleteFeedSource, saveFeedSource, useFeedSources } from '@/stores/feed-sources';
@@ -27,7 +27,7 @@ function EditSourceForm({ source }: { source: FeedSource }) {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const form = useForm({
-    resolver: zodResolver(createEditSourceFormSchema(t)),
+    resolver: createResolver(createEditSourceFormSchema(t)),
     defaultValues: { title: source.title },
   });
   const { control, handleSubmit } = form;

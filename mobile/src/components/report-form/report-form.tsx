@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { FormProvider, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -24,6 +23,7 @@ import {
   getInitialReportValues,
   type ReportFormValues,
 } from '@/lib/forms/report-form';
+import { createResolver } from '@/lib/forms/schema-resolver';
 
 import { PostErrorBanner } from './post-error-banner';
 import { SpotField } from './spot-field';
@@ -53,7 +53,7 @@ export function ReportForm({ spots, initialSpot }: ReportFormProps) {
   const initialValues = getInitialReportValues(forecast && getHourAt(forecast, openedAt));
   const schema = createReportFormSchema(t, useFormatter());
   const form = useForm({
-    resolver: zodResolver(schema),
+    resolver: createResolver(schema),
     values: initialValues,
     resetOptions: { keepDirtyValues: true },
   });

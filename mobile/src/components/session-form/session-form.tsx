@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -15,6 +14,7 @@ import { getSnapshotKey } from '@/domain/sessions/session-snapshot';
 import { useTakeSnapshot } from '@/hooks/forecast/use-session-snapshot';
 import { useSpotForecast } from '@/hooks/forecast/use-spot-states';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { createResolver } from '@/lib/forms/schema-resolver';
 import {
   createSessionFormSchema,
   toSession,
@@ -50,7 +50,7 @@ export function SessionForm({ values, session }: SessionFormProps) {
   const [initialValues] = useState(values);
   const [sessionId] = useState(() => session?.id ?? randomUUID());
   const form = useForm({
-    resolver: zodResolver(createSessionFormSchema(t)),
+    resolver: createResolver(createSessionFormSchema(t)),
     defaultValues: initialValues,
   });
   const { control, handleSubmit } = form;

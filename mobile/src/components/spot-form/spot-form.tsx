@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { router, useLocalSearchParams } from 'expo-router';
 import { FormProvider, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +16,7 @@ import { useRuntime } from '@/hooks/runtime-provider';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useFormatter } from '@/hooks/use-formatter';
 import { getSubmittedPosition } from '@/lib/forms/position-form';
+import { createResolver } from '@/lib/forms/schema-resolver';
 import {
   createSpotFormSchema,
   getSpotFormValues,
@@ -55,7 +55,7 @@ export function SpotForm({ spot, otherSpots }: SpotFormProps) {
   const { section = '' } = useLocalSearchParams<{ section?: string }>();
   const isRulesOpen = RULES_SECTIONS.includes(section);
   const form = useForm({
-    resolver: zodResolver(createSpotFormSchema(t)),
+    resolver: createResolver(createSpotFormSchema(t)),
     defaultValues: getSpotFormValues(
       formatter,
       spot,
