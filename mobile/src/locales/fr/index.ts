@@ -14,6 +14,7 @@ import { gear } from './gear';
 import { log } from './log';
 import { more } from './more';
 import { news } from './news';
+import { notifications } from './notifications';
 import { planner } from './planner';
 import { position } from './position';
 import { recovery } from './recovery';
@@ -46,6 +47,7 @@ export const fr = {
   dates,
   more,
   news,
+  notifications,
   tides,
   tutorial,
   forecast,

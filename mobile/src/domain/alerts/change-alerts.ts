@@ -1,0 +1,140 @@
+import { findLimitingFactor } from '../planner/limiting-factors';
+import { listWindows, rateWindow } from '../planner/planner';
+import { rankWindows } from '../planner/ranking';
+import { findOverlapping } from '../planner/window-change';
+import { DAY_MS, HOUR_MS } from '../time';
+import { computeLevel } from '../verdict/verdict';
+import type { Alert, AlertRecord } from './alert';
+import {
+  createAlert,
+  findTargetRow,
+  getPhoneTime,
+  getTarget,
+  isSameDayIn,
+  listFreshRows,
+  MIN_ALERT_DELAY_MS,
+  type AlertContext,
+} from './alert-context';
+
+const MAX_DAILY_COUNT = 2;
+const QUIET_END_MINUTE = 7 * 60;
+const QUIET_START_MINUTE = 22 * 60;
+const MAX_LEAD_TIME_MS = 3 * DAY_MS;
+const MIN_WINDOW_HOUR_COUNT = 2;
+
+type Target = AlertRecord['target'];
+
+/** Overlapping spans are one window, so a shift of one hour is no change. */
+function isSameWindow(a: Target, b: Target): boolean {
+  return a.spotId === b.spotId && a.activityId === b.activityId && !!findOverlapping([a], b);
+}
+
+/** Returns the members of `records` that announce a window and that no later one supersedes. */
+function listOpenAnnouncements(records: AlertRecord[]): AlertRecord[] {
+  return records.filter(
+    ({ kind, target }, index) =>
+      kind !== 'off' &&
+      !records.slice(index + 1).some((later) => isSameWindow(later.target, target)),
+  );
+}
+
+function decideOffAlert(
+  { target, fetchedAt }: AlertRecord,
+  fireAt: number,
+  context: AlertContext,
+): Alert | undefined {
+  const { now, rows, pending } = context;
+  const row = findTargetRow(listFreshRows(rows, fireAt), target);
+  if (!row || row.fetchedAt <= fetchedAt) return undefined;
+  // What a successful refresh found during the night still holds after a failed one.
+  const isPending = pending.some(
+    (alert) => alert.kind === 'off' && isSameWindow(alert.target, target),
+  );
+  if (row.hasRefreshFailed && !isPending) return undefined;
+
+  const { days, windows, conditions } = row.plan;
+  const hours = days
+    .flatMap((day) => day.hours)
+    .filter(({ time }) => time >= target.start && time < target.end && time + HOUR_MS > fireAt);
+  if (hours.length < MIN_WINDOW_HOUR_COUNT || findOverlapping(windows, target)) return undefined;
+  const levels = hours.map((hour) => computeLevel(hour, row.activity, conditions));
+  // `windows` omits a window that is about to end, so close to the start any Go hour counts.
+  const isImminent = target.start - now < MIN_WINDOW_HOUR_COUNT * HOUR_MS;
+  if (levels.includes('noData') || (isImminent && levels.includes('go'))) return undefined;
+
+  const spotWindow = rateWindow(row, { start: target.start, end: target.end, hours }, context);
+  return {
+    ...createAlert('off', fireAt, spotWindow, rows),
+    limitingFactor: findLimitingFactor(hours, row.activity, conditions),
+  };
+}
+
+function decideAppearedAlert(
+  records: AlertRecord[],
+  fireAt: number,
+  context: AlertContext,
+): Alert | undefined {
+  const { now, rows } = context;
+  const openTargets = listOpenAnnouncements(records)
+    .map(({ target }) => target)
+    .filter((target) => target.end > fireAt && findTargetRow(rows, target));
+
+  const [best] = rankWindows(
+    listWindows(listFreshRows(rows, fireAt), context).filter((spotWindow) => {
+      const { confidence, timeZone, window } = spotWindow;
+      return (
+        confidence === 'likely' &&
+        window.start > fireAt &&
+        window.start - now <= MAX_LEAD_TIME_MS &&
+        !records.some(({ target }) => isSameWindow(target, getTarget(spotWindow))) &&
+        !openTargets.some(({ start }) => isSameDayIn(timeZone, start, window.start))
+      );
+    }),
+  );
+  return best && createAlert('appeared', fireAt, best, rows);
+}
+
+/** Returns the next change to announce at `fireAt`, after `records`. Bad news comes first. */
+function decideNextChange(
+  records: AlertRecord[],
+  fireAt: number,
+  context: AlertContext,
+): Alert | undefined {
+  const sameDayChanges = records.filter(
+    (record) => record.kind !== 'evening' && isSameDayIn(context.timeZone, record.fireAt, fireAt),
+  );
+  if (sameDayChanges.length >= MAX_DAILY_COUNT) return undefined;
+
+  const [offAlert] = listOpenAnnouncements(records)
+    .flatMap((announcement) => decideOffAlert(announcement, fireAt, context) ?? [])
+    .sort((a, b) => a.target.start - b.target.start);
+  // New windows never use up both of a day's alerts.
+  if (offAlert || sameDayChanges.some(({ kind }) => kind === 'appeared')) return offAlert;
+  return decideAppearedAlert(records, fireAt, context);
+}
+
+/** Returns the first time outside the quiet hours today, if any remains, and tomorrow. */
+function listFireTimes(context: AlertContext): number[] {
+  const today = Math.max(
+    context.now + MIN_ALERT_DELAY_MS,
+    getPhoneTime(context, 0, QUIET_END_MINUTE),
+  );
+  const tomorrow = getPhoneTime(context, 1, QUIET_END_MINUTE);
+  return today < getPhoneTime(context, 0, QUIET_START_MINUTE) ? [today, tomorrow] : [tomorrow];
+}
+
+/** Decides today's and tomorrow's changes of plan. None repeats one of `eveningAlerts`. */
+export function decideChangeAlerts(context: AlertContext, eveningAlerts: Alert[]): Alert[] {
+  const alerts: Alert[] = [];
+  for (const fireAt of listFireTimes(context)) {
+    for (let count = 0; count < MAX_DAILY_COUNT; count++) {
+      const earlierAlerts = [...eveningAlerts, ...alerts]
+        .filter((alert) => alert.fireAt <= fireAt)
+        .sort((a, b) => a.fireAt - b.fireAt);
+      const alert = decideNextChange([...context.delivered, ...earlierAlerts], fireAt, context);
+      if (!alert) break;
+      alerts.push(alert);
+    }
+  }
+  return alerts;
+}

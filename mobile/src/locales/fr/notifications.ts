@@ -1,0 +1,21 @@
+import type { notifications as english } from '../en/notifications';
+
+export const notifications: typeof english = {
+  titles: {
+    evening: '{{day}}, c’est bon à {{spot}}',
+    appeared: '{{day}}, un créneau s’ouvre à {{spot}}',
+    off: '{{day}} à {{spot}}, ce n’est plus bon',
+  },
+  today: 'aujourd’hui',
+  tomorrow: 'demain',
+  tide: {
+    high: 'pleine mer',
+    low: 'basse mer',
+    exact: '{{kind}} à {{time}}',
+    approximate: '{{kind}} vers {{time}}',
+  },
+  take: 'À prendre\u00A0: {{gear}}',
+  windLow: 'Le vent est tombé à {{wind}}',
+  windHigh: 'Le vent est monté à {{wind}}',
+  source: 'Prévision de {{time}}',
+};
