@@ -24,6 +24,12 @@ const { shape } = sessionSchema;
 export function createSessionFormSchema(t: TFunction) {
   const createNotesSchema = (limit: number) =>
     createTextFieldSchema(limit, t('sessionForm.errors.textTooLong', { limit }));
+  // `when` checks the times even while another field is invalid.
+  const createTimeIssue = (name: string, error: string) => ({
+    path: [name],
+    error,
+    when: () => true,
+  });
   return z
     .object({
       spotId: shape.spotId,
@@ -37,18 +43,17 @@ export function createSessionFormSchema(t: TFunction) {
       gearNotes: createNotesSchema(MAX_GEAR_NOTES_LENGTH),
       notes: createNotesSchema(MAX_NOTES_LENGTH),
     })
-    .superRefine(
-      ({ startTime, endTime }, context) => {
-        const addIssue = (name: string, message: string) =>
-          context.addIssue({ code: 'custom', path: [name], message });
-        if (startTime > Date.now()) addIssue('startTime', t('sessionForm.errors.startInFuture'));
-        if (endTime <= startTime) addIssue('endTime', t('sessionForm.errors.endNotAfterStart'));
-        if (endTime - startTime > MAX_SESSION_DURATION_MS) {
-          addIssue('endTime', t('sessionForm.errors.tooLong', { limit: MAX_SESSION_HOURS }));
-        }
-      },
-      // The times are checked even while another field is invalid.
-      { when: () => true },
+    .refine(
+      ({ startTime }) => startTime <= Date.now(),
+      createTimeIssue('startTime', t('sessionForm.errors.startInFuture')),
+    )
+    .refine(
+      ({ startTime, endTime }) => endTime > startTime,
+      createTimeIssue('endTime', t('sessionForm.errors.endNotAfterStart')),
+    )
+    .refine(
+      ({ startTime, endTime }) => endTime - startTime <= MAX_SESSION_DURATION_MS,
+      createTimeIssue('endTime', t('sessionForm.errors.tooLong', { limit: MAX_SESSION_HOURS })),
     );
 }
 

@@ -17,7 +17,11 @@ const INDEX_KEY = 'cache:index';
 
 const indexSchema = z.array(z.tuple([z.string(), z.number()]));
 type CacheIndex = z.infer<typeof indexSchema>;
-const envelopeSchema = z.object({ version: z.int(), fetchedAt: z.number(), value: z.unknown() });
+const envelopeSchema = z.object({
+  version: z.int(),
+  fetchedAt: z.number(),
+  value: z.unknown().nonoptional(),
+});
 
 export interface CacheEntry<Value> {
   value: Value;

@@ -11,7 +11,7 @@ export interface StoredFormat<Value> {
 
 export class NewerFormatError extends Error {}
 
-const envelopeSchema = z.object({ version: z.int().min(1), data: z.unknown() });
+const envelopeSchema = z.object({ version: z.int().min(1), data: z.unknown().nonoptional() });
 
 /** Throws if `value` is invalid, so that nothing unreadable is ever stored. */
 export function createEnvelope<Value>(format: StoredFormat<Value>, value: Value) {
