@@ -1,0 +1,97 @@
+import { MINUTE_MS } from '@/domain/time';
+
+import { getTime, runDecision, type RunOptions, type WindSpan } from './alert-fixtures';
+
+const THURSDAY: WindSpan[] = [[2, 13, 19]];
+
+const decide = (spans: WindSpan[], options: RunOptions = {}) =>
+  runDecision(spans, { ...options, settings: { isChangeOn: true, ...options.settings } });
+
+describe('a new window', () => {
+  test('is announced a minute later', () => {
+    expect(decide(THURSDAY).alerts).toMatchObject([
+      { kind: 'appeared', fireAt: getTime(0, 12) + MINUTE_MS, target: { start: getTime(2, 13) } },
+    ]);
+  });
+
+  test('is not announced more than 3 days ahead', () => {
+    expect(decide([[3, 13, 19]]).alerts).toEqual([]);
+  });
+
+  test('is not announced while it is only possible', () => {
+    expect(decide(THURSDAY, { modelSpans: [[2, 13, 16]] }).alerts).toEqual([]);
+  });
+
+  test.each([22, 23, 24, 30])('found at hour %d waits for 07:00', (hour) => {
+    expect(decide(THURSDAY, { now: getTime(0, hour) }).alerts[0]?.fireAt).toBe(getTime(1, 7));
+  });
+
+  test("leaves the day's second alert unused", () => {
+    const { alerts } = decide([[1, 13, 19], ...THURSDAY]);
+    expect(alerts.map(({ fireAt }) => fireAt)).toEqual([getTime(0, 12) + MINUTE_MS, getTime(1, 7)]);
+  });
+
+  test('is not announced after its evening alert', () => {
+    const settings = { isEveningOn: true, eveningMinutes: 22.5 * 60 };
+    const { alerts } = decide([[1, 13, 19]], { now: getTime(0, 22), settings });
+    expect(alerts.map(({ kind }) => kind)).toEqual(['evening']);
+  });
+});
+
+describe('an announced window', () => {
+  const { history } = decide(THURSDAY);
+  const now = getTime(0, 15);
+
+  test.each<[string, WindSpan[]]>([
+    ['is unchanged', THURSDAY],
+    ['shifts by one hour', [[2, 14, 20]]],
+    ['is joined by another on its day', [[2, 8, 11], ...THURSDAY]],
+    ['loses its data', [[2, 13, 19, null]]],
+  ])('is no news when it %s', (_, spans) => {
+    expect(decide(spans, { history, now }).alerts).toEqual([]);
+  });
+
+  test('is off when the wind drops', () => {
+    expect(decide([], { history, now }).alerts).toMatchObject([
+      { kind: 'off', limitingFactor: 'windLow', target: { start: getTime(2, 13) } },
+    ]);
+  });
+
+  test('is off only once', () => {
+    const offHistory = decide([], { history, now }).history;
+    expect(decide([], { history: offHistory, now: getTime(1, 9) }).alerts).toEqual([]);
+  });
+
+  test('is not announced again when it returns', () => {
+    const offHistory = decide([], { history, now }).history;
+    expect(decide(THURSDAY, { history: offHistory, now: getTime(1, 9) }).alerts).toEqual([]);
+  });
+
+  test.each<[string, RunOptions]>([
+    ['the refresh failed', { hasRefreshFailed: true }],
+    ['the forecast is the one that announced it', { fetchedAt: getTime(0, 12) }],
+    ['its spot is no longer a favourite', { spot: { favourite: false } }],
+    ['its last hour has started', { now: getTime(2, 18.5) }],
+  ])('is not off when %s', (_, options) => {
+    expect(decide([], { history, now, ...options }).alerts).toEqual([]);
+  });
+
+  test('stays off after a failed refresh during the night', () => {
+    const nightHistory = decide([], { history, now: getTime(0, 23) }).history;
+    const options = { now: getTime(1, 3), fetchedAt: getTime(0, 23), hasRefreshFailed: true };
+    expect(decide([], { ...options, history: nightHistory }).alerts).toMatchObject([
+      { kind: 'off', fireAt: getTime(1, 7) },
+    ]);
+  });
+});
+
+test('a short window that starts one hour early is not off while it ends', () => {
+  const { history } = decide([[1, 13, 15]]);
+  expect(decide([[1, 12, 14]], { history, now: getTime(1, 12.75) }).alerts).toEqual([]);
+});
+
+test('a window that is off is announced before a new one', () => {
+  const { history } = decide(THURSDAY);
+  const { alerts } = decide([[3, 8, 12]], { history, now: getTime(1, 9) });
+  expect(alerts.map(({ kind }) => kind)).toEqual(['off', 'appeared']);
+});
