@@ -45,6 +45,7 @@ const config: ExpoConfig = {
       backgroundImage: './assets/adaptive-background.png',
       monochromeImage: './assets/adaptive-monochrome.png',
     },
+    permissions: ['POST_NOTIFICATIONS', 'RECEIVE_BOOT_COMPLETED'],
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
@@ -52,9 +53,14 @@ const config: ExpoConfig = {
       'android.permission.USE_BIOMETRIC',
       'android.permission.USE_FINGERPRINT',
       'android.permission.WRITE_EXTERNAL_STORAGE',
+      // expo-notifications depends on Firebase Messaging, which declares this to receive pushes.
+      'com.google.android.c2dm.permission.RECEIVE',
     ],
   },
   plugins: [
+    './plugins/without-push-entitlement',
+    ['expo-notifications', { icon: './assets/adaptive-monochrome.png' }],
+    'expo-background-task',
     // The iOS 27 SDK requires the scene life cycle, which SDK 57's template does not adopt.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     // The route list is a developer screen, which shorecall://_sitemap would open in a release.

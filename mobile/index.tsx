@@ -10,6 +10,7 @@ import { createReportsApi } from '@/api/reports/reports-api';
 import { createChatCompletionsModel } from '@/api/summary/summary-model';
 import { AppRoot } from '@/app-root';
 import { deviceServices } from '@/device/device-services';
+import { defineAlertTask } from '@/hooks/alerts/define-alert-task';
 import type { Services } from '@/services/services';
 
 // app.config.ts refuses to build without these addresses. One beacon address is enough.
@@ -28,6 +29,8 @@ const services: Services = {
   reports: createReportsApi(process.env.EXPO_PUBLIC_REPORTS_API_URL!),
   feeds: createFeedReader(),
 };
+
+defineAlertTask(services);
 
 function ProductionApp() {
   return <AppRoot services={services} />;

@@ -1,5 +1,5 @@
 /**
- * Checks the privacy, storage, map and life cycle settings of the generated native projects.
+ * Checks the privacy, storage, map, alert and life cycle settings of the generated native projects.
  * Usage: check-native-projects.ts <directory in which `expo prebuild` ran>
  */
 import assert from 'node:assert/strict';
@@ -12,6 +12,8 @@ const EXPECTED_ANDROID_PERMISSIONS = [
   'ACCESS_COARSE_LOCATION',
   'ACCESS_FINE_LOCATION',
   'INTERNET',
+  'POST_NOTIFICATIONS',
+  'RECEIVE_BOOT_COMPLETED',
   'VIBRATE',
 ];
 /** Libraries declare these, and Gradle merges them in unless the app's manifest removes them. */
@@ -21,7 +23,11 @@ const REMOVED_ANDROID_PERMISSIONS = [
   'USE_BIOMETRIC',
   'USE_FINGERPRINT',
   'WRITE_EXTERNAL_STORAGE',
+  // com.google.android.c2dm.permission.RECEIVE, for pushes.
+  'RECEIVE',
 ];
+/** expo-task-manager adds 'fetch', and expo-background-task 'processing'. */
+const EXPECTED_BACKGROUND_MODES = ['fetch', 'processing'];
 const EXPECTED_IOS_PERMISSIONS = ['NSLocationWhenInUseUsageDescription'];
 /** expo-dev-client adds this key, and a build phase that deletes it from release builds. */
 const DEBUG_IOS_PERMISSION = 'NSLocalNetworkUsageDescription';
@@ -70,7 +76,14 @@ function checkIosProject(mapsApiKey: string): void {
   assert(appDelegate.includes(mapsApiKey), 'AppDelegate.swift lacks GOOGLE_MAPS_API_KEY.');
 
   const infoPlist = readProjectFile('ios/Shorecall/Info.plist');
-  assert(!infoPlist.includes('UIBackgroundModes'), 'Info.plist declares UIBackgroundModes.');
+  const modes = /UIBackgroundModes<\/key>\s*<array>(.*?)<\/array>/s.exec(infoPlist)?.[1] ?? '';
+  assert.deepEqual(findSortedMatches(modes, /(?<=<string>)[^<]+/g), EXPECTED_BACKGROUND_MODES);
+  assert(
+    infoPlist.includes('com.expo.modules.backgroundtask.processing'),
+    'Info.plist lacks the identifier of the background task.',
+  );
+  const entitlements = readProjectFile('ios/Shorecall/Shorecall.entitlements');
+  assert(!entitlements.includes('aps-environment'), 'The entitlements include aps-environment.');
 
   // An app that is built with the iOS 27 SDK terminates at launch without the scene life cycle.
   assert(infoPlist.includes('UIApplicationSceneManifest'), 'Info.plist lacks a scene manifest.');

@@ -4,6 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AppRoot } from '@/app-root';
 import { COLOR_SCHEMES } from '@/constants/theme';
+import { defineAlertTask } from '@/hooks/alerts/define-alert-task';
 import { ColorsContext } from '@/hooks/use-colors';
 import { useSetting } from '@/stores/settings';
 
@@ -28,6 +29,7 @@ export function DevApp() {
       const state = devStore.getState();
       const devServices = createDevServices(getServiceUrls(state));
       if (state.hasSampleReports) await devServices.loadSampleReports();
+      defineAlertTask(devServices);
       setServices(devServices);
     });
   }, []);

@@ -7,6 +7,7 @@ import {
   getAllScheduledNotificationsAsync,
   getLastNotificationResponse,
   getPermissionsAsync,
+  PermissionStatus,
   requestPermissionsAsync,
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
@@ -37,8 +38,9 @@ setNotificationHandler({
 });
 
 function toPermission(status: NotificationPermissionsStatus): NotificationPermission {
-  if (status.granted) return 'granted';
-  return status.canAskAgain ? 'undetermined' : 'denied';
+  if (status.status === PermissionStatus.GRANTED) return 'granted';
+  // Android 13 reports `granted` with a denied status when notifications are off in its settings.
+  return status.canAskAgain && !status.granted ? 'undetermined' : 'denied';
 }
 
 /** Creates the channel, or renames it in the current language. */

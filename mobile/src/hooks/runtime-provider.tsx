@@ -1,17 +1,17 @@
 import { focusManager, QueryClientProvider } from '@tanstack/react-query';
-import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { createContext, use, useEffect, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
-import { createRuntime, type Runtime } from '@/queries/runtime';
+import type { Runtime } from '@/queries/runtime';
 import { useServices } from '@/services/services';
-import { getPersistentCache } from '@/stores/storage/storage-handle';
+
+import { getAppInstance } from './app-instance';
 
 const RuntimeContext = createContext<Runtime | null>(null);
 
 /** Must be inside ServicesContext, with the storage open. */
 export function RuntimeProvider({ children }: { children: ReactNode }) {
-  const services = useServices();
-  const [runtime] = useState(() => createRuntime(services, getPersistentCache));
+  const { runtime } = getAppInstance(useServices());
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) =>
@@ -20,6 +20,7 @@ export function RuntimeProvider({ children }: { children: ReactNode }) {
     return () => {
       subscription.remove();
       runtime.queryClient.clear();
+      runtime.failures.clear();
     };
   }, [runtime]);
 

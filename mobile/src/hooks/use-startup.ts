@@ -8,13 +8,13 @@ import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 
 import { useServices } from '@/services/services';
-import { openStorage } from '@/stores/storage/storage-handle';
 
-import { applyPhoneUnits } from './apply-phone-units';
+import { getAppInstance } from './app-instance';
 
 /** Loads the fonts and the rider's data. Returns true once the first screen can be drawn. */
 export function useStartup(): boolean {
-  const { storage, logger } = useServices();
+  const services = useServices();
+  const { logger } = services;
   const [isDataLoaded, setIsDataLoaded] = useState(false);
   const [areFontsLoaded, fontError] = useFonts({
     BarlowCondensed_700Bold_Italic,
@@ -27,10 +27,10 @@ export function useStartup(): boolean {
   });
 
   useEffect(() => {
-    void openStorage(storage, logger)
-      .then(applyPhoneUnits)
+    void getAppInstance(services)
+      .loadData()
       .then(() => setIsDataLoaded(true));
-  }, [storage, logger]);
+  }, [services]);
 
   useEffect(() => {
     if (fontError) logger.logError('Load fonts', fontError);

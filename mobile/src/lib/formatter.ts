@@ -74,3 +74,7 @@ export function createFormatter(
     formatActivityName,
   };
 }
+
+export function getDateOrder(regionCode: string | null) {
+  return regionCode === 'US' ? 'monthFirst' : 'dayFirst';
+}

@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { ConfirmationDialog } from '@/components/ui/confirmation-dialog';
+import { AlertsSync } from '@/hooks/alerts/alerts-sync';
 import { ReportsSync } from '@/hooks/reports/reports-sync';
 import { RuntimeProvider } from '@/hooks/runtime-provider';
 import { useStartup } from '@/hooks/use-startup';
@@ -25,6 +26,7 @@ export function AppProviders({ children }: { children: ReactNode }) {
       <KeyboardProvider>
         <RuntimeProvider>
           <ReportsSync />
+          <AlertsSync />
           <LocaleProvider>
             <AppearanceProvider>
               {children}

@@ -3,7 +3,7 @@ import { useLayoutEffect, useMemo, type ReactNode } from 'react';
 
 import { FormatterContext } from '@/hooks/use-formatter';
 import { useLanguage } from '@/hooks/use-language';
-import { createFormatter } from '@/lib/formatter';
+import { createFormatter, getDateOrder } from '@/lib/formatter';
 import { i18n } from '@/lib/i18n';
 import { useUnits } from '@/stores/settings';
 
@@ -11,7 +11,7 @@ import { useUnits } from '@/stores/settings';
 export function LocaleProvider({ children }: { children: ReactNode }) {
   const language = useLanguage();
   const units = useUnits();
-  const dateOrder = useLocales()[0].regionCode === 'US' ? 'monthFirst' : 'dayFirst';
+  const dateOrder = getDateOrder(useLocales()[0].regionCode);
   const formatter = useMemo(
     () => createFormatter(i18n.getFixedT(language), language, units, dateOrder),
     [language, units, dateOrder],

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 
+import { useAlertTaps } from '@/hooks/alerts/use-alert-taps';
 import { useSetting } from '@/stores/settings';
 
 import { RecoveryScreen } from './recovery-screen';
@@ -12,6 +13,7 @@ const LINK_OPTIONS = { animation: 'none' } as const;
 /** Every screen but the first-run tutorial needs the accepted disclaimer, also by deep link. */
 export function RootStack() {
   const isDisclaimerAccepted = useSetting('disclaimerAccepted');
+  useAlertTaps();
   return (
     <Stack screenOptions={{ headerShown: false }} unstable_screenErrorBoundary={RecoveryScreen}>
       <Stack.Protected guard={isDisclaimerAccepted}>

@@ -4,7 +4,7 @@ import { DAY_MS } from '../time';
 export const CONFIDENCES = ['likely', 'possible', 'uncertain'] as const;
 export type Confidence = (typeof CONFIDENCES)[number];
 
-const LIKELY_WITHIN_MS = 4 * DAY_MS;
+export const LIKELY_WITHIN_MS = 4 * DAY_MS;
 const LIKELY_MIN_MODEL_COUNT = 2;
 const LIKELY_MIN_SHARE = 0.75;
 const UNCERTAIN_AFTER_MS = 6 * DAY_MS;

@@ -77,7 +77,7 @@ export const data = {
     disclosures: {
       weather: {
         title: 'Forecasts and beacons',
-        text: 'Your spots’ coordinates, rounded to about {{weatherPrecision}}, go to the weather services. So do the date and time of a session, when its conditions are downloaded.',
+        text: 'Your spots’ coordinates, rounded to about {{weatherPrecision}}, go to the weather services. So do the date and time of a session, when its conditions are downloaded. With alerts on, your favourites’ forecasts are also downloaded in the background.',
       },
       readReports: {
         title: 'Reading reports',

@@ -82,7 +82,7 @@ export const data: typeof english = {
     disclosures: {
       weather: {
         title: 'Prévisions et balises',
-        text: 'Les coordonnées de vos spots, arrondies à environ {{weatherPrecision}}, vont aux services météo. La date et l’heure d’une session aussi, quand ses conditions sont téléchargées.',
+        text: 'Les coordonnées de vos spots, arrondies à environ {{weatherPrecision}}, vont aux services météo. La date et l’heure d’une session aussi, quand ses conditions sont téléchargées. Avec les alertes, les prévisions de vos favoris sont aussi téléchargées en arrière-plan.',
       },
       readReports: {
         title: 'Lecture des relevés',

@@ -3,6 +3,7 @@ import type { KeyValueStorage } from '@/services/key-value-storage';
 
 import type { StorageConnection } from './storage-connection';
 import {
+  ALERT_HISTORY_KEY,
   CACHE_KEY_PREFIX,
   CORRUPT_KEY_PREFIX,
   DATA_KEY_PREFIX,
@@ -106,5 +107,9 @@ export async function replaceDataEntries(
 
 export async function deleteAllEntries({ storage }: StorageConnection): Promise<void> {
   const prefixes = [DATA_KEY_PREFIX, CORRUPT_KEY_PREFIX, CACHE_KEY_PREFIX, ROLLBACK_KEY_PREFIX];
-  await storage.multiRemove([ROLLBACK_MARKER_KEY, ...(await listKeys(storage, ...prefixes))]);
+  await storage.multiRemove([
+    ROLLBACK_MARKER_KEY,
+    ALERT_HISTORY_KEY,
+    ...(await listKeys(storage, ...prefixes)),
+  ]);
 }
