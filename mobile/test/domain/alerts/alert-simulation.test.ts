@@ -25,7 +25,7 @@ function getMaxDailyCount(deliveries: Delivery[]): number {
   return Math.max(...dates.map((date) => dates.filter((other) => other === date).length));
 }
 
-describe.each([1, 2, 3, 4, 5])('over four weeks with seed %d', (seed) => {
+describe.each([1, 2, 3, 4, 5, 6, 7, 8])('over four weeks with seed %d', (seed) => {
   const deliveries = simulateAlerts(seed);
   const listKinds = (...kinds: Delivery['kind'][]) =>
     deliveries.filter(({ kind }) => kinds.includes(kind));

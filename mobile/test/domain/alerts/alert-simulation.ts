@@ -12,7 +12,8 @@ import { buildAlertRow, buildModels } from './alert-fixtures';
 const START_TIME = Date.parse('2026-10-11T22:00:00Z');
 const DAY_COUNT = 28;
 const FORECAST_HOUR_COUNT = 6 * 24;
-const FLIGHT_TIME = START_TIME + 17.5 * DAY_MS;
+/** 20:00 in Paris, so that 19:00 comes twice that day. */
+const FLIGHT_TIME = Date.parse('2026-10-29T19:00:00Z');
 const SPOTS = [
   { id: 'favourite-1', favourite: true },
   { id: 'favourite-2', favourite: true },
@@ -33,7 +34,7 @@ export interface Delivery extends Alert {
 
 /** Returns a seeded generator of integers below a bound. */
 function createRandom(seed: number) {
-  const values = fc.sample(fc.noBias(fc.nat()), { seed, numRuns: 20_000 });
+  const values = fc.sample(fc.noBias(fc.nat()), { seed, numRuns: 30_000 });
   return (bound: number) => values.pop()! % bound;
 }
 
@@ -55,9 +56,11 @@ export function simulateAlerts(seed: number): Delivery[] {
 
   function downloadForecasts(days: ReturnType<typeof drawDay>[], now: number) {
     const firstHourIndex = Math.floor((now - START_TIME) / HOUR_MS);
-    const dayIndex = Math.floor(firstHourIndex / 24) + drawInteger(4);
-    if (drawInteger(3) === 0) days[dayIndex] = drawDay();
-    else days[dayIndex]!.startHour += drawInteger(3) - 1;
+    const todayIndex = Math.floor(firstHourIndex / 24);
+    for (let dayIndex = todayIndex; dayIndex < todayIndex + 4; dayIndex++) {
+      if (drawInteger(4) === 0) days[dayIndex] = drawDay();
+      else days[dayIndex]!.startHour += drawInteger(3) - 1;
+    }
 
     const buildSeries = (isModel: boolean): SpotForecast => {
       const windsKt = Array.from({ length: FORECAST_HOUR_COUNT }, (_, offset) => {
