@@ -1,3 +1,4 @@
+import { ALERT_SCENES } from './alert-scenes';
 import { FORECAST_SCENES } from './forecast-scenes';
 import { MORE_SCENES } from './more-scenes';
 import { PLANNER_SCENES } from './planner-scenes';
@@ -19,6 +20,7 @@ export const SCENES = [
   ...RECORD_SCENES,
   ...MORE_SCENES,
   ...RIDER_SCENES,
+  ...ALERT_SCENES,
 ];
 
 /** Spots, Forecast and Planner, which the screenshots also show on a 12-hour clock. */

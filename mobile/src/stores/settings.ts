@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
+import type { AlertSettings } from '@/domain/alerts/alert';
 import { getUnits, type Settings } from '@/domain/settings';
 import type { Units } from '@/domain/units';
 
@@ -18,6 +19,13 @@ export function useUnits(): Units {
 
 export function updateSettings(changes: Partial<Settings>): void {
   void settingsCollection.update((settings) => ({ ...settings, ...changes }));
+}
+
+export function updateAlertSettings(changes: Partial<AlertSettings>): void {
+  void settingsCollection.update((settings) => ({
+    ...settings,
+    alerts: { ...settings.alerts, ...changes },
+  }));
 }
 
 /**

@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { router, type Href } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { useAlerts } from '@/components/alerts/use-alerts';
 import { AppText } from '@/components/ui/app-text';
 import { SectionTitle } from '@/components/ui/card';
 import { Icon, type IconName } from '@/components/ui/icon';
@@ -27,6 +28,8 @@ export function MoreScreen() {
     weekdays: formatSpan(freeHours.weekdays).toLowerCase(),
     weekends: formatSpan(freeHours.weekends).toLowerCase(),
   });
+  const { isOn, isBlocked } = useAlerts();
+  const alertSummary = t(`alerts.summary.${isBlocked ? 'blocked' : isOn ? 'on' : 'off'}`);
   const defaultModel = useSetting('defaultModel');
   const settingsSummary = [
     speedUnitLabel,
@@ -49,7 +52,7 @@ export function MoreScreen() {
             href="/more/week"
             icon="calendar-outline"
             title={t('week.title')}
-            subtitle={isAlwaysFree(freeHours) ? undefined : weekSummary}
+            subtitle={isAlwaysFree(freeHours) ? alertSummary : `${weekSummary} · ${alertSummary}`}
           />
           <LinkRow
             href="/more/gear"

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { ForecastPlaceholder } from '@/components/forecast/forecast-placeholder';
 import { ActivityPill } from '@/components/ui/activity-pill';
+import { IconButton } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { PillStrip } from '@/components/ui/pill';
 import { BackButton, Screen } from '@/components/ui/screen';
@@ -21,7 +22,17 @@ import { PlannerList } from './planner-list';
 export function PlannerScreen() {
   const { t } = useTranslation();
   return (
-    <Screen title={t('planner.title')} headerLeft={<BackButton />}>
+    <Screen
+      title={t('planner.title')}
+      headerLeft={<BackButton />}
+      headerRight={
+        <IconButton
+          icon="notifications-outline"
+          label={t('alerts.title')}
+          onPress={() => router.push('/week')}
+        />
+      }
+    >
       <PlannerContent />
     </Screen>
   );

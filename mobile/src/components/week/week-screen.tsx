@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { AlertsSection } from '@/components/alerts/alerts-section';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { BackButton, Screen, ScreenScroll } from '@/components/ui/screen';
@@ -29,6 +30,7 @@ export function WeekScreen() {
             {t('week.hint')}
           </AppText>
         </Card>
+        <AlertsSection />
       </ScreenScroll>
     </Screen>
   );

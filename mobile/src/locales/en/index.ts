@@ -1,4 +1,5 @@
 import { activities } from './activities';
+import { alerts } from './alerts';
 import { assistant } from './assistant';
 import { beacons } from './beacons';
 import { businesses } from './businesses';
@@ -33,6 +34,7 @@ import { windows } from './windows';
 export const en = {
   ...common,
   activities,
+  alerts,
   assistant,
   beacons,
   businesses,
