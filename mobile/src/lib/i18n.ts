@@ -1,16 +1,18 @@
-import 'intl-pluralrules';
-
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import { en } from '@/locales/en';
 import { fr } from '@/locales/fr';
 
+import { PluralRules } from './plural-rules';
+
 declare module 'i18next' {
   interface CustomTypeOptions {
     resources: { translation: typeof en };
   }
 }
+
+if (!Intl.PluralRules) Object.assign(Intl, { PluralRules });
 
 export const i18n = createInstance();
 
