@@ -17,16 +17,20 @@ function chooseFile(): Promise<File | undefined> {
   });
 }
 
+async function downloadFile(fileName: string, content: string, type: string): Promise<void> {
+  revokeDownloadUrl();
+  downloadUrl = URL.createObjectURL(new Blob([content], { type }));
+  const link = document.createElement('a');
+  link.href = downloadUrl;
+  link.download = fileName;
+  link.click();
+}
+
 /** A download replaces the share sheet, and a file input replaces the document picker. */
 export const browserFileExchange: FileExchange = {
-  async shareJsonFile(fileName, json) {
-    revokeDownloadUrl();
-    downloadUrl = URL.createObjectURL(new Blob([json], { type: 'application/json' }));
-    const link = document.createElement('a');
-    link.href = downloadUrl;
-    link.download = fileName;
-    link.click();
-  },
+  shareJsonFile: (fileName, json) => downloadFile(fileName, json, 'application/json'),
+  shareCalendarFile: (fileName, content) => downloadFile(fileName, content, 'text/calendar'),
+  shareText: (message) => downloadFile('shorecall-share.txt', message, 'text/plain'),
 
   async pickFile(maxBytes) {
     const file = await chooseFile();

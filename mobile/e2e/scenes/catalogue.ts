@@ -4,6 +4,7 @@ import { MORE_SCENES } from './more-scenes';
 import { PLANNER_SCENES } from './planner-scenes';
 import { RECORD_SCENES } from './record-scenes';
 import { RIDER_SCENES } from './rider-scenes';
+import { SHARE_SCENES } from './share-scenes';
 import { SPOT_FORM_SCENES } from './spot-form-scenes';
 import { SPOTS_SCENES } from './spots-scenes';
 import { TIDE_SCENES } from './tide-scenes';
@@ -15,6 +16,7 @@ export const SCENES = [
   ...WEATHER_SCENES,
   ...FORECAST_SCENES,
   ...PLANNER_SCENES,
+  ...SHARE_SCENES,
   ...TIDE_SCENES,
   ...SPOT_FORM_SCENES,
   ...RECORD_SCENES,

@@ -1,4 +1,4 @@
-import { pickActivities, type Activity } from './activity';
+import { pickActivities, type Activity, type Sport } from './activity';
 import type { Spot } from './spot';
 
 /** Returns the activities to preselect for a new spot: the last added spot's, else Kitesurf. */
@@ -8,4 +8,8 @@ export function getDefaultActivityIds(spots: readonly Spot[], activities: Activi
   const defaults =
     lastSpotActivities.length > 0 ? lastSpotActivities : pickActivities(activities, ['kitesurf']);
   return defaults.map(({ id }) => id);
+}
+
+export function findSportActivity(activities: Activity[], sport: Sport): Activity | undefined {
+  return activities.find((activity) => activity.sport === sport);
 }

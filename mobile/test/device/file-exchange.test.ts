@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 
 import { fileExchange } from '@/device/file-exchange';
 
@@ -71,4 +72,34 @@ test('deletes the exports and picked copies that were left behind', async () => 
   const copy = mockPickedFile('{}');
   await fileExchange.deleteTemporaryFiles();
   expect([getSharedFile().exists, copy.exists]).toEqual([false, false]);
+});
+
+test('shares a calendar file, which keeps the last export', async () => {
+  await fileExchange.shareJsonFile('export.json', '{}');
+  const exportFile = getSharedFile();
+  await fileExchange.shareCalendarFile('session.ics', 'SUMMARY:Gâvres');
+
+  expect(shareAsync).toHaveBeenLastCalledWith(expect.stringMatching(/^file:.*\/session\.ics$/), {
+    mimeType: 'text/calendar',
+    UTI: 'com.apple.ical.ics',
+  });
+  expect(await getSharedFile().text()).toBe('SUMMARY:Gâvres');
+  expect(exportFile.exists).toBe(true);
+});
+
+test('deletes the calendar file with the temporary files', async () => {
+  await fileExchange.shareCalendarFile('session.ics', 'SUMMARY:Gâvres');
+  await fileExchange.deleteTemporaryFiles();
+  expect(getSharedFile().exists).toBe(false);
+});
+
+test('shares text as a message, and resolves when the rider cancels', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.dismissedAction });
+  await fileExchange.shareText('Gâvres');
+  expect(share).toHaveBeenCalledWith({ message: 'Gâvres' });
+});
+
+test('rejects when the share sheet fails', async () => {
+  jest.spyOn(Share, 'share').mockRejectedValue(new Error('No activity'));
+  await expect(fileExchange.shareText('Gâvres')).rejects.toThrow('No activity');
 });

@@ -20,6 +20,7 @@ const DISCLOSURES = [
   { name: 'feeds', icon: 'newspaper-outline' },
   { name: 'maps', icon: 'map-outline' },
   { name: 'assistant', icon: 'volume-high-outline' },
+  { name: 'sharing', icon: 'share-outline' },
 ] as const;
 
 /** Coordinates with 2 and 3 decimals. */

@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { ConfidenceLabel } from '@/components/planner/confidence-label';
 import { AppText } from '@/components/ui/app-text';
+import { Banner } from '@/components/ui/banner';
+import { IconButton } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Touchable } from '@/components/ui/touchable';
@@ -18,6 +20,7 @@ import type { SpotWindow } from '@/domain/planner/planner';
 import { findClosestHour } from '@/domain/verdict/outlook';
 import type { VerdictLevel } from '@/domain/verdict/verdict';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useWindowSharing } from '@/hooks/use-window-sharing';
 
 import type { ForecastView } from './forecast-view';
 
@@ -34,14 +37,17 @@ export function AnswerLine({ view }: { view: ForecastView }) {
   const outlook = view.outlooks[view.dayIndex];
   if (!activity) return null;
   if (!outlook) return <Skeleton blocks={SKELETON_BLOCKS} />;
-  if (outlook.bestWindow) return <WindowAnswer spotWindow={outlook.bestWindow} />;
+  if (outlook.bestWindow) {
+    return <WindowAnswer spotWindow={outlook.bestWindow} fetchedAt={view.forecast.fetchedAt} />;
+  }
   return <NoWindowAnswer view={view} activity={activity} outlook={outlook} />;
 }
 
-function WindowAnswer({ spotWindow }: { spotWindow: SpotWindow }) {
+function WindowAnswer({ spotWindow, fetchedAt }: { spotWindow: SpotWindow; fetchedAt: number }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const { hoursText, measureText, gearText, wetsuitText } = useWindowText(spotWindow);
+  const { shareWindow, errorMessage } = useWindowSharing(spotWindow, fetchedAt);
   const { confidence } = spotWindow;
   const details = [measureText, [gearText, wetsuitText].filter(Boolean).join(', ')];
   return (
@@ -51,9 +57,18 @@ function WindowAnswer({ spotWindow }: { spotWindow: SpotWindow }) {
         title={`${t('levels.go')} ${hoursText}`}
         detail={[t(`windows.confidences.${confidence}`), ...details].filter(Boolean).join(', ')}
         onPress={() => setIsOpen(true)}
+        action={
+          <IconButton
+            icon="share-outline"
+            color="brand"
+            label={t('share.window')}
+            onPress={() => shareWindow('text')}
+          />
+        }
       >
         <ConfidenceLabel confidence={confidence} details={details} />
       </AnswerRow>
+      {errorMessage && <Banner tone="error" message={errorMessage} />}
       {isOpen && <WindowSheet spotWindow={spotWindow} onClose={() => setIsOpen(false)} />}
     </>
   );
@@ -111,28 +126,34 @@ interface AnswerRowProps {
   /** `children` in words, for screen readers. */
   detail: string;
   onPress: () => void;
+  /** A button beside the row, in place of its chevron. */
+  action?: ReactNode;
   children: ReactNode;
 }
 
-function AnswerRow({ level, title, detail, onPress, children }: AnswerRowProps) {
+function AnswerRow({ level, title, detail, onPress, action, children }: AnswerRowProps) {
   return (
-    <Touchable
-      testID="answer-line"
-      label={`${title}. ${detail}`}
-      onPress={onPress}
-      style={styles.row}
-    >
-      <VerdictBadge level={level} size={24} />
-      <View style={styles.text}>
-        <AppText variant="title">{title}</AppText>
-        {children}
-      </View>
-      <Icon name="chevron-forward" size={18} color="fieldBorder" />
-    </Touchable>
+    <View style={styles.line}>
+      <Touchable
+        testID="answer-line"
+        label={`${title}. ${detail}`}
+        onPress={onPress}
+        style={styles.row}
+      >
+        <VerdictBadge level={level} size={24} />
+        <View style={styles.text}>
+          <AppText variant="title">{title}</AppText>
+          {children}
+        </View>
+        {!action && <Icon name="chevron-forward" size={18} color="fieldBorder" />}
+      </Touchable>
+      {action}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   text: { flex: 1 },
 });

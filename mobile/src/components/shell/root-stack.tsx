@@ -44,6 +44,8 @@ export function RootStack() {
       <Stack.Protected guard={!isDisclaimerAccepted}>
         <Stack.Screen name="first-run" />
       </Stack.Protected>
+      {/* Last, so that it is never the fallback of a guard. It checks the disclaimer itself. */}
+      <Stack.Screen name="share" options={LINK_OPTIONS} />
     </Stack>
   );
 }

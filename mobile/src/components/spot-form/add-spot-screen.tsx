@@ -1,18 +1,20 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LimitScreen } from '@/components/ui/limit-screen';
 import { MAX_SPOT_COUNT } from '@/domain/spot';
+import { parseShareParams } from '@/lib/share-link';
 import { useSpots } from '@/stores/spots';
 
 import { SpotForm } from './spot-form';
 
 export function AddSpotScreen() {
   const { t } = useTranslation();
+  const { session } = parseShareParams(useLocalSearchParams());
   // A snapshot, so that the saved spot triggers no limit or nearby warning during the transition.
   const [spots] = useState(useSpots());
-  if (spots.length < MAX_SPOT_COUNT) return <SpotForm otherSpots={spots} />;
+  if (spots.length < MAX_SPOT_COUNT) return <SpotForm otherSpots={spots} sharedSession={session} />;
   return (
     <LimitScreen
       header={t('spotForm.addTitle')}

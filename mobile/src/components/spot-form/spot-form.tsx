@@ -3,6 +3,7 @@ import { FormProvider, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { PositionPicker } from '@/components/position-picker/position-picker';
+import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { DeleteButton } from '@/components/ui/delete-button';
 import { FormScreen } from '@/components/ui/form-screen';
@@ -19,9 +20,11 @@ import { getSubmittedPosition } from '@/lib/forms/position-form';
 import { createResolver } from '@/lib/forms/schema-resolver';
 import {
   createSpotFormSchema,
+  getSharedFormValues,
   getSpotFormValues,
   type SpotFormValues,
 } from '@/lib/forms/spot-form';
+import type { SharedSession } from '@/lib/share-link';
 import { getForecastKeyPrefix } from '@/queries/forecast-resources';
 import { removeResources } from '@/queries/runtime';
 import { applyRiderLevel, useActivities } from '@/stores/activities';
@@ -41,13 +44,15 @@ interface SpotFormProps {
   spot?: Spot;
   /** Every other spot, in display order. */
   otherSpots: Spot[];
+  /** Fills a new spot's name, position and activity. */
+  sharedSession?: SharedSession;
 }
 
 function returnToSpots(): void {
   router.dismissTo('/');
 }
 
-export function SpotForm({ spot, otherSpots }: SpotFormProps) {
+export function SpotForm({ spot, otherSpots, sharedSession }: SpotFormProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const activities = useActivities();
@@ -56,11 +61,10 @@ export function SpotForm({ spot, otherSpots }: SpotFormProps) {
   const isRulesOpen = RULES_SECTIONS.includes(section);
   const form = useForm({
     resolver: createResolver(createSpotFormSchema(t)),
-    defaultValues: getSpotFormValues(
-      formatter,
-      spot,
-      getDefaultActivityIds(otherSpots, activities),
-    ),
+    defaultValues: {
+      ...getSpotFormValues(formatter, spot, getDefaultActivityIds(otherSpots, activities)),
+      ...(sharedSession && getSharedFormValues(formatter, sharedSession, activities)),
+    },
   });
   const { control, handleSubmit, setFocus } = form;
   const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control });
@@ -122,6 +126,7 @@ export function SpotForm({ spot, otherSpots }: SpotFormProps) {
           />
         }
       >
+        {sharedSession && <Banner tone="info" message={t('share.prefilled')} />}
         <MovedPinNotice />
         <NearbySpotWarning otherSpots={otherSpots} />
         <FormTextField<SpotFormValues>

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ForecastBanners } from '@/components/forecast/forecast-banners';
 import { openForecast } from '@/components/forecast/open-forecast';
-import { Button } from '@/components/ui/button';
+import { TextButton } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { VerdictChip } from '@/components/ui/verdict';
 import { SPACING } from '@/constants/theme';
@@ -20,6 +20,7 @@ import { useChecklists } from '@/stores/checklists';
 import { ChecklistChoice, openPacking } from './checklist-choice';
 import { ModelAgreement } from './model-agreement';
 import { NoWindowNotice } from './no-window-notice';
+import { WindowActions } from './window-actions';
 import { WindowFacts } from './window-facts';
 
 interface WindowSheetProps {
@@ -111,31 +112,20 @@ export function WindowTargetSheet({ target, openedWindow, onClose }: WindowTarge
       ) : (
         <NoWindowNotice target={target} state={state} status={status} onRetry={refresh} />
       )}
-      <View style={styles.actions}>
-        <Button
-          variant="secondary"
-          icon="partly-sunny-outline"
-          label={t('windows.sheet.openDay')}
-          onPress={openDay}
-          style={styles.action}
+      {spotWindow && forecast && (
+        <WindowActions
+          spotWindow={spotWindow}
+          fetchedAt={forecast.fetchedAt}
+          onPack={() =>
+            checklists.length > 1 ? setIsChoosingChecklist(true) : pack(checklists[0]?.id)
+          }
         />
-        {spotWindow && (
-          <Button
-            variant="secondary"
-            icon="checkbox-outline"
-            label={t('windows.sheet.pack')}
-            onPress={() =>
-              checklists.length > 1 ? setIsChoosingChecklist(true) : pack(checklists[0]?.id)
-            }
-            style={styles.action}
-          />
-        )}
-      </View>
+      )}
+      <TextButton label={t('windows.sheet.openDay')} onPress={openDay} style={styles.openDay} />
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  action: { flexGrow: 1, paddingHorizontal: SPACING.md },
+  openDay: { alignItems: 'center', marginVertical: -SPACING.xs },
 });

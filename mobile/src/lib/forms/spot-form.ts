@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
+import type { Activity } from '@/domain/activity';
 import { DEFAULT_LEVEL, LEVELS } from '@/domain/levels';
 import {
   anchoredSettingsSchema,
@@ -8,10 +9,12 @@ import {
   positionSettingsSchema,
 } from '@/domain/position-settings';
 import { MAX_SPOT_NAME_LENGTH, spotSchema, type Spot } from '@/domain/spot';
+import { findSportActivity } from '@/domain/spot-defaults';
 import { DEFAULT_SPOT_RULES, MAX_SPOT_NOTE_LENGTH } from '@/domain/spot-rules';
 import { createTextFieldSchema } from '@/domain/text';
 
 import type { Formatter } from '../formatter';
+import type { SharedSession } from '../share-link';
 import { acceptCoordinatePair, createPositionSchema, formatPositionText } from './position-form';
 
 const portableRulesSchema = spotSchema.pick({
@@ -58,5 +61,19 @@ export function getSpotFormValues(
       settings: positionSettingsSchema.parse(spot ?? DEFAULT_POSITION_SETTINGS),
     },
     ...portableRulesSchema.parse(spot ?? DEFAULT_SPOT_RULES),
+  };
+}
+
+/** Returns the values that a friend's link fills. Without an activity of its sport, none is set. */
+export function getSharedFormValues(
+  formatter: Formatter,
+  session: SharedSession,
+  activities: Activity[],
+): Partial<SpotFormValues> {
+  const activity = findSportActivity(activities, session.sport);
+  return {
+    ...formatPositionText(formatter, session),
+    name: session.name,
+    activityIds: activity ? [activity.id] : [],
   };
 }

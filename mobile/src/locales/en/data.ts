@@ -95,6 +95,10 @@ export const data = {
         title: 'Assistant',
         text: 'Only when you tap “Summarise my day”, the AI provider you chose gets your key and the day’s conditions and verdicts. It gets no spot or gear names, coordinates, notes or sessions.',
       },
+      sharing: {
+        title: 'Sharing and the calendar',
+        text: 'A session leaves only through the share sheet, to the app you choose: its spot’s name and exact position, the activity, hours and conditions. A calendar event also names the gear to take.',
+      },
       maps: { title: 'Maps', text: 'Google receives the area of each map you look at.' },
     },
     footer:

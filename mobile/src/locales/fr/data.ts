@@ -100,6 +100,10 @@ export const data: typeof english = {
         title: 'Assistant',
         text: 'Seulement quand vous touchez «\u00A0Résumer ma journée\u00A0», le fournisseur d’IA choisi reçoit votre clé, ainsi que les conditions et verdicts du jour. Il ne reçoit ni noms de spots ou de matériel, ni coordonnées, ni notes, ni sessions.',
       },
+      sharing: {
+        title: 'Partage et agenda',
+        text: 'Une session ne sort que par la feuille de partage, vers l’app de votre choix : le nom et la position exacte du spot, l’activité, les heures et les conditions. L’événement d’agenda cite aussi le matériel à prendre.',
+      },
       maps: { title: 'Cartes', text: 'Google reçoit la zone de chaque carte que vous affichez.' },
     },
     footer:
