@@ -90,6 +90,10 @@ module.exports = defineConfig([
           selector: "BinaryExpression[left.object.name='Platform'][right.value='web']",
           message: 'Production code has no web branch. Inject a stand-in from mobile/dev.',
         },
+        {
+          selector: "ImportDeclaration[source.value='@hookform/resolvers/zod']",
+          message: 'It bundles zod and react-hook-form twice. Use createResolver from lib/forms.',
+        },
       ],
     },
   },
