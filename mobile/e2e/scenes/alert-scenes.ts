@@ -19,11 +19,7 @@ export const ALERT_SCENES: Scene[] = [
     settings: { alerts: DEFAULT_ALERT_SETTINGS },
     states: {
       'alerts-offer': waitForText('alerts.offer.message'),
-      'alerts-on': chainSteps(
-        tapControl('alerts.offer.accept'),
-        tapControl('alerts.title'),
-        waitForTestId('alert-row'),
-      ),
+      'alerts-on': chainSteps(tapControl('alerts.offer.accept'), waitForTestId('alert-row')),
       'alerts-info': openInfo,
     },
   },

@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
+import { DEFAULT_ALERT_SETTINGS } from '@/domain/alerts/alert';
 import type { Language, Settings } from '@/domain/settings';
 import { i18n } from '@/lib/i18n';
 
@@ -81,7 +82,12 @@ export async function playScene(
   await openApp(page, {
     ...(await buildSceneData(SCENE_NOW, hasLongNames)),
     ...options,
-    settings: { language, ...settings, ...options.settings },
+    settings: {
+      language,
+      alerts: { ...DEFAULT_ALERT_SETTINGS, wasOffered: true },
+      ...settings,
+      ...options.settings,
+    },
     devState: { hasSampleReports: true, ...options.devState },
   });
   for (const [stateName, runStep] of Object.entries(states)) {

@@ -147,7 +147,8 @@ describe('the planner', () => {
     await renderAlerts({ url: '/planner' });
     expect(screen.getByText(OFFER_TEXT)).toBeOnTheScreen();
     await pressControl('button', answer);
-    expect(screen.queryByText(OFFER_TEXT)).toBeNull();
+    expect(screen).toHavePathname(isOn ? '/week' : '/planner');
+    expect(screen.queryByText(OFFER_TEXT, { includeHiddenElements: true })).toBeNull();
     expect(getAlertSettings()).toMatchObject({
       isEveningOn: isOn,
       isChangeOn: isOn,

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { SwitchRow } from '@/components/ui/list';
+import { QUIET_END_MINUTE, QUIET_START_MINUTE } from '@/domain/alerts/change-alerts';
 import { MINUTE_MS } from '@/domain/time';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useAlertStatus } from '@/stores/alert-status';
@@ -17,7 +18,8 @@ import { useAlerts } from './use-alerts';
 
 export function AlertsSection() {
   const { t } = useTranslation();
-  const { formatShortTime, formatHourOfDay } = useFormatter();
+  const { formatShortTime } = useFormatter();
+  const formatMinuteOfDay = (minutes: number) => formatShortTime(minutes * MINUTE_MS, 'UTC');
   const formatAlertTime = useAlertTimeText();
   const checkedAt = useAlertStatus((status) => status.checkedAt);
   const alerts = useAlerts();
@@ -40,13 +42,16 @@ export function AlertsSection() {
     <>
       <Card
         title={t('alerts.title')}
-        info={t('alerts.info', { quietStart: formatHourOfDay(22), quietEnd: formatHourOfDay(7) })}
+        info={t('alerts.info', {
+          quietStart: formatMinuteOfDay(QUIET_START_MINUTE),
+          quietEnd: formatMinuteOfDay(QUIET_END_MINUTE),
+        })}
       >
         <View>
           <SwitchRow
             title={t('alerts.evening.title')}
             subtitle={t('alerts.evening.hint', {
-              time: formatShortTime(eveningMinutes * MINUTE_MS, 'UTC'),
+              time: formatMinuteOfDay(eveningMinutes),
             })}
             value={isEveningOn}
             onChange={(isOn) => setSwitch('isEveningOn', isOn)}

@@ -59,8 +59,8 @@ function AlertRow({ title, body, fireAt, target }: ScheduledNotification) {
         <AppText variant="caption" color="textSecondary">
           {timeText}
         </AppText>
-        <AppText variant="rowTitle">{title}</AppText>
-        <AppText>{body}</AppText>
+        <AppText variant="strong">{title}</AppText>
+        <AppText variant="caption">{body}</AppText>
       </View>
     </Touchable>
   );

@@ -31,15 +31,17 @@ export function useAlerts() {
     }, [notifications, backgroundTask, logger]),
   );
 
-  /** Requests the permission, and applies `changes` only if it is granted. */
-  async function enableAlerts(changes: Partial<AlertSettings>): Promise<void> {
+  /** Requests the permission. If it is granted, applies `changes` and resolves to true. */
+  async function enableAlerts(changes: Partial<AlertSettings>): Promise<boolean> {
     const result = await notifications.requestPermission().catch((error) => {
       logger.logError('Request the notification permission', error);
       return 'denied' as const;
     });
     setPermission(result);
-    setWasRefused(result !== 'granted');
-    updateAlertSettings({ ...(result === 'granted' && changes), wasOffered: true });
+    const isGranted = result === 'granted';
+    setWasRefused(!isGranted);
+    updateAlertSettings({ ...(isGranted && changes), wasOffered: true });
+    return isGranted;
   }
 
   const isOn = settings.isEveningOn || settings.isChangeOn;

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, RefreshControl, StyleSheet, type ListRenderItemInfo } from 'react-native';
+import { FlatList, RefreshControl, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 
+import { AlertOffer } from '@/components/alerts/alert-offer';
 import { DataCredits } from '@/components/forecast/data-credits';
 import { TextButton } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/list';
@@ -84,12 +85,15 @@ export function PlannerList({ planner }: { planner: Planner }) {
         );
       case 'grid':
         return (
-          <GridCard
-            rows={item.rows}
-            hasTitle={item.hasTitle}
-            options={planner.options}
-            scrollGroup={scrollGroup}
-          />
+          <View style={styles.grid}>
+            {item.hasTitle && <AlertOffer windows={planner.windows} />}
+            <GridCard
+              rows={item.rows}
+              hasTitle={item.hasTitle}
+              options={planner.options}
+              scrollGroup={scrollGroup}
+            />
+          </View>
         );
     }
   }
@@ -115,5 +119,6 @@ export function PlannerList({ planner }: { planner: Planner }) {
 }
 
 const styles = StyleSheet.create({
+  grid: { gap: SPACING.md },
   toggle: { alignItems: 'center', marginVertical: -SPACING.sm },
 });

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AlertOffer } from '@/components/alerts/alert-offer';
 import { ForecastBanners } from '@/components/forecast/forecast-banners';
 import { Banner } from '@/components/ui/banner';
 import { TextButton } from '@/components/ui/button';
@@ -34,7 +33,6 @@ export function WindowsHeader({
   return (
     <View style={styles.header}>
       <ForecastBanners states={states} onRetry={refresh} />
-      <AlertOffer windows={windows} />
       <SectionTitle
         title={t('planner.windows.best')}
         accessory={

@@ -17,8 +17,8 @@ import {
 } from './alert-context';
 
 const MAX_DAILY_COUNT = 2;
-const QUIET_END_MINUTE = 7 * 60;
-const QUIET_START_MINUTE = 22 * 60;
+export const QUIET_END_MINUTE = 7 * 60;
+export const QUIET_START_MINUTE = 22 * 60;
 const MAX_LEAD_TIME_MS = 3 * DAY_MS;
 const MIN_WINDOW_HOUR_COUNT = 2;
 

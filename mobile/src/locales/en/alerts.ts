@@ -28,12 +28,13 @@ export const alerts = {
   },
   scheduled: {
     title: 'Coming up',
-    none: 'No alert is scheduled. That takes a likely window at a favourite in the next two days, in your free hours.',
+    none: 'No alert is scheduled. You’ll get one when a favourite has a likely window in your free hours.',
     changesOnly:
       'No alert is scheduled. You’ll get one when a check finds that a plan has changed.',
   },
   offer: {
-    message: '{{day}} looks good at {{spot}}. Get an alert the evening before, or if plans change?',
+    title: '{{day}} looks good at {{spot}}',
+    message: 'Get an alert the evening before a good day, and when a plan changes.',
     accept: 'Turn on alerts',
     decline: 'No thanks',
   },

@@ -31,12 +31,12 @@ export const alerts: typeof english = {
   },
   scheduled: {
     title: 'À venir',
-    none: 'Aucune alerte programmée. Il faut un créneau probable sur un favori dans les deux prochains jours, pendant vos heures libres.',
+    none: 'Aucune alerte programmée. Vous en recevrez une quand un favori aura un créneau probable pendant vos heures libres.',
     changesOnly: 'Aucune alerte programmée. Vous en recevrez une si le programme change.',
   },
   offer: {
-    message:
-      '{{day}} s’annonce bien à {{spot}}. Une alerte la veille, ou si le programme change\u00A0?',
+    title: '{{day}} s’annonce bien à {{spot}}',
+    message: 'Recevez une alerte la veille d’un bon jour, et si le programme change.',
     accept: 'Activer les alertes',
     decline: 'Non merci',
   },
