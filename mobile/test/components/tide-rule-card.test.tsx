@@ -16,6 +16,12 @@ import { ServicesContext, type Services } from '@/services/services';
 import { unreadableBundledData } from '../fakes/file-bundled-data';
 import { advanceTime, createTestServices } from '../helpers/render-app';
 
+// The card is rendered without a navigator, whose focus its sheet reads.
+jest.mock('expo-router', () => ({
+  ...jest.requireActual('expo-router'),
+  useIsFocused: () => true,
+}));
+
 const KERHILLIO = { lat: 47.609, lon: -3.166 };
 const HIGH_RULE = { stage: 'high', minutesBefore: 120, minutesAfter: 120 } as const;
 const SAFE_AREA = {

@@ -1,5 +1,6 @@
+import { router } from 'expo-router';
 import { extractExpoPathFromURL } from 'expo-router/build/fork/extractPathFromURL';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import fc from 'fast-check';
 
 import { MAX_SPOT_COUNT } from '@/domain/spot';
@@ -70,6 +71,18 @@ test('waits for the first-run disclaimer', async () => {
   fireEvent.press(await screen.findByRole('checkbox'));
   await pressButton('Get started');
   expect(await screen.findByDisplayValue('Kerhillio')).toBeOnTheScreen();
+});
+
+test('a second link opens its own form above an edited one', async () => {
+  await openLink(LINK);
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Edited');
+  const secondLink = getShareLink({ ...SESSION, name: 'Gâvres' });
+  act(() => router.navigate(`/${extractExpoPathFromURL([], secondLink)}`));
+  await advanceTime(100);
+  expect(screen.getByDisplayValue('Gâvres')).toBeOnTheScreen();
+
+  await pressButton('Cancel');
+  expect(screen.getByDisplayValue('Edited')).toBeOnTheScreen();
 });
 
 test('any name reaches the form unchanged', async () => {

@@ -93,3 +93,16 @@ test('an edited form keeps its text under the linked window', async () => {
   await pressButton('Back');
   expect(screen.getByDisplayValue('Gâvres')).toBeOnTheScreen();
 });
+
+test('"Open the day" above a form keeps the way back to it', async () => {
+  await renderLink({ url: '/spot/new' });
+  await followLink();
+  await pressButton('Open the day');
+  await pressButton('Back');
+  expect(screen).toHavePathname('/spot/new');
+});
+
+test('a placeholder in the name of the spot stays text', async () => {
+  await renderLink({ spots: [{ ...SPOT, name: '{{time}} $&' }] });
+  expect(await screen.findByText('{{time}} $& · forecast from Tue 12:00')).toBeOnTheScreen();
+});

@@ -13,6 +13,7 @@ export function LinkedWindowSheet({ spot }: { spot: Spot }) {
   if (!linkedSpan || !activity) return null;
   return (
     <WindowTargetSheet
+      isDayOpen
       target={{ spot, activity, span: linkedSpan, model }}
       onClose={() => updateForecastSelection({ linkedSpan: null })}
     />

@@ -39,10 +39,13 @@ interface WindowTargetSheetProps {
   target: WindowTarget;
   /** Shown while the forecast loads. */
   openedWindow?: SpotWindow;
+  /** True when the window's day is already on screen under the sheet. */
+  isDayOpen?: boolean;
   onClose: () => void;
 }
 
-export function WindowTargetSheet({ target, openedWindow, onClose }: WindowTargetSheetProps) {
+export function WindowTargetSheet(props: WindowTargetSheetProps) {
+  const { target, openedWindow, isDayOpen, onClose } = props;
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { formatActivityName, formatDate, formatTime, formatTimeSpan } = formatter;
@@ -67,6 +70,7 @@ export function WindowTargetSheet({ target, openedWindow, onClose }: WindowTarge
 
   function openDay(): void {
     onClose();
+    if (isDayOpen) return;
     const dayTime = Math.max(now, (spotWindow?.window ?? span).start);
     openForecast(spot.id, { activityId: activity.id, dayTime, model: target.model });
   }
