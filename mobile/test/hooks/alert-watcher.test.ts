@@ -5,6 +5,7 @@ import { HOUR_MS } from '@/domain/time';
 import { DEBOUNCE_MS, watchAlertInputs } from '@/queries/alerts/watch-alert-inputs';
 import { loadSpotStates } from '@/queries/spot-state';
 import { spotCollection } from '@/stores/collections';
+import { readPersonalData, replacePersonalData } from '@/stores/personal-data';
 import { updateSettings } from '@/stores/settings';
 
 import { createConstantForecastProvider } from '../fakes/constant-forecast-provider';
@@ -82,6 +83,20 @@ test('turning both alerts off cancels everything, and later changes cause no run
   updateSettings({ language: 'fr' });
   await waitForRuns();
   expect(runAlerts).toHaveBeenCalledTimes(1);
+  expect(app.listScheduled()).toEqual([]);
+  expect(app.backgroundTask.isEnabled()).toBe(false);
+});
+
+test('an import with alerts off cancels them when the spots load after the settings', async () => {
+  const { data } = await readPersonalData();
+  const { storage } = app.services;
+  const getItem = storage.getItem.bind(storage);
+  jest.spyOn(storage, 'getItem').mockImplementation(async (key) => {
+    if (key === 'data:spots') await new Promise((resolve) => setTimeout(resolve, 10));
+    return getItem(key);
+  });
+  const settings = { ...data.settings, alerts: DEFAULT_ALERT_SETTINGS };
+  await Promise.all([replacePersonalData({ ...data, settings }), waitForRuns()]);
   expect(app.listScheduled()).toEqual([]);
   expect(app.backgroundTask.isEnabled()).toBe(false);
 });

@@ -18,7 +18,9 @@ export function areAlertsOn({ alerts } = settingsCollection.getValue()): boolean
 
 /** False during an import or a deletion and after a failed read, when the values are not the rider's. */
 function isDataReadable(): boolean {
-  return [settingsCollection, spotCollection, activityCollection].every((item) => item.isReadable);
+  if (!settingsCollection.isReadable) return false;
+  // A cancellation needs only the settings, which an import can load before the spots.
+  return !areAlertsOn() || (spotCollection.isReadable && activityCollection.isReadable);
 }
 
 /** Returns `runAlerts`, which needs the storage open. */
