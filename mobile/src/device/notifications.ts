@@ -25,6 +25,8 @@ import type { NotificationPermission, Notifications } from '@/services/notificat
 const CHANNEL_ID = 'alerts';
 /** iOS keeps at most 64 pending notifications. */
 const MAX_SCHEDULED_COUNT = 60;
+/** iOS truncates a trigger's date to seconds, and throws unless the result is in the future. */
+const MIN_TRIGGER_DELAY_MS = 3000;
 
 // Without a handler, a notification that fires in the foreground is discarded.
 setNotificationHandler({
@@ -79,10 +81,11 @@ export const notifications: Notifications = {
     }
     if (kept.length > 0) await updateChannel();
     for (const { id, title, body, fireAt, target } of kept) {
+      const date = Math.max(fireAt, Date.now() + MIN_TRIGGER_DELAY_MS);
       await scheduleNotificationAsync({
         identifier: id,
         content: { title, body, data: target, sound: true },
-        trigger: { type: SchedulableTriggerInputTypes.DATE, date: fireAt, channelId: CHANNEL_ID },
+        trigger: { type: SchedulableTriggerInputTypes.DATE, date, channelId: CHANNEL_ID },
       });
     }
   },

@@ -34,6 +34,7 @@ function buildResponse(data: object) {
 }
 
 beforeEach(() => {
+  jest.spyOn(Date, 'now').mockReturnValue(0);
   jest.clearAllMocks();
   library.getAllScheduledNotificationsAsync.mockResolvedValue([]);
 });
@@ -68,15 +69,21 @@ test('on Android only, creates the translated channel before the prompt', async 
 });
 
 test('cancels the ids that are gone, and schedules the others by date', async () => {
-  const requests = [{ identifier: 'alert-1' }, { identifier: 'alert-2' }];
+  const requests = [{ identifier: 'alert-1' }, { identifier: 'alert-9000' }];
   library.getAllScheduledNotificationsAsync.mockResolvedValue(requests as never);
-  await notifications.replaceScheduled([buildNotification(2)]);
+  await notifications.replaceScheduled([buildNotification(9000)]);
   expect(library.cancelScheduledNotificationAsync.mock.calls).toEqual([['alert-1']]);
   expect(library.scheduleNotificationAsync).toHaveBeenCalledWith({
-    identifier: 'alert-2',
+    identifier: 'alert-9000',
     content: { title: 'Title', body: 'Body', data: TARGET, sound: true },
-    trigger: { type: 'date', date: 2, channelId: 'alerts' },
+    trigger: { type: 'date', date: 9000, channelId: 'alerts' },
   });
+});
+
+test.each([-500, 500])('postpones a date %d ms from now, which iOS rejects', async (fireAt) => {
+  await notifications.replaceScheduled([buildNotification(fireAt)]);
+  const [request] = library.scheduleNotificationAsync.mock.lastCall!;
+  expect(request.trigger).toMatchObject({ date: 3000 });
 });
 
 test('schedules only the soonest, under the 64 that iOS keeps', async () => {
