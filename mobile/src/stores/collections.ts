@@ -18,6 +18,7 @@ import {
   migrateSpotsToVersion2,
   migrateActivitiesToVersion2,
   migrateSettingsToVersion2,
+  migrateSettingsToVersion3,
 } from './migrations';
 import { SessionStore } from './session-store';
 import { Collection } from './storage/collection';
@@ -57,7 +58,7 @@ export const feedSourceCollection = new Collection(
 );
 export const settingsCollection = new Collection(
   'settings',
-  { schema: settingsSchema, migrations: [migrateSettingsToVersion2] },
+  { schema: settingsSchema, migrations: [migrateSettingsToVersion2, migrateSettingsToVersion3] },
   DEFAULT_SETTINGS,
 );
 export const reporterCollection = new Collection(

@@ -29,12 +29,19 @@ export function migrateSettingsToVersion2(settings: unknown): unknown {
   const allDay = { startHour: 0, endHour: 24 };
   return {
     ...z.looseObject({}).parse(settings),
+    freeHours: { weekdays: allDay, weekends: allDay },
+  };
+}
+
+/** These fields are optional in version 2, so a stored value wins. */
+export function migrateSettingsToVersion3(settings: unknown): unknown {
+  return {
     heightUnit: 'm',
     temperatureUnit: 'celsius',
     distanceUnit: 'km',
     rainUnit: 'mm',
     clock: '24h',
-    freeHours: { weekdays: allDay, weekends: allDay },
     alerts: { isEveningOn: false, eveningMinutes: 1140, isChangeOn: false, wasOffered: false },
+    ...z.looseObject({}).parse(settings),
   };
 }

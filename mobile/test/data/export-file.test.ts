@@ -21,6 +21,7 @@ import initialStorage from '../fixtures/format-1/storage.json';
 import gearStorage from '../fixtures/gear-1/storage.json';
 import { personalDataArbitrary } from '../helpers/personal-data-arbitrary';
 import { buildPersonalData } from '../helpers/personal-data-builders';
+import { US_SETTINGS } from '../helpers/units';
 
 const exportedAt = '2026-06-16T10:00:00.000Z';
 const DATA = buildPersonalData();
@@ -94,6 +95,23 @@ describe('the samples of format 1', () => {
       },
       unreadableNames: [],
     });
+  });
+});
+
+describe('settings of version 2', () => {
+  function decodeSettings(fields: object) {
+    const file = JSON.parse(JSON_TEXT);
+    const data = { ...sampleData.settings, freeHours: DATA.settings.freeHours, ...fields };
+    file.collections.settings = { version: 2, data };
+    return decodeText(JSON.stringify(file)).data.settings;
+  }
+
+  test('open without units or alerts', () => {
+    expect(decodeSettings({})).toMatchObject({ clock: '24h', alerts: { isEveningOn: false } });
+  });
+
+  test('keep the units that they have', () => {
+    expect(decodeSettings(US_SETTINGS)).toMatchObject(US_SETTINGS);
   });
 });
 

@@ -65,7 +65,13 @@ export function createHarness(provider = createConstantForecastProvider()) {
   });
 
   // The forecast hooks use no other service.
-  const services = { forecast, beacons: {}, storage, network, logger } as Partial<Services> as Services;
+  const services = {
+    forecast,
+    beacons: {},
+    storage,
+    network,
+    logger,
+  } as Partial<Services> as Services;
   const wrapper = ({ children }: { children: ReactNode }) => (
     <ServicesContext value={services}>
       <RuntimeProvider>{children}</RuntimeProvider>
