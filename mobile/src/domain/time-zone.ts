@@ -18,3 +18,10 @@ export function getNoonOfSameDate(time: number, sourceZone: string, targetZone: 
   const date = new TZDate(time, sourceZone);
   return new TZDate(date.getFullYear(), date.getMonth(), date.getDate(), 12, targetZone).getTime();
 }
+
+/** Returns the instant at which clocks in `targetZone` read as those in `sourceZone` at `time`. */
+export function getSameClockTime(time: number, sourceZone?: string, targetZone?: string): number {
+  const clockTime = time + getUtcOffsetMs(time, sourceZone);
+  // The second lookup covers an offset change between `time` and the result.
+  return clockTime - getUtcOffsetMs(clockTime - getUtcOffsetMs(time, targetZone), targetZone);
+}

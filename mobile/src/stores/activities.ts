@@ -7,6 +7,7 @@ import type { Spot } from '@/domain/spot';
 
 import { activityCollection, spotCollection } from './collections';
 import { deleteActivityGear } from './gear';
+import { updateSessions } from './sessions';
 import { upsertRecord } from './upsert-record';
 
 export function useActivities(): Activity[] {
@@ -57,8 +58,17 @@ export function setActivitySpots(activityId: string, spotIds: string[]): void {
   );
 }
 
-/** Deletes the activity and its gear, and removes it from every spot. */
+/** Deletes the activity and its gear, and removes it from every spot. Sessions keep its last name. */
 export function deleteActivity(activityId: string): void {
+  const activity = activityCollection.getValue().find(({ id }) => id === activityId);
+  if (!activity) return;
+  const { name, sport } = activity;
+  void updateSessions((session) =>
+    session.activityId === activityId &&
+    (session.activity.name !== name || session.activity.sport !== sport)
+      ? { ...session, activity: { name, sport } }
+      : null,
+  );
   void activityCollection.update((activities) => activities.filter(({ id }) => id !== activityId));
   setActivitySpots(activityId, []);
   deleteActivityGear(activityId);

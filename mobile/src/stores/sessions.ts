@@ -27,3 +27,11 @@ export function saveSession(session: Session): Promise<void> {
 export function deleteSession(sessionId: string): Promise<void> {
   return sessionStore.setSession(sessionId, null);
 }
+
+/** Saves each session for which `getUpdate` returns a replacement. Never rejects. */
+export async function updateSessions(
+  getUpdate: (session: Session) => Session | null,
+): Promise<void> {
+  const sessions = await sessionStore.readAll();
+  await Promise.all(sessions.flatMap((session) => getUpdate(session) ?? []).map(saveSession));
+}

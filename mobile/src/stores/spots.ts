@@ -5,6 +5,7 @@ import { useShallow } from 'zustand/shallow';
 import { MAX_SPOT_COUNT, sortSpots, type Spot, type SpotDetails } from '@/domain/spot';
 
 import { spotCollection } from './collections';
+import { updateSessions } from './sessions';
 
 /** Returns every spot in display order. */
 export function useSpots(): Spot[] {
@@ -34,7 +35,14 @@ export function updateSpot(spotId: string, changes: Partial<Omit<Spot, 'id'>>): 
   );
 }
 
+/** Deletes the spot. Its sessions keep its last name. */
 export function deleteSpot(spotId: string): void {
+  const name = spotCollection.getValue().find(({ id }) => id === spotId)?.name;
+  void updateSessions((session) =>
+    name && session.spotId === spotId && session.spot.name !== name
+      ? { ...session, spot: { ...session.spot, name } }
+      : null,
+  );
   void spotCollection.update((spots) => spots.filter((spot) => spot.id !== spotId));
 }
 

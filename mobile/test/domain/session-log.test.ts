@@ -53,6 +53,14 @@ describe('computeYearTotals', () => {
     expect(computeTotals(sessions)).toEqual({ sessionCount: 0, durationMs: 0, windKt: null });
   });
 
+  test('counts a hike as a session, but not as time on the water', () => {
+    const hike = buildSession({ activity: { name: null, sport: 'hiking' } });
+    expect(computeTotals([buildSession(), hike])).toMatchObject({
+      sessionCount: 2,
+      durationMs: 2 * HOUR_MS,
+    });
+  });
+
   test('weights the wind by duration', () => {
     const longSession = buildSessionWithWind(30, { end: '2026-06-15T18:00:00.000Z' });
     expect(computeTotals([buildSessionWithWind(10), longSession]).windKt).toBe(25);

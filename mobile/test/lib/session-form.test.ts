@@ -22,11 +22,11 @@ describe('createSessionFormSchema', () => {
   }
 
   test.each([
-    [0, HOUR_MS, []],
+    [-HOUR_MS, 22 * HOUR_MS, [`endTime: ${t('sessionForm.errors.endInFuture')}`]],
     [-DAY_MS, 0, []],
     [MINUTE_MS, HOUR_MS, [`startTime: ${t('sessionForm.errors.startInFuture')}`]],
     [-HOUR_MS, -HOUR_MS, ['endTime: The end must be after the start.']],
-    [-DAY_MS, MINUTE_MS, ['endTime: A session lasts 24 hours at most. Check the end date.']],
+    [-DAY_MS - MINUTE_MS, 0, ['endTime: A session lasts 24 hours at most. Check the end date.']],
   ])('from %d to %d ms after now gives %j', (startOffsetMs, endOffsetMs, expected) => {
     const times = { startTime: TEST_NOW + startOffsetMs, endTime: TEST_NOW + endOffsetMs };
     expect(getIssues(times)).toEqual(expected);
@@ -60,6 +60,12 @@ describe('toSession', () => {
 
   test('drops hours that cover only part of the session', () => {
     expect(editSession({ endTime: values.endTime + MINUTE_MS }).snapshot).toEqual([]);
+  });
+
+  test('keeps the hours at a corrected position when they are too old to fetch again', () => {
+    jest.spyOn(Date, 'now').mockReturnValueOnce(TEST_NOW + 100 * DAY_MS);
+    expect(editSession(copySpot(buildSpot({ lat: 48 }))).snapshot).toEqual(session.snapshot);
+    jest.restoreAllMocks();
   });
 
   test('drops the hours of another spot', () => {

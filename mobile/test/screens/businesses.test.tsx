@@ -109,6 +109,26 @@ describe('the form', () => {
     });
   });
 
+  test('shows a business that is added outside the filtered category', async () => {
+    await openBusinesses();
+    await pressControl('radio', 'Food');
+    await pressControl('button', 'Add a business');
+    fireEvent(screen.getByTestId('map'), 'pickPosition', { lat: 47.65, lon: -2.76 });
+    await enterText('Name', 'Sample Loft');
+    await pressControl('radio', 'Repairs');
+    await pressControl('button', 'Save business');
+    expect(screen.getByText('Sample Loft')).toBeOnTheScreen();
+  });
+
+  test('shows a business that is moved out of the filtered category', async () => {
+    await openBusinesses();
+    await pressControl('radio', 'Food');
+    await pressControl('button', `Edit ${cafe.name}`);
+    await pressControl('radio', 'Rental');
+    await pressControl('button', 'Save business');
+    expect(screen.getByText(cafe.name)).toBeOnTheScreen();
+  });
+
   test('rejects a business without a name', async () => {
     await openBusinesses({ url: '/business/new' });
     await pressControl('button', 'Save business');

@@ -139,6 +139,66 @@ test('replaces the snapshot when the spot changes', async () => {
   });
 });
 
+test('stops the end at the current time when the start moves later', async () => {
+  await openNewForm();
+  await pickTime('Start time', TEST_NOW - HOUR_MS);
+  await submitForm();
+  expect(await sessionStore.readAll()).toMatchObject([{ end: new Date(TEST_NOW).toISOString() }]);
+});
+
+test("takes the spot's corrected position on request, with its conditions", async () => {
+  await openEditForm({ spots: [buildSpot({ lat: 47.84 })] });
+  await pressControl('button', 'Use the new position');
+  await advanceTime(10);
+  await submitForm();
+  expect(sessionStore.getSession(SESSION.id)).toMatchObject({
+    start: SESSION.start,
+    spot: { lat: 47.84 },
+    snapshot: buildSnapshot(SESSION, { windKt: 30 }),
+  });
+});
+
+describe('picking a spot in another zone', () => {
+  const lisbonSpot = buildSpot({ id: 'spot-2', name: 'Guincho', lat: 38.73 });
+  const spots = [buildSpot(), lisbonSpot];
+
+  function createTwoZoneProvider() {
+    const paris = createConstantForecastProvider();
+    const lisbon = createConstantForecastProvider({}, { timeZone: 'Europe/Lisbon' });
+    const fetchWeather: typeof paris.fetchWeather = (position, ...rest) =>
+      (position.lat < 40 ? lisbon : paris).fetchWeather(position, ...rest);
+    return { ...paris, fetchWeather };
+  }
+
+  async function submitAtLisbonSpot() {
+    await pressControl('button', 'Penthièvre');
+    await pressControl('radio', 'Guincho');
+    await advanceTime(1000);
+    await submitForm();
+    return sessionStore.readAll();
+  }
+
+  const expectedTimes = { start: '2026-06-15T13:00:00.000Z', end: '2026-06-15T15:00:00.000Z' };
+
+  test('keeps the typed clock times', async () => {
+    await openNewForm({ spots, services: { forecast: createTwoZoneProvider() } });
+    await pickTime('Start time', Date.parse(SESSION.start));
+    expect(await submitAtLisbonSpot()).toMatchObject([expectedTimes]);
+  });
+
+  test('keeps the clock times of a saved session', async () => {
+    const storage = createMemoryStorage();
+    await storage.multiSet([encodeSession(SESSION)]);
+    await openEditForm({ spots, services: { storage, forecast: createTwoZoneProvider() } });
+    expect(await submitAtLisbonSpot()).toMatchObject([expectedTimes]);
+  });
+
+  test('keeps the default end at the current time', async () => {
+    await openNewForm({ spots, services: { forecast: createTwoZoneProvider() } });
+    expect(await submitAtLisbonSpot()).toMatchObject([{ end: new Date(TEST_NOW).toISOString() }]);
+  });
+});
+
 test('deletes the session after confirmation', async () => {
   await openEditForm();
   await pressControl('button', 'Delete session');

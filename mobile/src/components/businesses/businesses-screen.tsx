@@ -19,7 +19,20 @@ export function BusinessesScreen() {
   const { t } = useTranslation();
   const colors = useColors();
   const [category, setCategory] = useState<BusinessCategory | null>(null);
-  const groups = groupBusinesses(useBusinesses(), useKnownPosition(), useSpots());
+  const businesses = useBusinesses();
+  const [previousBusinesses, setPreviousBusinesses] = useState(businesses);
+
+  // An active filter follows a business that is saved in another category.
+  if (businesses !== previousBusinesses) {
+    setPreviousBusinesses(businesses);
+    const savedBusiness = businesses.find(
+      (business) =>
+        previousBusinesses.find(({ id }) => id === business.id)?.category !== business.category,
+    );
+    if (category && savedBusiness) setCategory(savedBusiness.category);
+  }
+
+  const groups = groupBusinesses(businesses, useKnownPosition(), useSpots());
   const visibleGroups = groups.filter((group) => category === null || group.category === category);
   const emptyKey = groups.length === 0 ? 'businesses.empty' : 'businesses.emptyCategory';
 

@@ -103,7 +103,7 @@ export function SessionForm({ values, session }: SessionFormProps) {
         footer={footer}
       >
         <SpotField initialValues={initialValues} />
-        <TimeFields timeZone={timeZone} />
+        <TimeFields timeZone={timeZone} hasSavedClockTimes={Boolean(session?.spot.timeZone)} />
         <ActivityField initialChoice={initialValues} />
         <RatingField />
         <GearField />

@@ -4,6 +4,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { SpotPickerSheet } from '@/components/spots/spot-picker-sheet';
+import { Banner } from '@/components/ui/banner';
 import { Icon } from '@/components/ui/icon';
 import { ListCard, ListRow } from '@/components/ui/list';
 import type { Spot } from '@/domain/spot';
@@ -16,14 +17,22 @@ import { FormField } from './form-field';
 export function SpotField({ initialValues }: { initialValues: SessionFormValues }) {
   const { t } = useTranslation();
   const { control, setValue } = useFormContext<SessionFormValues>();
-  const [spotId, name] = useWatch({ control, name: ['spotId', 'spot.name'] });
-  const hasSpots = useSpots().length > 0;
+  const [spotId, { name, lat, lon }] = useWatch({ control, name: ['spotId', 'spot'] });
+  const spots = useSpots();
+  const hasSpots = spots.length > 0;
+  const movedSpot = spots.find(
+    (spot) => spot.id === spotId && (spot.lat !== lat || spot.lon !== lon),
+  );
   const [isOpen, setIsOpen] = useState(false);
 
-  function selectSpot(spot: Spot): void {
-    const selection = spot.id === initialValues.spotId ? initialValues : copySpot(spot);
+  function applySelection(selection: Pick<SessionFormValues, 'spotId' | 'spot'>): void {
     setValue('spotId', selection.spotId, { shouldDirty: true });
     setValue('spot', selection.spot, { shouldDirty: true });
+  }
+
+  function selectSpot(spot: Spot): void {
+    if (spot.id === spotId) return;
+    applySelection(spot.id === initialValues.spotId ? initialValues : copySpot(spot));
   }
 
   return (
@@ -35,6 +44,16 @@ export function SpotField({ initialValues }: { initialValues: SessionFormValues 
           onPress={() => (hasSpots ? setIsOpen(true) : router.push('/spot/new'))}
         />
       </ListCard>
+      {movedSpot && (
+        <Banner
+          tone="info"
+          message={t('sessionForm.movedSpot.message')}
+          action={{
+            label: t('sessionForm.movedSpot.action'),
+            onPress: () => applySelection(copySpot(movedSpot)),
+          }}
+        />
+      )}
       {isOpen && (
         <SpotPickerSheet
           selectedSpotId={spotId}

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,9 +7,9 @@ import { AppText } from '@/components/ui/app-text';
 import { ListCard } from '@/components/ui/list';
 import { FieldError } from '@/components/ui/text-field';
 import { MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
-import { hasDifferentUtcOffset } from '@/domain/time-zone';
+import { getSameClockTime, hasDifferentUtcOffset } from '@/domain/time-zone';
 import { useFormatter } from '@/hooks/use-formatter';
-import type { SessionFormValues } from '@/lib/forms/session-form';
+import { getShiftedEndTime, type SessionFormValues } from '@/lib/forms/session-form';
 
 import { DateTimeControl } from './date-time-control';
 import { FormField } from './form-field';
@@ -16,19 +17,41 @@ import { FormField } from './form-field';
 const FIELD_NAMES = ['startTime', 'endTime'] as const;
 const INPUT_MODES = ['date', 'time'] as const;
 
-/** Without `timeZone`, the times are in the phone's zone. */
-export function TimeFields({ timeZone }: { timeZone: string | undefined }) {
+interface TimeFieldsProps {
+  /** When undefined, the times are in the phone's zone. */
+  timeZone: string | undefined;
+  /** True when the initial times are the rider's own clock times in the initial `timeZone`. */
+  hasSavedClockTimes: boolean;
+}
+
+export function TimeFields({ timeZone, hasSavedClockTimes }: TimeFieldsProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
-  const { control, setValue, trigger } = useFormContext<SessionFormValues>();
+  const { control, getValues, setValue, trigger } = useFormContext<SessionFormValues>();
   const { errors } = useFormState({ control });
   const [startTime, endTime] = useWatch({ control, name: FIELD_NAMES });
   const times = { startTime, endTime };
+  const hasEnteredTimes = useRef(hasSavedClockTimes);
+  const previousZone = useRef(timeZone);
+
+  // Entered times keep their clock reading in a new zone. The defaults stay relative to now.
+  useEffect(() => {
+    const sourceZone = previousZone.current;
+    previousZone.current = timeZone;
+    if (sourceZone === timeZone || !hasEnteredTimes.current) return;
+    for (const name of FIELD_NAMES) {
+      setValue(name, getSameClockTime(getValues(name), sourceZone, timeZone), {
+        shouldDirty: true,
+      });
+    }
+    void trigger(FIELD_NAMES);
+  }, [timeZone, getValues, setValue, trigger]);
 
   /** Moving the start keeps a valid duration, as in a calendar. */
   function changeTime(name: keyof typeof times, time: number): void {
+    hasEnteredTimes.current = true;
     if (name === 'startTime' && !errors.endTime) {
-      setValue('endTime', time + endTime - startTime, { shouldDirty: true });
+      setValue('endTime', getShiftedEndTime(times, time), { shouldDirty: true });
     }
     setValue(name, time, { shouldDirty: true });
     void trigger(FIELD_NAMES);

@@ -1,4 +1,4 @@
-import type { Activity } from '../activity';
+import { isWaterSport, type Activity } from '../activity';
 import { HOUR_MS } from '../time';
 import { getUtcOffsetMs } from '../time-zone';
 import { getSessionDurationMs, type Session } from './session';
@@ -75,6 +75,7 @@ export function listDistinctSessions(sessions: Session[], field: keyof SessionFi
 
 export interface YearTotals {
   sessionCount: number;
+  /** The time on the water, so of water sports only. */
   durationMs: number;
   /** Weighted by duration, over the sessions whose wind is known. */
   windKt: number | null;
@@ -88,7 +89,9 @@ export function computeYearTotals(months: SessionMonth[], year: number): YearTot
   });
   return {
     sessionCount: sessions.length,
-    durationMs: sessions.reduce((sum, session) => sum + getSessionDurationMs(session), 0),
+    durationMs: sessions
+      .filter(({ activity }) => isWaterSport(activity))
+      .reduce((sum, session) => sum + getSessionDurationMs(session), 0),
     windKt: computeWeightedMean(windSamples),
   };
 }

@@ -11,10 +11,14 @@ import {
   sessionSchema,
   type Session,
 } from '@/domain/sessions/session';
-import { getSessionRange, selectCoveredHours } from '@/domain/sessions/session-snapshot';
+import {
+  getSessionRange,
+  isTooOldToFetch,
+  selectCoveredHours,
+} from '@/domain/sessions/session-snapshot';
 import type { Spot } from '@/domain/spot';
 import { createTextFieldSchema } from '@/domain/text';
-import { HOUR_MS, MINUTE_MS } from '@/domain/time';
+import { HOUR_MS, MINUTE_MS, type TimeRange } from '@/domain/time';
 
 const DEFAULT_DURATION_MS = 2 * HOUR_MS;
 const DEFAULT_TIME_STEP_MS = 5 * MINUTE_MS;
@@ -54,6 +58,11 @@ export function createSessionFormSchema(t: TFunction) {
     .refine(
       ({ startTime, endTime }) => endTime - startTime <= MAX_SESSION_DURATION_MS,
       createTimeIssue('endTime', t('sessionForm.errors.tooLong', { limit: MAX_SESSION_HOURS })),
+    )
+    .refine(
+      // A future `startTime` has its own issue.
+      ({ startTime, endTime }) => startTime > Date.now() || endTime <= Date.now(),
+      createTimeIssue('endTime', t('sessionForm.errors.endInFuture')),
     );
 }
 
@@ -85,6 +94,13 @@ export function createSessionValues(
   };
 }
 
+/** Returns the end that keeps the duration of `range`, limited to now for a past `startTime`. */
+export function getShiftedEndTime(range: TimeRange, startTime: number): number {
+  const endTime = startTime + range.endTime - range.startTime;
+  const currentMinute = Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;
+  return startTime < currentMinute ? Math.min(endTime, currentMinute) : endTime;
+}
+
 /** Takes the current names of the spot and activity, but keeps the session's position. */
 export function getSessionValues(
   session: Session,
@@ -109,9 +125,11 @@ export function toSession(id: string, values: SessionFormValues, previous?: Sess
   const { startTime, endTime, ...fields } = values;
   const { lat, lon, isFlatWater } = values.spot;
   const isSameSpot =
-    previous?.spot.lat === lat &&
-    previous.spot.lon === lon &&
-    previous.spot.isFlatWater === isFlatWater;
+    (previous?.spot.lat === lat &&
+      previous.spot.lon === lon &&
+      previous.spot.isFlatWater === isFlatWater) ||
+    // A corrected position keeps the hours that the provider can no longer replace.
+    (previous?.spotId === values.spotId && isTooOldToFetch(previous, Date.now()));
   return {
     ...fields,
     id,

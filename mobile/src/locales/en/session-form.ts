@@ -3,6 +3,10 @@ export const sessionForm = {
   editTitle: 'Edit session',
   shortcut: 'Log a session here',
   spot: 'Spot',
+  movedSpot: {
+    message: 'This spot has been moved since this session.',
+    action: 'Use the new position',
+  },
   when: 'When',
   startTime: { label: 'Start', date: 'Start date', time: 'Start time' },
   endTime: { label: 'End', date: 'End date', time: 'End time' },
@@ -15,7 +19,8 @@ export const sessionForm = {
   notesPlaceholder: 'How did it go?',
   save: 'Save session',
   errors: {
-    startInFuture: 'The start is in the future. Log a session once it has begun.',
+    startInFuture: 'The start is in the future. Log a session once it is over.',
+    endInFuture: 'The end is in the future. Check its date and time.',
     endNotAfterStart: 'The end must be after the start.',
     tooLong: 'A session lasts {{limit}} hours at most. Check the end date.',
     rating: 'Give this session 1 to 5 stars.',

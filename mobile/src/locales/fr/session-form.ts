@@ -5,6 +5,10 @@ export const sessionForm: typeof english = {
   editTitle: 'Modifier',
   shortcut: 'Noter une session ici',
   spot: 'Spot',
+  movedSpot: {
+    message: 'Ce spot a été déplacé depuis cette session.',
+    action: 'Utiliser la nouvelle position',
+  },
   when: 'Horaires',
   startTime: { label: 'Début', date: 'Date de début', time: 'Heure de début' },
   endTime: { label: 'Fin', date: 'Date de fin', time: 'Heure de fin' },
@@ -17,7 +21,8 @@ export const sessionForm: typeof english = {
   notesPlaceholder: 'Comment ça s’est passé ?',
   save: 'Enregistrer la session',
   errors: {
-    startInFuture: 'Le début est dans le futur. Notez une session une fois commencée.',
+    startInFuture: 'Le début est dans le futur. Notez une session une fois terminée.',
+    endInFuture: 'La fin est dans le futur. Vérifiez sa date et son heure.',
     endNotAfterStart: 'La fin doit être après le début.',
     tooLong: 'Une session dure {{limit}} heures au plus. Vérifiez la date de fin.',
     rating: 'Donnez de 1 à 5 étoiles à cette session.',
