@@ -35,6 +35,8 @@ export const activityCollection = new Collection(
     migrations: [migrateActivitiesToVersion2],
   },
   SPORTS.map(createStartingActivity),
+  // The starting limits can be looser than the rider's, so unreadable activities give no verdict.
+  [],
 );
 export const gearCollection = new Collection(
   'gear',

@@ -4,6 +4,7 @@ import { compareSessions, type Session } from '@/domain/sessions/session';
 import { splitIntoChunks } from '@/lib/chunk';
 
 import { decodeSession, encodeSession, SESSION_KEY_PREFIX } from './session-format';
+import { quarantineEntry } from './storage/corrupt-entries';
 import type { StorageConnection } from './storage/storage-connection';
 import { listKeys } from './storage/storage-keys';
 import { saveCollection, setStorageProblem, type StorageProblem } from './storage/storage-problems';
@@ -30,11 +31,24 @@ async function readSessions(connection: StorageConnection) {
   const { storage, logger } = connection;
   const sessionsById = new Map<string, Session>();
   let problem: StorageProblem | undefined;
+
+  /** One unreadable row fails a whole multiGet, so each key is then read alone. */
+  async function readBatch(keys: string[]): ReturnType<typeof storage.multiGet> {
+    try {
+      return await storage.multiGet(keys);
+    } catch (error) {
+      if (keys.length > 1) return (await Promise.all(keys.map((key) => readBatch([key])))).flat();
+      logger.logError(`Read ${keys[0]}`, error);
+      problem = 'readFailed';
+      return [];
+    }
+  }
+
   try {
     await connection.prepareDataRead();
     const keys = await listKeys(storage, SESSION_KEY_PREFIX);
     for (const batch of splitIntoChunks(keys, READ_BATCH_SIZE)) {
-      for (const [key, text] of await storage.multiGet(batch)) {
+      for (const [key, text] of await readBatch(batch)) {
         if (text === null) continue;
         try {
           const session = decodeSession([key, text]);
@@ -45,10 +59,8 @@ async function readSessions(connection: StorageConnection) {
             problem = 'readFailed';
             continue;
           }
-          problem ??= 'recordCorrupt';
           // A record that cannot be moved stays under its key, which no other session uses.
-          await connection
-            .moveCorruptEntry([key, text])
+          await quarantineEntry(connection, [key, text], { name: 'sessions', notice: 'recordCorrupt' })
             .catch((moveError: unknown) => logger.logError(`Move ${key}`, moveError));
         }
       }

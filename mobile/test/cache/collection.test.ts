@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { Collection } from '@/stores/storage/collection';
+import { corruptionNoticeStore } from '@/stores/storage/corrupt-entries';
 import { storageProblemStore } from '@/stores/storage/storage-problems';
 
 import { createMemoryLogger } from '../fakes/memory-logger';
@@ -40,8 +41,9 @@ describe.each(['{"version":2,"da', '{"version":2,"data":[1]}'])('the corrupt val
   });
 
   test('is reported', async () => {
+    corruptionNoticeStore.setState({}, true);
     await loadCollection(text);
-    expect(getProblem()).toBe('corrupt');
+    expect(corruptionNoticeStore.getState().spots).toBe('corrupt');
   });
 });
 

@@ -1,6 +1,7 @@
 import { MAX_GEAR_NOTES_LENGTH, MAX_NOTES_LENGTH, type Session } from '@/domain/sessions/session';
 import { encodeSession } from '@/stores/session-format';
 import { SessionStore } from '@/stores/session-store';
+import { corruptionNoticeStore } from '@/stores/storage/corrupt-entries';
 import { MAX_CACHE_BYTES } from '@/stores/storage/persistent-cache';
 import { storageProblemStore } from '@/stores/storage/storage-problems';
 
@@ -31,8 +32,10 @@ async function readAfterRestart(storage: MemoryStorage): Promise<Session[]> {
 }
 
 function getProblem() {
-  return storageProblemStore.getState().sessions;
+  return storageProblemStore.getState().sessions ?? corruptionNoticeStore.getState().sessions;
 }
+
+beforeEach(() => corruptionNoticeStore.setState({}, true));
 
 describe('reading', () => {
   test('reads nothing until the sessions are needed', async () => {
@@ -127,6 +130,15 @@ describe.each([
     const { storage } = await readWithRecord();
     expect(Object.values(await readStorageContents(storage, keyPrefix))).toEqual([text]);
   });
+});
+
+test('a row that storage cannot return hides no other session', async () => {
+  const { store, storage } = await openStore([OLDER, NEWER]);
+  const { multiGet } = storage;
+  storage.multiGet = (keys) =>
+    keys.includes('data:sessions:older') ? Promise.reject(new Error('Row too big')) : multiGet(keys);
+  expect(await store.readAll()).toEqual([NEWER]);
+  expect(getProblem()).toBe('readFailed');
 });
 
 test('reload stores a session that was saved after a failed read', async () => {

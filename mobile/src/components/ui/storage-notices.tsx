@@ -4,6 +4,8 @@ import { useStore } from 'zustand';
 
 import { SPACING } from '@/constants/theme';
 import { COLLECTIONS } from '@/stores/collections';
+import { corruptionNoticeStore, dismissCorruptionNotice } from '@/stores/storage/corrupt-entries';
+import { getStorageHandle } from '@/stores/storage/storage-handle';
 import { setStorageProblem, storageProblemStore } from '@/stores/storage/storage-problems';
 
 import { Banner } from './banner';
@@ -12,13 +14,18 @@ import { Banner } from './banner';
 export function StorageNotices() {
   const { t } = useTranslation();
   const problems = useStore(storageProblemStore);
+  const notices = useStore(corruptionNoticeStore);
   return COLLECTIONS.map((collection) => {
     const { name } = collection;
-    const problem = problems[name];
+    // A corruption notice stays in its store, and shows once the current problem is over.
+    const problem = problems[name] ?? notices[name];
     if (!problem) return null;
     const dismiss = {
       label: t('actions.dismiss'),
-      onPress: () => setStorageProblem(name, undefined),
+      onPress: () =>
+        problems[name]
+          ? setStorageProblem(name, undefined)
+          : void dismissCorruptionNotice(getStorageHandle().connection, name),
     };
     const label = t('actions.retry');
     const actions = {

@@ -8,6 +8,7 @@ import {
   CORRUPT_KEY_PREFIX,
   DATA_KEY_PREFIX,
   listKeys,
+  NOTICE_KEY_PREFIX,
   type StorageEntry,
 } from './storage-keys';
 
@@ -106,7 +107,7 @@ export async function replaceDataEntries(
 }
 
 export async function deleteAllEntries({ storage }: StorageConnection): Promise<void> {
-  const prefixes = [DATA_KEY_PREFIX, CORRUPT_KEY_PREFIX, CACHE_KEY_PREFIX, ROLLBACK_KEY_PREFIX];
+  const prefixes = [DATA_KEY_PREFIX, CORRUPT_KEY_PREFIX, NOTICE_KEY_PREFIX, CACHE_KEY_PREFIX, ROLLBACK_KEY_PREFIX];
   await storage.multiRemove([
     ROLLBACK_MARKER_KEY,
     ALERT_HISTORY_KEY,

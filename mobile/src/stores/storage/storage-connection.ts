@@ -4,13 +4,7 @@ import type { KeyValueStorage } from '@/services/key-value-storage';
 import type { Logger } from '@/services/logger';
 
 import { rollBackReplacement } from './replace-entries';
-import {
-  CACHE_KEY_PREFIX,
-  CORRUPT_KEY_PREFIX,
-  DATA_KEY_PREFIX,
-  listKeys,
-  type StorageEntry,
-} from './storage-keys';
+import { CACHE_KEY_PREFIX, listKeys } from './storage-keys';
 
 type WriteTask = (storage: KeyValueStorage) => Promise<void>;
 
@@ -56,14 +50,6 @@ export class StorageConnection {
   /** Resolves once the data entries are consistent. Rejects if a pending rollback fails. */
   prepareDataRead(): Promise<void> {
     return this.writeData(() => Promise.resolve());
-  }
-
-  moveCorruptEntry([key, text]: StorageEntry): Promise<void> {
-    const copyKey = `${key.replace(DATA_KEY_PREFIX, CORRUPT_KEY_PREFIX)}:${Date.now()}`;
-    return this.writeData(async (storage) => {
-      await storage.setItem(copyKey, text);
-      await storage.removeItem(key);
-    });
   }
 
   /** Enqueues `task`, and closes the connection if it succeeds. */

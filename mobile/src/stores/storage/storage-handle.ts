@@ -2,6 +2,7 @@ import type { KeyValueStorage } from '@/services/key-value-storage';
 import type { Logger } from '@/services/logger';
 
 import { COLLECTIONS } from '../collections';
+import { loadCorruptionNotices } from './corrupt-entries';
 import { createPersistentCache, type PersistentCache } from './persistent-cache';
 import { StorageConnection } from './storage-connection';
 
@@ -13,7 +14,11 @@ export async function openStorage(storage: KeyValueStorage, logger: Logger): Pro
   await openHandle?.connection.waitForWrites();
   const connection = new StorageConnection(storage, logger);
   openHandle = { connection, cache: createPersistentCache(connection) };
-  await Promise.all(COLLECTIONS.map((collection) => collection.load(connection)));
+  const names = COLLECTIONS.map(({ name }) => name);
+  await Promise.all([
+    loadCorruptionNotices(connection, names),
+    ...COLLECTIONS.map((collection) => collection.load(connection)),
+  ]);
 }
 
 export function getStorageHandle() {

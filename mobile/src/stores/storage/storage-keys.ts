@@ -4,6 +4,8 @@ export const DATA_KEY_PREFIX = 'data:';
 export const CACHE_KEY_PREFIX = 'cache:';
 /** Holds the text of a data entry that failed validation. The app never overwrites it. */
 export const CORRUPT_KEY_PREFIX = 'unreadable:';
+/** Followed by a collection's name, it holds a corruption notice until the rider dismisses it. */
+export const NOTICE_KEY_PREFIX = 'notice:';
 /** Neither evicted, exported nor replaced by an import. */
 export const ALERT_HISTORY_KEY = 'alert-history';
 

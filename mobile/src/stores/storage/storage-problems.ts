@@ -8,13 +8,11 @@ import type { StorageConnection } from './storage-connection';
 export type CollectionName = keyof PersonalData;
 
 /**
- * 'corrupt': the stored value was invalid; a copy is kept and the collection has its default.
- * 'recordCorrupt': the same for some records of the collection; the others are intact.
  * 'readFailed': the stored value could not be read or copied, or has a newer version, so
  * nothing is written over it.
  * 'writeFailed': the latest change exists only in memory.
  */
-export type StorageProblem = 'corrupt' | 'recordCorrupt' | 'readFailed' | 'writeFailed';
+export type StorageProblem = 'readFailed' | 'writeFailed';
 
 export const storageProblemStore = createStore<Partial<Record<CollectionName, StorageProblem>>>(
   () => ({}),

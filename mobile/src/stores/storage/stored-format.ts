@@ -18,13 +18,24 @@ export function createEnvelope<Value>(format: StoredFormat<Value>, value: Value)
   return { version: format.migrations.length + 1, data: format.schema.parse(value) };
 }
 
-/** Migrates and validates `envelope`. Throws if it is invalid or from a newer release. */
-export function readEnvelope<Value>(format: StoredFormat<Value>, envelope: unknown): Value {
-  const { version, data } = envelopeSchema.parse(envelope);
+/** Throws if `envelope` lacks a version or data. */
+export function parseEnvelope(envelope: unknown) {
+  return envelopeSchema.parse(envelope);
+}
+
+/** Converts `data` to the current version, unvalidated. Throws if it is from a newer release. */
+export function migrateData(
+  format: StoredFormat<unknown>,
+  { version, data }: z.infer<typeof envelopeSchema>,
+): unknown {
   const currentVersion = format.migrations.length + 1;
   if (version > currentVersion) {
     throw new NewerFormatError(`Stored version ${version} exceeds version ${currentVersion}`);
   }
-  const pendingMigrations = format.migrations.slice(version - 1);
-  return format.schema.parse(pendingMigrations.reduce((value, migrate) => migrate(value), data));
+  return format.migrations.slice(version - 1).reduce<unknown>((value, migrate) => migrate(value), data);
+}
+
+/** Migrates and validates `envelope`. Throws if it is invalid or from a newer release. */
+export function readEnvelope<Value>(format: StoredFormat<Value>, envelope: unknown): Value {
+  return format.schema.parse(migrateData(format, parseEnvelope(envelope)));
 }
