@@ -60,8 +60,10 @@ async function readSessions(connection: StorageConnection) {
             continue;
           }
           // A record that cannot be moved stays under its key, which no other session uses.
-          await quarantineEntry(connection, [key, text], { name: 'sessions', notice: 'recordCorrupt' })
-            .catch((moveError: unknown) => logger.logError(`Move ${key}`, moveError));
+          await quarantineEntry(connection, [key, text], {
+            name: 'sessions',
+            notice: 'recordCorrupt',
+          }).catch((moveError: unknown) => logger.logError(`Move ${key}`, moveError));
         }
       }
     }

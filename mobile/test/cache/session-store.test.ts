@@ -136,7 +136,9 @@ test('a row that storage cannot return hides no other session', async () => {
   const { store, storage } = await openStore([OLDER, NEWER]);
   const { multiGet } = storage;
   storage.multiGet = (keys) =>
-    keys.includes('data:sessions:older') ? Promise.reject(new Error('Row too big')) : multiGet(keys);
+    keys.includes('data:sessions:older')
+      ? Promise.reject(new Error('Row too big'))
+      : multiGet(keys);
   expect(await store.readAll()).toEqual([NEWER]);
   expect(getProblem()).toBe('readFailed');
 });

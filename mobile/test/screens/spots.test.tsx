@@ -124,3 +124,19 @@ test('unreadable spots are reported', async () => {
   await renderApp({ services: { storage } });
   expect(screen.getByText(/Your saved spots could not be read/)).toBeOnTheScreen();
 });
+
+test('the notice of an invalid spot returns at each launch until it is dismissed', async () => {
+  const storage = createMemoryStorage();
+  const launchApp = () => renderApp({ services: { storage } });
+  (await launchApp()).unmount();
+  await storage.setItem('data:spots', '{"version":2,"data":[{"lat":91}]}');
+  (await launchApp()).unmount();
+
+  const { unmount } = await launchApp();
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Dismiss' })));
+  expect(screen.queryByText(/could not be read/)).not.toBeOnTheScreen();
+  unmount();
+
+  await launchApp();
+  expect(screen.queryByText(/could not be read/)).not.toBeOnTheScreen();
+});

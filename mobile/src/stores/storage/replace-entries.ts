@@ -107,7 +107,13 @@ export async function replaceDataEntries(
 }
 
 export async function deleteAllEntries({ storage }: StorageConnection): Promise<void> {
-  const prefixes = [DATA_KEY_PREFIX, CORRUPT_KEY_PREFIX, NOTICE_KEY_PREFIX, CACHE_KEY_PREFIX, ROLLBACK_KEY_PREFIX];
+  const prefixes = [
+    DATA_KEY_PREFIX,
+    CORRUPT_KEY_PREFIX,
+    NOTICE_KEY_PREFIX,
+    CACHE_KEY_PREFIX,
+    ROLLBACK_KEY_PREFIX,
+  ];
   await storage.multiRemove([
     ROLLBACK_MARKER_KEY,
     ALERT_HISTORY_KEY,

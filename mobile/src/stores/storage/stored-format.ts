@@ -32,7 +32,9 @@ export function migrateData(
   if (version > currentVersion) {
     throw new NewerFormatError(`Stored version ${version} exceeds version ${currentVersion}`);
   }
-  return format.migrations.slice(version - 1).reduce<unknown>((value, migrate) => migrate(value), data);
+  return format.migrations
+    .slice(version - 1)
+    .reduce<unknown>((value, migrate) => migrate(value), data);
 }
 
 /** Migrates and validates `envelope`. Throws if it is invalid or from a newer release. */
