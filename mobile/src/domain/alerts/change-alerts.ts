@@ -1,5 +1,5 @@
 import { findLimitingFactor } from '../planner/limiting-factors';
-import { listWindows, rateWindow } from '../planner/planner';
+import { listFreeWindows, rateWindow } from '../planner/planner';
 import { rankWindows } from '../planner/ranking';
 import { findOverlapping } from '../planner/window-change';
 import { DAY_MS, HOUR_MS } from '../time';
@@ -79,13 +79,16 @@ function decideAppearedAlert(
     .map(({ target }) => target)
     .filter((target) => target.end > fireAt && findTargetRow(rows, target));
 
+  const upcomingWindows = listFreshRows(rows, fireAt).flatMap((row) =>
+    listFreeWindows(row.plan, context)
+      .filter(({ start }) => start > fireAt && start - now <= MAX_LEAD_TIME_MS)
+      .map((window) => rateWindow(row, window, context)),
+  );
   const [best] = rankWindows(
-    listWindows(listFreshRows(rows, fireAt), context).filter((spotWindow) => {
+    upcomingWindows.filter((spotWindow) => {
       const { confidence, timeZone, window } = spotWindow;
       return (
         confidence === 'likely' &&
-        window.start > fireAt &&
-        window.start - now <= MAX_LEAD_TIME_MS &&
         !records.some(({ target }) => isSameWindow(target, getTarget(spotWindow))) &&
         !openTargets.some(({ start }) => isSameDayIn(timeZone, start, window.start))
       );

@@ -1,4 +1,4 @@
-import { listWindows, rateWindow, type SpotWindow } from '../planner/planner';
+import { listFreeWindows, rateWindow, type SpotWindow } from '../planner/planner';
 import { rankWindows } from '../planner/ranking';
 import { groupIntoWindows } from '../planner/windows';
 import type { Alert } from './alert';
@@ -32,8 +32,8 @@ function listFireTimes(context: AlertContext, eveningMinutes: number): number[] 
 function listNextDayWindows(row: AlertRow, fireAt: number, context: AlertContext): SpotWindow[] {
   const day = row.plan.days.find(({ start }) => start > fireAt);
   if (!day) return [];
-  const hours = listWindows([row], context)
-    .flatMap(({ window }) => window.hours)
+  const hours = listFreeWindows(row.plan, context)
+    .flatMap((window) => window.hours)
     .filter(({ time }) => time >= day.start && time < day.end);
   return groupIntoWindows(hours, context.now).map((window) => rateWindow(row, window, context));
 }

@@ -53,7 +53,10 @@ export function rateWindow(
   return { spot, activity, conditions, timeZone, dayIndex, window, agreement, confidence };
 }
 
-function listFreeWindows({ days, windows }: SpotPlan, { now, freeHours }: PlanOptions): GoWindow[] {
+export function listFreeWindows(
+  { days, windows }: SpotPlan,
+  { now, freeHours }: PlanOptions,
+): GoWindow[] {
   if (!freeHours || isAlwaysFree(freeHours)) return windows;
   const hours = windows
     .flatMap((window) => window.hours)
