@@ -1,4 +1,5 @@
 import { parseDecimal } from './decimal';
+import { isLink, readMapLink } from './map-link';
 import type { Position } from './spot';
 
 export type Axis = 'latitude' | 'longitude';
@@ -12,6 +13,7 @@ export type CoordinateProblem =
   | 'unreadable'
   | 'ambiguous'
   | 'pair'
+  | 'linkWithoutPosition'
   | 'wrongAxis'
   | 'signAndHemisphere'
   | 'minutesOutOfRange'
@@ -97,8 +99,9 @@ function assignAxes(firstText: string, secondText: string): PositionText | null 
   return null;
 }
 
-/** Splits `text` into two coordinates if exactly one split parses. Ranges are not checked. */
+/** Returns the position of a map link, or the only split that parses. Ranges are not checked. */
 export function splitCoordinatePair(text: string): PositionText | null {
+  if (isLink(text)) return readMapLink(text);
   if (text.length > MAX_TEXT_LENGTH) return null;
   const pairText = normalizeText(text).replace(/^\( ?(.*?) ?\)$/, '$1');
   if (readNotation(pairText) || AMBIGUOUS_PATTERN.test(pairText)) return null;
@@ -119,6 +122,7 @@ function getSyntaxProblem(normalizedText: string): CoordinateProblem {
 
 /** Reads one coordinate in decimal degrees, degrees and minutes, or degrees, minutes and seconds. */
 export function parseCoordinate(text: string, axis: Axis): CoordinateResult {
+  if (isLink(text)) return { problem: readMapLink(text) ? 'pair' : 'linkWithoutPosition' };
   if (text.length > MAX_TEXT_LENGTH) return { problem: 'unreadable' };
   const normalizedText = normalizeText(text);
   const notation = readNotation(normalizedText);

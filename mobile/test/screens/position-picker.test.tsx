@@ -33,6 +33,18 @@ test.each(['Latitude', 'Longitude'])(
   },
 );
 
+test('fills both fields from a pasted map link', async () => {
+  await renderApp({ url });
+  await enterText('Latitude', 'https://www.google.com/maps/@47.65,-2.76,15z');
+  expect(getFieldTexts()).toEqual(['47.65', '-2.76']);
+});
+
+test('says at once how to copy a position when a link has none', async () => {
+  await renderApp({ url });
+  await enterText('Latitude', 'https://maps.app.goo.gl/AbC123');
+  expect(await screen.findByText(/This link holds no position/)).toBeOnTheScreen();
+});
+
 test('splits a typed pair only once it is complete', async () => {
   await renderApp({ url });
   await typeText('Latitude', '47.65, -2.76');

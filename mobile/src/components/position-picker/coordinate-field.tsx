@@ -11,6 +11,7 @@ import {
   type Axis,
   type PositionText,
 } from '@/domain/coordinates';
+import { isLink } from '@/domain/map-link';
 
 /** The iOS numeric keypad has neither a minus sign nor letters. */
 const KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
@@ -37,7 +38,7 @@ export function CoordinateField({ axis, onEnter, onSubmitEditing }: CoordinateFi
     // A pair that is being typed is incomplete, so it is split on blur.
     const isKeystroke = Math.abs(text.length - value.length) === 1;
     const pair = isKeystroke ? null : splitCoordinatePair(text);
-    onEnter(pair ?? { [axis]: text }, invalid || pair !== null);
+    onEnter(pair ?? { [axis]: text }, invalid || pair !== null || isLink(text));
   }
 
   function finishEditing(): void {
@@ -51,6 +52,7 @@ export function CoordinateField({ axis, onEnter, onSubmitEditing }: CoordinateFi
       ref={ref}
       label={t(`position.${axis}.label`)}
       value={value}
+      placeholder={axis === 'latitude' ? t('position.placeholder') : undefined}
       error={error?.message}
       keyboardType={KEYBOARD_TYPE}
       autoCorrect={false}

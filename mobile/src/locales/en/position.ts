@@ -1,6 +1,7 @@
 export const position = {
   map: 'Map. Tap to place the pin.',
   mapHint: 'Tap the map to place the pin',
+  placeholder: 'Or a map link',
   expand: 'Full-screen map',
   fullScreenTitle: 'Place the pin',
   satellite: 'Satellite view',
@@ -32,6 +33,8 @@ export const position = {
     noDigits: 'The number is missing.',
     ambiguous: 'This could be one coordinate or two. Write one as 47.65, or two as 47; 65.',
     pair: 'These are two coordinates. Put one in each field.',
+    linkWithoutPosition:
+      'This link holds no position. In your map app, touch and hold the place, then copy its coordinates.',
     signAndHemisphere: 'Use a sign or a letter, not both.',
     minutesOutOfRange: 'Minutes and seconds must be under 60.',
   },

@@ -3,6 +3,7 @@ import type { position as english } from '../en/position';
 export const position: typeof english = {
   map: 'Carte. Touchez pour placer le repère.',
   mapHint: 'Touchez la carte pour placer le repère',
+  placeholder: 'Ou un lien',
   expand: 'Carte en plein écran',
   fullScreenTitle: 'Placer le repère',
   satellite: 'Vue satellite',
@@ -35,6 +36,8 @@ export const position: typeof english = {
     noDigits: 'Il manque le nombre.',
     ambiguous: 'Une coordonnée ou deux ? Écrivez 47,65 pour une, ou 47 ; 65 pour deux.',
     pair: 'Ce sont deux coordonnées. Mettez-en une par champ.',
+    linkWithoutPosition:
+      'Ce lien ne contient pas de position. Dans votre appli de cartes, appuyez longuement sur le lieu, puis copiez ses coordonnées.',
     signAndHemisphere: 'Utilisez un signe ou une lettre, pas les deux.',
     minutesOutOfRange: 'Les minutes et les secondes doivent être inférieures à 60.',
   },
