@@ -1,3 +1,4 @@
+import { markProvisional } from '../../test/helpers/log-builders';
 import { buildSession } from '../../test/helpers/session-builders';
 import type { Scene, Step } from './scene';
 import {
@@ -48,6 +49,18 @@ export const RECORD_SCENES: Scene[] = [
         closeDialog,
         tapControl('actions.edit'),
         waitForText('sessionForm.save'),
+      ),
+    },
+  },
+  {
+    url: '/log',
+    sessions: [markProvisional(buildSession({ start: '2026-06-07T12:00:00.000Z' }))],
+    devState: { isOffline: true },
+    states: {
+      'log-provisional': waitForText('log.provisional.label'),
+      'session-provisional': chainSteps(
+        tapTestId('session-row'),
+        waitForText('log.provisional.message'),
       ),
     },
   },

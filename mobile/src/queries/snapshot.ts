@@ -4,7 +4,9 @@ import type { SeaInput } from '@/domain/forecast/sea';
 import type { Session } from '@/domain/sessions/session';
 import {
   getSessionRange,
+  hasProvisionalHours,
   isTooOldToFetch,
+  markProvisionalHours,
   selectCoveredHours,
 } from '@/domain/sessions/session-snapshot';
 import { ServiceError } from '@/services/service-error';
@@ -22,7 +24,11 @@ export interface Snapshot {
 function createSnapshot(forecast: SpotForecast | undefined, session: Session): Snapshot | null {
   const hours = selectCoveredHours(forecast?.hours ?? [], getSessionRange(session));
   if (!forecast || hours.length === 0) return null;
-  return { hours, timeZone: forecast.timeZone, hasSeaFailed: forecast.seaStatus === 'failed' };
+  return {
+    hours: markProvisionalHours(hours, forecast.fetchedAt),
+    timeZone: forecast.timeZone,
+    hasSeaFailed: forecast.seaStatus === 'failed',
+  };
 }
 
 /** Downloads Mixed, which covers every spot. */
@@ -47,7 +53,8 @@ async function downloadSnapshot({ services }: Runtime, session: Session): Promis
 
 /**
  * Resolves to exactly the hours that `session` covers, from the cache of `model` if it has them
- * all. Rejects without the wind of each; a failed sea request only leaves the sea values null.
+ * all. Provisional cached hours are used only if the download fails. Rejects without the wind of
+ * each; a failed sea request only leaves the sea values null.
  */
 export async function takeSnapshot(
   runtime: Runtime,
@@ -59,11 +66,12 @@ export async function takeSnapshot(
   const forecast = selectSpotForecast(runtime, readResource, session.spot, model);
   const cached = createSnapshot(forecast, session);
   const hasSwell = cached?.hours.every(({ swellM }) => swellM !== null);
-  if (cached && (hasSwell || forecast?.seaStatus === 'absent')) return cached;
+  const hasSeaResult = hasSwell || forecast?.seaStatus === 'absent';
+  if (cached && hasSeaResult && !hasProvisionalHours(cached.hours)) return cached;
   try {
     return await downloadSnapshot(runtime, session);
   } catch (error) {
     if (!cached) throw error;
-    return { ...cached, hasSeaFailed: true };
+    return { ...cached, hasSeaFailed: !hasSeaResult };
   }
 }

@@ -24,6 +24,8 @@ const HOUR_FIELDS = [
   'rainMmH',
   'isDay',
   'isThunderNear',
+  // Omitted when undefined, so it must stay last.
+  'isProvisional',
 ] satisfies (keyof SnapshotHour)[];
 
 /** Checks only the packing; `sessionSchema` checks the values. */
@@ -31,13 +33,16 @@ const recordSchema = z.looseObject({ snapshot: z.array(z.array(z.unknown())) });
 
 const RECORD_FORMAT: StoredFormat<z.infer<typeof recordSchema>> = {
   schema: recordSchema,
-  migrations: [],
+  // Version 2 adds the optional `isProvisional`, which no hour of version 1 has.
+  migrations: [(record) => record],
 };
 
 /** Returns the envelope that storage and export files hold. Throws if `session` is invalid. */
 export function packSession(session: Session) {
   const { snapshot, ...fields } = sessionSchema.parse(session);
-  const rows = snapshot.map((hour) => HOUR_FIELDS.map((field) => hour[field]));
+  const rows = snapshot.map((hour) =>
+    HOUR_FIELDS.map((field) => hour[field]).filter((value) => value !== undefined),
+  );
   return createEnvelope(RECORD_FORMAT, { ...fields, snapshot: rows });
 }
 
@@ -46,7 +51,9 @@ export function unpackSession(envelope: unknown): Session {
   const record = readEnvelope(RECORD_FORMAT, envelope);
   const snapshot = record.snapshot.map((row) => {
     const hour: Record<string, unknown> = {};
-    HOUR_FIELDS.forEach((field, index) => (hour[field] = row[index]));
+    HOUR_FIELDS.forEach((field, index) => {
+      if (index < row.length) hour[field] = row[index];
+    });
     return hour;
   });
   return sessionSchema.parse({ ...record, snapshot });

@@ -18,6 +18,7 @@ const NEWER = buildSession({ id: 'newer', start: '2026-06-10T12:00:00.000Z' });
 
 const VERSION_1_RECORD =
   '{"version":1,"data":{"snapshot":[[1781524800000,"mixed",20,25,270,1,8,260,0,15,18,20,0,true,false]],"id":"session-1","spotId":"spot-1","spot":{"name":"Penthièvre","lat":47.5561,"lon":-3.1372,"orientationDeg":270,"isFlatWater":false,"timeZone":"Europe/Paris"},"activityId":"kitesurf","activity":{"name":null,"sport":"kitesurf"},"start":"2026-06-15T12:00:00.000Z","end":"2026-06-15T13:00:00.000Z","rating":4,"gearNotes":"","notes":""}}';
+const VERSION_2_RECORD = VERSION_1_RECORD.replace('"version":1', '"version":2');
 
 async function openStore(sessions: Session[] = [], storage = createMemoryStorage()) {
   const store = new SessionStore();
@@ -56,6 +57,13 @@ describe('reading', () => {
     expect(await store.readAll()).toEqual([buildSession({ end: '2026-06-15T13:00:00.000Z' })]);
   });
 
+  test('opens a version 2 record with a provisional hour', async () => {
+    const { store, storage } = await openStore();
+    const record = VERSION_2_RECORD.replace('true,false]', 'true,false,true]');
+    await storage.setItem('data:sessions:session-1', record);
+    expect(await store.readAll()).toMatchObject([{ snapshot: [{ isProvisional: true }] }]);
+  });
+
   test('discards a read that load interrupts', async () => {
     const { store } = await openStore([OLDER]);
     const reading = store.readAll();
@@ -81,7 +89,7 @@ describe('writing', () => {
       activity: addField(session.activity),
       snapshot: session.snapshot.map(addField),
     });
-    expect(await storage.getItem('data:sessions:session-1')).toBe(VERSION_1_RECORD);
+    expect(await storage.getItem('data:sessions:session-1')).toBe(VERSION_2_RECORD);
   });
 
   test('writes only the saved session', async () => {
@@ -109,7 +117,7 @@ describe('writing', () => {
 
 describe.each([
   ['a corrupt record', '{"version":1,"da', 'recordCorrupt', 'unreadable:sessions:other:'],
-  ['a newer record', '{"version":2,"data":{}}', 'readFailed', 'data:sessions:other'],
+  ['a newer record', '{"version":99,"data":{}}', 'readFailed', 'data:sessions:other'],
 ])('%s', (_description, text, problem, keyPrefix) => {
   async function readWithRecord() {
     const { store, storage } = await openStore([OLDER]);

@@ -8,7 +8,7 @@ import {
 import { HOUR_MS } from '@/domain/time';
 
 import { buildActivity } from '../helpers/builders';
-import { buildSessionWithWind } from '../helpers/log-builders';
+import { buildSessionWithWind, markProvisional } from '../helpers/log-builders';
 import { buildSession } from '../helpers/session-builders';
 
 describe('groupSessionsByMonth', () => {
@@ -66,6 +66,11 @@ describe('computeYearTotals', () => {
     expect(computeTotals([buildSessionWithWind(10), longSession]).windKt).toBe(25);
   });
 
+  test('leaves provisional conditions out of the wind', () => {
+    const sessions = [buildSessionWithWind(27), markProvisional(buildSessionWithWind(15))];
+    expect(computeTotals(sessions)).toMatchObject({ sessionCount: 2, windKt: 27 });
+  });
+
   test('counts a session without conditions in everything but the wind', () => {
     expect(computeTotals([buildSessionWithWind(20), buildSession({ snapshot: [] })])).toEqual({
       sessionCount: 2,
@@ -114,9 +119,20 @@ describe('listWindSuggestions', () => {
   test.each([
     ['is rated 3', buildSession({ rating: 3 })],
     ['has no conditions', buildSession({ snapshot: [] })],
+    ['has provisional conditions', markProvisional(buildSession())],
+    ['is an outlier', buildSessionWithWind(3)],
     ['is of another activity', buildSession({ activityId: 'surf' })],
   ])('gives none when the third session %s', (_, third) => {
     expect(listWindSuggestions([...twoSessions, third], [activity])).toEqual([]);
+  });
+
+  test.each([
+    [[3, 18, 22, 28], 18, 28],
+    [[3, 4, 18, 20, 22, 28], 18, 28],
+    [[17, 20, 24, 45], 17, 24],
+  ])('ignores the outliers of %j', (windsKt, windMinKt, windMaxKt) => {
+    const sessions = windsKt.map((windKt) => buildSessionWithWind(windKt));
+    expect(listWindSuggestions(sessions, [activity])).toMatchObject([{ windMinKt, windMaxKt }]);
   });
 
   test('gives none once the activity has that range', () => {

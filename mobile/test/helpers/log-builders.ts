@@ -7,3 +7,10 @@ export function buildSessionWithWind(windKt: number, overrides: Partial<Session>
   const session = buildSession({ id: `session-${windKt}`, ...overrides });
   return { ...session, snapshot: buildSnapshot(session, { windKt }) };
 }
+
+export function markProvisional(session: Session): Session {
+  return {
+    ...session,
+    snapshot: session.snapshot.map((hour) => ({ ...hour, isProvisional: true })),
+  };
+}

@@ -2,13 +2,14 @@ import { act } from '@testing-library/react-native';
 
 import type { Session } from '@/domain/sessions/session';
 import { DAY_MS } from '@/domain/time';
-import { useSessionSnapshot } from '@/hooks/forecast/use-session-snapshot';
+import { useProvisionalRefresh, useSessionSnapshot } from '@/hooks/forecast/use-session-snapshot';
 import { useSpotForecast } from '@/hooks/forecast/use-spot-states';
 import { sessionStore } from '@/stores/collections';
 import { decodeSession, encodeSession } from '@/stores/session-format';
 import { deleteSession, saveSession, useSession } from '@/stores/sessions';
 
 import { createConstantForecastProvider } from '../fakes/constant-forecast-provider';
+import { markProvisional } from '../helpers/log-builders';
 import { buildSession, buildSnapshot } from '../helpers/session-builders';
 import { createConnection } from '../helpers/storage-connection';
 import { advanceTime, createHarness, delayResponses, START_TIME } from './forecast-harness';
@@ -119,6 +120,73 @@ test('sends no request for a session over 92 days old', async () => {
   await fetchSnapshot();
   expect(result.current.status).toBe('tooOld');
   expect(forecast.fetchPastWeather).not.toHaveBeenCalled();
+});
+
+test('a failed fetch keeps the saved hours', async () => {
+  const session = buildPastSession(10);
+  const snapshot = buildSnapshot(session).slice(0, 1);
+  const { forecast, fetchSnapshot, getStored } = await launchWithSession({ ...session, snapshot });
+  forecast.fetchPastWeather.mockRejectedValueOnce(new Error('Timeout'));
+  await fetchSnapshot();
+  expect(getStored()?.snapshot).toEqual(snapshot);
+});
+
+test('fetching the swell keeps the saved wind and its model', async () => {
+  const session = buildPastSession(10);
+  const snapshot = buildSnapshot(session, { windKt: 27, model: 'arome', swellM: null });
+  const { fetchSnapshot, getStored } = await launchWithSession({ ...session, snapshot });
+  await fetchSnapshot();
+  expect(getStored()?.snapshot[0]).toMatchObject({ windKt: 27, model: 'arome', swellM: 1 });
+});
+
+describe('with a forecast cached nine days before the session', () => {
+  const session = buildPastSession(-9);
+
+  async function launchAfterSession() {
+    const view = await launchWithSession(session);
+    jest.setSystemTime(Date.parse(session.end));
+    return view;
+  }
+
+  test('stores provisional hours if the request fails', async () => {
+    const { forecast, fetchSnapshot, getStored } = await launchAfterSession();
+    forecast.fetchPastWeather.mockRejectedValueOnce(new Error('Offline'));
+    await fetchSnapshot();
+    const { snapshot } = decodeSession(encodeSession(getStored()!));
+    expect(snapshot[0]).toMatchObject({ windKt: 20, isProvisional: true });
+  });
+
+  test('prefers the past hours of the provider', async () => {
+    const { forecast, fetchSnapshot, getStored } = await launchAfterSession();
+    const { fetchPastWeather } = createConstantForecastProvider({ windKt: 27 });
+    forecast.fetchPastWeather.mockImplementation(fetchPastWeather);
+    await fetchSnapshot();
+    expect(getStored()?.snapshot).toEqual(buildSnapshot(session, { windKt: 27 }));
+  });
+});
+
+test('a failed sea request keeps the provisional swell', async () => {
+  const session = buildPastSession(10);
+  const snapshot = buildSnapshot(session, { windKt: 15, swellM: 2 });
+  const { forecast, fetchSnapshot, getStored } = await launchWithSession(
+    markProvisional({ ...session, snapshot }),
+  );
+  forecast.fetchPastMarine.mockRejectedValueOnce(new Error('Timeout'));
+  await fetchSnapshot();
+  expect(getStored()?.snapshot[0]).toMatchObject({ windKt: 20, swellM: 2, isProvisional: true });
+});
+
+test('provisional hours are replaced when the connection returns', async () => {
+  const session = buildPastSession(10);
+  const snapshot = buildSnapshot(session, { windKt: 15 });
+  const harness = createHarness();
+  harness.fetchPastWeather.mockRejectedValueOnce(new Error('Offline'));
+  await harness.storage.multiSet([encodeSession(markProvisional({ ...session, snapshot }))]);
+  await harness.launch(useProvisionalRefresh);
+  await harness.setOnline(false);
+  expect(sessionStore.getSession(session.id)?.snapshot[0]?.windKt).toBe(15);
+  await harness.setOnline(true);
+  expect(sessionStore.getSession(session.id)?.snapshot).toEqual(buildSnapshot(session));
 });
 
 describe('during a fetch', () => {

@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
 import { createConstantForecastProvider } from '../fakes/constant-forecast-provider';
-import { buildSessionWithWind } from '../helpers/log-builders';
+import { buildSessionWithWind, markProvisional } from '../helpers/log-builders';
 import { pressControl } from '../helpers/press-control';
 import { renderApp } from '../helpers/render-app';
 import { buildSession } from '../helpers/session-builders';
@@ -34,6 +34,26 @@ test('a failed fetch is reported', async () => {
   await renderApp({ url, sessions: [buildSession({ snapshot: [] })], services: { forecast } });
   await pressControl('button', 'Fetch now');
   expect(await screen.findByText(/did not send them/)).toBeOnTheScreen();
+});
+
+test('opening the log replaces provisional conditions', async () => {
+  await renderApp({ url: '/log', sessions: [markProvisional(buildSessionWithWind(15))] });
+  expect(await screen.findByRole('button', { name: /Wind 20/ })).toBeOnTheScreen();
+  expect(screen.queryByText('Provisional conditions')).toBeNull();
+});
+
+test('provisional conditions are marked in the list and on the session', async () => {
+  const sessions = [markProvisional(buildSession({ start: '2026-01-05T12:00:00.000Z' }))];
+  await renderApp({ url: '/log', sessions });
+  await pressControl('button', /Provisional conditions/);
+  expect(screen.getByText(/can no longer be updated/)).toBeOnTheScreen();
+});
+
+test('Retry fetches the hours that a session lacks', async () => {
+  const session = buildSessionWithWind(30, { id: 'session-1' });
+  await renderApp({ url, sessions: [{ ...session, snapshot: session.snapshot.slice(0, 1) }] });
+  await pressControl('button', 'Retry');
+  expect(await screen.findByLabelText('Average wind, 25 kt')).toBeOnTheScreen();
 });
 
 test('a session older than the past forecasts offers no fetch', async () => {

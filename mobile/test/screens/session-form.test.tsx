@@ -118,11 +118,13 @@ test('editing the notes keeps the snapshot of a deleted spot and activity', asyn
   expect(await sessionStore.readAll()).toEqual([{ ...SESSION, notes: 'Gusty' }]);
 });
 
-test('replaces the snapshot when the time changes', async () => {
+test('fetches only the added hour when the session is extended', async () => {
+  const end = new Date(Date.parse(SESSION.end) + HOUR_MS).toISOString();
   await openEditForm();
-  await pickTime('End time', Date.parse(SESSION.end) - HOUR_MS);
+  await pickTime('End time', Date.parse(end));
   await submitForm();
-  const expected = buildSnapshot(SESSION, { windKt: 30 }).slice(0, 1);
+  const addedHours = buildSnapshot({ start: SESSION.end, end }, { windKt: 30 });
+  const expected = [...SESSION.snapshot, ...addedHours];
   expect(sessionStore.getSession(SESSION.id)?.snapshot).toEqual(expected);
 });
 

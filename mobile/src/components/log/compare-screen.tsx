@@ -10,6 +10,7 @@ import { BackButton, Screen, screenStyles } from '@/components/ui/screen';
 import { Stars } from '@/components/ui/stars';
 import { SPACING } from '@/constants/theme';
 import type { Session } from '@/domain/sessions/session';
+import { hasProvisionalHours } from '@/domain/sessions/session-snapshot';
 import { useColors } from '@/hooks/use-colors';
 import { MISSING_VALUE } from '@/lib/formatter';
 import { useSession } from '@/stores/sessions';
@@ -66,6 +67,7 @@ function Comparison({ first, second }: { first: Session; second: Session }) {
 }
 
 function SessionHeading({ session }: { session: Session }) {
+  const { t } = useTranslation();
   const text = useSessionText();
   return (
     <View style={[styles.column, styles.heading]}>
@@ -75,6 +77,11 @@ function SessionHeading({ session }: { session: Session }) {
       <AppText variant="caption" color="textSecondary" isCentered>
         {`${text.formatStart(session, 'shortWeekdayDate')}\n${text.formatStartTime(session)} · ${text.getActivityName(session)}`}
       </AppText>
+      {hasProvisionalHours(session.snapshot) && (
+        <AppText variant="caption" isCentered>
+          {t('log.provisional.label')}
+        </AppText>
+      )}
       <Stars rating={session.rating} />
       <SessionDial session={session} />
     </View>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { TextButton } from '@/components/ui/button';
 import { FloatingButton } from '@/components/ui/floating-button';
 import { Screen, screenStyles } from '@/components/ui/screen';
+import { useProvisionalRefresh } from '@/hooks/forecast/use-session-snapshot';
 import { useSessions } from '@/stores/sessions';
 
 import { BestSessionsCard } from './best-sessions-card';
@@ -16,6 +17,7 @@ import { YearTotalsCard } from './year-totals-card';
 export function LogScreen() {
   const { t } = useTranslation();
   const { sessions, isLoading } = useSessions();
+  useProvisionalRefresh();
   if (sessions.length === 0) {
     return (
       <Screen title={t('log.title')}>{isLoading ? <LogSkeleton /> : <LogEmptyState />}</Screen>

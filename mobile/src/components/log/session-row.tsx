@@ -11,6 +11,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { WindPair } from '@/components/ui/wind-pair';
 import { SPACING } from '@/constants/theme';
 import type { Session } from '@/domain/sessions/session';
+import { hasProvisionalHours } from '@/domain/sessions/session-snapshot';
 import { summarizeSession } from '@/domain/sessions/session-summary';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useIsNarrow } from '@/hooks/use-is-narrow';
@@ -34,6 +35,7 @@ export function SessionRow({ session, isFirst, isLast, isSelected, onPress }: Se
   const { windKt, gustKt, durationMs } = summarizeSession(session);
   const spotName = text.getSpotName(session);
   const timeText = `${text.formatStart(session, 'shortWeekdayDay')} · ${text.formatStartTime(session)} · ${text.formatDuration(durationMs)}`;
+  const isProvisional = hasProvisionalHours(session.snapshot);
   const label = [
     spotName,
     text.getActivityName(session),
@@ -42,6 +44,7 @@ export function SessionRow({ session, isFirst, isLast, isSelected, onPress }: Se
     windKt === null
       ? t('log.noConditions')
       : t('wind.pair', { wind: formatSpeed(windKt), gust: formatSpeed(gustKt) }),
+    ...(isProvisional ? [t('log.provisional.label')] : []),
   ].join(', ');
   const windPair = <WindPair size="small" windKt={windKt} gustKt={gustKt} />;
 
@@ -64,6 +67,7 @@ export function SessionRow({ session, isFirst, isLast, isSelected, onPress }: Se
           <AppText variant="caption" color="textSecondary">
             {timeText}
           </AppText>
+          {isProvisional && <AppText variant="caption">{t('log.provisional.label')}</AppText>}
           <View style={styles.lastLine}>
             <Stars rating={session.rating} />
             {isNarrow && windPair}

@@ -12,11 +12,11 @@ import { deleteSession, useSessions } from '@/stores/sessions';
 import { DeleteSessionButton } from './delete-session-button';
 import { LogSkeleton } from './log-skeleton';
 import { MissingConditionsCard } from './missing-conditions-card';
-import { MissingSeaBanner } from './missing-sea-banner';
 import { openSessionPicker } from './open-session-picker';
 import { SessionConditionsCard } from './session-conditions-card';
 import { SessionNotes } from './session-notes';
 import { SessionSummaryCard } from './session-summary-card';
+import { SnapshotBanner } from './snapshot-banner';
 import { SnapshotTable } from './snapshot-table';
 import { useDisplayedSession } from './use-displayed-session';
 
@@ -48,12 +48,12 @@ function SessionDetails({ session }: { session: Session }) {
   return (
     <ScreenScroll>
       <SessionSummaryCard session={session} />
+      <SnapshotBanner session={session} />
       {hasConditions ? (
         <SessionConditionsCard session={session} />
       ) : (
         <MissingConditionsCard session={session} />
       )}
-      <MissingSeaBanner session={session} />
       <Card title={t('log.gearAndNotes')}>
         <SessionNotes session={session} emptyText={t('log.detail.noNotes')} />
       </Card>

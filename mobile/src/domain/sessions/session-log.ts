@@ -8,6 +8,9 @@ export const MIN_BEST_SESSION_COUNT = 3;
 const MIN_BEST_RATING = 4;
 /** The hourly wind seldom stays within a narrower range for the length of a session. */
 const MIN_SUGGESTED_WIDTH_KT = 6;
+/** A wind is an outlier when its distance from the median exceeds both of these. */
+const OUTLIER_DISTANCE_KT = 6;
+const OUTLIER_MEDIAN_RATIO = 0.5;
 const MAX_UTC_OFFSET_MS = 14 * HOUR_MS;
 
 export interface SessionMonth {
@@ -120,6 +123,15 @@ function suggestWindRange(activity: Activity, riddenMinKt: number, riddenMaxKt: 
   };
 }
 
+function excludeOutliers(windsKt: number[]): number[] {
+  const sorted = [...windsKt].sort((a, b) => a - b);
+  const middleIndex = (sorted.length - 1) / 2;
+  const medianKt =
+    ((sorted[Math.floor(middleIndex)] ?? 0) + (sorted[Math.ceil(middleIndex)] ?? 0)) / 2;
+  const maxDistanceKt = Math.max(OUTLIER_DISTANCE_KT, medianKt * OUTLIER_MEDIAN_RATIO);
+  return sorted.filter((windKt) => Math.abs(windKt - medianKt) <= maxDistanceKt);
+}
+
 /**
  * Returns, for each activity with enough well-rated sessions of known wind, the range of their
  * mean winds and the suggested limits, in whole knots. An activity that has those is omitted.
@@ -127,9 +139,10 @@ function suggestWindRange(activity: Activity, riddenMinKt: number, riddenMaxKt: 
 export function listWindSuggestions(sessions: Session[], activities: Activity[]): WindSuggestion[] {
   const bestSessions = sessions.filter(({ rating }) => rating >= MIN_BEST_RATING);
   return activities.flatMap((activity) => {
-    const windsKt = bestSessions
+    const allWindsKt = bestSessions
       .filter(({ activityId }) => activityId === activity.id)
       .flatMap((session) => computeMeanWindKt(session) ?? []);
+    const windsKt = excludeOutliers(allWindsKt);
     if (windsKt.length < MIN_BEST_SESSION_COUNT) return [];
     const riddenMinKt = Math.round(Math.min(...windsKt));
     const riddenMaxKt = Math.round(Math.max(...windsKt));

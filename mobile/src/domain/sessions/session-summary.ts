@@ -1,6 +1,7 @@
 import { getExtent } from '../extent';
 import { HOUR_MS } from '../time';
 import { getSessionDurationMs, type Session, type SnapshotHour } from './session';
+import { hasProvisionalHours } from './session-snapshot';
 
 /** Below this length, the mean of the unit vectors has no meaningful bearing. */
 const MIN_RESULTANT_LENGTH = 0.1;
@@ -47,7 +48,9 @@ function listSamples(session: Session, measure: MeanMeasure | 'gustKt'): Weighte
   return samples;
 }
 
+/** Returns the wind that statistics use: null while the conditions are missing or provisional. */
 export function computeMeanWindKt(session: Session): number | null {
+  if (hasProvisionalHours(session.snapshot)) return null;
   return computeWeightedMean(listSamples(session, 'windKt'));
 }
 
@@ -56,7 +59,7 @@ export function summarizeSession(session: Session): SessionSummary {
   // Flat water stores a period of 0, which means that there are no waves to time.
   const periodSamples = listSamples(session, 'swellPeriodS').filter(({ value }) => value > 0);
   return {
-    windKt: computeMeanWindKt(session),
+    windKt: computeWeightedMean(listSamples(session, 'windKt')),
     gustKt: getExtent(gustsKt).max,
     dirDeg: computeMeanBearing(listSamples(session, 'dirDeg')),
     swellM: computeWeightedMean(listSamples(session, 'swellM')),

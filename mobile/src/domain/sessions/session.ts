@@ -32,6 +32,8 @@ export const snapshotHourSchema = z.object({
   rainMmH: measureSchema,
   isDay: z.boolean().nullable(),
   isThunderNear: z.boolean().nullable(),
+  /** Set on an early prediction, until the provider's past data replaces it. */
+  isProvisional: z.literal(true).optional(),
 });
 export type SnapshotHour = z.infer<typeof snapshotHourSchema>;
 
@@ -63,7 +65,7 @@ export const sessionSchema = z
     rating: z.int().min(1).max(MAX_RATING),
     gearNotes: createTextSchema(MAX_GEAR_NOTES_LENGTH),
     notes: createTextSchema(MAX_NOTES_LENGTH),
-    /** Every forecast hour that the session overlaps. Empty while its conditions are missing. */
+    /** The known forecast hours that the session overlaps. Empty while all are missing. */
     snapshot: z.array(snapshotHourSchema).max(MAX_SESSION_HOURS + 1),
   })
   .refine(

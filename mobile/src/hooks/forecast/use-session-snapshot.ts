@@ -1,7 +1,14 @@
 import { useMutation, useMutationState } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import type { Session } from '@/domain/sessions/session';
-import { getSnapshotKey, isTooOldToFetch } from '@/domain/sessions/session-snapshot';
+import {
+  getSnapshotKey,
+  hasProvisionalHours,
+  isSnapshotPartial,
+  isTooOldToFetch,
+  mergeSnapshotHours,
+} from '@/domain/sessions/session-snapshot';
 import { HOUR_MS } from '@/domain/time';
 import { takeSnapshot, type Snapshot } from '@/queries/snapshot';
 import { sessionStore } from '@/stores/collections';
@@ -9,6 +16,7 @@ import { saveSession } from '@/stores/sessions';
 import { useSetting } from '@/stores/settings';
 
 import { useRuntime } from '../runtime-provider';
+import { useIsOnline } from '../use-is-online';
 import { useNow } from '../use-now';
 
 const MUTATION_KEY = ['sessionSnapshot'];
@@ -24,13 +32,12 @@ function lacksSwell(hours: Snapshot['hours']): boolean {
 async function attachSnapshot(requested: Session, snapshot: Snapshot): Promise<void> {
   const session = sessionStore.getSession(requested.id);
   if (!session || getSnapshotKey(session) !== getSnapshotKey(requested)) return;
-  // The stored hours may have the sea values that `snapshot` lacks.
-  if (snapshot.hasSeaFailed && session.snapshot.length > 0) return;
-  const isSeaAbsent = !snapshot.hasSeaFailed && lacksSwell(snapshot.hours);
+  const hours = mergeSnapshotHours(session.snapshot, snapshot.hours, snapshot.hasSeaFailed);
+  const isSeaAbsent = !snapshot.hasSeaFailed && lacksSwell(hours);
   await saveSession({
     ...session,
     spot: { ...session.spot, timeZone: snapshot.timeZone, isSeaAbsent: isSeaAbsent || undefined },
-    snapshot: snapshot.hours,
+    snapshot: hours,
   });
 }
 
@@ -52,10 +59,29 @@ export function useTakeSnapshot(): (session: Session) => void {
   return mutate;
 }
 
+/** Retakes every provisional snapshot on mount, and whenever the connection returns. */
+export function useProvisionalRefresh(): void {
+  const startSnapshot = useTakeSnapshot();
+  const isOnline = useIsOnline();
+  useEffect(() => {
+    if (!isOnline) return;
+    void sessionStore.readAll().then((sessions) => {
+      for (const session of sessions) {
+        if (hasProvisionalHours(session.snapshot) && !isTooOldToFetch(session, Date.now())) {
+          startSnapshot(session);
+        }
+      }
+    });
+  }, [isOnline, startSnapshot]);
+}
+
 export interface SessionSnapshotResult {
   status: SnapshotStatus;
   /** True when the snapshot has no swell, and another fetch may supply it. */
   isSeaMissing: boolean;
+  /** True when the snapshot lacks some hours, and no fetch is pending. */
+  isPartial: boolean;
+  isTooOld: boolean;
   fetchSnapshot: () => void;
 }
 
@@ -76,9 +102,11 @@ export function useSessionSnapshot(session: Session): SessionSnapshotResult {
     )
     .at(-1);
 
+  const isTooOld = isTooOldToFetch(session, now);
+
   function getStatus(): SnapshotStatus {
     if (session.snapshot.length > 0) return 'available';
-    if (isTooOldToFetch(session, now)) return 'tooOld';
+    if (isTooOld) return 'tooOld';
     if (lastAttempt?.status === 'pending') return 'fetching';
     return lastAttempt?.status === 'error' ? 'failed' : 'missing';
   }
@@ -86,8 +114,14 @@ export function useSessionSnapshot(session: Session): SessionSnapshotResult {
   const isSeaMissing =
     lacksSwell(session.snapshot) &&
     !session.spot.isSeaAbsent &&
-    !isTooOldToFetch(session, now) &&
+    !isTooOld &&
     (!lastAttempt || lastAttempt.status === 'error');
 
-  return { status: getStatus(), isSeaMissing, fetchSnapshot: () => startSnapshot(session) };
+  return {
+    status: getStatus(),
+    isSeaMissing,
+    isPartial: isSnapshotPartial(session) && lastAttempt?.status !== 'pending',
+    isTooOld,
+    fetchSnapshot: () => startSnapshot(session),
+  };
 }

@@ -14,7 +14,7 @@ import {
 import {
   getSessionRange,
   isTooOldToFetch,
-  selectCoveredHours,
+  selectOverlappingHours,
 } from '@/domain/sessions/session-snapshot';
 import type { Spot } from '@/domain/spot';
 import { createTextFieldSchema } from '@/domain/text';
@@ -120,7 +120,7 @@ export function getSessionValues(
   };
 }
 
-/** Returns the session that `values` describe, with the hours of `previous` that still cover it. */
+/** Returns the session that `values` describe, with the hours of `previous` that it overlaps. */
 export function toSession(id: string, values: SessionFormValues, previous?: Session): Session {
   const { startTime, endTime, ...fields } = values;
   const { lat, lon, isFlatWater } = values.spot;
@@ -139,6 +139,6 @@ export function toSession(id: string, values: SessionFormValues, previous?: Sess
     },
     start: new Date(startTime).toISOString(),
     end: new Date(endTime).toISOString(),
-    snapshot: isSameSpot ? selectCoveredHours(previous.snapshot, values) : [],
+    snapshot: isSameSpot ? selectOverlappingHours(previous.snapshot, values) : [],
   };
 }

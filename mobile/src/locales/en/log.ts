@@ -21,7 +21,7 @@ export const log = {
   },
   best: {
     title: 'Your best sessions',
-    info: 'Once you have rated {{count}} sessions of an activity 4 or 5 stars, this shows the range of their average winds. The wind is the forecast saved with each session, not a measurement.',
+    info: 'Once you have rated {{count}} sessions of an activity 4 or 5 stars, this shows the range of their average winds, leaving out any that is far from the others. The wind is the forecast saved with each session, not a measurement.',
     range:
       'Your 4 and 5 star {{activity}} sessions had an average wind of <strong>{{range}}</strong>.',
     apply: 'Use as my ideal wind',
@@ -54,7 +54,15 @@ export const log = {
     title: 'Conditions',
     info: 'These come from the forecast saved with each session, not from measurements. Values are averaged over the time of the session, except the gust, which is the strongest. A dash is a missing value.',
   },
+  provisional: {
+    label: 'Provisional conditions',
+    message:
+      'These conditions are provisional: they come from an earlier forecast. They update once you’re online, and stay out of your wind statistics until then.',
+    tooOld:
+      'These conditions come from an earlier forecast and can no longer be updated. They stay out of your wind statistics.',
+  },
   missing: {
+    hours: 'Part of this session has no conditions. The averages use the saved hours.',
     sea: 'The swell is missing from this session.',
     message:
       'This session is saved, but its conditions are missing. You can fetch them for {{dayCount}} days after it.',

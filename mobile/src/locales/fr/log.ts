@@ -23,7 +23,7 @@ export const log: typeof english = {
   },
   best: {
     title: 'Vos meilleures sessions',
-    info: 'Dès que {{count}} sessions d’une activité ont 4 ou 5 étoiles, vous voyez ici la plage de leurs vents moyens. Le vent est celui de la prévision gardée avec chaque session, pas une mesure.',
+    info: 'Dès que {{count}} sessions d’une activité ont 4 ou 5 étoiles, vous voyez ici la plage de leurs vents moyens, sans ceux qui sont très éloignés des autres. Le vent est celui de la prévision gardée avec chaque session, pas une mesure.',
     range:
       'Vos sessions {{activity}} à 4 et 5 étoiles avaient un vent moyen de <strong>{{range}}</strong>.',
     apply: 'En faire mon vent idéal',
@@ -56,7 +56,16 @@ export const log: typeof english = {
     title: 'Conditions',
     info: 'Elles viennent de la prévision gardée avec chaque session, pas de mesures. Les valeurs sont des moyennes sur la durée de la session, sauf la rafale, qui est la plus forte. Un tiret signale une valeur manquante.',
   },
+  provisional: {
+    label: 'Conditions provisoires',
+    message:
+      'Ces conditions sont provisoires\u00A0: elles viennent d’une ancienne prévision. Elles seront mises à jour une fois en ligne et, d’ici là, ne comptent pas dans vos statistiques de vent.',
+    tooOld:
+      'Ces conditions viennent d’une ancienne prévision et ne peuvent plus être mises à jour. Elles ne comptent pas dans vos statistiques de vent.',
+  },
   missing: {
+    hours:
+      'Une partie de cette session n’a pas de conditions. Les moyennes utilisent les heures enregistrées.',
     sea: 'La houle manque pour cette session.',
     message:
       'Cette session est enregistrée, mais ses conditions manquent. Vous pouvez les récupérer pendant {{dayCount}} jours.',
