@@ -52,8 +52,8 @@ test('export, delete all and import bring every record back', async ({ page }) =
   const chooserEvent = page.waitForEvent('filechooser');
   await getButton(page, 'Import a file').click();
   await (await chooserEvent).setFiles(exportPath);
-  await expect(page.getByLabel('Sessions: 0 on this phone, 1 in the file')).toBeVisible();
-  await getButton(page, 'Replace my data').click();
+  await expect(page.getByLabel('Sessions: 0 on this phone, 1 to add')).toBeVisible();
+  await getButton(page, 'Add to my data').click();
   await expect(page.getByText('Your data has been imported.')).toBeVisible();
 
   await restartApp(page);

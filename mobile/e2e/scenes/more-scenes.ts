@@ -74,7 +74,7 @@ export const MORE_SCENES: Scene[] = [
         importFile('[]'),
         waitForText('data.import.problems.unknownFormat'),
       ),
-      'data-import-preview': chainSteps(importOwnExport, waitForText('data.import.confirm')),
+      'data-import-preview': chainSteps(importOwnExport, waitForText('data.import.confirmAdd')),
     },
   },
   {

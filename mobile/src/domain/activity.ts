@@ -20,6 +20,18 @@ export const MAX_ACTIVITY_NAME_LENGTH = 24;
 export const DEFAULT_GUST_MARGIN_KT = 10;
 export const DEFAULT_ONSHORE_WIND_MAX_KT = 8;
 
+/** The largest value of each number field, typed, stored or imported. The smallest is 0. */
+export const ACTIVITY_MAXIMUMS = {
+  windMinKt: 70,
+  windMaxKt: 70,
+  onshoreWindMaxKt: 70,
+  swellMinM: 15,
+  swellMaxM: 15,
+  swellPeriodMinS: 25,
+  rainMaxMmH: 50,
+  gustMarginKt: 40,
+};
+
 export const activitySchema = z
   .object({
     id: z.string().min(1),
@@ -27,19 +39,19 @@ export const activitySchema = z
     sport: z.enum(SPORTS),
     /** Null shows the sport's name in the current language. */
     name: createTextSchema(MAX_ACTIVITY_NAME_LENGTH).min(1).nullable(),
-    windMinKt: z.number().min(0),
-    windMaxKt: z.number().min(0),
+    windMinKt: z.number().min(0).max(ACTIVITY_MAXIMUMS.windMinKt),
+    windMaxKt: z.number().min(0).max(ACTIVITY_MAXIMUMS.windMaxKt),
     /** Null is no limit, here and in the next three fields. Applies to onshore and cross-on wind. */
-    onshoreWindMaxKt: z.number().min(0).nullable(),
-    swellMinM: z.number().min(0).nullable(),
-    swellMaxM: z.number().min(0).nullable(),
-    swellPeriodMinS: z.number().min(0).nullable(),
-    rainMaxMmH: z.number().min(0),
+    onshoreWindMaxKt: z.number().min(0).max(ACTIVITY_MAXIMUMS.onshoreWindMaxKt).nullable(),
+    swellMinM: z.number().min(0).max(ACTIVITY_MAXIMUMS.swellMinM).nullable(),
+    swellMaxM: z.number().min(0).max(ACTIVITY_MAXIMUMS.swellMaxM).nullable(),
+    swellPeriodMinS: z.number().min(0).max(ACTIVITY_MAXIMUMS.swellPeriodMinS).nullable(),
+    rainMaxMmH: z.number().min(0).max(ACTIVITY_MAXIMUMS.rainMaxMmH),
     /** Sectors that the wind may come from. */
     dirsAllowed: sectorsSchema,
     daylightOnly: z.boolean(),
     /** Gusts above `windMaxKt` plus this margin are a safety stop. Null disables the stop. */
-    gustMarginKt: z.number().min(0).nullable(),
+    gustMarginKt: z.number().min(0).max(ACTIVITY_MAXIMUMS.gustMarginKt).nullable(),
     avoidsOffshore: z.boolean(),
   })
   .refine(({ windMinKt, windMaxKt }) => windMinKt <= windMaxKt, {

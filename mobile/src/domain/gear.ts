@@ -14,8 +14,8 @@ export const gearItemSchema = z
     id: z.string().min(1),
     activityId: z.string().min(1),
     name: createTextSchema(MAX_GEAR_NAME_LENGTH).min(1),
-    windMinKt: z.number().min(0),
-    windMaxKt: z.number().min(0),
+    windMinKt: z.number().min(0).max(MAX_GEAR_WIND_KT),
+    windMaxKt: z.number().min(0).max(MAX_GEAR_WIND_KT),
   })
   .refine(({ windMinKt, windMaxKt }) => windMinKt <= windMaxKt, {
     path: ['windMinKt'],

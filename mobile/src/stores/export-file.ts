@@ -37,7 +37,7 @@ const REPORTER_FORMAT: StoredFormat<PersonalData['reporter']> = {
 const signatureSchema = z.object({ format: z.literal(FORMAT_NAME) });
 const versionSchema = z.object({ version: z.int().min(1) });
 const bodySchema = z.object({
-  exportedAt: z.iso.datetime(),
+  exportedAt: z.iso.datetime({ offset: true }),
   collections: z.record(z.string(), z.unknown()),
 });
 
@@ -49,7 +49,7 @@ export interface ExportFile {
 }
 
 export type ExportFileProblem =
-  | { kind: 'empty' | 'unknownFormat' | 'corrupt' | 'newerVersion' }
+  | { kind: 'empty' | 'utf16' | 'unknownFormat' | 'corrupt' | 'newerVersion' }
   /** `recordNumber` counts from 1. */
   | { kind: 'invalidRecord'; collection: CollectionName; recordNumber: number }
   | { kind: 'invalidCollection' | 'duplicateId'; collection: CollectionName };
@@ -91,6 +91,10 @@ function parseJson(bytes: Uint8Array): unknown {
   } catch (cause) {
     // FORMAT_NAME is an export's first value, so a truncated export still contains it.
     const leadingText = new TextDecoder().decode(bytes.subarray(0, 256));
+    // UTF-16 pairs each ASCII character with a zero byte, in either byte order.
+    if (leadingText.includes([...FORMAT_NAME].join('\0'))) {
+      throw new ExportFileError({ kind: 'utf16' }, { cause });
+    }
     if (leadingText.trim() === '') throw new ExportFileError({ kind: 'empty' });
     const kind = leadingText.includes(FORMAT_NAME) ? 'corrupt' : 'unknownFormat';
     throw new ExportFileError({ kind }, { cause });

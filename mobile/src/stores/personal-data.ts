@@ -48,6 +48,12 @@ export async function readPersonalData(): Promise<StoredPersonalData> {
   return { data, unreadableNames };
 }
 
+/** Calls `listener` after a change to any collection. Returns the function that unsubscribes. */
+export function subscribeToPersonalData(listener: () => void): () => void {
+  const unsubscribers = COLLECTIONS.map(({ store }) => store.subscribe(listener));
+  return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+}
+
 /** Returns the text of each corrupt entry by key, except the reporter's: it has the device tag. */
 export async function readCorruptEntries(): Promise<Record<string, string | null>> {
   const { storage } = getStorageHandle().connection;

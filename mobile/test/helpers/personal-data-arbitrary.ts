@@ -1,6 +1,11 @@
 import fc from 'fast-check';
 
-import { createStartingActivity, MAX_ACTIVITY_NAME_LENGTH, SPORTS } from '@/domain/activity';
+import {
+  ACTIVITY_MAXIMUMS,
+  createStartingActivity,
+  MAX_ACTIVITY_NAME_LENGTH,
+  SPORTS,
+} from '@/domain/activity';
 import {
   BUSINESS_CATEGORIES,
   MAX_BUSINESS_NAME_LENGTH,
@@ -91,9 +96,9 @@ const activity = fc
     id,
     windMinKt: createNumber(0, 15),
     windMaxKt: createNumber(15, 60),
-    swellPeriodMinS: measure,
-    gustMarginKt: measure,
-    onshoreWindMaxKt: measure,
+    swellPeriodMinS: fc.option(createNumber(0, ACTIVITY_MAXIMUMS.swellPeriodMinS)),
+    gustMarginKt: fc.option(createNumber(0, ACTIVITY_MAXIMUMS.gustMarginKt)),
+    onshoreWindMaxKt: fc.option(createNumber(0, ACTIVITY_MAXIMUMS.onshoreWindMaxKt)),
     dirsAllowed: sectors,
     daylightOnly: fc.boolean(),
   })

@@ -89,6 +89,7 @@ describe('import', () => {
   test('compares the record counts of the file and the phone', async () => {
     await openApp({ pickedText: IMPORTED_JSON });
     await pressButton('Import a file');
+    await pressControl('radio', 'Replace');
     expect(screen.getByLabelText('Sessions: 1 on this phone, 0 in the file')).toBeOnTheScreen();
   });
 
@@ -99,9 +100,34 @@ describe('import', () => {
     expect((await readPersonalData()).data).toEqual(STORED);
   });
 
+  test('adds by default, and keeps the records that the file lacks', async () => {
+    const spot = buildSpot({ id: 'imported', order: 1 });
+    const data = { ...IMPORTED, spots: [spot] };
+    await openApp({ pickedText: encodeExportFile({ exportedAt: spot.createdAt, data }) });
+    await pressButton('Import a file');
+    await pressButton('Add to my data');
+    expect((await readPersonalData()).data).toEqual({ ...STORED, spots: [...STORED.spots, spot] });
+  });
+
+  test('updates the counts when the data changes during the preview', async () => {
+    await openApp({ pickedText: IMPORTED_JSON });
+    await pressButton('Import a file');
+    await act(() => spotCollection.update((spots) => [...spots, buildSpot({ id: 'later' })]));
+    expect(screen.getByLabelText('Spots: 2 on this phone, 0 to add')).toBeOnTheScreen();
+  });
+
+  test('does not add over an unreadable collection', async () => {
+    const entries: StorageEntry[] = [['data:spots', '{"version":99,"data":[]}']];
+    await openApp({ pickedText: IMPORTED_JSON, entries });
+    await pressButton('Import a file');
+    expect(screen.getByText(/adding would erase them/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Add to my data' })).toBeNull();
+  });
+
   test('replaces the data once confirmed', async () => {
     await openApp({ pickedText: IMPORTED_JSON });
     await pressButton('Import a file');
+    await pressControl('radio', 'Replace');
     await pressButton('Replace my data');
     expect(screen.getByText('Your data has been imported.')).toBeOnTheScreen();
     expect((await readPersonalData()).data).toEqual(IMPORTED);
@@ -230,6 +256,7 @@ describe('a storage that fails on write', () => {
     const contents = await readStorageContents(storage, 'data:');
     jest.spyOn(storage, 'multiSet').mockRejectedValue(new Error('Disk full'));
     await pressButton('Import a file');
+    await pressControl('radio', 'Replace');
     await pressButton('Replace my data');
 
     expect(screen.getByText(/could not be saved, so nothing was changed/)).toBeOnTheScreen();

@@ -8,9 +8,9 @@ import { SpeedStepper } from '@/components/ui/speed-stepper';
 import { FieldError, FieldLabel } from '@/components/ui/text-field';
 import type { TileSide } from '@/components/ui/value-tile';
 import { SPACING } from '@/constants/theme';
+import { ACTIVITY_MAXIMUMS } from '@/domain/activity';
 import { useFormatter } from '@/hooks/use-formatter';
 import {
-  FIELD_MAXIMUMS,
   FIELD_MEASURES,
   type ActivityFormValues,
   type NumberFieldName,
@@ -35,7 +35,7 @@ function FieldStepper({ name, side, dependentName }: FieldStepperProps) {
   } = useController<ActivityFormValues, NumberFieldName>({ name, rules: { deps: dependentName } });
   const { measures } = useFormatter();
   const measureName = FIELD_MEASURES[name];
-  const max = FIELD_MAXIMUMS[name];
+  const max = ACTIVITY_MAXIMUMS[name];
   const sharedProps = {
     label: t(`activities.form.fields.${name}`),
     size: side ? ('large' as const) : ('small' as const),

@@ -7,9 +7,8 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { MAX_EXPORT_MEGABYTES } from '@/domain/personal-data';
 import { useDataImport, type ImportProblem } from '@/hooks/data/use-data-import';
-import { useFormatter } from '@/hooks/use-formatter';
 
-import { ImportPreviewTable } from './import-preview-table';
+import { ImportPreviewCard } from './import-preview-card';
 
 function describeProblem(t: TFunction, problem: ImportProblem): string {
   return t(`data.import.problems.${problem.kind}`, {
@@ -22,28 +21,16 @@ function describeProblem(t: TFunction, problem: ImportProblem): string {
 /** The preview is inline, because iOS cannot present a modal while its file chooser closes. */
 export function ImportCard() {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormatter();
   const { state, pickFile, confirmImport, cancelImport } = useDataImport();
 
   if ('preview' in state) {
-    const { preview } = state;
-    const isWriting = state.status === 'writing';
-    const date = formatDateTime(Date.parse(preview.file.exportedAt), 'date');
     return (
-      <Card title={t('data.import.title')}>
-        <AppText variant="rowTitle">{t('data.import.exportedAt', { date })}</AppText>
-        <ImportPreviewTable preview={preview} />
-        <Banner isAnnounced message={t('data.import.warning')} />
-        <Button
-          variant="destructive"
-          label={t('data.import.confirm')}
-          isBusy={isWriting}
-          onPress={() => confirmImport(preview)}
-        />
-        {!isWriting && (
-          <Button variant="secondary" label={t('actions.cancel')} onPress={cancelImport} />
-        )}
-      </Card>
+      <ImportPreviewCard
+        preview={state.preview}
+        isWriting={state.status === 'writing'}
+        onConfirm={(mode) => confirmImport(state.preview, mode)}
+        onCancel={cancelImport}
+      />
     );
   }
 

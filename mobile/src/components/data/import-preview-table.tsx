@@ -4,17 +4,25 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { DividedList } from '@/components/ui/list';
 import { SPACING } from '@/constants/theme';
+import { listNewRecords } from '@/domain/backup-merge';
 import { RECORD_COLLECTION_NAMES } from '@/domain/personal-data';
-import type { ImportPreview } from '@/hooks/data/use-data-import';
+import type { ImportMode, ImportPreview } from '@/hooks/data/use-data-import';
 
-/** Compares the record counts on the phone with those in the file. */
-export function ImportPreviewTable({ preview: { file, stored } }: { preview: ImportPreview }) {
+interface ImportPreviewTableProps {
+  preview: ImportPreview;
+  mode: ImportMode;
+}
+
+/** Compares the record counts on the phone with those that an import in `mode` takes from the file. */
+export function ImportPreviewTable({ preview, mode }: ImportPreviewTableProps) {
+  const { file, stored, merged } = preview;
+  const isAdding = mode === 'add';
   const { t } = useTranslation();
   return (
     <DividedList>
       <View aria-hidden style={styles.row}>
         <View style={styles.name} />
-        {(['onPhone', 'inFile'] as const).map((column) => (
+        {(['onPhone', isAdding ? 'toAdd' : 'inFile'] as const).map((column) => (
           <AppText
             key={column}
             variant="caption"
@@ -30,12 +38,18 @@ export function ImportPreviewTable({ preview: { file, stored } }: { preview: Imp
         const name = t(`data.import.collections.${collection}`);
         const isUnreadable = stored.unreadableNames.includes(collection);
         const storedCount = isUnreadable ? '?' : stored.data[collection].length;
-        const fileCount = file.data[collection].length;
+        const fileCount = isAdding
+          ? listNewRecords<{ id: string }>(stored.data[collection], merged[collection]).length
+          : file.data[collection].length;
         return (
           <View
             key={collection}
             accessible
-            aria-label={t('data.import.row', { name, storedCount, fileCount })}
+            aria-label={t(isAdding ? 'data.import.addRow' : 'data.import.row', {
+              name,
+              storedCount,
+              fileCount,
+            })}
             style={styles.row}
           >
             <AppText style={styles.name}>{name}</AppText>

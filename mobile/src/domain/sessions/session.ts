@@ -13,11 +13,15 @@ export const MAX_RATING = 5;
 export const MAX_GEAR_NOTES_LENGTH = 200;
 export const MAX_NOTES_LENGTH = 1000;
 
-const measureSchema = z.number().nullable();
+/** Exceeds every real measurement, in each unit that a snapshot stores. */
+const MAX_MEASURE = 1000;
+const MAX_SNAPSHOT_TIME = Date.UTC(2200, 0);
+
+const measureSchema = z.number().min(-MAX_MEASURE).max(MAX_MEASURE).nullable();
 
 /** The stored conditions of one hour. Fields have the meaning of their `ForecastHour` namesakes. */
 export const snapshotHourSchema = z.object({
-  time: z.number(),
+  time: z.number().min(0).max(MAX_SNAPSHOT_TIME),
   model: z.enum(FORECAST_MODELS),
   windKt: measureSchema,
   gustKt: measureSchema,

@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
 import {
+  ACTIVITY_MAXIMUMS,
   activitySchema,
   DEFAULT_GUST_MARGIN_KT,
   DEFAULT_ONSHORE_WIND_MAX_KT,
@@ -15,18 +16,7 @@ import { isRangeInverted } from '@/domain/units';
 
 import type { Formatter } from '../formatter';
 
-/** The largest value of each number field. The smallest is 0. */
-export const FIELD_MAXIMUMS = {
-  windMinKt: 70,
-  windMaxKt: 70,
-  onshoreWindMaxKt: 70,
-  swellMinM: 15,
-  swellMaxM: 15,
-  swellPeriodMinS: 25,
-  rainMaxMmH: 50,
-  gustMarginKt: 40,
-};
-export type NumberFieldName = keyof typeof FIELD_MAXIMUMS;
+export type NumberFieldName = keyof typeof ACTIVITY_MAXIMUMS;
 
 export const FIELD_MEASURES: Record<NumberFieldName, keyof Formatter['measures']> = {
   windMinKt: 'speed',
@@ -102,8 +92,8 @@ export function createActivityFormSchema(
       context.addIssue({ code: 'custom', path: [name], message });
     const numbers = pickEnabledNumbers(values);
     for (const [name, value] of Object.entries(numbers) as [NumberFieldName, number | null][]) {
-      if (value === null || value < 0 || value > FIELD_MAXIMUMS[name]) {
-        const limit = getMeasure(name).formatMax(FIELD_MAXIMUMS[name]);
+      if (value === null || value < 0 || value > ACTIVITY_MAXIMUMS[name]) {
+        const limit = getMeasure(name).formatMax(ACTIVITY_MAXIMUMS[name]);
         addIssue(name, t('activities.errors.outOfRange', { limit }));
       }
     }

@@ -33,9 +33,24 @@ export const data = {
     warning:
       'The file replaces everything on this phone, settings too. To keep what is here, export it first.',
     confirm: 'Replace my data',
+    mode: 'How to import',
+    modes: { add: 'Add', replace: 'Replace' },
+    toAdd: 'To add',
+    addRow: '{{name}}: {{storedCount}} on this phone, {{fileCount}} to add',
+    addNote:
+      'What you saved on this phone stays as it is. Activities you never edited take the file’s limits if they are stricter. A new phone takes the file’s activities and settings.',
+    confirmAdd: 'Add to my data',
+    mergeProblems: {
+      unreadable:
+        'Your saved {{collection}} could not be opened, and adding would erase them. Restart or update Shorecall, then try again.',
+      overfull:
+        'With this file you would have more {{collection}} than Shorecall can keep. Delete some first, or choose Replace.',
+    },
     done: 'Your data has been imported.',
     problems: {
       empty: 'This file is empty. Nothing was changed.',
+      utf16:
+        'This export was saved again as UTF-16 text. Choose the original file, or save it as UTF-8.',
       unknownFormat:
         'This file is not a Shorecall export. Choose the .json file just as Shorecall made it.',
       corrupt: 'This export is damaged or cut short. Nothing was changed. Try another copy.',

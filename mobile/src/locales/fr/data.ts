@@ -36,9 +36,24 @@ export const data: typeof english = {
     warning:
       'Le fichier remplace tout sur ce téléphone, réglages compris. Pour garder vos données actuelles, exportez-les d’abord.',
     confirm: 'Remplacer mes données',
+    mode: 'Mode d’import',
+    modes: { add: 'Ajouter', replace: 'Remplacer' },
+    toAdd: 'À ajouter',
+    addRow: '{{name}} : {{storedCount}} sur ce téléphone, {{fileCount}} à ajouter',
+    addNote:
+      'Ce que vous avez enregistré ici reste tel quel. Les activités jamais modifiées prennent les limites du fichier si elles sont plus strictes. Un nouveau téléphone reprend ses activités et ses réglages.',
+    confirmAdd: 'Ajouter à mes données',
+    mergeProblems: {
+      unreadable:
+        'La partie « {{collection}} » de vos données n’a pas pu être ouverte, et l’ajout l’effacerait. Redémarrez ou mettez à jour Shorecall, puis réessayez.',
+      overfull:
+        'Avec ce fichier, vos {{collection}} dépasseraient ce que Shorecall peut garder. Supprimez-en d’abord, ou choisissez Remplacer.',
+    },
     done: 'Vos données ont été importées.',
     problems: {
       empty: 'Ce fichier est vide. Rien n’a été modifié.',
+      utf16:
+        'Cet export a été réenregistré en UTF-16. Choisissez le fichier d’origine, ou enregistrez-le en UTF-8.',
       unknownFormat:
         'Ce fichier n’est pas un export Shorecall. Choisissez le fichier .json tel que Shorecall l’a créé.',
       corrupt:
