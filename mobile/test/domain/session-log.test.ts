@@ -140,6 +140,11 @@ describe('listWindSuggestions', () => {
     expect(listWindSuggestions(threeSessions, [updated])).toEqual([]);
   });
 
+  test('gives none above the wind that an activity can store', () => {
+    const sessions = Array.from({ length: 3 }, () => buildSessionWithWind(80));
+    expect(listWindSuggestions(sessions, [activity])).toEqual([]);
+  });
+
   test('gives none for a deleted activity', () => {
     expect(listWindSuggestions(threeSessions, [buildActivity({ sport: 'surf' })])).toEqual([]);
   });

@@ -1,4 +1,4 @@
-import { isWaterSport, type Activity } from '../activity';
+import { ACTIVITY_MAXIMUMS, isWaterSport, type Activity } from '../activity';
 import { HOUR_MS } from '../time';
 import { getUtcOffsetMs } from '../time-zone';
 import { getSessionDurationMs, type Session } from './session';
@@ -147,6 +147,7 @@ export function listWindSuggestions(sessions: Session[], activities: Activity[])
     const riddenMinKt = Math.round(Math.min(...windsKt));
     const riddenMaxKt = Math.round(Math.max(...windsKt));
     const { windMinKt, windMaxKt } = suggestWindRange(activity, riddenMinKt, riddenMaxKt);
+    if (windMaxKt > ACTIVITY_MAXIMUMS.windMaxKt) return [];
     const isApplied =
       windMinKt === Math.round(activity.windMinKt) && windMaxKt === Math.round(activity.windMaxKt);
     return isApplied ? [] : { activity, riddenMinKt, riddenMaxKt, windMinKt, windMaxKt };
