@@ -160,6 +160,22 @@ test("takes the spot's corrected position on request, with its conditions", asyn
   });
 });
 
+test('a corrected position keeps the times and hours while no forecast loads', async () => {
+  const session = { ...SESSION, spot: { ...SESSION.spot, timeZone: 'Pacific/Honolulu' } };
+  const storage = createMemoryStorage();
+  await storage.multiSet([encodeSession(session)]);
+  const forecast = createConstantForecastProvider();
+  forecast.fetchWeather = forecast.fetchPastWeather = () => new Promise(() => undefined);
+  await openEditForm({ spots: [buildSpot({ lat: 47.84 })], services: { storage, forecast } });
+  await pressControl('button', 'Use the new position');
+  await submitForm();
+  expect(sessionStore.getSession(SESSION.id)).toMatchObject({
+    start: SESSION.start,
+    spot: { lat: 47.84 },
+    snapshot: SESSION.snapshot.map((hour) => ({ ...hour, isProvisional: true })),
+  });
+});
+
 describe('picking a spot in another zone', () => {
   const lisbonSpot = buildSpot({ id: 'spot-2', name: 'Guincho', lat: 38.73 });
   const spots = [buildSpot(), lisbonSpot];

@@ -17,7 +17,7 @@ import { FormField } from './form-field';
 export function SpotField({ initialValues }: { initialValues: SessionFormValues }) {
   const { t } = useTranslation();
   const { control, setValue } = useFormContext<SessionFormValues>();
-  const [spotId, { name, lat, lon }] = useWatch({ control, name: ['spotId', 'spot'] });
+  const [spotId, { name, lat, lon, timeZone }] = useWatch({ control, name: ['spotId', 'spot'] });
   const spots = useSpots();
   const hasSpots = spots.length > 0;
   const movedSpot = spots.find(
@@ -50,7 +50,9 @@ export function SpotField({ initialValues }: { initialValues: SessionFormValues 
           message={t('sessionForm.movedSpot.message')}
           action={{
             label: t('sessionForm.movedSpot.action'),
-            onPress: () => applySelection(copySpot(movedSpot)),
+            // Without `timeZone`, the times would shift to the phone's zone until a forecast loads.
+            onPress: () =>
+              applySelection({ spotId, spot: { ...copySpot(movedSpot).spot, timeZone } }),
           }}
         />
       )}

@@ -130,6 +130,12 @@ export function toSession(id: string, values: SessionFormValues, previous?: Sess
       previous.spot.isFlatWater === isFlatWater) ||
     // A corrected position keeps the hours that the provider can no longer replace.
     (previous?.spotId === values.spotId && isTooOldToFetch(previous, Date.now()));
+  const savedHours = selectOverlappingHours(previous?.snapshot ?? [], values);
+  // The hours of a corrected position stay until a fetch replaces them.
+  const provisionalHours =
+    previous?.spotId === values.spotId
+      ? savedHours.map((hour) => ({ ...hour, isProvisional: true as const }))
+      : [];
   return {
     ...fields,
     id,
@@ -139,6 +145,6 @@ export function toSession(id: string, values: SessionFormValues, previous?: Sess
     },
     start: new Date(startTime).toISOString(),
     end: new Date(endTime).toISOString(),
-    snapshot: isSameSpot ? selectOverlappingHours(previous.snapshot, values) : [],
+    snapshot: isSameSpot ? savedHours : provisionalHours,
   };
 }
