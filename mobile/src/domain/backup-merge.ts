@@ -56,7 +56,9 @@ function mergeActivities(stored: Activity[], imported: Activity[]): Activity[] {
   return mergeRecords(stored, imported).map((activity) => {
     const candidate = imported.find(({ id }) => id === activity.id);
     const isUnedited = LEVELS.some((level) => isPreset(activity, level));
-    return candidate && isUnedited && !isLooser(candidate, activity) ? candidate : activity;
+    if (!candidate || !isUnedited || isLooser(candidate, activity)) return activity;
+    const isStricter = isLooser(activity, candidate) || candidate.windMinKt > activity.windMinKt;
+    return isStricter ? candidate : activity;
   });
 }
 

@@ -66,6 +66,11 @@ test.each<[string, Partial<Activity>, number, number]>([
   expect(activities).toMatchObject([{ windMaxKt: expectedKt }]);
 });
 
+test('a preset is not replaced by an activity that tightens no limit', () => {
+  const imported = { activities: [{ ...KITESURF, windMinKt: 3 }] };
+  expect(mergeData({ activities: [KITESURF] }, imported).activities).toEqual([KITESURF]);
+});
+
 test.each([
   [MAX_SPOT_COUNT - 1, undefined],
   [MAX_SPOT_COUNT, 'spots'],
