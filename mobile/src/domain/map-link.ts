@@ -8,8 +8,8 @@ const SUPPORTED_LINK =
   /(?:^|[\s/.])(?:google(?:\.[a-z]{2,3}){1,2}|maps\.apple\.com|openstreetmap\.org|osm\.org)[/?#].*|\bgeo:.*/i;
 
 const DEGREES = String.raw`(-?\d+(?:\.\d+)?)`;
-/** The lookahead rejects an address such as "12,14 Main Street". */
-const PAIR = String.raw`${DEGREES},[+ ]*${DEGREES}(?!\.?\d|[+ ]*[a-z])`;
+/** The lookahead rejects an address such as "12,14 Main Street", and decimal commas. */
+const PAIR = String.raw`${DEGREES},[+ ]*${DEGREES}(?!\.?\d|[+ ]*(?:[a-z]|%[c-e])|,[+ ]*-?\d+,\d)`;
 
 /** Each pattern captures a latitude, then a longitude. */
 const PLACE_PATTERNS = [

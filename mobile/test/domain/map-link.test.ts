@@ -16,6 +16,7 @@ test.each([
   'https://maps.apple.com/?address=12,14%20Main%20St&ll=47.61,-3.17&q=12,14%20Main%20St',
   'https://www.openstreetmap.org/#map=15/47.61/-3.17&layers=C',
   'geo:47.61,-3.17;u=35',
+  'geo:47.61,-3.17,12',
   'geo:0,0?q=47.61,-3.17(Kerhillio)',
   'google.com/maps/@47.61,-3.17,15z',
   'Plage de Kerhillio\r\nhttps://maps.apple.com/?ll=47.61,-3.17.\n',
@@ -39,6 +40,8 @@ test.each([
   'https://osm.org/go/0EEQjE--',
   'https://www.google.com/maps?q=Kerhillio',
   'https://www.google.com/maps/dir/Rennes/Erdeven/@47.9,-2.4,9z',
+  'geo:47,61,-3,17',
+  'https://www.google.com/maps?q=12,14+%C3%89glise',
   'https://maps.example.org/?ll=-3.17,47.61',
 ])('%s has no position', (link) => {
   expect(parseCoordinate(link, 'latitude')).toEqual({ problem: 'linkWithoutPosition' });
