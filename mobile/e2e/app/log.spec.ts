@@ -51,9 +51,10 @@ test('with 2,000 sessions, only the rows near the viewport are mounted', async (
   await openApp(page, { url: '/log', sessions });
   await expect(newestMonth).toBeVisible();
 
+  // The content grows as rows mount, so the offset is reached in several steps.
   await expect(async () => {
-    await list.evaluate((element) => element.scrollBy(0, 2000));
-    expect(await list.evaluate((element) => element.scrollTop)).toBeGreaterThan(12_000);
+    await list.evaluate((element) => (element.scrollTop = 12_000));
+    expect(await list.evaluate((element) => element.scrollTop)).toBe(12_000);
   }).toPass({ intervals: [100] });
 
   await expect(list.getByRole('heading', { name: 'April 2026' })).not.toBeAttached();
