@@ -67,7 +67,9 @@ const sceneLaunchOptions = {
 
 function createProject(name: string) {
   const use = SCENE_SUITE_NAMES.includes(name) ? { launchOptions: sceneLaunchOptions } : {};
-  return { name, testDir: path.join(__dirname, 'e2e', name), use };
+  // The replay server applies one client's request limit, which two pages together can exceed.
+  const workers = name === 'captures' ? 1 : undefined;
+  return { name, testDir: path.join(__dirname, 'e2e', name), use, workers };
 }
 
 export default defineConfig({
