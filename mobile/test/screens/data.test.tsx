@@ -2,59 +2,25 @@ import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 
 import { MAX_EXPORT_BYTES } from '@/domain/personal-data';
-import type { Services } from '@/services/services';
 import { reporterCollection, spotCollection } from '@/stores/collections';
-import { decodeExportFile, encodeExportFile } from '@/stores/export-file';
-import { readPersonalData, replacePersonalData } from '@/stores/personal-data';
+import { encodeExportFile } from '@/stores/export-file';
+import { readPersonalData } from '@/stores/personal-data';
 import { encodeSession } from '@/stores/session-format';
-import { openStorage } from '@/stores/storage/storage-handle';
 import type { StorageEntry } from '@/stores/storage/storage-keys';
 
 import { createMemoryReportsApi } from '../../dev/stand-ins/memory-reports-api';
 import { createConstantForecastProvider } from '../fakes/constant-forecast-provider';
-import { createMemoryFileExchange } from '../fakes/memory-file-exchange';
-import { createMemoryLogger } from '../fakes/memory-logger';
 import { createMemorySecretStorage } from '../fakes/memory-secret-storage';
-import { createMemoryStorage } from '../fakes/memory-storage';
 import { buildSpot } from '../helpers/builders';
-import { buildPersonalData } from '../helpers/personal-data-builders';
+import { IMPORTED, IMPORTED_JSON, openApp, pressButton, STORED } from '../helpers/data-screen';
 import { setPhoneLocale, US_PHONE } from '../fakes/phone-locales';
 import { US_SETTINGS } from '../helpers/units';
 import { pressControl } from '../helpers/press-control';
-import { advanceTime, renderApp } from '../helpers/render-app';
+import { advanceTime } from '../helpers/render-app';
 import { buildReport } from '../helpers/report-builders';
 import { buildSession } from '../helpers/session-builders';
-import { readStorageContents } from '../helpers/storage-contents';
 
-const STORED = buildPersonalData();
-const IMPORTED = buildPersonalData({ spots: [], sessions: [] });
-const IMPORTED_JSON = encodeExportFile({ exportedAt: '2026-06-01T10:00:00.000Z', data: IMPORTED });
 const RESPONSE_DELAY_MS = 5000;
-
-interface OpenOptions {
-  url?: string;
-  pickedText?: string;
-  /** Replaces entries of the stored data. */
-  entries?: StorageEntry[];
-  services?: Partial<Services>;
-}
-
-async function openApp({ url = '/more/data', pickedText, entries = [], services }: OpenOptions) {
-  const storage = createMemoryStorage();
-  await openStorage(storage, createMemoryLogger());
-  await replacePersonalData(STORED);
-  await storage.multiSet(entries);
-  const files = createMemoryFileExchange(pickedText);
-  const logger = createMemoryLogger();
-  await renderApp({ url, services: { storage, files, logger, ...services } });
-  const readExport = () => decodeExportFile(Buffer.from(files.sharedFiles[0]?.json ?? '')).data;
-  return { storage, files, logger, readExport };
-}
-
-async function pressButton(name: string): Promise<void> {
-  await pressControl('button', name);
-  await advanceTime(10);
-}
 
 async function deleteAllData(): Promise<void> {
   await pressButton('Delete all data');
@@ -247,80 +213,6 @@ describe('Delete all data', () => {
     expect(postReport).toHaveBeenCalled();
     expect(await storage.getAllKeys()).toEqual([]);
     expect(reporterCollection.getValue()).toMatchObject({ deviceTag: null, ownReports: [] });
-  });
-});
-
-describe('a storage that fails on write', () => {
-  test('an import is reported and changes nothing', async () => {
-    const { storage } = await openApp({ pickedText: IMPORTED_JSON });
-    const contents = await readStorageContents(storage, 'data:');
-    jest.spyOn(storage, 'multiSet').mockRejectedValue(new Error('Disk full'));
-    await pressButton('Import a file');
-    await pressControl('radio', 'Replace');
-    await pressButton('Replace my data');
-
-    expect(screen.getByText(/could not be saved, so nothing was changed/)).toBeOnTheScreen();
-    expect(await readStorageContents(storage, 'data:')).toEqual(contents);
-  });
-
-  test('Retry stores a failed edit', async () => {
-    const { storage } = await openApp({ url: '/more/settings' });
-    const setItem = jest.spyOn(storage, 'setItem').mockRejectedValue(new Error('Disk full'));
-    await pressControl('radio', 'Knots (kt)');
-    expect(screen.getByText(/Your settings could not be saved/)).toBeOnTheScreen();
-
-    setItem.mockRestore();
-    await pressButton('Retry');
-    await act(() => openStorage(storage, createMemoryLogger()));
-
-    const settings = { ...STORED.settings, units: 'kt' };
-    expect((await readPersonalData()).data).toEqual({ ...STORED, settings });
-  });
-});
-
-describe('a corrupt collection', () => {
-  const entries: OpenOptions['entries'] = [['data:checklists', '{"version":1,"data":[{']];
-
-  test('is reported', async () => {
-    await openApp({ entries });
-    expect(screen.getByText(/Your saved checklists could not be read/)).toBeOnTheScreen();
-  });
-
-  test('is exported as it was stored', async () => {
-    const { files } = await openApp({ entries });
-    await pressButton('Export my data');
-    expect(files.sharedFiles[0]?.json).toContain(JSON.stringify(entries[0]?.[1]));
-  });
-
-  test('leaves the other collections importable from the export', async () => {
-    const { readExport } = await openApp({ entries });
-    await pressButton('Export my data');
-    expect(readExport()).toEqual({ ...STORED, checklists: [] });
-  });
-
-  test('is omitted from the export if it holds the device tag', async () => {
-    const { files } = await openApp({ entries: [['data:reporter', '{"deviceTag":"secret-tag']] });
-    await pressButton('Export my data');
-    expect(files.sharedFiles[0]?.json).not.toContain('secret-tag');
-  });
-});
-
-describe('an unreadable collection', () => {
-  const entries: OpenOptions['entries'] = [['data:spots', '{"version":99,"data":[]}']];
-  const message = /Your saved spots could not be opened/;
-
-  test('is read again on Retry', async () => {
-    const { storage } = await openApp({ entries });
-    await storage.setItem(...spotCollection.toStorageEntry(STORED.spots));
-    await pressButton('Retry');
-    expect(spotCollection.getValue()).toEqual(STORED.spots);
-    expect(screen.queryByText(message)).toBeNull();
-  });
-
-  test('has a notice that Dismiss removes', async () => {
-    await openApp({ entries });
-    await pressButton('Dismiss');
-    expect(screen.queryByText(message)).toBeNull();
   });
 });
 
