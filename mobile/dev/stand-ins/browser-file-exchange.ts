@@ -36,7 +36,8 @@ export const browserFileExchange: FileExchange = {
     const file = await chooseFile();
     if (!file) return { status: 'cancelled' };
     if (file.size > maxBytes) return { status: 'tooLarge' };
-    return { status: 'picked', bytes: new Uint8Array(await file.arrayBuffer()) };
+    const bytes = new Uint8Array(await file.arrayBuffer());
+    return { status: 'picked', fileName: file.name, bytes };
   },
 
   deleteTemporaryFiles: async () => revokeDownloadUrl(),

@@ -51,7 +51,7 @@ export const fileExchange: FileExchange = {
     try {
       // An Android provider can omit the asset's size, so the copy is measured.
       if (copy.size > maxBytes) return { status: 'tooLarge' };
-      return { status: 'picked', bytes: await copy.bytes() };
+      return { status: 'picked', fileName: assets[0].name, bytes: await copy.bytes() };
     } finally {
       deleteCacheDirectory(PICKER_DIRECTORY_NAME);
     }

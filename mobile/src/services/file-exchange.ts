@@ -1,5 +1,7 @@
 type PickedFile =
-  { status: 'picked'; bytes: Uint8Array } | { status: 'tooLarge' } | { status: 'cancelled' };
+  | { status: 'picked'; fileName: string; bytes: Uint8Array }
+  | { status: 'tooLarge' }
+  | { status: 'cancelled' };
 
 /** Moves files and text between the app and the rest of the phone. */
 export interface FileExchange {

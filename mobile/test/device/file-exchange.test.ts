@@ -53,6 +53,11 @@ test('reads a picked file of exactly maxBytes and deletes its copy', async () =>
   expect(copy.exists).toBe(false);
 });
 
+test('returns the name of the picked file, not of its copy', async () => {
+  mockPickedFile('{}');
+  expect(await fileExchange.pickFile(2)).toMatchObject({ fileName: 'export.json' });
+});
+
 test('does not read a file over maxBytes', async () => {
   const copy = mockPickedFile('{ }');
   const readBytes = jest.spyOn(File.prototype, 'bytes');

@@ -9,7 +9,10 @@ export interface MemoryFileExchange extends FileExchange {
 }
 
 /** The chooser returns a file that contains `pickedText`. Without one, the rider cancels. */
-export function createMemoryFileExchange(pickedText?: string): MemoryFileExchange {
+export function createMemoryFileExchange(
+  pickedText?: string,
+  fileName = 'file',
+): MemoryFileExchange {
   const sharedFiles: MemoryFileExchange['sharedFiles'] = [];
   const calendarFiles: string[] = [];
   const sharedTexts: string[] = [];
@@ -17,8 +20,8 @@ export function createMemoryFileExchange(pickedText?: string): MemoryFileExchang
     sharedFiles,
     calendarFiles,
     sharedTexts,
-    async shareJsonFile(fileName, json) {
-      sharedFiles.push({ fileName, json });
+    async shareJsonFile(sharedFileName, json) {
+      sharedFiles.push({ fileName: sharedFileName, json });
     },
     async shareCalendarFile(_fileName, content) {
       calendarFiles.push(content);
@@ -29,7 +32,9 @@ export function createMemoryFileExchange(pickedText?: string): MemoryFileExchang
     async pickFile(maxBytes) {
       if (pickedText === undefined) return { status: 'cancelled' };
       const bytes = new TextEncoder().encode(pickedText);
-      return bytes.length > maxBytes ? { status: 'tooLarge' } : { status: 'picked', bytes };
+      return bytes.length > maxBytes
+        ? { status: 'tooLarge' }
+        : { status: 'picked', fileName, bytes };
     },
     async deleteTemporaryFiles() {
       sharedFiles.length = 0;

@@ -12,6 +12,7 @@ import { dates } from './dates';
 import { forecast } from './forecast';
 import { forecastCards } from './forecast-cards';
 import { gear } from './gear';
+import { imports } from './imports';
 import { log } from './log';
 import { more } from './more';
 import { news } from './news';
@@ -44,6 +45,7 @@ export const en = {
   reportForm,
   controls,
   gear,
+  imports,
   log,
   data,
   dates,

@@ -1,0 +1,46 @@
+export const imports = {
+  pick: 'Choose a file',
+  pickAnother: 'Choose another file',
+  reading: 'Reading the file',
+  stop: 'Cancel reading',
+  failures: {
+    empty: {
+      title: 'This file is empty',
+      message: 'Export it again, or let it finish downloading.',
+    },
+    tooLarge: {
+      title: 'This file is too large',
+      spots: 'Shorecall reads up to {{megabytes}} MB, once unzipped. Export fewer places.',
+      track: 'Shorecall reads up to {{megabytes}} MB, once unzipped. Export a single session.',
+    },
+    unsupportedFormat: {
+      title: 'Not the right kind of file',
+      spots: 'Choose a GPX, KML, KMZ or GeoJSON file from your map app.',
+      track: 'Choose a GPX, TCX or FIT file from your watch or its app.',
+    },
+    damaged: {
+      title: 'This file is damaged',
+      message: 'It may have been cut short. Export or download it again.',
+    },
+    noPlaces: {
+      title: 'No places in this file',
+      message: 'Only pins become spots, not routes or areas. A session’s track goes in the Log.',
+    },
+    noTrack: {
+      title: 'No track in this file',
+      message: 'Choose a session that was recorded with GPS on.',
+    },
+    noTimes: {
+      title: 'This track has no times',
+      message: 'It looks like a planned route. Export the recorded session instead.',
+    },
+    trackTooLong: {
+      title: 'This track is too long',
+      message: 'It lasts longer than a session can. Trim it in your watch’s app, then export it.',
+    },
+    readFailed: {
+      title: 'This file could not be opened',
+      message: 'Download it to your phone and try again.',
+    },
+  },
+};
