@@ -6,6 +6,7 @@ import { DEFAULT_LEVEL, getLevelLimits, LEVELS, type Level } from './levels';
 import { findSourceByUrl, MAX_FEED_SOURCE_COUNT } from './news/feed-source';
 import { RECORD_COLLECTION_NAMES, type PersonalData } from './personal-data';
 import { hasLogCapacity } from './sessions/log-capacity';
+import type { Session } from './sessions/session';
 import type { Settings } from './settings';
 import { MAX_SPOT_COUNT, sortSpots } from './spot';
 
@@ -28,6 +29,15 @@ export function listNewRecords<Item extends { id: string }>(stored: Item[], impo
 
 function mergeRecords<Item extends { id: string }>(stored: Item[], imported: Item[]): Item[] {
   return [...stored, ...listNewRecords(stored, imported)];
+}
+
+/** A file that was imported on two phones has two session ids, but one `track.startTime`. */
+function mergeSessions(stored: Session[], imported: Session[]): Session[] {
+  const trackStartTimes = new Set(stored.map(({ track }) => track?.startTime));
+  return mergeRecords(
+    stored,
+    imported.filter(({ track }) => !track || !trackStartTimes.has(track.startTime)),
+  );
 }
 
 /** Returns the entries of `value` that differ from those of `reference`. */
@@ -91,7 +101,7 @@ export function mergeBackup(
     ],
     activities: mergeActivities(keptActivities, imported.activities),
     gear: mergeRecords(stored.gear, imported.gear),
-    sessions: mergeRecords(stored.sessions, imported.sessions),
+    sessions: mergeSessions(stored.sessions, imported.sessions),
     checklists: mergeRecords(stored.checklists, imported.checklists),
     businesses: mergeRecords(stored.businesses, imported.businesses),
     feedSources: mergeRecords(stored.feedSources, newSources),

@@ -31,10 +31,22 @@ const HOUR_FIELDS = [
 /** Checks only the packing; `sessionSchema` checks the values. */
 const recordSchema = z.looseObject({ snapshot: z.array(z.array(z.unknown())) });
 
+const version2Schema = z.looseObject({ spot: z.looseObject({}) });
+
+/** Version 3 adds the track and the spot's tide settings, and allows a null rating. */
+function migrateRecordToVersion3(data: unknown) {
+  const record = version2Schema.parse(data);
+  const spot = { ...record.spot, tideSource: null, tideShiftMinutes: 0 };
+  return { ...record, spot, track: null };
+}
+
 const RECORD_FORMAT: StoredFormat<z.infer<typeof recordSchema>> = {
   schema: recordSchema,
-  // Version 2 adds the optional `isProvisional`, which no hour of version 1 has.
-  migrations: [(record) => record],
+  migrations: [
+    // Version 2 adds the optional `isProvisional`, which no hour of version 1 has.
+    (record) => record,
+    migrateRecordToVersion3,
+  ],
 };
 
 /** Returns the envelope that storage and export files hold. Throws if `session` is invalid. */

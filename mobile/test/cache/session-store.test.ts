@@ -19,6 +19,9 @@ const NEWER = buildSession({ id: 'newer', start: '2026-06-10T12:00:00.000Z' });
 const VERSION_1_RECORD =
   '{"version":1,"data":{"snapshot":[[1781524800000,"mixed",20,25,270,1,8,260,0,15,18,20,0,true,false]],"id":"session-1","spotId":"spot-1","spot":{"name":"Penthièvre","lat":47.5561,"lon":-3.1372,"orientationDeg":270,"isFlatWater":false,"timeZone":"Europe/Paris"},"activityId":"kitesurf","activity":{"name":null,"sport":"kitesurf"},"start":"2026-06-15T12:00:00.000Z","end":"2026-06-15T13:00:00.000Z","rating":4,"gearNotes":"","notes":""}}';
 const VERSION_2_RECORD = VERSION_1_RECORD.replace('"version":1', '"version":2');
+const VERSION_3_RECORD = VERSION_1_RECORD.replace('"version":1', '"version":3')
+  .replace('"timeZone"', '"tideSource":null,"tideShiftMinutes":0,"timeZone"')
+  .replace('"notes":""', '"notes":"","track":null');
 
 async function openStore(sessions: Session[] = [], storage = createMemoryStorage()) {
   const store = new SessionStore();
@@ -89,7 +92,7 @@ describe('writing', () => {
       activity: addField(session.activity),
       snapshot: session.snapshot.map(addField),
     });
-    expect(await storage.getItem('data:sessions:session-1')).toBe(VERSION_2_RECORD);
+    expect(await storage.getItem('data:sessions:session-1')).toBe(VERSION_3_RECORD);
   });
 
   test('writes only the saved session', async () => {

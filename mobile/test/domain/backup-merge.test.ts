@@ -7,6 +7,7 @@ import { MAX_SPOT_COUNT, sortSpots } from '@/domain/spot';
 
 import { buildFeedSource, buildSpot } from '../helpers/builders';
 import { buildPersonalData } from '../helpers/personal-data-builders';
+import { buildSession, buildTrack } from '../helpers/session-builders';
 
 const KITESURF = createStartingActivity('kitesurf');
 const FRESH_INSTALL: PersonalData = {
@@ -27,6 +28,20 @@ const mergeData = (stored: Partial<PersonalData>, imported: Partial<PersonalData
 test('the stored record and settings win', () => {
   const imported = { spots: [buildSpot({ name: 'Old name' })], settings: DEFAULT_SETTINGS };
   expect(mergeData({}, imported)).toEqual(buildPersonalData());
+});
+
+test('a track that was imported on two phones makes one session', () => {
+  const { sessions } = mergeData(
+    { sessions: [buildSession({ id: 'a', track: buildTrack() }), buildSession({ id: 'b' })] },
+    {
+      sessions: [
+        buildSession({ id: 'same-track', track: buildTrack() }),
+        buildSession({ id: 'other-track', track: buildTrack({ startTime: 1 }) }),
+        buildSession({ id: 'no-track' }),
+      ],
+    },
+  );
+  expect(sessions.map(({ id }) => id)).toEqual(['a', 'b', 'other-track', 'no-track']);
 });
 
 test('new spots follow the stored ones, in their own order', () => {

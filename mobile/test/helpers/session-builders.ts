@@ -1,5 +1,6 @@
 import type { ForecastHour } from '@/domain/forecast/forecast';
 import { snapshotHourSchema, type Session } from '@/domain/sessions/session';
+import { encodeTrackPath, type SessionTrack } from '@/domain/sessions/session-track';
 import { HOUR_MS } from '@/domain/time';
 
 import { buildHour, buildSpot } from './builders';
@@ -26,7 +27,16 @@ export function buildSession(overrides: Partial<Session> = {}): Session {
   return {
     id: 'session-1',
     spotId: id,
-    spot: { name, lat, lon, orientationDeg, isFlatWater, timeZone: 'Europe/Paris' },
+    spot: {
+      name,
+      lat,
+      lon,
+      orientationDeg,
+      isFlatWater,
+      tideSource: null,
+      tideShiftMinutes: 0,
+      timeZone: 'Europe/Paris',
+    },
     activityId: 'kitesurf',
     activity: { name: null, sport: 'kitesurf' },
     start,
@@ -34,7 +44,24 @@ export function buildSession(overrides: Partial<Session> = {}): Session {
     rating: 4,
     gearNotes: '',
     notes: '',
+    track: null,
     snapshot: buildSnapshot({ start, end }),
+    ...overrides,
+  };
+}
+
+/** Builds a track of three points off the default spot, recorded with the default session. */
+export function buildTrack(overrides: Partial<SessionTrack> = {}): SessionTrack {
+  const { lat, lon } = buildSpot();
+  return {
+    distanceM: 33_600,
+    bestSpeedKt: 24.1,
+    startTime: Date.parse('2026-06-15T12:00:00.000Z'),
+    path: encodeTrackPath([
+      { lat, lon },
+      { lat: lat + 0.005, lon: lon - 0.01 },
+      { lat: lat - 0.005, lon: lon - 0.005 },
+    ]),
     ...overrides,
   };
 }

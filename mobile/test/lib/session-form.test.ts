@@ -10,7 +10,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 
 import { buildActivity, buildSpot, TEST_NOW } from '../helpers/builders';
 import { listIssues, t } from '../helpers/form-issues';
-import { buildSession } from '../helpers/session-builders';
+import { buildSession, buildTrack } from '../helpers/session-builders';
 
 describe('createSessionFormSchema', () => {
   beforeEach(() => jest.spyOn(Date, 'now').mockReturnValue(TEST_NOW));
@@ -66,6 +66,12 @@ describe('toSession', () => {
     jest.spyOn(Date, 'now').mockReturnValueOnce(TEST_NOW + 100 * DAY_MS);
     expect(editSession(copySpot(buildSpot({ lat: 48 }))).snapshot).toEqual(session.snapshot);
     jest.restoreAllMocks();
+  });
+
+  test('keeps the track when the times are edited', () => {
+    const previous = buildSession({ track: buildTrack() });
+    const startTime = values.startTime + HOUR_MS;
+    expect(toSession(previous.id, { ...values, startTime }, previous).track).toEqual(buildTrack());
   });
 
   test('drops the hours of another spot', () => {

@@ -7,7 +7,6 @@ import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { NotFoundScreen } from '@/components/ui/not-found-screen';
 import { BackButton, Screen, screenStyles } from '@/components/ui/screen';
-import { Stars } from '@/components/ui/stars';
 import { SPACING } from '@/constants/theme';
 import type { Session } from '@/domain/sessions/session';
 import { hasProvisionalHours } from '@/domain/sessions/session-snapshot';
@@ -19,6 +18,7 @@ import { ComparisonCard } from './comparison-card';
 import { LogSkeleton } from './log-skeleton';
 import { SessionDial } from './session-dial';
 import { SessionNotes } from './session-notes';
+import { SessionRating } from './session-rating';
 import { useSessionText } from './use-session-text';
 
 export function CompareScreen() {
@@ -82,7 +82,7 @@ function SessionHeading({ session }: { session: Session }) {
           {t('log.provisional.label')}
         </AppText>
       )}
-      <Stars rating={session.rating} />
+      <SessionRating rating={session.rating} />
       <SessionDial session={session} />
     </View>
   );

@@ -6,7 +6,6 @@ import { CardSegment } from '@/components/ui/card-segment';
 import { Icon } from '@/components/ui/icon';
 import { Divider, IconTile } from '@/components/ui/list';
 import { SportIcon } from '@/components/ui/sport-icon';
-import { Stars } from '@/components/ui/stars';
 import { Touchable } from '@/components/ui/touchable';
 import { WindPair } from '@/components/ui/wind-pair';
 import { SPACING } from '@/constants/theme';
@@ -16,6 +15,7 @@ import { summarizeSession } from '@/domain/sessions/session-summary';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useIsNarrow } from '@/hooks/use-is-narrow';
 
+import { SessionRating } from './session-rating';
 import { useSessionText } from './use-session-text';
 
 interface SessionRowProps {
@@ -40,7 +40,7 @@ export function SessionRow({ session, isFirst, isLast, isSelected, onPress }: Se
     spotName,
     text.getActivityName(session),
     timeText,
-    t('stars', { count: session.rating }),
+    session.rating === null ? t('log.unrated') : t('stars', { count: session.rating }),
     windKt === null
       ? t('log.noConditions')
       : t('wind.pair', { wind: formatSpeed(windKt), gust: formatSpeed(gustKt) }),
@@ -69,7 +69,7 @@ export function SessionRow({ session, isFirst, isLast, isSelected, onPress }: Se
           </AppText>
           {isProvisional && <AppText variant="caption">{t('log.provisional.label')}</AppText>}
           <View style={styles.lastLine}>
-            <Stars rating={session.rating} />
+            <SessionRating rating={session.rating} />
             {isNarrow && windPair}
           </View>
         </View>

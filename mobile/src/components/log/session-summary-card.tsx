@@ -41,7 +41,7 @@ export function SessionSummaryCard({ session }: { session: Session }) {
               {t('log.detail.spotTime')}
             </AppText>
           )}
-          <Stars rating={session.rating} size={20} />
+          {session.rating !== null && <Stars rating={session.rating} size={20} />}
         </View>
         {session.snapshot.length > 0 && <SessionDial session={session} />}
       </View>

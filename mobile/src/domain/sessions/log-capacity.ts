@@ -6,7 +6,7 @@ import { getSessionDurationMs, type Session } from './session';
 /** The import limit, less 2 MB for the other collections at their own limits. */
 export const MAX_LOG_BYTES = MAX_EXPORT_BYTES - 2 * 1024 * 1024;
 /** This many sessions fit MAX_LOG_BYTES with every field at its limit. */
-export const GUARANTEED_SESSION_COUNT = 2000;
+export const GUARANTEED_SESSION_COUNT = 1400;
 /** Covers one packed snapshot hour. */
 const HOUR_BYTES = 130;
 

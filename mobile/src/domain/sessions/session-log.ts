@@ -137,7 +137,9 @@ function excludeOutliers(windsKt: number[]): number[] {
  * mean winds and the suggested limits, in whole knots. An activity that has those is omitted.
  */
 export function listWindSuggestions(sessions: Session[], activities: Activity[]): WindSuggestion[] {
-  const bestSessions = sessions.filter(({ rating }) => rating >= MIN_BEST_RATING);
+  const bestSessions = sessions.filter(
+    ({ rating }) => rating !== null && rating >= MIN_BEST_RATING,
+  );
   return activities.flatMap((activity) => {
     const allWindsKt = bestSessions
       .filter(({ activityId }) => activityId === activity.id)

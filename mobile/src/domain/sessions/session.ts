@@ -4,8 +4,10 @@ import { MAX_ACTIVITY_NAME_LENGTH, SPORTS } from '../activity';
 import { FORECAST_MODELS } from '../forecast/forecast';
 import { timeZoneSchema } from '../forecast/forecast-series';
 import { MAX_SPOT_NAME_LENGTH } from '../spot';
+import { MAX_TIDE_SHIFT_MINUTES } from '../spot-rules';
 import { createTextSchema } from '../text';
 import { HOUR_MS } from '../time';
+import { sessionTrackSchema } from './session-track';
 
 export const MAX_SESSION_HOURS = 24;
 export const MAX_SESSION_DURATION_MS = MAX_SESSION_HOURS * HOUR_MS;
@@ -53,6 +55,8 @@ export const sessionSchema = z
       lon: z.number().min(-180).max(180),
       orientationDeg: z.number().min(0).lt(360).nullable(),
       isFlatWater: z.boolean(),
+      tideSource: z.string().min(1).max(200).nullable(),
+      tideShiftMinutes: z.int().min(-MAX_TIDE_SHIFT_MINUTES).max(MAX_TIDE_SHIFT_MINUTES),
       /** Null until a forecast for the spot is seen; the phone's zone applies meanwhile. */
       timeZone: timeZoneSchema.nullable(),
       /** Set when the provider answered that it has no swell for this session. */
@@ -66,9 +70,11 @@ export const sessionSchema = z
     }),
     start: z.iso.datetime(),
     end: z.iso.datetime(),
-    rating: z.int().min(1).max(MAX_RATING),
+    /** Null until the rider rates the session. */
+    rating: z.int().min(1).max(MAX_RATING).nullable(),
     gearNotes: createTextSchema(MAX_GEAR_NOTES_LENGTH),
     notes: createTextSchema(MAX_NOTES_LENGTH),
+    track: sessionTrackSchema.nullable(),
     /** The known forecast hours that the session overlaps. Empty while all are missing. */
     snapshot: z.array(snapshotHourSchema).max(MAX_SESSION_HOURS + 1),
   })

@@ -68,8 +68,10 @@ export function createSessionFormSchema(t: TFunction) {
 
 export type SessionFormValues = z.infer<ReturnType<typeof createSessionFormSchema>>;
 
-export function copySpot({ id, name, lat, lon, orientationDeg, isFlatWater }: Spot) {
-  return { spotId: id, spot: { name, lat, lon, orientationDeg, isFlatWater, timeZone: null } };
+export function copySpot(spot: Spot) {
+  const { id, name, lat, lon, orientationDeg, isFlatWater, tideSource, tideShiftMinutes } = spot;
+  const settings = { orientationDeg, isFlatWater, tideSource, tideShiftMinutes };
+  return { spotId: id, spot: { name, lat, lon, ...settings, timeZone: null } };
 }
 
 export function copyActivity({ id, name, sport }: Activity) {
@@ -114,7 +116,7 @@ export function getSessionValues(
     spot: { ...spot, name: spots.find(({ id }) => id === spotId)?.name ?? spot.name },
     ...(activity ? copyActivity(activity) : { activityId, activity: session.activity }),
     ...getSessionRange(session),
-    rating,
+    rating: rating ?? 0,
     gearNotes,
     notes,
   };
@@ -145,6 +147,7 @@ export function toSession(id: string, values: SessionFormValues, previous?: Sess
     },
     start: new Date(startTime).toISOString(),
     end: new Date(endTime).toISOString(),
+    track: previous?.track ?? null,
     snapshot: isSameSpot ? savedHours : provisionalHours,
   };
 }

@@ -41,6 +41,7 @@ export const log = {
     noMatch: 'No session matches these filters.',
     clear: 'Show all sessions',
   },
+  unrated: 'Not rated',
   noConditions: 'No conditions',
   measures: {
     windKt: 'Average wind',

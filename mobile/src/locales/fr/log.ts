@@ -43,6 +43,7 @@ export const log: typeof english = {
     noMatch: 'Aucune session ne correspond à ces filtres.',
     clear: 'Afficher toutes les sessions',
   },
+  unrated: 'Pas de note',
   noConditions: 'Sans conditions',
   measures: {
     windKt: 'Vent moyen',
