@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { compareSessions, type Session } from '@/domain/sessions/session';
 import { splitIntoChunks } from '@/lib/chunk';
+import type { KeyValueStorage } from '@/services/key-value-storage';
 
 import { decodeSession, encodeSession, SESSION_KEY_PREFIX } from './session-format';
 import { quarantineEntry } from './storage/corrupt-entries';
@@ -79,7 +80,7 @@ export class SessionStore {
   readonly name = 'sessions';
   /** `sessions` are newest first. */
   readonly store = createStore(() => ({ sessions: [] as Session[], isLoading: true }));
-  /** False when the last read was incomplete. Nothing is written meanwhile. */
+  /** False when the last read was incomplete. A write touches only its own session's key. */
   isReadable = true;
   private connection: StorageConnection | null = null;
   private pendingRead: Promise<void> | null = null;
@@ -138,7 +139,7 @@ export class SessionStore {
   /** Stores the unsaved changes. Never rejects: a failure is a storage problem. */
   save(): Promise<void> {
     const { unsavedChanges } = this;
-    return saveCollection(this.name, this.isReadable ? this.connection : null, async (storage) => {
+    const writeChanges = async (storage: KeyValueStorage) => {
       const changes = [...unsavedChanges];
       const deletedKeys = changes.flatMap(([id, session]) =>
         session ? [] : SESSION_KEY_PREFIX + id,
@@ -150,7 +151,9 @@ export class SessionStore {
       for (const [id, session] of changes) {
         if (unsavedChanges.get(id) === session) unsavedChanges.delete(id);
       }
-    });
+    };
+    const readProblem = this.isReadable ? undefined : 'readFailed';
+    return saveCollection(this.name, this.connection, writeChanges, readProblem);
   }
 
   private async readFromStorage(connection: StorageConnection): Promise<void> {

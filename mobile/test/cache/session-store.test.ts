@@ -143,15 +143,41 @@ describe.each([
   });
 });
 
-test('a row that storage cannot return hides no other session', async () => {
-  const { store, storage } = await openStore([OLDER, NEWER]);
-  const { multiGet } = storage;
-  storage.multiGet = (keys) =>
-    keys.includes('data:sessions:older')
-      ? Promise.reject(new Error('Row too big'))
-      : multiGet(keys);
-  expect(await store.readAll()).toEqual([NEWER]);
-  expect(getProblem()).toBe('readFailed');
+describe('a row that storage cannot return', () => {
+  const ADDED = buildSession({ id: 'added', start: '2026-06-12T12:00:00.000Z' });
+
+  async function openWithUnreadableRow() {
+    const storage = createMemoryStorage();
+    const multiGet: MemoryStorage['multiGet'] = (keys) =>
+      keys.includes('data:sessions:older')
+        ? Promise.reject(new Error('Row too big'))
+        : storage.multiGet(keys);
+    const opened = await openStore([OLDER, NEWER], { ...storage, multiGet });
+    return { ...opened, readableStorage: storage };
+  }
+
+  test('hides no other session', async () => {
+    const { store } = await openWithUnreadableRow();
+    expect(await store.readAll()).toEqual([NEWER]);
+    expect(getProblem()).toBe('readFailed');
+  });
+
+  test('is untouched while other sessions are saved and deleted', async () => {
+    const { store, readableStorage } = await openWithUnreadableRow();
+    await store.setSession(ADDED.id, ADDED);
+    await store.setSession(NEWER.id, null);
+    expect(getProblem()).toBe('readFailed');
+    expect(await readAfterRestart(readableStorage)).toEqual([ADDED, OLDER]);
+  });
+
+  test('is reported again once a failed write is repeated', async () => {
+    const { store, storage } = await openWithUnreadableRow();
+    jest.spyOn(storage, 'multiSet').mockRejectedValueOnce(new Error('Storage is full'));
+    await store.setSession(ADDED.id, ADDED);
+    expect(getProblem()).toBe('writeFailed');
+    await store.save();
+    expect(getProblem()).toBe('readFailed');
+  });
 });
 
 test('reload stores a session that was saved after a failed read', async () => {

@@ -22,16 +22,20 @@ export function setStorageProblem(name: CollectionName, problem: StorageProblem 
   storageProblemStore.setState((state) => (state[name] === problem ? state : { [name]: problem }));
 }
 
-/** Runs `write` and records its outcome. `connection` is null if the store could not be read. */
+/**
+ * Runs `write` and records its outcome. `connection` is null if the store must not be written.
+ * A success replaces an earlier 'writeFailed' with `readProblem`.
+ */
 export async function saveCollection(
   name: CollectionName,
   connection: StorageConnection | null,
   write: (storage: KeyValueStorage) => Promise<void>,
+  readProblem?: 'readFailed',
 ): Promise<void> {
   if (!connection) return setStorageProblem(name, 'readFailed');
   try {
     await connection.writeData(write);
-    if (storageProblemStore.getState()[name] === 'writeFailed') setStorageProblem(name, undefined);
+    if (storageProblemStore.getState()[name] === 'writeFailed') setStorageProblem(name, readProblem);
   } catch (error) {
     connection.logger.logError(`Write ${name}`, error);
     setStorageProblem(name, 'writeFailed');
