@@ -40,7 +40,7 @@ async function readSessions(connection: StorageConnection) {
     } catch (error) {
       if (keys.length > 1) return (await Promise.all(keys.map((key) => readBatch([key])))).flat();
       logger.logError(`Read ${keys[0]}`, error);
-      problem = 'readFailed';
+      problem = 'recordReadFailed';
       return [];
     }
   }
@@ -57,7 +57,7 @@ async function readSessions(connection: StorageConnection) {
         } catch (error) {
           logger.logError(`Decode ${key}`, error);
           if (error instanceof NewerFormatError) {
-            problem = 'readFailed';
+            problem = 'recordReadFailed';
             continue;
           }
           // A record that cannot be moved stays under its key, which no other session uses.
@@ -70,7 +70,7 @@ async function readSessions(connection: StorageConnection) {
     }
   } catch (error) {
     logger.logError('Read sessions', error);
-    problem = 'readFailed';
+    problem = 'recordReadFailed';
   }
   return { sessionsById, problem };
 }
@@ -152,7 +152,7 @@ export class SessionStore {
         if (unsavedChanges.get(id) === session) unsavedChanges.delete(id);
       }
     };
-    const readProblem = this.isReadable ? undefined : 'readFailed';
+    const readProblem = this.isReadable ? undefined : 'recordReadFailed';
     return saveCollection(this.name, this.connection, writeChanges, readProblem);
   }
 
@@ -165,7 +165,7 @@ export class SessionStore {
     }
     this.pendingRead = null;
     this.sessionsById = sessionsById;
-    this.isReadable = problem !== 'readFailed';
+    this.isReadable = problem !== 'recordReadFailed';
     setStorageProblem(this.name, problem);
     const sessions = [...sessionsById.values()].sort(compareSessions);
     this.store.setState({ sessions, isLoading: false });

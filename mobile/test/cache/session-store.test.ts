@@ -120,7 +120,7 @@ describe('writing', () => {
 
 describe.each([
   ['a corrupt record', '{"version":1,"da', 'recordCorrupt', 'unreadable:sessions:other:'],
-  ['a newer record', '{"version":99,"data":{}}', 'readFailed', 'data:sessions:other'],
+  ['a newer record', '{"version":99,"data":{}}', 'recordReadFailed', 'data:sessions:other'],
 ])('%s', (_description, text, problem, keyPrefix) => {
   async function readWithRecord() {
     const { store, storage } = await openStore([OLDER]);
@@ -159,14 +159,14 @@ describe('a row that storage cannot return', () => {
   test('hides no other session', async () => {
     const { store } = await openWithUnreadableRow();
     expect(await store.readAll()).toEqual([NEWER]);
-    expect(getProblem()).toBe('readFailed');
+    expect(getProblem()).toBe('recordReadFailed');
   });
 
   test('is untouched while other sessions are saved and deleted', async () => {
     const { store, readableStorage } = await openWithUnreadableRow();
     await store.setSession(ADDED.id, ADDED);
     await store.setSession(NEWER.id, null);
-    expect(getProblem()).toBe('readFailed');
+    expect(getProblem()).toBe('recordReadFailed');
     expect(await readAfterRestart(readableStorage)).toEqual([ADDED, OLDER]);
   });
 
@@ -176,7 +176,7 @@ describe('a row that storage cannot return', () => {
     await store.setSession(ADDED.id, ADDED);
     expect(getProblem()).toBe('writeFailed');
     await store.save();
-    expect(getProblem()).toBe('readFailed');
+    expect(getProblem()).toBe('recordReadFailed');
   });
 });
 

@@ -27,7 +27,12 @@ test.each(Object.entries(ACTIVITY_MAXIMUMS))('an activity’s %s is at most %d',
   const json = JSON.parse(
     encodeExportFile({ exportedAt, data: buildPersonalData({ activities }) }),
   );
-  json.collections.activities.data[0][field] = maximum + 1;
+  // A minimum above its own maximum would be refused even without a limit.
+  const upperField = field.replace(/^(wind|swell)Min/, '$1Max');
+  Object.assign(json.collections.activities.data[0], {
+    [field]: maximum + 1,
+    [upperField]: maximum + 1,
+  });
   expect(() => decodeExportFile(Buffer.from(JSON.stringify(json)))).toThrow('invalidRecord');
 });
 

@@ -28,13 +28,15 @@ export function StorageNotices() {
           : void dismissCorruptionNotice(getStorageHandle().connection, name),
     };
     const label = t('actions.retry');
+    const readActions = {
+      action: { label, onPress: () => void collection.reload() },
+      secondaryAction: dismiss,
+    };
     const actions = {
       corrupt: { action: dismiss },
       recordCorrupt: { action: dismiss },
-      readFailed: {
-        action: { label, onPress: () => void collection.reload() },
-        secondaryAction: dismiss,
-      },
+      readFailed: readActions,
+      recordReadFailed: readActions,
       writeFailed: { action: { label, onPress: () => void collection.save() } },
     };
     const message = t(`storage.${problem}`, { collection: t(`storage.collections.${name}`) });

@@ -129,6 +129,8 @@ export const common = {
       'At least one of your {{collection}} could not be read. A copy is kept on this phone, and the others are intact.',
     readFailed:
       'Your saved {{collection}} could not be opened, so changes to them are not being saved. Try again, or update Shorecall.',
+    recordReadFailed:
+      'Some of your saved {{collection}} could not be opened, and are left as they are. Try again, or update Shorecall.',
     writeFailed: 'Your {{collection}} could not be saved. Free some space on your phone and retry.',
   },
 };

@@ -138,6 +138,8 @@ export const common: typeof english = {
       'Une partie de vos {{collection}} est illisible. Une copie reste sur ce téléphone et le reste est intact.',
     readFailed:
       'Impossible d’ouvrir vos {{collection}} : leurs modifications ne sont pas enregistrées. Réessayez ou mettez à jour Shorecall.',
+    recordReadFailed:
+      'Impossible d’ouvrir une partie de vos {{collection}}. Rien n’a été effacé. Réessayez ou mettez à jour Shorecall.',
     writeFailed:
       'Impossible d’enregistrer vos {{collection}}. Libérez de l’espace sur votre téléphone, puis réessayez.',
   },

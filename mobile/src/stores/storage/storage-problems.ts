@@ -10,9 +10,10 @@ export type CollectionName = keyof PersonalData;
 /**
  * 'readFailed': the stored value could not be read or copied, or has a newer version, so
  * nothing is written over it.
+ * 'recordReadFailed': the same for some records with their own keys. The others are written.
  * 'writeFailed': the latest change exists only in memory.
  */
-export type StorageProblem = 'readFailed' | 'writeFailed';
+export type StorageProblem = 'readFailed' | 'recordReadFailed' | 'writeFailed';
 
 export const storageProblemStore = createStore<Partial<Record<CollectionName, StorageProblem>>>(
   () => ({}),
@@ -30,12 +31,13 @@ export async function saveCollection(
   name: CollectionName,
   connection: StorageConnection | null,
   write: (storage: KeyValueStorage) => Promise<void>,
-  readProblem?: 'readFailed',
+  readProblem?: StorageProblem,
 ): Promise<void> {
   if (!connection) return setStorageProblem(name, 'readFailed');
   try {
     await connection.writeData(write);
-    if (storageProblemStore.getState()[name] === 'writeFailed') setStorageProblem(name, readProblem);
+    if (storageProblemStore.getState()[name] === 'writeFailed')
+      setStorageProblem(name, readProblem);
   } catch (error) {
     connection.logger.logError(`Write ${name}`, error);
     setStorageProblem(name, 'writeFailed');
