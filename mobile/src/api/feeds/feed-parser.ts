@@ -1,26 +1,19 @@
-import {
-  isomorphicDecode,
-  legacyHookDecode,
-  normalizeEncoding,
-} from '@exodus/bytes/encoding-lite.js';
+import { legacyHookDecode, normalizeEncoding } from '@exodus/bytes/encoding-lite.js';
 
 import { ITEMS_PER_FEED_LIMIT, NEWS_LENGTH_LIMITS, type NewsItem } from '@/domain/news/news-item';
+import { readDeclaredEncoding } from '@/domain/xml-encoding';
 import { FeedError, type Feed } from '@/services/feed-reader';
 
 import { readItem, readPlainText, resolveBaseUrl, type FeedContext } from './feed-item';
 import { getChild, getChildren, parseDocument, type XmlElement } from './feed-xml';
 
-const DECLARATION_BYTE_LIMIT = 1024;
 /** Parsing yields to the event loop at this interval, so that touches are handled. */
 const TIME_SLICE_MS = 16;
 
 /** The precedence is that of RFC 7303: byte order mark, `contentType`, XML declaration, UTF-8. */
 export function decodeBody(bytes: Uint8Array, contentType: string | null): string {
-  const prolog = isomorphicDecode(bytes.subarray(0, DECLARATION_BYTE_LIMIT));
   const label =
-    /charset=["']?([\w-]+)/i.exec(contentType ?? '')?.[1] ??
-    // A declaration that is readable as ASCII is not in UTF-16, whatever it states.
-    /<\?xml[^>]*encoding\s*=\s*["'](?!utf-16)([\w-]+)/i.exec(prolog)?.[1];
+    /charset=["']?([\w-]+)/i.exec(contentType ?? '')?.[1] ?? readDeclaredEncoding(bytes);
   try {
     return legacyHookDecode(bytes, normalizeEncoding(label ?? 'utf-8') ?? 'utf-8');
   } catch (error) {

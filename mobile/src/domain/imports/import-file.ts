@@ -7,6 +7,10 @@ export type ImportErrorReason =
   | 'unsupportedFormat'
   | 'damaged'
   | 'noPlaces'
+  // A KML file with no place of its own, only a link to an online map.
+  | 'networkLink'
+  // An archive with more than one track file.
+  | 'multipleTracks'
   | 'noTrack'
   | 'noTimes'
   | 'trackTooLong';

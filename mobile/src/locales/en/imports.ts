@@ -26,6 +26,14 @@ export const imports = {
       title: 'No places in this file',
       message: 'Only pins become spots, not routes or areas. A session’s track goes in the Log.',
     },
+    networkLink: {
+      title: 'This file only links to an online map',
+      message: 'Export the map again, with “Keep data up to date with network link” unticked.',
+    },
+    multipleTracks: {
+      title: 'This zip holds several tracks',
+      message: 'Unzip it, then choose one session’s file.',
+    },
     noTrack: {
       title: 'No track in this file',
       message: 'Choose a session that was recorded with GPS on.',

@@ -31,6 +31,14 @@ export const imports: typeof english = {
       message:
         'Seuls les repères deviennent des spots, pas les itinéraires ni les zones. La trace d’une session s’importe dans le Journal.',
     },
+    networkLink: {
+      title: 'Ce fichier n’est qu’un lien vers une carte en ligne',
+      message: 'Exportez à nouveau la carte, en décochant l’option de mise à jour par lien réseau.',
+    },
+    multipleTracks: {
+      title: 'Ce zip contient plusieurs traces',
+      message: 'Décompressez-le, puis choisissez le fichier d’une session.',
+    },
     noTrack: {
       title: 'Aucune trace dans ce fichier',
       message: 'Choisissez une session enregistrée avec le GPS activé.',
