@@ -4,6 +4,7 @@ import type { Position } from '../spot';
 import { DAY_MS, type TimeRange } from '../time';
 import { extractFiles } from './archive';
 import { detectSyntax } from './file-content';
+import { readFitRecording } from './fit-recording';
 import { ImportError, type ImportSteps } from './import-file';
 import type { Recording } from './recording';
 import { scaleProgress } from './steps';
@@ -27,8 +28,8 @@ export interface RecordedTrack extends TimeRange {
 
 function readRecording(bytes: Uint8Array): ImportSteps<Recording> {
   const syntax = detectSyntax(bytes);
-  if (syntax !== 'xml') throw new ImportError('unsupportedFormat', 'JSON is not a track format');
-  return readXmlRecording(bytes);
+  if (syntax === 'json') throw new ImportError('unsupportedFormat', 'JSON is not a track format');
+  return syntax === 'fit' ? readFitRecording(bytes) : readXmlRecording(bytes);
 }
 
 /** Reads GPX, TCX and FIT, also from a gzip or from a zip with one such file. */

@@ -25,6 +25,12 @@ export function addFix(recording: Recording, position: Position | null, time: nu
   else recording.untimedCount++;
 }
 
+/** For a course: a planned route, whose times are those of a virtual partner. */
+export function discardTimes(recording: Recording): void {
+  recording.untimedCount += recording.fixes.length;
+  recording.fixes = [];
+}
+
 const DEGREE_M = 111_195;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 

@@ -1,27 +1,10 @@
 import { parseISO } from 'date-fns/parseISO';
 
-import type { Sport } from '../activity';
 import { parseFilePosition } from './file-position';
 import type { ImportSteps } from './import-file';
-import { addFix, createRecording, type Recording } from './recording';
+import { addFix, createRecording, discardTimes, type Recording } from './recording';
+import { findSport } from './sport-name';
 import { findChild, getChildText, parseXml } from './xml-stream';
-
-/** The first match applies: "kitesurfing" also contains "surf". */
-const SPORT_PATTERNS: [Sport, RegExp][] = [
-  ['kitesurf', /\bkite/],
-  ['wingfoil', /\bwing( ?(foil|surf)|ing\b|\b)/],
-  ['windsurf', /\bwind ?(surf|foil)|planche [aà] voile/],
-  ['sup', /\bsup\b|stand ?up ?paddl|paddle ?board/],
-  ['surf', /\bsurf(ing)?\b/],
-  ['kayak', /\bkayak/],
-  ['sailing', /\bsail(ing)?\b|\bvoile\b/],
-  ['hiking', /\bhik(e|ing)\b|\brando/],
-];
-
-function findSport(text = ''): Sport | null {
-  const words = text.toLowerCase().replace(/[_-]/g, ' ');
-  return SPORT_PATTERNS.find(([, pattern]) => pattern.test(words))?.[0] ?? null;
-}
 
 /** Returns NaN unless `text` has a date and a time. GPX and TCX times with no offset are in UTC. */
 function parseTime(text = ''): number {
@@ -54,6 +37,7 @@ export function* readXmlRecording(bytes: Uint8Array): ImportSteps<Recording> {
         );
         addFix(recording, position, parseTime(getChildText(point, 'Time')));
       },
+      Course: () => discardTimes(recording),
       Activity(activity) {
         recording.sport ??= findSport(activity.attributes.Sport);
       },

@@ -1,0 +1,19 @@
+import type { Sport } from '../activity';
+
+/** The first match applies: "kitesurfing" also contains "surf". */
+const SPORT_PATTERNS: [Sport, RegExp][] = [
+  ['kitesurf', /\bkite/],
+  ['wingfoil', /\bwing( ?(foil|surf)|ing\b|\b)/],
+  ['windsurf', /\bwind ?(surf|foil)|planche [aà] voile/],
+  ['sup', /\bsup\b|stand ?up ?paddl|paddle ?board/],
+  ['surf', /\bsurf(ing)?\b/],
+  ['kayak', /\bkayak/],
+  ['sailing', /\bsail(ing)?\b|\bvoile\b/],
+  ['hiking', /\bhik(e|ing)\b|\brando/],
+];
+
+/** Finds the sport in an activity's type or title. */
+export function findSport(text = ''): Sport | null {
+  const words = text.toLowerCase().replace(/[_-]/g, ' ');
+  return SPORT_PATTERNS.find(([, pattern]) => pattern.test(words))?.[0] ?? null;
+}
