@@ -1,3 +1,4 @@
+import { isomorphicDecode } from '@exodus/bytes/encoding-lite.js';
 import { Gunzip, Unzip, UnzipInflate } from 'fflate';
 
 import { hasSignature } from './file-content';
@@ -6,6 +7,8 @@ import { forEachChunk } from './steps';
 
 /** DEFLATE expands by a factor of at most 1,032, so a step produces at most about 2 MB. */
 const COMPRESSED_CHUNK_BYTES = 2048;
+/** A zip's end record has 22 bytes, and a comment of up to 65,535. */
+const MAX_END_RECORD_BYTES = 22 + 65_535;
 
 function checkSize(byteCount: number): void {
   if (byteCount > MAX_IMPORT_BYTES) {
@@ -53,6 +56,9 @@ export function* extractFiles(
   checkSize(bytes.length);
   const isZip = hasSignature(bytes, 'PK\x03\x04');
   if (!isZip && !hasSignature(bytes, '\x1f\x8b')) return [bytes];
+  if (isZip && !isomorphicDecode(bytes.subarray(-MAX_END_RECORD_BYTES)).includes('PK\x05\x06')) {
+    throw new ImportError('damaged', 'The zip has no end record');
+  }
 
   const entries: Uint8Array[][] = [];
   let byteCount = 0;

@@ -65,7 +65,7 @@ export function* readTrack(bytes: Uint8Array): ImportSteps<RecordedTrack> {
     start: roundPosition(firstFix),
     distanceM: Math.round(distanceM),
     bestSpeedKt: bestSpeedKt === null ? null : roundDecimal(bestSpeedKt, 1),
-    points: yield* scaleProgress(simplifyTrack(track.fixes), 0.94, 1),
+    points: yield* scaleProgress(simplifyTrack(track.fixes, firstFix), 0.94, 1),
     sport,
   };
 }

@@ -1,7 +1,9 @@
 import type { Sport } from '../activity';
 
 /** The first match applies: "kitesurfing" also contains "surf". */
-const SPORT_PATTERNS: [Sport, RegExp][] = [
+const SPORT_PATTERNS: [Sport | null, RegExp][] = [
+  // Garmin Connect has one type for both sports.
+  [null, /\bwind kite/],
   ['kitesurf', /\bkite/],
   ['wingfoil', /\bwing( ?(foil|surf)|ing\b|\b)/],
   ['windsurf', /\bwind ?(surf|foil)|planche [aà] voile/],

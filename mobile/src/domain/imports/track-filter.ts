@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '../time';
 import { convertFromKnots } from '../units';
 import type { ImportSteps } from './import-file';
-import { getLegSpeed, type Fix } from './recording';
+import { getLegLengthM, getLegSpeed, type Fix } from './recording';
 import { forEachItem, scaleProgress } from './steps';
 
 /** Just above the sailing speed record. Speeds here are in metres per second. */
@@ -12,8 +12,10 @@ const NEIGHBOUR_COUNT = 4;
 const WALKING_SPEED = 2;
 /** Thins faster recordings to about 1 Hz, and removes duplicate times. */
 const MIN_INTERVAL_MS = 900;
-/** A pause lasts over a minute, and over this multiple of the median interval. */
-const PAUSE_INTERVAL_FACTOR = 10;
+/** A gap lasts over a minute, and over this multiple of the median interval. */
+const GAP_INTERVAL_FACTOR = 10;
+/** A receiver can correct its position by this much at once. */
+const MAX_CORRECTION_M = 200;
 const MIN_RUN_FIX_COUNT = 5;
 /** A run of this duration is no GPS error, wherever it is. */
 const RELIABLE_RUN_MS = 5 * MINUTE_MS;
@@ -26,11 +28,11 @@ export interface FilteredFix extends Fix {
 export interface FilteredTrack {
   /** In time order. */
   fixes: FilteredFix[];
-  /** A longer interval between two fixes is a pause. */
+  /** A longer interval between two fixes is a gap. */
   maxIntervalMs: number;
 }
 
-/** Consecutive fixes with no jump or pause between them. */
+/** Consecutive fixes with no jump or gap between them. */
 interface Run {
   fixes: FilteredFix[];
   first: FilteredFix;
@@ -57,7 +59,11 @@ function isConnected(run: Run, runEnd: FilteredFix, trackEnd: Fix, maxIntervalMs
   const speed = getLegSpeed(trackEnd, runEnd);
   const intervalMs = Math.abs(runEnd.time - trackEnd.time);
   if (run.fixes.length >= MIN_RUN_FIX_COUNT) {
-    return speed <= MAX_SPEED || run.last.time - run.first.time >= RELIABLE_RUN_MS;
+    return (
+      speed <= MAX_SPEED ||
+      getLegLengthM(trackEnd, runEnd) <= MAX_CORRECTION_M ||
+      run.last.time - run.first.time >= RELIABLE_RUN_MS
+    );
   }
   if (intervalMs <= maxIntervalMs) return speed <= runEnd.speedLimit;
   return speed <= WALKING_SPEED && intervalMs <= HOUR_MS;
@@ -95,7 +101,7 @@ export function* filterFixes(rawFixes: Fix[]): ImportSteps<FilteredTrack> {
     intervalsMs[index] = nextFix.time - fix.time;
   });
   yield* scaleProgress(legSteps, 0, 0.3);
-  const maxIntervalMs = Math.max(MINUTE_MS, PAUSE_INTERVAL_FACTOR * getMedian(intervalsMs));
+  const maxIntervalMs = Math.max(MINUTE_MS, GAP_INTERVAL_FACTOR * getMedian(intervalsMs));
 
   const runs: Run[] = [];
   const runSteps = forEachItem(fixes, ({ lat, lon, time }, index) => {

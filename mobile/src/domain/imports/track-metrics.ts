@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../time';
 import { convertToKnots } from '../units';
 import type { ImportSteps } from './import-file';
 import { getLegLengthM, getLegSpeed, type Fix } from './recording';
@@ -6,6 +7,8 @@ import { MAX_SPEED, type FilteredTrack } from './track-filter';
 
 /** Movement within this radius of the last counted fix is jitter. */
 const JITTER_RADIUS_M = 10;
+/** A shorter gap is a loss of signal, and a longer one is a pause. */
+const MAX_SIGNAL_LOSS_MS = 5 * MINUTE_MS;
 const SPEED_WINDOW_MS = 10_000;
 /** Fixes further apart than this say nothing about 10 seconds. */
 const MAX_SPEED_WINDOW_MS = 30_000;
@@ -19,7 +22,7 @@ export function* measureDistanceM({ fixes, maxIntervalMs }: FilteredTrack): Impo
     if (
       !countedFix ||
       !previousFix ||
-      fix.time - previousFix.time > maxIntervalMs ||
+      fix.time - previousFix.time > Math.max(maxIntervalMs, MAX_SIGNAL_LOSS_MS) ||
       getLegSpeed(previousFix, fix) > MAX_SPEED
     ) {
       countedFix = fix;

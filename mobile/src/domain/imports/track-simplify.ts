@@ -1,10 +1,10 @@
 import { COORDINATE_DECIMALS } from '../coordinates';
 import { roundDecimal } from '../decimal';
+import { MAX_TRACK_POINT_COUNT } from '../sessions/session-track';
 import type { Position } from '../spot';
 import type { ImportSteps } from './import-file';
 import { getEastOffsetM, getNorthOffsetM } from './recording';
 
-export const MAX_TRACK_POINT_COUNT = 300;
 /** Longer tracks are sampled first, which bounds the time of the simplification. */
 const MAX_SAMPLE_COUNT = 3000;
 const TOLERANCE_M = 2;
@@ -58,11 +58,11 @@ export function roundPosition({ lat, lon }: Position): Position {
 }
 
 /** Douglas-Peucker with a point limit: always splits the section that has the largest error. */
-export function* simplifyTrack(positions: Position[]): ImportSteps<Position[]> {
+export function* simplifyTrack(positions: Position[], origin: Position): ImportSteps<Position[]> {
   const stride = Math.ceil(positions.length / MAX_SAMPLE_COUNT);
   const vertices = positions
     .filter((_, index) => index % stride === 0 || index === positions.length - 1)
-    .map((position, _, [origin = position]) => ({
+    .map((position) => ({
       position,
       x: getEastOffsetM(origin, position),
       y: getNorthOffsetM(origin, position),

@@ -23,9 +23,9 @@ function createGpxHandlers(result: FilePlaces): XmlHandlers {
 
 /** Reads "longitude,latitude" and an optional altitude. */
 function parseKmlCoordinates(text = ''): Position | null {
-  const [lon, lat, ...otherValues] = text.split(',', 4);
-  // More values come from decimal commas, which would be misread as another position.
-  return otherValues.length > 1 ? null : parseFilePosition(lat, lon);
+  const [lon = '', lat, ...otherValues] = text.split(',', 4);
+  // Decimal commas, as in "-3,3,47,7", would be misread as another position.
+  return otherValues.length > 1 && !lon.includes('.') ? null : parseFilePosition(lat, lon);
 }
 
 function createKmlHandlers(result: FilePlaces, onNetworkLink: () => void): XmlHandlers {
