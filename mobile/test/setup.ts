@@ -16,6 +16,14 @@ jest.mock('react-native-reanimated/mock', () => ({
 }));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-localization', () => jest.requireActual('./fakes/phone-locales').fakeLocalization);
+// A phone has no Buffer. With one, this library takes Expo's UTF-8-only TextDecoder for Node's.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const nodeBuffer = globalThis.Buffer;
+  Object.assign(globalThis, { Buffer: undefined });
+  const library = jest.requireActual('@exodus/bytes/encoding-lite.js');
+  Object.assign(globalThis, { Buffer: nodeBuffer });
+  return library;
+});
 
 /** Emitted by react-native-draggable-flatlist 4. Other callers' warnings are still printed. */
 const DRAG_LIST_WARNING = /outdated JSX transform|^InteractionManager has been deprecated/;

@@ -6,6 +6,7 @@ import { RECORD_SCENES } from './record-scenes';
 import { RIDER_SCENES } from './rider-scenes';
 import { SHARE_SCENES } from './share-scenes';
 import { SPOT_FORM_SCENES } from './spot-form-scenes';
+import { SPOT_IMPORT_SCENES } from './spot-import-scenes';
 import { SPOTS_SCENES } from './spots-scenes';
 import { TIDE_SCENES } from './tide-scenes';
 import { WEATHER_SCENES } from './weather-scenes';
@@ -19,6 +20,7 @@ export const SCENES = [
   ...SHARE_SCENES,
   ...TIDE_SCENES,
   ...SPOT_FORM_SCENES,
+  ...SPOT_IMPORT_SCENES,
   ...RECORD_SCENES,
   ...MORE_SCENES,
   ...RIDER_SCENES,

@@ -5,6 +5,28 @@ export function countCodePoints(text: string): number {
   return [...text].length;
 }
 
+/**
+ * A flag or a code point, with its accents, keycap, variation selector, skin tone, tags and joined
+ * emoji. Hermes has no Intl.Segmenter.
+ */
+const GRAPHEME_PATTERN =
+  /(?:[\u{1F1E6}-\u{1F1FF}]{2}|[^])(?:[\u0300-\u036f]|\u20e3|\ufe0f|[\u{1F3FB}-\u{1F3FF}]|[\u{E0020}-\u{E007F}]|\u200d[^])*/gu;
+
+/** Cuts `text` to `lengthLimit` code points with an ellipsis, never inside an emoji or a letter. */
+export function shortenText(text: string, lengthLimit: number): string {
+  // A code point has at most two UTF-16 units, so a longer text is always cut within this part.
+  const head = text.slice(0, 2 * lengthLimit + 1);
+  if (countCodePoints(head) <= lengthLimit) return text;
+  let shortText = '';
+  let length = 0;
+  for (const grapheme of head.match(GRAPHEME_PATTERN) ?? []) {
+    length += countCodePoints(grapheme);
+    if (length >= lengthLimit) break;
+    shortText += grapheme;
+  }
+  return `${shortText.trimEnd()}…`;
+}
+
 /** A stored text of at most `lengthLimit` code points. */
 export function createTextSchema(lengthLimit: number) {
   return z

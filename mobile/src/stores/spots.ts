@@ -12,21 +12,28 @@ export function useSpots(): Spot[] {
   return useStore(spotCollection.store, useShallow(sortSpots));
 }
 
-/** Adds a spot at the end of the list and returns it. */
-export function addSpot(details: SpotDetails): Spot {
+/** Adds spots at the end of the list, in one update, and returns them. */
+export function addSpots(detailsList: SpotDetails[]): Spot[] {
   const spots = spotCollection.getValue();
-  if (spots.length >= MAX_SPOT_COUNT) {
-    throw new RangeError(`Spot count is at MAX_SPOT_COUNT (${MAX_SPOT_COUNT})`);
+  const spotCount = spots.length + detailsList.length;
+  if (spotCount > MAX_SPOT_COUNT) {
+    throw new RangeError(`Spot count ${spotCount} exceeds MAX_SPOT_COUNT (${MAX_SPOT_COUNT})`);
   }
-  const spot: Spot = {
+  const firstOrder = getNextOrder(spots);
+  const createdAt = new Date().toISOString();
+  const newSpots = detailsList.map((details, index) => ({
     ...details,
     id: randomUUID(),
     favourite: false,
-    order: getNextOrder(spots),
-    createdAt: new Date().toISOString(),
-  };
-  void spotCollection.update(() => [...spots, spot]);
-  return spot;
+    order: firstOrder + index,
+    createdAt,
+  }));
+  void spotCollection.update(() => [...spots, ...newSpots]);
+  return newSpots;
+}
+
+export function addSpot(details: SpotDetails): Spot {
+  return addSpots([details])[0]!;
 }
 
 export function updateSpot(spotId: string, changes: Partial<Omit<Spot, 'id'>>): void {

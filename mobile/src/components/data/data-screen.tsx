@@ -5,6 +5,7 @@ import { SectionTitle } from '@/components/ui/card';
 import { ListCard } from '@/components/ui/list';
 import { PointRow } from '@/components/ui/point-row';
 import { BackButton, Screen, ScreenScroll } from '@/components/ui/screen';
+import { useDataImport } from '@/hooks/data/use-data-import';
 import { useFormatter } from '@/hooks/use-formatter';
 
 import { DeleteCard } from './delete-card';
@@ -30,6 +31,7 @@ const REPORT_PRECISION_M = 100;
 export function DataScreen() {
   const { t } = useTranslation();
   const { formatDistance } = useFormatter();
+  const dataImport = useDataImport();
   const precisions = {
     weatherPrecision: formatDistance(WEATHER_PRECISION_M),
     reportPrecision: formatDistance(REPORT_PRECISION_M),
@@ -38,7 +40,7 @@ export function DataScreen() {
     <Screen title={t('data.title')} headerLeft={<BackButton />}>
       <ScreenScroll>
         <ExportCard />
-        <ImportCard />
+        <ImportCard dataImport={dataImport} />
         <ErrorLogCard />
         <DeleteCard />
         <SectionTitle title={t('data.privacy.title')} />

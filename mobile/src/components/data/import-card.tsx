@@ -6,7 +6,7 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { MAX_EXPORT_MEGABYTES } from '@/domain/personal-data';
-import { useDataImport, type ImportProblem } from '@/hooks/data/use-data-import';
+import type { ImportProblem, useDataImport } from '@/hooks/data/use-data-import';
 
 import { ImportPreviewCard } from './import-preview-card';
 
@@ -19,9 +19,9 @@ function describeProblem(t: TFunction, problem: ImportProblem): string {
 }
 
 /** The preview is inline, because iOS cannot present a modal while its file chooser closes. */
-export function ImportCard() {
+export function ImportCard({ dataImport }: { dataImport: ReturnType<typeof useDataImport> }) {
   const { t } = useTranslation();
-  const { state, pickFile, confirmImport, cancelImport } = useDataImport();
+  const { state, pickFile, confirmImport, cancelImport } = dataImport;
 
   if ('preview' in state) {
     return (

@@ -19,6 +19,8 @@ export function RootStack() {
       <Stack.Protected guard={isDisclaimerAccepted}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="spot/new" options={FORM_OPTIONS} />
+        <Stack.Screen name="spot/import" options={FORM_OPTIONS} />
+        <Stack.Screen name="restore" />
         <Stack.Screen name="spot/[id]" options={FORM_OPTIONS} />
         <Stack.Screen name="activity/new" options={FORM_OPTIONS} />
         <Stack.Screen name="activity/[id]" options={FORM_OPTIONS} />

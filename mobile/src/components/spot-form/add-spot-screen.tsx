@@ -1,13 +1,13 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LimitScreen } from '@/components/ui/limit-screen';
 import { MAX_SPOT_COUNT } from '@/domain/spot';
 import { parseShareParams } from '@/lib/share-link';
 import { useSpots } from '@/stores/spots';
 
 import { SpotForm } from './spot-form';
+import { SpotLimitScreen } from './spot-limit-screen';
 
 export function AddSpotScreen() {
   const { t } = useTranslation();
@@ -15,13 +15,5 @@ export function AddSpotScreen() {
   // A snapshot, so that the saved spot triggers no limit or nearby warning during the transition.
   const [spots] = useState(useSpots());
   if (spots.length < MAX_SPOT_COUNT) return <SpotForm otherSpots={spots} sharedSession={session} />;
-  return (
-    <LimitScreen
-      header={t('spotForm.addTitle')}
-      icon="location"
-      title={t('spotForm.limit.title')}
-      message={t('spotForm.limit.message', { limit: MAX_SPOT_COUNT })}
-      action={{ label: t('spotForm.limit.action'), onPress: () => router.dismissTo('/') }}
-    />
-  );
+  return <SpotLimitScreen header={t('spotForm.addTitle')} />;
 }

@@ -34,7 +34,7 @@ export function SpotList({ spots, header, onRefresh }: SpotListProps) {
   const refreshControlProps = useRefreshControl(onRefresh);
   const [droppedRows, setDroppedRows] = useState<Row[] | null>(null);
   const [isDragging, setIsDragging] = useState(false);
-  const { listRef, handleViewableItemsChanged } = useNewSpotScroll<Row>(spots);
+  const { listRef, handleViewableItemsChanged } = useNewSpotScroll<GroupName>(spots);
 
   // The list clears a row's drag offset only when that row moves. So it shows the order as
   // dropped for one frame, also when a spot dropped in the other group returns to its own.

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { ForecastBanners } from '@/components/forecast/forecast-banners';
 import { NextSessionCard } from '@/components/planner/next-session-card';
 import { openPlanner } from '@/components/planner/open-planner';
-import { IconButton } from '@/components/ui/button';
+import { IconButton, TextButton } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { FloatingButton } from '@/components/ui/floating-button';
 import { Screen } from '@/components/ui/screen';
@@ -60,7 +60,15 @@ export function SpotsScreen() {
             icon="location"
             title={t('spots.empty.title')}
             message={t('spots.empty.message')}
-          />
+          >
+            <View style={styles.importActions}>
+              <TextButton
+                label={t('spotImport.title')}
+                onPress={() => router.push('/spot/import')}
+              />
+              <TextButton label={t('spotImport.restore')} onPress={() => router.push('/restore')} />
+            </View>
+          </EmptyState>
           <FloatingButton showsLabel {...addAction} />
         </>
       ) : (
@@ -92,6 +100,12 @@ function SpotsHeader({ spots, model }: { spots: Spot[]; model: ForecastModel }) 
 }
 
 const styles = StyleSheet.create({
+  importActions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: SPACING.xl,
+  },
   list: { flex: 1 },
   header: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
 });

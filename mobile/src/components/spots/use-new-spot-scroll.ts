@@ -10,36 +10,43 @@ const SCROLL_INTERVAL_MS = 100;
 const MIN_VIEW_DURATION_MS = 600;
 
 /**
- * Scrolls to the last of `spots` when it is new. A virtualized list grows as its rows mount, so the
- * scroll repeats until that spot is in view.
+ * Scrolls to the first of the spots that were just added. A virtualized list grows as its rows
+ * mount, so it is scrolled to its end until a new spot is in view.
  */
-export function useNewSpotScroll<Row>(spots: Spot[]) {
-  const listRef = useRef<FlatList<Row>>(null);
+export function useNewSpotScroll<OtherRow>(spots: Spot[]) {
+  const listRef = useRef<FlatList<Spot | OtherRow>>(null);
   const isFocused = useIsFocused();
   const [previousSpots, setPreviousSpots] = useState(spots);
-  const lastSpotId = spots.at(-1)?.id;
+  const [newSpotIds, setNewSpotIds] = useState<string[]>([]);
   const [status, setStatus] = useState<'idle' | 'outOfView' | 'inView'>('idle');
   if (spots.length !== previousSpots.length) {
-    const isLastSpotNew = !previousSpots.some(({ id }) => id === lastSpotId);
+    const previousIds = new Set(previousSpots.map(({ id }) => id));
+    const addedIds = spots.map(({ id }) => id).filter((id) => !previousIds.has(id));
     setPreviousSpots(spots);
-    setStatus(isLastSpotNew ? 'outOfView' : 'idle');
+    setNewSpotIds(addedIds);
+    setStatus(addedIds.length > 0 ? 'outOfView' : 'idle');
   }
+  const firstNewSpot = spots.find(({ id }) => id === newSpotIds[0]);
 
   useEffect(() => {
-    if (status === 'idle' || !isFocused) return;
-    const scrollToEnd = () => listRef.current?.scrollToEnd({ animated: false });
-    const interval = setInterval(scrollToEnd, SCROLL_INTERVAL_MS);
+    if (status === 'idle' || !isFocused || !firstNewSpot) return;
+    // scrollToItem needs a measured row, which every row up to a viewable one is.
+    const scrollList = () =>
+      status === 'inView'
+        ? listRef.current?.scrollToItem({ item: firstNewSpot, animated: false })
+        : listRef.current?.scrollToEnd({ animated: false });
+    const interval = setInterval(scrollList, SCROLL_INTERVAL_MS);
     const timeout =
       status === 'inView' ? setTimeout(() => setStatus('idle'), MIN_VIEW_DURATION_MS) : undefined;
     return () => {
       clearInterval(interval);
       clearTimeout(timeout);
     };
-  }, [status, isFocused]);
+  }, [status, isFocused, firstNewSpot]);
 
   function handleViewableItemsChanged({ viewableItems }: { viewableItems: ViewToken[] }): void {
     if (status === 'idle') return;
-    setStatus(viewableItems.some(({ key }) => key === lastSpotId) ? 'inView' : 'outOfView');
+    setStatus(viewableItems.some(({ key }) => newSpotIds.includes(key)) ? 'inView' : 'outOfView');
   }
 
   return { listRef, handleViewableItemsChanged };

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -18,10 +19,12 @@ interface EmptyStateProps {
   title: string;
   message: string;
   action?: { label: string; onPress: () => void };
+  /** Secondary actions. */
+  children?: ReactNode;
 }
 
 /** Fills a screen that has nothing to list, or whose data failed to load. */
-export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
+export function EmptyState({ icon, title, message, action, children }: EmptyStateProps) {
   const colors = useColors();
   const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   return (
@@ -48,6 +51,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
         {message}
       </AppText>
       {action && <Button style={styles.action} {...action} />}
+      {children}
     </ScrollView>
   );
 }

@@ -1,5 +1,4 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -10,11 +9,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
-import { goBack } from '@/lib/navigation';
 
-import { TextButton } from './button';
 import { FormScrollContext } from './form-section';
-import { BackButton, Screen, screenStyles } from './screen';
+import { BackButton, CancelButton, Screen, screenStyles } from './screen';
 
 interface FormScreenProps {
   title: string;
@@ -29,7 +26,6 @@ interface FormScreenProps {
 
 /** A full-screen form with Cancel. Pair it with `useDiscardGuard`. */
 export function FormScreen({ title, footer, top, hasBackButton, children }: FormScreenProps) {
-  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
@@ -44,20 +40,7 @@ export function FormScreen({ title, footer, top, hasBackButton, children }: Form
   }
 
   return (
-    <Screen
-      title={title}
-      headerLeft={
-        hasBackButton ? (
-          <BackButton />
-        ) : (
-          <TextButton
-            label={t('actions.cancel')}
-            onPress={goBack}
-            style={screenStyles.headerAction}
-          />
-        )
-      }
-    >
+    <Screen title={title} headerLeft={hasBackButton ? <BackButton /> : <CancelButton />}>
       <KeyboardAwareScrollView
         ref={scrollRef}
         bottomOffset={footerHeight + SPACING.xl}

@@ -8,7 +8,7 @@ import { useColors } from '@/hooks/use-colors';
 import { goBack } from '@/lib/navigation';
 
 import { AppText } from './app-text';
-import { IconButton } from './button';
+import { IconButton, TextButton } from './button';
 import { StorageNotices } from './storage-notices';
 
 export interface ScreenProps {
@@ -62,6 +62,13 @@ export function BackButton() {
       label={t('actions.back')}
       onPress={goBack}
     />
+  );
+}
+
+export function CancelButton() {
+  const { t } = useTranslation();
+  return (
+    <TextButton label={t('actions.cancel')} onPress={goBack} style={screenStyles.headerAction} />
   );
 }
 

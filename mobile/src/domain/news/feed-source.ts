@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { createTextSchema } from '../text';
+import { createTextSchema, shortenText } from '../text';
 
 export const MAX_FEED_SOURCE_COUNT = 50;
 export const MAX_FEED_TITLE_LENGTH = 60;
@@ -35,8 +35,5 @@ export function findSourceByUrl(
 
 /** Returns `feedTitle` within MAX_FEED_TITLE_LENGTH, or the shortened `url` if it is empty. */
 export function createSourceTitle(feedTitle: string | null, url: string): string {
-  const title = feedTitle?.trim() || shortenUrl(url);
-  const codePoints = [...title];
-  if (codePoints.length <= MAX_FEED_TITLE_LENGTH) return title;
-  return `${codePoints.slice(0, MAX_FEED_TITLE_LENGTH - 1).join('')}…`;
+  return shortenText(feedTitle?.trim() || shortenUrl(url), MAX_FEED_TITLE_LENGTH);
 }

@@ -24,6 +24,7 @@ import { reportForm } from './report-form';
 import { sessionForm } from './session-form';
 import { share } from './share';
 import { spotForm } from './spot-form';
+import { spotImport } from './spot-import';
 import { spots } from './spots';
 import { summary } from './summary';
 import { tides } from './tides';
@@ -66,4 +67,5 @@ export const fr = {
   sessionForm,
   share,
   spotForm,
+  spotImport,
 };

@@ -1,0 +1,81 @@
+import { expect } from '@playwright/test';
+import type { ParseKeys } from 'i18next';
+
+import { buildSpot } from '../../test/helpers/builders';
+import { buildGpx, buildPlaces } from '../../test/helpers/place-builders';
+import { chooseFile } from '../support/choose-file';
+import type { Scene, Step } from './scene';
+import { chainSteps, fillField, tapControl, waitForRole, waitForText } from './steps';
+
+const url = '/spot/import';
+const BEACHES = [
+  { name: 'La Torche', lat: 47.8405, lon: -4.349 },
+  { name: 'Le Dossen', lat: 48.7005, lon: -4.0625 },
+  { name: 'Gâvres, the car park behind the oyster beds', lat: 47.703, lon: -3.333 },
+  { name: 'Penthièvre', lat: 47.549, lon: -3.1335 },
+  { name: 'Erdeven', lat: 47.6095, lon: -3.1665 },
+];
+
+function pickFile(key: ParseKeys, content: string, name = 'Brittany kite.gpx'): Step {
+  return (context) => chooseFile(context.page, () => tapControl(key)(context), name, content);
+}
+
+const waitForShore: Step = ({ page }) =>
+  expect(page.getByTestId('spot-candidates').getByTestId('coast-land').first()).toBeAttached();
+
+export const SPOT_IMPORT_SCENES: Scene[] = [
+  {
+    url,
+    spots: [buildSpot({ name: 'Kerhillio', lat: 47.609, lon: -3.166 })],
+    sessions: [],
+    states: {
+      'spot-import-start': waitForText('spotImport.intro.title'),
+      'spot-import-error': chainSteps(
+        pickFile('imports.pick', 'Buy wax'),
+        waitForText('imports.failures.unsupportedFormat.title'),
+      ),
+      // The state lasts while the chooser is open.
+      'spot-import-reading': async (context) => {
+        const chooserEvent = context.page.waitForEvent('filechooser');
+        await tapControl('imports.pickAnother')(context);
+        await chooserEvent;
+        await waitForRole('progressbar')(context);
+      },
+      'spot-import-list': chainSteps(
+        tapControl('imports.stop'),
+        pickFile('imports.pick', buildGpx(BEACHES, 1)),
+        waitForShore,
+      ),
+    },
+  },
+  {
+    url,
+    spots: [],
+    sessions: [],
+    states: {
+      'spot-import-many': chainSteps(
+        pickFile('imports.pick', buildGpx([...BEACHES, ...buildPlaces(120)])),
+        waitForText('spotImport.order.phone'),
+      ),
+      'spot-import-at-limit': chainSteps(
+        tapControl('spotImport.selectAll'),
+        fillField('spotImport.filter', 'r'),
+        waitForShore,
+      ),
+      'spot-import-no-match': chainSteps(
+        fillField('spotImport.filter', 'Tarifa'),
+        waitForText('spotImport.noMatch'),
+      ),
+    },
+  },
+  {
+    spots: [],
+    sessions: [],
+    states: {
+      'restore-error': chainSteps(
+        pickFile('spotImport.restore', '', 'backup.json'),
+        waitForText('data.import.problems.empty'),
+      ),
+    },
+  },
+];

@@ -1,0 +1,1 @@
+export { ImportSpotsScreen as default } from '@/components/spot-import/import-spots-screen';

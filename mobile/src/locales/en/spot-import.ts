@@ -1,0 +1,36 @@
+export const spotImport = {
+  title: 'Import spots',
+  restore: 'Restore a backup',
+  intro: {
+    title: 'Bring your spots in',
+    message:
+      'Export your places from Google My Maps, Google Earth or a GPS app as GPX, KML, KMZ or GeoJSON. You then tick the ones to add.',
+  },
+  namePrefix: 'Spot',
+  placeCount_one: '{{count}} place in “{{fileName}}”.',
+  placeCount_other: '{{count}} places in “{{fileName}}”.',
+  routeCount_one: '{{count}} route or area was left out.',
+  routeCount_other: '{{count}} routes or areas were left out.',
+  skippedCount_one: '{{count}} entry with no position was left out.',
+  skippedCount_other: '{{count}} entries with no position were left out.',
+  capacity_one: 'You have room for {{count}} more spot.',
+  capacity_other: 'You have room for {{count}} more spots.',
+  order: {
+    phone: 'The nearest to you come first.',
+    spots: 'The nearest to your spots come first.',
+    file: 'Places are in the file’s order.',
+  },
+  duplicate: {
+    spot: '{{distance}} from your spot {{name}}',
+    place: '{{distance}} from {{name}}, also in this file',
+  },
+  twoSided: 'Water on two sides',
+  filter: 'Filter by name',
+  noMatch: 'No place has this name. Try fewer letters.',
+  selectAll: 'All',
+  selectNone: 'None',
+  full: 'That fills your list of {{limit}} spots.',
+  add_one: 'Add {{count}} spot',
+  add_other: 'Add {{count}} spots',
+  addNone: 'Tick the spots to add',
+};
