@@ -11,6 +11,21 @@ const NON_PRODUCTION_PATH = /(^|\/)(dev|e2e|test)\/|\.test\.tsx?$/;
 const THEME_PATH = path.join(__dirname, '../mobile/src/constants/theme.ts');
 /** The app's icons, and the font that expo-router imports on Android for its native tabs. */
 const ICON_FONT_NAMES = ['Ionicons', 'MaterialSymbols_400Regular'];
+/** Modules that run for their side effects. Without one, a release build fails at launch. */
+const INITIALIZER_PATHS = [
+  'expo-asset/build/Asset.fx.js',
+  'expo/src/Expo.fx.tsx',
+  'expo/src/winter/runtime.native.ts',
+  'react-native-gesture-handler/src/init.ts',
+  'react-native-reanimated/src/initializers.ts',
+  'react-native-reanimated/src/layoutReanimation/animationsManager.ts',
+  'react-native-worklets/src/featureFlags/featureFlags.native.ts',
+  'react-native-worklets/src/initializers/initializers.native.ts',
+  'react-native-worklets/src/memory/serializable.native.ts',
+  'react-native-worklets/src/runtimeKind.ts',
+  'react-native/Libraries/Core/InitializeCore.js',
+  'src/lib/plural-rules.ts',
+];
 const TARGET_BYTECODE_MB = 6;
 /** The bundles exceed the target (see docs/performance.md), so only this limit fails the check. */
 const MAX_BYTECODE_MB = 6.5;
@@ -46,6 +61,16 @@ function checkProjectModules(platform: string, modulePaths: string[]): void {
     `The ${platform} bundle contains non-production modules: ${forbiddenPaths.join(', ')}`,
   );
   console.log(`${platform}: ${projectPaths.length} project modules, all production code.`);
+}
+
+function checkInitializers(platform: string, modulePaths: string[]): void {
+  const missingPaths = INITIALIZER_PATHS.filter(
+    (initializerPath) => !modulePaths.some((modulePath) => modulePath.endsWith(initializerPath)),
+  );
+  assert(
+    missingPaths.length === 0,
+    `The ${platform} bundle lacks initializer modules: ${missingPaths.join(', ')}`,
+  );
 }
 
 function checkFonts(platform: string, modulePaths: string[]): void {
@@ -100,6 +125,7 @@ for (const platform of ['ios', 'android']) {
   const bundleDirectory = path.join(outputDirectory, '_expo/static/js', platform);
   const modulePaths = readModulePaths(bundleDirectory);
   checkProjectModules(platform, modulePaths);
+  checkInitializers(platform, modulePaths);
   checkFonts(platform, modulePaths);
   checkDataAssets(platform, outputDirectory);
   checkBytecodeSize(platform, bundleDirectory);
