@@ -7,6 +7,7 @@ import { copyActivity, copySpot, toSession } from '@/lib/forms/session-form';
 
 import { getFakeWeather } from '../../test/fakes/fake-weather';
 import { addFakeSnapshot } from '../../test/helpers/realistic-sessions';
+import { buildSampleTrack } from './sample-track';
 
 type SampleSession = [
   spotName: string,
@@ -21,6 +22,9 @@ type SampleSession = [
 const SEARCH_DAY_COUNT = 10;
 const START_HOURS_UTC = [8, 10, 12, 14];
 const OFFSHORE_PENALTY_KT = 5;
+
+/** The reaches of the first sample session. */
+const SAMPLE_ROUTE = { bearingDeg: 262, reachM: 1500, reachCount: 34, driftM: 700 };
 
 const SAMPLE_SESSIONS: SampleSession[] = [
   ['Penthièvre', 'kitesurf', 21, 2.5, 5, '9 m² kite, twin-tip', 'Steady from start to finish.'],
@@ -58,7 +62,7 @@ export function buildSampleSessions(
     const activity = activities.find(({ id }) => id === activityId);
     if (!spot || !activity) return [];
     const startTime = findStartTime(spot, targetWindKt, now - index * SEARCH_DAY_COUNT * DAY_MS);
-    return toSession(`sample-${index}`, {
+    const session = toSession(`sample-${index}`, {
       ...copySpot(spot),
       ...copyActivity(activity),
       startTime,
@@ -67,6 +71,8 @@ export function buildSampleSessions(
       gearNotes,
       notes,
     });
+    if (index > 0) return session;
+    return { ...session, track: buildSampleTrack({ ...SAMPLE_ROUTE, launch: spot }, startTime) };
   });
   return Promise.all(sessions.map(addFakeSnapshot));
 }

@@ -9,6 +9,7 @@ import { SPOT_FORM_SCENES } from './spot-form-scenes';
 import { SPOT_IMPORT_SCENES } from './spot-import-scenes';
 import { SPOTS_SCENES } from './spots-scenes';
 import { TIDE_SCENES } from './tide-scenes';
+import { TRACK_SCENES } from './track-scenes';
 import { WEATHER_SCENES } from './weather-scenes';
 
 /** Every screen and sheet, in each of its states. The audit and the screenshots share it. */
@@ -22,6 +23,7 @@ export const SCENES = [
   ...SPOT_FORM_SCENES,
   ...SPOT_IMPORT_SCENES,
   ...RECORD_SCENES,
+  ...TRACK_SCENES,
   ...MORE_SCENES,
   ...RIDER_SCENES,
   ...ALERT_SCENES,

@@ -1,7 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/shallow';
+import { shallow, useShallow } from 'zustand/shallow';
 
+import { getSessionSpot } from '@/domain/sessions/session-spot';
 import { MAX_SPOT_COUNT, sortSpots, type Spot, type SpotDetails } from '@/domain/spot';
 
 import { spotCollection } from './collections';
@@ -42,14 +43,14 @@ export function updateSpot(spotId: string, changes: Partial<Omit<Spot, 'id'>>): 
   );
 }
 
-/** Deletes the spot. Its sessions keep its last name. */
+/** Deletes the spot. Its sessions keep its last name and tide settings. */
 export function deleteSpot(spotId: string): void {
-  const name = spotCollection.getValue().find(({ id }) => id === spotId)?.name;
-  void updateSessions((session) =>
-    name && session.spotId === spotId && session.spot.name !== name
-      ? { ...session, spot: { ...session.spot, name } }
-      : null,
-  );
+  const deletedSpot = spotCollection.getValue().find(({ id }) => id === spotId);
+  void updateSessions((session) => {
+    if (session.spotId !== spotId) return null;
+    const spot = getSessionSpot(session, deletedSpot);
+    return shallow(spot, session.spot) ? null : { ...session, spot };
+  });
   void spotCollection.update((spots) => spots.filter((spot) => spot.id !== spotId));
 }
 

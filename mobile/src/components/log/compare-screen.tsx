@@ -4,22 +4,26 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { DataCredits } from '@/components/forecast/data-credits';
 import { AppText } from '@/components/ui/app-text';
+import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
 import { NotFoundScreen } from '@/components/ui/not-found-screen';
 import { BackButton, Screen, screenStyles } from '@/components/ui/screen';
-import { SPACING } from '@/constants/theme';
+import { RADIUS, SPACING } from '@/constants/theme';
 import type { Session } from '@/domain/sessions/session';
 import { hasProvisionalHours } from '@/domain/sessions/session-snapshot';
 import { useColors } from '@/hooks/use-colors';
 import { MISSING_VALUE } from '@/lib/formatter';
 import { useSession } from '@/stores/sessions';
 
-import { ComparisonCard } from './comparison-card';
+import { ComparisonCard, TrackComparisonCard } from './comparison-card';
 import { LogSkeleton } from './log-skeleton';
 import { SessionDial } from './session-dial';
 import { SessionNotes } from './session-notes';
+import { SessionPicture } from './session-picture';
 import { SessionRating } from './session-rating';
 import { useSessionText } from './use-session-text';
+
+const PICTURE_HEIGHT = 120;
 
 export function CompareScreen() {
   const { t } = useTranslation();
@@ -37,6 +41,7 @@ export function CompareScreen() {
 function Comparison({ first, second }: { first: Session; second: Session }) {
   const { t } = useTranslation();
   const colors = useColors();
+  const hasTrack = first.track !== null || second.track !== null;
   return (
     <ScrollView>
       <View
@@ -46,10 +51,13 @@ function Comparison({ first, second }: { first: Session; second: Session }) {
           { backgroundColor: colors.card, borderColor: colors.border },
         ]}
       >
-        <SessionHeading session={first} />
-        <SessionHeading session={second} />
+        <SessionHeading session={first} hasPicture={hasTrack} />
+        <SessionHeading session={second} hasPicture={hasTrack} />
       </View>
       <View style={screenStyles.content}>
+        {hasTrack && <TrackComparisonCard first={first} second={second} />}
+        <ProvisionalBanner session={first} />
+        <ProvisionalBanner session={second} />
         <ComparisonCard first={first} second={second} />
         <Card title={t('log.gearAndNotes')}>
           <View style={styles.columns}>
@@ -66,8 +74,7 @@ function Comparison({ first, second }: { first: Session; second: Session }) {
   );
 }
 
-function SessionHeading({ session }: { session: Session }) {
-  const { t } = useTranslation();
+function SessionHeading({ session, hasPicture }: { session: Session; hasPicture: boolean }) {
   const text = useSessionText();
   return (
     <View style={[styles.column, styles.heading]}>
@@ -77,15 +84,24 @@ function SessionHeading({ session }: { session: Session }) {
       <AppText variant="caption" color="textSecondary" isCentered>
         {`${text.formatStart(session, 'shortWeekdayDate')}\n${text.formatStartTime(session)} · ${text.getActivityName(session)}`}
       </AppText>
-      {hasProvisionalHours(session.snapshot) && (
-        <AppText variant="caption" isCentered>
-          {t('log.provisional.label')}
-        </AppText>
-      )}
       <SessionRating rating={session.rating} />
+      {hasPicture && (
+        <SessionPicture session={session} height={PICTURE_HEIGHT} style={styles.picture} />
+      )}
       <SessionDial session={session} />
     </View>
   );
+}
+
+function ProvisionalBanner({ session }: { session: Session }) {
+  const { t } = useTranslation();
+  const text = useSessionText();
+  if (!hasProvisionalHours(session.snapshot)) return null;
+  const names = {
+    spot: text.getSpotName(session),
+    date: text.formatStart(session, 'shortWeekdayDate'),
+  };
+  return <Banner icon="time-outline" message={t('log.compare.provisional', names)} />;
 }
 
 const styles = StyleSheet.create({
@@ -93,6 +109,12 @@ const styles = StyleSheet.create({
   column: { flex: 1 },
   headings: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, borderBottomWidth: 1 },
   heading: { alignItems: 'center', gap: SPACING.xxs },
+  picture: {
+    alignSelf: 'stretch',
+    marginVertical: SPACING.xs,
+    borderRadius: RADIUS.md,
+    overflow: 'hidden',
+  },
   // Takes the spare height, which aligns both dials when only one name wraps.
   spotName: { flexGrow: 1, alignSelf: 'stretch' },
 });

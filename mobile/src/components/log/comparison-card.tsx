@@ -8,42 +8,63 @@ import { ValueTile } from '@/components/ui/value-tile';
 import { SPACING } from '@/constants/theme';
 import type { Session } from '@/domain/sessions/session';
 
-import { MEASURE_NAMES, useMeasures } from './use-measures';
+import { ComparisonTextRows } from './comparison-text-rows';
+import { MEASURE_NAMES, TRACK_MEASURE_NAMES, useMeasures, type MeasureName } from './use-measures';
 
-export function ComparisonCard({ first, second }: { first: Session; second: Session }) {
+interface SessionPair {
+  first: Session;
+  second: Session;
+}
+
+export function TrackComparisonCard(sessions: SessionPair) {
+  const { t } = useTranslation();
+  return (
+    <Card title={t('log.track.title')}>
+      <MeasureRows {...sessions} names={TRACK_MEASURE_NAMES} />
+    </Card>
+  );
+}
+
+export function ComparisonCard(sessions: SessionPair) {
+  const { t } = useTranslation();
+  return (
+    <Card title={t('log.conditions.title')} info={t('log.conditions.info')}>
+      <MeasureRows {...sessions} names={MEASURE_NAMES} />
+      <ComparisonTextRows {...sessions} />
+    </Card>
+  );
+}
+
+function MeasureRows({ first, second, names }: SessionPair & { names: readonly MeasureName[] }) {
   const { t } = useTranslation();
   const firstMeasures = useMeasures(first);
   const secondMeasures = useMeasures(second);
-  return (
-    <Card title={t('log.conditions.title')} info={t('log.conditions.info')}>
-      {MEASURE_NAMES.map((name) => {
-        const measure = t(`log.measures.${name}`);
-        const left = firstMeasures[name];
-        const right = secondMeasures[name];
-        const label = t('log.compare.measure', {
-          measure,
-          first: left.description,
-          second: right.description,
-        });
-        return (
-          <View key={name} accessible role="img" aria-label={label} style={styles.row}>
-            <View style={styles.value}>
-              <ValueTile size="small" {...left.tile} />
-            </View>
-            <View style={styles.bars}>
-              <AppText variant="caption" color="textSecondary" isCentered isDense>
-                {measure}
-              </AppText>
-              <PairedBars values={[left.value, right.value]} />
-            </View>
-            <View style={[styles.value, styles.rightValue]}>
-              <ValueTile size="small" {...right.tile} />
-            </View>
-          </View>
-        );
-      })}
-    </Card>
-  );
+  return names.map((name) => {
+    const measure = t(`log.measures.${name}`);
+    const left = firstMeasures[name];
+    const right = secondMeasures[name];
+    const label = t('log.compare.measure', {
+      measure,
+      first: left.description,
+      second: right.description,
+    });
+    return (
+      <View key={name} accessible role="img" aria-label={label} style={styles.row}>
+        <View style={styles.value}>
+          <ValueTile size="small" {...left.tile} />
+        </View>
+        <View style={styles.bars}>
+          <AppText variant="caption" color="textSecondary" isCentered isDense>
+            {measure}
+          </AppText>
+          <PairedBars values={[left.value, right.value]} />
+        </View>
+        <View style={[styles.value, styles.rightValue]}>
+          <ValueTile size="small" {...right.tile} />
+        </View>
+      </View>
+    );
+  });
 }
 
 const styles = StyleSheet.create({

@@ -10,6 +10,8 @@ import { PAST_FORECAST_DAY_COUNT } from '@/domain/sessions/session-snapshot';
 import { useSessionSnapshot } from '@/hooks/forecast/use-session-snapshot';
 import { useIsOnline } from '@/hooks/use-is-online';
 
+import { SessionTideRow } from './session-tide-row';
+
 const SKELETON_BLOCKS = [{ height: 60 }, { height: 60 }];
 
 /** Replaces the conditions of a session that has no snapshot. */
@@ -32,6 +34,7 @@ export function MissingConditionsCard({ session }: { session: Session }) {
           <Button icon="refresh" label={t('log.missing.fetch')} onPress={fetchSnapshot} />
         </>
       )}
+      <SessionTideRow session={session} />
     </Card>
   );
 }

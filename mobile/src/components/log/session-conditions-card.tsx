@@ -1,43 +1,78 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { formatWaves } from '@/components/forecast/format-waves';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
-import { ValueTile } from '@/components/ui/value-tile';
+import { tileStyles, ValueTile } from '@/components/ui/value-tile';
 import { SPACING } from '@/constants/theme';
 import type { Session } from '@/domain/sessions/session';
+import { summarizeSession } from '@/domain/sessions/session-summary';
+import { useFormatter } from '@/hooks/use-formatter';
 
-import { MEASURE_NAMES, useMeasures } from './use-measures';
+import { SessionTideRow } from './session-tide-row';
+import { useMeasures } from './use-measures';
+import { useWindDirection } from './use-wind-direction';
 
+const WIND_NAMES = ['windKt', 'gustKt'] as const;
+const SWELL_NAMES = ['swellM', 'swellPeriodS'] as const;
+
+/** Leads with the wind, or with the swell for surf. */
 export function SessionConditionsCard({ session }: { session: Session }) {
   const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { formatDirection, formatSpeed, formatTemperature } = formatter;
   const measures = useMeasures(session);
+  const windDirection = useWindDirection(session).text;
+  const { windKt, gustKt, swellM, swellPeriodS, swellDirDeg, tempC } = summarizeSession(session);
+  const isSwellFirst = session.activity.sport === 'surf' && Boolean(swellM);
+
+  function formatSwell(swell: string): string {
+    if (swellDirDeg === null) return swell;
+    return t('log.conditions.swellFrom', { swell, direction: formatDirection(swellDirDeg) });
+  }
+
+  const windText = t('wind.pair', { wind: formatSpeed(windKt), gust: formatSpeed(gustKt) });
+  const details = [
+    isSwellFirst && `${windText} · ${windDirection}`,
+    !isSwellFirst && swellM && formatSwell(formatWaves(formatter, swellM, swellPeriodS)),
+    tempC !== null && t('log.conditions.air', { temperature: formatTemperature(tempC) }),
+  ];
+
   return (
     <Card title={t('log.conditions.title')} info={t('log.conditions.info')}>
-      <View style={styles.measures}>
-        {MEASURE_NAMES.map((name) => {
-          const label = t(`log.measures.${name}`);
-          const { description, tile } = measures[name];
-          return (
+      <View style={styles.row}>
+        <View style={tileStyles.pair}>
+          {(isSwellFirst ? SWELL_NAMES : WIND_NAMES).map((name, index) => (
             <View
               key={name}
               accessible
-              aria-label={`${label}, ${description}`}
-              style={styles.measure}
+              aria-label={`${t(`log.measures.${name}`)}, ${measures[name].description}`}
             >
-              <ValueTile {...tile} />
-              <AppText variant="caption" color="textSecondary" isCentered isDense>
-                {label}
-              </AppText>
+              <ValueTile
+                {...measures[name].tile}
+                {...(name === 'gustKt' && { unit: t('wind.gust') })}
+                isSwell={isSwellFirst}
+                side={index === 0 ? 'left' : 'right'}
+              />
             </View>
-          );
-        })}
+          ))}
+        </View>
+        <View style={styles.text}>
+          <AppText variant="strong">
+            {isSwellFirst ? formatSwell(t('log.measures.swellM')) : windDirection}
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
+            {details.filter(Boolean).join(' · ')}
+          </AppText>
+        </View>
       </View>
+      <SessionTideRow session={session} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  measures: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md, marginTop: SPACING.xs },
-  measure: { flexGrow: 1, minWidth: '33%', alignItems: 'center', gap: SPACING.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.md },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
 });

@@ -29,17 +29,20 @@ interface SessionRowProps {
 
 export function SessionRow({ session, isFirst, isLast, isSelected, onPress }: SessionRowProps) {
   const { t } = useTranslation();
-  const { formatSpeed } = useFormatter();
+  const { formatSpeed, formatDistanceValue, distanceUnitLabel } = useFormatter();
   const isNarrow = useIsNarrow();
   const text = useSessionText();
   const { windKt, gustKt, durationMs } = summarizeSession(session);
   const spotName = text.getSpotName(session);
   const timeText = `${text.formatStart(session, 'shortWeekdayDay')} · ${text.formatStartTime(session)} · ${text.formatDuration(durationMs)}`;
   const isProvisional = hasProvisionalHours(session.snapshot);
+  const distance =
+    session.track && `${formatDistanceValue(session.track.distanceM)} ${distanceUnitLabel}`;
   const label = [
     spotName,
     text.getActivityName(session),
     timeText,
+    ...(distance ? [t('log.track.hint', { distance })] : []),
     session.rating === null ? t('log.unrated') : t('stars', { count: session.rating }),
     windKt === null
       ? t('log.noConditions')
@@ -70,7 +73,15 @@ export function SessionRow({ session, isFirst, isLast, isSelected, onPress }: Se
           {isProvisional && <AppText variant="caption">{t('log.provisional.label')}</AppText>}
           <View style={styles.lastLine}>
             <SessionRating rating={session.rating} />
-            {isNarrow && windPair}
+            {distance && (
+              <View style={styles.distance}>
+                <Icon name="analytics-outline" size={14} color="brand" />
+                <AppText variant="caption" color="textSecondary">
+                  {distance}
+                </AppText>
+              </View>
+            )}
+            {isNarrow && <View style={styles.narrowWind}>{windPair}</View>}
           </View>
         </View>
         {!isNarrow && windPair}
@@ -91,6 +102,8 @@ export function SessionRow({ session, isFirst, isLast, isSelected, onPress }: Se
 const styles = StyleSheet.create({
   segment: { marginHorizontal: SPACING.lg, paddingHorizontal: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.md },
-  lastLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  lastLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  distance: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  narrowWind: { marginLeft: 'auto' },
   text: { flex: 1, gap: SPACING.xxs, marginLeft: SPACING.xs },
 });

@@ -1,11 +1,13 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { DataCredits } from '@/components/forecast/data-credits';
-import { Button, TextButton } from '@/components/ui/button';
+import { Button, IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { NotFoundScreen } from '@/components/ui/not-found-screen';
-import { BackButton, Screen, ScreenScroll, screenStyles } from '@/components/ui/screen';
+import { BackButton, Screen, ScreenScroll } from '@/components/ui/screen';
+import { SPACING } from '@/constants/theme';
 import type { Session } from '@/domain/sessions/session';
 import { deleteSession, useSessions } from '@/stores/sessions';
 
@@ -15,26 +17,36 @@ import { MissingConditionsCard } from './missing-conditions-card';
 import { openSessionPicker } from './open-session-picker';
 import { SessionConditionsCard } from './session-conditions-card';
 import { SessionNotes } from './session-notes';
+import { SessionPicture } from './session-picture';
 import { SessionSummaryCard } from './session-summary-card';
 import { SnapshotBanner } from './snapshot-banner';
 import { SnapshotTable } from './snapshot-table';
 import { useDisplayedSession } from './use-displayed-session';
+import { useSessionText } from './use-session-text';
+
+const TRACK_PICTURE_HEIGHT = 208;
+const SPOT_PICTURE_HEIGHT = 120;
 
 export function SessionScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const { session, isLoading } = useDisplayedSession(id);
+  const { getSpotName } = useSessionText();
   if (!session && !isLoading) return <NotFoundScreen />;
 
   const editButton = session && (
-    <TextButton
+    <IconButton
+      icon="create-outline"
       label={t('actions.edit')}
       onPress={() => router.push({ pathname: '/session/edit/[id]', params: { id } })}
-      style={screenStyles.headerAction}
     />
   );
   return (
-    <Screen title={t('log.detail.title')} headerLeft={<BackButton />} headerRight={editButton}>
+    <Screen
+      title={session ? getSpotName(session) : t('log.detail.title')}
+      headerLeft={<BackButton />}
+      headerRight={editButton}
+    >
       {session ? <SessionDetails session={session} /> : <LogSkeleton />}
     </Screen>
   );
@@ -47,6 +59,11 @@ function SessionDetails({ session }: { session: Session }) {
 
   return (
     <ScreenScroll>
+      <SessionPicture
+        session={session}
+        height={session.track ? TRACK_PICTURE_HEIGHT : SPOT_PICTURE_HEIGHT}
+        style={styles.picture}
+      />
       <SessionSummaryCard session={session} />
       <SnapshotBanner session={session} />
       {hasConditions ? (
@@ -67,7 +84,12 @@ function SessionDetails({ session }: { session: Session }) {
         />
       )}
       <DeleteSessionButton session={session} onConfirm={() => deleteSession(session.id)} />
-      {hasConditions && <DataCredits />}
+      <DataCredits />
     </ScreenScroll>
   );
 }
+
+const styles = StyleSheet.create({
+  // Cancels the padding of ScreenScroll.
+  picture: { marginTop: -SPACING.md, marginHorizontal: -SPACING.lg },
+});

@@ -3,54 +3,94 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
-import { SportIcon } from '@/components/ui/sport-icon';
-import { Stars } from '@/components/ui/stars';
+import { Divider } from '@/components/ui/list';
+import { StarInput, Stars } from '@/components/ui/stars';
+import { tileStyles } from '@/components/ui/value-tile';
 import { SPACING } from '@/constants/theme';
+import { isWaterSport } from '@/domain/activity';
 import { getSessionDurationMs, type Session } from '@/domain/sessions/session';
 import { hasDifferentUtcOffset } from '@/domain/time-zone';
 import { useFormatter } from '@/hooks/use-formatter';
+import { saveSession } from '@/stores/sessions';
 
-import { SessionDial } from './session-dial';
+import { useMeasures } from './use-measures';
 import { useSessionText } from './use-session-text';
 
 export function SessionSummaryCard({ session }: { session: Session }) {
   const { t } = useTranslation();
   const { formatTimeSpan } = useFormatter();
   const text = useSessionText();
+  const { distanceM, bestSpeedKt } = useMeasures(session);
   const timeZone = session.spot.timeZone ?? undefined;
   const span = { start: Date.parse(session.start), end: Date.parse(session.end) };
-  const timeRange = formatTimeSpan(span, timeZone);
+  const heading = [
+    text.formatStart(session, 'shortWeekdayDate'),
+    formatTimeSpan(span, timeZone),
+    text.getActivityName(session),
+  ].join(' · ');
   return (
     <Card>
-      <AppText variant="headline" role="heading">
-        {text.getSpotName(session)}
-      </AppText>
       <View style={styles.row}>
-        <View style={styles.details}>
-          <View style={styles.row}>
-            <SportIcon sport={text.getActivity(session).sport} size={20} />
-            <AppText variant="strong" style={styles.activityName}>
-              {text.getActivityName(session)}
-            </AppText>
-          </View>
-          <AppText color="textSecondary">
-            {`${text.formatStart(session, 'weekdayDate')}\n${timeRange} · ${text.formatDuration(getSessionDurationMs(session))}`}
-          </AppText>
-          {timeZone && hasDifferentUtcOffset(timeZone, Date.parse(session.start)) && (
-            <AppText variant="caption" color="textSecondary">
-              {t('log.detail.spotTime')}
-            </AppText>
-          )}
-          {session.rating !== null && <Stars rating={session.rating} size={20} />}
-        </View>
-        {session.snapshot.length > 0 && <SessionDial session={session} />}
+        <AppText variant="strong" style={styles.heading}>
+          {heading}
+        </AppText>
+        {session.rating !== null && <Stars rating={session.rating} />}
       </View>
+      {timeZone && hasDifferentUtcOffset(timeZone, span.start) && (
+        <AppText variant="caption" color="textSecondary">
+          {t('log.detail.spotTime')}
+        </AppText>
+      )}
+      <View style={[styles.row, styles.figures]}>
+        {distanceM.value !== null && <Figure {...distanceM.tile} label={t('log.track.distance')} />}
+        {bestSpeedKt.value !== null && (
+          <Figure {...bestSpeedKt.tile} label={t('log.track.bestSpeed')} />
+        )}
+        <Figure
+          value={text.formatDuration(getSessionDurationMs(session))}
+          label={t(isWaterSport(session.activity) ? 'log.totals.duration' : 'log.detail.duration')}
+        />
+      </View>
+      {session.rating === null && (
+        <>
+          <Divider />
+          <AppText variant="strong">{t('log.detail.rate')}</AppText>
+          <StarInput
+            label={t('log.detail.rate')}
+            rating={null}
+            onChange={(rating) => saveSession({ ...session, rating })}
+          />
+        </>
+      )}
     </Card>
   );
 }
 
+function Figure({ value, unit, label }: { value: string; unit?: string; label: string }) {
+  return (
+    <View
+      accessible
+      aria-label={[value, unit, label].filter(Boolean).join(' ')}
+      style={styles.figure}
+    >
+      <AppText variant="valueLarge" isDense>
+        {value}
+        {unit && (
+          <AppText variant="unit" isDense style={tileStyles.unit}>
+            {` ${unit}`}
+          </AppText>
+        )}
+      </AppText>
+      <AppText variant="caption" color="textSecondary" isDense>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  details: { flex: 1, alignItems: 'flex-start', gap: SPACING.sm },
-  activityName: { flexShrink: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs },
+  heading: { flexGrow: 1, flexShrink: 1 },
+  figures: { gap: SPACING.sm },
+  figure: { flexGrow: 1 },
 });

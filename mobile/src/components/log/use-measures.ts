@@ -5,6 +5,7 @@ import { summarizeSession } from '@/domain/sessions/session-summary';
 import { MINUTE_MS } from '@/domain/time';
 import { useFormatter } from '@/hooks/use-formatter';
 
+export const TRACK_MEASURE_NAMES = ['distanceM', 'bestSpeedKt'] as const;
 export const MEASURE_NAMES = [
   'windKt',
   'gustKt',
@@ -13,7 +14,7 @@ export const MEASURE_NAMES = [
   'tempC',
   'duration',
 ] as const;
-export type MeasureName = (typeof MEASURE_NAMES)[number];
+export type MeasureName = (typeof MEASURE_NAMES | typeof TRACK_MEASURE_NAMES)[number];
 
 export interface Measure {
   /** In the stored unit. Null is missing. */
@@ -46,7 +47,14 @@ export function useMeasures(session: Session): Record<MeasureName, Measure> {
 
   const { windKt, gustKt, swellM, swellPeriodS, tempC } = summary;
   const minutes = summary.durationMs / MINUTE_MS;
+  const { distanceM = null, bestSpeedKt = null } = session.track ?? {};
   return {
+    distanceM: createMeasure(
+      distanceM,
+      formatter.formatDistanceValue(distanceM),
+      formatter.distanceUnitLabel,
+    ),
+    bestSpeedKt: createMeasure(bestSpeedKt, formatSpeedValue(bestSpeedKt, 1), speedUnitLabel),
     windKt: createMeasure(windKt, formatSpeedValue(windKt), speedUnitLabel, true),
     gustKt: createMeasure(gustKt, formatSpeedValue(gustKt), speedUnitLabel, true),
     swellM: createMeasure(swellM, formatter.formatHeightValue(swellM), formatter.heightUnitLabel),

@@ -5,7 +5,7 @@ import type { Session } from './session';
 /** A comma between two digits is a decimal separator. */
 const SEPARATOR_PATTERN = /;|,(?!\d)|(?<!\d),/;
 
-function splitEntries(text: string): string[] {
+export function splitEntries(text: string): string[] {
   return text
     .split(SEPARATOR_PATTERN)
     .map((entry) => entry.trim())

@@ -7,7 +7,7 @@ import { hasProvisionalHours } from './session-snapshot';
 const MIN_RESULTANT_LENGTH = 0.1;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
-type MeanMeasure = 'windKt' | 'dirDeg' | 'swellM' | 'swellPeriodS' | 'tempC';
+type MeanMeasure = 'windKt' | 'dirDeg' | 'swellM' | 'swellPeriodS' | 'swellDirDeg' | 'tempC';
 
 /** Means over the session, except `gustKt`, the maximum. A measure with no value is null. */
 export type SessionSummary = Pick<SnapshotHour, MeanMeasure | 'gustKt'> & { durationMs: number };
@@ -58,12 +58,14 @@ export function summarizeSession(session: Session): SessionSummary {
   const gustsKt = listSamples(session, 'gustKt').map(({ value }) => value);
   // Flat water stores a period of 0, which means that there are no waves to time.
   const periodSamples = listSamples(session, 'swellPeriodS').filter(({ value }) => value > 0);
+  const swellM = computeWeightedMean(listSamples(session, 'swellM'));
   return {
     windKt: computeWeightedMean(listSamples(session, 'windKt')),
     gustKt: getExtent(gustsKt).max,
     dirDeg: computeMeanBearing(listSamples(session, 'dirDeg')),
-    swellM: computeWeightedMean(listSamples(session, 'swellM')),
+    swellM,
     swellPeriodS: computeWeightedMean(periodSamples),
+    swellDirDeg: swellM ? computeMeanBearing(listSamples(session, 'swellDirDeg')) : null,
     tempC: computeWeightedMean(listSamples(session, 'tempC')),
     durationMs: getSessionDurationMs(session),
   };

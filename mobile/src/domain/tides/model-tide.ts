@@ -2,7 +2,7 @@ import { HOUR_MS, MINUTE_MS } from '../time';
 import type { SpotTide, TideExtremum, TidePoint } from './tide';
 
 /** A smaller rise or fall is noise in the model, not a tide. */
-const MIN_TIDE_RANGE_M = 0.045;
+export const MIN_TIDE_RANGE_M = 0.045;
 /** The model's high and low waters come 30 to 80 minutes before those of gauges. */
 const MODEL_DELAY_MINUTES = 30;
 export const MODEL_RESOLUTION_MINUTES = 30;

@@ -112,6 +112,10 @@ export function createQuantityFormat(t: TFunction, units: Units, numberFormat: N
     return formatQuantity(distance, distanceUnitLabel, distance < 10 ? 1 : 0);
   }
 
+  function formatDistanceValue(distanceM: number | null): string {
+    return formatNumber(distanceM === null ? null : distanceM / longDistanceUnitM, 1);
+  }
+
   return {
     /** For code that treats several quantities alike. */
     measures: { speed, height, period, rain },
@@ -154,5 +158,8 @@ export function createQuantityFormat(t: TFunction, units: Units, numberFormat: N
 
     /** "3.2 km" or "2 mi". Short distances are in metres or feet: "200 m", "660 ft". */
     formatDistance,
+    distanceUnitLabel,
+    /** "33.6", always in `distanceUnitLabel`. */
+    formatDistanceValue,
   };
 }

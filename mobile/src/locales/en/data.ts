@@ -4,7 +4,7 @@ export const data = {
   logFull: 'Your log is full. Export your data to keep it, then delete some old sessions.',
   export: {
     title: 'Export',
-    text: 'Your spots, activities, gear, sessions, checklists, businesses, news sources and settings live only on this phone. Save them as one file, to keep or to move to a new phone.',
+    text: 'Your spots, activities, gear, sessions, tracks, checklists, businesses, news sources and settings live only on this phone. Save them as one file, to keep or to move to a new phone.',
     action: 'Export my data',
     anyway: 'Export anyway',
     incomplete:
@@ -117,6 +117,6 @@ export const data = {
       maps: { title: 'Maps', text: 'Google receives the area of each map you look at.' },
     },
     footer:
-      'No account and no analytics. Your notes, ratings and checklists are never sent, and the check that you are at a spot happens on this phone.',
+      'No account and no analytics. Your tracks, notes, ratings and checklists are never sent, and the check that you are at a spot happens on this phone.',
   },
 };

@@ -50,10 +50,31 @@ export const log = {
     swellPeriodS: 'Period',
     tempC: 'Air',
     duration: 'Duration',
+    distanceM: 'Distance',
+    bestSpeedKt: 'Best 10 seconds',
+    swellDirection: 'Swell direction',
+    tide: 'Tide',
+  },
+  track: {
+    title: 'Track',
+    distance: 'distance',
+    bestSpeed: 'best 10 seconds',
+    hint: 'Track of {{distance}}',
+    picture:
+      'Map of your track. It spans {{width}} from west to east and {{height}} from north to south.',
+  },
+  tide: {
+    summary: 'Tide {{trend}}',
+    rising: 'rising',
+    falling: 'falling',
+    risingThenFalling: 'rising, then falling',
+    fallingThenRising: 'falling, then rising',
   },
   conditions: {
     title: 'Conditions',
-    info: 'These come from the forecast saved with each session, not from measurements. Values are averaged over the time of the session, except the gust, which is the strongest. A dash is a missing value.',
+    info: 'These come from the forecast saved with each session, not from measurements. Values are averaged over the time of the session, except the gust, which is the strongest. A dash is a missing value.\n\nThe tide is predicted from the spot’s gauge, with heights above its chart datum. With no gauge, a model gives a rough trend. It is not for navigation.',
+    swellFrom: '{{swell}} from {{direction}}',
+    air: 'Air\u00A0{{temperature}}',
   },
   provisional: {
     label: 'Provisional conditions',
@@ -76,6 +97,8 @@ export const log = {
   detail: {
     title: 'Session',
     spotTime: 'Times are local to the spot.',
+    duration: 'duration',
+    rate: 'How was it?',
     noNotes: 'No gear or notes yet.',
     compare: 'Compare with another',
     delete: 'Delete session',
@@ -87,6 +110,8 @@ export const log = {
     pickTitle: 'Pick sessions',
     pickFirst: 'Pick two sessions to compare.',
     pickSecond: 'Now pick one to compare with {{session}}.',
+    provisional:
+      'The conditions of {{spot}} ({{date}}) are provisional: they come from an earlier forecast.',
     measure: '{{measure}}: {{first}} against {{second}}',
   },
 };

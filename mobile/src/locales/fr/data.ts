@@ -7,7 +7,7 @@ export const data: typeof english = {
     'Votre journal est plein. Exportez vos données pour les garder, puis supprimez d’anciennes sessions.',
   export: {
     title: 'Exporter',
-    text: 'Vos spots, activités, équipements, sessions, checklists, commerces, sources d’actualités et réglages ne sont que sur ce téléphone. Enregistrez-les dans un fichier, à conserver ou pour changer de téléphone.',
+    text: 'Vos spots, activités, équipements, sessions, traces, checklists, commerces, sources d’actualités et réglages ne sont que sur ce téléphone. Enregistrez-les dans un fichier, à conserver ou pour changer de téléphone.',
     action: 'Exporter mes données',
     anyway: 'Exporter quand même',
     incomplete:
@@ -122,6 +122,6 @@ export const data: typeof english = {
       maps: { title: 'Cartes', text: 'Google reçoit la zone de chaque carte que vous affichez.' },
     },
     footer:
-      'Ni compte ni mesure d’audience. Vos notes, évaluations et checklists ne sont jamais envoyées, et votre présence sur un spot est vérifiée sur ce téléphone.',
+      'Ni compte ni mesure d’audience. Vos traces, notes, évaluations et checklists ne sont jamais envoyées, et votre présence sur un spot est vérifiée sur ce téléphone.',
   },
 };

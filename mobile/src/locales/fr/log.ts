@@ -52,10 +52,31 @@ export const log: typeof english = {
     swellPeriodS: 'Période',
     tempC: 'Air',
     duration: 'Durée',
+    distanceM: 'Distance',
+    bestSpeedKt: 'Max. sur 10\u00A0s',
+    swellDirection: 'Direction de la houle',
+    tide: 'Marée',
+  },
+  track: {
+    title: 'Trace',
+    distance: 'distance',
+    bestSpeed: 'max. sur 10\u00A0s',
+    hint: 'Trace de {{distance}}',
+    picture:
+      'Carte de votre trace. Elle s’étend sur {{width}} d’ouest en est et sur {{height}} du nord au sud.',
+  },
+  tide: {
+    summary: 'Marée {{trend}}',
+    rising: 'montante',
+    falling: 'descendante',
+    risingThenFalling: 'montante, puis descendante',
+    fallingThenRising: 'descendante, puis montante',
   },
   conditions: {
     title: 'Conditions',
-    info: 'Elles viennent de la prévision gardée avec chaque session, pas de mesures. Les valeurs sont des moyennes sur la durée de la session, sauf la rafale, qui est la plus forte. Un tiret signale une valeur manquante.',
+    info: 'Elles viennent de la prévision gardée avec chaque session, pas de mesures. Les valeurs sont des moyennes sur la durée de la session, sauf la rafale, qui est la plus forte. Un tiret signale une valeur manquante.\n\nLa marée est prédite d’après le marégraphe du spot, avec des hauteurs au-dessus de son zéro hydrographique. Sans marégraphe, un modèle donne une tendance approximative. Elle ne convient pas à la navigation.',
+    swellFrom: '{{swell}}, secteur {{direction}}',
+    air: 'Air\u00A0{{temperature}}',
   },
   provisional: {
     label: 'Conditions provisoires',
@@ -80,6 +101,8 @@ export const log: typeof english = {
   detail: {
     title: 'Session',
     spotTime: 'Les heures sont celles du spot.',
+    duration: 'durée',
+    rate: 'C’était comment\u00A0?',
     noNotes: 'Pas encore de matériel ni de notes.',
     compare: 'Comparer avec une autre',
     delete: 'Supprimer la session',
@@ -91,6 +114,8 @@ export const log: typeof english = {
     pickTitle: 'Sélection',
     pickFirst: 'Choisissez deux sessions à comparer.',
     pickSecond: 'Choisissez celle à comparer avec {{session}}.',
+    provisional:
+      'Les conditions de {{spot}} ({{date}}) sont provisoires\u00A0: elles viennent d’une ancienne prévision.',
     measure: '{{measure}}\u00A0: {{first}} contre {{second}}',
   },
 };
