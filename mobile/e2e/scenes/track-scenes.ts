@@ -28,7 +28,7 @@ const DOWNWINDER = buildTrackedSession(8, 'Lacanau', 'kitesurf', {
   isOneWay: true,
 });
 const SURF_SESSION = buildTrackedSession(7, 'La Torche', 'surf', {
-  launch: { lat: 47.8405, lon: -4.3508 },
+  launch: { lat: 47.8405, lon: -4.3462 },
   bearingDeg: 290,
   reachM: 200,
   reachCount: 16,

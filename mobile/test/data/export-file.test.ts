@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import fc from 'fast-check';
 
+import { mergeBackup } from '@/domain/backup-merge';
 import { RECORD_COLLECTION_NAMES } from '@/domain/personal-data';
 import { getUnits } from '@/domain/settings';
 import { DEFAULT_SPOT_RULES } from '@/domain/spot-rules';
@@ -10,7 +11,7 @@ import { METRIC_UNITS } from '@/domain/units';
 import { COLLECTIONS, reporterCollection } from '@/stores/collections';
 import { decodeExportFile, encodeExportFile } from '@/stores/export-file';
 import { migrateActivitiesToVersion2 } from '@/stores/migrations';
-import { readPersonalData, replacePersonalData } from '@/stores/personal-data';
+import { deletePersonalData, readPersonalData, replacePersonalData } from '@/stores/personal-data';
 import { openStorage } from '@/stores/storage/storage-handle';
 
 import { createMemoryLogger } from '../fakes/memory-logger';
@@ -19,8 +20,10 @@ import sampleData from '../fixtures/format-1/expected-data.json';
 import feedSourcesStorage from '../fixtures/format-1/feed-sources-storage.json';
 import initialStorage from '../fixtures/format-1/storage.json';
 import gearStorage from '../fixtures/gear-1/storage.json';
+import { buildSpot } from '../helpers/builders';
 import { personalDataArbitrary } from '../helpers/personal-data-arbitrary';
 import { buildPersonalData } from '../helpers/personal-data-builders';
+import { buildSession, buildTrack } from '../helpers/session-builders';
 import { US_SETTINGS } from '../helpers/units';
 
 const exportedAt = '2026-06-16T10:00:00.000Z';
@@ -45,6 +48,37 @@ test('export, then import on a new phone, is the identity', async () => {
     }),
     { seed: 1, numRuns: 60 },
   );
+});
+
+test('export, delete all and import returns everything', async () => {
+  const data = buildPersonalData({
+    spots: [
+      buildSpot({
+        tideRule: { stage: 'high', minutesBefore: 60, minutesAfter: 90 },
+        note: 'Rocks',
+      }),
+    ],
+    sessions: [buildSession({ rating: null, track: buildTrack() })],
+    settings: {
+      ...DATA.settings,
+      ...US_SETTINGS,
+      freeHours: { ...DATA.settings.freeHours, weekdays: { startHour: 17, endHour: 24 } },
+      alerts: { isEveningOn: true, eveningMinutes: 1200, isChangeOn: true, wasOffered: true },
+    },
+  });
+  const storage = createMemoryStorage();
+  await openStorage(storage, createMemoryLogger());
+  await replacePersonalData(data);
+  const json = await exportStores();
+  await deletePersonalData();
+  expect(await storage.getAllKeys()).toEqual([]);
+
+  await openStorage(storage, createMemoryLogger());
+  const { data: emptyData } = await readPersonalData();
+  await replacePersonalData(mergeBackup(emptyData, decodeText(json).data, emptyData.settings));
+
+  await openStorage(storage, createMemoryLogger());
+  expect((await readPersonalData()).data).toEqual(data);
 });
 
 test('an export holds the corrupt entries under setAside', () => {

@@ -58,9 +58,18 @@ test('a session without a snapshot has only a duration', () => {
     windKt: null,
     gustKt: null,
     dirDeg: null,
+    swellDirDeg: null,
     swellM: null,
     swellPeriodS: null,
     tempC: null,
     durationMs: 2 * HOUR_MS,
   });
+});
+
+test.each([
+  [1, 0],
+  [0, null],
+])('a swell of %d m from 350° and 10° has the direction %p', (swellM, expected) => {
+  const hours = [350, 10].map((swellDirDeg) => ({ swellM, swellDirDeg }));
+  expect(summarizeHours(hours).swellDirDeg).toBe(expected);
 });

@@ -9,8 +9,10 @@ import { tileStyles } from '@/components/ui/value-tile';
 import { SPACING } from '@/constants/theme';
 import { isWaterSport } from '@/domain/activity';
 import { getSessionDurationMs, type Session } from '@/domain/sessions/session';
+import { DAY_MS } from '@/domain/time';
 import { hasDifferentUtcOffset } from '@/domain/time-zone';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useNow } from '@/hooks/use-now';
 import { saveSession } from '@/stores/sessions';
 
 import { useMeasures } from './use-measures';
@@ -23,8 +25,9 @@ export function SessionSummaryCard({ session }: { session: Session }) {
   const { distanceM, bestSpeedKt } = useMeasures(session);
   const timeZone = session.spot.timeZone ?? undefined;
   const span = { start: Date.parse(session.start), end: Date.parse(session.end) };
+  const isThisYear = new Date(span.start).getFullYear() === new Date(useNow(DAY_MS)).getFullYear();
   const heading = [
-    text.formatStart(session, 'shortWeekdayDate'),
+    text.formatStart(session, isThisYear ? 'shortWeekdayDayMonth' : 'shortWeekdayDate'),
     formatTimeSpan(span, timeZone),
     text.getActivityName(session),
   ].join(' · ');
