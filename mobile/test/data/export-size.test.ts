@@ -16,7 +16,6 @@ import {
 } from '@/domain/sessions/log-capacity';
 import { MAX_EXPORT_BYTES } from '@/domain/personal-data';
 import { MAX_GEAR_NOTES_LENGTH, MAX_NOTES_LENGTH } from '@/domain/sessions/session';
-import { MAX_TRACK_POINT_COUNT } from '@/domain/sessions/session-track';
 import { MAX_SPOT_COUNT } from '@/domain/spot';
 import { countUtf8Bytes } from '@/domain/text';
 import { encodeExportFile } from '@/stores/export-file';
@@ -29,7 +28,7 @@ import {
   buildSpot,
 } from '../helpers/builders';
 import { buildPersonalData } from '../helpers/personal-data-builders';
-import { buildSession, buildTrack } from '../helpers/session-builders';
+import { buildSession, LARGEST_TRACK } from '../helpers/session-builders';
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 
@@ -47,8 +46,7 @@ const LARGEST_SESSION = buildSession({
   end: '2026-06-15T12:30:00.000Z',
   gearNotes: createFourByteText(MAX_GEAR_NOTES_LENGTH),
   notes: createFourByteText(MAX_NOTES_LENGTH),
-  // The longest polyline number, whose final character JSON escapes.
-  track: buildTrack({ path: '~~~~~\\'.repeat(2 * MAX_TRACK_POINT_COUNT) }),
+  track: LARGEST_TRACK,
 });
 const FULL_LOG_COUNT = Math.floor(
   MAX_LOG_BYTES / estimateSessionBytes({ ...LARGEST_SESSION, id: randomUUID() }),
@@ -63,7 +61,7 @@ test.each([
   ['the largest sessions without a track', { ...LARGEST_SESSION, track: null }],
   [
     'sessions with the largest track and full notes',
-    buildSession({ track: LARGEST_SESSION.track, notes: 'é'.repeat(MAX_NOTES_LENGTH) }),
+    buildSession({ track: LARGEST_TRACK, notes: 'é'.repeat(MAX_NOTES_LENGTH) }),
   ],
 ])('the log holds 2,000 of %s', (_description, session) => {
   expect(hasLogCapacity(repeatRecord(session, 1999), session)).toBe(true);

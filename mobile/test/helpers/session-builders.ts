@@ -1,6 +1,10 @@
 import type { ForecastHour } from '@/domain/forecast/forecast';
 import { snapshotHourSchema, type Session } from '@/domain/sessions/session';
-import { encodeTrackPath, type SessionTrack } from '@/domain/sessions/session-track';
+import {
+  encodeTrackPath,
+  MAX_TRACK_POINT_COUNT,
+  type SessionTrack,
+} from '@/domain/sessions/session-track';
 import { HOUR_MS } from '@/domain/time';
 
 import { buildHour, buildSpot } from './builders';
@@ -65,3 +69,6 @@ export function buildTrack(overrides: Partial<SessionTrack> = {}): SessionTrack 
     ...overrides,
   };
 }
+
+/** Repeats the longest polyline number, whose final character JSON escapes. */
+export const LARGEST_TRACK = buildTrack({ path: '~~~~~\\'.repeat(2 * MAX_TRACK_POINT_COUNT) });
