@@ -21,7 +21,7 @@ export function RestoreScreen() {
   }, [isImported]);
 
   return (
-    <Screen title={t('spotImport.restore')} headerLeft={<BackButton />}>
+    <Screen title={t('spotImport.restoreTitle')} headerLeft={<BackButton />}>
       <ScreenScroll>
         <ImportCard dataImport={dataImport} />
       </ScreenScroll>

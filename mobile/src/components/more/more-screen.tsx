@@ -76,7 +76,7 @@ export function MoreScreen() {
             icon="storefront-outline"
             title={t('businesses.title')}
           />
-          <LinkRow href="/spot/import" icon="download-outline" title={t('spotImport.title')} />
+          <LinkRow href="/spot/import" icon="download-outline" title={t('spotImport.open')} />
         </ListCard>
         <SectionTitle title={t('more.sections.app')} />
         <ListCard>

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, type ViewToken } from 'react-native';
 
@@ -14,6 +14,8 @@ const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 1, minimumViewTime: 10
 
 interface CandidateRowsProps {
   candidates: SpotCandidate[];
+  /** The filter that `candidates` match. A change scrolls to the first row. */
+  query: string;
   selection: CandidateSelection;
   /** Disables the rows that are not selected. */
   isFull: boolean;
@@ -23,9 +25,14 @@ interface CandidateRowsProps {
 }
 
 export function CandidateRows(props: CandidateRowsProps) {
-  const { candidates, selection, isFull, onChange, header, footer } = props;
+  const { candidates, query, selection, isFull, onChange, header, footer } = props;
   const { t } = useTranslation();
   const [viewedCandidates, setViewedCandidates] = useState<ReadonlySet<SpotCandidate>>(new Set());
+  const listRef = useRef<FlatList<SpotCandidate>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
 
   function markViewed({ viewableItems }: { viewableItems: ViewToken<SpotCandidate>[] }): void {
     setViewedCandidates(
@@ -35,6 +42,7 @@ export function CandidateRows(props: CandidateRowsProps) {
 
   return (
     <FlatList
+      ref={listRef}
       testID="spot-candidates"
       data={candidates}
       keyExtractor={({ index }) => String(index)}

@@ -116,6 +116,7 @@ export function CandidatesForm({ list, fileName, spots }: CandidatesFormProps) {
         )}
         <CandidateRows
           candidates={matches}
+          query={deferredQuery}
           selection={selection}
           isFull={selection.size >= capacity}
           onChange={(candidate, isSelected) => changeSelection([candidate], isSelected)}

@@ -63,7 +63,7 @@ export function SpotsScreen() {
           >
             <View style={styles.importActions}>
               <TextButton
-                label={t('spotImport.title')}
+                label={t('spotImport.open')}
                 onPress={() => router.push('/spot/import')}
               />
               <TextButton label={t('spotImport.restore')} onPress={() => router.push('/restore')} />

@@ -1,6 +1,8 @@
 export const spotImport = {
+  open: 'Import spots',
   title: 'Import spots',
   restore: 'Restore a backup',
+  restoreTitle: 'Restore a backup',
   intro: {
     title: 'Bring your spots in',
     message:

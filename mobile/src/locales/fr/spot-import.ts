@@ -1,8 +1,10 @@
 import type { spotImport as english } from '../en/spot-import';
 
 export const spotImport: typeof english = {
-  title: 'Importer des spots',
+  open: 'Importer des spots',
+  title: 'Importer',
   restore: 'Restaurer une sauvegarde',
+  restoreTitle: 'Restauration',
   intro: {
     title: 'Retrouvez vos spots',
     message:
