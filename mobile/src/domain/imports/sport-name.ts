@@ -6,7 +6,7 @@ const SPORT_PATTERNS: [Sport | null, RegExp][] = [
   [null, /\bwind kite/],
   ['kitesurf', /\bkite/],
   ['wingfoil', /\bwing( ?(foil|surf)|ing\b|\b)/],
-  ['windsurf', /\bwind ?(surf|foil)|planche [aà] voile/],
+  ['windsurf', /\bwind ?(surf|foil)|planche \S+ voile/],
   ['sup', /\bsup\b|stand ?up ?paddl|paddle ?board/],
   ['surf', /\bsurf(ing)?\b/],
   ['kayak', /\bkayak/],
@@ -16,6 +16,6 @@ const SPORT_PATTERNS: [Sport | null, RegExp][] = [
 
 /** Finds the sport in an activity's type or title. */
 export function findSport(text = ''): Sport | null {
-  const words = text.toLowerCase().replace(/[_-]/g, ' ');
+  const words = text.toLowerCase().replace(/[\s_-]+/g, ' ');
   return SPORT_PATTERNS.find(([, pattern]) => pattern.test(words))?.[0] ?? null;
 }

@@ -59,6 +59,7 @@ test.each([
   ['<type>stand_up_paddleboarding</type>', 'sup'],
   ['<name>Surf trip</name><type>Windsurfing</type>', 'windsurf'],
   ['<name>Evening wing foil</name><type>Other</type>', 'wingfoil'],
+  ['<name>Planche\u00a0a\u0300 voile</name>', 'windsurf'],
   ['<name>Superb rowing to Wingate</name>', null],
 ])('reads the sport of %s as %s', (header, sport) => {
   expect(runSteps(readTrack(buildGpxTrack([FIXES], { header }))).sport).toBe(sport);
