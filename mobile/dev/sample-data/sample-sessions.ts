@@ -62,17 +62,16 @@ export function buildSampleSessions(
     const activity = activities.find(({ id }) => id === activityId);
     if (!spot || !activity) return [];
     const startTime = findStartTime(spot, targetWindKt, now - index * SEARCH_DAY_COUNT * DAY_MS);
-    const session = toSession(`sample-${index}`, {
+    return toSession(`sample-${index}`, {
       ...copySpot(spot),
       ...copyActivity(activity),
       startTime,
       endTime: startTime + durationHours * HOUR_MS,
       rating,
+      track: index === 0 ? buildSampleTrack({ ...SAMPLE_ROUTE, launch: spot }, startTime) : null,
       gearNotes,
       notes,
     });
-    if (index > 0) return session;
-    return { ...session, track: buildSampleTrack({ ...SAMPLE_ROUTE, launch: spot }, startTime) };
   });
   return Promise.all(sessions.map(addFakeSnapshot));
 }

@@ -10,6 +10,7 @@ import { SPOT_IMPORT_SCENES } from './spot-import-scenes';
 import { SPOTS_SCENES } from './spots-scenes';
 import { TIDE_SCENES } from './tide-scenes';
 import { TRACK_SCENES } from './track-scenes';
+import { TRACK_IMPORT_SCENES } from './track-import-scenes';
 import { WEATHER_SCENES } from './weather-scenes';
 
 /** Every screen and sheet, in each of its states. The audit and the screenshots share it. */
@@ -24,6 +25,7 @@ export const SCENES = [
   ...SPOT_IMPORT_SCENES,
   ...RECORD_SCENES,
   ...TRACK_SCENES,
+  ...TRACK_IMPORT_SCENES,
   ...MORE_SCENES,
   ...RIDER_SCENES,
   ...ALERT_SCENES,

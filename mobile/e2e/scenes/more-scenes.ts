@@ -1,6 +1,9 @@
 import { readFile } from 'node:fs/promises';
 
+import { encodeExportFile } from '@/stores/export-file';
+
 import { TEST_API_KEY } from '../../dev/stand-ins/fake-summary-model';
+import { buildPersonalData } from '../../test/helpers/personal-data-builders';
 import type { Scene, Step } from './scene';
 import {
   chainSteps,
@@ -15,6 +18,11 @@ import {
   waitForTestId,
   waitForText,
 } from './steps';
+
+const BACKUP_JSON = encodeExportFile({
+  exportedAt: '2026-06-01T10:00:00.000Z',
+  data: buildPersonalData(),
+});
 
 const tapNext = tapControl('tutorial.next');
 const summariseDay = tapControl('assistant.summarise');
@@ -75,6 +83,18 @@ export const MORE_SCENES: Scene[] = [
         waitForText('data.import.problems.unknownFormat'),
       ),
       'data-import-preview': chainSteps(importOwnExport, waitForText('data.import.confirmAdd')),
+    },
+  },
+  {
+    url: '/more/data',
+    storage: { 'data:checklists': { version: 99, data: [] } },
+    states: {
+      'data-import-refused': chainSteps(
+        importFile(BACKUP_JSON),
+        waitForText('data.import.mergeProblems.unreadable'),
+        ({ page, t }) =>
+          page.getByRole('button', { name: t('actions.cancel') }).scrollIntoViewIfNeeded(),
+      ),
     },
   },
   {

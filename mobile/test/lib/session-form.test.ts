@@ -32,7 +32,11 @@ describe('createSessionFormSchema', () => {
     expect(getIssues(times)).toEqual(expected);
   });
 
-  test('checks the times of an unrated session', () => {
+  test('accepts an unrated session', () => {
+    expect(getIssues({ rating: null })).toEqual([]);
+  });
+
+  test('checks the times while another field is invalid', () => {
     expect(getIssues({ rating: 0, endTime: 0 })).toContain(
       'endTime: The end must be after the start.',
     );
@@ -71,7 +75,8 @@ describe('toSession', () => {
   test('keeps the track when the times are edited', () => {
     const previous = buildSession({ track: buildTrack() });
     const startTime = values.startTime + HOUR_MS;
-    expect(toSession(previous.id, { ...values, startTime }, previous).track).toEqual(buildTrack());
+    const editedValues = { ...getSessionValues(previous, [], []), startTime };
+    expect(toSession(previous.id, editedValues, previous).track).toEqual(buildTrack());
   });
 
   test('drops the hours of another spot', () => {

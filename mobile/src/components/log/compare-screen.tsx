@@ -9,6 +9,7 @@ import { Card } from '@/components/ui/card';
 import { NotFoundScreen } from '@/components/ui/not-found-screen';
 import { BackButton, Screen, screenStyles } from '@/components/ui/screen';
 import { RADIUS, SPACING } from '@/constants/theme';
+import { isWaterSport } from '@/domain/activity';
 import type { Session } from '@/domain/sessions/session';
 import { hasProvisionalHours } from '@/domain/sessions/session-snapshot';
 import { useColors } from '@/hooks/use-colors';
@@ -86,7 +87,13 @@ function SessionHeading({ session, hasPicture }: { session: Session; hasPicture:
       </AppText>
       <SessionRating rating={session.rating} />
       {hasPicture && (
-        <SessionPicture session={session} height={PICTURE_HEIGHT} style={styles.picture} />
+        <SessionPicture
+          track={session.track}
+          position={session.spot}
+          isOnWater={isWaterSport(session.activity)}
+          height={PICTURE_HEIGHT}
+          style={styles.picture}
+        />
       )}
       <SessionDial session={session} />
     </View>

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/empty-state';
 import { useSpots } from '@/stores/spots';
 
+import { ImportTrackButton } from './import-track-button';
+
 export function LogEmptyState() {
   const { t } = useTranslation();
   const hasSpots = useSpots().length > 0;
@@ -16,6 +18,8 @@ export function LogEmptyState() {
         label: t(hasSpots ? 'log.add' : 'log.empty.addSpot'),
         onPress: () => router.push(hasSpots ? '/session/new' : '/spot/new'),
       }}
-    />
+    >
+      <ImportTrackButton />
+    </EmptyState>
   );
 }

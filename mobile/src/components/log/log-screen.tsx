@@ -8,6 +8,7 @@ import { useProvisionalRefresh } from '@/hooks/forecast/use-session-snapshot';
 import { useSessions } from '@/stores/sessions';
 
 import { BestSessionsCard } from './best-sessions-card';
+import { ImportTrackButton } from './import-track-button';
 import { LogEmptyState } from './log-empty-state';
 import { LogSkeleton } from './log-skeleton';
 import { openSessionPicker } from './open-session-picker';
@@ -40,6 +41,7 @@ export function LogScreen() {
           <>
             <YearTotalsCard sessions={sessions} />
             <BestSessionsCard sessions={sessions} />
+            <ImportTrackButton />
           </>
         }
       />

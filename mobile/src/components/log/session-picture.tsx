@@ -4,10 +4,9 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { CoastDrawing } from '@/components/shore/coast-drawing';
 import { CoastPin } from '@/components/shore/coast-pin';
-import { isWaterSport } from '@/domain/activity';
-import type { Session } from '@/domain/sessions/session';
-import { decodeTrackPath } from '@/domain/sessions/session-track';
+import { decodeTrackPath, type SessionTrack } from '@/domain/sessions/session-track';
 import { projectTrack } from '@/domain/sessions/track-projection';
+import type { Position } from '@/domain/spot';
 import { useFormatter } from '@/hooks/use-formatter';
 
 import { TrackDrawing } from './track-drawing';
@@ -15,17 +14,20 @@ import { TrackDrawing } from './track-drawing';
 const SPOT_METRES_PER_POINT = 30;
 
 interface SessionPictureProps {
-  session: Session;
+  track: SessionTrack | null;
+  /** The spot, which is drawn if `track` cannot be. */
+  position: Position;
+  isOnWater: boolean;
   height: number;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The session's track on the coast, or its spot if it has no track that can be drawn. */
-export function SessionPicture({ session, height, style }: SessionPictureProps) {
+export function SessionPicture({ track, position, isOnWater, height, style }: SessionPictureProps) {
   const { t } = useTranslation();
   const { formatDistance } = useFormatter();
   const [width, setWidth] = useState(0);
-  const positions = session.track ? decodeTrackPath(session.track.path) : [];
+  const positions = track ? decodeTrackPath(track.path) : [];
   const projection = positions.length > 0 ? projectTrack(positions) : null;
   const label =
     projection &&
@@ -43,16 +45,11 @@ export function SessionPicture({ session, height, style }: SessionPictureProps) 
         if (layout.width > 0) setWidth(layout.width);
       }}
     >
-      {width > 0 && projection && (
-        <TrackDrawing
-          {...{ projection, width, height }}
-          isOnWater={isWaterSport(session.activity)}
-        />
-      )}
+      {width > 0 && projection && <TrackDrawing {...{ projection, width, height, isOnWater }} />}
       {width > 0 && !projection && (
         <CoastDrawing
           {...{ width, height }}
-          position={session.spot}
+          position={position}
           metresPerPoint={SPOT_METRES_PER_POINT}
         >
           <CoastPin x={width / 2} y={height / 2} />

@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/card';
 import { NotFoundScreen } from '@/components/ui/not-found-screen';
 import { BackButton, Screen, ScreenScroll } from '@/components/ui/screen';
 import { SPACING } from '@/constants/theme';
+import { isWaterSport } from '@/domain/activity';
 import type { Session } from '@/domain/sessions/session';
 import { deleteSession, useSessions } from '@/stores/sessions';
 
@@ -60,7 +61,9 @@ function SessionDetails({ session }: { session: Session }) {
   return (
     <ScreenScroll>
       <SessionPicture
-        session={session}
+        track={session.track}
+        position={session.spot}
+        isOnWater={isWaterSport(session.activity)}
         height={session.track ? TRACK_PICTURE_HEIGHT : SPOT_PICTURE_HEIGHT}
         style={styles.picture}
       />

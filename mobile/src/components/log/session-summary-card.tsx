@@ -5,7 +5,6 @@ import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { Divider } from '@/components/ui/list';
 import { StarInput, Stars } from '@/components/ui/stars';
-import { tileStyles } from '@/components/ui/value-tile';
 import { SPACING } from '@/constants/theme';
 import { isWaterSport } from '@/domain/activity';
 import { getSessionDurationMs, type Session } from '@/domain/sessions/session';
@@ -15,14 +14,13 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 import { saveSession } from '@/stores/sessions';
 
-import { useMeasures } from './use-measures';
+import { Figure, TrackFigures } from './session-figures';
 import { useSessionText } from './use-session-text';
 
 export function SessionSummaryCard({ session }: { session: Session }) {
   const { t } = useTranslation();
   const { formatTimeSpan } = useFormatter();
   const text = useSessionText();
-  const { distanceM, bestSpeedKt } = useMeasures(session);
   const timeZone = session.spot.timeZone ?? undefined;
   const span = { start: Date.parse(session.start), end: Date.parse(session.end) };
   const isThisYear = new Date(span.start).getFullYear() === new Date(useNow(DAY_MS)).getFullYear();
@@ -45,10 +43,7 @@ export function SessionSummaryCard({ session }: { session: Session }) {
         </AppText>
       )}
       <View style={[styles.row, styles.figures]}>
-        {distanceM.value !== null && <Figure {...distanceM.tile} label={t('log.track.distance')} />}
-        {bestSpeedKt.value !== null && (
-          <Figure {...bestSpeedKt.tile} label={t('log.track.bestSpeed')} />
-        )}
+        {session.track && <TrackFigures track={session.track} />}
         <Figure
           value={text.formatDuration(getSessionDurationMs(session))}
           label={t(isWaterSport(session.activity) ? 'log.totals.duration' : 'log.detail.duration')}
@@ -69,31 +64,8 @@ export function SessionSummaryCard({ session }: { session: Session }) {
   );
 }
 
-function Figure({ value, unit, label }: { value: string; unit?: string; label: string }) {
-  return (
-    <View
-      accessible
-      aria-label={[value, unit, label].filter(Boolean).join(' ')}
-      style={styles.figure}
-    >
-      <AppText variant="valueLarge" isDense>
-        {value}
-        {unit && (
-          <AppText variant="unit" isDense style={tileStyles.unit}>
-            {` ${unit}`}
-          </AppText>
-        )}
-      </AppText>
-      <AppText variant="caption" color="textSecondary" isDense>
-        {label}
-      </AppText>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs },
   heading: { flexGrow: 1, flexShrink: 1 },
   figures: { gap: SPACING.sm },
-  figure: { flexGrow: 1 },
 });

@@ -29,11 +29,12 @@ import { NotesField } from './notes-field';
 import { RatingField } from './rating-field';
 import { SpotField } from './spot-field';
 import { TimeFields } from './time-fields';
+import { TrackField } from './track-field';
+import { TrackPreview } from './track-preview';
 
 const FIELD_LABELS = [
   ['startTime', 'sessionForm.startTime.label'],
   ['endTime', 'sessionForm.endTime.label'],
-  ['rating', 'sessionForm.rating'],
   ['gearNotes', 'sessionForm.gearNotes'],
   ['notes', 'sessionForm.notes'],
 ] as const;
@@ -43,12 +44,16 @@ interface SessionFormProps {
   values: SessionFormValues;
   /** Absent for a new session. */
   session?: Session;
+  /** True when `values.track` comes from a file that has just been read. */
+  isImport?: boolean;
 }
 
-export function SessionForm({ values, session }: SessionFormProps) {
+export function SessionForm({ values, session, isImport = false }: SessionFormProps) {
   const { t } = useTranslation();
   const [initialValues] = useState(values);
   const [sessionId] = useState(() => session?.id ?? randomUUID());
+  const isEdit = session !== undefined && !isImport;
+  const { track } = initialValues;
   const form = useForm({
     resolver: createResolver(createSessionFormSchema(t)),
     defaultValues: initialValues,
@@ -73,7 +78,7 @@ export function SessionForm({ values, session }: SessionFormProps) {
     void saveSession(saved);
     if (!previous || getSnapshotKey(previous) !== getSnapshotKey(saved)) startSnapshot(saved);
     leaveForm(
-      session ? undefined : () => router.dismissTo(`/log/${sessionId}`, { withAnchor: true }),
+      isEdit ? undefined : () => router.dismissTo(`/log/${sessionId}`, { withAnchor: true }),
     );
   });
 
@@ -84,6 +89,8 @@ export function SessionForm({ values, session }: SessionFormProps) {
 
   // The fields themselves can be scrolled out of view.
   const invalidLabels = FIELD_LABELS.filter(([name]) => errors[name]).map(([, key]) => t(key));
+  const TrackCard = isImport ? TrackPreview : TrackField;
+  const titleKey = session ? 'sessionForm.editTitle' : 'sessionForm.newTitle';
   const footer = (
     <>
       {invalidLabels.length > 0 && (
@@ -98,17 +105,19 @@ export function SessionForm({ values, session }: SessionFormProps) {
 
   return (
     <FormProvider {...form}>
-      <FormScreen
-        title={t(session ? 'sessionForm.editTitle' : 'sessionForm.newTitle')}
-        footer={footer}
-      >
+      <FormScreen title={t(isImport ? 'trackImport.title' : titleKey)} footer={footer}>
+        {track && <TrackCard track={track} position={spot} sport={initialValues.activity.sport} />}
         <SpotField initialValues={initialValues} />
-        <TimeFields timeZone={timeZone} hasSavedClockTimes={Boolean(session?.spot.timeZone)} />
+        <TimeFields
+          timeZone={timeZone}
+          hasSavedClockTimes={Boolean(session?.spot.timeZone)}
+          isRecorded={track !== null}
+        />
         <ActivityField initialChoice={initialValues} />
         <RatingField />
         <GearField />
         <NotesField name="notes" />
-        {session && <DeleteSessionButton session={session} onConfirm={deleteAndLeave} />}
+        {isEdit && <DeleteSessionButton session={session} onConfirm={deleteAndLeave} />}
       </FormScreen>
     </FormProvider>
   );

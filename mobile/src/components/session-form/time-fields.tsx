@@ -22,9 +22,11 @@ interface TimeFieldsProps {
   timeZone: string | undefined;
   /** True when the initial times are the rider's own clock times in the initial `timeZone`. */
   hasSavedClockTimes: boolean;
+  /** True when a track fixes the instants, which a change of `timeZone` must then keep. */
+  isRecorded: boolean;
 }
 
-export function TimeFields({ timeZone, hasSavedClockTimes }: TimeFieldsProps) {
+export function TimeFields({ timeZone, hasSavedClockTimes, isRecorded }: TimeFieldsProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const { control, getValues, setValue, trigger } = useFormContext<SessionFormValues>();
@@ -38,14 +40,14 @@ export function TimeFields({ timeZone, hasSavedClockTimes }: TimeFieldsProps) {
   useEffect(() => {
     const sourceZone = previousZone.current;
     previousZone.current = timeZone;
-    if (sourceZone === timeZone || !hasEnteredTimes.current) return;
+    if (sourceZone === timeZone || isRecorded || !hasEnteredTimes.current) return;
     for (const name of FIELD_NAMES) {
       setValue(name, getSameClockTime(getValues(name), sourceZone, timeZone), {
         shouldDirty: true,
       });
     }
     void trigger(FIELD_NAMES);
-  }, [timeZone, getValues, setValue, trigger]);
+  }, [timeZone, isRecorded, getValues, setValue, trigger]);
 
   /** Moving the start keeps a valid duration, as in a calendar. */
   function changeTime(name: keyof typeof times, time: number): void {

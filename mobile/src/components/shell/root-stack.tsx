@@ -28,6 +28,7 @@ export function RootStack() {
         <Stack.Screen name="gear/new" options={FORM_OPTIONS} />
         <Stack.Screen name="gear/[id]" options={FORM_OPTIONS} />
         <Stack.Screen name="session/new" options={FORM_OPTIONS} />
+        <Stack.Screen name="session/import" options={FORM_OPTIONS} />
         <Stack.Screen name="session/edit/[id]" options={FORM_OPTIONS} />
         <Stack.Screen name="checklist/new" options={FORM_OPTIONS} />
         <Stack.Screen name="checklist/[id]" options={FORM_OPTIONS} />

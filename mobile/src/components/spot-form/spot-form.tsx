@@ -22,9 +22,11 @@ import {
   createSpotFormSchema,
   getSharedFormValues,
   getSpotFormValues,
+  getTrackFormValues,
   type SpotFormValues,
 } from '@/lib/forms/spot-form';
 import type { SharedSession } from '@/lib/share-link';
+import type { TrackStart } from '@/lib/track-start-params';
 import { getForecastKeyPrefix } from '@/queries/forecast-resources';
 import { removeResources } from '@/queries/runtime';
 import { applyRiderLevel, useActivities } from '@/stores/activities';
@@ -46,13 +48,15 @@ interface SpotFormProps {
   otherSpots: Spot[];
   /** Fills a new spot's name, position and activity. */
   sharedSession?: SharedSession;
+  /** Fills a new spot's position and activity. Saving then returns to the track's import. */
+  trackStart?: TrackStart;
 }
 
 function returnToSpots(): void {
   router.dismissTo('/');
 }
 
-export function SpotForm({ spot, otherSpots, sharedSession }: SpotFormProps) {
+export function SpotForm({ spot, otherSpots, sharedSession, trackStart }: SpotFormProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const activities = useActivities();
@@ -64,6 +68,7 @@ export function SpotForm({ spot, otherSpots, sharedSession }: SpotFormProps) {
     defaultValues: {
       ...getSpotFormValues(formatter, spot, getDefaultActivityIds(otherSpots, activities)),
       ...(sharedSession && getSharedFormValues(formatter, sharedSession, activities)),
+      ...(trackStart && getTrackFormValues(formatter, trackStart, activities)),
     },
   });
   const { control, handleSubmit, setFocus } = form;
@@ -90,7 +95,7 @@ export function SpotForm({ spot, otherSpots, sharedSession }: SpotFormProps) {
       // The preselected level must not raise limits that the rider has lowered.
       if (level !== DEFAULT_LEVEL) applyRiderLevel(level);
       addSpot(details);
-      leaveForm(returnToSpots);
+      leaveForm(trackStart ? undefined : returnToSpots);
     }
   });
 
@@ -127,6 +132,7 @@ export function SpotForm({ spot, otherSpots, sharedSession }: SpotFormProps) {
         }
       >
         {sharedSession && <Banner tone="info" message={t('share.prefilled')} />}
+        {trackStart && <Banner tone="info" message={t('trackImport.spotPrefilled')} />}
         <MovedPinNotice />
         <NearbySpotWarning otherSpots={otherSpots} />
         <FormTextField<SpotFormValues>

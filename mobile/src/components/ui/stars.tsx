@@ -6,10 +6,10 @@ import { SPACING } from '@/constants/theme';
 import { Icon } from './icon';
 import { Touchable } from './touchable';
 
-export const STAR_VALUES = [1, 2, 3, 4, 5];
+const STAR_VALUES = [1, 2, 3, 4, 5];
 
 /** An empty star is an outline, so that the rating does not depend on colour alone. */
-export function Star({ isFilled, size }: { isFilled: boolean; size: number }) {
+function Star({ isFilled, size }: { isFilled: boolean; size: number }) {
   return (
     <Icon
       name={isFilled ? 'star' : 'star-outline'}

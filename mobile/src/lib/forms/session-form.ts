@@ -2,10 +2,10 @@ import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
 import type { Activity } from '@/domain/activity';
+import type { ImportedTrack } from '@/domain/imports/track-session';
 import {
   MAX_GEAR_NOTES_LENGTH,
   MAX_NOTES_LENGTH,
-  MAX_RATING,
   MAX_SESSION_DURATION_MS,
   MAX_SESSION_HOURS,
   sessionSchema,
@@ -42,8 +42,8 @@ export function createSessionFormSchema(t: TFunction) {
       activity: shape.activity,
       startTime: z.number(),
       endTime: z.number(),
-      /** 0 until the rider rates the session. */
-      rating: z.int().min(1, t('sessionForm.errors.rating')).max(MAX_RATING),
+      rating: shape.rating,
+      track: shape.track,
       gearNotes: createNotesSchema(MAX_GEAR_NOTES_LENGTH),
       notes: createNotesSchema(MAX_NOTES_LENGTH),
     })
@@ -90,10 +90,20 @@ export function createSessionValues(
     ...copyActivity(activity),
     startTime: endTime - DEFAULT_DURATION_MS,
     endTime,
-    rating: 0,
+    rating: null,
+    track: null,
     gearNotes: '',
     notes: '',
   };
+}
+
+/** Returns an unrated session with the recorded times. */
+export function createTrackValues(
+  spot: Spot,
+  activity: Activity,
+  { startTime, endTime, track }: ImportedTrack,
+): SessionFormValues {
+  return { ...createSessionValues(spot, activity, endTime), startTime, endTime, track };
 }
 
 /** Returns the end that keeps the duration of `range`, limited to now for a past `startTime`. */
@@ -109,14 +119,15 @@ export function getSessionValues(
   spots: Spot[],
   activities: Activity[],
 ): SessionFormValues {
-  const { spotId, spot, activityId, rating, gearNotes, notes } = session;
+  const { spotId, spot, activityId, rating, track, gearNotes, notes } = session;
   const activity = activities.find(({ id }) => id === activityId);
   return {
     spotId,
     spot: { ...spot, name: spots.find(({ id }) => id === spotId)?.name ?? spot.name },
     ...(activity ? copyActivity(activity) : { activityId, activity: session.activity }),
     ...getSessionRange(session),
-    rating: rating ?? 0,
+    rating,
+    track,
     gearNotes,
     notes,
   };
@@ -147,7 +158,6 @@ export function toSession(id: string, values: SessionFormValues, previous?: Sess
     },
     start: new Date(startTime).toISOString(),
     end: new Date(endTime).toISOString(),
-    track: previous?.track ?? null,
     snapshot: isSameSpot ? savedHours : provisionalHours,
   };
 }

@@ -15,6 +15,7 @@ import { createTextFieldSchema } from '@/domain/text';
 
 import type { Formatter } from '../formatter';
 import type { SharedSession } from '../share-link';
+import type { TrackStart } from '../track-start-params';
 import { acceptCoordinatePair, createPositionSchema, formatPositionText } from './position-form';
 
 const portableRulesSchema = spotSchema.pick({
@@ -75,5 +76,18 @@ export function getSharedFormValues(
     ...formatPositionText(formatter, session),
     name: session.name,
     activityIds: activity ? [activity.id] : [],
+  };
+}
+
+/** Returns the values that a track fills. Without an activity of its sport, the default stays. */
+export function getTrackFormValues(
+  formatter: Formatter,
+  { start, sport }: TrackStart,
+  activities: Activity[],
+): Partial<SpotFormValues> {
+  const activity = sport && findSportActivity(activities, sport);
+  return {
+    ...formatPositionText(formatter, start),
+    ...(activity && { activityIds: [activity.id] }),
   };
 }

@@ -28,6 +28,7 @@ import { spotImport } from './spot-import';
 import { spots } from './spots';
 import { summary } from './summary';
 import { tides } from './tides';
+import { trackImport } from './track-import';
 import { tutorial } from './tutorial';
 import { verdict } from './verdict';
 import { week } from './week';
@@ -65,6 +66,7 @@ export const fr = {
   planner,
   position,
   sessionForm,
+  trackImport,
   share,
   spotForm,
   spotImport,

@@ -1,0 +1,74 @@
+import type { ParseKeys } from 'i18next';
+
+import { buildSession, buildTrack } from '../../test/helpers/session-builders';
+import { buildTrackGpx, TRACK_START_TIME } from '../../test/helpers/track-file';
+import { SCENE_NOW, type Scene, type Step } from './scene';
+import { chainSteps, tapControl, waitForText } from './steps';
+
+const SESSION = buildSession({ start: '2026-06-08T12:00:00.000Z' });
+
+function pickFile(contents: string, buttonKey: ParseKeys = 'imports.pickAnother'): Step {
+  return async (context) => {
+    const chooserEvent = context.page.waitForEvent('filechooser');
+    await tapControl(buttonKey)(context);
+    const file = { name: 'track.gpx', mimeType: 'text/xml', buffer: Buffer.from(contents) };
+    await (await chooserEvent).setFiles(file);
+  };
+}
+
+export const TRACK_IMPORT_SCENES: Scene[] = [
+  {
+    url: '/log',
+    sessions: [],
+    states: {
+      'track-import-entry': waitForText('trackImport.action'),
+      'track-import': chainSteps(tapControl('trackImport.action'), waitForText('imports.pick')),
+      'track-import-error': chainSteps(
+        pickFile('{}', 'imports.pick'),
+        waitForText('imports.failures.unsupportedFormat.title'),
+      ),
+      'track-import-future': chainSteps(
+        pickFile(buildTrackGpx({ startTime: SCENE_NOW })),
+        waitForText('trackImport.future.title'),
+      ),
+      'track-import-form': chainSteps(pickFile(buildTrackGpx()), waitForText('sessionForm.save')),
+    },
+  },
+  {
+    url: '/session/import',
+    sessions: [SESSION],
+    states: {
+      'track-import-overlap': chainSteps(
+        pickFile(buildTrackGpx({ start: { lat: 50.5713, lon: -2.43 } }), 'imports.pick'),
+        waitForText('trackImport.withoutTrack.title'),
+      ),
+      'track-import-no-spot': chainSteps(
+        tapControl('trackImport.createSession'),
+        waitForText('trackImport.noSpot.message'),
+      ),
+      'track-import-spot-form': chainSteps(
+        tapControl('trackImport.noSpot.add'),
+        waitForText('trackImport.spotPrefilled'),
+      ),
+    },
+  },
+  {
+    url: '/session/import',
+    sessions: [{ ...SESSION, track: buildTrack({ startTime: TRACK_START_TIME }) }],
+    states: {
+      'track-import-duplicate': chainSteps(
+        pickFile(buildTrackGpx(), 'imports.pick'),
+        waitForText('trackImport.duplicate.title'),
+      ),
+      'track-edit': chainSteps(
+        tapControl('trackImport.openSession'),
+        tapControl('actions.edit'),
+        waitForText('sessionForm.track.remove'),
+      ),
+      'track-edit-removed': chainSteps(
+        tapControl('sessionForm.track.remove'),
+        waitForText('sessionForm.track.removed'),
+      ),
+    },
+  },
+];

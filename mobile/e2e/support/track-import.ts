@@ -1,0 +1,16 @@
+import type { Page } from '@playwright/test';
+
+import { getButton } from './screens';
+
+/** From the Log tab, imports the file at the path `file`, or a file with the content `file`. */
+export async function importTrack(page: Page, file: string | Buffer): Promise<void> {
+  await page.getByRole('tab', { name: 'Log' }).click();
+  await getButton(page, 'Import a track').click();
+  const chooserEvent = page.waitForEvent('filechooser');
+  await getButton(page, 'Choose a file').click();
+  await (
+    await chooserEvent
+  ).setFiles(
+    typeof file === 'string' ? file : { name: 'SESSION.GPX', mimeType: 'text/xml', buffer: file },
+  );
+}

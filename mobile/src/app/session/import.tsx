@@ -1,0 +1,1 @@
+export { ImportTrackScreen as default } from '@/components/track-import/import-track-screen';
