@@ -88,6 +88,7 @@ describe('import', () => {
     await pressButton('Import a file');
     expect(screen.getByText(/adding would erase them/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Add to my data' })).toBeNull();
+    expect(screen.queryByLabelText(/to add$/)).toBeNull();
   });
 
   test('replaces the data once confirmed', async () => {

@@ -40,15 +40,17 @@ export function ImportPreviewCard(props: ImportPreviewCardProps) {
           onChange={setMode}
         />
       )}
-      <ImportPreviewTable preview={preview} mode={mode} />
-      {problem ? (
+      {problem && (
         <Banner
           tone="error"
           message={t(`data.import.mergeProblems.${problem.kind}`, {
             collection: t(`storage.collections.${problem.collection}`),
           })}
         />
-      ) : (
+      )}
+      {/* Without the unreadable records, the counts to add would be wrong. */}
+      {problem?.kind !== 'unreadable' && <ImportPreviewTable preview={preview} mode={mode} />}
+      {!problem && (
         <>
           <Banner
             isAnnounced

@@ -29,6 +29,7 @@ export function Banner(props: BannerProps) {
   useAnnouncement((isAnnounced ?? tone === 'error') ? message : undefined);
   const colors = useColors();
   const { fill, text, icon: toneIcon } = TONES[tone];
+  const actionButton = action && <TextButton color={text} style={styles.action} {...action} />;
   return (
     <View style={[styles.banner, { backgroundColor: colors[fill] }]}>
       <View style={styles.content}>
@@ -37,8 +38,14 @@ export function Banner(props: BannerProps) {
           {message}
         </AppText>
       </View>
-      {secondaryAction && <TextButton color={text} style={styles.action} {...secondaryAction} />}
-      {action && <TextButton color={text} style={styles.action} {...action} />}
+      {secondaryAction ? (
+        <View style={styles.actionPair}>
+          <TextButton color={text} style={styles.action} {...secondaryAction} />
+          {actionButton}
+        </View>
+      ) : (
+        actionButton
+      )}
     </View>
   );
 }
@@ -63,5 +70,13 @@ const styles = StyleSheet.create({
     flexBasis: 136,
   },
   message: { flex: 1, paddingVertical: 10 },
+  // Two actions wrap together.
+  actionPair: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.md,
+    maxWidth: '100%',
+  },
   action: { alignItems: 'flex-end', maxWidth: '100%' },
 });
