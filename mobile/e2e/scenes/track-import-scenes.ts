@@ -5,7 +5,7 @@ import { buildTrackGpx, TRACK_START_TIME } from '../../test/helpers/track-file';
 import { SCENE_NOW, type Scene, type Step } from './scene';
 import { chainSteps, tapControl, waitForText } from './steps';
 
-const SESSION = buildSession({ start: '2026-06-08T12:00:00.000Z' });
+const SESSION = buildSession({ spotId: 'deleted-spot', start: '2026-06-08T12:00:00.000Z' });
 
 function pickFile(contents: string, buttonKey: ParseKeys = 'imports.pickAnother'): Step {
   return async (context) => {
@@ -39,7 +39,7 @@ export const TRACK_IMPORT_SCENES: Scene[] = [
     sessions: [SESSION],
     states: {
       'track-import-overlap': chainSteps(
-        pickFile(buildTrackGpx({ start: { lat: 50.5713, lon: -2.43 } }), 'imports.pick'),
+        pickFile(buildTrackGpx({ start: { lat: 50.585, lon: -2.43 } }), 'imports.pick'),
         waitForText('trackImport.withoutTrack.title'),
       ),
       'track-import-no-spot': chainSteps(

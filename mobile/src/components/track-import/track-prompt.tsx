@@ -5,7 +5,7 @@ import { useSessionText } from '@/components/log/use-session-text';
 import { TrackPreview } from '@/components/session-form/track-preview';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
+import { Card, SectionTitle } from '@/components/ui/card';
 import { FormScreen } from '@/components/ui/form-screen';
 import { IconTile } from '@/components/ui/list';
 import { SportIcon } from '@/components/ui/sport-icon';
@@ -28,6 +28,9 @@ interface TrackPromptProps {
 /** Shows a track with the decision that must precede its form. */
 export function TrackPrompt({ imported, title, message, session, actions }: TrackPromptProps) {
   const { t } = useTranslation();
+  const { formatDate, formatTimeSpan } = useFormatter();
+  const { startTime, endTime, track, start, sport } = imported;
+  const timeZone = session?.spot.timeZone ?? undefined;
   useAnnouncement(`${title}. ${message}`);
   return (
     <FormScreen
@@ -43,7 +46,13 @@ export function TrackPrompt({ imported, title, message, session, actions }: Trac
         <AppText color="textSecondary">{message}</AppText>
         {session && <SessionLine session={session} />}
       </Card>
-      <TrackPreview track={imported.track} position={imported.start} sport={imported.sport} />
+      <SectionTitle
+        title={t('trackImport.recorded', {
+          date: formatDate(startTime, 'shortDate', timeZone),
+          times: formatTimeSpan({ start: startTime, end: endTime }, timeZone),
+        })}
+      />
+      <TrackPreview track={track} position={start} sport={sport} />
     </FormScreen>
   );
 }

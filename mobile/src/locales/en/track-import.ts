@@ -6,6 +6,7 @@ export const trackImport = {
     message:
       'Choose a GPX, TCX or FIT file. Its times, distance and best speed are read on your phone, and the track stays there.',
   },
+  recorded: 'Track of {{date}} · {{times}}',
   future: {
     title: 'This track ends in the future',
     message: 'It ends on {{end}}. Check the date and time of your phone and your watch.',

@@ -8,6 +8,7 @@ export const trackImport: typeof english = {
     message:
       'Choisissez un fichier GPX, TCX ou FIT. Horaires, distance et meilleure vitesse sont lus sur votre téléphone, et la trace y reste.',
   },
+  recorded: 'Trace du {{date}} · {{times}}',
   future: {
     title: 'Cette trace finit dans le futur',
     message:
