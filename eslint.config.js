@@ -94,6 +94,12 @@ module.exports = defineConfig([
           selector: "ImportDeclaration[source.value='@hookform/resolvers/zod']",
           message: 'It bundles zod and react-hook-form twice. Use createResolver from lib/forms.',
         },
+        {
+          selector:
+            "ImportDeclaration[source.value='zod'] > " +
+            ":matches(ImportDefaultSpecifier, ImportSpecifier[imported.name='z'])",
+          message: "It bundles all of zod's locales. Use `import * as z from 'zod'`.",
+        },
       ],
     },
   },

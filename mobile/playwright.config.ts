@@ -14,6 +14,11 @@ const CHROMIUM_ARGUMENTS = ['--disable-gpu'];
  */
 const SCENE_CHROMIUM_ARGUMENT =
   '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,PaintHolding';
+/** The same as metro.config.js sets for a release build. */
+const TREE_SHAKING_ENVIRONMENT = {
+  EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
+  EXPO_UNSTABLE_TREE_SHAKING: '1',
+};
 
 function findChromium(): string {
   const executablePath =
@@ -44,7 +49,7 @@ const exportServer = {
     `npx expo export --platform web --output-dir "${exportDirectory}" && ` +
     `npx sirv "${exportDirectory}" --single --quiet --host 127.0.0.1 --port ${port}`,
   cwd: path.join(__dirname, 'dev'),
-  env: getExportEnvironment(),
+  env: { ...getExportEnvironment(), ...TREE_SHAKING_ENVIRONMENT },
   url: `http://127.0.0.1:${port}`,
   timeout: 600_000,
 };

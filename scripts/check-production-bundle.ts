@@ -1,6 +1,6 @@
 /**
  * Checks the modules, fonts, data assets and size of each platform's production bundle.
- * Usage: check-production-bundle.ts <output directory of `expo export --source-maps`>
+ * Usage: check-production-bundle.ts <directory with an `expo export --source-maps` per platform>
  */
 import assert from 'node:assert/strict';
 import { createHash } from 'node:crypto';
@@ -26,9 +26,8 @@ const INITIALIZER_PATHS = [
   'react-native/Libraries/Core/InitializeCore.js',
   'src/lib/plural-rules.ts',
 ];
-const TARGET_BYTECODE_MB = 6;
-/** The bundles exceed the target (see docs/performance.md), so only this limit fails the check. */
-const MAX_BYTECODE_MB = 6.5;
+const UNUSED_ZOD_LOCALE_PATH = /\/zod\/v4\/locales\/(?!en\.js$)/;
+const MAX_BYTECODE_MB = 6.1;
 const DATA_DIRECTORY = path.join(__dirname, '../mobile/assets/data');
 const DATA_FILE_NAMES = ['shoreline.db', 'tide-gauges.db'];
 const MAX_DATA_MB = 14;
@@ -73,6 +72,16 @@ function checkInitializers(platform: string, modulePaths: string[]): void {
   );
 }
 
+function checkZodLocales(platform: string, modulePaths: string[]): void {
+  const localeCount = modulePaths.filter((modulePath) =>
+    UNUSED_ZOD_LOCALE_PATH.test(modulePath),
+  ).length;
+  assert(
+    localeCount === 0,
+    `The ${platform} bundle has ${localeCount} unused zod locale modules. See docs/performance.md.`,
+  );
+}
+
 function checkFonts(platform: string, modulePaths: string[]): void {
   const themeSource = readFileSync(THEME_PATH, 'utf8');
   const fontNames = modulePaths
@@ -94,8 +103,7 @@ function checkBytecodeSize(platform: string, bundleDirectory: string): void {
     const sizeMb = statSync(bytecodePath).size / 1e6;
     const summary = `${platform}: ${sizeMb.toFixed(2)} MB of bytecode`;
     assert(sizeMb <= MAX_BYTECODE_MB, `${summary} exceeds the limit of ${MAX_BYTECODE_MB} MB.`);
-    const result = sizeMb <= TARGET_BYTECODE_MB ? 'meets' : 'MISSES';
-    console.log(`${summary}, which ${result} the target of ${TARGET_BYTECODE_MB} MB.`);
+    console.log(`${summary}, of at most ${MAX_BYTECODE_MB} MB.`);
   }
 }
 
@@ -122,11 +130,13 @@ const outputDirectory = process.argv[2];
 assert(outputDirectory, 'Usage: check-production-bundle.ts <output directory>');
 
 for (const platform of ['ios', 'android']) {
-  const bundleDirectory = path.join(outputDirectory, '_expo/static/js', platform);
+  const exportDirectory = path.join(outputDirectory, platform);
+  const bundleDirectory = path.join(exportDirectory, '_expo/static/js', platform);
   const modulePaths = readModulePaths(bundleDirectory);
   checkProjectModules(platform, modulePaths);
   checkInitializers(platform, modulePaths);
+  checkZodLocales(platform, modulePaths);
   checkFonts(platform, modulePaths);
-  checkDataAssets(platform, outputDirectory);
+  checkDataAssets(platform, exportDirectory);
   checkBytecodeSize(platform, bundleDirectory);
 }

@@ -4,7 +4,7 @@ import axios, {
   type AxiosRequestConfig,
   type AxiosResponse,
 } from 'axios';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { ServiceError } from '@/services/service-error';
 

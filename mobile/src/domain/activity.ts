@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { SECTORS_DEG, sectorsSchema } from './compass';
 import { createTextSchema } from './text';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** Centres of the eight 45° sectors, clockwise from north. */
 export const SECTORS_DEG = [0, 45, 90, 135, 180, 225, 270, 315] as const;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { getDistanceM } from './distance';
 import { positionSchema, spotSchema, type Position } from './spot';

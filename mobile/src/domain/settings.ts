@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { alertSettingsSchema, DEFAULT_ALERT_SETTINGS } from './alerts/alert';
 import { FORECAST_MODELS } from './forecast/forecast';

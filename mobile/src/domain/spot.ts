@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { spotRulesSchema } from './spot-rules';
 import { createTextSchema } from './text';

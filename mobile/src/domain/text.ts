@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** Counts Unicode code points, the unit of every text limit in the app and on the server. */
 export function countCodePoints(text: string): number {

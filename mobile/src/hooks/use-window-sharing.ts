@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { addCalendarEntry, calendarEntrySchema } from '@/domain/planner/calendar-entry';
 import type { SpotWindow } from '@/domain/planner/planner';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { SPORTS } from '@/domain/activity';
 import { MAX_SPOT_NAME_LENGTH, positionSchema } from '@/domain/spot';

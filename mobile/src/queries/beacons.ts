@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { beaconSchema, type Beacon, type BeaconKind } from '@/domain/forecast/beacon';
 import { getBeaconTile } from '@/domain/forecast/beacon-tile';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { FeedSource } from '@/domain/news/feed-source';
 import { newsItemSchema, type NewsItem } from '@/domain/news/news-item';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { REPORT_RADIUS_KM, reportSchema, type Report } from '@/domain/reports/report';
 import { mergeReports } from '@/domain/reports/report-feed';

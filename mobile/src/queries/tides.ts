@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { FORECAST_DAY_COUNT, type SpotForecast } from '@/domain/forecast/forecast';
 import type { MarineSeries } from '@/domain/forecast/forecast-series';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 // Each migration states its own values, so that a later change of a default cannot alter it.
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { sessionSchema, type Session, type SnapshotHour } from '@/domain/sessions/session';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { Collection } from '@/stores/storage/collection';
 import { corruptionNoticeStore } from '@/stores/storage/corrupt-entries';

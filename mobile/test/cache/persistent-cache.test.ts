@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { createPersistentCache, type PersistentCache } from '@/stores/storage/persistent-cache';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { KeyValueStorage } from '@/services/key-value-storage';
 import { reporterCollection, spotCollection } from '@/stores/collections';

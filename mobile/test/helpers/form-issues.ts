@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type * as z from 'zod';
 
 import { METRIC_UNITS } from '@/domain/units';
 import { createFormatter } from '@/lib/formatter';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { columnSchema, hasWaves, type MarineSeries } from '@/domain/forecast/forecast-series';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { reportSchema } from '@/domain/reports/report';
 import type { ReportArea, ReportListener } from '@/services/reports-api';

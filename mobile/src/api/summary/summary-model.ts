@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { Logger } from '@/services/logger';
 import type { SummaryFailure, SummaryModel, SummaryResult } from '@/services/summary-model';

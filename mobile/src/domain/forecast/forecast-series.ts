@@ -1,5 +1,5 @@
 import { tzOffset } from '@date-fns/tz';
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** One value per hour from the series' `startTime`. Values past the end are missing, like null. */
 export type Column = (number | null)[];

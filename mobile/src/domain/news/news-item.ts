@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const ITEMS_PER_FEED_LIMIT = 100;
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { getExtent } from '../extent';
 import { HOUR_MS } from '../time';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { MINUTE_MS } from '../time';
 import { REPORT_INTERVAL_MS } from './report';

@@ -1,5 +1,5 @@
 import { decode, encode } from '@googlemaps/polyline-codec';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { Position } from '../spot';
 

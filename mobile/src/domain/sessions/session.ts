@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { MAX_ACTIVITY_NAME_LENGTH, SPORTS } from '../activity';
 import { FORECAST_MODELS } from '../forecast/forecast';

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { addSeenWindow, seenWindowSchema, type SeenWindow } from '@/domain/planner/window-change';
 import type { GoWindow } from '@/domain/planner/windows';

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { MAX_FEED_TITLE_LENGTH, MAX_FEED_URL_LENGTH } from '@/domain/news/feed-source';
 import { createTextFieldSchema } from '@/domain/text';

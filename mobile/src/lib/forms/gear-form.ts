@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { MAX_GEAR_NAME_LENGTH, MAX_GEAR_WIND_KT, type GearItem } from '@/domain/gear';
 import { createTextFieldSchema, getComparisonKey } from '@/domain/text';

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { getSector, SECTORS_DEG } from '@/domain/compass';
 import type { ForecastHour } from '@/domain/forecast/forecast';

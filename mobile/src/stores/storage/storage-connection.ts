@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { KeyValueStorage } from '@/services/key-value-storage';
 import type { Logger } from '@/services/logger';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** Converts the data of one format version to the next. */
 type Migration = (data: unknown) => unknown;
