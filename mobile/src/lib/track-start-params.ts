@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { SPORTS } from '@/domain/activity';
 import type { ImportedTrack } from '@/domain/imports/track-session';
