@@ -41,6 +41,7 @@ async function runSteps<Result>(
 export function useFileImport<Result>(readFile: (bytes: Uint8Array) => ImportSteps<Result>) {
   const { files, logger } = useServices();
   const [state, setState] = useState<FileImportState<Result>>({ status: 'idle' });
+  /** Null unless an import is running. */
   const controllerRef = useRef<AbortController>(null);
 
   useEffect(() => () => controllerRef.current?.abort(), []);
@@ -61,20 +62,24 @@ export function useFileImport<Result>(readFile: (bytes: Uint8Array) => ImportSte
   }
 
   function pickFile(): void {
-    controllerRef.current?.abort();
+    // A second picker would be rejected, since the first is open.
+    if (controllerRef.current) return;
     const controller = new AbortController();
     controllerRef.current = controller;
     setState({ status: 'reading', progress: 0 });
     void readPickedFile(controller.signal)
       .catch(getFailedState)
       .then((nextState) => {
-        if (!controller.signal.aborted) setState(nextState);
+        if (controller.signal.aborted) return;
+        controllerRef.current = null;
+        setState(nextState);
       });
   }
 
   /** Stops reading, or discards the result or the failure. */
   function cancel(): void {
     controllerRef.current?.abort();
+    controllerRef.current = null;
     setState({ status: 'idle' });
   }
 

@@ -62,6 +62,26 @@ test('runs no step after unmounting', async () => {
   expect(onStep).toHaveBeenCalledTimes(1);
 });
 
+test('ignores a second pickFile call while the picker is open', async () => {
+  const files = createMemoryFileExchange('abc', 'places.gpx');
+  const pickedFile = await files.pickFile(3);
+  let closePicker = () => {};
+  const promise = new Promise<typeof pickedFile>((resolve) => {
+    closePicker = () => resolve(pickedFile);
+  });
+  jest
+    .spyOn(files, 'pickFile')
+    .mockReturnValueOnce(promise)
+    // As expo-document-picker does on both platforms.
+    .mockRejectedValueOnce(new Error('Different document picking in progress'));
+  const { result } = await startImport(createSlowReader(), files);
+  act(() => result.current.pickFile());
+  closePicker();
+  await act(() => jest.runAllTimersAsync());
+
+  expect(result.current.state).toEqual({ status: 'done', result: 3, fileName: 'places.gpx' });
+});
+
 test('is idle after a cancelled picker', async () => {
   const { result } = await startImport(createSlowReader(), createMemoryFileExchange());
   expect(result.current.state).toEqual({ status: 'idle' });

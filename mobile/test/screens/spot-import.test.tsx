@@ -181,3 +181,14 @@ test('the empty Spots screen restores a backup in two taps', async () => {
   expect(listSpotNames()).toEqual(['Kerhillio']);
   expect(app.getPathname()).toBe('/');
 });
+
+test('a double tap on "Restore a backup" opens one picker', async () => {
+  const files = createMemoryFileExchange();
+  const pickFileSpy = jest.spyOn(files, 'pickFile');
+  await renderApp({ services: { files } });
+  const button = screen.getByRole('button', { name: 'Restore a backup' });
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await advanceTime(1000);
+  expect(pickFileSpy).toHaveBeenCalledTimes(1);
+});

@@ -64,9 +64,12 @@ export function SpotsScreen() {
             <View style={styles.importActions}>
               <TextButton
                 label={t('spotImport.open')}
-                onPress={() => router.push('/spot/import')}
+                onPress={() => router.navigate('/spot/import')}
               />
-              <TextButton label={t('spotImport.restore')} onPress={() => router.push('/restore')} />
+              <TextButton
+                label={t('spotImport.restore')}
+                onPress={() => router.navigate('/restore')}
+              />
             </View>
           </EmptyState>
           <FloatingButton showsLabel {...addAction} />

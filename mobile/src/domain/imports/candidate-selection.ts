@@ -9,14 +9,15 @@ export function getDefaultSelection({ candidates, capacity }: CandidateList): Ca
   return new Set(distinctCandidates.length <= capacity ? distinctCandidates : []);
 }
 
-/** Adds `candidates` in order, until the selection holds `capacity`. */
+/** Adds `candidates` in order, duplicates last, until the selection holds `capacity`. */
 export function selectCandidates(
   selection: CandidateSelection,
   candidates: SpotCandidate[],
   capacity: number,
 ): CandidateSelection {
   const nextSelection = new Set(selection);
-  for (const candidate of candidates) {
+  const distinctCandidates = candidates.filter(({ duplicate }) => !duplicate);
+  for (const candidate of [...distinctCandidates, ...candidates]) {
     if (nextSelection.size >= capacity) break;
     nextSelection.add(candidate);
   }

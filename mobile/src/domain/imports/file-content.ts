@@ -16,10 +16,10 @@ export function hasSignature(bytes: Uint8Array, signature: string, offset = 0): 
 }
 
 /** The precedence is that of XML: byte order mark, declaration, UTF-8. */
-function createDecoder(bytes: Uint8Array) {
+function createDecoder(bytes: Uint8Array, options?: TextDecoderOptions) {
   const label = getBOMEncoding(bytes) ?? readDeclaredEncoding(bytes) ?? 'utf-8';
   try {
-    return new TextDecoder(normalizeEncoding(label) ?? 'utf-8');
+    return new TextDecoder(normalizeEncoding(label) ?? 'utf-8', options);
   } catch (error) {
     throw new ImportError('unsupportedFormat', `Unsupported encoding ${label}`, { cause: error });
   }
@@ -28,11 +28,23 @@ function createDecoder(bytes: Uint8Array) {
 export function decodeText(
   bytes: Uint8Array,
   visitText: (text: string) => void,
+  options?: TextDecoderOptions,
 ): ImportSteps<void> {
-  const decoder = createDecoder(bytes);
+  const decoder = createDecoder(bytes, options);
   return forEachChunk(bytes, TEXT_CHUNK_BYTES, (chunk, isLast) =>
     visitText(decoder.decode(chunk, { stream: !isLast })),
   );
+}
+
+/** Throws `ImportError` if `bytes` has a sequence that `decodeText` replaces with U+FFFD. */
+export function* checkEncoding(bytes: Uint8Array): ImportSteps<void> {
+  try {
+    yield* decodeText(bytes, () => {}, { fatal: true });
+  } catch (error) {
+    throw new ImportError('invalidEncoding', 'The text is invalid in its encoding', {
+      cause: error,
+    });
+  }
 }
 
 /** Throws `ImportError` if `bytes` is blank, or in none of these syntaxes. */

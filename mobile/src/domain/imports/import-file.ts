@@ -6,6 +6,8 @@ export type ImportErrorReason =
   | 'tooLarge'
   | 'unsupportedFormat'
   | 'damaged'
+  // A place's name has bytes that are invalid in the file's encoding.
+  | 'invalidEncoding'
   | 'noPlaces'
   // A KML file with no place of its own, only a link to an online map.
   | 'networkLink'

@@ -1,15 +1,16 @@
 import { extractFiles } from './archive';
-import { detectSyntax } from './file-content';
+import { checkEncoding, detectSyntax } from './file-content';
 import type { FilePlaces } from './file-places';
 import { readGeoJsonPlaces } from './geojson-places';
 import { ImportError, type ImportSteps } from './import-file';
-import { scaleProgress } from './steps';
+import { forEachFile, scaleProgress } from './steps';
 import { readXmlPlaces } from './xml-places';
 
 export type { FilePlace, FilePlaces } from './file-places';
 
 const PLACE_ENTRY_PATTERN = /\.(kml|gpx|geojson)$/i;
 const EXTRACTED_PROGRESS = 0.1;
+const REPLACEMENT_CHARACTER = '\ufffd';
 
 /** Reads GPX, KML, KMZ and GeoJSON. The result has at least one place. */
 export function* readPlaces(bytes: Uint8Array): ImportSteps<FilePlaces> {
@@ -20,21 +21,21 @@ export function* readPlaces(bytes: Uint8Array): ImportSteps<FilePlaces> {
   );
   const result: FilePlaces = { places: [], routeCount: 0, skippedCount: 0 };
   let networkLinkCount = 0;
-  const getProgress = (index: number) =>
-    EXTRACTED_PROGRESS + (1 - EXTRACTED_PROGRESS) * (index / files.length);
-
   // A KMZ can have a KML file for each layer.
-  for (const [index, file] of files.entries()) {
+  const fileSteps = forEachFile(files, (file) => {
     const syntax = detectSyntax(file);
     if (syntax === 'fit') throw new ImportError('unsupportedFormat', 'FIT is not a place format');
-    const steps =
-      syntax === 'xml'
-        ? readXmlPlaces(file, result, () => networkLinkCount++)
-        : readGeoJsonPlaces(file, result);
-    yield* scaleProgress(steps, getProgress(index), getProgress(index + 1));
-  }
+    return syntax === 'xml'
+      ? readXmlPlaces(file, result, () => networkLinkCount++)
+      : readGeoJsonPlaces(file, result);
+  });
+  yield* scaleProgress(fileSteps, EXTRACTED_PROGRESS, 1);
 
   const { places, routeCount, skippedCount } = result;
+  // An invalid byte outside the names, as in a description, loses nothing.
+  if (places.some(({ name }) => name?.includes(REPLACEMENT_CHARACTER))) {
+    yield* scaleProgress(forEachFile(files, checkEncoding), 1, 1);
+  }
   if (places.length > 0) return result;
   if (networkLinkCount > 0 && routeCount + skippedCount === 0) {
     throw new ImportError('networkLink', `The KML has only ${networkLinkCount} network links`);

@@ -16,6 +16,6 @@ const SPORT_PATTERNS: [Sport | null, RegExp][] = [
 
 /** Finds the sport in an activity's type or title. */
 export function findSport(text = ''): Sport | null {
-  const words = text.toLowerCase().replace(/[\s_-]+/g, ' ');
+  const words = text.toLowerCase().replace(/[\s_/-]+/g, ' ');
   return SPORT_PATTERNS.find(([, pattern]) => pattern.test(words))?.[0] ?? null;
 }

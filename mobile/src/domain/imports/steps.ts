@@ -37,3 +37,13 @@ export function* forEachChunk(
     visitChunk(bytes.subarray(offset, offset + chunkSize), offset + chunkSize >= bytes.length);
   }
 }
+
+/** Runs the steps of each file in turn, with an equal share of the progress. */
+export function* forEachFile(
+  files: Uint8Array[],
+  createSteps: (file: Uint8Array) => ImportSteps<void>,
+): ImportSteps<void> {
+  for (const [index, file] of files.entries()) {
+    yield* scaleProgress(createSteps(file), index / files.length, (index + 1) / files.length);
+  }
+}

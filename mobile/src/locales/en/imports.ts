@@ -22,6 +22,11 @@ export const imports = {
       title: 'This file is damaged',
       message: 'It may have been cut short. Export or download it again.',
     },
+    invalidEncoding: {
+      title: 'The accents in this file can’t be read',
+      message:
+        'It was probably saved again as ANSI text. Choose the original, or save it as UTF-8.',
+    },
     noPlaces: {
       title: 'No places in this file',
       message: 'Only pins become spots, not routes or areas. A session’s track goes in the Log.',

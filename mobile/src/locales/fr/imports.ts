@@ -26,6 +26,11 @@ export const imports: typeof english = {
       title: 'Ce fichier est endommagé',
       message: 'Il est peut-être tronqué. Exportez-le ou téléchargez-le à nouveau.',
     },
+    invalidEncoding: {
+      title: 'Les accents de ce fichier sont illisibles',
+      message:
+        'Il a sans doute été réenregistré en ANSI. Choisissez l’original, ou enregistrez-le en UTF-8.',
+    },
     noPlaces: {
       title: 'Aucun lieu dans ce fichier',
       message:

@@ -15,6 +15,7 @@ const KML = Buffer.from(buildKmlPlaces([PLACE]));
 const FIT = buildFitTrack(buildFixes());
 const OVERSIZED_CONTENT = Buffer.alloc(MAX_IMPORT_BYTES + 1, ' ');
 const LOCAL_HEADER_SIZE_OFFSET = 22;
+const CENTRAL_HEADER_SIZE_OFFSET = 24;
 
 test('reads a KMZ whose KML has any name, beside other entries', () => {
   const other = Buffer.from('other');
@@ -63,18 +64,28 @@ test('refuses a gzip with oversized content', () => {
   expect(getErrorReason(readTrack(gzipSync(OVERSIZED_CONTENT)))).toBe('tooLarge');
 });
 
-describe('a zip with oversized content', () => {
-  const bytes = zipSync({ 'doc.kml': OVERSIZED_CONTENT }, { level: 1 });
+test.each([
+  ['zip', zipSync({ 'doc.kml': KML }, { level: 0 })],
+  ['gzip', gzipSync(KML, { level: 0 })],
+])('refuses a %s in which a digit of a coordinate has changed', (_, bytes) => {
+  const editedBytes = Buffer.from(bytes);
+  editedBytes.write('46.7', editedBytes.indexOf('47.7'));
+  expect(getErrorReason(readPlaces(editedBytes))).toBe('damaged');
+});
 
-  test('is refused from its header', () => {
-    const steps = readPlaces(bytes);
-    steps.next();
-    expect(() => steps.next()).toThrow(/exceed the limit/);
+describe('a zip with oversized content', () => {
+  const bytes = Buffer.from(zipSync({ 'doc.kml': OVERSIZED_CONTENT }, { level: 1 }));
+  bytes.writeUInt32LE(1000, LOCAL_HEADER_SIZE_OFFSET);
+
+  test('is refused in the first step, whatever its local header states', () => {
+    expect(() => readPlaces(bytes).next()).toThrow(/exceed the limit/);
   });
 
-  test('is refused when its header understates the size', () => {
+  test('is refused after one chunk when its central directory also understates the size', () => {
     const editedBytes = Buffer.from(bytes);
-    editedBytes.writeUInt32LE(1000, LOCAL_HEADER_SIZE_OFFSET);
-    expect(getErrorReason(readPlaces(editedBytes))).toBe('tooLarge');
+    editedBytes.writeUInt32LE(1000, bytes.lastIndexOf('PK\x01\x02') + CENTRAL_HEADER_SIZE_OFFSET);
+    const steps = readPlaces(editedBytes);
+    steps.next();
+    expect(() => steps.next()).toThrow(expect.objectContaining({ reason: 'damaged' }));
   });
 });

@@ -1,7 +1,7 @@
 import { readPlaces } from '@/domain/imports/read-places';
 import { readTrack } from '@/domain/imports/read-track';
 
-import { runSteps } from '../../helpers/import-steps';
+import { getErrorReason, runSteps } from '../../helpers/import-steps';
 import {
   buildGeoJsonPlaces,
   buildGpxPlaces,
@@ -41,6 +41,28 @@ describe.each(Object.entries(ENCODERS))('%s', (_, encodeText) => {
 test('reads a declared ISO-8859-1', () => {
   const bytes = Buffer.from(buildKmlPlaces(PLACES).replace('UTF-8', 'ISO-8859-1'), 'latin1');
   expect(runSteps(readPlaces(bytes)).places).toEqual(PLACES);
+});
+
+describe('Windows-1252 that is not declared', () => {
+  test.each([
+    ['KML', buildKmlPlaces],
+    ['GPX', buildGpxPlaces],
+    ['GeoJSON', buildGeoJsonPlaces],
+  ])('is refused in the name of a %s place', (_, buildText) => {
+    const bytes = Buffer.from(buildText(PLACES), 'latin1');
+    expect(getErrorReason(readPlaces(bytes))).toBe('invalidEncoding');
+  });
+
+  test('is ignored outside the names', () => {
+    const places = [{ name: 'Penthievre', lat: 47.5, lon: -3.1 }];
+    const text = buildKmlPlaces(places).replace('</name>', '</name><description>é</description>');
+    expect(runSteps(readPlaces(Buffer.from(text, 'latin1'))).places).toEqual(places);
+  });
+});
+
+test('keeps a replacement character that is valid UTF-8', () => {
+  const places = [{ name: 'G\ufffdvres', lat: 47.7, lon: -3.3 }];
+  expect(runSteps(readPlaces(Buffer.from(buildKmlPlaces(places)))).places).toEqual(places);
 });
 
 test('keeps characters and entities that span two steps', () => {

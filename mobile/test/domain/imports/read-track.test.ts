@@ -56,6 +56,7 @@ test.each([
 test.each([
   ['<type>kiteboarding_v2</type>', 'kitesurf'],
   ['<type>wind_kite_surfing</type>', null],
+  ['<name>Hyères Wind/Kite Surfing</name><type>wind_kite_surfing</type>', null],
   ['<type>stand_up_paddleboarding</type>', 'sup'],
   ['<name>Surf trip</name><type>Windsurfing</type>', 'windsurf'],
   ['<name>Evening wing foil</name><type>Other</type>', 'wingfoil'],

@@ -11,6 +11,7 @@ import type { FilePlaces } from '@/domain/imports/read-places';
 import { listSpotCandidates, type CandidateOptions } from '@/domain/imports/spot-candidates';
 import type { Position } from '@/domain/spot';
 
+import { runSteps } from '../../helpers/import-steps';
 import { buildPlaces } from '../../helpers/place-builders';
 
 const BEACH = { name: 'Kerhillio', lat: 47.609, lon: -3.166 };
@@ -23,10 +24,7 @@ function createSteps(places: FilePlaces['places'], options?: Partial<CandidateOp
 }
 
 function buildList(...parameters: Parameters<typeof createSteps>) {
-  const steps = createSteps(...parameters);
-  let step = steps.next();
-  while (!step.done) step = steps.next();
-  return step.value;
+  return runSteps(createSteps(...parameters));
 }
 
 function offsetPlace({ lat, lon }: Position, distanceM: number, bearingDeg = 0) {
@@ -125,6 +123,12 @@ describe('with more places than fit', () => {
 
   test('nothing is selected by default', () => {
     expect(getDefaultSelection(buildList(places)).size).toBe(0);
+  });
+
+  test('duplicates take no capacity from distinct places', () => {
+    const { candidates, capacity } = buildList(places, { spots: [offsetPlace(places[0]!, 10)] });
+    const selection = selectCandidates(new Set(), candidates, capacity);
+    expect([...selection]).toEqual(candidates.slice(1, 100));
   });
 
   test('a selection stops at the capacity', () => {
