@@ -13,6 +13,7 @@ from shorecall_server.live import endpoints as live_endpoints
 from shorecall_server.live.channel import open_report_channel
 from shorecall_server.live.hub import LiveHub
 from shorecall_server.log_redaction import configure_log_redaction
+from shorecall_server.openapi import ShorecallApi
 from shorecall_server.redis_client import create_redis_client
 from shorecall_server.reports import endpoints as report_endpoints
 from shorecall_server.settings import Settings
@@ -39,7 +40,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
                 }
         engine.dispose()
 
-    app = FastAPI(
+    app = ShorecallApi(
         title="Shorecall API", version=version("shorecall-server"), lifespan=manage_connections
     )
     app.state.settings = settings

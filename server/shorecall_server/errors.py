@@ -2,22 +2,28 @@
 
 import logging
 from http import HTTPStatus
-from typing import Any
+from typing import Any, Literal
 
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from pydantic import BaseModel
+from pydantic import BaseModel, Field
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 logger = logging.getLogger(__name__)
 
 
+LimitSubject = Literal["device", "address"]
+
+
 class RateLimitError(Exception):
-    def __init__(self, limit_description: str, retry_after_seconds: int) -> None:
+    def __init__(
+        self, limit_description: str, retry_after_seconds: int, limit: LimitSubject = "address"
+    ) -> None:
         super().__init__(f"The limit is {limit_description}.")
         self.retry_after_seconds = retry_after_seconds
+        self.limit = limit
 
 
 class FieldError(BaseModel):
@@ -28,6 +34,11 @@ class FieldError(BaseModel):
 
 class ErrorBody(BaseModel):
     detail: str | list[FieldError]
+    limit: LimitSubject | None = Field(
+        default=None,
+        description="With status 429: whether the limit is of this device at this spot, "
+        "or of the client address, which riders can share.",
+    )
 
 
 # Declaring 4XX removes FastAPI's default 422 response from the OpenAPI document.
@@ -57,7 +68,7 @@ async def handle_error(_request: Request, error: Exception) -> JSONResponse:
             field_errors = [FieldError.model_validate(item) for item in error.errors()]
             return _create_response(HTTPStatus.BAD_REQUEST, field_errors)
         case RateLimitError():
-            response = _create_response(HTTPStatus.TOO_MANY_REQUESTS, str(error))
+            response = _create_response(HTTPStatus.TOO_MANY_REQUESTS, str(error), error.limit)
             response.headers["Retry-After"] = str(error.retry_after_seconds)
             return response
         case _:
@@ -68,5 +79,7 @@ async def handle_error(_request: Request, error: Exception) -> JSONResponse:
             return _create_response(HTTPStatus.SERVICE_UNAVAILABLE, "The database is unavailable.")
 
 
-def _create_response(status: HTTPStatus, detail: str | list[FieldError]) -> JSONResponse:
-    return JSONResponse(ErrorBody(detail=detail).model_dump(), status)
+def _create_response(
+    status: HTTPStatus, detail: str | list[FieldError], limit: LimitSubject | None = None
+) -> JSONResponse:
+    return JSONResponse(ErrorBody(detail=detail, limit=limit).model_dump(exclude_none=True), status)

@@ -6,14 +6,14 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from typing import Any
 
-from pydantic import ValidationError
+from pydantic import TypeAdapter, ValidationError
 from redis import RedisError
 from redis.asyncio import Redis
 from redis.asyncio.client import PubSub
 
 from shorecall_server.live.hub import LiveHub
-from shorecall_server.live.messages import ReportMessage
-from shorecall_server.redis_client import create_async_redis_client
+from shorecall_server.live.messages import ReportMessage, SpotMessage
+from shorecall_server.redis_client import create_async_redis_client, create_redis_client
 from shorecall_server.reports.schemas import Report
 from shorecall_server.settings import Settings
 
@@ -23,6 +23,7 @@ RECONNECT_DELAY_SECONDS = 0.5
 CANCEL_INTERVAL_SECONDS = 0.1
 
 logger = logging.getLogger(__name__)
+spot_message_adapter: TypeAdapter[SpotMessage] = TypeAdapter(SpotMessage)
 
 
 class ReportChannel:
@@ -32,12 +33,14 @@ class ReportChannel:
         self._hub = hub
 
     async def publish_report(self, report: Report) -> None:
-        """A failure is only logged: `report` is already stored, and clients read it by polling."""
-        message = ReportMessage(report=report).model_dump_json()
+        await self.publish_message(ReportMessage(report=report))
+
+    async def publish_message(self, message: SpotMessage) -> None:
+        """A failure is only logged: the change is stored, and clients read it by polling."""
         try:
-            await self._redis_client.publish(self._name, message)
+            await self._redis_client.publish(self._name, message.model_dump_json())
         except RedisError as error:
-            logger.warning("Report %s was not published: %s", report.id, error)
+            logger.warning("A %s message was not published: %s", message.type, error)
 
     async def relay_messages(self) -> None:
         """Pass each message to the hub until cancelled, and reconnect after a Redis failure."""
@@ -68,11 +71,21 @@ class ReportChannel:
 
     def _dispatch_payload(self, payload: bytes) -> None:
         try:
-            message = ReportMessage.model_validate_json(payload)
+            message = spot_message_adapter.validate_json(payload)
         except ValidationError:
             logger.warning("Discarded an invalid message on Redis channel %s.", self._name)
         else:
             self._hub.dispatch_message(message)
+
+
+def get_channel_name(settings: Settings) -> str:
+    return f"{settings.redis_namespace}:reports"
+
+
+def publish_message_sync(settings: Settings, message: SpotMessage) -> None:
+    """Publish `message` from a process that is not an API worker. Raise RedisError on failure."""
+    with create_redis_client(str(settings.redis_url)) as redis_client:
+        redis_client.publish(get_channel_name(settings), message.model_dump_json())
 
 
 async def receive_reply(pubsub: PubSub) -> dict[str, Any]:
@@ -95,7 +108,7 @@ async def open_report_channel(settings: Settings, hub: LiveHub) -> AsyncIterator
         create_async_redis_client(str(settings.redis_url)) as redis_client,
         asyncio.TaskGroup() as task_group,
     ):
-        channel = ReportChannel(redis_client, f"{settings.redis_namespace}:reports", hub)
+        channel = ReportChannel(redis_client, get_channel_name(settings), hub)
         relay_task = task_group.create_task(channel.relay_messages())
         yield channel
         await stop_task(relay_task)

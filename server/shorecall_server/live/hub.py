@@ -5,7 +5,7 @@ from contextlib import contextmanager
 from fastapi import status
 
 from shorecall_server.live.client import CloseFrame, LiveClient
-from shorecall_server.live.messages import SUBSCRIBED_MESSAGE, ReportMessage
+from shorecall_server.live.messages import SUBSCRIBED_MESSAGE, SpotMessage
 from shorecall_server.live.subscription_index import SubscriptionIndex
 from shorecall_server.reports.geo import SearchArea
 
@@ -57,7 +57,7 @@ class LiveHub:
             self._index.set_subscription(client, area)
             client.enqueue_message(SUBSCRIBED_MESSAGE)
 
-    def dispatch_message(self, message: ReportMessage) -> None:
+    def dispatch_message(self, message: SpotMessage) -> None:
         serialized_message = message.model_dump_json()
-        for client in self._index.find_clients(message.report.spot_key):
+        for client in self._index.find_clients(message.spot_key):
             client.enqueue_message(serialized_message)

@@ -9,7 +9,7 @@ from datetime import datetime, timedelta
 
 from sqlalchemy import Connection
 
-from shorecall_server.errors import RateLimitError
+from shorecall_server.errors import LimitSubject, RateLimitError
 from shorecall_server.reports import repository
 from shorecall_server.reports.repository import PostCounter
 from shorecall_server.reports.schemas import ReportCreate
@@ -25,6 +25,7 @@ class RateLimit:
     max_post_count: int
     window: timedelta
     description: str
+    subject: LimitSubject
 
 
 def list_rate_limits(draft: ReportCreate, address: str, settings: Settings) -> list[RateLimit]:
@@ -36,12 +37,14 @@ def list_rate_limits(draft: ReportCreate, address: str, settings: Settings) -> l
             max_post_count=settings.address_posts_per_hour,
             window=ADDRESS_WINDOW,
             description=f"{settings.address_posts_per_hour} reports per hour per client address",
+            subject="address",
         ),
         RateLimit(
             counter_key=f"device:{_compute_hash(f'{draft.spot_key} {draft.device_tag}', secret)}",
             max_post_count=1,
             window=DEVICE_WINDOW,
             description="1 report per 15 minutes per deviceTag and spotKey",
+            subject="device",
         ),
     ]
 
@@ -57,7 +60,9 @@ def count_post(connection: Connection, limits: Sequence[RateLimit], now: datetim
             # Rolling back a new counter row would deadlock the transactions that wait for it.
             connection.commit()
             remaining_time = min(counter.expires_at - now, limit.window)
-            raise RateLimitError(limit.description, math.ceil(remaining_time.total_seconds()))
+            raise RateLimitError(
+                limit.description, math.ceil(remaining_time.total_seconds()), limit.subject
+            )
         counters.append(PostCounter(counter.post_count + 1, counter.expires_at))
 
     for limit, counter in zip(limits, counters, strict=True):

@@ -7,6 +7,9 @@ from fastapi.testclient import TestClient
 from starlette.testclient import WebSocketTestSession
 
 from shorecall_server.live import endpoints
+from shorecall_server.live.channel import publish_message_sync
+from shorecall_server.live.messages import RemovedMessage
+from shorecall_server.settings import Settings
 from tests.reports.factories import SPOT_KEY, build_body
 
 NEARBY_SPOT_KEY = "47.653_-2.760"
@@ -119,3 +122,13 @@ def test_accepts_100_keys_of_maximum_length(websocket: WebSocketTestSession) -> 
     websocket.send_json({"spotKeys": ["-47.650_-122.760"] * 100, "radiusKm": 10})
 
     assert websocket.receive_json() == {"type": "subscribed"}
+
+
+def test_announces_removal_published_by_another_process(
+    websocket: WebSocketTestSession, settings: Settings
+) -> None:
+    subscribe_to_spot(websocket, SPOT_KEY)
+
+    publish_message_sync(settings, RemovedMessage(id="7", spot_key=SPOT_KEY))
+
+    assert websocket.receive_json() == {"type": "removed", "id": "7", "spotKey": SPOT_KEY}
