@@ -14,10 +14,10 @@ def create_alembic_config(database_url: URL) -> Config:
     return Config(toml_file=PYPROJECT_PATH, attributes={"database_url": database_url})
 
 
-def prepare_database(database_url: URL) -> None:
-    """Create the database of `database_url` if it does not exist, and apply all migrations."""
+def prepare_database(database_url: URL, revision: str = "head") -> None:
+    """Create the database of `database_url` if it does not exist, and migrate it to `revision`."""
     _execute_ddl(database_url, "CREATE DATABASE IF NOT EXISTS {name} CHARACTER SET utf8mb4")
-    command.upgrade(create_alembic_config(database_url), "head")
+    command.upgrade(create_alembic_config(database_url), revision)
 
 
 def drop_database(database_url: URL) -> None:

@@ -5,6 +5,7 @@ from sqlalchemy import Dialect, Engine, MetaData, TypeDecorator, create_engine
 from sqlalchemy.dialects.mysql import DATETIME
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import DeclarativeBase
+from tenacity import retry, retry_if_exception, stop_after_attempt
 
 POOL_SIZE = 10
 TIMEOUT_SECONDS = 2
@@ -59,3 +60,9 @@ def is_deadlock(error: BaseException) -> bool:
     """Return whether MySQL rolled back the transaction to resolve a deadlock."""
     cause = error.orig if isinstance(error, OperationalError) else None
     return cause is not None and cause.args[:1] == (LOCK_DEADLOCK,)
+
+
+# InnoDB turns the lock on a just-deleted counter into a gap lock, so two upserts can deadlock.
+retry_on_deadlock = retry(
+    retry=retry_if_exception(is_deadlock), stop=stop_after_attempt(3), reraise=True
+)

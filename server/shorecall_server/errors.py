@@ -26,6 +26,10 @@ class RateLimitError(Exception):
         self.limit = limit
 
 
+class NotFoundError(Exception):
+    pass
+
+
 class FieldError(BaseModel):
     loc: list[str | int]
     msg: str
@@ -57,7 +61,13 @@ RATE_LIMIT_RESPONSE: dict[int | str, dict[str, Any]] = {
 
 
 def add_error_handler(app: FastAPI) -> None:
-    for error_class in (RequestValidationError, RateLimitError, DBAPIError, PoolTimeoutError):
+    for error_class in (
+        RequestValidationError,
+        NotFoundError,
+        RateLimitError,
+        DBAPIError,
+        PoolTimeoutError,
+    ):
         app.add_exception_handler(error_class, handle_error)
 
 
@@ -67,6 +77,8 @@ async def handle_error(_request: Request, error: Exception) -> JSONResponse:
             # FieldError omits the rejected input: NaN and lone surrogates are not serializable.
             field_errors = [FieldError.model_validate(item) for item in error.errors()]
             return _create_response(HTTPStatus.BAD_REQUEST, field_errors)
+        case NotFoundError():
+            return _create_response(HTTPStatus.NOT_FOUND, str(error))
         case RateLimitError():
             response = _create_response(HTTPStatus.TOO_MANY_REQUESTS, str(error), error.limit)
             response.headers["Retry-After"] = str(error.retry_after_seconds)

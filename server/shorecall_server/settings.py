@@ -15,7 +15,8 @@ class Settings(DatabaseSettings):
     """The environment variables of the API. The URLs and the secret have no default."""
 
     redis_url: RedisDsn
-    address_posts_per_hour: PositiveInt = 300
+    # Per client address and area. The total of an address is a multiple of it.
+    address_posts_per_hour: PositiveInt = 120
     # The HMAC key for client addresses and device tags. All workers must have the same value.
     hash_secret: SecretStr = Field(min_length=16)
     # A JSON array of the browser origins that may call the API. Phones do not need CORS.

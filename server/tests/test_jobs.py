@@ -10,7 +10,7 @@ from sqlalchemy import URL, Engine, func, select
 from dev.settings import build_environment
 from dev.worker import main
 from shorecall_server.redis_client import create_redis_client
-from shorecall_server.reports import repository
+from shorecall_server.reports import counter_repository, repository
 from shorecall_server.reports.models import RateLimitRecord, ReportRecord
 from shorecall_server.reports.schemas import ReportCreate
 from shorecall_server.settings import Settings
@@ -55,8 +55,8 @@ def test_scheduled_job_deletes_expired_reports_and_counters(engine: Engine) -> N
     with engine.begin() as connection:
         for age in (timedelta(hours=3, minutes=1), timedelta(hours=2, minutes=50)):
             repository.insert_report(connection, draft, now - age)
-        repository.lock_counter(connection, "expired", now - timedelta(minutes=1))
-        repository.lock_counter(connection, "unexpired", now + timedelta(minutes=10))
+        counter_repository.lock_counter(connection, "expired", now - timedelta(minutes=1))
+        counter_repository.lock_counter(connection, "unexpired", now + timedelta(minutes=10))
 
     wait_until(lambda: count_rows(engine) == [1, 1], "1 remaining report and 1 remaining counter")
 

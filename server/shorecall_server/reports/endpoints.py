@@ -1,35 +1,61 @@
 from http import HTTPStatus
 from typing import Annotated
 
-from fastapi import APIRouter, BackgroundTasks, Query, Request
+from fastapi import APIRouter, BackgroundTasks, Depends, Path, Query, Request
 from fastapi.concurrency import run_in_threadpool
 from pydantic import AwareDatetime
 
 from shorecall_server.dependencies import EngineDependency, SettingsDependency
-from shorecall_server.errors import ERROR_RESPONSES, RATE_LIMIT_RESPONSE
+from shorecall_server.errors import ERROR_RESPONSES, RATE_LIMIT_RESPONSE, ErrorBody
 from shorecall_server.live.dependencies import ReportChannelDependency
-from shorecall_server.reports import service
+from shorecall_server.reports import moderation, service
 from shorecall_server.reports.geo import SearchArea
 from shorecall_server.reports.schemas import RadiusKm, Report, ReportCreate, SpotKeyList
 
 router = APIRouter(prefix="/reports", tags=["reports"], responses=ERROR_RESPONSES)
 
 
+async def get_client_address(request: Request) -> str:
+    # uvicorn takes the address from X-Forwarded-For if the peer is in FORWARDED_ALLOW_IPS.
+    return request.client.host if request.client else ""
+
+
+AddressDependency = Annotated[str, Depends(get_client_address)]
+
+
 @router.post("", status_code=HTTPStatus.CREATED, responses=RATE_LIMIT_RESPONSE)
 def create_report(
     draft: ReportCreate,
-    request: Request,
+    address: AddressDependency,
     engine: EngineDependency,
     settings: SettingsDependency,
     channel: ReportChannelDependency,
     background_tasks: BackgroundTasks,
 ) -> Report:
     """Store a report. The server sets `createdAt`."""
-    # uvicorn takes the address from X-Forwarded-For if the peer is in FORWARDED_ALLOW_IPS.
-    address = request.client.host if request.client else ""
-    report = service.create_report(engine, draft, address, settings)
-    background_tasks.add_task(channel.publish_report, report)
+    report, is_new = service.create_report(engine, draft, address, settings)
+    if is_new:
+        background_tasks.add_task(channel.publish_report, report)
     return report
+
+
+@router.post(
+    "/{reportId}/flags",
+    status_code=HTTPStatus.NO_CONTENT,
+    responses=RATE_LIMIT_RESPONSE
+    | {404: {"model": ErrorBody, "description": "The report is unknown or expired."}},
+)
+def flag_report(
+    report_id: Annotated[str, Path(alias="reportId", max_length=64)],
+    address: AddressDependency,
+    engine: EngineDependency,
+    settings: SettingsDependency,
+    channel: ReportChannelDependency,
+    background_tasks: BackgroundTasks,
+) -> None:
+    """Flag a report. Flags from 3 client addresses make it disputed."""
+    if disputed_report := moderation.flag_report(engine, report_id, address, settings):
+        background_tasks.add_task(channel.publish_report, disputed_report)
 
 
 @router.get("")

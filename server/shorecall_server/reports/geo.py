@@ -11,6 +11,8 @@ CELLS_PER_DEGREE = 10
 COLUMN_COUNT = 360 * CELLS_PER_DEGREE
 # Beyond this latitude a grid row is one cell, which bounds the cell count of a search.
 POLAR_LATITUDE = 80
+# The grid of the post limit is finer, so that neighbouring beaches are in different areas.
+AREAS_PER_DEGREE = 50
 
 
 class Position(NamedTuple):
@@ -36,6 +38,10 @@ def compute_cell(position: Position) -> int:
     row = _compute_grid_index(position.latitude)
     column = 0 if _is_polar_row(row) else _compute_grid_index(position.longitude)
     return row * COLUMN_COUNT + column % COLUMN_COUNT
+
+
+def compute_area_key(position: Position) -> str:
+    return "_".join(str(math.floor(degrees * AREAS_PER_DEGREE)) for degrees in position)
 
 
 def list_cells(center: Position, radius_km: float) -> list[int]:

@@ -1,83 +1,96 @@
-"""Fixed-window post limits. The counters are in MySQL, so they do not depend on Redis."""
+"""Fixed-window write limits. The counters are in MySQL, so they do not depend on Redis."""
 
-import hmac
-import ipaddress
 import math
-from collections.abc import Sequence
-from dataclasses import dataclass
 from datetime import datetime, timedelta
+from typing import NamedTuple
 
 from sqlalchemy import Connection
 
 from shorecall_server.errors import LimitSubject, RateLimitError
-from shorecall_server.reports import repository
-from shorecall_server.reports.repository import PostCounter
+from shorecall_server.reports import counter_repository
+from shorecall_server.reports.counter_repository import Counter
+from shorecall_server.reports.geo import compute_area_key, parse_spot_key
+from shorecall_server.reports.identifiers import SITE_PREFIX_LENGTH, compute_hash, normalize_address
 from shorecall_server.reports.schemas import ReportCreate
 from shorecall_server.settings import Settings
 
 DEVICE_WINDOW = timedelta(minutes=15)
 ADDRESS_WINDOW = timedelta(hours=1)
+# Multiples of ADDRESS_POSTS_PER_HOUR, for the total of an address over all areas. Between the
+# two, each area accepts only RESERVED_AREA_POST_COUNT, which leaves the rest to quiet areas.
+SOFT_TOTAL_FACTOR = 5
+HARD_TOTAL_FACTOR = 10
+RESERVED_AREA_POST_COUNT = 5
+ADDRESS_FLAGS_PER_HOUR = 120
 
 
-@dataclass(frozen=True)
-class RateLimit:
+class RateLimit(NamedTuple):
     counter_key: str
-    max_post_count: int
-    window: timedelta
+    max_count: int
     description: str
-    subject: LimitSubject
+    window: timedelta = ADDRESS_WINDOW
+    subject: LimitSubject = "address"
 
 
-def list_rate_limits(draft: ReportCreate, address: str, settings: Settings) -> list[RateLimit]:
-    """Return the limits of a post in ascending key order, which is the lock order."""
-    secret = settings.hash_secret.get_secret_value()
-    return [
-        RateLimit(
-            counter_key=f"address:{_compute_hash(normalize_address(address), secret)}",
-            max_post_count=settings.address_posts_per_hour,
-            window=ADDRESS_WINDOW,
-            description=f"{settings.address_posts_per_hour} reports per hour per client address",
-            subject="address",
-        ),
-        RateLimit(
-            counter_key=f"device:{_compute_hash(f'{draft.spot_key} {draft.device_tag}', secret)}",
-            max_post_count=1,
-            window=DEVICE_WINDOW,
-            description="1 report per 15 minutes per deviceTag and spotKey",
-            subject="device",
-        ),
-    ]
+def count_post(
+    connection: Connection, draft: ReportCreate, address: str, settings: Settings, now: datetime
+) -> int:
+    """Return the number of earlier posts of `address` in its window.
+
+    Increment the address, area and device counters, or raise RateLimitError and increment none.
+    That is ascending key order, which is the lock order.
+    """
+    area_max_count = settings.address_posts_per_hour
+    total_max_count = HARD_TOTAL_FACTOR * area_max_count
+    total_limit = RateLimit(
+        f"address:{compute_hash(settings, normalize_address(address, SITE_PREFIX_LENGTH))}",
+        total_max_count,
+        f"{total_max_count} reports per hour per client address",
+    )
+    total_counter = _lock_counter(connection, total_limit, now)
+
+    if total_counter.post_count >= SOFT_TOTAL_FACTOR * area_max_count:
+        area_max_count = min(area_max_count, RESERVED_AREA_POST_COUNT)
+    area_key = compute_area_key(parse_spot_key(draft.spot_key))
+    area_limit = RateLimit(
+        f"area:{compute_hash(settings, area_key, normalize_address(address))}",
+        area_max_count,
+        f"{area_max_count} reports per hour per client address and area",
+    )
+    area_counter = _lock_counter(connection, area_limit, now)
+
+    device_limit = RateLimit(
+        f"device:{compute_hash(settings, draft.spot_key, draft.device_tag)}",
+        max_count=1,
+        description="1 report per 15 minutes per deviceTag and spotKey",
+        window=DEVICE_WINDOW,
+        subject="device",
+    )
+    device_counter = _lock_counter(connection, device_limit, now)
+
+    for counter in (total_counter, area_counter, device_counter):
+        counter_repository.increment_counter(connection, counter)
+    return total_counter.post_count
 
 
-def count_post(connection: Connection, limits: Sequence[RateLimit], now: datetime) -> None:
-    """Increment the counter of every limit, or raise RateLimitError and increment none."""
-    counters = []
-    for limit in limits:
-        counter = repository.lock_counter(connection, limit.counter_key, now)
-        if counter.post_count == 0 or counter.expires_at <= now:
-            counter = PostCounter(post_count=0, expires_at=now + limit.window)
-        if counter.post_count >= limit.max_post_count:
-            # Rolling back a new counter row would deadlock the transactions that wait for it.
-            connection.commit()
-            remaining_time = min(counter.expires_at - now, limit.window)
-            raise RateLimitError(
-                limit.description, math.ceil(remaining_time.total_seconds()), limit.subject
-            )
-        counters.append(PostCounter(counter.post_count + 1, counter.expires_at))
-
-    for limit, counter in zip(limits, counters, strict=True):
-        repository.update_counter(connection, limit.counter_key, counter)
+def count_flag(connection: Connection, network: str, settings: Settings, now: datetime) -> None:
+    """Increment the flag counter of `network`, or raise RateLimitError."""
+    limit = RateLimit(
+        f"flag:{compute_hash(settings, 'flag', network)}",
+        ADDRESS_FLAGS_PER_HOUR,
+        f"{ADDRESS_FLAGS_PER_HOUR} flags per hour per client address",
+    )
+    counter_repository.increment_counter(connection, _lock_counter(connection, limit, now))
 
 
-def normalize_address(address: str) -> str:
-    """Reduce an IPv6 address to its /64 network, because one subscriber controls all of it."""
-    try:
-        ipv6_address = ipaddress.IPv6Address(address)
-    except ValueError:
-        return address
-    network = ipaddress.IPv6Network((int(ipv6_address), 64), strict=False)
-    return str(ipv6_address.ipv4_mapped or network)
-
-
-def _compute_hash(value: str, secret: str) -> str:
-    return hmac.digest(secret.encode(), value.encode(), "sha256").hex()
+def _lock_counter(connection: Connection, limit: RateLimit, now: datetime) -> Counter:
+    """Return the counter of the current window. If it is full, commit and raise RateLimitError."""
+    counter = counter_repository.lock_counter(connection, limit.counter_key, now)
+    if counter.post_count == 0 or counter.expires_at <= now:
+        return Counter(limit.counter_key, post_count=0, expires_at=now + limit.window)
+    if counter.post_count >= limit.max_count:
+        # Rolling back a new counter row would deadlock the transactions that wait for it.
+        connection.commit()
+        remaining_seconds = min(counter.expires_at - now, limit.window).total_seconds()
+        raise RateLimitError(limit.description, math.ceil(remaining_seconds), limit.subject)
+    return counter

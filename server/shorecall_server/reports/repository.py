@@ -2,7 +2,6 @@
 
 from collections.abc import Iterable, Sequence
 from datetime import datetime
-from typing import NamedTuple
 
 from sqlalchemy import (
     ColumnElement,
@@ -10,10 +9,10 @@ from sqlalchemy import (
     Engine,
     Result,
     bindparam,
+    case,
     delete,
     func,
     select,
-    update,
 )
 from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import InstrumentedAttribute
@@ -28,20 +27,44 @@ _reports = ReportRecord.__table__
 _IS_IN_CELLS = _reports.c.cell.in_(bindparam("cells")) & (
     _reports.c.created_at >= bindparam("since")
 )
-_SELECT_REPORTS = select(*(_reports.c[name] for name in Report.model_fields))
+_PUBLIC_COLUMNS = {name: _reports.c[name] for name in Report.model_fields} | {
+    "comment": case((_reports.c.is_disputed, ""), else_=_reports.c.comment).label("comment")
+}
+_SELECT_REPORTS = select(*_PUBLIC_COLUMNS.values())
 _SELECT_IN_CELLS = _SELECT_REPORTS.where(_IS_IN_CELLS).limit(bindparam("limit"))
 
 
-class PostCounter(NamedTuple):
-    post_count: int
-    expires_at: datetime
-
-
-def insert_report(connection: Connection, draft: ReportCreate, created_at: datetime) -> Report:
-    values = draft.model_dump(exclude={"device_tag"}) | {"created_at": created_at}
-    cell = compute_cell(parse_spot_key(draft.spot_key))
-    result = connection.execute(insert(ReportRecord), values | {"cell": cell})
+def insert_report(
+    connection: Connection,
+    draft: ReportCreate,
+    created_at: datetime,
+    priority: int = 0,
+    idempotency_hash: str | None = None,
+) -> Report:
+    values = draft.model_dump(exclude={"device_tag", "idempotency_key"}) | {
+        "created_at": created_at,
+        "cell": compute_cell(parse_spot_key(draft.spot_key)),
+        "is_disputed": False,
+        "priority": priority,
+        "idempotency_hash": idempotency_hash,
+    }
+    result = connection.execute(insert(ReportRecord), values)
     return Report.model_validate(values | {"id": result.lastrowid})
+
+
+def find_report(connection: Connection, idempotency_hash: str) -> Report | None:
+    statement = _SELECT_REPORTS.where(_reports.c.idempotency_hash == idempotency_hash)
+    return next(iter(_to_reports(connection.execute(statement))), None)
+
+
+def lock_report(connection: Connection, report_id: int, since: datetime) -> Report | None:
+    """Lock a report until the transaction ends. Return None if it is older than `since`."""
+    statement = _SELECT_REPORTS.where(_reports.c.id == report_id, _reports.c.created_at >= since)
+    return next(iter(_to_reports(connection.execute(statement.with_for_update()))), None)
+
+
+def delete_report(connection: Connection, report_id: int) -> None:
+    connection.execute(delete(ReportRecord).filter_by(id=report_id))
 
 
 def list_reports_in_cells(
@@ -84,30 +107,6 @@ def list_newest_reports(
     )
     parameters = {"cells": list(set(cells_by_key.values())), "since": since, "limit": limit}
     return _to_reports(connection.execute(statement, parameters))
-
-
-def lock_counter(connection: Connection, counter_key: str, now: datetime) -> PostCounter:
-    """Lock the row of `counter_key` until the transaction ends. A new row expires at `now`."""
-    # SELECT FOR UPDATE on a missing row takes a gap lock, and concurrent inserts then deadlock.
-    connection.execute(
-        insert(RateLimitRecord)
-        .values(counter_key=counter_key, post_count=0, expires_at=now)
-        .on_duplicate_key_update(post_count=RateLimitRecord.post_count)
-    )
-    statement = (
-        select(RateLimitRecord.post_count, RateLimitRecord.expires_at)
-        .where(RateLimitRecord.counter_key == counter_key)
-        .with_for_update()
-    )
-    return PostCounter(*connection.execute(statement).one())
-
-
-def update_counter(connection: Connection, counter_key: str, counter: PostCounter) -> None:
-    connection.execute(
-        update(RateLimitRecord)
-        .where(RateLimitRecord.counter_key == counter_key)
-        .values(counter._asdict())
-    )
 
 
 def delete_expired_rows(

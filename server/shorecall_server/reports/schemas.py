@@ -60,6 +60,13 @@ class ReportCreate(RequestSchema):
     current_feel: int = Field(ge=1, le=5)
     comment: str = Field(default="", max_length=MAX_COMMENT_LENGTH, pattern=r"^[^\x00]*$")
     device_tag: str = Field(min_length=1, max_length=128)
+    idempotency_key: str | None = Field(
+        default=None,
+        min_length=1,
+        max_length=64,
+        description="A post with the deviceTag, spotKey and idempotencyKey of a stored report "
+        "returns that report.",
+    )
     created_at: str | None = Field(default=None, description="Ignored: the server sets the time.")
 
     @field_validator("gust_kt")
@@ -88,3 +95,4 @@ class Report(BaseModel):
     current_feel: int
     comment: str
     created_at: datetime
+    is_disputed: bool = Field(description="If true, riders have flagged it and comment is empty.")

@@ -1,12 +1,14 @@
 from collections.abc import Iterable
 from datetime import UTC, datetime, timedelta
+from typing import NamedTuple
 
 from sqlalchemy import Connection, Engine
-from tenacity import retry, retry_if_exception, stop_after_attempt
 
-from shorecall_server.database import is_deadlock
+from shorecall_server.database import retry_on_deadlock
+from shorecall_server.errors import RateLimitError
 from shorecall_server.reports import rate_limits, repository
 from shorecall_server.reports.geo import Position, SearchArea
+from shorecall_server.reports.identifiers import compute_hash
 from shorecall_server.reports.schemas import Report, ReportCreate
 from shorecall_server.settings import Settings
 
@@ -20,17 +22,37 @@ def get_current_time() -> datetime:
     return now.replace(microsecond=now.microsecond // 1000 * 1000)
 
 
-# InnoDB turns the lock on a just-deleted counter into a gap lock, so two upserts can deadlock.
-@retry(retry=retry_if_exception(is_deadlock), stop=stop_after_attempt(3), reraise=True)
-def create_report(engine: Engine, draft: ReportCreate, address: str, settings: Settings) -> Report:
-    """Commit the report and its rate-limit counters in one transaction."""
-    limits = rate_limits.list_rate_limits(draft, address, settings)
+class PostResult(NamedTuple):
+    report: Report
+    is_new: bool
+
+
+@retry_on_deadlock
+def create_report(
+    engine: Engine, draft: ReportCreate, address: str, settings: Settings
+) -> PostResult:
+    """Commit the report and its counters in one transaction, unless the post is a retry."""
+    idempotency_hash = draft.idempotency_key and compute_hash(
+        settings, draft.spot_key, compute_hash(settings, draft.device_tag), draft.idempotency_key
+    )
     with engine.connect() as connection:
+        if idempotency_hash and (report := repository.find_report(connection, idempotency_hash)):
+            return PostResult(report, is_new=False)
         now = get_current_time()
-        rate_limits.count_post(connection, limits, now)
-        report = repository.insert_report(connection, draft, now)
+        try:
+            earlier_post_count = rate_limits.count_post(connection, draft, address, settings, now)
+        except RateLimitError:
+            # A concurrent copy of the post may have committed while this one waited for a lock.
+            if idempotency_hash and (
+                report := repository.find_report(connection, idempotency_hash)
+            ):
+                return PostResult(report, is_new=False)
+            raise
+        report = repository.insert_report(
+            connection, draft, now, priority=-earlier_post_count, idempotency_hash=idempotency_hash
+        )
         connection.commit()
-    return report
+    return PostResult(report, is_new=True)
 
 
 def list_reports(engine: Engine, area: SearchArea, since: datetime | None) -> list[Report]:

@@ -24,5 +24,5 @@ def test_deletes_expired_counters_in_several_batches(client: TestClient, engine:
         engine, report_cutoff=now - service.MAX_REPORT_AGE, now=now, batch_size=2
     )
 
-    # The address counter has a window of one hour, so only the device counters have expired.
+    # The other counters have a window of one hour, so only the device counters have expired.
     assert row_count == 5

@@ -32,6 +32,7 @@ def test_returns_201_with_report_and_without_device_tag(client: TestClient) -> N
         "currentFeel": 2,
         "comment": "",
         "createdAt": report["createdAt"],
+        "isDisputed": False,
     }
 
 

@@ -10,7 +10,7 @@ from sqlalchemy import Engine, select
 
 from shorecall_server.database import Base
 from shorecall_server.reports import service
-from shorecall_server.reports.rate_limits import normalize_address
+from shorecall_server.reports.identifiers import normalize_address
 from shorecall_server.settings import Settings
 from tests.reports.factories import SPOT_KEY, build_body, fetch_ids
 from tests.workers import StartWorker, Worker

@@ -15,8 +15,9 @@ type PostBody = PostOperation['requestBody']['content']['application/json'];
 type PostResponse = PostOperation['responses'][201]['content']['application/json'];
 
 // The annotations fail to compile when the server's types and the app's differ.
-const listResponseSchema: z.ZodType<ListResponse> = z.array(reportSchema);
-const postResponseSchema: z.ZodType<PostResponse> = reportSchema;
+const listResponseSchema: z.ZodType<Omit<ListResponse[number], 'isDisputed'>[]> =
+  z.array(reportSchema);
+const postResponseSchema: z.ZodType<Omit<PostResponse, 'isDisputed'>> = reportSchema;
 
 /** Creates the adapter for the Shorecall server at `apiUrl`. */
 export function createReportsApi(apiUrl: string): ReportsApi {
