@@ -6,13 +6,22 @@ const RESULTS_BY_API_KEY = new Map<string, SummaryResult>([
   ['test-no-credit', { failure: 'noCredit' }],
   ['test-rate-limit', { failure: 'rateLimited' }],
   ['test-timeout', { failure: 'timeout' }],
-  ['test-wrong-answer', { text: 'Go anywhere: it blows 99 knots at {SPOT99}.' }],
+  ['test-wrong-answer', { text: 'It is not true that {1}' }],
 ]);
 
-/** Answers `TEST_API_KEY` with the facts in Markdown. An unknown key is invalid. */
+/** Introduces each section of `outline` with one of its phrases, in Markdown. */
+function arrangeOutline(outline: string): string {
+  const lines = outline.split('\n').map((line, index) => {
+    const [placeholder, , ...phrases] = line.split(' | ');
+    return `${phrases[index % phrases.length]} **${placeholder}**`;
+  });
+  return lines.join('\n');
+}
+
+/** Answers `TEST_API_KEY` with a valid arrangement. An unknown key is invalid. */
 export const fakeSummaryModel: SummaryModel = {
-  async writeSummary({ facts }, { apiKey }) {
-    if (apiKey === TEST_API_KEY) return { text: facts.replace(/\{SPOT\d+\}/g, '**$&**') };
+  async writeSummary({ outline }, { apiKey }) {
+    if (apiKey === TEST_API_KEY) return { text: arrangeOutline(outline) };
     return RESULTS_BY_API_KEY.get(apiKey) ?? { failure: 'keyInvalid' };
   },
 };

@@ -1,4 +1,5 @@
 import { TEST_API_KEY } from '../../dev/stand-ins/fake-summary-model';
+import { DOUBLE_TAP_MS } from '../../src/domain/time';
 import { buildSpot } from '../../test/helpers/builders';
 import { openApp } from '../support/app-state';
 import { expect, test } from '../support/fixtures';
@@ -23,8 +24,13 @@ test('acceptance 9: without a key the setup prompt shows, and with one a summary
   await expect(page.getByTestId('transcript')).toContainText('Penthièvre is the pick today');
   await expect
     .poll(() => spokenTexts)
-    .toEqual([expect.stringMatching(/^Penthièvre is the pick today.*20 knots[^]*on site/)]);
+    .toEqual([
+      expect.stringMatching(
+        /^Here’s the overview\. Penthièvre is the pick today.*20 knots[^]*on site/,
+      ),
+    ]);
 
+  await page.clock.runFor(DOUBLE_TAP_MS);
   await getButton(page, 'Stop').click();
   await expect(getButton(page, 'Summarise my day')).toBeVisible();
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(TEST_API_KEY);

@@ -150,6 +150,21 @@ export const MORE_SCENES: Scene[] = [
   },
   {
     url: '/assistant',
+    states: {
+      'assistant-setup-offline': chainSteps(
+        waitForText('assistant.summarise'),
+        goOffline,
+        summariseDay,
+        waitForText('assistant.setup.offline'),
+      ),
+      'assistant-setup-local-summary': chainSteps(
+        tapControl('assistant.readLocal'),
+        waitForTestId('transcript'),
+      ),
+    },
+  },
+  {
+    url: '/assistant',
     spots: [],
     states: { 'assistant-empty': waitForText('assistant.empty.title') },
   },

@@ -1,5 +1,5 @@
 export interface SummaryPrompt {
   instructions: string;
-  /** Sentences with placeholders for all text that the rider typed. */
-  facts: string;
+  /** One line for each section: its placeholder, its kind and the phrases that may precede it. */
+  outline: string;
 }

@@ -1,3 +1,5 @@
+/** Longer than the interval of a double tap. */
+export const DOUBLE_TAP_MS = 400;
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;

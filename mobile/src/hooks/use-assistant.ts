@@ -1,12 +1,13 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { MINUTE_MS } from '@/domain/time';
 import type { Summary, SummaryDraft } from '@/lib/summary/draft';
 import { useServices } from '@/services/services';
 import type { SummaryFailure } from '@/services/summary-model';
-import { readCredential } from '@/stores/ai-credential';
+import { credentialRevisionStore, readCredential } from '@/stores/ai-credential';
 
+import { useDoubleTapGuard } from './use-double-tap-guard';
 import { useFormatter } from './use-formatter';
 import { useIsOnline } from './use-is-online';
 import { useNow } from './use-now';
@@ -23,7 +24,7 @@ export interface Transcript {
 }
 
 /** Requests and speaks summaries, one at a time, until the screen loses focus. */
-export function useAssistant(onKeyMissing: () => void) {
+export function useAssistant(onKeyMissing?: () => void) {
   const { secrets, summaryModel, speech } = useServices();
   const { language } = useFormatter();
   const isOnline = useIsOnline();
@@ -38,6 +39,18 @@ export function useAssistant(onKeyMissing: () => void) {
     setStatus('idle');
   }, []);
   useFocusEffect(useCallback(() => stopPlayback, [stopPlayback]));
+
+  // A failure concerns the credential that caused it.
+  useEffect(
+    () =>
+      credentialRevisionStore.subscribe(() =>
+        setTranscript((current) => current && { summary: current.summary }),
+      ),
+    [],
+  );
+
+  // Start and Stop replace each other, so the second tap of a double tap would undo the first.
+  const handleTap = useDoubleTapGuard();
 
   function startTask(nextStatus: AssistantStatus): AbortSignal {
     controllerRef.current?.abort();
@@ -87,7 +100,7 @@ export function useAssistant(onKeyMissing: () => void) {
     if (signal.aborted) return;
     if (nextTranscript) return playTranscript(nextTranscript);
     setStatus('idle');
-    onKeyMissing();
+    onKeyMissing?.();
   }
 
   const isExpired =
@@ -98,8 +111,8 @@ export function useAssistant(onKeyMissing: () => void) {
     status,
     transcript: isExpired ? null : transcript,
     hasSpeechFailed,
-    summarizeDay,
-    playTranscript,
-    stopPlayback,
+    summarizeDay: (draft: SummaryDraft) => handleTap(() => summarizeDay(draft)),
+    playTranscript: (nextTranscript: Transcript) => handleTap(() => playTranscript(nextTranscript)),
+    stopPlayback: () => handleTap(stopPlayback),
   };
 }

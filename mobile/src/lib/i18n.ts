@@ -4,6 +4,8 @@ import { initReactI18next } from 'react-i18next';
 import { en } from '@/locales/en';
 import { fr } from '@/locales/fr';
 
+import { capitalize } from './capitalize';
+import { prependAt, prependOf } from './french-prepositions';
 import { PluralRules } from './plural-rules';
 
 declare module 'i18next' {
@@ -24,3 +26,8 @@ void i18n.use(initReactI18next).init({
   // React Native renders strings as text, so HTML escaping would only corrupt them.
   interpolation: { escapeValue: false },
 });
+
+// French messages write `{{spot, at}}` for "à" and a name, and `{{spot, of}}` for "de".
+i18n.services.formatter?.add('at', prependAt);
+i18n.services.formatter?.add('of', prependOf);
+i18n.services.formatter?.add('capitalize', capitalize);

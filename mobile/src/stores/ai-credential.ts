@@ -1,3 +1,5 @@
+import { createStore } from 'zustand';
+
 import {
   aiCredentialSchema,
   canReuseKey,
@@ -5,6 +7,9 @@ import {
   type AiEndpoint,
 } from '@/domain/ai-credential';
 import type { SecretStorage } from '@/services/secret-storage';
+
+/** Counts saves and deletions, so that a screen can follow them without holding the key. */
+export const credentialRevisionStore = createStore(() => 0);
 
 /** Returns null when no valid credential is stored. */
 export async function readCredential(secrets: SecretStorage): Promise<AiCredential | null> {
@@ -43,4 +48,10 @@ export async function saveCredential(
     apiKey = saved.apiKey;
   }
   await secrets.setCredential(JSON.stringify({ ...credential, apiKey }));
+  credentialRevisionStore.setState((revision) => revision + 1);
+}
+
+export async function deleteCredential(secrets: SecretStorage): Promise<void> {
+  await secrets.deleteCredential();
+  credentialRevisionStore.setState((revision) => revision + 1);
 }

@@ -11,7 +11,7 @@ import { buildActivity } from '../helpers/builders';
 import { buildDraft } from '../helpers/summary-builders';
 import { startMockServer } from './mock-server';
 
-const PROMPT = { instructions: 'Reword.', facts: 'Go at {SPOT1}.' };
+const PROMPT = { instructions: 'Arrange.', outline: '{1} | overview' };
 
 let logger: MemoryLogger;
 
@@ -126,7 +126,7 @@ test('the request has the key, the model and the messages', async () => {
       model: 'model-1',
       messages: [
         { role: 'system', content: PROMPT.instructions },
-        { role: 'user', content: PROMPT.facts },
+        { role: 'user', content: PROMPT.outline },
       ],
     },
   });
@@ -139,7 +139,7 @@ test('the request has placeholders, and no name or coordinate', async () => {
     { activities },
   );
   const { body } = await captureRequest(prompt);
-  expect(body).toMatch(/\{SPOT1\}.*\{ACTIVITY1\}.*\{SPOT2\}/);
+  expect(body).toMatch(/\{1\}.*\{2\}/);
   expect(body).not.toMatch(/Secret|Home|Mum|Paris|spot-\d|\d\.\d/);
 });
 

@@ -16,7 +16,7 @@ function listKeys(resource: object): string[] {
 
 function getPlaceholdersByKey(resource: object): Record<string, Set<string>> {
   return Object.fromEntries(
-    listMessages(resource).map(([key, message]) => [key, new Set(message.match(/\{\{.*?\}\}/g))]),
+    listMessages(resource).map(([key, message]) => [key, new Set(message.match(/\{\{\w+/g))]),
   );
 }
 

@@ -65,7 +65,7 @@ export function createChatCompletionsModel({
   timeoutMs = SUMMARY_TIMEOUT_MS,
 }: ChatCompletionsOptions): SummaryModel {
   return {
-    async writeSummary({ instructions, facts }, { baseUrl, model, apiKey }, signal) {
+    async writeSummary({ instructions, outline }, { baseUrl, model, apiKey }, signal) {
       const timeout = startRequestTimeout({
         stallTimeoutMs: timeoutMs,
         totalTimeoutMs: timeoutMs,
@@ -83,7 +83,7 @@ export function createChatCompletionsModel({
             model,
             messages: [
               { role: 'system', content: instructions },
-              { role: 'user', content: facts },
+              { role: 'user', content: outline },
             ],
           }),
           redirect: 'manual',

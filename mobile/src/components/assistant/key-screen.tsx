@@ -26,7 +26,9 @@ import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { createCredentialFormSchema } from '@/lib/forms/credential-form';
 import { createResolver } from '@/lib/forms/schema-resolver';
 import { useServices } from '@/services/services';
-import { readEndpoint, saveCredential } from '@/stores/ai-credential';
+import { deleteCredential, readEndpoint, saveCredential } from '@/stores/ai-credential';
+
+import { OfflineSummary } from './offline-summary';
 
 const VERBATIM_INPUT_PROPS = {
   autoCapitalize: 'none',
@@ -100,6 +102,7 @@ function KeyForm({ saved }: { saved: AiEndpoint | null }) {
         <Card title={saved ? undefined : t('assistant.setup.promptTitle')}>
           <AppText>{t('assistant.setup.prompt')}</AppText>
         </Card>
+        {!saved && <OfflineSummary />}
         <View>
           <FieldLabel label={t('assistant.setup.provider')} />
           <PillWrap label={t('assistant.setup.provider')}>
@@ -148,7 +151,7 @@ function KeyForm({ saved }: { saved: AiEndpoint | null }) {
               title: t('assistant.setup.removeTitle'),
               message: t('assistant.setup.removeMessage'),
             }}
-            onConfirm={() => leaveAfterWrite(secrets.deleteCredential())}
+            onConfirm={() => leaveAfterWrite(deleteCredential(secrets))}
           />
         )}
       </FormScreen>

@@ -1,3 +1,4 @@
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,37 +9,44 @@ import { Icon } from '@/components/ui/icon';
 import { Divider } from '@/components/ui/list';
 import { VerdictChip } from '@/components/ui/verdict';
 import { SPACING } from '@/constants/theme';
-import type { ActivityFacts, SpotFacts } from '@/domain/planner/day-facts';
+import { SUMMARY_DAYS, type ActivityFacts, type SpotFacts } from '@/domain/planner/day-facts';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { Summary } from '@/lib/summary/draft';
 
 export function TranscriptCard({ summary, onReplay }: { summary: Summary; onReplay: () => void }) {
   const { t } = useTranslation();
-  const { facts, paragraphs, warnings, closing, source } = summary;
+  const { facts, paragraphs, source } = summary;
   const ratedSpots = facts.spots.filter(
     ({ isFeatured, activities }) => isFeatured && activities.length > 0,
   );
   return (
     <Card testID="transcript" style={styles.card}>
-      {paragraphs.map((paragraph, index) => (
-        <AppText key={index} variant="prose" selectable>
-          {paragraph}
-        </AppText>
-      ))}
-      {warnings.map((warning, index) => (
-        <View key={index} style={styles.warning}>
-          <Icon name="warning" size={18} color="onNo" />
-          <AppText variant="label" color="onNo" style={styles.rowText}>
-            {warning}
+      {paragraphs.map(({ text, isWarning }, index) =>
+        isWarning ? (
+          <View key={index} style={styles.warning}>
+            <Icon name="warning" size={18} color="onNo" />
+            <AppText variant="label" color="onNo" style={styles.rowText}>
+              {text}
+            </AppText>
+          </View>
+        ) : (
+          <AppText key={index} variant="prose" selectable>
+            {text}
           </AppText>
-        </View>
-      ))}
-      <AppText variant="prose">{closing}</AppText>
+        ),
+      )}
       <Divider />
-      {ratedSpots.length > 0 && <SectionTitle title={t(`assistant.verdictsTitle.${facts.day}`)} />}
-      {ratedSpots.map((spotFacts) => (
-        <SpotChips key={spotFacts.spot.id} {...spotFacts} now={facts.createdAt} />
-      ))}
+      {SUMMARY_DAYS.map((day) => {
+        const daySpots = ratedSpots.filter((spotFacts) => spotFacts.day === day);
+        return (
+          <Fragment key={day}>
+            {daySpots.length > 0 && <SectionTitle title={t(`assistant.verdictsTitle.${day}`)} />}
+            {daySpots.map((spotFacts) => (
+              <SpotChips key={spotFacts.spot.id} {...spotFacts} now={facts.createdAt} />
+            ))}
+          </Fragment>
+        );
+      })}
       <View style={styles.footer}>
         <AppText variant="caption" color="textSecondary" style={styles.rowText}>
           {t(`assistant.sources.${source}`)}

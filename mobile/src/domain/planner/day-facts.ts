@@ -6,6 +6,7 @@ import { sortSpots, type Spot } from '../spot';
 import { CHECKS } from '../verdict/checks';
 import { findBestHour, listStopSpells, type StopSpell } from '../verdict/outlook';
 import { computeLevel, type VerdictLevel } from '../verdict/verdict';
+import { isFreeHour } from './free-hours';
 import { type LimitingFactor, findMainLimitingFactor } from './limiting-factors';
 import {
   findNextWindow,
@@ -23,6 +24,9 @@ import { groupIntoWindows } from './windows';
 /** Without favourites, this many spots from the top of the list are featured. */
 const DEFAULT_FEATURED_SPOT_COUNT = 3;
 
+export const SUMMARY_DAYS = ['today', 'tomorrow'] as const;
+export type SummaryDay = (typeof SUMMARY_DAYS)[number];
+
 export interface ActivityFacts {
   activity: Activity;
   level: VerdictLevel;
@@ -31,6 +35,8 @@ export interface ActivityFacts {
   /** The day's best window within the free hours, or else outside them. */
   spotWindow: SpotWindow | undefined;
   hasFreeWindow: boolean;
+  /** The start of the earliest Go hour within the free hours. */
+  freeGoTime: number | undefined;
   limitingFactor: LimitingFactor | undefined;
   stops: StopSpell[];
   /** The reading behind a live-wind stop. */
@@ -44,6 +50,8 @@ export interface SpotFacts {
   spot: Spot;
   /** Undefined when the spot has no forecast or no activity. */
   timeZone: string | undefined;
+  /** The spot's own day that `activities` cover: 'tomorrow' once darkness rules them all out. */
+  day: SummaryDay;
   /** True for the spots that the summary describes in full. */
   isFeatured: boolean;
   activities: ActivityFacts[];
@@ -53,7 +61,8 @@ export interface DayFacts {
   /** When the facts were computed, in epoch milliseconds. */
   createdAt: number;
   /** 'tomorrow' once darkness rules out the rest of today for every spot and activity. */
-  day: 'today' | 'tomorrow';
+  day: SummaryDay;
+  /** The best window of the spots whose day is `day`. */
   bestWindow: SpotWindow | undefined;
   /** The next window on a later day. Set only when there is no `bestWindow`. */
   nextWindow: SpotWindow | undefined;
@@ -83,6 +92,18 @@ function restrictToDay(row: PlannedRow, dayIndex: number, now: number): PlannedR
   return { ...row, plan: { ...row.plan, days, windows } };
 }
 
+function findFreeGoTime(
+  { activity, plan: { days, conditions } }: PlannedRow,
+  { freeHours }: PlanOptions,
+): number | undefined {
+  const [day] = days;
+  return day?.hours.find(
+    (hour) =>
+      (!freeHours || isFreeHour(hour.time, day, freeHours)) &&
+      computeLevel(hour, activity, conditions) === 'go',
+  )?.time;
+}
+
 function buildActivityFacts(row: PlannedRow, options: PlanOptions): ActivityFacts {
   const { activity, plan } = row;
   const hours = listRideableHours(row, 0);
@@ -95,6 +116,7 @@ function buildActivityFacts(row: PlannedRow, options: PlanOptions): ActivityFact
     spotWindow:
       freeWindow ?? pickBestWindows(listWindows([row], { ...options, freeHours: undefined }))[0],
     hasFreeWindow: freeWindow !== undefined,
+    freeGoTime: findFreeGoTime(row, options),
     limitingFactor: findMainLimitingFactor([row])?.factor,
     stops: listStopSpells(hours, [activity], plan.conditions),
     liveStation: plan.conditions.liveWind?.station,
@@ -114,17 +136,23 @@ export function buildDayFacts(
 ): DayFacts {
   const { now } = options;
   const plannedRows = rows.filter(hasPlan);
-  const isTodayOver =
-    plannedRows.length > 0 && plannedRows.every((row) => listRideableHours(row, 0).length === 0);
-  const dayRows = plannedRows.map((row) => restrictToDay(row, isTodayOver ? 1 : 0, now));
-  const [bestWindow] = pickBestWindows(listWindows(dayRows, options));
+  const daylightSpotIds = new Set(
+    plannedRows.filter((row) => listRideableHours(row, 0).length > 0).map(({ spot }) => spot.id),
+  );
+  const day = plannedRows.length > 0 && daylightSpotIds.size === 0 ? 'tomorrow' : 'today';
+  const getSpotDay = ({ id }: Spot): SummaryDay => (daylightSpotIds.has(id) ? 'today' : 'tomorrow');
+  const dayRows = plannedRows.map((row) =>
+    restrictToDay(row, SUMMARY_DAYS.indexOf(getSpotDay(row.spot)), now),
+  );
+  const leadingRows = dayRows.filter(({ spot }) => getSpotDay(spot) === day);
+  const [bestWindow] = pickBestWindows(listWindows(leadingRows, options));
   const nextWindow = bestWindow ? undefined : findNextWindow(listWindows(plannedRows, options));
   const leadingWindow = bestWindow ?? nextWindow;
   const hasFavourite = spots.some((spot) => spot.favourite);
 
   return {
     createdAt: now,
-    day: isTodayOver ? 'tomorrow' : 'today',
+    day,
     bestWindow,
     nextWindow,
     windowGear:
@@ -134,6 +162,7 @@ export function buildDayFacts(
       return {
         spot,
         timeZone: spotRows[0]?.plan.timeZone,
+        day: spotRows.length > 0 ? getSpotDay(spot) : day,
         isFeatured:
           spot.id === bestWindow?.spot.id ||
           (hasFavourite ? spot.favourite : index < DEFAULT_FEATURED_SPOT_COUNT),

@@ -1,54 +1,35 @@
 import type { DayFacts } from '@/domain/planner/day-facts';
 import type { SummaryPrompt } from '@/domain/summary-prompt';
 
-import { describeConditions } from './conditions';
-import { validateAnswer } from './model-answer';
-import {
-  describeClosing,
-  listAgeWarnings,
-  listColdWaterWarnings,
-  listSafetyWarnings,
-} from './safety';
+import { arrangeSections, buildPrompt } from './model-answer';
+import { describeClosing, listAgeWarnings } from './safety';
+import { listSections, type Section } from './sections';
 import type { SpeechFormatter } from './speech-formatter';
+
+interface Paragraph {
+  text: string;
+  isWarning?: boolean;
+}
 
 export interface Summary {
   source: 'model' | 'local';
   facts: DayFacts;
-  /** The conditions, which a model may word, after any warning that the forecast is old. */
-  paragraphs: string[];
-  warnings: string[];
-  closing: string;
+  paragraphs: Paragraph[];
   spokenText: string;
 }
 
 export interface SummaryDraft {
   prompt: SummaryPrompt;
   localSummary: Summary;
-  /** Returns null when `answer` fails validation. */
+  /** Returns null when `answer` is not an arrangement of the prompt's sections. */
   applyAnswer(answer: string): Summary | null;
 }
 
-function buildInstructions(languageName: string, maxLength: number): string {
+function listParagraphs({ sentences, warnings }: Section): Paragraph[] {
   return [
-    'Reword the facts of this wind-sports forecast as a friendly briefing to be read aloud.',
-    `Write in ${languageName}, as plain sentences without Markdown, lists or emoji, in at most ${maxLength} characters.`,
-    'Keep every verdict and confidence as it is given. Add no fact, advice, greeting or safety reminder.',
-    'Words in braces stand for names: use each one, exactly as written, with its braces.',
-    'Copy numbers and times exactly, in digits, with their units as words. Do not convert or round.',
-  ].join('\n');
-}
-
-/** States where nothing is Go, because validation cannot detect a verdict that a model changed. */
-function listNoGoSentences({ spots, day }: DayFacts, { t, formatList }: SpeechFormatter): string[] {
-  const dayName = t(`summary.days.${day}`);
-  const noGoSpots = spots.filter(({ activities }) =>
-    activities.every(({ level }) => level !== 'go'),
-  );
-  if (noGoSpots.length === spots.length) return [t('summary.nothingGo', { day: dayName })];
-  const names = noGoSpots.filter(({ isFeatured }) => isFeatured).map(({ spot }) => spot.name);
-  return names.length > 0
-    ? [t('summary.nothingGoAt', { day: dayName, spots: formatList(names) })]
-    : [];
+    ...(sentences.length > 0 ? [{ text: sentences.join(' ') }] : []),
+    ...warnings.map((text) => ({ text, isWarning: true })),
+  ];
 }
 
 /** `fetchedAt` is the download time of the oldest forecast behind `facts`. */
@@ -57,34 +38,29 @@ export function createSummaryDraft(
   fetchedAt: number | null,
   speechFormatter: SpeechFormatter,
 ): SummaryDraft {
-  const { t, restoreNames } = speechFormatter;
-  const conditions = describeConditions(facts, speechFormatter);
-  const warnings = [
-    ...listSafetyWarnings(facts, speechFormatter),
-    ...listColdWaterWarnings(facts, speechFormatter),
-  ].map(restoreNames);
+  const { t } = speechFormatter;
+  const sections = listSections(facts, speechFormatter);
+  const notices = listAgeWarnings(fetchedAt, speechFormatter);
+  if (facts.day === 'tomorrow') notices.push(t('summary.todayOver'));
   const closing = describeClosing(facts, fetchedAt, speechFormatter);
 
-  function buildSummary(source: Summary['source'], text: string): Summary {
+  function buildSummary(source: Summary['source'], orderedSections: Section[]): Summary {
     const paragraphs = [
-      ...listAgeWarnings(fetchedAt, speechFormatter),
-      ...text.split('\n').map(restoreNames),
+      ...notices.map((text) => ({ text })),
+      ...orderedSections.flatMap(listParagraphs),
+      { text: closing },
     ];
-    if (source === 'model') paragraphs.push(...listNoGoSentences(facts, speechFormatter));
     const opening = source === 'local' ? [t('summary.local')] : [];
-    const spokenText = [...opening, ...paragraphs, ...warnings, closing].join('\n');
-    return { source, facts, paragraphs, warnings, closing, spokenText };
+    const spokenText = [...opening, ...paragraphs.map(({ text }) => text)].join('\n');
+    return { source, facts, paragraphs, spokenText };
   }
 
   return {
-    prompt: {
-      instructions: buildInstructions(t('summary.languageName'), conditions.length + 100),
-      facts: conditions,
-    },
-    localSummary: buildSummary('local', conditions),
+    prompt: buildPrompt(sections, t),
+    localSummary: buildSummary('local', sections),
     applyAnswer(answer) {
-      const text = validateAnswer(answer, conditions);
-      return text === null ? null : buildSummary('model', text);
+      const arrangedSections = arrangeSections(answer, sections, t);
+      return arrangedSections && buildSummary('model', arrangedSections);
     },
   };
 }

@@ -17,16 +17,16 @@ export function describeHeadline(
   { day, bestWindow, nextWindow, windowGear, spots }: DayFacts,
   speechFormatter: SpeechFormatter,
 ): string[] {
-  const { t, formatSpot, formatActivities, formatSpan } = speechFormatter;
+  const { t, formatActivities, formatSpan } = speechFormatter;
   const dayName = t(`summary.days.${day}`);
-  const sentences: string[] = day === 'tomorrow' ? [t('summary.todayOver')] : [];
-  if (!bestWindow) sentences.push(t(`summary.${getNoWindowKey(spots)}`, { day: dayName }));
+  const daySpots = spots.filter((spotFacts) => spotFacts.day === day);
+  const sentences = bestWindow ? [] : [t(`summary.${getNoWindowKey(daySpots)}`, { day: dayName })];
 
   const spotWindow = bestWindow ?? nextWindow;
   if (!spotWindow) return sentences;
   const { spot, activity, window, timeZone, dayIndex } = spotWindow;
   const values = {
-    spot: formatSpot(spot),
+    spot: spot.name,
     activity: formatActivities([activity]),
     span: formatSpan(window, timeZone),
   };
@@ -37,7 +37,6 @@ export function describeHeadline(
   ];
   if (bestWindow) {
     return [
-      ...sentences,
       t('summary.best', {
         ...values,
         day: dayName,

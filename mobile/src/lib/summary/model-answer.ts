@@ -1,46 +1,66 @@
-import removeMarkdown from 'remove-markdown';
+import type { TFunction } from 'i18next';
 
-import { PLACEHOLDER_PATTERN } from './speech-formatter';
+import type { SummaryPrompt } from '@/domain/summary-prompt';
 
-const NUMBER_PATTERN = /\d+(?:[.,]\d+)?/g;
-/** A unit that follows a word: the number is spelt out, and cannot be compared. */
-const SPELT_QUANTITY_PATTERN =
-  /[a-z]\s+(?:knots?|n(?:œ|oe)uds?|(?:kilo)?m[eè]t(?:re|er)s?|miles?|feet|pieds|seconde?s)\b/i;
-const MALFORMED_PLACEHOLDER_PATTERN = /[{}]|(?:SPOT|ACTIVITY|GEAR)[ _]?\d/;
+import type { Section, SectionKind } from './sections';
 
-function getMaxAnswerLength(facts: string): number {
-  return 2 * facts.length + 200;
+const INSTRUCTIONS = [
+  'Arrange a wind-sports briefing that will be read aloud.',
+  'Each input line is a section: its placeholder, its kind, and the phrases that may introduce it.',
+  'Answer with one line for each section: optionally one of its phrases, copied exactly, then its placeholder with its braces.',
+  'Use every placeholder exactly once. Start with the overview, then choose the order and the phrases that flow best, and repeat no phrase.',
+  'Write nothing else: no other word, no numbering and no translation.',
+].join('\n');
+
+const PLACEHOLDER_PATTERN = /\{(\d+)\}/;
+/** White space, punctuation and Markdown, which models vary. */
+const IGNORED_CHARACTER_PATTERN = /[\s.,:;!'’"*_`#>-]/g;
+
+function listTransitions(kind: SectionKind, t: TFunction): string[] {
+  return Object.values(t(`summary.transitions.${kind}`, { returnObjects: true }));
 }
 
-function findPlaceholders(text: string): Set<string> {
-  return new Set(text.match(PLACEHOLDER_PATTERN));
+function normalizeText(text: string): string {
+  return text.replace(IGNORED_CHARACTER_PATTERN, '').toLowerCase();
 }
 
-function findNumbers(text: string): Set<string> {
-  return new Set(text.replace(PLACEHOLDER_PATTERN, '').match(NUMBER_PATTERN));
+/** The prompt depends only on the kinds of `sections` and on the language. */
+export function buildPrompt(sections: Section[], t: TFunction): SummaryPrompt {
+  const lines = sections.map(
+    ({ kind }, index) => `{${index + 1}} | ${kind} | ${listTransitions(kind, t).join(' | ')}`,
+  );
+  return { instructions: INSTRUCTIONS, outline: lines.join('\n') };
 }
 
-function isSubset(subset: Set<string>, superset: Set<string>): boolean {
-  return [...subset].every((member) => superset.has(member));
-}
+/**
+ * Returns `sections` in the order of `answer`, each after the transition that `answer` selects.
+ * No character of `answer` reaches the result. Returns null unless `answer` has each placeholder
+ * once, and no text but a transition of the section that follows it.
+ */
+export function arrangeSections(
+  answer: string,
+  sections: Section[],
+  t: TFunction,
+): Section[] | null {
+  // Texts and placeholder numbers alternate, with a text at each end.
+  const tokens = answer.split(PLACEHOLDER_PATTERN).map(normalizeText);
+  if (tokens.length !== 2 * sections.length + 1 || tokens.at(-1) !== '') return null;
 
-/** Returns `answer` as plain text, or null if it is empty, too long or departs from `facts`. */
-export function validateAnswer(answer: string, facts: string): string | null {
-  if (answer.length > getMaxAnswerLength(facts)) return null;
-  const text = removeMarkdown(answer)
-    .split('\n')
-    .map((line) => line.replace(/[*_#`|]/g, '').trim())
-    .filter((line) => /[a-z]/i.test(line))
-    .join('\n');
-
-  const answerPlaceholders = findPlaceholders(text);
-  const factPlaceholders = findPlaceholders(facts);
-  const isValid =
-    text !== '' &&
-    isSubset(answerPlaceholders, factPlaceholders) &&
-    isSubset(factPlaceholders, answerPlaceholders) &&
-    isSubset(findNumbers(text), findNumbers(facts)) &&
-    !SPELT_QUANTITY_PATTERN.test(text) &&
-    !MALFORMED_PLACEHOLDER_PATTERN.test(text.replace(PLACEHOLDER_PATTERN, ''));
-  return isValid ? text : null;
+  const unusedSections = new Map(sections.map((section, index) => [`${index + 1}`, section]));
+  const arrangedSections: Section[] = [];
+  for (let index = 1; index < tokens.length; index += 2) {
+    const text = tokens[index - 1];
+    const number = tokens[index]!;
+    const section = unusedSections.get(number);
+    if (!section) return null;
+    unusedSections.delete(number);
+    const transition = listTransitions(section.kind, t).find(
+      (phrase) => normalizeText(phrase) === text,
+    );
+    if (text && !transition) return null;
+    arrangedSections.push(
+      transition ? { ...section, sentences: [transition, ...section.sentences] } : section,
+    );
+  }
+  return arrangedSections;
 }

@@ -1,6 +1,11 @@
 import { getExtent } from '@/domain/extent';
 import { type Beacon, getPeakSpeedKt } from '@/domain/forecast/beacon';
-import { lacksForecast, type DayFacts, type SpotFacts } from '@/domain/planner/day-facts';
+import {
+  lacksForecast,
+  SUMMARY_DAYS,
+  type DayFacts,
+  type SpotFacts,
+} from '@/domain/planner/day-facts';
 import { HOUR_MS } from '@/domain/time';
 import { hasDifferentUtcOffset } from '@/domain/time-zone';
 import { SAFETY_STOPS } from '@/domain/verdict/check-names';
@@ -25,15 +30,17 @@ function describeHazard(
     : t(`summary.hazards.${stop}`);
 }
 
-function describeSpotStops(
-  { spot, timeZone, activities }: SpotFacts,
+/** Formats every safety stop of a featured spot, with its times and activities. */
+export function describeSpotStops(
+  { spot, day, timeZone, activities }: SpotFacts,
   speechFormatter: SpeechFormatter,
 ): string[] {
   const { t, formatTime } = speechFormatter;
   const sentences = activities.flatMap(({ activity, stops, liveStation }) =>
     stops.map((spell) => {
       const values = {
-        spot: speechFormatter.formatSpot(spot),
+        spot: spot.name,
+        daySuffix: speechFormatter.formatDaySuffix(day),
         hazard: describeHazard(spell, liveStation, speechFormatter),
         start: formatTime(spell.start, timeZone),
         end: formatTime(spell.end, timeZone),
@@ -47,51 +54,41 @@ function describeSpotStops(
   return mergeSentences(sentences, speechFormatter);
 }
 
-/** Formats every safety stop, in full at featured spots. */
-export function listSafetyWarnings(
-  { spots }: DayFacts,
-  speechFormatter: SpeechFormatter,
+/** Names the members of `spots` that have a safety stop or no forecast. */
+export function listOtherSpotWarnings(
+  spots: SpotFacts[],
+  { t, formatList, formatLocations, formatDaySuffix }: SpeechFormatter,
 ): string[] {
-  const { t } = speechFormatter;
-  const otherSpots = spots.filter(({ isFeatured }) => !isFeatured);
-  // The conditions already say so when no spot has a forecast.
-  if (spots.every(lacksForecast)) return [];
-  const unforecastNames = otherSpots
-    .filter(lacksForecast)
-    .map(({ spot }) => speechFormatter.formatSpot(spot));
-  return [
-    ...spots.flatMap((facts) =>
-      facts.isFeatured ? describeSpotStops(facts, speechFormatter) : [],
-    ),
-    ...SAFETY_STOPS.flatMap((stop) => {
-      const names = speechFormatter.formatList(
-        otherSpots
-          .filter(({ activities }) =>
-            activities.some(({ stops }) => stops.some((spell) => spell.stop === stop)),
-          )
-          .map(({ spot }) => speechFormatter.formatSpot(spot)),
-      );
-      return names
-        ? [t('summary.otherStops', { hazard: t(`summary.hazards.${stop}`), spots: names })]
-        : [];
+  const warnings: string[] = SUMMARY_DAYS.flatMap((day) =>
+    SAFETY_STOPS.flatMap((stop) => {
+      const names = spots
+        .filter((facts) => facts.day === day)
+        .filter(({ activities }) =>
+          activities.some(({ stops }) => stops.some((spell) => spell.stop === stop)),
+        )
+        .map(({ spot }) => spot.name);
+      if (names.length === 0) return [];
+      return t('summary.otherStops', {
+        hazard: t(`summary.hazards.${stop}`),
+        daySuffix: formatDaySuffix(day),
+        spots: formatLocations(names),
+      });
     }),
-    ...(unforecastNames.length > 0
-      ? [t('summary.noForecast', { spots: speechFormatter.formatList(unforecastNames) })]
-      : []),
-  ];
+  );
+  const unforecastNames = formatList(spots.filter(lacksForecast).map(({ spot }) => spot.name));
+  if (unforecastNames) warnings.push(t('summary.noForecast', { spots: unforecastNames }));
+  return warnings;
 }
 
 /** Returns the warning of cold water during the window that the summary leads with, or none. */
 export function listColdWaterWarnings(
   { bestWindow, nextWindow, windowGear }: DayFacts,
-  { t, formatSpot, formatTemperature }: SpeechFormatter,
+  { t, formatTemperature }: SpeechFormatter,
 ): string[] {
   const spot = (bestWindow ?? nextWindow)?.spot;
   const water = windowGear?.water;
   if (!spot || !water?.isCold) return [];
-  return [
-    t('summary.coldWater', { spot: formatSpot(spot), temperature: formatTemperature(water.tempC) }),
-  ];
+  return [t('summary.coldWater', { spot: spot.name, temperature: formatTemperature(water.tempC) })];
 }
 
 function formatSpokenAge(ageMs: number, { t }: SpeechFormatter): string {

@@ -3,58 +3,35 @@ import type { TFunction } from 'i18next';
 import type { Activity } from '@/domain/activity';
 import { getExtent } from '@/domain/extent';
 import type { ForecastHour } from '@/domain/forecast/forecast';
-import type { GearItem } from '@/domain/gear';
+import type { SummaryDay } from '@/domain/planner/day-facts';
 import { summarizeWindow, type GoWindow } from '@/domain/planner/windows';
-import type { Spot } from '@/domain/spot';
 
 import type { Formatter } from '../formatter';
 import { getClockTime } from '../formatting/time-format';
-
-export const PLACEHOLDER_PATTERN = /\{(?:SPOT|ACTIVITY|GEAR)\d+\}/g;
 
 const EVENING_HOUR = 18;
 
 export type SpeechFormatter = ReturnType<typeof createSpeechFormatter>;
 
-/** Formats values for speech. Text that the rider typed becomes a placeholder until `restoreNames`. */
+/** Formats values for speech. */
 export function createSpeechFormatter(t: TFunction, formatter: Formatter, now: number) {
-  const idsByKind = { SPOT: [] as string[], ACTIVITY: [] as string[], GEAR: [] as string[] };
-  const namesByPlaceholder = new Map<string, string>();
-
-  function getPlaceholder(kind: keyof typeof idsByKind, id: string, name: string): string {
-    const ids = idsByKind[kind];
-    if (!ids.includes(id)) ids.push(id);
-    const placeholder = `{${kind}${ids.indexOf(id) + 1}}`;
-    namesByPlaceholder.set(placeholder, name);
-    return placeholder;
-  }
-
-  function restoreNames(text: string): string {
-    return text.replace(
-      PLACEHOLDER_PATTERN,
-      (placeholder) => namesByPlaceholder.get(placeholder) ?? placeholder,
-    );
-  }
-
-  function formatSpot({ id, name }: Spot): string {
-    return getPlaceholder('SPOT', id, name);
-  }
-
-  function formatGearItem({ id, name }: GearItem): string {
-    return getPlaceholder('GEAR', id, name);
-  }
-
   function formatList(items: string[]): string {
     if (items.length < 2) return items.join('');
     return t('summary.list', { head: items.slice(0, -1).join(', '), last: items.at(-1) });
   }
 
+  /** Formats the `names` of spots as a list that says where. */
+  function formatLocations(names: string[]): string {
+    return formatList(names.map((spot) => t('summary.locationItem', { spot })));
+  }
+
   function formatActivities(activities: Activity[]): string {
-    return formatList(
-      activities.map(({ id, name, sport }) =>
-        name === null ? t(`sports.${sport}`) : getPlaceholder('ACTIVITY', id, name),
-      ),
-    );
+    return formatList(activities.map(formatter.formatActivityName));
+  }
+
+  /** Returns " tomorrow", or an empty string for today, which is implied. */
+  function formatDaySuffix(day: SummaryDay): string {
+    return day === 'today' ? '' : ` ${t('summary.days.tomorrow')}`;
   }
 
   function formatSpeed(maxKt: number, minKt = maxKt): string {
@@ -123,15 +100,14 @@ export function createSpeechFormatter(t: TFunction, formatter: Formatter, now: n
     t,
     now,
     formatDate: formatter.formatDate,
-    restoreNames,
-    formatSpot,
     formatList,
+    formatLocations,
+    formatDaySuffix,
     formatActivities,
     formatSpeed,
     formatWind,
     formatSwell,
     formatTemperature,
-    formatGearItem,
     formatTime,
     formatSpan,
   };

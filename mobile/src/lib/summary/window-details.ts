@@ -36,9 +36,9 @@ export function describeTide(
 
 export function describeGear(
   { items, water }: WindowGear,
-  { t, formatGearItem, formatList }: SpeechFormatter,
+  { t, formatList }: SpeechFormatter,
 ): string[] {
-  const names = items.map((item) => t('summary.gear.item', { name: formatGearItem(item) }));
+  const names = items.map(({ name }) => t('summary.gear.item', { name }));
   if (water) names.push(t(`summary.gear.wetsuits.${water.wetsuit}`));
   return names.length > 0 ? [t('summary.gear.take', { gear: formatList(names) })] : [];
 }

@@ -8,14 +8,14 @@ export const assistant = {
   statuses: { idle: 'Ready', thinking: 'Thinking', speaking: 'Speaking' },
   intro: {
     title: 'Your day, out loud',
-    text: 'Hear today’s best window, how each favourite looks, and every safety stop. An AI words it with your own key. The local summary needs no key, and works offline.',
+    text: 'Hear today’s best window, how each favourite looks, and every safety stop. An AI arranges it with your own key. The local summary needs no key, and works offline.',
   },
   empty: {
     title: 'Nothing to sum up yet',
     message: 'Add a spot, and the assistant will tell you when and where to ride.',
   },
   sources: {
-    model: 'Worded by AI, which can make mistakes. The verdicts above are Shorecall’s.',
+    model: 'Arranged by AI. Every verdict and number is Shorecall’s own.',
     local: 'Local summary, made on this phone.',
   },
   verdictsTitle: { today: 'Best verdict today', tomorrow: 'Best verdict tomorrow' },
@@ -27,7 +27,7 @@ export const assistant = {
     serverError: 'Your AI provider has a problem. Try again later.',
     unreachable: 'Your AI provider could not be reached.',
     timeout: 'Your AI provider took too long to answer.',
-    unusableAnswer: 'The AI’s answer was empty or did not match the forecast, so it was left out.',
+    unusableAnswer: 'The AI’s answer was empty or did not follow the rules, so it was left out.',
     offline: 'You’re offline.',
     keyUnreadable: 'Your key could not be read on this phone. Try again, or enter it again.',
   },
@@ -36,7 +36,8 @@ export const assistant = {
     title: 'AI key',
     promptTitle: 'Set up the assistant',
     prompt:
-      'Enter your own key from an AI provider, who may charge for its use. It stays in this phone’s secure storage. The provider gets the day’s conditions, never your spots’ names or positions.',
+      'Enter your own key from an AI provider, who may charge for its use. It stays in this phone’s secure storage. The provider gets only an outline of the summary: no spot names, positions, forecasts or verdicts.',
+    offline: 'You’re offline. The local summary needs no key and no connection.',
     provider: 'Provider',
     providers: {
       openai: 'OpenAI',

@@ -108,7 +108,7 @@ export const data = {
       },
       assistant: {
         title: 'Assistant',
-        text: 'Only when you tap “Summarise my day”, the AI provider you chose gets your key and the day’s conditions and verdicts. It gets no spot or gear names, coordinates, notes or sessions.',
+        text: 'Only when you tap “Summarise my day”, the AI provider you chose gets your key, your language and an outline: how many parts the summary has, and which are about a favourite. It gets no names, coordinates, forecasts, verdicts, notes or sessions.',
       },
       sharing: {
         title: 'Sharing and the calendar',

@@ -1,6 +1,5 @@
 /** Spoken text: units are words, and nothing is abbreviated. */
 export const summary = {
-  languageName: 'British English',
   list: '{{head}} and {{last}}',
   range: '{{min}} to {{max}}',
   speed: {
@@ -81,12 +80,16 @@ export const summary = {
   noWindow: 'None of your spots has a good window {{day}}.',
   noKnownWindow: 'No good window shows {{day}}, but part of the forecast is missing.',
   next: 'The next one is {{day}}: {{activity}} at {{spot}}, {{span}}.',
-  spot: 'At {{spot}}, expect {{conditions}}.',
-  spotWithoutWind: 'At {{spot}}, there is no wind forecast for the hours you ride.',
+  spot: 'At {{spot}}{{daySuffix}}, expect {{conditions}}.',
+  spotWithoutWind: 'At {{spot}}{{daySuffix}}, there is no wind forecast for the hours you ride.',
   noForecast: 'There is no forecast for {{spots}}.',
   noForecastAtAll: 'None of your spots has a forecast. Check your connection, then try again.',
   noActivities: 'No activity is chosen for {{spots}}.',
-  otherWindows: 'There is also a window at {{spots}}.',
+  otherWindows: 'There is also a window{{daySuffix}} at {{spots}}.',
+  briefGo: 'A brief Go{{daySuffix}}: {{items}}.',
+  briefGoItem: '{{activity}} at {{spot}} from {{time}}',
+  /** One member of a list that says where. French repeats the preposition for each. */
+  locationItem: '{{spot}}',
   moreSpots_one: '{{count}} other spot',
   moreSpots_other: '{{count}} other spots',
   verdicts: {
@@ -99,11 +102,9 @@ export const summary = {
     noData: 'No verdict for {{activities}}: forecast data is missing.',
     dark: 'no daylight left',
   },
-  nothingGo: 'Nothing is rated Go {{day}}.',
-  nothingGoAt: 'Nothing is rated Go {{day}} at {{spots}}.',
-  stop: 'Safety stop at {{spot}} for {{activities}}: {{hazard}} between {{start}} and {{end}}.',
+  stop: 'Safety stop at {{spot}}{{daySuffix}} for {{activities}}: {{hazard}} between {{start}} and {{end}}.',
   gustHazard: 'gusts up to {{gust}}',
-  otherStops: 'Safety stop for {{hazard}} at {{spots}}.',
+  otherStops: 'Safety stop for {{hazard}}{{daySuffix}} at {{spots}}.',
   hazards: {
     gusty: 'very gusty wind',
     fog: 'fog',
@@ -124,5 +125,27 @@ export const summary = {
     hours_other: '{{count}} hours ago',
   },
   reminder: 'Check conditions on site before you go out.',
+  /** All that a model may put before a section. Each must be true in any order and any weather. */
+  transitions: {
+    overview: {
+      overview: 'Here’s the overview.',
+      bigPicture: 'The big picture.',
+      briefing: 'Here’s your briefing.',
+    },
+    favourite: {
+      onTo: 'On to one of your favourites.',
+      look: 'A look at a favourite of yours.',
+      starred: 'Here’s a spot that you starred.',
+    },
+    spot: {
+      onTo: 'On to one of your spots.',
+      look: 'Let’s take a closer look.',
+      list: 'Here’s one from your list.',
+    },
+    otherSpots: {
+      elsewhere: 'A quick look elsewhere.',
+      rest: 'As for the rest of your list.',
+    },
+  },
   local: 'Here is the local summary.',
 };

@@ -35,7 +35,7 @@ export const alerts: typeof english = {
     changesOnly: 'Aucune alerte programmée. Vous en recevrez une si le programme change.',
   },
   offer: {
-    title: '{{day}} s’annonce bien à {{spot}}',
+    title: '{{day}} s’annonce bien {{spot, at}}',
     message: 'Recevez une alerte la veille d’un bon jour, et si le programme change.',
     accept: 'Activer les alertes',
     decline: 'Non merci',

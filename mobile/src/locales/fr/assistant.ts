@@ -10,14 +10,14 @@ export const assistant: typeof english = {
   statuses: { idle: 'Prêt', thinking: 'Réflexion', speaking: 'Lecture' },
   intro: {
     title: 'Votre journée, à voix haute',
-    text: 'Écoutez le meilleur créneau du jour, l’état de chaque favori et toutes les alertes de sécurité. Une IA les met en mots avec votre propre clé. Le résumé local se passe de clé et fonctionne hors ligne.',
+    text: 'Écoutez le meilleur créneau du jour, l’état de chaque favori et toutes les alertes de sécurité. Une IA les agence avec votre propre clé. Le résumé local se passe de clé et fonctionne hors ligne.',
   },
   empty: {
     title: 'Rien à résumer',
     message: 'Ajoutez un spot, et l’assistant vous dira où et quand sortir.',
   },
   sources: {
-    model: 'Rédigé par une IA, qui peut se tromper. Les verdicts ci-dessus sont ceux de Shorecall.',
+    model: 'Agencé par une IA. Les verdicts et les chiffres sont ceux de Shorecall.',
     local: 'Résumé local, créé sur ce téléphone.',
   },
   verdictsTitle: { today: 'Meilleur verdict du jour', tomorrow: 'Meilleur verdict de demain' },
@@ -29,7 +29,7 @@ export const assistant: typeof english = {
     serverError: 'Votre fournisseur d’IA a un problème. Réessayez plus tard.',
     unreachable: 'Votre fournisseur d’IA est injoignable.',
     timeout: 'Votre fournisseur d’IA a mis trop de temps à répondre.',
-    unusableAnswer: 'La réponse de l’IA, vide ou différente des prévisions, a été écartée.',
+    unusableAnswer: 'La réponse de l’IA, vide ou non conforme, a été écartée.',
     offline: 'Vous êtes hors ligne.',
     keyUnreadable: 'Votre clé n’a pas pu être lue. Réessayez, ou saisissez-la de nouveau.',
   },
@@ -38,7 +38,8 @@ export const assistant: typeof english = {
     title: 'Clé d’IA',
     promptTitle: 'Configurer l’assistant',
     prompt:
-      'Saisissez votre propre clé d’un fournisseur d’IA, qui peut en facturer l’usage. Elle reste dans le stockage sécurisé de ce téléphone. Le fournisseur reçoit les conditions du jour, jamais le nom ni la position de vos spots.',
+      'Saisissez votre propre clé d’un fournisseur d’IA, qui peut en facturer l’usage. Elle reste dans le stockage sécurisé de ce téléphone. Le fournisseur ne reçoit que le plan du résumé, sans noms de spots, positions, prévisions ni verdicts.',
+    offline: 'Vous êtes hors ligne. Le résumé local se passe de clé et de connexion.',
     provider: 'Fournisseur',
     providers: {
       openai: 'OpenAI',

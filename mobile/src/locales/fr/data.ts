@@ -113,7 +113,7 @@ export const data: typeof english = {
       },
       assistant: {
         title: 'Assistant',
-        text: 'Seulement quand vous touchez «\u00A0Résumer ma journée\u00A0», le fournisseur d’IA choisi reçoit votre clé, ainsi que les conditions et verdicts du jour. Il ne reçoit ni noms de spots ou de matériel, ni coordonnées, ni notes, ni sessions.',
+        text: 'Seulement quand vous touchez «\u00A0Résumer ma journée\u00A0», le fournisseur d’IA choisi reçoit votre clé, votre langue et le plan du résumé\u00A0: le nombre de parties, et celles qui portent sur un favori. Il ne reçoit ni noms, ni coordonnées, ni prévisions, ni verdicts, ni notes, ni sessions.',
       },
       sharing: {
         title: 'Partage et agenda',

@@ -107,7 +107,7 @@ export const log: typeof english = {
     compare: 'Comparer avec une autre',
     delete: 'Supprimer la session',
     deleteTitle: 'Supprimer cette session\u00A0?',
-    deleteMessage: 'Votre session du {{date}} à {{spot}} sera définitivement supprimée.',
+    deleteMessage: 'Votre session du {{date}} {{spot, at}} sera définitivement supprimée.',
   },
   compare: {
     title: 'Comparer',
@@ -115,7 +115,7 @@ export const log: typeof english = {
     pickFirst: 'Choisissez deux sessions à comparer.',
     pickSecond: 'Choisissez celle à comparer avec {{session}}.',
     provisional:
-      'Les conditions de {{spot}} ({{date}}) sont provisoires\u00A0: elles viennent d’une ancienne prévision.',
+      'Les conditions {{spot, of}} ({{date}}) sont provisoires\u00A0: elles viennent d’une ancienne prévision.',
     measure: '{{measure}}\u00A0: {{first}} contre {{second}}',
   },
 };

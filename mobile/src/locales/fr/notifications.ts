@@ -2,9 +2,9 @@ import type { notifications as english } from '../en/notifications';
 
 export const notifications: typeof english = {
   titles: {
-    evening: '{{day}}, c’est bon à {{spot}}',
-    appeared: '{{day}}, un créneau s’ouvre à {{spot}}',
-    off: '{{day}} à {{spot}}, ce n’est plus bon',
+    evening: '{{day}}, c’est bon {{spot, at}}',
+    appeared: '{{day}}, un créneau s’ouvre {{spot, at}}',
+    off: '{{day}} {{spot, at}}, ce n’est plus bon',
   },
   today: 'aujourd’hui',
   tomorrow: 'demain',

@@ -30,7 +30,7 @@ export const reportForm: typeof english = {
     'Votre position est trop approximative pour vous situer sur ce spot. Autorisez la position exacte dans les réglages.',
   unavailable: 'Votre position est introuvable. Vérifiez que la localisation est activée.',
   tooFar:
-    'Vous êtes à {{distance}} de {{name}}. Il faut être à {{limit}} au plus pour envoyer un relevé.',
+    'Vous êtes à {{distance}} {{name, of}}. Il faut être à {{limit}} au plus pour envoyer un relevé.',
   checkAgain: 'Revérifier',
   cooldown: 'Vous venez d’envoyer un relevé ici. Prochain relevé possible dans {{minutes}} min.',
   rateLimited: 'Il est trop tôt. Prochain relevé possible dans {{minutes}} min.',

@@ -26,7 +26,7 @@ export const spotImport: typeof english = {
   },
   duplicate: {
     spot: 'À {{distance}} de votre spot {{name}}',
-    place: 'À {{distance}} de {{name}}, aussi dans ce fichier',
+    place: 'À {{distance}} {{name, of}}, aussi dans ce fichier',
   },
   twoSided: 'De l’eau des deux côtés',
   filter: 'Filtrer par nom',

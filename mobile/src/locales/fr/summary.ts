@@ -1,7 +1,6 @@
 import type { summary as english } from '../en/summary';
 
 export const summary: typeof english = {
-  languageName: 'French, addressing the listener as "vous"',
   list: '{{head}} et {{last}}',
   range: '{{min}} à {{max}}',
   speed: {
@@ -37,7 +36,7 @@ export const summary: typeof english = {
   },
   days: { today: 'aujourd’hui', tomorrow: 'demain', later: '{{date}}' },
   todayOver: 'Il ne fait plus assez jour pour sortir aujourd’hui, voici donc demain.',
-  best: 'Le meilleur créneau {{day}} est à {{spot}} : {{activity}} {{span}}, avec {{conditions}}.',
+  best: 'Le meilleur créneau {{day}} est {{spot, at}} : {{activity}} {{span}}, avec {{conditions}}.',
   wind: {
     speed: 'un vent de {{speed}}',
     direction: '{{wind}}, de secteur {{direction}}',
@@ -77,17 +76,21 @@ export const summary: typeof english = {
   },
   degrees_one: '{{count}} degré',
   degrees_other: '{{count}} degrés',
-  coldWater: 'L’eau est froide à {{spot}} : {{temperature}}.',
+  coldWater: 'L’eau est froide {{spot, at}} : {{temperature}}.',
   noFreeWindow: 'Aucun bon créneau ne tombe dans vos disponibilités {{day}}.',
   noWindow: 'Aucun de vos spots n’a de bon créneau {{day}}.',
   noKnownWindow: 'Aucun bon créneau en vue {{day}}, mais il manque une partie des prévisions.',
-  next: 'Le prochain est {{day}} : {{activity}} à {{spot}}, {{span}}.',
-  spot: 'À {{spot}}, prévoyez {{conditions}}.',
-  spotWithoutWind: 'À {{spot}}, pas de prévision de vent pour vos heures de sortie.',
+  next: 'Le prochain est {{day}} : {{activity}} {{spot, at}}, {{span}}.',
+  spot: '{{spot, at, capitalize}}{{daySuffix}}, prévoyez {{conditions}}.',
+  spotWithoutWind:
+    '{{spot, at, capitalize}}{{daySuffix}}, pas de prévision de vent pour vos heures de sortie.',
   noForecast: 'Pas de prévision pour {{spots}}.',
   noForecastAtAll: 'Aucun de vos spots n’a de prévision. Vérifiez votre connexion, puis réessayez.',
   noActivities: 'Aucune activité n’est choisie pour {{spots}}.',
-  otherWindows: 'Il y a aussi un créneau à {{spots}}.',
+  otherWindows: 'Il y a aussi un créneau{{daySuffix}} {{spots}}.',
+  briefGo: 'C’est bon un court moment{{daySuffix}} : {{items}}.',
+  briefGoItem: '{{activity}} {{spot, at}} à partir de {{time}}',
+  locationItem: '{{spot, at}}',
   moreSpots_one: '{{count}} autre spot',
   moreSpots_other: '{{count}} autres spots',
   verdicts: {
@@ -100,11 +103,9 @@ export const summary: typeof english = {
     noData: 'Pas de verdict en {{activities}} : il manque des prévisions.',
     dark: 'il ne fait plus jour',
   },
-  nothingGo: 'Aucune activité n’est au vert {{day}}.',
-  nothingGoAt: 'Aucune activité n’est au vert {{day}} à {{spots}}.',
-  stop: 'Alerte sécurité à {{spot}} en {{activities}} : {{hazard}} entre {{start}} et {{end}}.',
+  stop: 'Alerte sécurité {{spot, at}}{{daySuffix}} en {{activities}} : {{hazard}} entre {{start}} et {{end}}.',
   gustHazard: 'rafales jusqu’à {{gust}}',
-  otherStops: 'Alerte sécurité à {{spots}} : {{hazard}}.',
+  otherStops: 'Alerte sécurité{{daySuffix}} {{spots}} : {{hazard}}.',
   hazards: {
     gusty: 'vent très irrégulier',
     fog: 'brouillard',
@@ -125,5 +126,26 @@ export const summary: typeof english = {
     hours_other: 'il y a {{count}} heures',
   },
   reminder: 'Vérifiez les conditions sur place avant de sortir.',
+  transitions: {
+    overview: {
+      overview: 'Voici l’essentiel.',
+      bigPicture: 'La vue d’ensemble.',
+      briefing: 'Voici votre bulletin.',
+    },
+    favourite: {
+      onTo: 'Passons à l’un de vos favoris.',
+      look: 'Un coup d’œil à l’un de vos favoris.',
+      starred: 'Voici un spot que vous suivez.',
+    },
+    spot: {
+      onTo: 'Passons à l’un de vos spots.',
+      look: 'Regardons de plus près.',
+      list: 'Voici un spot de votre liste.',
+    },
+    otherSpots: {
+      elsewhere: 'Un coup d’œil ailleurs.',
+      rest: 'Voyons le reste de votre liste.',
+    },
+  },
   local: 'Voici le résumé local.',
 };
