@@ -1,12 +1,20 @@
 """Run the job worker and its scheduler on the development services."""
 
+import signal
 import sys
 
+from celery.signals import worker_ready
 from redis import RedisError
 
 from dev.settings import DevSettings
 from shorecall_server.jobs import create_celery_app
 from shorecall_server.redis_client import create_redis_client
+
+
+def install_hangup_handler(**_signal_arguments: object) -> None:
+    """Stop on SIGHUP. If stdout is not a terminal, Celery's own handler restarts the worker."""
+    signal.signal(signal.SIGHUP, signal.getsignal(signal.SIGTERM))
+    signal.pthread_sigmask(signal.SIG_UNBLOCK, {signal.SIGHUP})
 
 
 def main() -> None:
@@ -20,6 +28,9 @@ def main() -> None:
             f"Job worker not started. Redis is unavailable at {address}. Start it or set REDIS_URL."
         )
 
+    # A SIGHUP during startup stays pending until Celery's handler has been replaced.
+    signal.pthread_sigmask(signal.SIG_BLOCK, {signal.SIGHUP})
+    worker_ready.connect(install_hangup_handler)
     create_celery_app(settings).worker_main(["--quiet", "worker", "--beat", "--pool=solo"])
 
 

@@ -1,6 +1,7 @@
 """The periodic jobs, which Celery beat schedules through Redis."""
 
 import logging
+from datetime import UTC, datetime
 
 from celery import Celery
 
@@ -26,6 +27,8 @@ def create_celery_app(settings: Settings) -> Celery:
             CLEANUP_TASK_NAME: {
                 "task": CLEANUP_TASK_NAME,
                 "schedule": CLEANUP_INTERVAL_SECONDS,
+                # Makes the job due at startup, so that a restart does not postpone it.
+                "last_run_at": datetime.fromtimestamp(0, UTC),
                 "options": {"expires": CLEANUP_INTERVAL_SECONDS},
             }
         },

@@ -1,7 +1,9 @@
 import os
+import signal
 import subprocess
 import sys
 from collections.abc import Iterator
+from contextlib import suppress
 from datetime import UTC, datetime, timedelta
 
 import pytest
@@ -14,8 +16,8 @@ from shorecall_server.reports import counter_repository, repository
 from shorecall_server.reports.models import RateLimitRecord, ReportRecord
 from shorecall_server.reports.schemas import ReportCreate
 from shorecall_server.settings import Settings
-from tests.polling import wait_until
-from tests.reports.factories import build_body
+from tests.polling import TIMEOUT_SECONDS, wait_until
+from tests.reports.factories import build_body, insert_reports
 from tests.workers import SERVER_DIRECTORY
 
 WORKER_SCRIPT = """
@@ -27,17 +29,22 @@ main()
 """
 
 
+@pytest.fixture(autouse=True)
+def delete_broker_keys(settings: Settings) -> Iterator[None]:
+    yield
+    with create_redis_client(str(settings.redis_url)) as redis_client:
+        for key in redis_client.scan_iter(f"{settings.redis_namespace}:*"):
+            redis_client.delete(key)
+
+
 @pytest.fixture
-def job_worker(settings: Settings, database_url: URL) -> Iterator[None]:
+def job_worker(database_url: URL) -> Iterator[None]:
     """The development worker and scheduler, with an interval of 1 s."""
     environment = build_environment(database_url)
     command = [sys.executable, "-c", WORKER_SCRIPT]
     with subprocess.Popen(command, cwd=SERVER_DIRECTORY, env=os.environ | environment) as process:
         yield
         process.terminate()
-    with create_redis_client(str(settings.redis_url)) as redis_client:
-        for key in redis_client.scan_iter(f"{settings.redis_namespace}:*"):
-            redis_client.delete(key)
 
 
 def count_rows(engine: Engine) -> list[int | None]:
@@ -59,6 +66,29 @@ def test_scheduled_job_deletes_expired_reports_and_counters(engine: Engine) -> N
         counter_repository.lock_counter(connection, "unexpired", now + timedelta(minutes=10))
 
     wait_until(lambda: count_rows(engine) == [1, 1], "1 remaining report and 1 remaining counter")
+
+
+def test_dev_worker_exits_when_its_terminal_closes(database_url: URL, engine: Engine) -> None:
+    insert_reports(engine, ["47.650_-2.760"], age_minutes=181)
+    # As under `npm run dev`, stdout is a pipe, and SIGHUP goes to the process group.
+    with subprocess.Popen(
+        [sys.executable, "-m", "dev.worker"],
+        cwd=SERVER_DIRECTORY,
+        env=os.environ | build_environment(database_url),
+        stdout=subprocess.PIPE,
+        start_new_session=True,
+    ) as process:
+        try:
+            wait_until(lambda: count_rows(engine)[0] == 0, "the first run of the job")
+
+            os.killpg(process.pid, signal.SIGHUP)
+
+            # Returns only when the scheduler, which inherits stdout, has exited too.
+            process.communicate(timeout=TIMEOUT_SECONDS)
+            assert process.returncode == 0
+        finally:
+            with suppress(ProcessLookupError):
+                os.killpg(process.pid, signal.SIGKILL)
 
 
 def test_dev_worker_exits_with_one_line_when_redis_is_unavailable(
