@@ -15,7 +15,7 @@ export interface FoundFeed {
 export type FeedErrorReason =
   | 'invalidAddress'
   | 'unreachable'
-  /** The address is plain http, which phones block, and its https form is unreachable. */
+  /** The phone blocked plain http, and https is unreachable: the host is down or has no https. */
   | 'insecureAddress'
   | 'timeout'
   | 'httpError'

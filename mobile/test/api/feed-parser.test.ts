@@ -94,9 +94,45 @@ describe('text', () => {
     ["Today's wind <10 knots", "Today's wind <10 knots"],
     ["<img alt=l'été>Wind", 'Wind'],
     ['<![CDATA[Wind < 10 knots]]>', 'Wind < 10 knots'],
+    ['Kite &lt;GoPro&gt; review', 'Kite <GoPro> review'],
+    ['Kite &amp;lt;GoPro&amp;gt; review', 'Kite <GoPro> review'],
+    ['<![CDATA[<b>Kite</b> <GoPro Hero 12> review]]>', 'Kite <GoPro Hero 12> review'],
+    ['Plan &lt;A&gt; or &lt;B&gt;', 'Plan <A> or <B>'],
+    ['The &lt;style&gt; guide', 'The <style> guide'],
+    ['When wind&lt;gusts, stay in', 'When wind<gusts, stay in'],
+    ['See &lt;https://news.example/?a=1&gt;', 'See <https://news.example/?a=1>'],
+    ['<![CDATA[<O:P>One</o:p><BR>two<amp-img src="a"><x-icon />]]>', 'One two'],
+    ['<![CDATA[<ul><li><strong>Cut by the site]]>', 'Cut by the site'],
   ])('converts %j to plain text', async (markup, expected) => {
     const items = await parseItems(`<title>${markup}</title><description>${markup}</description>`);
     expect(items).toMatchObject([{ title: expected, summary: expected }]);
+  });
+
+  test.each([
+    ['text', 'Kite &lt;GoPro&gt; review'],
+    ['html', 'Kite &lt;GoPro&gt; review'],
+    ['html', 'Kite &amp;lt;GoPro&amp;gt; review'],
+    ['xhtml', '<div>Kite &lt;GoPro&gt; <b>review</b></div>'],
+  ])('keeps a word in angle brackets in Atom %s %j', async (type, markup) => {
+    const title = `<title type="${type}">${markup}</title>`;
+    const xml = `<feed>${title}<entry>${title}<summary type="${type}">${markup}</summary></entry></feed>`;
+    const expected = 'Kite <GoPro> review';
+    expect(await parseFeed(xml, FEED_URL)).toMatchObject({
+      title: expected,
+      items: [{ title: expected, summary: expected }],
+    });
+  });
+
+  test('keeps a word in angle brackets in the title of an RSS feed', async () => {
+    const xml = '<rss><channel><title>Kite &lt;GoPro&gt; news</title></channel></rss>';
+    expect((await parseFeed(xml, FEED_URL)).title).toBe('Kite <GoPro> news');
+  });
+
+  test('hides a style sheet that is longer than the length limit', async () => {
+    const items = await parseItems(
+      `<description><![CDATA[Wind<style>${'p {}'.repeat(5000)}</style>]]></description>`,
+    );
+    expect(items).toMatchObject([{ summary: 'Wind' }]);
   });
 
   test('shortens a long CDATA section between characters', async () => {

@@ -95,12 +95,25 @@ describe('failures', () => {
     await expect(reader.fetchFeed(origin, controller.signal)).rejects.not.toBeInstanceOf(FeedError);
   });
 
+  test.each(['https://news.example', 'http://news.example'])(
+    'reports no connection to %s as unreachable',
+    async (url) => {
+      jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('fetch failed'));
+      await expect(reader.fetchFeed(url)).rejects.toMatchObject({ reason: 'unreachable' });
+    },
+  );
+
   test.each([
-    ['https://news.example', 'unreachable'],
-    ['http://news.example', 'insecureAddress'],
-  ])('reports no connection to %s as %s', async (url, reason) => {
-    jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('fetch failed'));
-    await expect(reader.fetchFeed(url)).rejects.toMatchObject({ reason });
+    'CLEARTEXT communication to news.example not permitted by network security policy',
+    'The resource could not be loaded because the App Transport Security policy requires the use of a secure connection.',
+  ])('reports insecureAddress when https is unreachable after %j', async (message) => {
+    jest
+      .spyOn(globalThis, 'fetch')
+      .mockRejectedValueOnce(new Error(`fetch failed: ${message}`))
+      .mockRejectedValueOnce(new Error('fetch failed'));
+    await expect(reader.fetchFeed('http://news.example')).rejects.toMatchObject({
+      reason: 'insecureAddress',
+    });
   });
 
   test('keeps the cause of a failure', async () => {

@@ -6,6 +6,9 @@ export const FEED_BYTE_LIMIT = 5 * 1024 * 1024;
 
 const ACCEPTED_TYPES = 'application/rss+xml, application/atom+xml, application/xml, */*;q=0.8';
 
+/** The errors of Android and iOS for a blocked http request. Expo's fetch has no error codes. */
+const HTTP_BLOCKED_MESSAGE = /cleartext|App Transport Security/i;
+
 export interface Download {
   /** The URL after redirects. */
   url: string;
@@ -66,22 +69,24 @@ async function requestBytes(url: string, options: TimeoutOptions): Promise<Downl
   }
 }
 
-function isUnreachable(error: unknown): boolean {
+function isUnreachable(error: unknown): error is FeedError {
   return error instanceof FeedError && error.reason === 'unreachable';
 }
 
 /** A release build blocks plain http on both platforms, so https is tried next. */
 export async function downloadUrl(url: string, options: TimeoutOptions): Promise<Download> {
+  let isHttpBlocked: boolean;
   try {
     return await requestBytes(url, options);
   } catch (error) {
     if (!url.startsWith('http:') || !isUnreachable(error)) throw error;
+    isHttpBlocked = HTTP_BLOCKED_MESSAGE.test(String(error.cause));
   }
   try {
     return await requestBytes(url.replace('http:', 'https:'), options);
   } catch (error) {
-    if (!isUnreachable(error)) throw error;
-    throw new FeedError('insecureAddress', `${url} is unreachable over both http and https`, {
+    if (!isHttpBlocked || !isUnreachable(error)) throw error;
+    throw new FeedError('insecureAddress', `${url} is blocked, and unreachable over https`, {
       cause: error,
     });
   }

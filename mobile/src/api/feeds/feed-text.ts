@@ -6,6 +6,28 @@ const MARKUP_LENGTH_LIMIT = 8000;
 const HIDDEN_TAG = /^(script|style)$/;
 const BLOCK_TAG = /^(p|br|hr|div|li|d[dt]|t[dh]|h[1-6]|blockquote|pre|figure|figcaption)$/;
 
+/** Elements that stay unclosed when a site truncates its own summary. */
+const CONTAINER_TAG = /^(a|b|i|u|em|strong|span|font|wbr|[ou]l|table|tbody|tr|section|article)$/;
+const OPENING_TAG = /<([a-z][^\s/<>]*)([^<>]*)/gi;
+const CLOSING_TAG = /<\/[^\s<>]+/g;
+const ATTRIBUTE_OR_SELF_CLOSING = /\s[\w:-]+\s*=|^\s*\/$/;
+
+/**
+ * Escapes the `<` of text that only resembles a tag, as in "Kite <GoPro> review". Feeds do not
+ * reliably say which fields are HTML. A tag has a common name, an attribute or a closing tag.
+ */
+function escapeNonTags(html: string): string {
+  const closingTags = new Set(html.toLowerCase().match(CLOSING_TAG));
+  return html.replace(OPENING_TAG, (match, name: string, attributes: string) => {
+    const isTag =
+      BLOCK_TAG.test(name.toLowerCase()) ||
+      CONTAINER_TAG.test(name) ||
+      ATTRIBUTE_OR_SELF_CLOSING.test(attributes) ||
+      closingTags.has(`</${name.toLowerCase()}`);
+    return isTag ? match : `&lt;${match.slice(1)}`;
+  });
+}
+
 /** Removes tags and decodes entities. `xmlMode` also unwraps CDATA sections. */
 function extractText(markup: string, xmlMode: boolean): string {
   const source = markup.slice(0, MARKUP_LENGTH_LIMIT);
@@ -40,7 +62,9 @@ export function convertToPlainText(
   isHtml: boolean,
   lengthLimit: number,
 ): string | null {
-  const content = decodeXmlText(rawXml);
+  let content = decodeXmlText(rawXml);
+  // A field that is truncated at MARKUP_LENGTH_LIMIT lacks closing tags.
+  if (isHtml && rawXml.length <= MARKUP_LENGTH_LIMIT) content = escapeNonTags(content);
   const text = (isHtml ? extractText(content, false) : content).replace(/\s+/g, ' ').trim();
   if (text.length <= lengthLimit) return text || null;
   // Truncation must not split a surrogate pair.

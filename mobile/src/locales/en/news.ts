@@ -28,7 +28,8 @@ export const news = {
   errors: {
     invalidAddress: 'This is not a web address. Check it for typing mistakes.',
     unreachable: 'The site could not be reached. Check its address and your connection.',
-    insecureAddress: 'The site has no secure (https) address, so your phone cannot read it.',
+    insecureAddress:
+      'The site could not be reached. It may be down, or lack the secure (https) address that your phone needs.',
     timeout: 'The site took too long to answer. Try again later.',
     notFound: 'The site has nothing at this address. The feed may have moved.',
     httpError: 'The site answered with error {{status}}. Try again later.',

@@ -30,7 +30,7 @@ export const news: typeof english = {
     invalidAddress: 'Ce n’est pas une adresse web. Vérifiez votre saisie.',
     unreachable: 'Le site est injoignable. Vérifiez son adresse et votre connexion.',
     insecureAddress:
-      'Le site n’a pas d’adresse sécurisée (https) : votre téléphone ne peut pas le lire.',
+      'Le site est injoignable. Il est peut-être en panne, ou n’a pas l’adresse sécurisée (https) qu’exige votre téléphone.',
     timeout: 'Le site a mis trop de temps à répondre. Réessayez plus tard.',
     notFound: 'Le site n’a rien à cette adresse. Le flux a peut-être été déplacé.',
     httpError: 'Le site a répondu par l’erreur {{status}}. Réessayez plus tard.',
