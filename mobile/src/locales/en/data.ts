@@ -100,7 +100,7 @@ export const data = {
       },
       postReports: {
         title: 'Reports you post',
-        text: 'Other riders see the report and its spot’s position, with no name. A random tag goes with it to limit spam, and is never shown.',
+        text: 'Other riders see the report and its spot’s position, with no name. A random tag goes with it to limit spam, and is never shown. The server deletes the report after 3 hours, but its database log or backups may keep a copy for longer.',
       },
       feeds: {
         title: 'News',

@@ -105,7 +105,7 @@ export const data: typeof english = {
       },
       postReports: {
         title: 'Vos relevés',
-        text: 'Les autres voient le relevé et la position de son spot, sans nom. Un identifiant aléatoire l’accompagne pour limiter les abus, et n’est jamais affiché.',
+        text: 'Les autres voient le relevé et la position de son spot, sans nom. Un identifiant aléatoire l’accompagne pour limiter les abus, et n’est jamais affiché. Le serveur supprime le relevé après 3 heures, mais son journal ou ses sauvegardes peuvent en garder une copie plus longtemps.',
       },
       feeds: {
         title: 'Actualités',
