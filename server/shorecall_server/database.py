@@ -3,9 +3,10 @@ from datetime import UTC, datetime
 from pymysql.constants.ER import LOCK_DEADLOCK
 from sqlalchemy import Dialect, Engine, MetaData, TypeDecorator, create_engine
 from sqlalchemy.dialects.mysql import DATETIME
-from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import DeclarativeBase
 from tenacity import retry, retry_if_exception, stop_after_attempt
+
+from shorecall_server.database_errors import get_error_code
 
 POOL_SIZE = 10
 TIMEOUT_SECONDS = 2
@@ -58,8 +59,7 @@ def create_database_engine(database_url: str) -> Engine:
 
 def is_deadlock(error: BaseException) -> bool:
     """Return whether MySQL rolled back the transaction to resolve a deadlock."""
-    cause = error.orig if isinstance(error, OperationalError) else None
-    return cause is not None and cause.args[:1] == (LOCK_DEADLOCK,)
+    return get_error_code(error) == LOCK_DEADLOCK
 
 
 # InnoDB turns the lock on a just-deleted counter into a gap lock, so two upserts can deadlock.

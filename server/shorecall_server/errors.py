@@ -11,6 +11,9 @@ from pydantic import BaseModel, Field
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
+from shorecall_server.database_errors import get_error_code, is_transient_error
+from shorecall_server.log_redaction import format_redacted_traceback
+
 logger = logging.getLogger(__name__)
 
 
@@ -84,11 +87,17 @@ async def handle_error(_request: Request, error: Exception) -> JSONResponse:
             response.headers["Retry-After"] = str(error.retry_after_seconds)
             return response
         case _:
-            # The message of a database error can quote a comment or a spot key.
-            cause = error.orig if isinstance(error, DBAPIError) else None
-            error_code = cause.args[0] if cause and cause.args else None
-            logger.warning("MySQL request failed: %s, code %s", type(error).__name__, error_code)
-            return _create_response(HTTPStatus.SERVICE_UNAVAILABLE, "The database is unavailable.")
+            return _handle_database_error(error)
+
+
+def _handle_database_error(error: Exception) -> JSONResponse:
+    # The message of a database error can quote a comment or a spot key.
+    error_code = get_error_code(error)
+    if is_transient_error(error):
+        logger.warning("MySQL request failed: %s, code %s", type(error).__name__, error_code)
+        return _create_response(HTTPStatus.SERVICE_UNAVAILABLE, "The database is unavailable.")
+    logger.error("MySQL request failed, code %s\n%s", error_code, format_redacted_traceback(error))
+    return _create_response(HTTPStatus.INTERNAL_SERVER_ERROR, "Internal server error.")
 
 
 def _create_response(

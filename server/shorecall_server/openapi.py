@@ -11,6 +11,8 @@ from shorecall_server.reports.schemas import ReportArea
 class ShorecallApi(FastAPI):
     def openapi(self) -> dict[str, Any]:
         """Add the WebSocket's messages to the components. FastAPI describes only HTTP routes."""
+        if self.openapi_schema:
+            return self.openapi_schema
         document = super().openapi()
         _, message_schemas = models_json_schema(
             [(ReportArea, "validation"), (ServerMessage, "serialization")],

@@ -6,6 +6,7 @@ from contextlib import contextmanager, suppress
 from typing import Literal
 
 from anyio.from_thread import start_blocking_portal
+from sqlalchemy import make_url
 
 OutageKind = Literal["disconnected", "unresponsive"]
 CHUNK_BYTES = 65536
@@ -39,6 +40,11 @@ class TcpProxy:
                         writer.write(data)
         finally:
             writer.close()
+
+
+def replace_address(url: str, proxy: TcpProxy) -> str:
+    proxy_url = make_url(url).set(host="127.0.0.1", port=proxy.port)
+    return proxy_url.render_as_string(hide_password=False)
 
 
 @contextmanager

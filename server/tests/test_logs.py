@@ -59,16 +59,16 @@ def test_access_log_omits_request_data(start_worker: StartWorker) -> None:
     assert not PRIVATE_PATTERN.search(read_log(worker, '"GET /reports HTTP/1.1" 400'))
 
 
-def test_database_failure_log_omits_request_data(
+def test_missing_table_is_500_with_traceback_that_omits_request_data(
     start_worker: StartWorker, database_url: URL
 ) -> None:
     # This database has no reports table, so each statement fails with its parameters bound.
     url = database_url.set(database="information_schema")
     worker = start_worker(DATABASE_URL=url.render_as_string(hide_password=False))
 
-    assert send_requests(worker) == [503, 503, 400, 503, 400]
+    assert send_requests(worker) == [500, 500, 400, 500, 400]
 
-    assert not PRIVATE_PATTERN.search(read_log(worker, "MySQL request failed"))
+    assert not PRIVATE_PATTERN.search(read_log(worker, "reports/repository.py"))
 
 
 def test_publish_failure_log_omits_report(start_worker: StartWorker, closed_port: int) -> None:

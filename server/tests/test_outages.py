@@ -7,7 +7,7 @@ from threading import Event
 
 import httpx2
 import pytest
-from sqlalchemy import URL, NullPool, create_engine, make_url, select
+from sqlalchemy import URL, NullPool, create_engine, select
 from websockets import ConnectionClosed
 
 from shorecall_server.reports.models import ReportRecord
@@ -15,7 +15,7 @@ from shorecall_server.settings import Settings
 from tests.live.sockets import open_subscription, receive_message
 from tests.polling import TIMEOUT_SECONDS, wait_until
 from tests.reports.factories import SPOT_KEY, build_body
-from tests.tcp_proxy import OutageKind, TcpProxy, run_tcp_proxy
+from tests.tcp_proxy import OutageKind, TcpProxy, replace_address, run_tcp_proxy
 from tests.workers import StartWorker, Worker
 
 THREAD_COUNT = 8
@@ -25,13 +25,6 @@ OUTAGE_KINDS = ["disconnected", "unresponsive"]
 @pytest.fixture
 def mysql_proxy(database_url: URL) -> Iterator[TcpProxy]:
     with run_tcp_proxy(database_url.host or "localhost", database_url.port or 3306) as proxy:
-        yield proxy
-
-
-@pytest.fixture
-def redis_proxy(settings: Settings) -> Iterator[TcpProxy]:
-    url = settings.redis_url
-    with run_tcp_proxy(url.host or "localhost", url.port or 6379) as proxy:
         yield proxy
 
 
@@ -50,11 +43,6 @@ def worker(
 def http_client(worker: Worker) -> Iterator[httpx2.Client]:
     with httpx2.Client(base_url=worker.url, trust_env=False, timeout=TIMEOUT_SECONDS) as client:
         yield client
-
-
-def replace_address(url: str, proxy: TcpProxy) -> str:
-    proxy_url = make_url(url).set(host="127.0.0.1", port=proxy.port)
-    return proxy_url.render_as_string(hide_password=False)
 
 
 def post_report(http_client: httpx2.Client) -> httpx2.Response:

@@ -14,6 +14,7 @@ import httpx2
 
 SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
 STARTUP_TIMEOUT_SECONDS = 60
+WEBSOCKET_OPTIONS = ("--ws-max-size=4096", "--ws-per-message-deflate=false")
 
 
 class Worker(NamedTuple):

@@ -33,6 +33,9 @@ class LiveHub:
     def mark_unavailable(self) -> None:
         """Close every socket, so that no client waits for reports that cannot arrive."""
         self._available.clear()
+        self.close_clients()
+
+    def close_clients(self) -> None:
         for client in self._clients:
             client.request_close(UNAVAILABLE_FRAME)
 

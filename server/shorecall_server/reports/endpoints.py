@@ -1,7 +1,7 @@
 from http import HTTPStatus
 from typing import Annotated
 
-from fastapi import APIRouter, BackgroundTasks, Depends, Path, Query, Request
+from fastapi import APIRouter, Depends, Path, Query, Request
 from fastapi.concurrency import run_in_threadpool
 from pydantic import AwareDatetime
 
@@ -30,12 +30,11 @@ def create_report(
     engine: EngineDependency,
     settings: SettingsDependency,
     channel: ReportChannelDependency,
-    background_tasks: BackgroundTasks,
 ) -> Report:
     """Store a report. The server sets `createdAt`."""
     report, is_new = service.create_report(engine, draft, address, settings)
     if is_new:
-        background_tasks.add_task(channel.publish_report, report)
+        channel.publish_report(report)
     return report
 
 
@@ -51,14 +50,13 @@ def flag_report(
     engine: EngineDependency,
     settings: SettingsDependency,
     channel: ReportChannelDependency,
-    background_tasks: BackgroundTasks,
 ) -> None:
     """Flag a report. Flags from 3 client addresses make it disputed."""
     if disputed_report := moderation.flag_report(engine, report_id, address, settings):
-        background_tasks.add_task(channel.publish_report, disputed_report)
+        channel.publish_report(disputed_report)
 
 
-@router.get("")
+@router.get("", responses=RATE_LIMIT_RESPONSE)
 async def list_reports(
     engine: EngineDependency,
     spot_keys: Annotated[

@@ -2,26 +2,35 @@ import re
 from datetime import datetime
 from typing import Annotated, Literal
 
-from pydantic import AfterValidator, BaseModel, ConfigDict, Field, ValidationInfo, field_validator
+from pydantic import (
+    AfterValidator,
+    BaseModel,
+    ConfigDict,
+    Field,
+    ValidationInfo,
+    WithJsonSchema,
+    field_validator,
+)
 from pydantic.alias_generators import to_camel
-
-from shorecall_server.reports.geo import parse_spot_key
 
 MAX_SPOT_KEY_COUNT = 100
 MAX_RADIUS_KM = 10
 MAX_COMMENT_LENGTH = 200
 
 # Leading zeros and -0.000 are excluded, so that a position has only one key.
-_DEGREES_PATTERN = r"(?!-0\.000)-?(?:0|[1-9][0-9]{0,2})\.[0-9]{3}"
-_SPOT_KEY_PATTERN = re.compile(f"{_DEGREES_PATTERN}_{_DEGREES_PATTERN}")
+_LATITUDE_PATTERN = r"(?!-0\.000)-?(?:[1-8]?[0-9]\.[0-9]{3}|90\.000)"
+_LONGITUDE_PATTERN = r"(?!-0\.000)-?(?:(?:1[0-7]|[1-9])?[0-9]\.[0-9]{3}|180\.000)"
+_KEY_PATTERN = f"{_LATITUDE_PATTERN}_{_LONGITUDE_PATTERN}"
+_KEY_LIST_PATTERN = f"{_KEY_PATTERN}(?:,{_KEY_PATTERN}){{0,{MAX_SPOT_KEY_COUNT - 1}}}"
+_KEY_REGEX = re.compile(_KEY_PATTERN)
 
 
 def validate_spot_key(spot_key: str) -> str:
-    if not _SPOT_KEY_PATTERN.fullmatch(spot_key):
-        raise ValueError("a spot key must be <lat>_<lon> with 3 decimals each, as in 47.650_-2.760")
-    latitude, longitude = parse_spot_key(spot_key)
-    if abs(latitude) > 90 or abs(longitude) > 180:
-        raise ValueError("a spot key must have lat in [-90, 90] and lon in [-180, 180]")
+    if not _KEY_REGEX.fullmatch(spot_key):
+        raise ValueError(
+            "a spot key must be <lat>_<lon> with 3 decimals each, within ±90 and ±180, "
+            "as in 47.650_-2.760"
+        )
     return spot_key
 
 
@@ -35,8 +44,17 @@ def validate_spot_key_list(joined_keys: str) -> str:
 
 
 SeaState = Literal["flat", "chop", "medium", "big"]
-SpotKey = Annotated[str, AfterValidator(validate_spot_key), Field(examples=["47.650_-2.760"])]
-SpotKeyList = Annotated[str, AfterValidator(validate_spot_key_list)]
+# The error of `Field(pattern=...)` would quote the pattern instead of explaining it.
+SpotKey = Annotated[
+    str,
+    AfterValidator(validate_spot_key),
+    Field(examples=["47.650_-2.760"], json_schema_extra={"pattern": f"^{_KEY_PATTERN}$"}),
+]
+SpotKeyList = Annotated[
+    str,
+    AfterValidator(validate_spot_key_list),
+    WithJsonSchema({"type": "string", "pattern": f"^{_KEY_LIST_PATTERN}$"}),
+]
 RadiusKm = Annotated[float, Field(ge=0, le=MAX_RADIUS_KM, allow_inf_nan=False)]
 
 

@@ -132,3 +132,12 @@ def test_announces_removal_published_by_another_process(
     publish_message_sync(settings, RemovedMessage(id="7", spot_key=SPOT_KEY))
 
     assert websocket.receive_json() == {"type": "removed", "id": "7", "spotKey": SPOT_KEY}
+
+
+def test_closes_socket_that_never_subscribes(
+    client: TestClient, monkeypatch: pytest.MonkeyPatch
+) -> None:
+    monkeypatch.setattr(endpoints, "SUBSCRIPTION_TIMEOUT_SECONDS", 0.01)
+
+    with client.websocket_connect("/reports/live") as websocket:
+        assert receive_close(websocket).code == 1008
