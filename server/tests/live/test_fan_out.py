@@ -21,7 +21,7 @@ def publish_payload(settings: Settings, payload: str) -> None:
 
 def serialize_report(report_id: int, comment: str = "") -> str:
     fields = {"id": report_id, "comment": comment, "createdAt": datetime.now(UTC)}
-    report = Report.model_validate(build_body(spotKey=SPOT_KEY) | fields)
+    report = Report.model_validate(build_body(spotKey=SPOT_KEY, isDisputed=False) | fields)
     return ReportMessage(report=report).model_dump_json()
 
 
