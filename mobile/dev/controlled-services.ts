@@ -44,6 +44,7 @@ export function controlReports(api: ReportsApi): ReportsApi {
   return {
     listReports: (...args) => callService('reports', () => api.listReports(...args)),
     postReport: (...args) => callService('reports', () => api.postReport(...args)),
+    flagReport: (...args) => callService('reports', () => api.flagReport(...args)),
 
     /** Disconnects while `isOffline` is true or the mode of `reports` is not 'normal'. */
     subscribeToReports(area, listener) {

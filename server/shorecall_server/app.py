@@ -54,7 +54,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
             CORSMiddleware,
             allow_origins=settings.cors_origins,
             allow_methods=["GET", "POST"],
-            expose_headers=["Retry-After"],
+            expose_headers=["Date", "Retry-After"],
         )
     app.include_router(report_endpoints.router)
     app.include_router(live_endpoints.router)

@@ -20,4 +20,4 @@ def test_exposes_retry_after_to_configured_origin(settings: Settings) -> None:
         response = client.get("/health", headers={"Origin": ORIGIN})
 
     assert response.headers["Access-Control-Allow-Origin"] == ORIGIN
-    assert response.headers["Access-Control-Expose-Headers"] == "Retry-After"
+    assert response.headers["Access-Control-Expose-Headers"] == "Date, Retry-After"

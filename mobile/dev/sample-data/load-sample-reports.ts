@@ -4,10 +4,10 @@ import { MINUTE_MS } from '@/domain/time';
 import type { ReportsApi } from '@/services/reports-api';
 
 import { getLocalServerUrl } from '../service-urls';
-import type { MemoryReportsApi } from '../stand-ins/memory-reports-api';
+import { DISPUTE_FLAG_COUNT, type MemoryReportsApi } from '../stand-ins/memory-reports-api';
 import { listSampleReports } from './sample-reports';
 
-/** Adds the sample reports that are missing. Only the stand-in can backdate them. */
+/** Adds the sample reports that are missing. Only the stand-in can backdate and dispute them. */
 export async function loadSampleReports(
   api: ReportsApi | MemoryReportsApi,
   apiUrl: string | undefined,
@@ -19,9 +19,15 @@ export async function loadSampleReports(
   const sampleReports = listSampleReports(Date.now());
   const spotKeys = sampleReports.map((report) => report.spotKey);
   const storedReports = await api.listReports({ spotKeys, radiusKm: 0 });
-  for (const { ageMinutes, ...draft } of sampleReports) {
+  for (const { ageMinutes, isDisputed, ...draft } of sampleReports) {
     if (storedReports.some((report) => report.spotKey === draft.spotKey)) continue;
-    if ('addReport' in api) api.addReport(draft, ageMinutes * MINUTE_MS);
-    else await api.postReport(draft, randomUUID());
+    if (!('addReport' in api)) {
+      await api.postReport(draft, randomUUID(), randomUUID());
+      continue;
+    }
+    const { id } = api.addReport(draft, ageMinutes * MINUTE_MS);
+    for (let index = 0; isDisputed && index < DISPUTE_FLAG_COUNT; index++) {
+      api.addFlag(id, `rider-${index}`);
+    }
   }
 }

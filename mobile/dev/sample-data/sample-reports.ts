@@ -5,7 +5,7 @@ import { MINUTE_MS } from '@/domain/time';
 
 import { getFakeSea, getFakeWeather } from '../../test/fakes/fake-weather';
 
-type SampleReport = ReportDraft & { ageMinutes: number };
+type SampleReport = ReportDraft & { ageMinutes: number; isDisputed?: boolean };
 
 /** Each position is within 600 m of a sample spot, as another rider's pin would be. */
 const SAMPLE_REPORTS = [
@@ -17,7 +17,14 @@ const SAMPLE_REPORTS = [
     currentFeel: 1,
     comment: 'Smoother water behind the sandbank.',
   },
-  { ageMinutes: 52, lat: 47.561, lon: -3.138, currentFeel: 1, comment: 'Weed along the shore.' },
+  {
+    ageMinutes: 52,
+    lat: 47.561,
+    lon: -3.138,
+    currentFeel: 1,
+    comment: 'Weed along the shore.',
+    isDisputed: true,
+  },
   {
     ageMinutes: 27,
     lat: 47.84,

@@ -5,18 +5,27 @@ import {
   MAX_REPORT_WIND_KT,
   parseSpotKey,
   REPORT_INTERVAL_MS,
-  REPORT_MAX_AGE_MS,
   type Report,
   type ReportDraft,
 } from '@/domain/reports/report';
+import { isReportCurrent } from '@/domain/reports/report-feed';
 import { countCodePoints } from '@/domain/text';
-import type { ReportArea, ReportListener, ReportsApi } from '@/services/reports-api';
+import {
+  PostLimitError,
+  type ReportArea,
+  type ReportListener,
+  type ReportsApi,
+} from '@/services/reports-api';
 import { ServiceError } from '@/services/service-error';
 
 export interface MemoryReportsApi extends ReportsApi {
   /** Stores and delivers a report dated `ageMs` ago, without validation or a rate limit. */
   addReport(draft: ReportDraft, ageMs?: number): Report;
+  /** Flags a report as a rider at `address`. `flagReport` always has the same address. */
+  addFlag(reportId: string, address: string): void;
 }
+
+export const DISPUTE_FLAG_COUNT = 3;
 
 function isInArea({ spotKey }: Report, { spotKeys, radiusKm }: ReportArea): boolean {
   const position = parseSpotKey(spotKey);
@@ -41,43 +50,68 @@ function findInvalidField(draft: ReportDraft): string | undefined {
 
 /** Creates a stand-in for the reports server. The contract tests run against both. */
 export function createMemoryReportsApi(): MemoryReportsApi {
-  const reports: Report[] = [];
+  const reportsById = new Map<string, Report>();
+  const reportIdsByPostKey = new Map<string, string>();
+  const flagAddressesById = new Map<string, Set<string>>();
   const nextAllowedTimes = new Map<string, number>();
   const subscriptions = new Set<{ area: ReportArea; listener: ReportListener }>();
 
-  function addReport(draft: ReportDraft, ageMs = 0): Report {
-    const now = Date.now();
-    const id = `${now}-${reports.length + 1}`;
-    const report = { ...draft, id, createdAt: new Date(now - ageMs).toISOString() };
-    reports.unshift(report);
+  function storeReport(report: Report): Report {
+    reportsById.set(report.id, report);
     for (const { area, listener } of subscriptions) {
       if (isInArea(report, area)) listener.onReport(report);
     }
     return report;
   }
 
+  function addReport(draft: ReportDraft, ageMs = 0): Report {
+    const now = Date.now();
+    const id = `${now}-${reportsById.size + 1}`;
+    const createdAt = new Date(now - ageMs).toISOString();
+    return storeReport({ ...draft, id, createdAt, isDisputed: false, clockOffsetMs: 0 });
+  }
+
+  function addFlag(reportId: string, address: string): void {
+    const report = reportsById.get(reportId);
+    if (!report || !isReportCurrent(report, Date.now())) {
+      throw new ServiceError('invalidResponse', `No current report has the id ${reportId}`);
+    }
+    const addresses = new Set(flagAddressesById.get(reportId)).add(address);
+    flagAddressesById.set(reportId, addresses);
+    if (addresses.size >= DISPUTE_FLAG_COUNT && !report.isDisputed) {
+      storeReport({ ...report, comment: '', isDisputed: true });
+    }
+  }
+
   return {
     addReport,
+    addFlag,
 
     async listReports(area) {
-      const oldestTime = Date.now() - REPORT_MAX_AGE_MS;
-      return reports
-        .filter((report) => Date.parse(report.createdAt) > oldestTime && isInArea(report, area))
+      return [...reportsById.values()]
+        .reverse()
+        .filter((report) => isReportCurrent(report, Date.now()) && isInArea(report, area))
         .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
     },
 
-    async postReport(draft, deviceTag) {
+    async postReport(draft, deviceTag, idempotencyKey) {
       const invalidField = findInvalidField(draft);
       if (invalidField) throw new ServiceError('rejected', `Invalid field: ${invalidField}`);
 
       const limitKey = `${deviceTag} ${draft.spotKey}`;
+      const postKey = `${limitKey} ${idempotencyKey}`;
+      const storedReport = reportsById.get(reportIdsByPostKey.get(postKey) ?? '');
+      if (storedReport) return storedReport;
+
       const retryAfterMs = (nextAllowedTimes.get(limitKey) ?? 0) - Date.now();
-      if (retryAfterMs > 0) {
-        throw new ServiceError('rateLimited', `Rate limit for ${draft.spotKey}`, { retryAfterMs });
-      }
+      if (retryAfterMs > 0) throw new PostLimitError('device', { retryAfterMs });
       nextAllowedTimes.set(limitKey, Date.now() + REPORT_INTERVAL_MS);
-      return addReport(draft);
+      const report = addReport(draft);
+      reportIdsByPostKey.set(postKey, report.id);
+      return report;
     },
+
+    flagReport: async (reportId) => addFlag(reportId, 'this-device'),
 
     subscribeToReports(area, listener) {
       const subscription = { area, listener };

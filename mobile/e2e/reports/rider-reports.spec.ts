@@ -3,8 +3,10 @@ import type { Locator, Page } from '@playwright/test';
 import { computeDestinationPoint } from 'geolib';
 
 import type { Position, Spot } from '@/domain/spot';
+import { HOUR_MS } from '@/domain/time';
 
 import { buildSpot } from '../../test/helpers/builders';
+import { flagFromAddresses } from '../../test/helpers/flag-from-addresses';
 import { openApp, restartApp } from '../support/app-state';
 import { expect, test } from '../support/fixtures';
 import { getButton, getSpotCard, selectPill } from '../support/screens';
@@ -123,6 +125,59 @@ test.describe('when the phone has no record of its first report', () => {
 
     await sendReport(page);
 
-    await expect(page.getByText(/Too soon for another report.* 1[345]\smin/)).toBeVisible();
+    await expect(
+      page.getByText(/You already have a report at this spot.* 1[345]\smin/),
+    ).toBeVisible();
+  });
+});
+
+test('a flag hides a report for one rider, and more dispute it for all, live', async ({
+  page,
+  secondPage,
+}) => {
+  const spot = buildSpot({ name: 'Sainte-Marguerite', lat: 48.596, lon: -4.606 });
+  await openCommunity(page, spot);
+  await openCommunity(secondPage, spot);
+  await sendReport(page, 'Squall coming');
+
+  const flagResponse = secondPage.waitForResponse(/\/flags$/);
+  await getButton(secondPage, 'Flag this report').click();
+  await getButton(secondPage, 'Flag and hide').click();
+
+  expect((await flagResponse).status()).toBe(204);
+  await expect(getReportCards(secondPage)).toHaveCount(0);
+  await expect(getReportCards(page)).toContainText('Squall coming');
+
+  const reportId = (await flagResponse).url().split('/').at(-2)!;
+  await flagFromAddresses(process.env.E2E_REPORTS_API_URL!, reportId);
+
+  await expect(getReportCards(page)).toHaveText([/21.*Disputed/]);
+  await expect(page.getByText('Squall coming')).toBeHidden();
+});
+
+test('a phone whose clock is 4 hours fast lists its report with the true age', async ({ page }) => {
+  await page.clock.setSystemTime(Date.now() + 4 * HOUR_MS);
+  await openCommunity(page, buildSpot({ name: 'Goulien', lat: 48.24, lon: -4.55 }));
+
+  await sendReport(page);
+
+  await expect(getReportCards(page)).toContainText('Your report · just now');
+});
+
+test.describe('when the response to a post is lost', () => {
+  test.use({ expectedErrorPattern: /net::ERR_/ });
+
+  test('the report ends as sent, once', async ({ page }) => {
+    await openCommunity(page, buildSpot({ name: 'Tréompan', lat: 48.57, lon: -4.68 }));
+    await page.route(/\/reports$/, async (route) => {
+      await route.fetch();
+      await getReportCards(page).waitFor({ state: 'attached' });
+      await route.abort();
+    });
+
+    await sendReport(page);
+
+    await expect(getReportCards(page)).toHaveText([/Your report/]);
+    await expect(getButton(page, 'Report')).toBeVisible();
   });
 });

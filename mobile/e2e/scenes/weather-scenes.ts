@@ -16,13 +16,26 @@ export const WEATHER_SCENES: Scene[] = [
   {
     states: {
       community: chainSteps(tapTab('community'), waitForTestId('report-card')),
-      'community-hide-dialog': openDialog('community.hide.label'),
+      'community-flag-dialog': openDialog('community.flag.label'),
       'community-offline': chainSteps(
         closeDialog,
         goOffline,
         waitForText('forecast.freshness.offline'),
       ),
+      'community-flag-unsent': chainSteps(
+        openDialog('community.flag.label'),
+        tapControl('community.flag.confirm'),
+        waitForText('community.flag.unsent'),
+      ),
+      'forecast-reports-cached': chainSteps(tapTab('forecast'), ({ page }) =>
+        page.getByTestId('report-row').last().scrollIntoViewIfNeeded(),
+      ),
     },
+  },
+  {
+    url: '/community',
+    spots: [buildSpot(), buildSpot({ id: 'nearby', name: 'Les Sables', lat: 47.565, order: 1 })],
+    states: { 'community-all-spots': waitForText('community.alsoNear') },
   },
   {
     url: '/forecast',
@@ -76,10 +89,7 @@ export const WEATHER_SCENES: Scene[] = [
     sessions: [],
     states: {
       'forecast-empty': chainSteps(tapTab('forecast'), waitForText('forecast.empty.title')),
-      'community-empty': chainSteps(
-        tapTab('community'),
-        waitForText('community.noFavourites.title'),
-      ),
+      'community-empty': chainSteps(tapTab('community'), waitForText('community.noSpots.title')),
       'log-empty': chainSteps(tapTab('log'), waitForText('log.empty.title')),
     },
   },

@@ -19,11 +19,12 @@ export function useLocationRequest(onPosition: (position: Position, isPrecise: b
   const { location } = useServices();
   const [status, setStatus] = useState<'idle' | 'pending' | LocationResult['status']>('idle');
 
-  async function requestLocation(): Promise<void> {
+  async function requestLocation(): Promise<LocationResult> {
     setStatus('pending');
     const result = await location.requestPosition();
     setStatus(result.status);
     if ('position' in result) onPosition(result.position, result.status === 'found');
+    return result;
   }
 
   return { status, requestLocation };

@@ -9,6 +9,7 @@ import { storeEntry } from './load-resources';
 import { createQueryOptions, type Trigger } from './query-options';
 import type { Resource } from './resource';
 import type { Runtime } from './runtime';
+import { confirmListedPosts } from './unconfirmed-posts';
 
 export const POLLING_INTERVAL_MS = 30_000;
 const LIVE_STALE_TIME_MS = 5 * MINUTE_MS;
@@ -20,8 +21,17 @@ export const NEVER_FETCHED = 0;
 const REPORTS_ENTRY = { key: 'reports', version: 1, schema: z.array(reportSchema) };
 export const REPORTS_QUERY_KEY = [REPORTS_ENTRY.key];
 
+type ReportsUpdate = (reports: Report[]) => Report[];
+
+/** For each list request in progress, the updates since it started, which its response can lack. */
+const updateLogs = new Set<ReportsUpdate[]>();
+
 function getEntry({ queryClient }: Runtime): CacheEntry<Report[]> | undefined {
   return queryClient.getQueryData(REPORTS_QUERY_KEY);
+}
+
+export function getReports(runtime: Runtime): Report[] {
+  return getEntry(runtime)?.value ?? [];
 }
 
 export function createReportsResource(
@@ -34,12 +44,14 @@ export function createReportsResource(
     staleTimeMs: isLive ? LIVE_STALE_TIME_MS : POLLING_INTERVAL_MS,
     revalidatesOnRestore: true,
     async fetchValue(signal) {
-      const previousIds = new Set(getEntry(runtime)?.value.map(({ id }) => id));
       const area = { spotKeys, radiusKm: REPORT_RADIUS_KM };
-      const listedReports = await runtime.services.reports.listReports(area, signal);
-      // The response can predate a report that was added while the request was in progress.
-      const addedReports = getEntry(runtime)?.value.filter(({ id }) => !previousIds.has(id));
-      return mergeReports(listedReports, addedReports ?? []);
+      const updates: ReportsUpdate[] = [];
+      updateLogs.add(updates);
+      const listedReports = await runtime.services.reports
+        .listReports(area, signal)
+        .finally(() => updateLogs.delete(updates));
+      confirmListedPosts(runtime, listedReports);
+      return updates.reduce((reports, update) => update(reports), mergeReports(listedReports, []));
     },
   };
 }
@@ -56,12 +68,23 @@ export async function refreshReports(
   await runtime.queryClient.prefetchQuery({ ...options, staleTime: 0 });
 }
 
-/** Adds a live or posted report to the query and the persistent cache. */
-export async function addReport(runtime: Runtime, report: Report): Promise<void> {
+/** Applies `update` to the query and the persistent cache. */
+async function updateReports(runtime: Runtime, update: ReportsUpdate): Promise<void> {
+  updateLogs.forEach((updates) => updates.push(update));
   const storedEntry = getEntry(runtime) ? null : await runtime.getCache().read(REPORTS_ENTRY);
   const previous = getEntry(runtime) ?? storedEntry;
   storeEntry(runtime, REPORTS_ENTRY, {
-    value: mergeReports([report], previous?.value ?? []),
+    value: update(previous?.value ?? []),
     fetchedAt: previous?.fetchedAt ?? NEVER_FETCHED,
   });
+}
+
+/** Adds a live or posted report, or replaces the one with its id. */
+export function addReport(runtime: Runtime, report: Report): Promise<void> {
+  confirmListedPosts(runtime, [report]);
+  return updateReports(runtime, (reports) => mergeReports(reports, [report]));
+}
+
+export function removeReport(runtime: Runtime, reportId: string): Promise<void> {
+  return updateReports(runtime, (reports) => reports.filter(({ id }) => id !== reportId));
 }

@@ -1,5 +1,6 @@
 import { onlineManager, QueryClient } from '@tanstack/query-core';
 
+import type { Report, ReportDraft } from '@/domain/reports/report';
 import type { Services } from '@/services/services';
 import type { PersistentCache } from '@/stores/storage/persistent-cache';
 
@@ -10,6 +11,16 @@ export type RuntimeServices = Pick<
   'forecast' | 'beacons' | 'reports' | 'feeds' | 'bundledData' | 'network' | 'logger'
 >;
 
+/** A failed post that the server may have stored. It is never sent again automatically. */
+export interface UnconfirmedPost {
+  draft: ReportDraft;
+  deviceTag: string;
+  idempotencyKey: string;
+  startedAt: number;
+  /** The reports that the phone had at `startedAt`. */
+  earlierReports: Report[];
+}
+
 /** The state that all loading shares, with or without React. */
 export interface Runtime {
   services: RuntimeServices;
@@ -18,6 +29,7 @@ export interface Runtime {
   getCache(): PersistentCache;
   /** By resource key: the consecutive failures, and the last one's time on the monotonic clock. */
   failures: Map<string, { count: number; time: number }>;
+  unconfirmedPosts: Set<UnconfirmedPost>;
   memoize: ReturnType<typeof createMemoize>;
 }
 
@@ -28,6 +40,7 @@ export function createRuntime(services: RuntimeServices, getCache: Runtime['getC
     queryClient: new QueryClient(),
     getCache,
     failures: new Map(),
+    unconfirmedPosts: new Set(),
     memoize: createMemoize(),
   };
 }

@@ -1,7 +1,7 @@
 export type ServiceErrorKind =
   'unreachable' | 'timeout' | 'rateLimited' | 'rejected' | 'serverError' | 'invalidResponse';
 
-interface ServiceErrorOptions extends ErrorOptions {
+export interface ServiceErrorOptions extends ErrorOptions {
   /** The delay that the server asked for. */
   retryAfterMs?: number | null;
 }

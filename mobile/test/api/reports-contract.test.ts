@@ -14,7 +14,11 @@ import {
 import { MINUTE_MS } from '@/domain/time';
 import type { ReportArea, ReportsApi } from '@/services/reports-api';
 
-import { createMemoryReportsApi } from '../../dev/stand-ins/memory-reports-api';
+import {
+  createMemoryReportsApi,
+  type MemoryReportsApi,
+} from '../../dev/stand-ins/memory-reports-api';
+import { flagFromAddresses, RIDER_ADDRESSES } from '../helpers/flag-from-addresses';
 import { startReportsServer, type ReportsServer } from './reports-server';
 
 const KM_PER_DEGREE = 111.2;
@@ -54,7 +58,7 @@ describe.each([
   ['the stand-in', createMemoryReportsApi],
   ['the server', () => createReportsApi(server!.url)],
 ])('%s', (_name, createApi) => {
-  let api: ReportsApi;
+  let api: ReportsApi | MemoryReportsApi;
   let unsubscribeFunctions: (() => void)[];
 
   beforeEach(() => {
@@ -63,12 +67,21 @@ describe.each([
   });
   afterEach(() => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe()));
 
-  function postReport(overrides: Partial<ReportDraft> = {}, deviceTag = randomUUID()) {
-    return api.postReport(buildDraft(overrides), deviceTag);
+  function postReport(
+    overrides: Partial<ReportDraft> = {},
+    deviceTag = randomUUID(),
+    idempotencyKey = randomUUID(),
+  ) {
+    return api.postReport(buildDraft(overrides), deviceTag, idempotencyKey);
   }
 
   function listReports(overrides: Partial<ReportArea> = {}) {
     return api.listReports({ spotKeys: [getSpotKey()], radiusKm: 2, ...overrides });
+  }
+
+  async function disputeReport(reportId: string): Promise<void> {
+    if (!('addFlag' in api)) return flagFromAddresses(server!.url, reportId);
+    for (const address of RIDER_ADDRESSES) api.addFlag(reportId, address);
   }
 
   /** Resolves once the subscription is live. */
@@ -78,7 +91,7 @@ describe.each([
     const liveEvent = once(events, 'live');
     const unsubscribe = api.subscribeToReports(
       { spotKeys: [getSpotKey()], radiusKm: 2 },
-      { onReport, onLiveChange: (isLive) => isLive && events.emit('live') },
+      { onReport, onRemoval: jest.fn(), onLiveChange: (isLive) => isLive && events.emit('live') },
     );
     unsubscribeFunctions.push(unsubscribe);
     await liveEvent;
@@ -92,7 +105,12 @@ describe.each([
   test('returns a posted report with an id and a time', async () => {
     const { createdAt, ...report } = await postReport();
 
-    expect(report).toEqual({ ...buildDraft(), id: expect.any(String) });
+    expect(report).toEqual({
+      ...buildDraft(),
+      id: expect.any(String),
+      isDisputed: false,
+      clockOffsetMs: 0,
+    });
     expect(Math.abs(Date.parse(createdAt) - Date.now())).toBeLessThan(5 * MINUTE_MS);
   });
 
@@ -167,10 +185,50 @@ describe.each([
 
     const error = await postReport({}, deviceTag).catch((reason) => reason);
 
-    expect(error).toMatchObject({ kind: 'rateLimited' });
+    expect(error).toMatchObject({ kind: 'rateLimited', limit: 'device' });
     expect(error.retryAfterMs).toBeGreaterThan(REPORT_INTERVAL_MS / 2);
     expect(error.retryAfterMs).toBeLessThanOrEqual(REPORT_INTERVAL_MS);
     expect(await listReports()).toEqual([report]);
+  });
+
+  test('answers a repeated idempotency key with the stored report', async () => {
+    const [deviceTag, idempotencyKey] = [randomUUID(), randomUUID()];
+    const report = await postReport({}, deviceTag, idempotencyKey);
+
+    expect(await postReport({ windKt: 5 }, deviceTag, idempotencyKey)).toEqual(report);
+    expect(await listReports()).toEqual([report]);
+  });
+
+  test('lists a converted speed unchanged, so that its author can recognise it', async () => {
+    const windKt = 20 / 1.852;
+    await postReport({ windKt });
+
+    expect(await listReports()).toMatchObject([{ windKt }]);
+  });
+
+  test('three flags from one address dispute nothing', async () => {
+    const report = await postReport({ comment: 'Squall' });
+
+    for (let index = 0; index < 3; index++) await api.flagReport(report.id);
+
+    expect(await listReports()).toEqual([report]);
+  });
+
+  test('flags from three addresses dispute a report, live and in the list', async () => {
+    const publishedReport = (await openSubscription()).firstReport;
+    const report = await postReport({ comment: 'Squall' });
+    await publishedReport;
+    const { firstReport } = await openSubscription();
+
+    await disputeReport(report.id);
+
+    const expectedReport = { ...report, comment: '', isDisputed: true };
+    expect(await firstReport).toEqual(expectedReport);
+    expect(await listReports()).toEqual([expectedReport]);
+  });
+
+  test('rejects a flag for an unknown report', async () => {
+    await expect(api.flagReport('999999')).rejects.toMatchObject({ kind: 'invalidResponse' });
   });
 
   test('accepts the same tag for another key', async () => {

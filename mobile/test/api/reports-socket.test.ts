@@ -27,7 +27,7 @@ function receiveMessage(message: object): void {
 }
 
 function openSubscription(apiUrl = 'https://reports.invalid') {
-  const listener = { onReport: jest.fn(), onLiveChange: jest.fn() };
+  const listener = { onReport: jest.fn(), onRemoval: jest.fn(), onLiveChange: jest.fn() };
   return { ...listener, unsubscribe: createReportsApi(apiUrl).subscribeToReports(AREA, listener) };
 }
 
@@ -122,6 +122,14 @@ test('a heartbeat restarts the timeout', () => {
   jest.advanceTimersByTime(HEARTBEAT_TIMEOUT_MS - 1);
 
   expect(sockets[0]!.close).not.toHaveBeenCalled();
+});
+
+test('passes on the id of a removed report', () => {
+  const { onRemoval } = openSubscription();
+
+  receiveMessage({ type: 'removed', id: '1', spotKey: '47.650_-2.760' });
+
+  expect(onRemoval).toHaveBeenCalledWith('1');
 });
 
 test('ignores an invalid report', () => {

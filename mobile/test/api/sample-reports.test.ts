@@ -6,7 +6,12 @@ jest.mock('expo-crypto', () => ({ randomUUID: () => 'device-tag' }));
 jest.mock('../../dev/service-urls', () => ({ getLocalServerUrl: () => LOCAL_SERVER_URL }));
 
 function createMockApi() {
-  return { listReports: async () => [], postReport: jest.fn(), subscribeToReports: jest.fn() };
+  return {
+    listReports: async () => [],
+    postReport: jest.fn(),
+    flagReport: jest.fn(),
+    subscribeToReports: jest.fn(),
+  };
 }
 
 test('sample reports are posted to the local server', async () => {

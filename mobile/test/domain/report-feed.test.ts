@@ -16,8 +16,8 @@ const DISTANT_SPOT = buildSpot({ id: 'distant', lat: 48, lon: -3 });
 const SPOTS = [FAVOURITE, NEARBY_SPOT, DISTANT_SPOT];
 
 function listCommunitySpotIds(spotKey: string, ownReportIds: string[] = []): string[] {
-  const spotReports = assignReports([buildReport({ spotKey })], SPOTS);
-  return listCommunityReports(spotReports, SPOTS, ownReportIds).map(({ spot }) => spot.id);
+  const reports = [buildReport({ spotKey })];
+  return listCommunityReports(reports, SPOTS, ownReportIds).map(({ spot }) => spot.id);
 }
 
 test.each([

@@ -19,5 +19,12 @@ export function buildReportDraft(overrides: Partial<ReportDraft> = {}): ReportDr
 /** Builds a report that was created `ageMs` before TEST_NOW. */
 export function buildReport(overrides: Partial<Report> = {}, ageMs = 0): Report {
   const createdAt = new Date(TEST_NOW - ageMs).toISOString();
-  return { id: 'report-1', createdAt, ...buildReportDraft(), ...overrides };
+  return {
+    id: 'report-1',
+    createdAt,
+    isDisputed: false,
+    clockOffsetMs: 0,
+    ...buildReportDraft(),
+    ...overrides,
+  };
 }

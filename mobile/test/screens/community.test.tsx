@@ -1,52 +1,20 @@
 import { act, screen } from 'expo-router/testing-library';
 
 import { REPORT_MAX_AGE_MS, type Report } from '@/domain/reports/report';
-import { MINUTE_MS } from '@/domain/time';
+import { HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { POLLING_INTERVAL_MS } from '@/queries/reports';
-import type { ReportsApi } from '@/services/reports-api';
 import { ServiceError } from '@/services/service-error';
 import { toggleFavourite } from '@/stores/spots';
 
 import { createConstantForecastProvider } from '../fakes/constant-forecast-provider';
 import { mockAppState } from '../helpers/app-state';
-import { buildSpot } from '../helpers/builders';
-import { pressControl } from '../helpers/press-control';
-import { advanceTime, renderApp, type RenderAppOptions } from '../helpers/render-app';
-import { buildReport } from '../helpers/report-builders';
+import { buildSpot, TEST_NOW } from '../helpers/builders';
+import { advanceTime, renderApp } from '../helpers/render-app';
+import { FAVOURITE, renderCommunity } from '../helpers/render-community';
+import { buildReport, buildReportDraft } from '../helpers/report-builders';
 
-const FAVOURITE = buildSpot({ favourite: true });
 const OTHER_SPOT = buildSpot({ id: 'other', name: 'Other', lat: 48 });
 const SERVER_ERROR = new ServiceError('serverError', 'HTTP 503');
-
-/** Renders Community on a mock API whose socket stays down until `setLive` is called. */
-async function renderCommunity(reports: Report[], options: RenderAppOptions = {}) {
-  const unsubscribe = jest.fn();
-  const api: jest.Mocked<ReportsApi> = {
-    listReports: jest.fn(),
-    postReport: jest.fn(),
-    subscribeToReports: jest.fn(),
-  };
-  api.listReports.mockResolvedValue(reports);
-  api.subscribeToReports.mockReturnValue(unsubscribe);
-  const view = await renderApp({
-    url: '/community',
-    spots: [FAVOURITE],
-    ...options,
-    services: { reports: api, ...options.services },
-  });
-  await advanceTime(10);
-  const getListener = () => api.subscribeToReports.mock.lastCall![1];
-
-  async function setLive(): Promise<void> {
-    act(() => getListener().onLiveChange(true));
-    await advanceTime(10);
-  }
-  async function emitReport(report: Report): Promise<void> {
-    act(() => getListener().onReport(report));
-    await advanceTime(10);
-  }
-  return { view, api, unsubscribe, setLive, emitReport };
-}
 
 test('a report shows its distance, its age and the forecast for its hour', async () => {
   await renderCommunity([buildReport({ spotKey: '47.559_-3.137' }, 12 * MINUTE_MS)]);
@@ -54,9 +22,64 @@ test('a report shows its distance, its age and the forecast for its hour', async
   expect(await screen.findByText('Forecast said 20 kt')).toBeOnTheScreen();
 });
 
-test('without favourites, Community asks for one', async () => {
+test('without favourites, Community lists the reports near every spot', async () => {
   await renderCommunity([buildReport()], { spots: [buildSpot()] });
-  expect(screen.getByText('No favourites yet')).toBeOnTheScreen();
+  expect(screen.getByText('Steady')).toBeOnTheScreen();
+  expect(screen.getByText(/Near your spots/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['/community', /Also near Penthièvre/, 1],
+  ['/forecast', /Steady/, 1],
+  ['/', /Report just now/, 2],
+])('%s shows a report at a spot that is not its nearest', async (url, pattern, expectedCount) => {
+  const nearestSpot = { ...FAVOURITE, id: 'nearest', name: 'Nearest', lat: 47.565, order: 1 };
+  const report = buildReport({ spotKey: '47.565_-3.137' });
+  await renderCommunity([report], { url, spots: [FAVOURITE, nearestSpot] });
+  expect(screen.getAllByText(pattern)).toHaveLength(expectedCount);
+});
+
+test('a comment is one paragraph, and its link is plain text', async () => {
+  await renderCommunity([buildReport({ comment: `See${'\n'.repeat(170)}https://a.invalid` })]);
+  const comment = screen.getByText(/^See/);
+  expect(comment.props.children).toBe('See https://a.invalid');
+  expect(screen.queryByRole('link')).not.toBeOnTheScreen();
+});
+
+test.each([3, -3])('a clock that is %d hours fast shows the true age', async (hours) => {
+  const clockOffsetMs = hours * HOUR_MS;
+  await renderCommunity([buildReport({ clockOffsetMs }, 12 * MINUTE_MS)], {
+    now: TEST_NOW + clockOffsetMs,
+  });
+  expect(screen.getByText('12 min ago')).toBeOnTheScreen();
+});
+
+test('Forecast says that its reports are cached while the server fails', async () => {
+  const { api } = await renderCommunity([buildReport()], { url: '/forecast' });
+  api.listReports.mockRejectedValue(SERVER_ERROR);
+  await advanceTime(POLLING_INTERVAL_MS + 100);
+  expect(screen.getByText('Steady')).toBeOnTheScreen();
+  expect(screen.getByText(/Couldn’t refresh. Last updated/)).toBeOnTheScreen();
+});
+
+test('a rate-limited list is kept, and requested again after Retry-After', async () => {
+  const { api } = await renderCommunity([buildReport()]);
+  const error = new ServiceError('rateLimited', 'HTTP 429', { retryAfterMs: 2 * MINUTE_MS });
+  api.listReports.mockClear().mockRejectedValueOnce(error);
+  await advanceTime(2 * MINUTE_MS);
+  expect(screen.getByText('Steady')).toBeOnTheScreen();
+  expect(api.listReports).toHaveBeenCalledTimes(1);
+  await advanceTime(POLLING_INTERVAL_MS + 100);
+  expect(api.listReports).toHaveBeenCalledTimes(2);
+});
+
+test('a list that release 1.0.0 cached still opens', async () => {
+  const storedReport = { ...buildReportDraft(), id: '1', createdAt: '2026-06-16T10:00:00Z' };
+  const { view, api } = await renderCommunity([storedReport as Report]);
+  view.unmount();
+  api.listReports.mockRejectedValue(SERVER_ERROR);
+  await renderApp({ url: '/community', services: view.services });
+  expect(await screen.findByText('Steady')).toBeOnTheScreen();
 });
 
 test('a report is removed at 3 hours while the screen is open', async () => {
@@ -118,15 +141,6 @@ test('a failing server leaves the stored list and a banner, also with changed sp
   await renderApp({ url: '/community', spots: [FAVOURITE, OTHER_SPOT], services: view.services });
   expect(await screen.findByText('Steady')).toBeOnTheScreen();
   expect(await screen.findByText(/Couldn’t refresh. Last updated/)).toBeOnTheScreen();
-});
-
-test('a hidden report stays hidden after a restart', async () => {
-  const { view } = await renderCommunity([buildReport()]);
-  await pressControl('button', 'Hide this report');
-  await pressControl('button', 'Hide');
-  view.unmount();
-  await renderApp({ url: '/community', services: view.services });
-  expect(await screen.findByText('No reports yet')).toBeOnTheScreen();
 });
 
 test("a spot card shows its newest report's age", async () => {

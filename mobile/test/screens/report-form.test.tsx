@@ -1,46 +1,16 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
-import { MINUTE_MS } from '@/domain/time';
-import type { LocationProvider } from '@/services/location-provider';
+import { HOUR_MS, MINUTE_MS } from '@/domain/time';
+import { PostLimitError } from '@/services/reports-api';
 import { ServiceError } from '@/services/service-error';
-import type { Services } from '@/services/services';
 
-import { createMemoryReportsApi } from '../../dev/stand-ins/memory-reports-api';
 import { createFixedLocationProvider } from '../fakes/fixed-location-provider';
 import { createManualNetworkMonitor } from '../fakes/manual-network-monitor';
 import { mockAppState } from '../helpers/app-state';
-import { buildSpot } from '../helpers/builders';
 import { pressControl } from '../helpers/press-control';
-import { advanceTime, renderApp } from '../helpers/render-app';
-
-const SPOTS = [buildSpot({ id: 'distant', name: 'Distant', lat: 47.7 }), buildSpot({ order: 1 })];
-
-/** Opens the form from Community, and returns a spy on postReport. */
-async function openForm(
-  location: LocationProvider = createFixedLocationProvider(),
-  services: Partial<Services> = {},
-) {
-  const reports = createMemoryReportsApi();
-  await renderApp({
-    url: '/community',
-    spots: SPOTS,
-    services: { reports, location, ...services },
-  });
-  await pressControl('button', 'Report');
-  await advanceTime(100);
-  return jest.spyOn(reports, 'postReport');
-}
-
-async function fillRequiredFields(): Promise<void> {
-  await pressControl('radio', 'Chop');
-  await pressControl('radio', 'Current 2 of 5');
-}
-
-async function submitForm(buttonName = 'Send report'): Promise<void> {
-  await fillRequiredFields();
-  await pressControl('button', buttonName);
-  await advanceTime(100);
-}
+import { advanceTime } from '../helpers/render-app';
+import { buildReport } from '../helpers/report-builders';
+import { fillRequiredFields, openForm, submitForm } from '../helpers/report-form';
 
 test("the report contains the nearest spot's key and the entered values", async () => {
   const postReport = await openForm();
@@ -56,6 +26,7 @@ test("the report contains the nearest spot's key and the entered values", async 
       currentFeel: 2,
       comment: '',
     },
+    expect.any(String),
     expect.any(String),
   );
 });
@@ -123,7 +94,7 @@ test('a failed post is sent again only on request, with the same values', async 
   postReport.mockRejectedValueOnce(new ServiceError('timeout', 'No response in 8000 ms'));
   await submitForm();
   await advanceTime(MINUTE_MS);
-  expect(screen.getByText(/Your report was not sent/)).toBeOnTheScreen();
+  expect(screen.getByText(/Your report may not have been sent/)).toBeOnTheScreen();
   await pressControl('button', 'Try again');
   await advanceTime(100);
   expect(postReport.mock.calls).toEqual([postReport.mock.calls[0], postReport.mock.calls[0]]);
@@ -185,4 +156,72 @@ test('Cancel asks before discarding an edit that was made for another spot', asy
   await advanceTime(100);
   await pressControl('button', 'Cancel');
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test.each([
+  ['device', /already have a report at this spot/],
+  ['address', /Too many reports have come from your network/],
+] as const)('a 429 names the %s limit', async (limit, expectedPattern) => {
+  const postReport = await openForm();
+  postReport.mockRejectedValue(new PostLimitError(limit, { retryAfterMs: MINUTE_MS }));
+  await submitForm();
+  expect(screen.getByText(expectedPattern)).toBeOnTheScreen();
+});
+
+test("the rider's own report has no flag button", async () => {
+  await openForm();
+  await submitForm();
+  expect(screen.getByTestId('report-card')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /this report/ })).not.toBeOnTheScreen();
+});
+
+test('the gust follows a corrected wind', async () => {
+  await openForm();
+  fireEvent.changeText(screen.getByLabelText('Wind'), '51');
+  fireEvent.changeText(screen.getByLabelText('Wind'), '15');
+  await advanceTime(10);
+  expect(screen.getByLabelText('Gust')).toHaveDisplayValue('19');
+});
+
+test('a gust that the rider set returns after the wind is corrected', async () => {
+  await openForm();
+  await pressControl('button', 'Increase: Gust');
+  fireEvent.changeText(screen.getByLabelText('Wind'), '51');
+  fireEvent.changeText(screen.getByLabelText('Wind'), '15');
+  await advanceTime(10);
+  expect(screen.getByLabelText('Gust')).toHaveDisplayValue('26');
+});
+
+test.each([
+  [47.55, 1],
+  [47.4, 0],
+])('after 16 minutes, a rider now at latitude %d posts %d reports', async (lat, expectedCount) => {
+  const location = createFixedLocationProvider();
+  const postReport = await openForm(location);
+  await advanceTime(16 * MINUTE_MS);
+  location.requestPosition = async () => ({ status: 'found', position: { lat, lon: -3.1372 } });
+  await submitForm();
+  expect(postReport).toHaveBeenCalledTimes(expectedCount);
+});
+
+test('a form that is discarded while the position is read posts nothing', async () => {
+  const location = createFixedLocationProvider();
+  const postReport = await openForm(location);
+  const result = await location.requestPosition();
+  await advanceTime(3 * MINUTE_MS);
+  location.requestPosition = () => new Promise((resolve) => setTimeout(resolve, 5000, result));
+  await submitForm();
+  await pressControl('button', 'Cancel');
+  await pressControl('button', 'Discard');
+  await advanceTime(6000);
+  expect(postReport).not.toHaveBeenCalled();
+});
+
+test.each([4, -4])('a clock that is %d hours fast keeps the 15-minute limit', async (hours) => {
+  const postReport = await openForm();
+  const clockOffsetMs = hours * HOUR_MS;
+  postReport.mockResolvedValue(buildReport({ clockOffsetMs }, clockOffsetMs));
+  await submitForm();
+  await pressControl('button', 'Report');
+  expect(screen.getByText(/report again in 15 min/)).toBeOnTheScreen();
 });

@@ -1,23 +1,27 @@
 import * as z from 'zod';
 
-import { reportSchema } from '@/domain/reports/report';
+import { serverReportSchema, type Report, type ServerReport } from '@/domain/reports/report';
 import type { ReportArea, ReportListener } from '@/services/reports-api';
 
 import { parseJsonBody, REQUEST_TIMEOUT_MS } from '../http';
+import type { components } from './reports-schema.generated';
 
 /** The server sends a heartbeat every 25 s, so this allows for one to be late. */
 export const HEARTBEAT_TIMEOUT_MS = 60_000;
 const MIN_RECONNECT_DELAY_MS = 1000;
 export const MAX_RECONNECT_DELAY_MS = 30_000;
 
-const messageSchema = z.discriminatedUnion('type', [
+type ServerMessage = components['schemas']['ServerMessage'];
+
+const messageSchema: z.ZodType<ServerMessage> = z.discriminatedUnion('type', [
   z.object({ type: z.literal('subscribed') }),
   z.object({ type: z.literal('heartbeat') }),
-  z.object({ type: z.literal('report'), report: reportSchema }),
+  z.object({ type: z.literal('report'), report: serverReportSchema }),
+  z.object({ type: z.literal('removed'), id: z.string(), spotKey: z.string() }),
 ]);
 
 /** Returns null for an invalid message, such as one of a type that a newer server adds. */
-function parseMessage(text: string): z.infer<typeof messageSchema> | null {
+function parseMessage(text: string): ServerMessage | null {
   try {
     return parseJsonBody(text, messageSchema);
   } catch {
@@ -36,6 +40,7 @@ export function openReportsSocket(
   url: string,
   area: ReportArea,
   listener: ReportListener,
+  addClockOffset: (report: ServerReport) => Report,
 ): () => void {
   let socket: WebSocket;
   /** The pending timeout while a socket exists, and the pending reconnection otherwise. */
@@ -69,7 +74,8 @@ export function openReportsSocket(
     const message = parseMessage(text);
     if (!message) return;
     restartTimer(handleFailure, HEARTBEAT_TIMEOUT_MS);
-    if (message.type === 'report') listener.onReport(message.report);
+    if (message.type === 'report') listener.onReport(addClockOffset(message.report));
+    if (message.type === 'removed') listener.onRemoval(message.id);
     if (message.type === 'subscribed') {
       // Not reset on open: while Redis is unavailable, the server accepts and then closes.
       failureCount = 0;

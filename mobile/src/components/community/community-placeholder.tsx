@@ -8,19 +8,24 @@ import { useIsOnline } from '@/hooks/use-is-online';
 
 const SKELETON_BLOCKS = Array.from({ length: 3 }, () => ({ height: 156, isCard: true }));
 
+interface CommunityPlaceholderProps {
+  hasSpots: boolean;
+  hasFavourites: boolean;
+}
+
 /** Explains an empty Community list. */
-export function CommunityPlaceholder({ hasFavourites }: { hasFavourites: boolean }) {
+export function CommunityPlaceholder({ hasSpots, hasFavourites }: CommunityPlaceholderProps) {
   const { t } = useTranslation();
   const { fetchedAt, hasRefreshFailed } = useReportFeed();
   const isOnline = useIsOnline();
 
-  if (!hasFavourites) {
+  if (!hasSpots) {
     return (
       <EmptyState
-        icon="star"
-        title={t('community.noFavourites.title')}
-        message={t('community.noFavourites.message')}
-        action={{ label: t('community.noFavourites.action'), onPress: () => router.navigate('/') }}
+        icon="people"
+        title={t('community.noSpots.title')}
+        message={t('community.noSpots.message')}
+        action={{ label: t('spots.add'), onPress: () => router.push('/spot/new') }}
       />
     );
   }
@@ -38,7 +43,7 @@ export function CommunityPlaceholder({ hasFavourites }: { hasFavourites: boolean
     <EmptyState
       icon="people"
       title={t('community.noReports.title')}
-      message={t('community.noReports.message')}
+      message={t(`community.noReports.${hasFavourites ? 'message' : 'allSpotsMessage'}`)}
     />
   );
 }

@@ -18,15 +18,16 @@ import { useSpots } from '@/stores/spots';
 import { CommunityPlaceholder } from './community-placeholder';
 import { openReportForm } from './open-report-form';
 import { ReportCard } from './report-card';
+import { UnsentFlagBanner } from './unsent-flag-banner';
 
 export function CommunityScreen() {
   const { t } = useTranslation();
   const spots = useSpots();
-  const { spotReports, fetchedAt, hasRefreshFailed } = useReportFeed();
+  const { reports, fetchedAt, hasRefreshFailed } = useReportFeed();
   const refreshReports = useRefreshReports();
   const ownReportIds = useReporter().ownReports.map(({ id }) => id);
   const refreshControlProps = useRefreshControl(refreshReports);
-  const communityReports = listCommunityReports(spotReports, spots, ownReportIds);
+  const communityReports = listCommunityReports(reports, spots, ownReportIds);
   const hasFavourites = spots.some((spot) => spot.favourite);
 
   const header = (
@@ -37,7 +38,7 @@ export function CommunityScreen() {
         onRetry={refreshReports}
       />
       <SectionTitle
-        title={t('community.heading')}
+        title={t(hasFavourites ? 'community.heading' : 'community.allSpotsHeading')}
         accessory={!hasRefreshFailed && <LiveIndicator />}
       />
     </View>
@@ -45,14 +46,17 @@ export function CommunityScreen() {
 
   return (
     <Screen title={t('community.title')} headerRight={<BetaBadge />}>
+      <UnsentFlagBanner style={styles.flagBanner} />
       <FlatList
         data={communityReports}
         keyExtractor={({ report }) => report.id}
         renderItem={({ item }) => <ReportCard {...item} />}
         initialNumToRender={5}
         windowSize={7}
-        ListHeaderComponent={hasFavourites || communityReports.length > 0 ? header : null}
-        ListEmptyComponent={<CommunityPlaceholder hasFavourites={hasFavourites} />}
+        ListHeaderComponent={spots.length > 0 ? header : null}
+        ListEmptyComponent={
+          <CommunityPlaceholder hasSpots={spots.length > 0} hasFavourites={hasFavourites} />
+        }
         refreshControl={<RefreshControl {...refreshControlProps} />}
         contentContainerStyle={[screenStyles.content, styles.content]}
       />
@@ -97,6 +101,7 @@ function LiveIndicator() {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  flagBanner: { marginHorizontal: SPACING.lg, marginTop: SPACING.md },
   header: { gap: SPACING.md },
   badge: {
     marginRight: SPACING.md,

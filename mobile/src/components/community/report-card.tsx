@@ -10,19 +10,21 @@ import { WindDirection } from '@/components/ui/wind-direction';
 import { WindPair } from '@/components/ui/wind-pair';
 import { SPACING } from '@/constants/theme';
 import { getHourAt } from '@/domain/forecast/forecast-days';
-import { getReportTime, type SpotReport } from '@/domain/reports/report-feed';
+import type { CommunityReport } from '@/domain/reports/report-feed';
 import { useSpotForecast } from '@/hooks/forecast/use-spot-states';
 import { useFormatter } from '@/hooks/use-formatter';
 
 import { CurrentMeter } from './current-meter';
-import { HideReportButton } from './hide-report-button';
+import { FlagReportButton } from './flag-report-button';
+import { ReportComment } from './report-comment';
 import { ReportOrigin } from './report-origin';
 
-export function ReportCard({ report, spot, distanceM }: SpotReport) {
+export function ReportCard({ report, spot, distanceM, otherSpots }: CommunityReport) {
   const { t } = useTranslation();
   const { formatSpeed } = useFormatter();
   const forecast = useSpotForecast(spot);
-  const forecastWindKt = (forecast && getHourAt(forecast, getReportTime(report))?.windKt) ?? null;
+  const serverTime = Date.parse(report.createdAt);
+  const forecastWindKt = (forecast && getHourAt(forecast, serverTime)?.windKt) ?? null;
 
   return (
     <Card testID="report-card">
@@ -45,13 +47,18 @@ export function ReportCard({ report, spot, distanceM }: SpotReport) {
           <CurrentMeter level={report.currentFeel} />
         </View>
       </View>
-      {report.comment !== '' && <AppText>{report.comment}</AppText>}
+      <ReportComment report={report} />
+      {otherSpots.length > 0 && (
+        <AppText variant="caption" color="textSecondary">
+          {t('community.alsoNear', { names: otherSpots.map(({ name }) => name).join(', ') })}
+        </AppText>
+      )}
       <View style={styles.row}>
         <AppText variant="caption" color="textSecondary" style={styles.forecast}>
           {forecastWindKt !== null &&
             t('community.forecastSaid', { wind: formatSpeed(forecastWindKt) })}
         </AppText>
-        <HideReportButton report={report} />
+        <FlagReportButton report={report} />
       </View>
     </Card>
   );

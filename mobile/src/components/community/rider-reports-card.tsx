@@ -7,29 +7,43 @@ import { Button, TextButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { DividedList } from '@/components/ui/list';
 import { Skeleton } from '@/components/ui/skeleton';
+import { StaleDataBanner } from '@/components/ui/stale-data-banner';
 import { WindDirection } from '@/components/ui/wind-direction';
 import { WindPair } from '@/components/ui/wind-pair';
 import { SPACING } from '@/constants/theme';
 import type { SpotReport } from '@/domain/reports/report-feed';
-import { useReportFeed } from '@/hooks/reports/use-report-feed';
+import type { Spot } from '@/domain/spot';
+import { useRefreshReports, useReportFeed, useSpotReports } from '@/hooks/reports/use-report-feed';
 import { useIsOnline } from '@/hooks/use-is-online';
 
-import { HideReportButton } from './hide-report-button';
+import { FlagReportButton } from './flag-report-button';
 import { openReportForm } from './open-report-form';
+import { ReportComment } from './report-comment';
 import { ReportOrigin } from './report-origin';
+import { UnsentFlagBanner } from './unsent-flag-banner';
 
 const COLLAPSED_ROW_COUNT = 3;
 const SKELETON_BLOCKS = [{ height: 36 }];
 
 /** The reports of one spot, on Forecast. */
-export function RiderReportsCard({ spotId }: { spotId: string }) {
+export function RiderReportsCard({ spot }: { spot: Spot }) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
-  const spotReports = useReportFeed().spotReports.filter(({ spot }) => spot.id === spotId);
+  const spotReports = useSpotReports(spot);
+  const { fetchedAt, hasRefreshFailed } = useReportFeed();
+  const refreshReports = useRefreshReports();
   const rows = isExpanded ? spotReports : spotReports.slice(0, COLLAPSED_ROW_COUNT);
 
   return (
     <Card title={t('community.card.title')}>
+      {rows.length > 0 && (
+        <StaleDataBanner
+          fetchedAt={fetchedAt}
+          hasRefreshFailed={hasRefreshFailed}
+          onRetry={refreshReports}
+        />
+      )}
+      <UnsentFlagBanner />
       {rows.length === 0 ? (
         <ReportsPlaceholder />
       ) : (
@@ -49,7 +63,7 @@ export function RiderReportsCard({ spotId }: { spotId: string }) {
         variant="secondary"
         icon="megaphone-outline"
         label={t('community.card.action')}
-        onPress={() => openReportForm(spotId)}
+        onPress={() => openReportForm(spot.id)}
       />
     </Card>
   );
@@ -84,10 +98,10 @@ function ReportRow({ report, distanceM }: SpotReport) {
             <WindDirection dirDeg={report.dirDeg} />
             <WindPair size="small" windKt={report.windKt} gustKt={report.gustKt} />
           </View>
-          <HideReportButton report={report} />
+          <FlagReportButton report={report} />
         </View>
       </View>
-      {report.comment !== '' && <AppText>{report.comment}</AppText>}
+      <ReportComment report={report} />
     </View>
   );
 }

@@ -18,6 +18,7 @@ const DISCLOSURES = [
   { name: 'weather', icon: 'partly-sunny-outline' },
   { name: 'readReports', icon: 'people-outline' },
   { name: 'postReports', icon: 'megaphone-outline' },
+  { name: 'flagReports', icon: 'flag-outline' },
   { name: 'feeds', icon: 'newspaper-outline' },
   { name: 'maps', icon: 'map-outline' },
   { name: 'assistant', icon: 'volume-high-outline' },

@@ -119,7 +119,7 @@ export function ForecastPage({ spot }: { spot: Spot }) {
             <ForecastPlaceholder isLoading={result.status === 'loading'} onRetry={result.refresh} />
           )}
           <BeaconsCard position={spot} forecast={forecast} />
-          <RiderReportsCard spotId={spot.id} />
+          <RiderReportsCard spot={spot} />
           <LogSessionButton spotId={spot.id} activityId={activity?.id} />
           {view && <DataCredits />}
         </View>

@@ -11,6 +11,7 @@ import { FieldError } from '@/components/ui/text-field';
 import { findNearest, getDistanceM } from '@/domain/distance';
 import { getHourAt } from '@/domain/forecast/forecast-days';
 import { MAX_COMMENT_LENGTH, toSpotKey } from '@/domain/reports/report';
+import { isInReportingRange } from '@/domain/reports/reporter';
 import type { Spot } from '@/domain/spot';
 import { useSpotForecast } from '@/hooks/forecast/use-spot-states';
 import { usePostReport } from '@/hooks/reports/use-post-report';
@@ -60,10 +61,15 @@ export function ReportForm({ spots, initialSpot }: ReportFormProps) {
   const { control, handleSubmit } = form;
   const { isDirty, errors } = useFormState({ control });
   const leaveForm = useDiscardGuard(isDirty);
-  const { postReport, isPosting, error, clearError } = usePostReport(() => leaveForm());
-  const submitReport = handleSubmit((values) =>
-    postReport({ ...values, spotKey: toSpotKey(spot) }),
+  const { submitDraft, isPosting, wasSentEarlier, error, clearError } = usePostReport(() =>
+    leaveForm(),
   );
+  const submitReport = handleSubmit(async (values) => {
+    // A new position must not move the entered values to another spot.
+    setSelectedSpot(spot);
+    if (!isInReportingRange(await location.getFreshPosition(), spot)) return;
+    submitDraft({ ...values, spotKey: toSpotKey(spot) });
+  });
 
   function selectSpot(nextSpot: Spot): void {
     setSelectedSpot(nextSpot);
@@ -75,6 +81,12 @@ export function ReportForm({ spots, initialSpot }: ReportFormProps) {
     .keyof()
     .options.filter((name) => errors[name])
     .map((name) => t(`reportForm.${name}`));
+  const sentFooter = (
+    <>
+      <Banner isAnnounced tone="info" message={t('reportForm.sentEarlier')} />
+      <Button label={t('reportForm.done')} onPress={() => leaveForm()} />
+    </>
+  );
   const footer = (
     <>
       {restriction && !isPosting && <Banner {...restriction} />}
@@ -95,9 +107,9 @@ export function ReportForm({ spots, initialSpot }: ReportFormProps) {
 
   return (
     <FormProvider {...form}>
-      <FormScreen title={t('reportForm.title')} footer={footer}>
+      <FormScreen title={t('reportForm.title')} footer={wasSentEarlier ? sentFooter : footer}>
         <SpotField spot={spot} distanceM={distanceM} onSelect={selectSpot} />
-        <WindFields isFromForecast={initialValues.windKt !== null} />
+        <WindFields initialValues={initialValues} />
         <WaterFields />
         <FormTextField<ReportFormValues>
           name="comment"

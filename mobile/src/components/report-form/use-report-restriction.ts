@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import type { BannerProps } from '@/components/ui/banner';
-import { getDistanceM } from '@/domain/distance';
 import { MAX_REPORTER_DISTANCE_M, toSpotKey } from '@/domain/reports/report';
-import { getCooldownMinutes } from '@/domain/reports/reporter';
+import { getCooldownMinutes, isInReportingRange } from '@/domain/reports/reporter';
 import type { Spot } from '@/domain/spot';
 import type { ReporterPosition } from '@/hooks/reports/use-reporter-position';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -22,7 +21,7 @@ export function useReportRestriction(
   const icon = 'location-outline';
 
   if (minutes > 0) return { icon: 'time-outline', message: t('reportForm.cooldown', { minutes }) };
-  const isInRange = position && getDistanceM(position, spot) <= MAX_REPORTER_DISTANCE_M;
+  const isInRange = isInReportingRange(position, spot);
   if (isInRange && (status === 'found' || status === 'approximate')) return null;
   if (status === 'denied' || status === 'approximate') {
     const action = { label: t('position.openSettings'), onPress: openSettings };

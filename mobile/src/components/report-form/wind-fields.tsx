@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,34 +10,42 @@ import { SpeedStepper } from '@/components/ui/speed-stepper';
 import { FieldError, FieldLabel } from '@/components/ui/text-field';
 import { SPACING } from '@/constants/theme';
 import { MAX_REPORT_GUST_KT, MAX_REPORT_WIND_KT } from '@/domain/reports/report';
-import type { ReportFormValues } from '@/lib/forms/report-form';
+import { estimateGustKt, type ReportFormValues } from '@/lib/forms/report-form';
 
 const SPEED_FIELDS = {
   windKt: { maxKt: MAX_REPORT_WIND_KT, side: 'left' },
   gustKt: { maxKt: MAX_REPORT_GUST_KT, side: 'right' },
 } as const;
 
-export function WindFields({ isFromForecast }: { isFromForecast: boolean }) {
+export function WindFields({ initialValues }: { initialValues: ReportFormValues }) {
   const { t } = useTranslation();
-  const { getValues, setValue } = useFormContext<ReportFormValues>();
+  const { setValue } = useFormContext<ReportFormValues>();
   const { field, fieldState } = useController<ReportFormValues, 'dirDeg'>({ name: 'dirDeg' });
+  const enteredGustKtRef = useRef<number | null>(null);
 
-  function raiseGustToWind(windKt: number | null): void {
+  function updateGust(windKt: number | null): void {
     if (windKt === null || windKt > MAX_REPORT_WIND_KT) return;
-    const gustKt = Math.max(windKt, getValues('gustKt') ?? 0);
+    const gustKt = Math.max(
+      windKt,
+      enteredGustKtRef.current ?? estimateGustKt(windKt, initialValues),
+    );
     setValue('gustKt', gustKt, { shouldDirty: true, shouldValidate: true });
+  }
+
+  function recordEnteredGust(gustKt: number | null): void {
+    enteredGustKtRef.current = gustKt;
   }
 
   return (
     <Card style={styles.card}>
-      {isFromForecast && (
+      {initialValues.windKt !== null && (
         <AppText variant="caption" color="brand" isCentered>
           {t('reportForm.fromForecast')}
         </AppText>
       )}
       <View style={styles.speeds}>
-        <SpeedField name="windKt" onChange={raiseGustToWind} />
-        <SpeedField name="gustKt" />
+        <SpeedField name="windKt" onChange={updateGust} />
+        <SpeedField name="gustKt" onChange={recordEnteredGust} />
       </View>
       <DirectionRose
         mode="single"
@@ -51,7 +60,7 @@ export function WindFields({ isFromForecast }: { isFromForecast: boolean }) {
 
 interface SpeedFieldProps {
   name: keyof typeof SPEED_FIELDS;
-  onChange?: (valueKt: number | null) => void;
+  onChange: (valueKt: number | null) => void;
 }
 
 function SpeedField({ name, onChange }: SpeedFieldProps) {
@@ -69,7 +78,7 @@ function SpeedField({ name, onChange }: SpeedFieldProps) {
         hasError={fieldState.invalid}
         onChange={(valueKt) => {
           field.onChange(valueKt);
-          onChange?.(valueKt);
+          onChange(valueKt);
         }}
       />
       <View style={styles.error}>

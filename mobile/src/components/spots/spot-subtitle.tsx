@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/app-text';
 import { getReportTime } from '@/domain/reports/report-feed';
 import { hasDifferentUtcOffset } from '@/domain/time-zone';
-import { useReportFeed } from '@/hooks/reports/use-report-feed';
+import { useSpotReports } from '@/hooks/reports/use-report-feed';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 import type { SpotState } from '@/queries/spot-state';
@@ -13,14 +13,15 @@ export function SpotSubtitle({ state: { spot, forecast } }: { state: SpotState }
   const { t } = useTranslation();
   const { formatAge, formatTime } = useFormatter();
   const now = useNow();
-  const newestReport = useReportFeed().spotReports.find((item) => item.spot.id === spot.id)?.report;
+  const newestReport = useSpotReports(spot)[0]?.report;
 
   const parts: string[] = [];
   if (forecast && hasDifferentUtcOffset(forecast.timeZone, now)) {
     parts.push(t('spots.localTime', { time: formatTime(now, forecast.timeZone) }));
   }
   if (newestReport) {
-    parts.push(t('community.newestReport', { age: formatAge(getReportTime(newestReport), now) }));
+    const key = newestReport.isDisputed ? 'newestDisputedReport' : 'newestReport';
+    parts.push(t(`community.${key}`, { age: formatAge(getReportTime(newestReport), now) }));
   }
   if (parts.length === 0) return null;
   return (

@@ -1,11 +1,13 @@
 import { findNearest } from '../distance';
 import type { Spot } from '../spot';
+import { normalizeComment } from './comment';
 import {
   parseSpotKey,
   REPORT_MAX_AGE_MS,
   REPORT_RADIUS_KM,
   toSpotKey,
   type Report,
+  type ReportDraft,
 } from './report';
 
 /** A report with the spot that it is listed under. */
@@ -16,12 +18,30 @@ export interface SpotReport {
   distanceM: number;
 }
 
-export function getReportTime({ createdAt }: Pick<Report, 'createdAt'>): number {
-  return Date.parse(createdAt);
+/** A report in Community, which lists it once. */
+export interface CommunityReport extends SpotReport {
+  /** The other listed spots within REPORT_RADIUS_KM of the report. */
+  otherSpots: Spot[];
 }
 
-export function isReportCurrent(report: Pick<Report, 'createdAt'>, now: number): boolean {
+type DatedReport = Pick<Report, 'createdAt'> & Partial<Pick<Report, 'clockOffsetMs'>>;
+
+/** Returns the creation time on the phone's clock, which can be wrong by hours. */
+export function getReportTime({ createdAt, clockOffsetMs = 0 }: DatedReport): number {
+  return Date.parse(createdAt) + clockOffsetMs;
+}
+
+export function isReportCurrent(report: DatedReport, now: number): boolean {
   return now - getReportTime(report) <= REPORT_MAX_AGE_MS;
+}
+
+/** True if `report` is what the server stores for `draft`. */
+export function matchesDraft(report: Report, draft: ReportDraft): boolean {
+  const fields = ['spotKey', 'windKt', 'gustKt', 'dirDeg', 'seaState', 'currentFeel'] as const;
+  return (
+    fields.every((field) => report[field] === draft[field]) &&
+    (report.isDisputed || normalizeComment(report.comment) === normalizeComment(draft.comment))
+  );
 }
 
 /** Returns the distinct keys of `spots`, sorted, so that reordering spots changes nothing. */
@@ -29,10 +49,12 @@ export function listSpotKeys(spots: readonly Spot[]): string[] {
   return [...new Set(spots.map(toSpotKey))].sort();
 }
 
-/** Returns the reports of both lists, each id once, newest first. */
+/** Returns the reports of both lists, newest first. For an id in both, `second` wins. */
 export function mergeReports(first: readonly Report[], second: readonly Report[]): Report[] {
   const reportsById = new Map([...first, ...second].map((report) => [report.id, report]));
-  return [...reportsById.values()].sort((a, b) => getReportTime(b) - getReportTime(a));
+  return [...reportsById.values()].sort(
+    (a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt),
+  );
 }
 
 /** Pairs each report with the nearest of `spots`, and omits those outside REPORT_RADIUS_KM. */
@@ -51,20 +73,28 @@ export function assignReports(reports: readonly Report[], spots: readonly Spot[]
 }
 
 /**
- * Returns the members of `spotReports` that Community lists: the rider's own, under their spot,
- * and any other that is near a favourite, under the nearest favourite.
+ * Returns the reports near the favourites, or near any spot if there is no favourite, each under
+ * the nearest of them. The rider's own are listed under the nearest of all `spots`.
  */
 export function listCommunityReports(
-  spotReports: readonly SpotReport[],
+  reports: readonly Report[],
   spots: readonly Spot[],
   ownReportIds: readonly string[],
-): SpotReport[] {
-  const favouriteReports = assignReports(
-    spotReports.map(({ report }) => report),
-    spots.filter((spot) => spot.favourite),
+): CommunityReport[] {
+  const favourites = spots.filter((spot) => spot.favourite);
+  const listedSpots = favourites.length > 0 ? favourites : spots;
+  const ownReports = reports.filter(({ id }) => ownReportIds.includes(id));
+  const itemsByReport = new Map<Report, CommunityReport>(
+    [...assignReports(reports, listedSpots), ...assignReports(ownReports, spots)].map((item) => [
+      item.report,
+      { ...item, otherSpots: [] },
+    ]),
   );
-  const favouriteReportsById = new Map(favouriteReports.map((item) => [item.report.id, item]));
-  return spotReports.flatMap((item) =>
-    ownReportIds.includes(item.report.id) ? item : (favouriteReportsById.get(item.report.id) ?? []),
-  );
+  for (const spot of listedSpots) {
+    for (const { report } of assignReports(reports, [spot])) {
+      const item = itemsByReport.get(report);
+      if (item && item.spot !== spot) item.otherSpots.push(spot);
+    }
+  }
+  return reports.flatMap((report) => itemsByReport.get(report) ?? []);
 }

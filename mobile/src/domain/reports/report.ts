@@ -17,7 +17,7 @@ export const MAX_REPORT_WIND_KT = 100;
 export const MAX_REPORT_GUST_KT = 150;
 export const MAX_COMMENT_LENGTH = 200;
 
-export const reportSchema = z.object({
+export const serverReportSchema = z.object({
   id: z.string(),
   spotKey: z.string(),
   windKt: z.number(),
@@ -28,11 +28,19 @@ export const reportSchema = z.object({
   comment: z.string(),
   /** Set by the server's clock. */
   createdAt: z.iso.datetime(),
+  /** Absent from what release 1.0.0 cached or serves. */
+  isDisputed: z.boolean().default(false),
+});
+export type ServerReport = z.infer<typeof serverReportSchema>;
+
+export const reportSchema = serverReportSchema.extend({
+  /** The phone's clock minus the server's, when the report was received. */
+  clockOffsetMs: z.number().default(0),
 });
 export type Report = z.infer<typeof reportSchema>;
 
 /** What a rider enters. */
-export type ReportDraft = Omit<Report, 'id' | 'createdAt'>;
+export type ReportDraft = Omit<ServerReport, 'id' | 'createdAt' | 'isDisputed'>;
 
 /** Returns `<lat>_<lon>` with exactly 3 decimals each, never "-0.000". */
 export function toSpotKey({ lat, lon }: Position): string {

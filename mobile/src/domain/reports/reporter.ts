@@ -1,9 +1,12 @@
 import * as z from 'zod';
 
+import { getDistanceM } from '../distance';
+import type { Position } from '../spot';
 import { MINUTE_MS } from '../time';
-import { REPORT_INTERVAL_MS } from './report';
+import { MAX_REPORTER_DISTANCE_M, REPORT_INTERVAL_MS } from './report';
 import { isReportCurrent } from './report-feed';
 
+/** `createdAt` is on the phone's clock. */
 const reportReferenceSchema = z.object({ id: z.string(), createdAt: z.iso.datetime() });
 
 /** What the phone stores about the rider's use of reports. */
@@ -15,6 +18,10 @@ export const reporterSchema = z.object({
   ownReports: z.array(reportReferenceSchema.extend({ spotKey: z.string(), postedAt: z.number() })),
 });
 export type Reporter = z.infer<typeof reporterSchema>;
+
+export function isInReportingRange(position: Position | null, spot: Position): boolean {
+  return position !== null && getDistanceM(position, spot) <= MAX_REPORTER_DISTANCE_M;
+}
 
 /** Removes the references to expired reports. */
 export function pruneReporter(reporter: Reporter, now: number): Reporter {

@@ -3,7 +3,7 @@ import { useEffect, useSyncExternalStore } from 'react';
 
 import { REPORT_RADIUS_KM } from '@/domain/reports/report';
 import { listSpotKeys } from '@/domain/reports/report-feed';
-import { addReport, createReportsResource, refreshReports } from '@/queries/reports';
+import { addReport, createReportsResource, refreshReports, removeReport } from '@/queries/reports';
 import { useIsLive } from '@/stores/live-connection';
 import { useSpots } from '@/stores/spots';
 
@@ -29,6 +29,7 @@ export function ReportsSync(): null {
     void refreshReports(runtime, area.spotKeys, 'automatic');
     const unsubscribe = runtime.services.reports.subscribeToReports(area, {
       onReport: (report) => void addReport(runtime, report),
+      onRemoval: (reportId) => void removeReport(runtime, reportId),
       onLiveChange(isConnected) {
         useIsLive.setState(isConnected, true);
         // The socket does not replay the reports that were posted before it connected.

@@ -11,6 +11,10 @@ const POSITION_MAX_AGE_MS = 2 * MINUTE_MS;
 
 export type ReporterPosition = ReturnType<typeof useReporterPosition>;
 
+function isFresh({ time }: { time: number }): boolean {
+  return Math.abs(Date.now() - time) <= POSITION_MAX_AGE_MS;
+}
+
 /** Reads the position on mount, and again on return from Settings or after POSITION_MAX_AGE_MS. */
 export function useReporterPosition() {
   const { location } = useServices();
@@ -19,6 +23,7 @@ export function useReporterPosition() {
     setReading({ position, time: Date.now() }),
   );
   const hasOpenedSettingsRef = useRef(false);
+  const isMountedRef = useRef(false);
 
   // Android leaves the foreground for each permission request, so repeating the request on
   // every return would loop.
@@ -26,7 +31,7 @@ export function useReporterPosition() {
     if (hasOpenedSettingsRef.current) return true;
     if (status === 'denied') return (await location.getKnownPosition()) !== null;
     const hasPosition = status === 'found' || status === 'approximate';
-    return hasPosition && !!reading && Date.now() - reading.time > POSITION_MAX_AGE_MS;
+    return hasPosition && !!reading && !isFresh(reading);
   }
 
   const handleMount = useEffectEvent(requestLocation);
@@ -37,11 +42,15 @@ export function useReporterPosition() {
   });
 
   useEffect(() => {
+    isMountedRef.current = true;
     void handleMount();
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'active') void handleForeground();
     });
-    return () => subscription.remove();
+    return () => {
+      isMountedRef.current = false;
+      subscription.remove();
+    };
   }, []);
 
   function openSettings(): void {
@@ -49,5 +58,13 @@ export function useReporterPosition() {
     void Linking.openSettings();
   }
 
-  return { status, position: reading?.position ?? null, requestLocation, openSettings };
+  /** Resolves to null if no position is found, or if the caller has unmounted meanwhile. */
+  async function getFreshPosition(): Promise<Position | null> {
+    if (reading && isFresh(reading)) return reading.position;
+    const result = await requestLocation();
+    return isMountedRef.current && 'position' in result ? result.position : null;
+  }
+
+  const position = reading?.position ?? null;
+  return { status, position, requestLocation, getFreshPosition, openSettings };
 }

@@ -61,3 +61,9 @@ export function getInitialReportValues(hour: ForecastHour | undefined): ReportFo
     comment: '',
   };
 }
+
+/** Returns the forecast's gust, scaled down if `windKt` is under the forecast's wind. */
+export function estimateGustKt(windKt: number, forecast: ReportFormValues): number {
+  const scale = forecast.windKt ? Math.min(1, windKt / forecast.windKt) : 1;
+  return Math.round((forecast.gustKt ?? 0) * scale);
+}

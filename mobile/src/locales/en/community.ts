@@ -12,21 +12,28 @@ export const community = {
   currentLevel: 'Current {{level}} of 5',
   summary: '{{seaState}} · current {{level}}/5',
   newestReport: 'Report {{age}}',
-  hide: {
-    label: 'Hide this report',
-    title: 'Hide this report?',
-    message: 'It will no longer show on this phone. Other riders still see it.',
-    confirm: 'Hide',
+  newestDisputedReport: 'Disputed report {{age}}',
+  allSpotsHeading: 'Near your spots · last 3 hours',
+  alsoNear: 'Also near {{names}}',
+  disputed: 'Disputed: several riders flagged this report. Any comment is hidden.',
+  flag: {
+    label: 'Flag this report',
+    title: 'Flag this report?',
+    message:
+      'Flag a report that is false or abusive. It is hidden on this phone. If several riders flag it, everyone sees it as disputed, without its comment.',
+    confirm: 'Flag and hide',
+    unsent: 'The report is hidden on this phone, but your flag may not have been sent.',
   },
-  noFavourites: {
-    title: 'No favourites yet',
-    message: 'Star a spot to see what riders there are reporting, as it happens.',
-    action: 'Go to my spots',
+  noSpots: {
+    title: 'No spots yet',
+    message: 'Add a spot to see what riders there are reporting, as it happens.',
   },
   noReports: {
     title: 'No reports yet',
     message:
       'Nobody has reported near your favourites in the last 3 hours. On the beach? Be the first.',
+    allSpotsMessage:
+      'Nobody has reported near your spots in the last 3 hours. On the beach? Be the first.',
   },
   unavailable: {
     title: 'No reports to show',

@@ -102,6 +102,10 @@ export const data = {
         title: 'Reports you post',
         text: 'Other riders see the report and its spot’s position, with no name. A random tag goes with it to limit spam, and is never shown. The server deletes the report after 3 hours, but its database log or backups may keep a copy for longer.',
       },
+      flagReports: {
+        title: 'Reports you flag',
+        text: 'The Shorecall server learns which report you flagged. It uses your network address to count each flag once and to limit abuse. Other riders do not see who flagged.',
+      },
       feeds: {
         title: 'News',
         text: 'When you open News or add a source, each of your sites receives a request for its feed, as if you had visited it. Nothing about your spots goes with it.',

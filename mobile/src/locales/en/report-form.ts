@@ -30,9 +30,17 @@ export const reportForm = {
   tooFar: 'You’re {{distance}} from {{name}}. You must be within {{limit}} to report.',
   checkAgain: 'Check again',
   cooldown: 'You have just reported here. You can report again in {{minutes}} min.',
-  rateLimited: 'Too soon for another report. You can report again in {{minutes}} min.',
+  rateLimited: {
+    device: 'You already have a report at this spot. You can report again in {{minutes}} min.',
+    address:
+      'Too many reports have come from your network. You can report again in {{minutes}} min.',
+    unknown: 'The server is not taking your report yet. You can report again in {{minutes}} min.',
+  },
+  sentEarlier: 'Your report was sent on an earlier try. Changes made since then were not.',
+  done: 'Done',
   rejected: 'Your report was refused. Check what you entered, or update Shorecall.',
-  failed: 'Your report was not sent. Check your connection and try again.',
+  failed:
+    'Your report may not have been sent. Check your connection and try again: it won’t be posted twice.',
   noSpots: {
     title: 'No spot to report on',
     message: 'Add the spot where you are, then report its conditions.',

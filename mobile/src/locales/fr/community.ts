@@ -14,21 +14,27 @@ export const community: typeof english = {
   currentLevel: 'Courant {{level}} sur 5',
   summary: '{{seaState}} · courant {{level}}/5',
   newestReport: 'Relevé {{age}}',
-  hide: {
-    label: 'Masquer ce relevé',
-    title: 'Masquer ce relevé ?',
-    message: 'Il n’apparaîtra plus sur ce téléphone. Les autres riders le verront toujours.',
-    confirm: 'Masquer',
+  newestDisputedReport: 'Relevé contesté {{age}}',
+  allSpotsHeading: 'Près de vos spots · depuis 3 h',
+  alsoNear: 'Également à proximité : {{names}}',
+  disputed: 'Contesté : plusieurs riders ont signalé ce relevé. Tout commentaire est masqué.',
+  flag: {
+    label: 'Signaler ce relevé',
+    title: 'Signaler ce relevé ?',
+    message:
+      'Signalez un relevé faux ou abusif. Il sera masqué sur ce téléphone. Si plusieurs riders le signalent, tous le verront comme contesté, sans son commentaire.',
+    confirm: 'Signaler et masquer',
+    unsent:
+      'Le relevé est masqué sur ce téléphone, mais votre signalement n’a peut-être pas été envoyé.',
   },
-  noFavourites: {
-    title: 'Aucun favori',
-    message: 'Ajoutez un spot aux favoris pour voir en direct ce que les riders y observent.',
-    action: 'Voir mes spots',
+  noSpots: {
+    title: 'Aucun spot',
+    message: 'Ajoutez un spot pour voir en direct ce que les riders y observent.',
   },
   noReports: {
     title: 'Aucun relevé',
-    message:
-      'Rien n’a été signalé près de vos favoris depuis 3 heures. Sur la plage ? Lancez-vous.',
+    message: 'Aucun relevé près de vos favoris depuis 3 heures. Sur la plage ? Lancez-vous.',
+    allSpotsMessage: 'Aucun relevé près de vos spots depuis 3 heures. Sur la plage ? Lancez-vous.',
   },
   unavailable: {
     title: 'Relevés indisponibles',

@@ -107,6 +107,10 @@ export const data: typeof english = {
         title: 'Vos relevés',
         text: 'Les autres voient le relevé et la position de son spot, sans nom. Un identifiant aléatoire l’accompagne pour limiter les abus, et n’est jamais affiché. Le serveur supprime le relevé après 3 heures, mais son journal ou ses sauvegardes peuvent en garder une copie plus longtemps.',
       },
+      flagReports: {
+        title: 'Vos signalements',
+        text: 'Le serveur de Shorecall apprend quel relevé vous signalez. Il utilise votre adresse réseau pour ne compter chaque signalement qu’une fois et limiter les abus. Les autres ne voient pas qui a signalé.',
+      },
       feeds: {
         title: 'Actualités',
         text: 'Quand vous ouvrez les actualités ou ajoutez une source, chacun de vos sites reçoit une demande pour son flux, comme lors d’une visite. Rien sur vos spots ne l’accompagne.',

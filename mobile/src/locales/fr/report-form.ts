@@ -33,9 +33,18 @@ export const reportForm: typeof english = {
     'Vous êtes à {{distance}} {{name, of}}. Il faut être à {{limit}} au plus pour envoyer un relevé.',
   checkAgain: 'Revérifier',
   cooldown: 'Vous venez d’envoyer un relevé ici. Prochain relevé possible dans {{minutes}} min.',
-  rateLimited: 'Il est trop tôt. Prochain relevé possible dans {{minutes}} min.',
+  rateLimited: {
+    device: 'Vous avez déjà un relevé sur ce spot. Prochain relevé possible dans {{minutes}} min.',
+    address:
+      'Trop de relevés viennent de votre réseau. Prochain relevé possible dans {{minutes}} min.',
+    unknown: 'Le serveur n’accepte pas encore votre relevé. Réessayez dans {{minutes}} min.',
+  },
+  sentEarlier:
+    'Votre relevé est parti lors d’un essai précédent, sans les modifications faites depuis.',
+  done: 'Terminé',
   rejected: 'Votre relevé a été refusé. Vérifiez votre saisie ou mettez à jour Shorecall.',
-  failed: 'Votre relevé n’a pas été envoyé. Vérifiez votre connexion, puis réessayez.',
+  failed:
+    'Votre relevé n’est peut-être pas parti. Vérifiez votre connexion et réessayez : il ne sera publié qu’une fois.',
   noSpots: {
     title: 'Aucun spot',
     message: 'Ajoutez le spot où vous êtes, puis signalez ses conditions.',
