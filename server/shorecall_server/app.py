@@ -8,7 +8,7 @@ from starlette.middleware.cors import CORSMiddleware
 
 from shorecall_server import health
 from shorecall_server.address_limits import AddressLimits, ReadLimitMiddleware
-from shorecall_server.database import create_database_engine
+from shorecall_server.database import create_database_engine, create_read_engine
 from shorecall_server.errors import add_error_handler
 from shorecall_server.live import endpoints as live_endpoints
 from shorecall_server.live.channel import open_report_channel
@@ -30,16 +30,19 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     @asynccontextmanager
     async def manage_connections(_app: FastAPI) -> AsyncIterator[dict[str, object]]:
         engine = create_database_engine(str(settings.database_url))
+        read_engine = create_read_engine(str(settings.database_url))
         live_hub = LiveHub()
         with create_redis_client(str(settings.redis_url)) as redis_client:
             async with open_report_channel(settings, live_hub) as report_channel:
                 yield {
                     "engine": engine,
+                    "read_engine": read_engine,
                     "redis_client": redis_client,
                     "live_hub": live_hub,
                     "report_channel": report_channel,
                 }
         engine.dispose()
+        read_engine.dispose()
 
     app = ShorecallApi(
         title="Shorecall API", version=version("shorecall-server"), lifespan=manage_connections

@@ -14,6 +14,11 @@ async def get_engine(request: Request) -> Engine:
     return engine
 
 
+async def get_read_engine(request: Request) -> Engine:
+    engine: Engine = request.state.read_engine
+    return engine
+
+
 async def get_redis_client(request: Request) -> Redis:
     redis_client: Redis = request.state.redis_client
     return redis_client
@@ -26,4 +31,5 @@ async def get_settings(request: Request) -> Settings:
 
 SettingsDependency = Annotated[Settings, Depends(get_settings)]
 EngineDependency = Annotated[Engine, Depends(get_engine)]
+ReadEngineDependency = Annotated[Engine, Depends(get_read_engine)]
 RedisDependency = Annotated[Redis, Depends(get_redis_client)]

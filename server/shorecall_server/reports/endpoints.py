@@ -5,7 +5,7 @@ from fastapi import APIRouter, Depends, Path, Query, Request
 from fastapi.concurrency import run_in_threadpool
 from pydantic import AwareDatetime
 
-from shorecall_server.dependencies import EngineDependency, SettingsDependency
+from shorecall_server.dependencies import EngineDependency, ReadEngineDependency, SettingsDependency
 from shorecall_server.errors import ERROR_RESPONSES, RATE_LIMIT_RESPONSE, ErrorBody
 from shorecall_server.live.dependencies import ReportChannelDependency
 from shorecall_server.reports import moderation, service
@@ -58,7 +58,7 @@ def flag_report(
 
 @router.get("", responses=RATE_LIMIT_RESPONSE)
 async def list_reports(
-    engine: EngineDependency,
+    engine: ReadEngineDependency,
     spot_keys: Annotated[
         SpotKeyList, Query(alias="spotKeys", description="1 to 100 comma-separated spot keys.")
     ],

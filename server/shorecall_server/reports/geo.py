@@ -3,6 +3,7 @@
 import math
 from collections import defaultdict
 from collections.abc import Iterable
+from functools import partial
 from typing import NamedTuple
 
 # The radius that the app's distance library uses, so that both agree on what is in range.
@@ -13,6 +14,8 @@ COLUMN_COUNT = 360 * CELLS_PER_DEGREE
 POLAR_LATITUDE = 80
 # The grid of the post limit is finer, so that neighbouring beaches are in different areas.
 AREAS_PER_DEGREE = 50
+
+Vector = tuple[float, float, float]
 
 
 class Position(NamedTuple):
@@ -62,11 +65,13 @@ class SearchArea:
     """The union of the circles of `radius_km` around `spot_keys`."""
 
     def __init__(self, spot_keys: Iterable[str], radius_km: float) -> None:
+        self.spot_keys = list(spot_keys)
         self._radius_km = radius_km
-        self._centers_by_cell: dict[int, list[Position]] = defaultdict(list)
-        for center in map(parse_spot_key, spot_keys):
+        self._centers_by_cell: dict[int, dict[Vector, Position]] = defaultdict(dict)
+        for center in map(parse_spot_key, self.spot_keys):
+            vector = _compute_unit_vector(center)
             for cell in list_cells(center, radius_km):
-                self._centers_by_cell[cell].append(center)
+                self._centers_by_cell[cell][vector] = center
         self.cells = list(self._centers_by_cell)
 
     def contains(self, spot_key: str) -> bool:
@@ -75,12 +80,18 @@ class SearchArea:
     def find_nearest_center(self, spot_key: str) -> Position | None:
         """Return the center nearest to `spot_key`, or None if none is within the radius."""
         position = parse_spot_key(spot_key)
-        nearest_center, nearest_distance_km = None, self._radius_km
-        for center in self._centers_by_cell.get(compute_cell(position), ()):
-            distance_km = compute_distance_km(center, position)
-            if distance_km <= nearest_distance_km:
-                nearest_center, nearest_distance_km = center, distance_km
-        return nearest_center
+        centers = self._centers_by_cell.get(compute_cell(position))
+        if not centers:
+            return None
+        # Chords have the order of great-circle distances, and math.dist is ten times faster.
+        center = centers[min(centers, key=partial(math.dist, _compute_unit_vector(position)))]
+        return center if compute_distance_km(center, position) <= self._radius_km else None
+
+
+def _compute_unit_vector(position: Position) -> Vector:
+    latitude, longitude = math.radians(position.latitude), math.radians(position.longitude)
+    scale = math.cos(latitude)
+    return scale * math.cos(longitude), scale * math.sin(longitude), math.sin(latitude)
 
 
 def _compute_grid_index(degrees: float) -> int:

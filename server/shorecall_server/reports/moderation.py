@@ -1,6 +1,6 @@
 """Riders' flags and the operator's removal of reports."""
 
-from sqlalchemy import Engine
+from sqlalchemy import Connection, Engine
 
 from shorecall_server.database import retry_on_deadlock
 from shorecall_server.errors import NotFoundError
@@ -13,32 +13,23 @@ from shorecall_server.settings import Settings
 DISPUTE_FLAG_COUNT = 3
 
 
-class ReportNotFoundError(NotFoundError):
-    def __init__(self) -> None:
-        super().__init__("No report of the last 3 hours has this id.")
-
-
 @retry_on_deadlock
 def flag_report(engine: Engine, report_id: str, address: str, settings: Settings) -> Report | None:
     """Store one flag per network. Return the report only if this flag made it disputed."""
-    row_id = _parse_report_id(report_id)
     network = normalize_address(address, SITE_PREFIX_LENGTH)
-    # With the id in the hash, the flags of one network on two reports cannot be linked.
-    network_hash = compute_hash(settings, str(row_id), network)
-    now = service.get_current_time()
     with engine.begin() as connection:
         # The lock serializes the flags of a report. It precedes the first snapshot read.
-        report = repository.lock_report(connection, row_id, now - service.MAX_REPORT_AGE)
-        if report is None:
-            raise ReportNotFoundError
+        row_id = _lock_report(connection, report_id)
+        # With the id in the hash, the flags of one network on two reports cannot be linked.
+        network_hash = compute_hash(settings, str(row_id), network)
         if flag_repository.has_flag(connection, row_id, network_hash):
             return None
-        rate_limits.count_flag(connection, network, settings, now)
+        rate_limits.count_flag(connection, network, settings, service.get_current_time())
         flag_repository.insert_flag(connection, row_id, network_hash)
         if flag_repository.count_flags(connection, row_id) != DISPUTE_FLAG_COUNT:
             return None
         flag_repository.mark_disputed(connection, row_id)
-        return repository.lock_report(connection, row_id, report.created_at)
+        return repository.list_reports_by_id(connection, [row_id])[0]
 
 
 def list_flagged_reports(engine: Engine) -> list[FlaggedReport]:
@@ -49,19 +40,16 @@ def list_flagged_reports(engine: Engine) -> list[FlaggedReport]:
 
 def remove_report(engine: Engine, report_id: str) -> Report:
     """Delete a report and its flags. Its counters stay, so that a retried post is refused."""
-    row_id = _parse_report_id(report_id)
-    since = service.get_current_time() - service.MAX_REPORT_AGE
     with engine.begin() as connection:
-        report = repository.lock_report(connection, row_id, since)
-        if report is None:
-            raise ReportNotFoundError
+        row_id = _lock_report(connection, report_id)
+        [report] = repository.list_reports_by_id(connection, [row_id])
         repository.delete_report(connection, row_id)
     return report
 
 
-def _parse_report_id(report_id: str) -> int:
-    """Ids are opaque strings in the API, so a malformed one is unknown and not invalid."""
-    try:
-        return int(report_id)
-    except ValueError:
-        raise ReportNotFoundError from None
+def _lock_report(connection: Connection, report_id: str) -> int:
+    """Return the primary key. Ids are opaque in the API, so a malformed one is only unknown."""
+    since = service.get_current_time() - service.MAX_REPORT_AGE
+    if not (report_id.isdecimal() and repository.lock_report(connection, int(report_id), since)):
+        raise NotFoundError("No report of the last 3 hours has this id.")
+    return int(report_id)

@@ -1,37 +1,43 @@
-"""The queries of reports and rate limits. They use Core, because ORM loading dominates a GET."""
+"""The queries of reports. They use Core, because ORM loading would dominate a GET."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from datetime import datetime
 
+from pydantic import TypeAdapter
 from sqlalchemy import (
     ColumnElement,
     Connection,
     Engine,
-    Result,
+    TextClause,
     bindparam,
-    case,
     delete,
-    func,
+    insert,
     select,
+    text,
 )
-from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import InstrumentedAttribute
 
+from shorecall_server.database import UtcDateTime
 from shorecall_server.reports.geo import compute_cell, parse_spot_key
 from shorecall_server.reports.models import RateLimitRecord, ReportRecord
 from shorecall_server.reports.schemas import Report, ReportCreate
 
 DELETE_BATCH_SIZE = 1000
 
-_reports = ReportRecord.__table__
-_IS_IN_CELLS = _reports.c.cell.in_(bindparam("cells")) & (
-    _reports.c.created_at >= bindparam("since")
-)
-_PUBLIC_COLUMNS = {name: _reports.c[name] for name in Report.model_fields} | {
-    "comment": case((_reports.c.is_disputed, ""), else_=_reports.c.comment).label("comment")
-}
-_SELECT_REPORTS = select(*_PUBLIC_COLUMNS.values())
-_SELECT_IN_CELLS = _SELECT_REPORTS.where(_IS_IN_CELLS).limit(bindparam("limit"))
+# MySQL returns one JSON array, which pydantic parses several times faster than PyMySQL parses rows.
+_SELECT_REPORTS = """
+    SELECT JSON_ARRAYAGG(JSON_OBJECT(
+        'id', id, 'spotKey', spot_key, 'windKt', wind_kt, 'gustKt', gust_kt, 'dirDeg', dir_deg,
+        'seaState', sea_state, 'currentFeel', current_feel, 'createdAt', CONCAT(created_at, 'Z'),
+        'comment', IF(is_disputed, '', comment), 'isDisputed', is_disputed
+    )) FROM (SELECT * FROM reports WHERE {}) AS selected
+"""
+_SELECT_IN_CELLS = text(
+    _SELECT_REPORTS.format("cell IN :cells AND created_at >= :since LIMIT :limit")
+).bindparams(bindparam("since", type_=UtcDateTime))
+_SELECT_BY_IDS = text(_SELECT_REPORTS.format("id IN :ids"))
+_SELECT_BY_HASH = text(_SELECT_REPORTS.format("idempotency_hash = :idempotency_hash"))
+_REPORT_LIST = TypeAdapter(list[Report])
 
 
 def insert_report(
@@ -53,14 +59,16 @@ def insert_report(
 
 
 def find_report(connection: Connection, idempotency_hash: str) -> Report | None:
-    statement = _SELECT_REPORTS.where(_reports.c.idempotency_hash == idempotency_hash)
-    return next(iter(_to_reports(connection.execute(statement))), None)
+    reports = _fetch_reports(connection, _SELECT_BY_HASH, idempotency_hash=idempotency_hash)
+    return reports[0] if reports else None
 
 
-def lock_report(connection: Connection, report_id: int, since: datetime) -> Report | None:
-    """Lock a report until the transaction ends. Return None if it is older than `since`."""
-    statement = _SELECT_REPORTS.where(_reports.c.id == report_id, _reports.c.created_at >= since)
-    return next(iter(_to_reports(connection.execute(statement.with_for_update()))), None)
+def lock_report(connection: Connection, report_id: int, since: datetime) -> bool:
+    """Lock a report until the transaction ends. Return False if none exists since `since`."""
+    statement = (
+        select(ReportRecord.id).filter_by(id=report_id).where(ReportRecord.created_at >= since)
+    )
+    return connection.scalar(statement.with_for_update()) is not None
 
 
 def delete_report(connection: Connection, report_id: int) -> None:
@@ -71,42 +79,14 @@ def list_reports_in_cells(
     connection: Connection, cells: Sequence[int], since: datetime, limit: int
 ) -> list[Report]:
     """Return at most `limit` reports, in no particular order."""
-    parameters = {"cells": cells, "since": since, "limit": limit}
-    return _to_reports(connection.execute(_SELECT_IN_CELLS, parameters))
-
-
-def list_newest_report_per_key(
-    connection: Connection, cells: Sequence[int], since: datetime
-) -> list[Report]:
-    """Return the newest report of each spot key in `cells`, in no particular order."""
-    newest = (
-        select(_reports.c.cell, _reports.c.spot_key, func.max(_reports.c.created_at).label("time"))
-        .where(_IS_IN_CELLS)
-        .group_by(_reports.c.cell, _reports.c.spot_key)
-        .subquery()
+    return _fetch_reports(
+        connection, _SELECT_IN_CELLS, cells=tuple(cells), since=since, limit=limit
     )
-    statement = _SELECT_REPORTS.join(
-        newest,
-        (_reports.c.cell == newest.c.cell)
-        & (_reports.c.created_at == newest.c.time)
-        & (_reports.c.spot_key == newest.c.spot_key),
-    )
-    return _to_reports(connection.execute(statement, {"cells": cells, "since": since}))
 
 
-def list_newest_reports(
-    connection: Connection, spot_keys: Iterable[str], since: datetime, limit: int
-) -> list[Report]:
-    """Return the `limit` newest reports that have one of `spot_keys`."""
-    cells_by_key = {key: compute_cell(parse_spot_key(key)) for key in spot_keys}
-    statement = (
-        _SELECT_IN_CELLS.where(_reports.c.spot_key.in_(cells_by_key))
-        .order_by(_reports.c.created_at.desc(), _reports.c.id.desc())
-        # To avoid the sort, the optimizer could scan the created_at index of the whole table.
-        .with_hint(_reports, "FORCE INDEX (ix_reports_cell_created_at_spot_key)")
-    )
-    parameters = {"cells": list(set(cells_by_key.values())), "since": since, "limit": limit}
-    return _to_reports(connection.execute(statement, parameters))
+def list_reports_by_id(connection: Connection, ids: Sequence[int]) -> list[Report]:
+    """Return the reports that have one of `ids`, in no particular order."""
+    return _fetch_reports(connection, _SELECT_BY_IDS, ids=tuple(ids)) if ids else []
 
 
 def delete_expired_rows(
@@ -140,6 +120,7 @@ def _delete_in_batches(
             row_count += connection.execute(statement).rowcount
 
 
-def _to_reports(result: Result[*tuple[object, ...]]) -> list[Report]:
-    names = list(result.keys())
-    return [Report.model_validate(dict(zip(names, row, strict=True))) for row in result.all()]
+def _fetch_reports(
+    connection: Connection, statement: TextClause, **parameters: object
+) -> list[Report]:
+    return _REPORT_LIST.validate_json(connection.scalar(statement, parameters) or "[]")

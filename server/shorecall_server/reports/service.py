@@ -2,12 +2,12 @@ from collections.abc import Iterable
 from datetime import UTC, datetime, timedelta
 from typing import NamedTuple
 
-from sqlalchemy import Connection, Engine
+from sqlalchemy import Engine
 
-from shorecall_server.database import retry_on_deadlock
+from shorecall_server.database import retry_on_deadlock, retry_on_disconnect
 from shorecall_server.errors import RateLimitError
-from shorecall_server.reports import rate_limits, repository
-from shorecall_server.reports.geo import Position, SearchArea
+from shorecall_server.reports import rate_limits, repository, selection
+from shorecall_server.reports.geo import SearchArea
 from shorecall_server.reports.identifiers import compute_hash
 from shorecall_server.reports.schemas import Report, ReportCreate
 from shorecall_server.settings import Settings
@@ -55,6 +55,7 @@ def create_report(
     return PostResult(report, is_new=True)
 
 
+@retry_on_disconnect
 def list_reports(engine: Engine, area: SearchArea, since: datetime | None) -> list[Report]:
     """Return at most MAX_REPORT_COUNT unexpired reports in `area`, newest first."""
     now = get_current_time()
@@ -66,7 +67,8 @@ def list_reports(engine: Engine, area: SearchArea, since: datetime | None) -> li
             connection, area.cells, since, limit=MAX_REPORT_COUNT + 1
         )
         if len(reports) > MAX_REPORT_COUNT:
-            return _list_reports_in_busy_area(connection, area, since)
+            ids = selection.select_report_ids(connection, area, since, MAX_REPORT_COUNT)
+            return _sort_newest_first(repository.list_reports_by_id(connection, ids))
     return _sort_newest_first(report for report in reports if area.contains(report.spot_key))
 
 
@@ -74,28 +76,6 @@ def delete_expired_rows(engine: Engine) -> int:
     """Delete expired reports and rate-limit counters. Return the row count."""
     now = get_current_time()
     return repository.delete_expired_rows(engine, report_cutoff=now - MAX_REPORT_AGE, now=now)
-
-
-def _list_reports_in_busy_area(
-    connection: Connection, area: SearchArea, since: datetime
-) -> list[Report]:
-    """Select the newest report of each requested spot, then of each spot key, then the rest."""
-    newest_per_center: dict[Position, Report] = {}
-    newest_per_key: dict[str, Report] = {}
-    for report in _sort_newest_first(
-        repository.list_newest_report_per_key(connection, area.cells, since)
-    ):
-        if center := area.find_nearest_center(report.spot_key):
-            newest_per_center.setdefault(center, report)
-            newest_per_key.setdefault(report.spot_key, report)
-
-    candidates = [*newest_per_center.values(), *newest_per_key.values()]
-    if len(newest_per_key) < MAX_REPORT_COUNT:
-        candidates += repository.list_newest_reports(
-            connection, newest_per_key, since, MAX_REPORT_COUNT
-        )
-    unique_candidates = list({report.id: report for report in candidates}.values())
-    return _sort_newest_first(unique_candidates[:MAX_REPORT_COUNT])
 
 
 def _sort_newest_first(reports: Iterable[Report]) -> list[Report]:

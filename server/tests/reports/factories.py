@@ -3,6 +3,7 @@ from datetime import timedelta
 from typing import Any
 from uuid import uuid4
 
+from fastapi.testclient import TestClient
 from httpx2 import Client
 from sqlalchemy import Engine
 
@@ -44,3 +45,23 @@ def fetch_reports(
 
 def fetch_ids(client: Client, *spot_keys: str, **parameters: str | float) -> list[str]:
     return [report["id"] for report in fetch_reports(client, *spot_keys, **parameters)]
+
+
+def create_client(client: TestClient, address: str) -> TestClient:
+    """Return a client at `address` for the running application of `client`."""
+    other_client = TestClient(client.app, client=(address, 50000))
+    other_client.app_state.update(client.app_state)
+    other_client.portal = client.portal
+    return other_client
+
+
+def post_report_id(client: Client, **overrides: object) -> str:
+    response = client.post("/reports", json=build_body(**overrides))
+    report_id: str = response.raise_for_status().json()["id"]
+    return report_id
+
+
+def flag_report(client: TestClient, report_id: str, *addresses: str) -> list[int]:
+    """Flag a report once from each of `addresses`, and return the status codes."""
+    path = f"/reports/{report_id}/flags"
+    return [create_client(client, address).post(path).status_code for address in addresses]

@@ -1,0 +1,68 @@
+"""GET /reports where the searched cells hold far more reports than a response."""
+
+from random import Random
+
+import pytest
+from fastapi.testclient import TestClient
+from sqlalchemy import Engine, text
+
+from benchmarks.dataset import format_spot_key, insert_rows
+from shorecall_server.reports import service
+from shorecall_server.reports.geo import Position, SearchArea
+from tests.reports.factories import SPOT_KEY, fetch_ids, insert_reports
+
+ROW_COUNT = 20_000
+# In a cell of the scattered reports, but south of all of them.
+EMPTY_KEY = "47.605_-2.760"
+QUIET_KEY = "43.150_6.150"
+
+
+@pytest.fixture
+def scattered_reports(engine: Engine) -> None:
+    random = Random(1)
+    positions = [
+        Position(random.uniform(47.61, 47.7), random.uniform(-2.9, -2.7)) for _ in range(ROW_COUNT)
+    ]
+    insert_rows(engine.url, list(map(format_spot_key, positions)))
+
+
+def count_rows_read(engine: Engine) -> int:
+    """The pool of `engine` has opened one connection, so the session's counters cover it."""
+    with engine.connect() as connection:
+        rows = connection.execute(text("SHOW SESSION STATUS LIKE 'Handler_read%'"))
+        return sum(int(value) for _, value in rows)
+
+
+@pytest.mark.usefixtures("scattered_reports")
+def test_bounds_rows_read(engine: Engine) -> None:
+    initial_count = count_rows_read(engine)
+
+    reports = service.list_reports(engine, SearchArea([SPOT_KEY], 10), since=None)
+
+    assert len(reports) == 200
+    assert count_rows_read(engine) - initial_count < ROW_COUNT / 4
+
+
+@pytest.mark.usefixtures("scattered_reports")
+def test_lists_all_reports_of_quiet_spot(client: TestClient, engine: Engine) -> None:
+    quiet_ids = insert_reports(engine, ["43.151_6.150"] * 3, age_minutes=170)
+    insert_reports(engine, ["43.199_6.199"])
+
+    assert fetch_ids(client, SPOT_KEY, QUIET_KEY, radiusKm=2)[-3:] == quiet_ids[::-1]
+
+
+@pytest.mark.usefixtures("scattered_reports")
+def test_lists_old_report_of_exact_key(client: TestClient, engine: Engine) -> None:
+    expected_ids = insert_reports(engine, [EMPTY_KEY], age_minutes=170)
+
+    assert fetch_ids(client, EMPTY_KEY) == expected_ids
+
+
+def test_fills_response_from_busy_spot_beside_quiet_spots(
+    client: TestClient, engine: Engine
+) -> None:
+    quiet_keys = [f"{latitude}.050_0.050" for latitude in range(50)]
+    quiet_ids = insert_reports(engine, quiet_keys, age_minutes=60)
+    busy_ids = insert_reports(engine, [SPOT_KEY] * 450)
+
+    assert fetch_ids(client, SPOT_KEY, *quiet_keys) == (quiet_ids + busy_ids[-150:])[::-1]
