@@ -3,7 +3,7 @@ from datetime import UTC, datetime
 from pymysql.constants.ER import LOCK_DEADLOCK
 from sqlalchemy import Dialect, Engine, MetaData, TypeDecorator, create_engine
 from sqlalchemy.dialects.mysql import DATETIME
-from sqlalchemy.exc import DBAPIError, OperationalError
+from sqlalchemy.exc import DBAPIError
 from sqlalchemy.orm import DeclarativeBase
 from tenacity import retry, retry_if_exception, stop_after_attempt
 
