@@ -8,13 +8,14 @@ from starlette.middleware.cors import CORSMiddleware
 
 from shorecall_server import health
 from shorecall_server.address_limits import AddressLimits, ReadLimitMiddleware
-from shorecall_server.database import create_database_engine, create_read_engine
+from shorecall_server.database import create_database_engine
 from shorecall_server.errors import add_error_handler
 from shorecall_server.live import endpoints as live_endpoints
 from shorecall_server.live.channel import open_report_channel
 from shorecall_server.live.hub import LiveHub
 from shorecall_server.log_redaction import configure_log_redaction
 from shorecall_server.openapi import ShorecallApi
+from shorecall_server.read_database import create_read_engine
 from shorecall_server.redis_client import create_redis_client
 from shorecall_server.reports import endpoints as report_endpoints
 from shorecall_server.settings import Settings
@@ -42,7 +43,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
                     "report_channel": report_channel,
                 }
         engine.dispose()
-        read_engine.dispose()
+        await read_engine.dispose()
 
     app = ShorecallApi(
         title="Shorecall API", version=version("shorecall-server"), lifespan=manage_connections

@@ -5,6 +5,7 @@ from typing import Annotated
 from fastapi import Depends, Request
 from redis import Redis
 from sqlalchemy import Engine
+from sqlalchemy.ext.asyncio import AsyncEngine
 
 from shorecall_server.settings import Settings
 
@@ -14,8 +15,8 @@ async def get_engine(request: Request) -> Engine:
     return engine
 
 
-async def get_read_engine(request: Request) -> Engine:
-    engine: Engine = request.state.read_engine
+async def get_read_engine(request: Request) -> AsyncEngine:
+    engine: AsyncEngine = request.state.read_engine
     return engine
 
 
@@ -31,5 +32,5 @@ async def get_settings(request: Request) -> Settings:
 
 SettingsDependency = Annotated[Settings, Depends(get_settings)]
 EngineDependency = Annotated[Engine, Depends(get_engine)]
-ReadEngineDependency = Annotated[Engine, Depends(get_read_engine)]
+ReadEngineDependency = Annotated[AsyncEngine, Depends(get_read_engine)]
 RedisDependency = Annotated[Redis, Depends(get_redis_client)]

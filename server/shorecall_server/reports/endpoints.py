@@ -2,12 +2,12 @@ from http import HTTPStatus
 from typing import Annotated
 
 from fastapi import APIRouter, Depends, Path, Query, Request
-from fastapi.concurrency import run_in_threadpool
 from pydantic import AwareDatetime
 
 from shorecall_server.dependencies import EngineDependency, ReadEngineDependency, SettingsDependency
 from shorecall_server.errors import ERROR_RESPONSES, RATE_LIMIT_RESPONSE, ErrorBody
 from shorecall_server.live.dependencies import ReportChannelDependency
+from shorecall_server.read_database import run_read
 from shorecall_server.reports import moderation, service
 from shorecall_server.reports.geo import SearchArea
 from shorecall_server.reports.schemas import RadiusKm, Report, ReportCreate, SpotKeyList
@@ -67,5 +67,4 @@ async def list_reports(
 ) -> list[Report]:
     """List at most 200 reports of the last 3 hours, newest first."""
     area = SearchArea(spot_keys.split(","), radius_km)
-    # A synchronous route would use the thread pool a second time, to validate the response.
-    return await run_in_threadpool(service.list_reports, engine, area, since)
+    return await run_read(engine, lambda connection: service.list_reports(connection, area, since))

@@ -24,19 +24,23 @@ from shorecall_server.reports.schemas import Report, ReportCreate
 
 DELETE_BATCH_SIZE = 1000
 
-# MySQL returns one JSON array, which pydantic parses several times faster than PyMySQL parses rows.
+# MySQL returns one JSON array, which pydantic parses faster than it validates separate rows.
+# The driver formats a tuple parameter as a parenthesized list.
 _SELECT_REPORTS = """
     SELECT JSON_ARRAYAGG(JSON_OBJECT(
         'id', id, 'spotKey', spot_key, 'windKt', wind_kt, 'gustKt', gust_kt, 'dirDeg', dir_deg,
         'seaState', sea_state, 'currentFeel', current_feel, 'createdAt', CONCAT(created_at, 'Z'),
         'comment', IF(is_disputed, '', comment), 'isDisputed', is_disputed
-    )) FROM (SELECT * FROM reports WHERE {}) AS selected
+    )) FROM (SELECT * FROM reports {}) AS selected
 """
 _SELECT_IN_CELLS = text(
-    _SELECT_REPORTS.format("cell IN :cells AND created_at >= :since LIMIT :limit")
+    _SELECT_REPORTS.format(
+        "FORCE INDEX (ix_reports_cell_created_at_spot_key) "
+        "WHERE cell IN :cells AND created_at >= :since LIMIT :limit"
+    )
 ).bindparams(bindparam("since", type_=UtcDateTime))
-_SELECT_BY_IDS = text(_SELECT_REPORTS.format("id IN :ids"))
-_SELECT_BY_HASH = text(_SELECT_REPORTS.format("idempotency_hash = :idempotency_hash"))
+_SELECT_BY_IDS = text(_SELECT_REPORTS.format("WHERE id IN :ids"))
+_SELECT_BY_HASH = text(_SELECT_REPORTS.format("WHERE idempotency_hash = :idempotency_hash"))
 _REPORT_LIST = TypeAdapter(list[Report])
 
 

@@ -15,11 +15,11 @@ MIN_REGULAR_PRIORITY = -9
 # The number of spots whose newest report counts as regular although it is bulk.
 PROMOTED_SPOT_COUNT = 10
 
-# One address has at most 120 unexpired reports of this priority, so it cannot fill the limit.
+# One address has at most 120 unexpired reports of this priority, which leaves 200 to the others.
 MIN_SCANNED_PRIORITY = -29
-PRIORITY_SCAN_LIMIT = 400
-MAX_SAMPLED_CELL_COUNT = 100
-SAMPLE_ROW_COUNT = 600
+PRIORITY_SCAN_LIMIT = 320
+MAX_SAMPLED_CELL_COUNT = 20
+SAMPLE_ROW_COUNT = 400
 
 
 def select_report_ids(

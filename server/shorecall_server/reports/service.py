@@ -2,9 +2,9 @@ from collections.abc import Iterable
 from datetime import UTC, datetime, timedelta
 from typing import NamedTuple
 
-from sqlalchemy import Engine
+from sqlalchemy import Connection, Engine
 
-from shorecall_server.database import retry_on_deadlock, retry_on_disconnect
+from shorecall_server.database import retry_on_deadlock
 from shorecall_server.errors import RateLimitError
 from shorecall_server.reports import rate_limits, repository, selection
 from shorecall_server.reports.geo import SearchArea
@@ -55,20 +55,16 @@ def create_report(
     return PostResult(report, is_new=True)
 
 
-@retry_on_disconnect
-def list_reports(engine: Engine, area: SearchArea, since: datetime | None) -> list[Report]:
+def list_reports(connection: Connection, area: SearchArea, since: datetime | None) -> list[Report]:
     """Return at most MAX_REPORT_COUNT unexpired reports in `area`, newest first."""
     now = get_current_time()
     oldest_time = now - MAX_REPORT_AGE
     # The upper bound prevents an overflow when a time in year 9999 is converted to UTC.
     since = min(max(since or oldest_time, oldest_time), now + MAX_REPORT_AGE)
-    with engine.connect() as connection:
-        reports = repository.list_reports_in_cells(
-            connection, area.cells, since, limit=MAX_REPORT_COUNT + 1
-        )
-        if len(reports) > MAX_REPORT_COUNT:
-            ids = selection.select_report_ids(connection, area, since, MAX_REPORT_COUNT)
-            return _sort_newest_first(repository.list_reports_by_id(connection, ids))
+    reports = repository.list_reports_in_cells(connection, area.cells, since, MAX_REPORT_COUNT + 1)
+    if len(reports) > MAX_REPORT_COUNT:
+        ids = selection.select_report_ids(connection, area, since, MAX_REPORT_COUNT)
+        return _sort_newest_first(repository.list_reports_by_id(connection, ids))
     return _sort_newest_first(report for report in reports if area.contains(report.spot_key))
 
 

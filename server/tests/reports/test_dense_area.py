@@ -4,7 +4,7 @@ from random import Random
 
 import pytest
 from fastapi.testclient import TestClient
-from sqlalchemy import Engine, text
+from sqlalchemy import Connection, Engine, text
 
 from benchmarks.dataset import format_spot_key, insert_rows
 from shorecall_server.reports import service
@@ -26,21 +26,20 @@ def scattered_reports(engine: Engine) -> None:
     insert_rows(engine.url, list(map(format_spot_key, positions)))
 
 
-def count_rows_read(engine: Engine) -> int:
-    """The pool of `engine` has opened one connection, so the session's counters cover it."""
-    with engine.connect() as connection:
-        rows = connection.execute(text("SHOW SESSION STATUS LIKE 'Handler_read%'"))
-        return sum(int(value) for _, value in rows)
+def count_rows_read(connection: Connection) -> int:
+    rows = connection.execute(text("SHOW SESSION STATUS LIKE 'Handler_read%'"))
+    return sum(int(value) for _, value in rows)
 
 
 @pytest.mark.usefixtures("scattered_reports")
 def test_bounds_rows_read(engine: Engine) -> None:
-    initial_count = count_rows_read(engine)
+    with engine.connect() as connection:
+        initial_count = count_rows_read(connection)
 
-    reports = service.list_reports(engine, SearchArea([SPOT_KEY], 10), since=None)
+        reports = service.list_reports(connection, SearchArea([SPOT_KEY], 10), since=None)
 
-    assert len(reports) == 200
-    assert count_rows_read(engine) - initial_count < ROW_COUNT / 4
+        assert len(reports) == 200
+        assert count_rows_read(connection) - initial_count < ROW_COUNT / 4
 
 
 @pytest.mark.usefixtures("scattered_reports")
