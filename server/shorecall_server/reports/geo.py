@@ -3,7 +3,6 @@
 import math
 from collections import defaultdict
 from collections.abc import Iterable
-from functools import partial
 from typing import NamedTuple
 
 # The radius that the app's distance library uses, so that both agree on what is in range.
@@ -26,15 +25,6 @@ class Position(NamedTuple):
 def parse_spot_key(spot_key: str) -> Position:
     latitude, longitude = spot_key.split("_")
     return Position(float(latitude), float(longitude))
-
-
-def compute_distance_km(start: Position, end: Position) -> float:
-    """Return the great-circle distance, by the haversine formula."""
-    start_latitude, end_latitude = math.radians(start.latitude), math.radians(end.latitude)
-    latitude_term = math.sin((end_latitude - start_latitude) / 2) ** 2
-    longitude_term = math.sin(math.radians(end.longitude - start.longitude) / 2) ** 2
-    haversine = latitude_term + math.cos(start_latitude) * math.cos(end_latitude) * longitude_term
-    return 2 * EARTH_RADIUS_KM * math.asin(min(1.0, math.sqrt(haversine)))
 
 
 def compute_cell(position: Position) -> int:
@@ -66,12 +56,13 @@ class SearchArea:
 
     def __init__(self, spot_keys: Iterable[str], radius_km: float) -> None:
         self.spot_keys = list(spot_keys)
-        self._radius_km = radius_km
-        self._centers_by_cell: dict[int, dict[Vector, Position]] = defaultdict(dict)
+        # Chords of the unit sphere have the order of great-circle distances, and cost less.
+        self._max_chord = 2 * math.sin(radius_km / EARTH_RADIUS_KM / 2)
+        self._centers_by_cell: dict[int, list[tuple[Position, Vector]]] = defaultdict(list)
         for center in map(parse_spot_key, self.spot_keys):
             vector = _compute_unit_vector(center)
             for cell in list_cells(center, radius_km):
-                self._centers_by_cell[cell][vector] = center
+                self._centers_by_cell[cell].append((center, vector))
         self.cells = list(self._centers_by_cell)
 
     def contains(self, spot_key: str) -> bool:
@@ -80,12 +71,12 @@ class SearchArea:
     def find_nearest_center(self, spot_key: str) -> Position | None:
         """Return the center nearest to `spot_key`, or None if none is within the radius."""
         position = parse_spot_key(spot_key)
-        centers = self._centers_by_cell.get(compute_cell(position))
-        if not centers:
-            return None
-        # Chords have the order of great-circle distances, and math.dist is ten times faster.
-        center = centers[min(centers, key=partial(math.dist, _compute_unit_vector(position)))]
-        return center if compute_distance_km(center, position) <= self._radius_km else None
+        vector = _compute_unit_vector(position)
+        nearest_center, nearest_chord = None, self._max_chord
+        for center, center_vector in self._centers_by_cell.get(compute_cell(position), ()):
+            if (chord := math.dist(center_vector, vector)) <= nearest_chord:
+                nearest_center, nearest_chord = center, chord
+        return nearest_center
 
 
 def _compute_unit_vector(position: Position) -> Vector:

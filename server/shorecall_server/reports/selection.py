@@ -18,8 +18,8 @@ PROMOTED_SPOT_COUNT = 10
 # One address has at most 120 unexpired reports of this priority, which leaves 200 to the others.
 MIN_SCANNED_PRIORITY = -29
 PRIORITY_SCAN_LIMIT = 320
-MAX_SAMPLED_CELL_COUNT = 20
-SAMPLE_ROW_COUNT = 400
+MAX_SAMPLED_CELL_COUNT = 16
+SAMPLE_ROW_COUNT = 320
 
 
 def select_report_ids(
@@ -27,7 +27,7 @@ def select_report_ids(
 ) -> list[int]:
     """Return the ids of at most `limit` reports in `area`, in the order of docs/api.md."""
     candidates = _read_candidates(connection, area, since)
-    return [candidate.id for candidate in _rank_candidates(candidates, area)[:limit]]
+    return _rank_candidates(candidates, area)[:limit]
 
 
 def _read_candidates(connection: Connection, area: SearchArea, since: datetime) -> set[Candidate]:
@@ -59,8 +59,8 @@ def _sample_cells(connection: Connection, cells: list[int], since: datetime) -> 
     return sample
 
 
-def _rank_candidates(candidates: Iterable[Candidate], area: SearchArea) -> list[Candidate]:
-    """Order the candidates within the radius. Every sort is stable, so ties stay newest first."""
+def _rank_candidates(candidates: Iterable[Candidate], area: SearchArea) -> list[int]:
+    """Return the ordered ids within the radius. Sorts are stable, so ties stay newest first."""
     newest_first = _sort_newest_first(candidates)
     spots: dict[Position, list[Candidate]] = defaultdict(list)
     for candidate in newest_first:
@@ -69,16 +69,16 @@ def _rank_candidates(candidates: Iterable[Candidate], area: SearchArea) -> list[
 
     bulk_heads = [spot[0] for spot in spots.values() if _is_bulk(spot[0])]
     bulk_heads.sort(key=lambda candidate: -candidate.priority)
-    promoted = set(bulk_heads[:PROMOTED_SPOT_COUNT])
+    promoted_ids = {candidate.id for candidate in bulk_heads[:PROMOTED_SPOT_COUNT]}
 
-    ranks: dict[Candidate, tuple[int, int]] = {}
+    ranks: dict[int, tuple[int, int]] = {}
     for spot in spots.values():
         for index, candidate in enumerate(_order_spot(spot)):
-            if candidate in promoted or not _is_bulk(candidate):
-                ranks[candidate] = (0, index)
+            if candidate.id in promoted_ids or not _is_bulk(candidate):
+                ranks[candidate.id] = (0, index)
             else:
-                ranks[candidate] = (1 if index == 0 else 2, -candidate.priority)
-    return sorted((item for item in newest_first if item in ranks), key=ranks.__getitem__)
+                ranks[candidate.id] = (1 if index == 0 else 2, -candidate.priority)
+    return sorted((item.id for item in newest_first if item.id in ranks), key=ranks.__getitem__)
 
 
 def _order_spot(newest_first: list[Candidate]) -> list[Candidate]:

@@ -5,7 +5,8 @@ import pytest
 
 from shorecall_server.live.client import LiveClient
 from shorecall_server.live.subscription_index import SubscriptionIndex
-from shorecall_server.reports.geo import SearchArea, compute_distance_km, parse_spot_key
+from shorecall_server.reports.geo import SearchArea, parse_spot_key
+from tests.distance import compute_distance_km
 
 
 @pytest.mark.parametrize(("latitude", "longitude"), [(47.6, -2.7), (-17, 180), (80, 0), (89.8, 9)])

@@ -4,7 +4,8 @@ from fastapi.testclient import TestClient
 from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
 
-from shorecall_server.reports.geo import Position, compute_cell, compute_distance_km, list_cells
+from shorecall_server.reports.geo import Position, compute_cell, list_cells
+from tests.distance import compute_distance_km
 from tests.reports.factories import SPOT_KEY, build_body, fetch_reports
 
 # derandomize seeds each test from its source. The examples of one test share a client.
