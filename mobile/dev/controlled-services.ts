@@ -41,17 +41,28 @@ export function controlBeacons({ fetchStations, fetchAirfields }: BeaconProvider
 }
 
 export function controlReports(api: ReportsApi): ReportsApi {
+  let postCount = 0;
   return {
     listReports: (...args) => callService('reports', () => api.listReports(...args)),
-    postReport: (...args) => callService('reports', () => api.postReport(...args)),
+    async postReport(...args) {
+      const report = await callService('reports', () => api.postReport(...args));
+      if (++postCount === 1 && devStore.getState().losesFirstPostResponse) {
+        throw new ServiceError('timeout', 'losesFirstPostResponse is true');
+      }
+      return report;
+    },
     flagReport: (...args) => callService('reports', () => api.flagReport(...args)),
 
-    /** Disconnects while `isOffline` is true or the mode of `reports` is not 'normal'. */
+    /** Disconnects while the dev state has any fault that concerns reports. */
     subscribeToReports(area, listener) {
       let unsubscribeFromApi: (() => void) | undefined;
       function updateSubscription(): void {
-        const { isOffline, serviceModes } = devStore.getState();
-        if (!isOffline && (serviceModes.reports ?? 'normal') === 'normal') {
+        const { isOffline, losesFirstPostResponse, serviceModes } = devStore.getState();
+        if (
+          !isOffline &&
+          !losesFirstPostResponse &&
+          (serviceModes.reports ?? 'normal') === 'normal'
+        ) {
           unsubscribeFromApi ??= api.subscribeToReports(area, listener);
           return;
         }

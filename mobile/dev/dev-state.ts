@@ -38,6 +38,8 @@ export interface DevState {
   serviceUrls: ServiceUrls | null;
   /** Loads the sample reports at startup, since the stand-in keeps none across a reload. */
   hasSampleReports: boolean;
+  /** The first post is stored, and then rejects as if its response were lost. */
+  losesFirstPostResponse: boolean;
   isOffline: boolean;
   /** A service without an entry is 'normal'. */
   serviceModes: Partial<Record<RemoteService, ServiceMode>>;
@@ -53,6 +55,7 @@ export interface DevState {
 export const DEFAULT_DEV_STATE: DevState = {
   serviceUrls: null,
   hasSampleReports: false,
+  losesFirstPostResponse: false,
   isOffline: false,
   serviceModes: {},
   isBundledDataUnreadable: false,

@@ -33,7 +33,8 @@ def main() -> None:
         )
         config.load()
         with socket.create_server(("127.0.0.1", 0)) as server_socket:
-            print(f"Listening on http://127.0.0.1:{server_socket.getsockname()[1]}", flush=True)
+            port = server_socket.getsockname()[1]
+            print(f"Listening on http://127.0.0.1:{port} with database {name}", flush=True)
             uvicorn.Server(config).run(sockets=[server_socket])
     finally:
         drop_database(database_url)

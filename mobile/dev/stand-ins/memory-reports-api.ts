@@ -23,6 +23,8 @@ export interface MemoryReportsApi extends ReportsApi {
   addReport(draft: ReportDraft, ageMs?: number): Report;
   /** Flags a report as a rider at `address`. `flagReport` always has the same address. */
   addFlag(reportId: string, address: string): void;
+  /** Removes a report, as the operator does. */
+  removeReport(reportId: string): void;
 }
 
 export const DISPUTE_FLAG_COUNT = 3;
@@ -55,6 +57,7 @@ export function createMemoryReportsApi(): MemoryReportsApi {
   const flagAddressesById = new Map<string, Set<string>>();
   const nextAllowedTimes = new Map<string, number>();
   const subscriptions = new Set<{ area: ReportArea; listener: ReportListener }>();
+  let reportCount = 0;
 
   function storeReport(report: Report): Report {
     reportsById.set(report.id, report);
@@ -66,7 +69,7 @@ export function createMemoryReportsApi(): MemoryReportsApi {
 
   function addReport(draft: ReportDraft, ageMs = 0): Report {
     const now = Date.now();
-    const id = `${now}-${reportsById.size + 1}`;
+    const id = `${now}-${++reportCount}`;
     const createdAt = new Date(now - ageMs).toISOString();
     return storeReport({ ...draft, id, createdAt, isDisputed: false, clockOffsetMs: 0 });
   }
@@ -86,6 +89,14 @@ export function createMemoryReportsApi(): MemoryReportsApi {
   return {
     addReport,
     addFlag,
+
+    removeReport(reportId) {
+      const report = reportsById.get(reportId);
+      reportsById.delete(reportId);
+      for (const { area, listener } of subscriptions) {
+        if (report && isInArea(report, area)) listener.onRemoval(reportId);
+      }
+    },
 
     async listReports(area) {
       return [...reportsById.values()]

@@ -112,6 +112,22 @@ export const WEATHER_SCENES: Scene[] = [
   },
   {
     url: '/report',
+    devState: { losesFirstPostResponse: true },
+    states: {
+      'report-form-sent-earlier': chainSteps(
+        waitForText('reportForm.fromForecast'),
+        tapControl('community.seaStates.chop', 'radio'),
+        tapControl('community.currentLevel', 'radio'),
+        tapControl('reportForm.send'),
+        waitForText('reportForm.failed'),
+        tapControl('community.seaStates.big', 'radio'),
+        tapControl('reportForm.retry'),
+        waitForText('reportForm.sentEarlier'),
+      ),
+    },
+  },
+  {
+    url: '/report',
     devState: { isLocationDenied: true },
     states: { 'report-form-denied': waitForText('reportForm.denied') },
   },

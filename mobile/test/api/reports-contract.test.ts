@@ -91,13 +91,18 @@ describe.each([
     const liveEvent = once(events, 'live');
     const unsubscribe = api.subscribeToReports(
       { spotKeys: [getSpotKey()], radiusKm: 2 },
-      { onReport, onRemoval: jest.fn(), onLiveChange: (isLive) => isLive && events.emit('live') },
+      {
+        onReport,
+        onRemoval: (id) => events.emit('removal', id),
+        onLiveChange: (isLive) => isLive && events.emit('live'),
+      },
     );
     unsubscribeFunctions.push(unsubscribe);
     await liveEvent;
     return {
       onReport,
       unsubscribe,
+      firstRemovedId: once(events, 'removal').then(([id]) => id),
       firstReport: once(events, 'report').then(([report]) => report),
     };
   }
@@ -225,6 +230,16 @@ describe.each([
     const expectedReport = { ...report, comment: '', isDisputed: true };
     expect(await firstReport).toEqual(expectedReport);
     expect(await listReports()).toEqual([expectedReport]);
+  });
+
+  test('a removal by the operator is announced live, and leaves the list', async () => {
+    const report = await postReport();
+    const { firstRemovedId } = await openSubscription();
+
+    await ('removeReport' in api ? api : server!).removeReport(report.id);
+
+    expect(await firstRemovedId).toBe(report.id);
+    expect(await listReports()).toEqual([]);
   });
 
   test('rejects a flag for an unknown report', async () => {
