@@ -11,6 +11,10 @@ from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 
 from shorecall_server.database import CONNECT_OPTIONS, POOL_OPTIONS
 
+# SQLAlchemy collects the URL's other TLS options, such as ssl_ca, in "ssl".
+TLS_OPTIONS = {"ssl", "ssl_verify_cert", "ssl_verify_identity"}
+OMITTED_OPTIONS = TLS_OPTIONS | {"ssl_disabled", "write_timeout"}
+
 Result = TypeVar("Result")
 
 
@@ -24,7 +28,7 @@ def create_read_engine(database_url: str) -> AsyncEngine:
         connect_args=CONNECT_OPTIONS | {"allow_public_key_retrieval": True},
         **POOL_OPTIONS,
     )
-    event.listen(engine.sync_engine, "do_connect", _connect_with_preferred_tls)
+    event.listen(engine.sync_engine, "do_connect", _connect_with_pymysql_options)
     return engine
 
 
@@ -47,15 +51,33 @@ async def _run_on_connection(engine: AsyncEngine, read: Callable[[Connection], R
         await connection.close()
 
 
-def _connect_with_preferred_tls(
-    dialect: Dialect, _record: object, arguments: list[Any], options: dict[str, Any]
-) -> DBAPIConnection | None:
-    """Use TLS if the server has it, as PyMySQL does by default and asyncmy does not."""
-    if "ssl" in options:
-        return None
+def _connect_with_pymysql_options(
+    dialect: Dialect, _record: object, arguments: list[Any], pymysql_options: dict[str, Any]
+) -> DBAPIConnection:
+    """Apply the URL's options as PyMySQL does. By default it uses TLS if the server has it."""
+    options = {
+        name: value for name, value in pymysql_options.items() if name not in OMITTED_OPTIONS
+    }
+    if pymysql_options.get("ssl_disabled"):
+        return dialect.connect(*arguments, **options)
     try:
-        return dialect.connect(*arguments, **options, ssl={"verify_mode": False})
+        return dialect.connect(*arguments, **options, ssl=_build_ssl_options(pymysql_options))
     except dialect.loaded_dbapi.OperationalError as error:
-        if not isinstance(error.__cause__, ssl.SSLError):
+        is_tls_required = any(pymysql_options.get(name) for name in TLS_OPTIONS)
+        if is_tls_required or not isinstance(error.__cause__, ssl.SSLError):
             raise
         return dialect.connect(*arguments, **options)
+
+
+def _build_ssl_options(pymysql_options: dict[str, Any]) -> dict[str, Any]:
+    """Verify only what PyMySQL verifies. asyncmy would always verify certificate and host name."""
+    ssl_options = pymysql_options.get("ssl", {})
+    if pymysql_options.get("ssl_verify_identity"):
+        overrides = {"verify_mode": True, "check_hostname": True}
+    elif verify_mode := pymysql_options.get("ssl_verify_cert"):
+        overrides = {"verify_mode": verify_mode, "check_hostname": False}
+    elif "ca" in ssl_options or "capath" in ssl_options:
+        overrides = {}
+    else:
+        overrides = {"verify_mode": False, "check_hostname": False}
+    return {**ssl_options, **overrides}

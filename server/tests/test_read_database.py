@@ -1,7 +1,10 @@
 import asyncio
 
-from sqlalchemy import URL, Connection, Engine, text
+import pytest
+from sqlalchemy import URL, Connection, text
+from sqlalchemy.exc import OperationalError
 
+from shorecall_server.database import create_database_engine
 from shorecall_server.read_database import create_read_engine, run_read
 
 
@@ -17,6 +20,26 @@ async def check_encryption(database_url: URL) -> bool:
         await engine.dispose()
 
 
-def test_uses_tls_if_transactions_do(database_url: URL, engine: Engine) -> None:
+@pytest.mark.parametrize("query", ["", "ssl_disabled=true", "write_timeout=5"])
+def test_uses_tls_if_transactions_do(database_url: URL, query: str) -> None:
+    url = database_url.update_query_string(query)
+    engine = create_database_engine(url.render_as_string(hide_password=False))
     with engine.connect() as connection:
-        assert asyncio.run(check_encryption(database_url)) == is_encrypted(connection)
+        expected = is_encrypted(connection)
+    engine.dispose()
+
+    assert asyncio.run(check_encryption(url)) == expected
+
+
+@pytest.mark.parametrize("query", ["ssl_check_hostname=false", "ssl_verify_cert=false"])
+def test_accepts_self_signed_certificate_without_ca(database_url: URL, query: str) -> None:
+    if not asyncio.run(check_encryption(database_url)):
+        pytest.skip("The database server has no TLS.")
+
+    assert asyncio.run(check_encryption(database_url.update_query_string(query)))
+
+
+@pytest.mark.parametrize("query", ["ssl_verify_cert=true", "ssl_verify_identity=true"])
+def test_refuses_unverified_server(database_url: URL, query: str) -> None:
+    with pytest.raises(OperationalError):
+        asyncio.run(check_encryption(database_url.update_query_string(query)))
