@@ -5,6 +5,7 @@ import {
   listCommunityReports,
   listSpotKeys,
   mergeReports,
+  selectPreviewReports,
 } from '@/domain/reports/report-feed';
 
 import { buildSpot, TEST_NOW } from '../helpers/builders';
@@ -78,4 +79,20 @@ test('Community omits a report that is near no favourite', () => {
 
 test("Community lists the rider's own report on any spot", () => {
   expect(listCommunitySpotIds('48.000_-3.000', ['report-1'])).toEqual(['distant']);
+});
+
+test.each([
+  ['adds an older report with the highest gust', [8, 9, 8, 9, 45, 9], [8, 9, 8, 45]],
+  ['is the 3 newest if one of them has the highest gust', [8, 20, 8, 9, 20], [8, 20, 8]],
+  ['is empty without reports', [], []],
+])('the preview %s', (_name, gustsKt, expectedGustsKt) => {
+  const spotReports = gustsKt.map((gustKt) => ({
+    report: buildReport({ gustKt }),
+    spot: FAVOURITE,
+    distanceM: 0,
+  }));
+
+  const preview = selectPreviewReports(spotReports);
+
+  expect(preview.map(({ report }) => report.gustKt)).toEqual(expectedGustsKt);
 });

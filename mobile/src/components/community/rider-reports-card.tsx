@@ -11,7 +11,7 @@ import { StaleDataBanner } from '@/components/ui/stale-data-banner';
 import { WindDirection } from '@/components/ui/wind-direction';
 import { WindPair } from '@/components/ui/wind-pair';
 import { SPACING } from '@/constants/theme';
-import type { SpotReport } from '@/domain/reports/report-feed';
+import { selectPreviewReports, type SpotReport } from '@/domain/reports/report-feed';
 import type { Spot } from '@/domain/spot';
 import { useRefreshReports, useReportFeed, useSpotReports } from '@/hooks/reports/use-report-feed';
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -22,7 +22,6 @@ import { ReportComment } from './report-comment';
 import { ReportOrigin } from './report-origin';
 import { UnsentFlagBanner } from './unsent-flag-banner';
 
-const COLLAPSED_ROW_COUNT = 3;
 const SKELETON_BLOCKS = [{ height: 36 }];
 
 /** The reports of one spot, on Forecast. */
@@ -32,7 +31,7 @@ export function RiderReportsCard({ spot }: { spot: Spot }) {
   const spotReports = useSpotReports(spot);
   const { fetchedAt, hasRefreshFailed } = useReportFeed();
   const refreshReports = useRefreshReports();
-  const rows = isExpanded ? spotReports : spotReports.slice(0, COLLAPSED_ROW_COUNT);
+  const rows = isExpanded ? spotReports : selectPreviewReports(spotReports);
 
   return (
     <Card title={t('community.card.title')}>

@@ -10,6 +10,8 @@ import {
   type ReportDraft,
 } from './report';
 
+const PREVIEW_REPORT_COUNT = 3;
+
 /** A report with the spot that it is listed under. */
 export interface SpotReport {
   report: Report;
@@ -70,6 +72,15 @@ export function assignReports(reports: readonly Report[], spots: readonly Spot[]
     const match = matchesByKey.get(report.spotKey);
     return match ? { report, spot: match.candidate.spot, distanceM: match.distanceM } : [];
   });
+}
+
+/** Returns the newest reports, and the one with the highest gust, which may be a warning. */
+export function selectPreviewReports(newestFirst: readonly SpotReport[]): SpotReport[] {
+  const gustsKt = newestFirst.map(({ report }) => report.gustKt);
+  const highestGustIndex = gustsKt.indexOf(Math.max(...gustsKt));
+  return newestFirst.filter(
+    (_, index) => index < PREVIEW_REPORT_COUNT || index === highestGustIndex,
+  );
 }
 
 /**
