@@ -1,4 +1,4 @@
-"""Per-address limits on reads and WebSockets, in each worker's memory and independent of Redis."""
+"""Per-address limits on requests and WebSockets, in each worker's memory, without Redis."""
 
 import asyncio
 from collections import Counter
@@ -22,14 +22,46 @@ BYTES_PER_COST_UNIT = 250
 MAX_COST = 15
 # An immediate refusal would let a client's retry loop saturate the worker.
 REFUSAL_DELAY_SECONDS = 1
-READ_QUEUE_TIMEOUT_SECONDS = 5
+QUEUE_TIMEOUT_SECONDS = 5
 RETRY_AFTER_SECONDS = 5
+
+
+class RequestQuota:
+    """The concurrency and the optional rate limit of one address's reads or writes."""
+
+    def __init__(
+        self, operation_name: str, max_concurrency: int, limiter: AsyncLimiter | None = None
+    ) -> None:
+        self._operation_name = operation_name
+        self._limiter = limiter
+        self._max_concurrency = max_concurrency
+        self._semaphore = asyncio.Semaphore(max_concurrency)
+
+    async def start_request(self, byte_count: int) -> None:
+        """Wait until the request may run, or raise RateLimitError."""
+        if self._limiter:
+            await acquire_capacity(self._limiter, byte_count, self._operation_name)
+        try:
+            async with asyncio.timeout(QUEUE_TIMEOUT_SECONDS):
+                await self._semaphore.acquire()
+        except TimeoutError:
+            description = f"{self._max_concurrency} concurrent {self._operation_name}"
+            raise create_limit_error(description) from None
+
+    def finish_request(self) -> None:
+        self._semaphore.release()
 
 
 class AddressQuota:
     def __init__(self, settings: Settings) -> None:
-        self.reads = create_limiter(settings.address_reads_per_minute)
-        self.concurrent_reads = asyncio.Semaphore(settings.address_concurrent_reads)
+        self.reads = RequestQuota(
+            "reads",
+            settings.address_concurrent_reads,
+            create_limiter(settings.address_reads_per_minute),
+        )
+        # The writes of an address lock the same counter row, and each waiter holds a connection.
+        # They have no limiter, which a flood would exhaust for the riders who share the address.
+        self.writes = RequestQuota("writes", settings.address_concurrent_writes)
         self.subscriptions = create_limiter(settings.address_subscriptions_per_minute)
 
 
@@ -58,43 +90,38 @@ class AddressLimits:
         """Count a handshake or a subscription of `byte_count` bytes, or raise RateLimitError."""
         await acquire_capacity(self.get_quota(address).subscriptions, byte_count, "subscriptions")
 
-    async def start_read(self, address: str, byte_count: int) -> asyncio.Semaphore:
-        """Return the semaphore to release after the read, or raise RateLimitError."""
-        quota = self.get_quota(address)
-        await acquire_capacity(quota.reads, byte_count, "reads")
-        try:
-            async with asyncio.timeout(READ_QUEUE_TIMEOUT_SECONDS):
-                await quota.concurrent_reads.acquire()
-        except TimeoutError:
-            read_count = self.settings.address_concurrent_reads
-            raise create_limit_error(f"{read_count} concurrent reads") from None
-        return quota.concurrent_reads
 
-
-class ReadLimitMiddleware:
-    """Refuse a read before its parameters are parsed."""
+class RequestLimitMiddleware:
+    """Refuse a read or a write before its parameters are parsed."""
 
     def __init__(self, app: ASGIApp, limits: AddressLimits) -> None:
         self._app = app
         self._limits = limits
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        if scope.get("method") != "GET" or get_route_path(scope) not in READ_PATHS:
+        quota = self._find_quota(scope)
+        if quota is None:
             await self._app(scope, receive, send)
             return
-        request = Request(scope)
         try:
-            address = get_client_address(request)
-            semaphore = await self._limits.start_read(address, len(scope["query_string"]))
+            await quota.start_request(len(scope["query_string"]))
         except RateLimitError as error:
             await asyncio.sleep(REFUSAL_DELAY_SECONDS)
-            response = await handle_error(request, error)
+            response = await handle_error(Request(scope), error)
             await response(scope, receive, send)
             return
         try:
             await self._app(scope, receive, send)
         finally:
-            semaphore.release()
+            quota.finish_request()
+
+    def _find_quota(self, scope: Scope) -> RequestQuota | None:
+        is_write = scope.get("method") == "POST"
+        is_read = scope.get("method") == "GET" and get_route_path(scope) in READ_PATHS
+        if not (is_write or is_read):
+            return None
+        quota = self._limits.get_quota(get_client_network(HTTPConnection(scope)))
+        return quota.writes if is_write else quota.reads
 
 
 def get_route_path(scope: Scope) -> str:
@@ -104,7 +131,11 @@ def get_route_path(scope: Scope) -> str:
 
 def get_client_address(connection: HTTPConnection) -> str:
     """uvicorn takes the address from X-Forwarded-For only if the peer is in FORWARDED_ALLOW_IPS."""
-    return normalize_address(connection.client.host if connection.client else "")
+    return connection.client.host if connection.client else ""
+
+
+def get_client_network(connection: HTTPConnection) -> str:
+    return normalize_address(get_client_address(connection))
 
 
 def create_limiter(rate_per_minute: int) -> AsyncLimiter:

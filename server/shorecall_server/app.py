@@ -7,7 +7,7 @@ from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.middleware.cors import CORSMiddleware
 
 from shorecall_server import health
-from shorecall_server.address_limits import AddressLimits, ReadLimitMiddleware
+from shorecall_server.address_limits import AddressLimits, RequestLimitMiddleware
 from shorecall_server.database import create_database_engine
 from shorecall_server.errors import add_error_handler
 from shorecall_server.live import endpoints as live_endpoints
@@ -51,7 +51,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app.state.settings = settings
     app.state.address_limits = AddressLimits(settings)
     add_error_handler(app)
-    app.add_middleware(ReadLimitMiddleware, limits=app.state.address_limits)
+    app.add_middleware(RequestLimitMiddleware, limits=app.state.address_limits)
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
     if settings.cors_origins:
         app.add_middleware(

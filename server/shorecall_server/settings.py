@@ -17,9 +17,10 @@ class Settings(DatabaseSettings):
     redis_url: RedisDsn
     # Per client address and area. The total of an address is a multiple of it.
     address_posts_per_hour: PositiveInt = 120
-    # These four apply in each worker. The minimum rate admits a request of the maximum cost.
+    # These five apply in each worker. The minimum rate admits a request of the maximum cost.
     address_reads_per_minute: int = Field(default=1200, ge=60)
     address_concurrent_reads: PositiveInt = 2
+    address_concurrent_writes: PositiveInt = 2
     address_subscriptions_per_minute: int = Field(default=1200, ge=60)
     address_sockets: PositiveInt = 200
     # The HMAC key for client addresses and device tags. All workers must have the same value.

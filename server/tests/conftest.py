@@ -35,8 +35,9 @@ def database_url() -> Iterator[URL]:
 def settings(database_url: URL) -> Settings:
     return DevSettings(
         database_url=database_url.render_as_string(hide_password=False),
-        # Property tests read faster than the default allows.
+        # Property and concurrency tests exceed the defaults from one address.
         address_reads_per_minute=1_000_000,
+        address_concurrent_writes=1000,
     )
 
 
@@ -76,7 +77,8 @@ def closed_port() -> int:
 @pytest.fixture
 def start_worker(database_url: URL, tmp_path: Path) -> Iterator[StartWorker]:
     """Start a uvicorn worker on the test database. Keyword arguments set environment variables."""
-    defaults = build_environment(database_url)
+    # Concurrent posts from one address must reach MySQL together.
+    defaults = build_environment(database_url) | {"ADDRESS_CONCURRENT_WRITES": "1000"}
     with ExitStack() as workers:
 
         def start_test_worker(**environment: str) -> Worker:

@@ -1,13 +1,16 @@
-"""The per-address limits on reads, sockets and subscriptions."""
+"""The per-address limits on reads, writes, sockets and subscriptions."""
 
 import asyncio
 from collections.abc import Iterator
+from concurrent.futures import ThreadPoolExecutor, wait
 from contextlib import ExitStack
+from datetime import UTC, datetime
 
 import pytest
 from fastapi import WebSocketDisconnect
 from fastapi.testclient import TestClient
 from httpx2 import Response
+from sqlalchemy import Engine
 from starlette.testclient import WebSocketTestSession
 from uvicorn.middleware.proxy_headers import ProxyHeadersMiddleware
 
@@ -15,7 +18,9 @@ from dev.settings import DevSettings
 from shorecall_server import address_limits
 from shorecall_server.address_limits import MAX_ADDRESS_COUNT, AddressLimits
 from shorecall_server.app import create_app
+from shorecall_server.database import POOL_SIZE
 from shorecall_server.errors import RateLimitError
+from shorecall_server.reports.repository import lock_report
 from shorecall_server.settings import Settings
 from tests.reports.factories import build_body
 
@@ -86,6 +91,26 @@ def test_refused_address_can_post_and_does_not_affect_another(client: TestClient
     assert read_reports(client, "192.0.2.2").status_code == 200
 
 
+def test_writes_blocked_on_a_lock_leave_connections_to_another_address(
+    client: TestClient, engine: Engine
+) -> None:
+    report_id = client.post("/reports", json=build_body()).json()["id"]
+    flags_path = f"/reports/{report_id}/flags"
+
+    with ThreadPoolExecutor(2 * POOL_SIZE) as executor, engine.begin() as connection:
+        lock_report(connection, int(report_id), since=datetime.fromtimestamp(0, UTC))
+        flags = [executor.submit(client.post, flags_path) for _ in range(2 * POOL_SIZE)]
+        wait(flags, timeout=0.5)
+        response = client.post(
+            "/reports", json=build_body(), headers={"X-Forwarded-For": "192.0.2.2"}
+        )
+        finished_count = sum(flag.done() for flag in flags)
+
+    assert response.status_code == 201
+    # If the flags held the whole pool, the post would have waited for their timeouts.
+    assert finished_count < POOL_SIZE
+
+
 def test_limits_open_sockets(settings: Settings) -> None:
     app = create_app(settings.model_copy(update={"address_sockets": 1}))
 
@@ -110,15 +135,15 @@ def test_closed_socket_no_longer_counts(settings: Settings) -> None:
 def test_refuses_read_that_waits_too_long(
     settings: Settings, monkeypatch: pytest.MonkeyPatch
 ) -> None:
-    monkeypatch.setattr(address_limits, "READ_QUEUE_TIMEOUT_SECONDS", 0.01)
+    monkeypatch.setattr(address_limits, "QUEUE_TIMEOUT_SECONDS", 0.01)
 
     async def start_three_reads() -> None:
         limits = AddressLimits(settings)
         for _ in range(3):
-            await limits.start_read(ADDRESS, byte_count=0)
+            await limits.get_quota(ADDRESS).reads.start_request(byte_count=0)
 
     with pytest.raises(RateLimitError, match="2 concurrent reads"):
-        asyncio.run(start_three_reads())
+        asyncio.run(asyncio.wait_for(start_three_reads(), timeout=5))
 
 
 def test_bounds_tracked_addresses(settings: Settings) -> None:

@@ -4,7 +4,7 @@ from contextlib import suppress
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
 
-from shorecall_server.address_limits import REFUSAL_DELAY_SECONDS, AddressLimits, get_client_address
+from shorecall_server.address_limits import REFUSAL_DELAY_SECONDS, AddressLimits, get_client_network
 from shorecall_server.errors import RateLimitError
 from shorecall_server.live.client import CloseFrame, LiveClient
 from shorecall_server.live.dependencies import AddressLimitsDependency, LiveHubDependency
@@ -33,7 +33,7 @@ router = APIRouter()
 async def stream_reports(
     websocket: WebSocket, hub: LiveHubDependency, limits: AddressLimitsDependency
 ) -> None:
-    address = get_client_address(websocket)
+    address = get_client_network(websocket)
     # A client that has stopped reading also blocks the close frame, which raises TimeoutError.
     with suppress(WebSocketDisconnect, TimeoutError):
         await websocket.accept()
@@ -71,7 +71,7 @@ async def serve_client(
 async def receive_subscriptions(
     websocket: WebSocket, hub: LiveHub, limits: AddressLimits, client: LiveClient
 ) -> None:
-    address = get_client_address(websocket)
+    address = get_client_network(websocket)
     try:
         async with asyncio.timeout(SUBSCRIPTION_TIMEOUT_SECONDS):
             payload = await receive_payload(websocket)

@@ -1,9 +1,10 @@
 from http import HTTPStatus
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, Path, Query, Request
+from fastapi import APIRouter, Depends, Path, Query
 from pydantic import AwareDatetime
 
+from shorecall_server.address_limits import get_client_address
 from shorecall_server.dependencies import EngineDependency, ReadEngineDependency, SettingsDependency
 from shorecall_server.errors import ERROR_RESPONSES, RATE_LIMIT_RESPONSE, ErrorBody
 from shorecall_server.live.dependencies import ReportChannelDependency
@@ -13,11 +14,6 @@ from shorecall_server.reports.geo import SearchArea
 from shorecall_server.reports.schemas import RadiusKm, Report, ReportCreate, SpotKeyList
 
 router = APIRouter(prefix="/reports", tags=["reports"], responses=ERROR_RESPONSES)
-
-
-async def get_client_address(request: Request) -> str:
-    # uvicorn takes the address from X-Forwarded-For if the peer is in FORWARDED_ALLOW_IPS.
-    return request.client.host if request.client else ""
 
 
 AddressDependency = Annotated[str, Depends(get_client_address)]
