@@ -16,10 +16,9 @@ from shorecall_server.settings import Settings
 
 DEVICE_WINDOW = timedelta(minutes=15)
 ADDRESS_WINDOW = timedelta(hours=1)
-# Multiples of ADDRESS_POSTS_PER_HOUR, for the total of an address over all areas. Between the
-# two, each area accepts only RESERVED_AREA_POST_COUNT, which leaves the rest to quiet areas.
-SOFT_TOTAL_FACTOR = 5
-HARD_TOTAL_FACTOR = 10
+# Past this multiple of ADDRESS_POSTS_PER_HOUR over all areas, each area accepts only
+# RESERVED_AREA_POST_COUNT. The total itself refuses no post: riders share addresses.
+TOTAL_FACTOR = 5
 RESERVED_AREA_POST_COUNT = 5
 ADDRESS_FLAGS_PER_HOUR = 120
 
@@ -41,15 +40,10 @@ def count_post(
     That is ascending key order, which is the lock order.
     """
     area_max_count = settings.address_posts_per_hour
-    total_max_count = HARD_TOTAL_FACTOR * area_max_count
-    total_limit = RateLimit(
-        f"address:{compute_hash(settings, normalize_address(address, SITE_PREFIX_LENGTH))}",
-        total_max_count,
-        f"{total_max_count} reports per hour per client address",
-    )
-    total_counter = _lock_counter(connection, total_limit, now)
+    total_key = f"address:{compute_hash(settings, normalize_address(address, SITE_PREFIX_LENGTH))}"
+    total_counter = _lock_counter(connection, total_key, ADDRESS_WINDOW, now)
 
-    if total_counter.post_count >= SOFT_TOTAL_FACTOR * area_max_count:
+    if total_counter.post_count >= TOTAL_FACTOR * area_max_count:
         area_max_count = min(area_max_count, RESERVED_AREA_POST_COUNT)
     area_key = compute_area_key(parse_spot_key(draft.spot_key))
     area_limit = RateLimit(
@@ -57,7 +51,7 @@ def count_post(
         area_max_count,
         f"{area_max_count} reports per hour per client address and area",
     )
-    area_counter = _lock_counter(connection, area_limit, now)
+    area_counter = _enforce_limit(connection, area_limit, now)
 
     device_limit = RateLimit(
         f"device:{compute_hash(settings, draft.spot_key, draft.device_tag)}",
@@ -66,7 +60,7 @@ def count_post(
         window=DEVICE_WINDOW,
         subject="device",
     )
-    device_counter = _lock_counter(connection, device_limit, now)
+    device_counter = _enforce_limit(connection, device_limit, now)
 
     for counter in (total_counter, area_counter, device_counter):
         counter_repository.increment_counter(connection, counter)
@@ -80,14 +74,22 @@ def count_flag(connection: Connection, network: str, settings: Settings, now: da
         ADDRESS_FLAGS_PER_HOUR,
         f"{ADDRESS_FLAGS_PER_HOUR} flags per hour per client address",
     )
-    counter_repository.increment_counter(connection, _lock_counter(connection, limit, now))
+    counter_repository.increment_counter(connection, _enforce_limit(connection, limit, now))
 
 
-def _lock_counter(connection: Connection, limit: RateLimit, now: datetime) -> Counter:
-    """Return the counter of the current window. If it is full, commit and raise RateLimitError."""
-    counter = counter_repository.lock_counter(connection, limit.counter_key, now)
+def _lock_counter(
+    connection: Connection, counter_key: str, window: timedelta, now: datetime
+) -> Counter:
+    """Return the counter of the current window."""
+    counter = counter_repository.lock_counter(connection, counter_key, now)
     if counter.post_count == 0 or counter.expires_at <= now:
-        return Counter(limit.counter_key, post_count=0, expires_at=now + limit.window)
+        return Counter(counter_key, post_count=0, expires_at=now + window)
+    return counter
+
+
+def _enforce_limit(connection: Connection, limit: RateLimit, now: datetime) -> Counter:
+    """Return the locked counter of `limit`. If it is full, commit and raise RateLimitError."""
+    counter = _lock_counter(connection, limit.counter_key, limit.window, now)
     if counter.post_count >= limit.max_count:
         # Rolling back a new counter row would deadlock the transactions that wait for it.
         connection.commit()

@@ -91,15 +91,24 @@ def test_flood_of_10_areas_leaves_5_posts_to_other_area(
     assert post_reports(client, FLOOD_ADDRESS, [SPOT_KEY] * 6) == [201] * 5 + [429]
 
 
-def test_bounds_total_of_ipv6_site_over_all_areas(client: TestClient, settings: Settings) -> None:
+def test_posts_in_other_areas_never_use_up_limit(client: TestClient, settings: Settings) -> None:
     settings.address_posts_per_hour = 1
 
-    statuses = [
-        post_reports(client, f"2001:db8:0:{index}::1", [key])[0]
-        for index, key in enumerate(DISTANT_KEYS[:12])
-    ]
+    statuses = post_reports(client, "203.0.113.7", DISTANT_KEYS[:12])
 
-    assert statuses == [201] * 10 + [429] * 2
+    assert statuses == [201] * 12
+
+
+def test_ipv6_site_shares_total_that_lowers_area_limit(
+    client: TestClient, settings: Settings
+) -> None:
+    settings.address_posts_per_hour = 6
+    for index, key in enumerate(DISTANT_KEYS[:5]):
+        post_reports(client, f"2001:db8:0:{index}::1", [key] * 6)
+
+    statuses = post_reports(client, "2001:db8:0:99::1", [DISTANT_KEYS[5]] * 6)
+
+    assert statuses == [201] * 5 + [429]
 
 
 def test_429_names_exceeded_limit(client: TestClient, settings: Settings) -> None:
