@@ -1,4 +1,4 @@
-import { findNearest } from '../distance';
+import { listWithinRadius } from '../distance';
 import type { Spot } from '../spot';
 import { normalizeComment } from './comment';
 import {
@@ -20,9 +20,9 @@ export interface SpotReport {
   distanceM: number;
 }
 
-/** A report in Community, which lists it once. */
+/** A report that is listed once, although it may be near several spots. */
 export interface CommunityReport extends SpotReport {
-  /** The other listed spots within REPORT_RADIUS_KM of the report. */
+  /** The other listed spots within REPORT_RADIUS_KM of the report, nearest first. */
   otherSpots: Spot[];
 }
 
@@ -59,19 +59,29 @@ export function mergeReports(first: readonly Report[], second: readonly Report[]
   );
 }
 
-/** Pairs each report with the nearest of `spots`, and omits those outside REPORT_RADIUS_KM. */
-export function assignReports(reports: readonly Report[], spots: readonly Spot[]): SpotReport[] {
+function matchReports(reports: readonly Report[], spots: readonly Spot[]): CommunityReport[] {
   const candidates = spots.map((spot) => ({ ...parseSpotKey(toSpotKey(spot)), spot }));
   const matchesByKey = new Map(
     [...new Set(reports.map(({ spotKey }) => spotKey))].map((spotKey) => [
       spotKey,
-      findNearest(parseSpotKey(spotKey), candidates, REPORT_RADIUS_KM * 1000),
+      listWithinRadius(parseSpotKey(spotKey), candidates, REPORT_RADIUS_KM * 1000),
     ]),
   );
   return reports.flatMap((report) => {
-    const match = matchesByKey.get(report.spotKey);
-    return match ? { report, spot: match.candidate.spot, distanceM: match.distanceM } : [];
+    const [nearest, ...others] = matchesByKey.get(report.spotKey) ?? [];
+    if (!nearest) return [];
+    const otherSpots = others.map(({ candidate }) => candidate.spot);
+    return { report, spot: nearest.candidate.spot, distanceM: nearest.distanceM, otherSpots };
   });
+}
+
+/** Pairs each report with the nearest of `spots`, and omits those outside REPORT_RADIUS_KM. */
+export function assignReports(reports: readonly Report[], spots: readonly Spot[]): SpotReport[] {
+  return matchReports(reports, spots).map(({ report, spot, distanceM }) => ({
+    report,
+    spot,
+    distanceM,
+  }));
 }
 
 /** Returns the newest reports, and the one with the highest gust, which may be a warning. */
@@ -95,17 +105,12 @@ export function listCommunityReports(
   const favourites = spots.filter((spot) => spot.favourite);
   const listedSpots = favourites.length > 0 ? favourites : spots;
   const ownReports = reports.filter(({ id }) => ownReportIds.includes(id));
-  const itemsByReport = new Map<Report, CommunityReport>(
-    [...assignReports(reports, listedSpots), ...assignReports(ownReports, spots)].map((item) => [
-      item.report,
-      { ...item, otherSpots: [] },
-    ]),
+  const ownItems = matchReports(ownReports, spots).map((item) => ({
+    ...item,
+    otherSpots: item.otherSpots.filter((spot) => listedSpots.includes(spot)),
+  }));
+  const itemsByReport = new Map(
+    [...matchReports(reports, listedSpots), ...ownItems].map((item) => [item.report, item]),
   );
-  for (const spot of listedSpots) {
-    for (const { report } of assignReports(reports, [spot])) {
-      const item = itemsByReport.get(report);
-      if (item && item.spot !== spot) item.otherSpots.push(spot);
-    }
-  }
   return reports.flatMap((report) => itemsByReport.get(report) ?? []);
 }
