@@ -5,8 +5,8 @@ import { Circle, Ellipse, G, Path } from 'react-native-svg';
 
 import { CoastDrawing, type CoastPalette } from '@/components/shore/coast-drawing';
 import { Touchable } from '@/components/ui/touchable';
-import { fitMapArea, wrapLongitude, type MapArea } from '@/domain/map-area';
-import { DEGREE_M } from '@/domain/shore/coast';
+import { DEGREE_M, wrapLongitude } from '@/domain/geometry';
+import { fitMapArea, type MapArea } from '@/domain/map-area';
 import type { Position } from '@/domain/spot';
 import { useColors } from '@/hooks/use-colors';
 import type { MapViewProps } from '@/services/map-view';

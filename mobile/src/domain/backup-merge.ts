@@ -8,7 +8,7 @@ import { RECORD_COLLECTION_NAMES, type PersonalData } from './personal-data';
 import { hasLogCapacity } from './sessions/log-capacity';
 import type { Session } from './sessions/session';
 import type { Settings } from './settings';
-import { MAX_SPOT_COUNT, sortSpots } from './spot';
+import { getNextOrder, MAX_SPOT_COUNT, sortSpots } from './spot';
 
 const MAX_COUNTS = {
   spots: MAX_SPOT_COUNT,
@@ -74,7 +74,7 @@ function mergeActivities(stored: Activity[], imported: Activity[]): Activity[] {
 
 /**
  * Adds the records of `imported` to `stored`, which wins on equal ids. If `stored` has no record
- * but activities, its starting activities and the settings equal to `startingSettings` give way.
+ * but activities, its starting activities and the settings equal to `startingSettings` are replaced.
  */
 export function mergeBackup(
   stored: PersonalData,
@@ -89,7 +89,7 @@ export function mergeBackup(
   );
   const newSpots = listNewRecords(stored.spots, imported.spots);
   const sortedNewSpots = sortSpots(newSpots);
-  const firstOrder = Math.max(-1, ...stored.spots.map(({ order }) => order)) + 1;
+  const firstOrder = getNextOrder(stored.spots);
   const newSources = imported.feedSources.filter(
     ({ url }) => !findSourceByUrl(stored.feedSources, url),
   );

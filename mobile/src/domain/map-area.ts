@@ -1,3 +1,4 @@
+import { measureRange, wrapLongitude } from './geometry';
 import type { Position } from './spot';
 
 /** The smallest span that a map shows: about 2 km. */
@@ -14,16 +15,6 @@ const MAX_LONGITUDE_SPAN_DEG = 359;
 export interface MapArea extends Position {
   latSpanDeg: number;
   lonSpanDeg: number;
-}
-
-export function wrapLongitude(lon: number): number {
-  return ((lon + 540) % 360) - 180;
-}
-
-function measureRange(values: number[]): { middle: number; span: number } {
-  const min = Math.min(...values);
-  const max = Math.max(...values);
-  return { middle: (min + max) / 2, span: max - min };
 }
 
 /** Returns an area that shows every position, across the antimeridian if that is narrower. */

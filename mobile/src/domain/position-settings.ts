@@ -37,20 +37,20 @@ function listCustomSettings(settings: PositionSettings): PositionSettingName[] {
   return names.filter((name) => settings[name] !== DEFAULT_POSITION_SETTINGS[name]);
 }
 
-function hasMoved(anchor: Position | null, pin: Position | null): boolean {
+export function hasPinMoved(anchor: Position | null, pin: Position | null): boolean {
   return anchor !== null && pin !== null && getDistanceM(anchor, pin) > MAX_PIN_MOVE_M;
 }
 
 /** Returns the settings that hold at `pin`. A pin that returns to the anchor has lost nothing. */
 export function getSettingsAt(anchored: AnchoredSettings, pin: Position | null): PositionSettings {
-  return hasMoved(anchored.anchor, pin) ? DEFAULT_POSITION_SETTINGS : anchored.settings;
+  return hasPinMoved(anchored.anchor, pin) ? DEFAULT_POSITION_SETTINGS : anchored.settings;
 }
 
 export function listClearedSettings(
   { anchor, settings }: AnchoredSettings,
   pin: Position | null,
 ): PositionSettingName[] {
-  return hasMoved(anchor, pin) ? listCustomSettings(settings) : [];
+  return hasPinMoved(anchor, pin) ? listCustomSettings(settings) : [];
 }
 
 /** Applies `changes` at `pin`. Settings that still hold keep their anchor, so short moves add up. */

@@ -34,3 +34,8 @@ export type SpotDetails = Omit<Spot, 'id' | 'favourite' | 'order' | 'createdAt'>
 export function sortSpots(spots: readonly Spot[]): Spot[] {
   return [...spots].sort((a, b) => Number(b.favourite) - Number(a.favourite) || a.order - b.order);
 }
+
+/** Returns the `order` that follows all of `spots`. */
+export function getNextOrder(spots: Spot[]): number {
+  return Math.max(-1, ...spots.map((spot) => spot.order)) + 1;
+}

@@ -56,3 +56,8 @@ export function getComparisonKey(text: string): string {
 export function countUtf8Bytes(text: string): number {
   return new TextEncoder().encode(text).length;
 }
+
+/** Returns `text` on one line, trimmed, with one space for each run of spaces and controls. */
+export function collapseWhitespace(text: string): string {
+  return text.replace(/[\s\p{Cc}\u200b]+/gu, ' ').trim();
+}

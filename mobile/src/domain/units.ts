@@ -105,7 +105,3 @@ export function getDisplayedValue(value: number, scale: Scale): number {
 export function isRangeInverted(lower: number, upper: number, scale: Scale): boolean {
   return lower > upper && getDisplayedValue(lower, scale) > getDisplayedValue(upper, scale);
 }
-
-export function isSpeedRangeInverted(lowerKt: number, upperKt: number, unit: SpeedUnit): boolean {
-  return isRangeInverted(lowerKt, upperKt, getSpeedScale(unit));
-}

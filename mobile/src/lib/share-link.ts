@@ -1,11 +1,10 @@
 import * as z from 'zod';
 
 import { SPORTS } from '@/domain/activity';
+import { COORDINATE_DECIMALS } from '@/domain/coordinates';
 import { MAX_SPOT_NAME_LENGTH, positionSchema } from '@/domain/spot';
 import { countCodePoints } from '@/domain/text';
 
-/** About one metre. */
-const POSITION_DECIMALS = 5;
 const SECOND_MS = 1000;
 
 /**
@@ -71,8 +70,8 @@ type LinkProblem = (typeof PROBLEMS_BY_PARAM)[keyof SharedSession] | 'truncated'
 export function getShareParams({ name, lat, lon, sport, start, end }: SharedSession) {
   return {
     name: encodeName(name),
-    lat: lat.toFixed(POSITION_DECIMALS),
-    lon: lon.toFixed(POSITION_DECIMALS),
+    lat: lat.toFixed(COORDINATE_DECIMALS),
+    lon: lon.toFixed(COORDINATE_DECIMALS),
     sport,
     start: String(Math.floor(start / SECOND_MS)),
     end: String(Math.floor(end / SECOND_MS)),

@@ -1,8 +1,6 @@
 import * as z from 'zod';
 
-import type { AlertRecord } from '@/domain/alerts/alert';
-
-type WindowReference = AlertRecord['target'];
+import type { AlertTarget } from '@/domain/alerts/alert';
 
 const timeSchema = z
   .string()
@@ -14,12 +12,12 @@ const paramsSchema = z
   .refine(({ start, end }) => start < end);
 
 /** Returns the route that opens the sheet of `target`, judged on the current forecast. */
-export function getWindowPath({ spotId, activityId, start, end }: WindowReference) {
+export function getWindowPath({ spotId, activityId, start, end }: AlertTarget) {
   const query = new URLSearchParams({ spotId, activityId, start: `${start}`, end: `${end}` });
   return `/window?${query.toString()}` as const;
 }
 
 /** Reads the parameters of `getWindowPath`. Returns undefined if they are invalid. */
-export function parseWindowParams(params: unknown): WindowReference | undefined {
+export function parseWindowParams(params: unknown): AlertTarget | undefined {
   return paramsSchema.safeParse(params).data;
 }

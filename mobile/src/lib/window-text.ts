@@ -18,7 +18,6 @@ interface WindowGearTexts {
   wetsuitText: string | undefined;
   /** "water 16°", or "cold water 12°". */
   waterText: string | undefined;
-  isColdWater: boolean;
 }
 
 export interface WindowText extends WindowSummary, WindowGearTexts {
@@ -61,7 +60,6 @@ function formatGear(
           temperature: formatter.formatDegrees(water.tempC),
         })
       : undefined,
-    isColdWater: water?.isCold ?? false,
   };
 }
 

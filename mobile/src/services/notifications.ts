@@ -1,4 +1,4 @@
-import type { AlertRecord } from '@/domain/alerts/alert';
+import type { AlertRecord, AlertTarget } from '@/domain/alerts/alert';
 
 /** With 'undetermined' the system can still ask. With 'denied' only its settings can grant it. */
 export type NotificationPermission = 'granted' | 'undetermined' | 'denied';
@@ -21,5 +21,5 @@ export interface Notifications {
   /** Removes the delivered notifications from the phone's notification list. */
   dismissDelivered(): Promise<void>;
   /** Reports each tap once, also the one that launched the app. Returns the unsubscribe function. */
-  subscribeToTaps(listener: (target: AlertRecord['target']) => void): () => void;
+  subscribeToTaps(listener: (target: AlertTarget) => void): () => void;
 }

@@ -3,7 +3,13 @@ import { useStore } from 'zustand';
 import { shallow, useShallow } from 'zustand/shallow';
 
 import { getSessionSpot } from '@/domain/sessions/session-spot';
-import { MAX_SPOT_COUNT, sortSpots, type Spot, type SpotDetails } from '@/domain/spot';
+import {
+  getNextOrder,
+  MAX_SPOT_COUNT,
+  sortSpots,
+  type Spot,
+  type SpotDetails,
+} from '@/domain/spot';
 
 import { spotCollection } from './collections';
 import { updateSessions } from './sessions';
@@ -76,10 +82,6 @@ export function reorderSpots(spotIds: string[]): void {
       return order === spot.order ? spot : { ...spot, order };
     });
   });
-}
-
-function getNextOrder(spots: Spot[]): number {
-  return Math.max(-1, ...spots.map((spot) => spot.order)) + 1;
 }
 
 /** Swaps a spot with its neighbour: -1 is up, 1 is down. At the edge of its group it stays. */

@@ -1,11 +1,12 @@
+import type { ByteReader } from '@/domain/asset-section';
 import { analyzeShore } from '@/domain/shore/analyze-shore';
 import type { Shore } from '@/domain/shore/shore';
-import { readCoast, type ShorelineReader } from '@/domain/shore/shoreline-format';
+import { readCoast } from '@/domain/shore/shoreline-format';
 import type { Position } from '@/domain/spot';
 
 import { createFileBundledData } from '../fakes/file-bundled-data';
 
-export function createShorelineReader(bundledData = createFileBundledData()): ShorelineReader {
+export function createShorelineReader(bundledData = createFileBundledData()): ByteReader {
   return (offset, length) => bundledData.readBytes('shoreline', offset, length);
 }
 

@@ -1,3 +1,4 @@
+import { concatChunks } from '@/domain/concat-chunks';
 import { FeedError } from '@/services/feed-reader';
 
 import { startRequestTimeout, type TimeoutOptions } from '../request-timeout';
@@ -28,19 +29,17 @@ async function readBody(
 ): Promise<Uint8Array> {
   assertWithinLimit(Number(headers.get('content-length')), url);
   const reader = body?.getReader();
-  const chunks: { offset: number; value: Uint8Array }[] = [];
+  const chunks: Uint8Array[] = [];
   let byteCount = 0;
   while (reader) {
     const { done, value } = await reader.read();
     if (done) break;
     onChunk();
-    chunks.push({ offset: byteCount, value });
+    chunks.push(value);
     byteCount += value.length;
     assertWithinLimit(byteCount, url);
   }
-  const bytes = new Uint8Array(byteCount);
-  for (const { offset, value } of chunks) bytes.set(value, offset);
-  return bytes;
+  return concatChunks(chunks);
 }
 
 /**

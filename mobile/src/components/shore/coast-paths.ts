@@ -1,4 +1,5 @@
-import { getUnitVector, type Coast, type Point, type Vertex } from '@/domain/shore/coast';
+import { getUnitVector, type Point } from '@/domain/geometry';
+import type { Coast, Vertex } from '@/domain/shore/coast';
 import type { Exposure } from '@/domain/shore/shore';
 
 /** Vertices this far outside the view are kept, since their strokes can reach into it. */

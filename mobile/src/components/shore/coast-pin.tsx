@@ -1,6 +1,6 @@
 import { Circle, G } from 'react-native-svg';
 
-import type { Point } from '@/domain/shore/coast';
+import type { Point } from '@/domain/geometry';
 import { useColors } from '@/hooks/use-colors';
 
 /** Marks a position among the children of a `CoastDrawing`. */

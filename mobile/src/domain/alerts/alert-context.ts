@@ -5,7 +5,7 @@ import { set } from 'date-fns/set';
 
 import type { PlannedRow, PlanOptions, SpotWindow } from '../planner/planner';
 import { HOUR_MS, MINUTE_MS } from '../time';
-import type { Alert, AlertRecord } from './alert';
+import type { Alert, AlertRecord, AlertTarget } from './alert';
 
 const MAX_FORECAST_AGE_MS = 36 * HOUR_MS;
 
@@ -31,10 +31,12 @@ export interface AlertContext extends PlanOptions {
   timeZone: string | undefined;
 }
 
-const inZone = (timeZone: string | undefined) => ({ in: timeZone ? tz(timeZone) : undefined });
+const getZoneOptions = (timeZone: string | undefined) => ({
+  in: timeZone ? tz(timeZone) : undefined,
+});
 
 export function isSameDayIn(timeZone: string | undefined, a: number, b: number): boolean {
-  return isSameDay(a, b, inZone(timeZone));
+  return isSameDay(a, b, getZoneOptions(timeZone));
 }
 
 /** Returns the instant when the phone's clock reads `minuteOfDay`, `dayOffset` days from today. */
@@ -43,9 +45,9 @@ export function getPhoneTime(
   dayOffset: number,
   minuteOfDay: number,
 ): number {
-  const day = addDays(now, dayOffset, inZone(timeZone));
+  const day = addDays(now, dayOffset, getZoneOptions(timeZone));
   const clock = { hours: 0, minutes: minuteOfDay, seconds: 0, milliseconds: 0 };
-  return set(day, clock, inZone(timeZone)).getTime();
+  return set(day, clock, getZoneOptions(timeZone)).getTime();
 }
 
 /** Returns the rows whose forecast is still recent enough at `fireAt`. */
@@ -55,12 +57,12 @@ export function listFreshRows(rows: AlertRow[], fireAt: number): AlertRow[] {
 
 export function findTargetRow(
   rows: AlertRow[],
-  { spotId, activityId }: AlertRecord['target'],
+  { spotId, activityId }: AlertTarget,
 ): AlertRow | undefined {
   return rows.find(({ spot, activity }) => spot.id === spotId && activity.id === activityId);
 }
 
-export function getTarget({ spot, activity, window }: SpotWindow): AlertRecord['target'] {
+export function getTarget({ spot, activity, window }: SpotWindow): AlertTarget {
   return { spotId: spot.id, activityId: activity.id, start: window.start, end: window.end };
 }
 

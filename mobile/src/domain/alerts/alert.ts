@@ -27,6 +27,8 @@ export const alertTargetSchema = z.object({
   end: z.number(),
 });
 
+export type AlertTarget = z.infer<typeof alertTargetSchema>;
+
 const alertRecordSchema = z.object({
   id: z.string(),
   /** 'appeared' and 'off' are the two changes of plan. */

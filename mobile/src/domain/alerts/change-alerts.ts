@@ -4,7 +4,7 @@ import { rankWindows } from '../planner/ranking';
 import { findOverlapping } from '../planner/window-change';
 import { DAY_MS, HOUR_MS } from '../time';
 import { computeLevel } from '../verdict/verdict';
-import type { Alert, AlertRecord } from './alert';
+import type { Alert, AlertRecord, AlertTarget } from './alert';
 import {
   createAlert,
   findTargetRow,
@@ -22,10 +22,8 @@ export const QUIET_START_MINUTE = 22 * 60;
 const MAX_LEAD_TIME_MS = 3 * DAY_MS;
 const MIN_WINDOW_HOUR_COUNT = 2;
 
-type Target = AlertRecord['target'];
-
 /** Overlapping spans are one window, so a shift of one hour is no change. */
-function isSameWindow(a: Target, b: Target): boolean {
+function isSameWindow(a: AlertTarget, b: AlertTarget): boolean {
   return a.spotId === b.spotId && a.activityId === b.activityId && !!findOverlapping([a], b);
 }
 
@@ -97,7 +95,7 @@ function decideAppearedAlert(
   return best && createAlert('appeared', fireAt, best, rows);
 }
 
-/** Returns the next change to announce at `fireAt`, after `records`. Bad news comes first. */
+/** Returns the next change to announce at `fireAt`, after `records`. An 'off' alert has precedence. */
 function decideNextChange(
   records: AlertRecord[],
   fireAt: number,

@@ -1,3 +1,4 @@
+import { listHoursWithin } from '../forecast/hour-runs';
 import { listFreeWindows, rateWindow, type SpotWindow } from '../planner/planner';
 import { rankWindows } from '../planner/ranking';
 import { groupIntoWindows } from '../planner/windows';
@@ -32,9 +33,7 @@ function listFireTimes(context: AlertContext, eveningMinutes: number): number[] 
 function listNextDayWindows(row: AlertRow, fireAt: number, context: AlertContext): SpotWindow[] {
   const day = row.plan.days.find(({ start }) => start > fireAt);
   if (!day) return [];
-  const hours = listFreeWindows(row.plan, context)
-    .flatMap((window) => window.hours)
-    .filter(({ time }) => time >= day.start && time < day.end);
+  const hours = listHoursWithin(listFreeWindows(row.plan, context), day);
   return groupIntoWindows(hours, context.now).map((window) => rateWindow(row, window, context));
 }
 

@@ -1,3 +1,4 @@
+import { RADIANS_PER_DEGREE } from '../geometry';
 import type { Position } from '../spot';
 
 /** One tile serves a region's spots, and is small for the METAR limit of 400 reports a response. */
@@ -26,7 +27,7 @@ export function listTileBoxes(tile: BeaconTile): BoundingBox[] {
   const highestLatitude = Math.max(-south, north);
   if (highestLatitude === 90) return [[south, -180, north, 180]];
 
-  const longitudeMargin = MARGIN_DEG / Math.cos((highestLatitude * Math.PI) / 180);
+  const longitudeMargin = MARGIN_DEG / Math.cos(highestLatitude * RADIANS_PER_DEGREE);
   const west = tile.west - longitudeMargin;
   const east = tile.west + TILE_SIZE_DEG + longitudeMargin;
   if (west >= -180 && east <= 180) return [[south, west, north, east]];

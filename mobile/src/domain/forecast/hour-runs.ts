@@ -23,3 +23,11 @@ export function groupIntoRuns(hours: ForecastHour[]): HourRun[] {
   }
   return runs;
 }
+
+/** Returns the hours of `runs` that start from `span.start` up to `span.end`. */
+export function listHoursWithin(runs: HourRun[], span: Omit<HourRun, 'hours'>): ForecastHour[] {
+  return runs
+    .filter(({ start, end }) => start < span.end && end > span.start)
+    .flatMap(({ hours }) => hours)
+    .filter(({ time }) => time >= span.start && time < span.end);
+}

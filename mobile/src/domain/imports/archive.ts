@@ -1,5 +1,6 @@
 import { Gunzip, Unzip, UnzipInflate, unzipSync, ZipPassThrough } from 'fflate';
 
+import { concatChunks } from '../concat-chunks';
 import { hasSignature } from './file-content';
 import { ImportError, MAX_IMPORT_BYTES, type ImportSteps } from './import-file';
 import { forEachChunk, forEachFile, scaleProgress } from './steps';
@@ -13,16 +14,6 @@ function checkSize(byteCount: number): void {
   if (byteCount > MAX_IMPORT_BYTES) {
     throw new ImportError('tooLarge', `${byteCount} bytes exceed the limit of ${MAX_IMPORT_BYTES}`);
   }
-}
-
-function concatChunks(chunks: Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(chunks.reduce((sum, chunk) => sum + chunk.length, 0));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
 }
 
 /** Returns a function that receives the decompressed chunks of one new entry. */

@@ -1,4 +1,5 @@
 import { findNearest, NEARBY_SPOT_RADIUS_M } from '../distance';
+import { RADIANS_PER_DEGREE } from '../geometry';
 import type { Position } from '../spot';
 
 const EARTH_RADIUS_M = 6_378_137;
@@ -15,8 +16,8 @@ export interface Vector {
 
 /** Returns metres from the Earth's centre, which are continuous at the poles and at 180°. */
 export function getVector({ lat, lon }: Position): Vector {
-  const latRad = (lat * Math.PI) / 180;
-  const lonRad = (lon * Math.PI) / 180;
+  const latRad = lat * RADIANS_PER_DEGREE;
+  const lonRad = lon * RADIANS_PER_DEGREE;
   return {
     x: EARTH_RADIUS_M * Math.cos(latRad) * Math.cos(lonRad),
     y: EARTH_RADIUS_M * Math.cos(latRad) * Math.sin(lonRad),

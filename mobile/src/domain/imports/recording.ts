@@ -1,4 +1,5 @@
 import type { Sport } from '../activity';
+import { DEGREE_M, getLongitudeDegreeM, wrapLongitude } from '../geometry';
 import type { Position } from '../spot';
 
 /** A position at a time, in epoch milliseconds. */
@@ -31,13 +32,9 @@ export function discardTimes(recording: Recording): void {
   recording.fixes = [];
 }
 
-const DEGREE_M = 111_195;
-const RADIANS_PER_DEGREE = Math.PI / 180;
-
 /** Returns the metres from `origin` east to `target`, the short way across the antimeridian. */
 export function getEastOffsetM(origin: Position, target: Position): number {
-  const deltaDeg = ((target.lon - origin.lon + 540) % 360) - 180;
-  return deltaDeg * DEGREE_M * Math.cos(origin.lat * RADIANS_PER_DEGREE);
+  return wrapLongitude(target.lon - origin.lon) * getLongitudeDegreeM(origin);
 }
 
 export function getNorthOffsetM(origin: Position, target: Position): number {

@@ -1,5 +1,5 @@
 import { MAX_SPOT_COUNT, MAX_SPOT_NAME_LENGTH, type Position } from '../spot';
-import { getComparisonKey, shortenText } from '../text';
+import { collapseWhitespace, getComparisonKey, shortenText } from '../text';
 import type { ImportSteps } from './import-file';
 import { getVector, PositionGrid, type Vector } from './position-grid';
 import { readPlaces, type FilePlaces } from './read-places';
@@ -46,14 +46,6 @@ function* generateNames(
   }
 }
 
-/** Returns `name` on one line, without control characters. */
-function normalizeName(name: string): string {
-  return name
-    .normalize('NFC')
-    .replace(/[\s\p{Cc}\u200b]+/gu, ' ')
-    .trim();
-}
-
 function findDuplicate(
   grid: PositionGrid<NamedPosition>,
   kind: 'spot' | 'place',
@@ -97,7 +89,8 @@ export function* listSpotCandidates(
   const sortKeys: number[] = [];
   for (const [index, place] of places.entries()) {
     if (index % PLACES_PER_STEP === 0) yield index / places.length;
-    const fullName = normalizeName(place.name ?? '') || numberedNames.next().value;
+    const fullName =
+      collapseWhitespace(place.name?.normalize('NFC') ?? '') || numberedNames.next().value;
     const candidate = {
       index,
       lat: place.lat,

@@ -5,11 +5,11 @@ import { getLegLengthM, getLegSpeed, type Fix } from './recording';
 import { forEachItem, scaleProgress } from './steps';
 
 /** Just above the sailing speed record. Speeds here are in metres per second. */
-export const MAX_SPEED = convertFromKnots(70, 'ms');
+export const MAX_SPEED_M_PER_S = convertFromKnots(70, 'ms');
 /** A leg that exceeds the median speed of its neighbours by more than this is a jump. */
-const MAX_SPEED_EXCESS = 6;
+const MAX_EXCESS_M_PER_S = 6;
 const NEIGHBOUR_COUNT = 4;
-const WALKING_SPEED = 2;
+const WALKING_SPEED_M_PER_S = 2;
 /** Thins faster recordings to about 1 Hz, and removes duplicate times. */
 const MIN_INTERVAL_MS = 900;
 /** A gap lasts over a minute, and over this multiple of the median interval. */
@@ -60,13 +60,13 @@ function isConnected(run: Run, runEnd: FilteredFix, trackEnd: Fix, maxIntervalMs
   const intervalMs = Math.abs(runEnd.time - trackEnd.time);
   if (run.fixes.length >= MIN_RUN_FIX_COUNT) {
     return (
-      speed <= MAX_SPEED ||
+      speed <= MAX_SPEED_M_PER_S ||
       getLegLengthM(trackEnd, runEnd) <= MAX_CORRECTION_M ||
       run.last.time - run.first.time >= RELIABLE_RUN_MS
     );
   }
   if (intervalMs <= maxIntervalMs) return speed <= runEnd.speedLimit;
-  return speed <= WALKING_SPEED && intervalMs <= HOUR_MS;
+  return speed <= WALKING_SPEED_M_PER_S && intervalMs <= HOUR_MS;
 }
 
 /** Starts from the longest run, since the first can be the receiver's stale position. */
@@ -109,7 +109,7 @@ export function* filterFixes(rawFixes: Fix[]): ImportSteps<FilteredTrack> {
     const medianSpeed = getMedian(
       speeds.subarray(Math.max(0, legIndex - NEIGHBOUR_COUNT), index + NEIGHBOUR_COUNT),
     );
-    const speedLimit = Math.min(MAX_SPEED, medianSpeed + MAX_SPEED_EXCESS);
+    const speedLimit = Math.min(MAX_SPEED_M_PER_S, medianSpeed + MAX_EXCESS_M_PER_S);
     const fix = { lat, lon, time, speedLimit };
     const run = runs[runs.length - 1];
     if (run && time - run.last.time <= maxIntervalMs && (speeds[legIndex] ?? 0) <= speedLimit) {

@@ -3,7 +3,7 @@ import { convertToKnots } from '../units';
 import type { ImportSteps } from './import-file';
 import { getLegLengthM, getLegSpeed, type Fix } from './recording';
 import { forEachItem } from './steps';
-import { MAX_SPEED, type FilteredTrack } from './track-filter';
+import { MAX_SPEED_M_PER_S, type FilteredTrack } from './track-filter';
 
 /** Movement within this radius of the last counted fix is jitter. */
 const JITTER_RADIUS_M = 10;
@@ -23,7 +23,7 @@ export function* measureDistanceM({ fixes, maxIntervalMs }: FilteredTrack): Impo
       !countedFix ||
       !previousFix ||
       fix.time - previousFix.time > Math.max(maxIntervalMs, MAX_SIGNAL_LOSS_MS) ||
-      getLegSpeed(previousFix, fix) > MAX_SPEED
+      getLegSpeed(previousFix, fix) > MAX_SPEED_M_PER_S
     ) {
       countedFix = fix;
       return;

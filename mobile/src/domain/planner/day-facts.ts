@@ -1,6 +1,7 @@
 import type { Activity } from '../activity';
 import type { Beacon } from '../forecast/beacon';
 import type { ForecastHour } from '../forecast/forecast';
+import { listHoursWithin } from '../forecast/hour-runs';
 import type { GearItem } from '../gear';
 import { sortSpots, type Spot } from '../spot';
 import { CHECKS } from '../verdict/checks';
@@ -84,11 +85,8 @@ function listRideableHours({ activity, plan }: PlannedRow, dayIndex: number): Fo
 /** Returns `row` with one day, and with its windows cut at that day's bounds. */
 function restrictToDay(row: PlannedRow, dayIndex: number, now: number): PlannedRow {
   const days = row.plan.days.slice(dayIndex, dayIndex + 1);
-  const goHours = new Set(row.plan.windows.flatMap(({ hours }) => hours));
-  const windows = groupIntoWindows(
-    days.flatMap(({ hours }) => hours).filter((hour) => goHours.has(hour)),
-    now,
-  );
+  const goHours = days.flatMap((day) => listHoursWithin(row.plan.windows, day));
+  const windows = groupIntoWindows(goHours, now);
   return { ...row, plan: { ...row.plan, days, windows } };
 }
 

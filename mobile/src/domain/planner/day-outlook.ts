@@ -1,4 +1,4 @@
-import { groupIntoRuns } from '../forecast/hour-runs';
+import { groupIntoRuns, listHoursWithin } from '../forecast/hour-runs';
 import { rateWindow, type PlannedRow, type PlanOptions, type SpotWindow } from './planner';
 import { rankWindows } from './ranking';
 import type { DayPlan } from './spot-plan';
@@ -10,10 +10,7 @@ export interface DayOutlook extends DayPlan {
 
 /** Returns the windows of `row` on `day`, cut at midnight. */
 export function listDayWindows(row: PlannedRow, day: DayPlan, options: PlanOptions): SpotWindow[] {
-  const hours = row.plan.windows
-    .filter(({ start, end }) => start < day.end && end > day.start)
-    .flatMap((window) => window.hours)
-    .filter(({ time }) => time >= day.start && time < day.end);
+  const hours = listHoursWithin(row.plan.windows, day);
   return groupIntoRuns(hours).map((run) => rateWindow(row, run, options));
 }
 

@@ -2,14 +2,15 @@ import type { Activity } from '../activity';
 import { FORECAST_DAY_COUNT, type ForecastHour } from '../forecast/forecast';
 import { CHECK_NAMES, isOutOfLimits, type CheckName } from '../verdict/check-names';
 import type { SpotConditions } from '../verdict/spot-conditions';
-import { computeVerdict, type Verdict } from '../verdict/verdict';
+import { computeVerdict } from '../verdict/verdict';
 import type { PlannerRow } from './planner';
 
 /** Why an hour is not Go: a check, with its side where it has two limits, or missing data. */
 export type LimitingFactor =
   Exclude<CheckName, 'wind' | 'swell'> | `${'wind' | 'swell'}${'Low' | 'High'}` | 'noData';
 
-function listHourFactors(hour: ForecastHour, activity: Activity, verdict: Verdict) {
+function listHourFactors(hour: ForecastHour, activity: Activity, conditions: SpotConditions) {
+  const verdict = computeVerdict(hour, activity, conditions);
   // Darkness recurs every day, so an hour that it rules out explains nothing.
   if (verdict.daylight === 'fail') return [];
   if (verdict.level === 'noData') return ['noData' as const];
@@ -36,17 +37,13 @@ export function findLimitingFactor(
   activity: Activity,
   conditions: SpotConditions,
 ): LimitingFactor | undefined {
-  return findMostFrequent(
-    hours.flatMap((hour) =>
-      listHourFactors(hour, activity, computeVerdict(hour, activity, conditions)),
-    ),
-  );
+  return findMostFrequent(hours.flatMap((hour) => listHourFactors(hour, activity, conditions)));
 }
 
 function findDayFactor(rows: PlannerRow[], dayIndex: number): LimitingFactor | undefined {
   const factors = rows.flatMap(({ activity, plan }) =>
     (plan?.days[dayIndex]?.hours ?? []).flatMap((hour) =>
-      listHourFactors(hour, activity, computeVerdict(hour, activity, plan!.conditions)),
+      listHourFactors(hour, activity, plan!.conditions),
     ),
   );
   // An hour without a verdict might be Go, so nothing else is known to rule out the day.

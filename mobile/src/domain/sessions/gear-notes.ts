@@ -12,13 +12,13 @@ export function splitEntries(text: string): string[] {
     .filter(Boolean);
 }
 
-/** Drops the separators of `name`, so that it is a single entry. */
-function toEntry(name: string): string {
+/** Returns `name` as a single entry. */
+function removeSeparators(name: string): string {
   return splitEntries(name).join(' ');
 }
 
 function matchesName(entry: string, name: string): boolean {
-  return getComparisonKey(entry) === getComparisonKey(toEntry(name));
+  return getComparisonKey(entry) === getComparisonKey(removeSeparators(name));
 }
 
 /** True if `name` is one of the comma-separated entries of `gearNotes`. */
@@ -29,9 +29,9 @@ export function hasGearName(gearNotes: string, name: string): boolean {
 /** Removes `name` from `gearNotes`, or appends it. The other entries stay. */
 export function toggleGearName(gearNotes: string, name: string): string {
   const otherEntries = splitEntries(gearNotes).filter((entry) => !matchesName(entry, name));
-  return (hasGearName(gearNotes, name) ? otherEntries : [...otherEntries, toEntry(name)]).join(
-    ', ',
-  );
+  return (
+    hasGearName(gearNotes, name) ? otherEntries : [...otherEntries, removeSeparators(name)]
+  ).join(', ');
 }
 
 export function countGearSessions({ activityId, name }: GearItem, sessions: Session[]): number {

@@ -1,5 +1,4 @@
-import { getDistanceM } from '../distance';
-import { MAX_PIN_MOVE_M } from '../position-settings';
+import { hasPinMoved } from '../position-settings';
 import type { Spot } from '../spot';
 import type { Session } from './session';
 
@@ -9,7 +8,6 @@ import type { Session } from './session';
  */
 export function getSessionSpot(session: Session, spot: Spot | undefined): Session['spot'] {
   if (!spot) return session.spot;
-  const hasMoved = getDistanceM(session.spot, spot) > MAX_PIN_MOVE_M;
-  const { tideSource, tideShiftMinutes } = hasMoved ? session.spot : spot;
+  const { tideSource, tideShiftMinutes } = hasPinMoved(session.spot, spot) ? session.spot : spot;
   return { ...session.spot, name: spot.name, tideSource, tideShiftMinutes };
 }

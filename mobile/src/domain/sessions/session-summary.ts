@@ -1,11 +1,11 @@
 import { getExtent } from '../extent';
+import { getBearingDeg, RADIANS_PER_DEGREE } from '../geometry';
 import { HOUR_MS } from '../time';
 import { getSessionDurationMs, type Session, type SnapshotHour } from './session';
 import { hasProvisionalHours } from './session-snapshot';
 
 /** Below this length, the mean of the unit vectors has no meaningful bearing. */
 const MIN_RESULTANT_LENGTH = 0.1;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 type MeanMeasure = 'windKt' | 'dirDeg' | 'swellM' | 'swellPeriodS' | 'swellDirDeg' | 'tempC';
 
@@ -32,7 +32,7 @@ function computeMeanBearing(samples: WeightedValue[]): number | null {
   const east = computeComponent(Math.sin);
   const north = computeComponent(Math.cos);
   if (Math.hypot(east, north) < MIN_RESULTANT_LENGTH) return null;
-  return (Math.round(Math.atan2(east, north) / RADIANS_PER_DEGREE) + 360) % 360;
+  return getBearingDeg({ x: east, y: north });
 }
 
 /** Returns the known values of `measure`, each weighted by its hour's overlap with the session. */

@@ -1,14 +1,7 @@
 import { getSector, SECTORS_DEG } from '../compass';
-import { wrapLongitude } from '../map-area';
+import { DEGREE_M, getLongitudeDegreeM, wrapLongitude, type Point } from '../geometry';
 import type { Position } from '../spot';
-import {
-  containsOrigin,
-  DEGREE_M,
-  getLongitudeDegreeM,
-  ORIGIN,
-  type Coast,
-  type Point,
-} from './coast';
+import { containsOrigin, ORIGIN, type Coast } from './coast';
 import { DRIFT_RANGE_M, getUpwindArc, listOpenBearingsDeg, mergeArcs } from './drift';
 import { computeExposure, NO_EXPOSURE, REACH_M } from './exposure';
 import { getNearestPoint, listSegments } from './segments';

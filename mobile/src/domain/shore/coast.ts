@@ -1,10 +1,4 @@
-import type { Position } from '../spot';
-
-/** Metres east and north of a coast's origin. */
-export interface Point {
-  x: number;
-  y: number;
-}
+import type { Point } from '../geometry';
 
 export interface Vertex extends Point {
   /** False when the edge that ends here is the border of a tile, and not a shore. */
@@ -21,26 +15,6 @@ export interface Ring {
 export type Coast = Ring[];
 
 export const ORIGIN: Point = { x: 0, y: 0 };
-export const DEGREE_M = 111_195;
-export const RADIANS_PER_DEGREE = Math.PI / 180;
-
-export function getLongitudeDegreeM({ lat }: Position): number {
-  return DEGREE_M * Math.cos(lat * RADIANS_PER_DEGREE);
-}
-
-/** Returns the bearing of a vector, in whole degrees. */
-export function getBearingDeg({ x, y }: Point): number {
-  return (Math.round(Math.atan2(x, y) / RADIANS_PER_DEGREE) + 360) % 360;
-}
-
-export function getUnitVector(bearingDeg: number): Point {
-  const angle = bearingDeg * RADIANS_PER_DEGREE;
-  return { x: Math.sin(angle), y: Math.cos(angle) };
-}
-
-export function sumVectors(vectors: Point[]): Point {
-  return vectors.reduce((sum, { x, y }) => ({ x: sum.x + x, y: sum.y + y }), { x: 0, y: 0 });
-}
 
 /** True when the origin is inside `rings`, by the even-odd rule. */
 export function containsOrigin(rings: Ring[]): boolean {

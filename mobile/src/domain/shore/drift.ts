@@ -1,4 +1,4 @@
-import { getUnitVector, RADIANS_PER_DEGREE, type Point } from './coast';
+import { getUnitVector, RADIANS_PER_DEGREE, type Point } from '../geometry';
 import { getClearanceM, getHitDistanceM, type Segment } from './segments';
 import type { Exposure } from './shore';
 

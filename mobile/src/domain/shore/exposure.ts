@@ -1,5 +1,6 @@
 import { getAngleBetween } from '../compass';
-import { getBearingDeg, getUnitVector, ORIGIN, sumVectors, type Point } from './coast';
+import { getBearingDeg, getUnitVector, sumVectors, type Point } from '../geometry';
+import { ORIGIN } from './coast';
 import { DRIFT_RANGE_M, getUpwindArc, listOpenBearingsDeg, mergeArcs } from './drift';
 import {
   getClearanceM,

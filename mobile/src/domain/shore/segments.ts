@@ -1,4 +1,5 @@
-import { ORIGIN, type Point, type Ring } from './coast';
+import type { Point } from '../geometry';
+import { ORIGIN, type Ring } from './coast';
 
 /** A straight piece of shore from (x, y), with water on its right. */
 export interface Segment extends Point {

@@ -1,8 +1,10 @@
 /** Decodes the asset that scripts/shoreline builds. docs/shore.md describes the format. */
 import { PbfReader } from 'pbf';
 
+import { readSection, type ByteReader } from '../asset-section';
+import { DEGREE_M, getLongitudeDegreeM } from '../geometry';
 import type { Position } from '../spot';
-import { DEGREE_M, getLongitudeDegreeM, type Coast, type Ring, type Vertex } from './coast';
+import type { Coast, Ring, Vertex } from './coast';
 
 const SOUTH_DEG = -56;
 const NORTH_DEG = 72;
@@ -15,8 +17,6 @@ const LAYERS = ['land', 'lake', 'islet'] as const;
 /** What a ring without deltas stands for. */
 const WHOLE_TILE_DELTAS = [0, 0, TILE_UNITS, 0, 0, TILE_UNITS, -TILE_UNITS, 0];
 
-export type ShorelineReader = (offset: number, length: number) => Promise<Uint8Array>;
-
 /** Converts a tile's units to metres from the origin. */
 interface Projection {
   originX: number;
@@ -24,19 +24,11 @@ interface Projection {
   unitWidthM: number;
 }
 
-async function readExactBytes(readBytes: ShorelineReader, offset: number, length: number) {
-  const bytes = await readBytes(offset, length);
-  if (bytes.length !== length || length === 0) {
-    throw new Error(`The shoreline is truncated: read ${bytes.length} of ${length} bytes`);
-  }
-  return new PbfReader(bytes);
-}
-
 /** Resolves to the encoded tiles of one square degree, from south-west to north-east. */
-async function readBlock(readBytes: ShorelineReader, column: number, row: number) {
+async function readBlock(readBytes: ByteReader, column: number, row: number) {
   const blockIndex = row * 360 + ((column + 360) % 360);
-  const entry = await readExactBytes(readBytes, blockIndex * INDEX_ENTRY_BYTES, INDEX_ENTRY_BYTES);
-  const block = await readExactBytes(readBytes, entry.readFixed32(), entry.readFixed32());
+  const entry = await readSection(readBytes, blockIndex * INDEX_ENTRY_BYTES, INDEX_ENTRY_BYTES);
+  const block = await readSection(readBytes, entry.readFixed32(), entry.readFixed32());
   const tiles: Uint8Array[] = [];
   while (block.nextField()) tiles.push(block.readBytes());
   if (tiles.length !== TILES_PER_DEGREE ** 2) {
@@ -85,7 +77,7 @@ function decodeTile(bytes: Uint8Array, column: number, row: number, projection: 
   }, []);
 }
 
-function listTileIndices(centerUnits: number, radiusUnits: number): number[] {
+function listTileIndexes(centerUnits: number, radiusUnits: number): number[] {
   const first = Math.floor((centerUnits - radiusUnits) / TILE_UNITS);
   const last = Math.floor((centerUnits + radiusUnits) / TILE_UNITS);
   return Array.from({ length: last - first + 1 }, (_, index) => first + index);
@@ -96,7 +88,7 @@ function listTileIndices(centerUnits: number, radiusUnits: number): number[] {
  * exceeds the data's latitudes.
  */
 export async function readCoast(
-  readBytes: ShorelineReader,
+  readBytes: ByteReader,
   origin: Position,
   radiusM: number,
 ): Promise<Coast> {
@@ -111,9 +103,9 @@ export async function readCoast(
   };
   const blocks = new Map<string, Uint8Array[]>();
   const coast: Coast = [];
-  for (const row of listTileIndices(projection.originY, radiusDeg * UNITS_PER_DEGREE)) {
+  for (const row of listTileIndexes(projection.originY, radiusDeg * UNITS_PER_DEGREE)) {
     // Columns continue past the antimeridian, so that the coast is continuous there.
-    for (const column of listTileIndices(projection.originX, radiusM / projection.unitWidthM)) {
+    for (const column of listTileIndexes(projection.originX, radiusM / projection.unitWidthM)) {
       const blockColumn = Math.floor(column / TILES_PER_DEGREE);
       const blockRow = Math.floor(row / TILES_PER_DEGREE);
       const key = `${blockColumn},${blockRow}`;

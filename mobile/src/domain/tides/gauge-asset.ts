@@ -1,6 +1,8 @@
-import { PbfReader } from 'pbf';
+import type { PbfReader } from 'pbf';
 
+import { readSection, type ByteReader } from '../asset-section';
 import { getDistanceM } from '../distance';
+import { RADIANS_PER_DEGREE, wrapLongitude } from '../geometry';
 import type { Position } from '../spot';
 import { NEARBY_GAUGE_COUNT, type NearbyGauge } from './gauge';
 
@@ -13,17 +15,15 @@ const ROW_BYTES = 16;
 /** About 330 km. A gauge beyond it says nothing about a spot. */
 const SEARCH_RADIUS_DEG = 3;
 
-type ByteReader = (offset: number, length: number) => Promise<Uint8Array>;
-
 /** Returns the nearest of the rows that follow `index.pos`, ranked on a plane. */
 function findNearestRows({ dataView, pos, length }: PbfReader, position: Position) {
-  const lonScale = Math.cos((position.lat * Math.PI) / 180);
+  const lonScale = Math.cos(position.lat * RADIANS_PER_DEGREE);
   const rows = [];
   for (let rowOffset = pos; rowOffset < length; rowOffset += ROW_BYTES) {
     const lat = dataView.getFloat32(rowOffset, true);
     if (Math.abs(lat - position.lat) > SEARCH_RADIUS_DEG) continue;
     const lon = dataView.getFloat32(rowOffset + 4, true);
-    const lonDifferenceDeg = ((lon - position.lon + 540) % 360) - 180;
+    const lonDifferenceDeg = wrapLongitude(lon - position.lon);
     const distanceDeg = Math.hypot(lat - position.lat, lonDifferenceDeg * lonScale);
     if (distanceDeg > SEARCH_RADIUS_DEG) continue;
     const recordOffset = dataView.getUint32(rowOffset + 8, true);
@@ -67,19 +67,16 @@ export async function readNearbyGauges(
   readBytes: ByteReader,
   position: Position,
 ): Promise<NearbyGauge[]> {
-  async function readSection(offset: number, length: number): Promise<PbfReader> {
-    const bytes = await readBytes(offset, length);
-    if (bytes.length === length) return new PbfReader(bytes);
-    throw new RangeError(`The gauge asset has ${bytes.length} of ${length} bytes at ${offset}`);
-  }
-
-  const indexLength = (await readSection(0, HEADER_BYTES)).readFixed32();
-  const index = await readSection(HEADER_BYTES, indexLength);
+  const indexLength = (await readSection(readBytes, 0, HEADER_BYTES)).readFixed32();
+  const index = await readSection(readBytes, HEADER_BYTES, indexLength);
   const sharedStrings = index.readString().split('\n');
   const gauges = await Promise.all(
     findNearestRows(index, position).map(async (row) => {
       const offset = HEADER_BYTES + indexLength + row.recordOffset;
-      const gauge = decodeGauge(await readSection(offset, row.recordLength), sharedStrings);
+      const gauge = decodeGauge(
+        await readSection(readBytes, offset, row.recordLength),
+        sharedStrings,
+      );
       return { ...gauge, distanceM: getDistanceM(position, row) };
     }),
   );

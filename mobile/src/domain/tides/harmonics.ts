@@ -1,10 +1,10 @@
 import { astro, constituents as CONSTITUENT_MODELS } from '@neaps/tide-predictor';
 
+import { RADIANS_PER_DEGREE } from '../geometry';
 import { HOUR_MS, type TimeRange } from '../time';
 import type { NearbyGauge } from './gauge';
 import type { TideExtremum } from './tide';
 
-const RADIANS_PER_DEGREE = Math.PI / 180;
 /** Narrows an hour to under a minute. */
 const BISECTION_COUNT = 6;
 

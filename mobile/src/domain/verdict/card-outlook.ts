@@ -36,7 +36,7 @@ export function findBestSpell(
 }
 
 /** Returns the first best of `items`. Hiking nearly always works, so water sports take priority. */
-function pickBest<Item extends { activity: Activity }>(
+function pickBestItem<Item extends { activity: Activity }>(
   items: Item[],
   isBetter: (item: Item, other: Item) => boolean,
 ): Item | undefined {
@@ -48,7 +48,7 @@ function pickBest<Item extends { activity: Activity }>(
 export function pickBestVerdict<Item extends { activity: Activity; level: VerdictLevel }>(
   verdicts: Item[],
 ): Item | undefined {
-  return pickBest(verdicts, (verdict, other) => isBetterLevel(verdict.level, other.level));
+  return pickBestItem(verdicts, (verdict, other) => isBetterLevel(verdict.level, other.level));
 }
 
 interface ActivityDays {
@@ -60,7 +60,7 @@ interface ActivityDays {
 export function pickBestWeek(weeks: ActivityDays[]): ActivityDays | undefined {
   const countWindowDays = ({ days }: ActivityDays) =>
     days.slice(0, CARD_DAY_COUNT).filter(({ bestWindow }) => bestWindow).length;
-  return pickBest(weeks, (week, other) => countWindowDays(week) > countWindowDays(other));
+  return pickBestItem(weeks, (week, other) => countWindowDays(week) > countWindowDays(other));
 }
 
 /** Returns when `rule` next starts or stops holding, or null if it does not within a day. */

@@ -3,7 +3,7 @@ import * as z from 'zod';
 
 import { MAX_GEAR_NAME_LENGTH, MAX_GEAR_WIND_KT, type GearItem } from '@/domain/gear';
 import { createTextFieldSchema, getComparisonKey } from '@/domain/text';
-import { isSpeedRangeInverted } from '@/domain/units';
+import { isRangeInverted } from '@/domain/units';
 
 import type { Formatter } from '../formatter';
 
@@ -41,7 +41,7 @@ export function createGearFormSchema(t: TFunction, formatter: Formatter, otherIt
       )
       .refine(
         ({ windMinKt, windMaxKt }) =>
-          !isSpeedRangeInverted(windMinKt, windMaxKt, formatter.units.speed),
+          !isRangeInverted(windMinKt, windMaxKt, formatter.measures.speed),
         {
           path: ['windMinKt'],
           error: t('activities.errors.aboveMaximum'),

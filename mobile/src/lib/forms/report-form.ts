@@ -10,7 +10,7 @@ import {
   SEA_STATES,
 } from '@/domain/reports/report';
 import { createTextFieldSchema } from '@/domain/text';
-import { isSpeedRangeInverted } from '@/domain/units';
+import { isRangeInverted } from '@/domain/units';
 
 import type { Formatter } from '../formatter';
 
@@ -25,7 +25,7 @@ function createSpeedSchema(maxKt: number, message: string) {
   return createRequiredSchema(z.number(message).min(0, message).max(maxKt, message));
 }
 
-export function createReportFormSchema(t: TFunction, { formatMaxSpeed, units }: Formatter) {
+export function createReportFormSchema(t: TFunction, { formatMaxSpeed, measures }: Formatter) {
   const windMessage = t('reportForm.errors.windKt', { limit: formatMaxSpeed(MAX_REPORT_WIND_KT) });
   const gustMessage = t('reportForm.errors.gustKt', { limit: formatMaxSpeed(MAX_REPORT_GUST_KT) });
   const limit = MAX_COMMENT_LENGTH;
@@ -40,7 +40,7 @@ export function createReportFormSchema(t: TFunction, { formatMaxSpeed, units }: 
       ),
       comment: createTextFieldSchema(limit, t('reportForm.errors.comment', { limit })),
     })
-    .refine(({ windKt, gustKt }) => !isSpeedRangeInverted(windKt, gustKt, units.speed), {
+    .refine(({ windKt, gustKt }) => !isRangeInverted(windKt, gustKt, measures.speed), {
       path: ['gustKt'],
       error: gustMessage,
     })

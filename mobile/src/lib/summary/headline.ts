@@ -1,4 +1,9 @@
-import { lacksForecast, type DayFacts, type SpotFacts } from '@/domain/planner/day-facts';
+import {
+  lacksForecast,
+  SUMMARY_DAYS,
+  type DayFacts,
+  type SpotFacts,
+} from '@/domain/planner/day-facts';
 import { DAY_MS } from '@/domain/time';
 
 import type { SpeechFormatter } from './speech-formatter';
@@ -48,7 +53,7 @@ export function describeHeadline(
   const datePattern =
     window.start - speechFormatter.now < 6 * DAY_MS ? 'weekday' : 'weekdayDayMonth';
   const date = speechFormatter.formatDate(window.start, datePattern, timeZone);
-  const dayKey = (['today', 'tomorrow'] as const)[dayIndex] ?? 'later';
+  const dayKey = SUMMARY_DAYS[dayIndex] ?? 'later';
   return [
     ...sentences,
     t('summary.next', { ...values, day: t(`summary.days.${dayKey}`, { date }) }),

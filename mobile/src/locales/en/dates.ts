@@ -11,7 +11,6 @@ const dayFirst = {
   shortDate: 'd MMM y', // 16 Jan 2027
   date: 'd MMMM y', // 16 January 2027
   shortWeekdayDate: 'EEE d MMM y', // Sat 16 Jan 2027
-  weekdayDate: 'EEEE d MMMM y', // Saturday 16 January 2027
   monthYear: 'LLLL y', // January 2027
   utcOffset: 'O', // GMT+1
 };
@@ -27,6 +26,5 @@ export const dates = {
     shortDate: 'MMM d, y',
     date: 'MMMM d, y',
     shortWeekdayDate: 'EEE, MMM d, y',
-    weekdayDate: 'EEEE, MMMM d, y',
   },
 };
