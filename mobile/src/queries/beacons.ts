@@ -5,7 +5,7 @@ import { getBeaconTile } from '@/domain/forecast/beacon-tile';
 import type { Position } from '@/domain/spot';
 import { MINUTE_MS } from '@/domain/time';
 
-import { type Resource } from './resource';
+import { hasLostAllItems, type Resource } from './resource';
 import type { Runtime } from './runtime';
 
 export const BEACON_STALE_TIME_MS = 5 * MINUTE_MS;
@@ -15,7 +15,7 @@ const BEACON_OPTIONS = {
   staleTimeMs: BEACON_STALE_TIME_MS,
   // The station network allows one download a minute.
   minRefreshIntervalMs: MINUTE_MS,
-  hasLostData: (beacons, previous) => beacons.length === 0 && previous.value.length > 0,
+  hasLostData: hasLostAllItems,
 } satisfies Partial<Resource<Beacon[]>>;
 
 type BeaconResource = Resource<Beacon[]> & { kind: BeaconKind };

@@ -5,7 +5,7 @@ import { newsItemSchema, type NewsItem } from '@/domain/news/news-item';
 import { MINUTE_MS } from '@/domain/time';
 import { NEWS_KEY_PREFIX } from '@/stores/storage/persistent-cache';
 
-import type { Resource } from './resource';
+import { hasLostAllItems, type Resource } from './resource';
 import type { Runtime } from './runtime';
 
 const itemsSchema = z.array(newsItemSchema);
@@ -24,6 +24,6 @@ export function createFeedResource(
     schema: itemsSchema,
     staleTimeMs: 30 * MINUTE_MS,
     fetchValue: async (signal) => (await services.feeds.fetchFeed(source.url, signal)).items,
-    hasLostData: (items, previous) => items.length === 0 && previous.value.length > 0,
+    hasLostData: hasLostAllItems,
   };
 }

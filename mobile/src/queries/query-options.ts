@@ -11,6 +11,14 @@ const MIN_RETRY_DELAY_MS = 1000;
 const INITIAL_RETRY_DELAY_MS = 15_000;
 const MAX_RETRY_DELAY_MS = 10 * MINUTE_MS;
 
+/** For a query of bundled data whose result is not stored. */
+export const MEMORY_QUERY_OPTIONS = {
+  staleTime: Infinity,
+  networkMode: 'always',
+  retry: false,
+  structuralSharing: false,
+} as const;
+
 /** A manual download is sent even while the network monitor says offline, which can be wrong. */
 export type Trigger = 'automatic' | 'manual';
 

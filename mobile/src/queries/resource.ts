@@ -52,3 +52,8 @@ export function getRemainingFreshMs(
   if (!entry || entry.fetchedAt > time) return 0;
   return Math.max(0, entry.fetchedAt + staleTimeMs - time);
 }
+
+/** The `hasLostData` of a list. */
+export function hasLostAllItems(items: unknown[], previous: CacheEntry<unknown[]>): boolean {
+  return items.length === 0 && previous.value.length > 0;
+}

@@ -7,18 +7,12 @@ import { readCoast } from '@/domain/shore/shoreline-format';
 import type { Position } from '@/domain/spot';
 
 import { getForecastKeyPrefix } from './forecast-resources';
+import { MEMORY_QUERY_OPTIONS } from './query-options';
 import type { Resource } from './resource';
 import type { Runtime } from './runtime';
 
 /** Increase it when the analysis or the shoreline asset changes, to discard stored results. */
 const SHORE_VERSION = 1;
-
-const MEMORY_QUERY_OPTIONS = {
-  staleTime: Infinity,
-  networkMode: 'always',
-  retry: false,
-  structuralSharing: false,
-} as const;
 
 function loadCoast({ services }: Runtime, origin: Position, radiusM: number): Promise<Coast> {
   return readCoast(

@@ -18,6 +18,7 @@ import { DAY_MS, HOUR_MS, type TimeRange } from '@/domain/time';
 
 import { createMarineResource, getForecastKeyPrefix } from './forecast-resources';
 import { loadResources } from './load-resources';
+import { MEMORY_QUERY_OPTIONS } from './query-options';
 import { getValueOrStatus, type Resource, type ResourceReader } from './resource';
 import type { Runtime } from './runtime';
 import { createShoreResource } from './shore';
@@ -53,12 +54,10 @@ function createGaugesResource(runtime: Runtime, { lat, lon }: Position): Resourc
 /** The gauges near any position, such as that of an unsaved spot. They are kept in memory only. */
 export function createGaugesQueryOptions(runtime: Runtime, position: Position | null) {
   return {
+    ...MEMORY_QUERY_OPTIONS,
     queryKey: ['gauges', position?.lat, position?.lon],
     queryFn: () => position && loadNearbyGauges(runtime, position),
     enabled: position !== null,
-    staleTime: Infinity,
-    networkMode: 'always' as const,
-    retry: false,
   };
 }
 

@@ -6,6 +6,7 @@ import {
   type AiCredential,
   type AiEndpoint,
 } from '@/domain/ai-credential';
+import { tryParseJson } from '@/domain/json';
 import type { SecretStorage } from '@/services/secret-storage';
 
 /** Counts saves and deletions, so that a screen can follow them without holding the key. */
@@ -14,12 +15,8 @@ export const credentialRevisionStore = createStore(() => 0);
 /** Returns null when no valid credential is stored. */
 export async function readCredential(secrets: SecretStorage): Promise<AiCredential | null> {
   const text = await secrets.getCredential();
-  try {
-    return text === null ? null : aiCredentialSchema.parse(JSON.parse(text));
-  } catch {
-    // The parser's message can quote the key.
-    return null;
-  }
+  // A parser's error is not logged, because it can quote the key.
+  return text === null ? null : tryParseJson(text, aiCredentialSchema);
 }
 
 /** Returns the stored credential without its key. */

@@ -1,18 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 
 import { compareSessions, type Session } from '@/domain/sessions/session';
-import { splitIntoChunks } from '@/lib/chunk';
 import type { KeyValueStorage } from '@/services/key-value-storage';
 
-import { decodeSession, encodeSession, SESSION_KEY_PREFIX } from './session-format';
-import { quarantineEntry } from './storage/corrupt-entries';
+import { readSessions } from './read-sessions';
+import { encodeSession, SESSION_KEY_PREFIX } from './session-format';
 import type { StorageConnection } from './storage/storage-connection';
-import { listKeys } from './storage/storage-keys';
-import { saveCollection, setStorageProblem, type StorageProblem } from './storage/storage-problems';
-import { NewerFormatError } from './storage/stored-format';
-
-/** Sessions are read in batches, so that frames are drawn between them. */
-const READ_BATCH_SIZE = 100;
+import { saveCollection, setStorageProblem } from './storage/storage-problems';
 
 /** Returns the index that `session` has, or would have, in the sorted `sessions`. */
 function findSortedIndex(sessions: Session[], session: Session): number {
@@ -25,54 +19,6 @@ function findSortedIndex(sessions: Session[], session: Session): number {
     else high = middle;
   }
   return low;
-}
-
-/** Returns the sessions that can be read. Never rejects. */
-async function readSessions(connection: StorageConnection) {
-  const { storage, logger } = connection;
-  const sessionsById = new Map<string, Session>();
-  let problem: StorageProblem | undefined;
-
-  /** One unreadable row fails a whole multiGet, so each key is then read alone. */
-  async function readBatch(keys: string[]): ReturnType<typeof storage.multiGet> {
-    try {
-      return await storage.multiGet(keys);
-    } catch (error) {
-      if (keys.length > 1) return (await Promise.all(keys.map((key) => readBatch([key])))).flat();
-      logger.logError(`Read ${keys[0]}`, error);
-      problem = 'recordReadFailed';
-      return [];
-    }
-  }
-
-  try {
-    await connection.prepareDataRead();
-    const keys = await listKeys(storage, SESSION_KEY_PREFIX);
-    for (const batch of splitIntoChunks(keys, READ_BATCH_SIZE)) {
-      for (const [key, text] of await readBatch(batch)) {
-        if (text === null) continue;
-        try {
-          const session = decodeSession([key, text]);
-          sessionsById.set(session.id, session);
-        } catch (error) {
-          logger.logError(`Decode ${key}`, error);
-          if (error instanceof NewerFormatError) {
-            problem = 'recordReadFailed';
-            continue;
-          }
-          // A record that cannot be moved stays under its key, which no other session uses.
-          await quarantineEntry(connection, [key, text], {
-            name: 'sessions',
-            notice: 'recordCorrupt',
-          }).catch((moveError: unknown) => logger.logError(`Move ${key}`, moveError));
-        }
-      }
-    }
-  } catch (error) {
-    logger.logError('Read sessions', error);
-    problem = 'recordReadFailed';
-  }
-  return { sessionsById, problem };
 }
 
 /** The session log: one storage key per session, read on first use. */

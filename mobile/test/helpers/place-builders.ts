@@ -1,4 +1,4 @@
-import type { FilePlaces } from '@/domain/imports/read-places';
+import type { FilePlaces } from '@/domain/imports/file-places';
 
 type Place = FilePlaces['places'][number];
 

@@ -1,4 +1,4 @@
-import type { FilePlace } from '@/domain/imports/read-places';
+import type { FilePlace } from '@/domain/imports/file-places';
 
 export function buildPlacemark({ name, lat, lon }: FilePlace): string {
   const point = `<Point><coordinates>${lon},${lat},0</coordinates></Point>`;

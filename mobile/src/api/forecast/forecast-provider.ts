@@ -50,7 +50,7 @@ export interface ForecastProviderOptions {
 }
 
 /** Coordinates leave the phone with 2 decimals (about 1 km), because providers log them. */
-const COORDINATE_DECIMALS = 2;
+const REQUEST_DECIMALS = 2;
 
 /**
  * The dates are in the spot's zone, which can be unknown and is UTC−12 to UTC+14. The end has two
@@ -66,6 +66,12 @@ function getPastPeriodParams({ startTime, endTime }: TimeRange) {
 
 function getQueueGroup({ lat, lon }: Position): string {
   return `${lat},${lon}`;
+}
+
+/** Mixed is global, so its empty answer is a server fault. */
+function requireMixedSeries<Series>(series: Series | null, variable: string): Series {
+  if (series) return series;
+  throw new ServiceError('invalidResponse', `Model ${MODEL_IDS.mixed} returned no ${variable}`);
 }
 
 /** Creates the adapter for the Open-Meteo forecast and marine protocols. */
@@ -88,30 +94,31 @@ export function createForecastProvider({
   };
 
   /**
-   * Resolves to the response body for `point`, or to null when the server refuses it. The request
+   * Resolves to the parsed body for `point`, or to null if it is not covered. The request
    * is queued with the others of the spot at `position`.
    */
-  async function fetchBody(
+  async function fetchSeries<Series>(
     { endpoint, enqueueRequest }: typeof weatherService,
+    parseBody: (body: string) => Series | null,
     position: Position,
     params: Record<string, string | number>,
     signal?: AbortSignal,
     point = position,
-  ): Promise<string | null> {
-    const send = () =>
+  ): Promise<Series | null> {
+    const sendQuery = () =>
       sendRequest({
         ...endpoint,
         params: {
-          latitude: roundDecimal(point.lat, COORDINATE_DECIMALS),
-          longitude: roundDecimal(point.lon, COORDINATE_DECIMALS),
+          latitude: roundDecimal(point.lat, REQUEST_DECIMALS),
+          longitude: roundDecimal(point.lon, REQUEST_DECIMALS),
           ...COMMON_PARAMS,
           ...params,
         },
         timeout: timeoutMs,
         validateStatus: (status) => status === 200 || status === 400,
       });
-    const { status, data } = await enqueueRequest(getQueueGroup(position), send, signal);
-    if (status === 200) return data;
+    const { status, data } = await enqueueRequest(getQueueGroup(position), sendQuery, signal);
+    if (status === 200) return parseBody(data);
     if (NOT_COVERED_REASON.test(data)) return null;
     throw new ServiceError(
       'rejected',
@@ -119,27 +126,27 @@ export function createForecastProvider({
     );
   }
 
-  async function fetchMarineSeries(
+  function fetchMarineSeries(
     position: Position,
     waveModel: WaveModel,
     periodParams: Record<string, string | number>,
     signal?: AbortSignal,
   ) {
     const params = { ...periodParams, ...MARINE_PARAMS[waveModel] };
-    const body = await fetchBody(waveServices[waveModel], position, params, signal);
-    return body === null ? null : parseMarineResponse(body);
+    return fetchSeries(waveServices[waveModel], parseMarineResponse, position, params, signal);
   }
 
   return {
     async fetchWeather(position, model, signal) {
       const params = { ...FORECAST_PERIOD_PARAMS, ...WEATHER_PARAMS, models: MODEL_IDS[model] };
-      const body = await fetchBody(weatherService, position, params, signal);
-      const series = body === null ? null : parseWeatherResponse(body);
-      // Mixed is global, so an empty answer is a server fault.
-      if (!series && model === 'mixed') {
-        throw new ServiceError('invalidResponse', `Model ${MODEL_IDS.mixed} returned no wind data`);
-      }
-      return series;
+      const series = await fetchSeries(
+        weatherService,
+        parseWeatherResponse,
+        position,
+        params,
+        signal,
+      );
+      return model === 'mixed' ? requireMixedSeries(series, 'wind data') : series;
     },
 
     fetchMarine: (position, waveModel, signal) =>
@@ -153,18 +160,21 @@ export function createForecastProvider({
         cell_selection: 'land',
       };
       const point = getInlandPosition(position, orientationDeg);
-      const body = await fetchBody(weatherService, position, params, signal, point);
-      const series = body === null ? null : parseLandResponse(body);
-      if (series) return series;
-      throw new ServiceError('invalidResponse', `Model ${MODEL_IDS.mixed} returned no temperature`);
+      const series = await fetchSeries(
+        weatherService,
+        parseLandResponse,
+        position,
+        params,
+        signal,
+        point,
+      );
+      return requireMixedSeries(series, 'temperature');
     },
 
     async fetchPastWeather(position, range) {
       const params = { ...getPastPeriodParams(range), ...WEATHER_PARAMS, models: MODEL_IDS.mixed };
-      const body = await fetchBody(weatherService, position, params);
-      const series = body === null ? null : parseWeatherResponse(body);
-      if (series) return series;
-      throw new ServiceError('invalidResponse', `Model ${MODEL_IDS.mixed} returned no past wind`);
+      const series = await fetchSeries(weatherService, parseWeatherResponse, position, params);
+      return requireMixedSeries(series, 'past wind');
     },
 
     fetchPastMarine: (position, range) =>

@@ -39,14 +39,14 @@ export function createRequestQueue(getPriorityGroup: () => string | undefined) {
     for (const request of requests.splice(0)) request.reject(error);
   }
 
-  async function sendIfAllowed<Result>(send: () => Promise<Result>, signal?: AbortSignal) {
+  async function sendIfAllowed<Result>(sendRequest: () => Promise<Result>, signal?: AbortSignal) {
     if (signal?.aborted) throw new Error('The request was aborted while queued');
     const retryAfterMs = Math.ceil(blockedUntil - performance.now());
     if (retryAfterMs > 0) {
       throw new ServiceError('rateLimited', `Blocked for ${retryAfterMs} ms`, { retryAfterMs });
     }
     try {
-      const result = await send();
+      const result = await sendRequest();
       timeoutCount = 0;
       return result;
     } catch (error) {
@@ -55,9 +55,9 @@ export function createRequestQueue(getPriorityGroup: () => string | undefined) {
     }
   }
 
-  return <Result>(group: string, send: () => Promise<Result>, signal?: AbortSignal) =>
+  return <Result>(group: string, sendRequest: () => Promise<Result>, signal?: AbortSignal) =>
     new Promise<Result>((resolve, reject) => {
-      const execute = () => sendIfAllowed(send, signal).then(resolve, reject);
+      const execute = () => sendIfAllowed(sendRequest, signal).then(resolve, reject);
       requests.push({ group, execute, reject });
       if (!isProcessing) void processRequests();
     });

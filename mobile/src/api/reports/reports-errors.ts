@@ -1,10 +1,10 @@
 import { isAxiosError } from 'axios';
 import * as z from 'zod';
 
+import { tryParseJson } from '@/domain/json';
 import { PostLimitError } from '@/services/reports-api';
 import { ServiceError } from '@/services/service-error';
 
-import { parseJsonBody } from '../http';
 import type { components } from './reports-schema.generated';
 
 type ErrorBody = components['schemas']['ErrorBody'];
@@ -14,19 +14,12 @@ const errorBodySchema = z.object({
   limit: z.enum(['device', 'address']).nullish() satisfies z.ZodType<ErrorBody['limit']>,
 });
 
-/** Returns null for a body that is not the server's, such as a proxy's HTML page. */
-function parseErrorBody({ cause }: ServiceError): z.infer<typeof errorBodySchema> | null {
-  try {
-    return isAxiosError(cause) ? parseJsonBody(cause.response?.data, errorBodySchema) : null;
-  } catch {
-    return null;
-  }
-}
-
 /** Names the limit of a 429, and keeps the kind 'rejected' only for the server's field errors. */
 export function rethrowWithDetail(error: unknown): never {
   if (!(error instanceof ServiceError)) throw error;
-  const body = parseErrorBody(error);
+  const { cause } = error;
+  // Null for a body that is not the server's, such as a proxy's HTML page.
+  const body = isAxiosError(cause) ? tryParseJson(cause.response?.data, errorBodySchema) : null;
   if (error.kind === 'rateLimited' && body?.limit) {
     throw new PostLimitError(body.limit, { cause: error, retryAfterMs: error.retryAfterMs });
   }

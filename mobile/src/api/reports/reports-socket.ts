@@ -1,9 +1,10 @@
 import * as z from 'zod';
 
+import { tryParseJson } from '@/domain/json';
 import { serverReportSchema, type Report, type ServerReport } from '@/domain/reports/report';
 import type { ReportArea, ReportListener } from '@/services/reports-api';
 
-import { parseJsonBody, REQUEST_TIMEOUT_MS } from '../http';
+import { REQUEST_TIMEOUT_MS } from '../http';
 import type { components } from './reports-schema.generated';
 
 /** The server sends a heartbeat every 25 s, so this allows for one to be late. */
@@ -19,15 +20,6 @@ const messageSchema: z.ZodType<ServerMessage> = z.discriminatedUnion('type', [
   z.object({ type: z.literal('report'), report: serverReportSchema }),
   z.object({ type: z.literal('removed'), id: z.string(), spotKey: z.string() }),
 ]);
-
-/** Returns null for an invalid message, such as one of a type that a newer server adds. */
-function parseMessage(text: string): ServerMessage | null {
-  try {
-    return parseJsonBody(text, messageSchema);
-  } catch {
-    return null;
-  }
-}
 
 /** Exponential back-off. The jitter spreads the reconnections that follow a server restart. */
 function getReconnectDelayMs(failureCount: number): number {
@@ -52,7 +44,7 @@ export function openReportsSocket(
     timer = setTimeout(callback, delayMs);
   }
 
-  function connect(): void {
+  function connectSocket(): void {
     socket = new WebSocket(url);
     socket.onopen = () => socket.send(JSON.stringify(area));
     socket.onmessage = (event) => handleMessage(String(event.data));
@@ -61,7 +53,7 @@ export function openReportsSocket(
   }
 
   /** Does not wait for the close event, which a half-open connection delays for minutes. */
-  function disconnect(): void {
+  function disconnectSocket(): void {
     clearTimeout(timer);
     const closingSocket = socket;
     socket.onmessage = socket.onclose = null;
@@ -71,7 +63,8 @@ export function openReportsSocket(
   }
 
   function handleMessage(text: string): void {
-    const message = parseMessage(text);
+    const message = tryParseJson(text, messageSchema);
+    // A newer server can send other types.
     if (!message) return;
     restartTimer(handleFailure, HEARTBEAT_TIMEOUT_MS);
     if (message.type === 'report') listener.onReport(addClockOffset(message.report));
@@ -84,12 +77,12 @@ export function openReportsSocket(
   }
 
   function handleFailure(): void {
-    disconnect();
-    restartTimer(connect, getReconnectDelayMs(failureCount));
+    disconnectSocket();
+    restartTimer(connectSocket, getReconnectDelayMs(failureCount));
     failureCount += 1;
     listener.onLiveChange(false);
   }
 
-  connect();
-  return disconnect;
+  connectSocket();
+  return disconnectSocket;
 }

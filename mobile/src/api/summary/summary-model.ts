@@ -1,9 +1,9 @@
 import * as z from 'zod';
 
+import { tryParseJson } from '@/domain/json';
 import type { Logger } from '@/services/logger';
 import type { SummaryFailure, SummaryModel, SummaryResult } from '@/services/summary-model';
 
-import { parseJsonBody } from '../http';
 import { startRequestTimeout } from '../request-timeout';
 
 const SUMMARY_TIMEOUT_MS = 20_000;
@@ -29,12 +29,8 @@ function classifyFailure(status: number, body: string): SummaryFailure {
 }
 
 function readCompletion(body: string): SummaryResult {
-  let completion: z.infer<typeof completionSchema>;
-  try {
-    completion = parseJsonBody(body, completionSchema);
-  } catch {
-    return { failure: 'unusableAnswer' };
-  }
+  const completion = tryParseJson(body, completionSchema);
+  if (!completion) return { failure: 'unusableAnswer' };
   if (completion.error) return { failure: classifyFailure(completion.error.code, body) };
 
   const choice = completion.choices?.[0];

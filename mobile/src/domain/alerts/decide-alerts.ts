@@ -22,7 +22,7 @@ function toRecord({ id, kind, fireAt, fetchedAt, target }: Alert): AlertRecord {
   return { id, kind, fireAt, fetchedAt, target };
 }
 
-/** Returns the `alerts` that replace all scheduled ones, and the `history` for the next call. */
+/** Returns the `alerts` that replace the scheduled ones, soonest first, and the next `history`. */
 export function decideAlerts(input: AlertInput): { alerts: Alert[]; history: AlertHistory } {
   const { settings, history, scheduledIds, now, freeHours, modelsBySpotId, timeZone } = input;
   const isPending = ({ id }: AlertRecord) => scheduledIds.includes(id);

@@ -6,8 +6,6 @@ import { ImportError, type ImportSteps } from './import-file';
 import { forEachFile, scaleProgress } from './steps';
 import { readXmlPlaces } from './xml-places';
 
-export type { FilePlace, FilePlaces } from './file-places';
-
 const PLACE_ENTRY_PATTERN = /\.(kml|gpx|geojson)$/i;
 const EXTRACTED_PROGRESS = 0.1;
 const REPLACEMENT_CHARACTER = '\ufffd';

@@ -1,8 +1,9 @@
 import { MAX_SPOT_COUNT, MAX_SPOT_NAME_LENGTH, type Position } from '../spot';
 import { collapseWhitespace, getComparisonKey, shortenText } from '../text';
+import type { FilePlaces } from './file-places';
 import type { ImportSteps } from './import-file';
 import { getVector, PositionGrid, type Vector } from './position-grid';
-import { readPlaces, type FilePlaces } from './read-places';
+import { readPlaces } from './read-places';
 import { scaleProgress } from './steps';
 
 const PLACES_PER_STEP = 250;

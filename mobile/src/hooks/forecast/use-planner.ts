@@ -26,10 +26,10 @@ export function usePlanner(spots: Spot[], activities: Activity[], selectedActivi
     listWindows(selectRows(activity), baseOptions),
   );
   const candidates = [
-    windowsByActivity.flatMap(pickBestWindows),
-    rankWindows(windowsByActivity.flat()),
+    ...windowsByActivity.flatMap(pickBestWindows),
+    ...rankWindows(windowsByActivity.flat()),
   ];
-  const models = useModelComparisons(pickComparedSpots(candidates.flat(), MAX_COMPARED_SPOT_COUNT));
+  const models = useModelComparisons(pickComparedSpots(candidates, MAX_COMPARED_SPOT_COUNT));
 
   const options = { ...baseOptions, modelsBySpotId: models.modelsBySpotId };
   const rows = selectRows(selectedActivity);

@@ -15,7 +15,7 @@ import { useFormatter } from '../use-formatter';
 import { useModelComparisons } from './use-model-comparisons';
 import { useSpotStates } from './use-spot-states';
 
-/** Loads the forecasts of the spots that are not paused. `createDraft` summarises them at the time of the call. */
+/** Loads the spots that are not paused. `createDraft` summarises them at the time of its call. */
 export function useSummaryDraft(allSpots: Spot[]) {
   const spots = allSpots.filter(({ isPaused }) => !isPaused);
   const { t } = useTranslation();

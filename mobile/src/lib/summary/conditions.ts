@@ -1,7 +1,8 @@
 import { isLedBySwell } from '@/domain/activity';
 import { type ActivityFacts, type DayFacts, type SpotFacts } from '@/domain/planner/day-facts';
 
-import { mergeSentences, type SpeechFormatter } from './speech-formatter';
+import { mergeSentences } from './merge-sentences';
+import type { SpeechFormatter } from './speech-formatter';
 import { describeMeasures, describeTide } from './window-details';
 
 function describeVerdict(

@@ -1,8 +1,8 @@
 import type { DayFacts } from '@/domain/planner/day-facts';
 import type { SummaryPrompt } from '@/domain/summary-prompt';
 
+import { describeClosing, listAgeWarnings } from './forecast-age';
 import { arrangeSections, buildPrompt } from './model-answer';
-import { describeClosing, listAgeWarnings } from './safety';
 import { listSections, type Section } from './sections';
 import type { SpeechFormatter } from './speech-formatter';
 

@@ -6,18 +6,18 @@ import type { Measure } from '../formatting/quantity-format';
 const MAX_DECIMALS = 6;
 
 /**
- * Returns the fewest decimals with which `test` gives the same result for the displayed `values`
- * as for the stored ones. `test` must not depend on the unit.
+ * Returns the fewest decimals with which `predicate` gives the same result for the displayed
+ * `values` as for the stored ones. `predicate` must not depend on the unit.
  */
 export function findAgreeingDecimals<const Values extends readonly number[]>(
   measure: Measure,
   values: Values,
-  test: (...values: Values) => boolean,
+  predicate: (...values: Values) => boolean,
 ): number {
-  const expected = test(...values);
+  const expected = predicate(...values);
   for (let decimals = measure.inputDecimals; decimals < MAX_DECIMALS; decimals += 1) {
     const displayed = values.map((value) => roundDecimal(measure.convert(value), decimals));
-    if (test(...(displayed as readonly number[] as Values)) === expected) return decimals;
+    if (predicate(...(displayed as readonly number[] as Values)) === expected) return decimals;
   }
   return MAX_DECIMALS;
 }

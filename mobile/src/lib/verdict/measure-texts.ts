@@ -31,25 +31,31 @@ function describeMeasure(
   decimals = findDecimals(comparison),
 ): CheckText {
   const { measure, value, min, max = null, name = t(`verdict.checks.${check}`) } = comparison;
-  const format = (amount: number | null) => measure.format(amount, decimals);
-  const round = (amount?: number | null) => roundDecimal(measure.convert(amount ?? 0), decimals);
+  const formatAmount = (amount: number | null) => measure.format(amount, decimals);
+  const roundAmount = (amount?: number | null) =>
+    roundDecimal(measure.convert(amount ?? 0), decimals);
 
-  let note: string = t('verdict.notes.upTo', { limit: format(max) });
+  let note: string = t('verdict.notes.upTo', { limit: formatAmount(max) });
   if (min && max !== null) {
     note = t('verdict.notes.range', {
-      range: `${measure.formatValue(min, decimals)}–${format(max)}`,
+      range: `${measure.formatValue(min, decimals)}–${formatAmount(max)}`,
     });
   } else if (min) {
-    note = t('verdict.notes.atLeast', { limit: format(min) });
+    note = t('verdict.notes.atLeast', { limit: formatAmount(min) });
   }
   // The amount is the difference of the displayed numbers, so that the three add up.
   const isUnder = isAbove(min ?? 0, value ?? 0);
-  const difference = Math.abs(round(value) - round(isUnder ? min : max));
+  const difference = Math.abs(roundAmount(value) - roundAmount(isUnder ? min : max));
   const reason = t(`verdict.reasons.${isUnder ? 'under' : 'over'}`, {
     measure: name,
     amount: formatter.formatQuantity(difference, measure.unitLabel, decimals),
   });
-  return { value: format(value), note, reason, setting: { form: 'activity', section: check } };
+  return {
+    value: formatAmount(value),
+    note,
+    reason,
+    setting: { form: 'activity', section: check },
+  };
 }
 
 function describeSwell(context: VerdictContext): CheckText {

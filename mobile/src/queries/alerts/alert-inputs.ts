@@ -79,18 +79,18 @@ async function readSettledResources(
  * Once `signal` aborts it starts no download, and resolves with what has arrived or is stored.
  */
 export async function loadAlertInputs(runtime: Runtime, trigger: Trigger, signal: AbortSignal) {
-  const aborted = new Promise((resolve) => signal.addEventListener('abort', resolve));
+  const abortPromise = new Promise((resolve) => signal.addEventListener('abort', resolve));
   // The whole station network is one download, so only a copy that a screen loaded is used.
   const stationsKey = createStationsResource(runtime)?.key;
 
   function isDue({ key }: Resource<unknown>): boolean {
     const state = runtime.queryClient.getQueryState([key]);
-    const hasJustFailed = !!state?.error && Date.now() - state.errorUpdatedAt < RETRY_DELAY_MS;
-    return key !== stationsKey && (trigger === 'manual' || !hasJustFailed);
+    const hasFailedRecently = !!state?.error && Date.now() - state.errorUpdatedAt < RETRY_DELAY_MS;
+    return key !== stationsKey && (trigger === 'manual' || !hasFailedRecently);
   }
   async function loadUntilAborted(resources: Resource<unknown>[]): Promise<void> {
     if (signal.aborted) return;
-    await Promise.race([loadResources(runtime, resources.filter(isDue), trigger), aborted]);
+    await Promise.race([loadResources(runtime, resources.filter(isDue), trigger), abortPromise]);
   }
 
   const { defaultModel } = settingsCollection.getValue();

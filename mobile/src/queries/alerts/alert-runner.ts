@@ -27,7 +27,7 @@ function isDataReadable(): boolean {
 export function createAlertRunner(context: RunnerContext, backgroundTask: BackgroundTask) {
   const { runtime, notifications } = context;
   const { logger } = runtime.services;
-  const enqueue = pLimit(1);
+  const enqueueRun = pLimit(1);
   const controllers = new Set<AbortController>();
 
   async function executeRun(trigger: Trigger, signal: AbortSignal): Promise<void> {
@@ -61,7 +61,7 @@ export function createAlertRunner(context: RunnerContext, backgroundTask: Backgr
     const controller = new AbortController();
     controllers.add(controller);
     const timer = setTimeout(() => controller.abort(), LOAD_TIMEOUT_MS);
-    await enqueue(executeRun, trigger, controller.signal).catch((error: unknown) => {
+    await enqueueRun(executeRun, trigger, controller.signal).catch((error: unknown) => {
       logger.logError('Run alerts', error);
       useAlertStatus.setState({ scheduled: [], failure: 'scheduling' });
     });

@@ -46,13 +46,13 @@ export async function scheduleAlerts(
   });
 
   const textOptions = { ...applyLocale(), gear: gearCollection.getValue() };
-  function toNotification(alert: Alert): ScheduledNotification {
+  function createNotification(alert: Alert): ScheduledNotification {
     const { id, fireAt, target, spotWindow } = alert;
     const forecast = rows.find(({ spot }) => spot.id === target.spotId)?.forecast;
     const tide = selectSpotTide(runtime, readResource, spotWindow.spot, forecast, now);
     return { id, fireAt, target, ...formatAlert(alert, { ...textOptions, tide }) };
   }
-  const scheduled = alerts.map(toNotification).sort((a, b) => a.fireAt - b.fireAt);
+  const scheduled = alerts.map(createNotification);
 
   try {
     await notifications.replaceScheduled(scheduled);

@@ -7,7 +7,7 @@ import {
   getDefaultSelection,
   selectCandidates,
 } from '@/domain/imports/candidate-selection';
-import type { FilePlaces } from '@/domain/imports/read-places';
+import type { FilePlaces } from '@/domain/imports/file-places';
 import { listSpotCandidates, type CandidateOptions } from '@/domain/imports/spot-candidates';
 import type { Position } from '@/domain/spot';
 
