@@ -13,8 +13,8 @@ const CORNER_MASK = Buffer.from(
 );
 
 const SCREENSHOTS_BY_IMAGE = {
-  overview: ['light/spots', 'light/forecast', 'light/verdict-sheet', 'light/planner'],
-  'overview-dark': ['dark/community', 'dark/log', 'dark/compare', 'dark/assistant-speaking'],
+  overview: ['light/spots', 'light/forecast', 'light/verdict-sheet-stops', 'light/window-sheet'],
+  'overview-dark': ['dark/spot-form-open-sea', 'dark/tide-rule', 'dark/alerts-on', 'dark/session'],
 };
 
 function renderScreen(screenshotName: string): Promise<Buffer> {

@@ -1,4 +1,4 @@
-"""Builds mobile/assets/data/shoreline.db. docs/shore.md has the command and the format."""
+"""Builds mobile/assets/data/shoreline.db. docs/spots.md has the command and the format."""
 
 import struct
 from collections import defaultdict

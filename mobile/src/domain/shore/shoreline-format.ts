@@ -1,4 +1,4 @@
-/** Decodes the asset that scripts/shoreline builds. docs/shore.md describes the format. */
+/** Decodes the asset that scripts/shoreline builds. docs/spots.md describes the format. */
 import { PbfReader } from 'pbf';
 
 import { readSection, type ByteReader } from '../asset-section';
