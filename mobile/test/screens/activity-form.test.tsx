@@ -22,6 +22,15 @@ async function saveForm(): Promise<Activity | undefined> {
   return activityCollection.getValue()[0];
 }
 
+test('the notice of a refused save disappears once the values are corrected', async () => {
+  await openForm();
+  await enterText('Minimum wind', '40');
+  await saveForm();
+  expect(screen.getByText(/^Not saved yet/)).toBeOnTheScreen();
+  await enterText('Minimum wind', '15');
+  expect(screen.queryByText(/^Not saved yet/)).toBeNull();
+});
+
 describe('units', () => {
   test.each(['kmh', 'ms'] as const)('saving unchanged in %s changes nothing', async (units) => {
     await openForm(units);

@@ -43,6 +43,13 @@ test('an incomplete form is rejected with its missing fields', async () => {
   expect(postReport).not.toHaveBeenCalled();
 });
 
+test('a field leaves the list of missing fields once it is filled', async () => {
+  await openForm();
+  await pressControl('button', 'Send report');
+  await pressControl('radio', 'Chop');
+  expect(screen.getByText('Still to check: Current')).toBeOnTheScreen();
+});
+
 test('changing the spot keeps the entered values', async () => {
   await openForm();
   await fillRequiredFields();

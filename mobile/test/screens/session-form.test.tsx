@@ -141,6 +141,15 @@ test('replaces the snapshot when the spot changes', async () => {
   });
 });
 
+test('the list of invalid fields disappears once they are corrected', async () => {
+  await openNewForm();
+  await pickTime('End time', TEST_NOW + DAY_MS);
+  await submitForm();
+  expect(screen.getByText(/^Still to check/)).toBeOnTheScreen();
+  await pickTime('End time', TEST_NOW);
+  expect(screen.queryByText(/^Still to check/)).toBeNull();
+});
+
 test('stops the end at the current time when the start moves later', async () => {
   await openNewForm();
   await pickTime('Start time', TEST_NOW - HOUR_MS);

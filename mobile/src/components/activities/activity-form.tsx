@@ -8,6 +8,7 @@ import { FieldError } from '@/components/ui/text-field';
 import type { Activity } from '@/domain/activity';
 import { getComparisonKey } from '@/domain/text';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useFormErrors } from '@/hooks/use-form-errors';
 import { useFormatter } from '@/hooks/use-formatter';
 import {
   applyActivityValues,
@@ -45,7 +46,8 @@ export function ActivityForm({ activity, isNew = false, navigateAfterSave }: Act
     defaultValues: getActivityValues(activity, name),
     mode: 'onChange',
   });
-  const { isDirty, isSubmitted, errors } = useFormState({ control: form.control });
+  const { isDirty, isSubmitted } = useFormState({ control: form.control });
+  const errors = useFormErrors(form.control);
   const leaveForm = useDiscardGuard(isDirty);
   const hasSubmitErrors = isSubmitted && Object.keys(errors).length > 0;
 

@@ -17,6 +17,7 @@ import { useSpotForecast } from '@/hooks/forecast/use-spot-states';
 import { usePostReport } from '@/hooks/reports/use-post-report';
 import { useReporterPosition } from '@/hooks/reports/use-reporter-position';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useFormErrors } from '@/hooks/use-form-errors';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 import {
@@ -59,7 +60,8 @@ export function ReportForm({ spots, initialSpot }: ReportFormProps) {
     resetOptions: { keepDirtyValues: true },
   });
   const { control, handleSubmit } = form;
-  const { isDirty, errors } = useFormState({ control });
+  const { isDirty } = useFormState({ control });
+  const errors = useFormErrors(control);
   const leaveForm = useDiscardGuard(isDirty);
   const { submitDraft, isPosting, wasSentEarlier, error, clearError } = usePostReport(() =>
     leaveForm(),

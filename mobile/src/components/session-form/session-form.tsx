@@ -14,6 +14,7 @@ import { getSnapshotKey } from '@/domain/sessions/session-snapshot';
 import { useTakeSnapshot } from '@/hooks/forecast/use-session-snapshot';
 import { useSpotForecast } from '@/hooks/forecast/use-spot-states';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useFormErrors } from '@/hooks/use-form-errors';
 import { createResolver } from '@/lib/forms/schema-resolver';
 import {
   createSessionFormSchema,
@@ -59,7 +60,8 @@ export function SessionForm({ values, session, isImport = false }: SessionFormPr
     defaultValues: initialValues,
   });
   const { control, handleSubmit } = form;
-  const { isDirty, errors } = useFormState({ control });
+  const { isDirty } = useFormState({ control });
+  const errors = useFormErrors(control);
   const leaveForm = useDiscardGuard(isDirty);
   const startSnapshot = useTakeSnapshot();
   const spot = useWatch({ control, name: 'spot' });
@@ -98,7 +100,7 @@ export function SessionForm({ values, session, isImport = false }: SessionFormPr
           message={t('sessionForm.errors.incomplete', { fields: invalidLabels.join(', ') })}
         />
       )}
-      {errors.root?.message && <FieldError message={errors.root.message} />}
+      <FieldError message={errors.root?.message} />
       <Button label={t('sessionForm.save')} onPress={() => submitSession()} />
     </>
   );

@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { useFormContext, useFormState, useWatch } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,6 +8,7 @@ import { ListCard } from '@/components/ui/list';
 import { FieldError } from '@/components/ui/text-field';
 import { MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
 import { getSameClockTime, hasDifferentUtcOffset } from '@/domain/time-zone';
+import { useFormErrors } from '@/hooks/use-form-errors';
 import { useFormatter } from '@/hooks/use-formatter';
 import { getShiftedEndTime, type SessionFormValues } from '@/lib/forms/session-form';
 
@@ -30,7 +31,7 @@ export function TimeFields({ timeZone, hasSavedClockTimes, isRecorded }: TimeFie
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const { control, getValues, setValue, trigger } = useFormContext<SessionFormValues>();
-  const { errors } = useFormState({ control });
+  const errors = useFormErrors(control);
   const [startTime, endTime] = useWatch({ control, name: FIELD_NAMES });
   const times = { startTime, endTime };
   const hasEnteredTimes = useRef(hasSavedClockTimes);
