@@ -3,6 +3,7 @@ import { splitIntoChunks } from '@/lib/chunk';
 
 import { decodeSession, SESSION_KEY_PREFIX } from './session-format';
 import { quarantineEntry } from './storage/corrupt-entries';
+import { readBatch } from './storage/read-batch';
 import type { StorageConnection } from './storage/storage-connection';
 import { listKeys } from './storage/storage-keys';
 import type { StorageProblem } from './storage/storage-problems';
@@ -17,23 +18,16 @@ export async function readSessions(connection: StorageConnection) {
   const sessionsById = new Map<string, Session>();
   let problem: StorageProblem | undefined;
 
-  /** One unreadable row fails a whole multiGet, so each key is then read alone. */
-  async function readBatch(keys: string[]): ReturnType<typeof storage.multiGet> {
-    try {
-      return await storage.multiGet(keys);
-    } catch (error) {
-      if (keys.length > 1) return (await Promise.all(keys.map((key) => readBatch([key])))).flat();
-      logger.logError(`Read ${keys[0]}`, error);
-      problem = 'recordReadFailed';
-      return [];
-    }
+  function reportUnreadableKey(key: string, error: unknown): void {
+    logger.logError(`Read ${key}`, error);
+    problem = 'recordReadFailed';
   }
 
   try {
     await connection.prepareDataRead();
     const keys = await listKeys(storage, SESSION_KEY_PREFIX);
     for (const batch of splitIntoChunks(keys, READ_BATCH_SIZE)) {
-      for (const [key, text] of await readBatch(batch)) {
+      for (const [key, text] of await readBatch(storage, batch, reportUnreadableKey)) {
         if (text === null) continue;
         try {
           const session = decodeSession([key, text]);

@@ -45,6 +45,20 @@ function createFaultyStorage(storage: KeyValueStorage, shouldFail: (index: numbe
   return faultyStorage;
 }
 
+/** Fails each read that includes `key`, until that key is written or removed. */
+function createUnreadableKeyStorage(storage: KeyValueStorage, key: string): KeyValueStorage {
+  const unreadableText = storage.getItem(key);
+  return {
+    ...storage,
+    async multiGet(keys) {
+      if (keys.includes(key) && (await storage.getItem(key)) === (await unreadableText)) {
+        throw new Error('Read failed');
+      }
+      return storage.multiGet(keys);
+    },
+  };
+}
+
 async function createFilledStorage(options?: { maxBytes: number }) {
   const storage = createMemoryStorage(options);
   await openStorage(storage, createMemoryLogger());
@@ -101,6 +115,31 @@ describe('replacePersonalData', () => {
     );
     await expect(replacePersonalData(IMPORTED)).rejects.toThrow();
     expect(await restartAndRead(storage)).toEqual(PREVIOUS);
+  });
+
+  describe('with an unreadable session', () => {
+    const key = `data:sessions:${PREVIOUS.sessions[0]!.id}`;
+
+    test('leaves only the imported records', async () => {
+      const storage = await createFilledStorage();
+      await openStorage(createUnreadableKeyStorage(storage, key), createMemoryLogger());
+      await replacePersonalData(IMPORTED);
+      expect(await restartAndRead(storage)).toEqual(IMPORTED);
+    });
+
+    test.each(CHANGE_INDEXES.slice(0, 8))(
+      'changes nothing when change %i fails',
+      async (failingIndex) => {
+        const storage = await createFilledStorage();
+        const contents = await readStorageContents(storage);
+        const faultyStorage = createFaultyStorage(storage, (index) => index === failingIndex);
+        await openStorage(createUnreadableKeyStorage(faultyStorage, key), createMemoryLogger());
+
+        await expect(replacePersonalData(IMPORTED)).rejects.toThrow('Write failed');
+
+        expect(await readStorageContents(storage)).toEqual(contents);
+      },
+    );
   });
 
   test('a change made after a failed rollback survives a restart', async () => {

@@ -1,6 +1,7 @@
 import { splitIntoChunks } from '@/lib/chunk';
 import type { KeyValueStorage } from '@/services/key-value-storage';
 
+import { readBatch } from './read-batch';
 import type { StorageConnection } from './storage-connection';
 import {
   ALERT_HISTORY_KEY,
@@ -20,14 +21,17 @@ const ROLLBACK_KEY_PREFIX = 'rollback:';
 const ABSENT = 'absent';
 const BATCH_SIZE = 200;
 
-async function readEntries(storage: KeyValueStorage, prefix: string): Promise<Map<string, string>> {
+/** `errorsByKey` has the keys that could not be read. */
+async function readEntries(storage: KeyValueStorage, prefix: string) {
   const entries = new Map<string, string>();
+  const errorsByKey = new Map<string, unknown>();
+  const recordError = (key: string, error: unknown) => errorsByKey.set(key, error);
   for (const keys of splitIntoChunks(await listKeys(storage, prefix), BATCH_SIZE)) {
-    for (const [key, text] of await storage.multiGet(keys)) {
+    for (const [key, text] of await readBatch(storage, keys, recordError)) {
       if (text !== null) entries.set(key, text);
     }
   }
-  return entries;
+  return { entries, errorsByKey };
 }
 
 /** Removes the keys whose text is ABSENT, which frees space, then writes the others. */
@@ -57,10 +61,15 @@ export async function rollBackReplacement(connection: StorageConnection): Promis
   const { storage } = connection;
   try {
     if ((await storage.getItem(ROLLBACK_MARKER_KEY)) === null) return;
-    const currentEntries = await readEntries(storage, DATA_KEY_PREFIX);
-    const changes = [...(await readEntries(storage, ROLLBACK_KEY_PREFIX))]
+    const current = await readEntries(storage, DATA_KEY_PREFIX);
+    const previous = await readEntries(storage, ROLLBACK_KEY_PREFIX);
+    if (previous.errorsByKey.size > 0) throw [...previous.errorsByKey.values()][0];
+    const changes = [...previous.entries]
       .map(([key, text]): StorageEntry => [key.slice(ROLLBACK_KEY_PREFIX.length), text])
-      .filter(([key, text]) => text !== (currentEntries.get(key) ?? ABSENT));
+      .filter(
+        ([key, text]) =>
+          current.errorsByKey.has(key) || text !== (current.entries.get(key) ?? ABSENT),
+      );
     await applyChanges(storage, changes);
     await storage.removeItem(ROLLBACK_MARKER_KEY);
   } catch (cause) {
@@ -72,6 +81,7 @@ export async function rollBackReplacement(connection: StorageConnection): Promis
 /**
  * Makes `entries` the only data entries, or rejects and leaves the previous ones. multiSet is not
  * a transaction on iOS and the app can be killed, so the previous texts are first copied to storage.
+ * An unreadable entry cannot be copied, so it changes last.
  */
 export async function replaceDataEntries(
   connection: StorageConnection,
@@ -80,12 +90,13 @@ export async function replaceDataEntries(
   const { storage } = connection;
   await rollBackReplacement(connection);
   await removeRollbackEntries(storage);
-  const previousEntries = await readEntries(storage, DATA_KEY_PREFIX);
+  const { entries: previousEntries, errorsByKey } = await readEntries(storage, DATA_KEY_PREFIX);
   const nextEntries = new Map(entries);
   const getPreviousText = (key: string) => previousEntries.get(key) ?? ABSENT;
+  const getNextEntry = (key: string): StorageEntry => [key, nextEntries.get(key) ?? ABSENT];
   const changes = [...new Set([...previousEntries.keys(), ...nextEntries.keys()])]
-    .map((key): StorageEntry => [key, nextEntries.get(key) ?? ABSENT])
-    .filter(([key, text]) => text !== getPreviousText(key));
+    .map(getNextEntry)
+    .filter(([key, text]) => !errorsByKey.has(key) && text !== getPreviousText(key));
 
   try {
     for (const batch of splitIntoChunks(changes, BATCH_SIZE)) {
@@ -95,6 +106,7 @@ export async function replaceDataEntries(
     }
     await storage.setItem(ROLLBACK_MARKER_KEY, 'true');
     await applyChanges(storage, changes);
+    await applyChanges(storage, [...errorsByKey.keys()].map(getNextEntry));
     await storage.removeItem(ROLLBACK_MARKER_KEY);
   } catch (error) {
     // A RollbackError would otherwise hide `error`.
