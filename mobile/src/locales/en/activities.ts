@@ -62,7 +62,10 @@ export const activities = {
       },
       hasSwellLimits: { title: 'Limit the swell', hint: 'Turn off if waves do not matter.' },
       hasMinPeriod: { title: 'Require a wave period', hint: 'Rules out short chop.' },
-      hasGustMargin: { title: 'Limit the gusts', hint: 'Stronger gusts make the hour a No.' },
+      hasGustMargin: {
+        title: 'Limit the gusts',
+        hint: 'Stronger gusts, forecast or measured nearby, make the hour a No.',
+      },
       avoidsOffshore: {
         title: 'Avoid offshore wind',
         hint: 'Wind that blows you out to sea makes the hour a No.',

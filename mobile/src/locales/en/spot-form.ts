@@ -107,7 +107,7 @@ export const spotForm = {
   },
   pause: {
     title: 'Pause this spot',
-    subtitle: 'It keeps its card, and leaves the planner and the next session.',
+    subtitle: 'It keeps its card, and leaves the planner, the next session and alerts.',
   },
   flatWater: {
     title: 'Flat water',

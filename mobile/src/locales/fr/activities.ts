@@ -66,7 +66,10 @@ export const activities: typeof english = {
         hint: 'À désactiver si les vagues importent peu.',
       },
       hasMinPeriod: { title: 'Exiger une période', hint: 'Écarte le clapot court.' },
-      hasGustMargin: { title: 'Limiter les rafales', hint: 'Au-delà, le verdict est Non.' },
+      hasGustMargin: {
+        title: 'Limiter les rafales',
+        hint: 'Au-delà, prévues ou mesurées sur place, le verdict est Non.',
+      },
       avoidsOffshore: {
         title: 'Éviter le vent de terre',
         hint: 'Si le vent pousse vers le large, le verdict est Non.',

@@ -109,7 +109,7 @@ export const spotForm: typeof english = {
   },
   pause: {
     title: 'Mettre ce spot en pause',
-    subtitle: 'Il garde sa carte, mais quitte le planning et la prochaine session.',
+    subtitle: 'Il garde sa carte, mais quitte le planning, la prochaine session et les alertes.',
   },
   flatWater: {
     title: 'Eau plate',
