@@ -13,7 +13,7 @@ const CHANGE_OPTIONS = { settings: { isChangeOn: true } };
 const [EVENING_ALERT] = runDecision([[1, 13, 19]], { settings: { isEveningOn: true } }).alerts;
 const APPEARED = runDecision(THURSDAY, CHANGE_OPTIONS);
 
-function decideOffAlert(spans: WindSpan[], now = getTime(0, 15)) {
+function decideChangeAlert(spans: WindSpan[], now = getTime(0, 15)) {
   return runDecision(spans, { ...CHANGE_OPTIONS, history: APPEARED.history, now }).alerts[0]!;
 }
 
@@ -46,14 +46,25 @@ test.each([
 });
 
 test('a window that is off says how far the wind has dropped', () => {
-  expect(formatText(decideOffAlert([[2, 13, 19, 10]]))).toEqual({
+  expect(formatText(decideChangeAlert([[2, 13, 19, 10]]))).toEqual({
     title: 'Thursday at Penthièvre is off',
     body: expect.stringContaining('The wind has dropped to 10 kt.'),
   });
 });
 
+test('a window that lost most of its hours has its new hours and the reason', () => {
+  expect(formatText(decideChangeAlert([[2, 13, 15]]))).toEqual({
+    title: 'Thursday has new hours at Penthièvre',
+    body: expect.stringMatching(
+      /^Kitesurf 13:00–15:00.*, 20 kt W\. Not enough wind in the other hours\. Forecast from/,
+    ),
+  });
+});
+
 test('the day is worded for the time at which the alert fires', () => {
-  expect(formatText(decideOffAlert([], getTime(1, 23))).title).toBe('Today at Penthièvre is off');
+  expect(formatText(decideChangeAlert([], getTime(1, 23))).title).toBe(
+    'Today at Penthièvre is off',
+  );
 });
 
 test('a forecast from an earlier day is named with its weekday', () => {

@@ -31,8 +31,8 @@ export type AlertTarget = z.infer<typeof alertTargetSchema>;
 
 const alertRecordSchema = z.object({
   id: z.string(),
-  /** 'appeared' and 'off' are the two changes of plan. */
-  kind: z.enum(['evening', 'appeared', 'off']),
+  /** All but 'evening' are changes of plan. 'changed' gives an announced window new hours. */
+  kind: z.enum(['evening', 'appeared', 'changed', 'off']),
   fireAt: z.number(),
   /** When the forecast behind the alert was downloaded. */
   fetchedAt: z.number(),
@@ -55,6 +55,6 @@ export const EMPTY_ALERT_HISTORY: AlertHistory = { delivered: [], scheduled: [] 
 export interface Alert extends AlertRecord {
   /** For 'off', its hours are the current forecast of the span that was announced. */
   spotWindow: SpotWindow;
-  /** For 'off': what rules the window out. */
+  /** For 'off' and 'changed': what rules out the hours that were announced. */
   limitingFactor?: LimitingFactor;
 }

@@ -36,7 +36,8 @@ function listOpenAnnouncements(records: AlertRecord[]): AlertRecord[] {
   );
 }
 
-function decideOffAlert(
+/** Returns an 'off' or 'changed' alert once most remaining hours of `target` are in no window. */
+function decideLossAlert(
   { target, fetchedAt }: AlertRecord,
   fireAt: number,
   context: AlertContext,
@@ -46,7 +47,8 @@ function decideOffAlert(
   if (!row || row.fetchedAt <= fetchedAt) return undefined;
   // What a successful refresh found during the night still holds after a failed one.
   const isPending = pending.some(
-    (alert) => alert.kind === 'off' && isSameWindow(alert.target, target),
+    (alert) =>
+      (alert.kind === 'off' || alert.kind === 'changed') && isSameWindow(alert.target, target),
   );
   if (row.hasRefreshFailed && !isPending) return undefined;
 
@@ -54,15 +56,23 @@ function decideOffAlert(
   const hours = days
     .flatMap((day) => day.hours)
     .filter(({ time }) => time >= target.start && time < target.end && time + HOUR_MS > fireAt);
-  if (hours.length < MIN_WINDOW_HOUR_COUNT || findOverlapping(windows, target)) return undefined;
+  const keptHours = hours.filter(({ time }) =>
+    windows.some(({ start, end }) => time >= start && time < end),
+  );
+  if (hours.length < MIN_WINDOW_HOUR_COUNT || 2 * keptHours.length >= hours.length)
+    return undefined;
   const levels = hours.map((hour) => computeLevel(hour, row.activity, conditions));
+  if (levels.includes('noData')) return undefined;
+
+  const freeWindows = listFreeWindows(row.plan, context).filter(({ end }) => end > fireAt);
+  const newWindow = findOverlapping(freeWindows, target);
   // `windows` omits a window that is about to end, so close to the start any Go hour counts.
   const isImminent = target.start - now < MIN_WINDOW_HOUR_COUNT * HOUR_MS;
-  if (levels.includes('noData') || (isImminent && levels.includes('go'))) return undefined;
+  if (!newWindow && isImminent && levels.includes('go')) return undefined;
 
-  const spotWindow = rateWindow(row, { start: target.start, end: target.end, hours }, context);
+  const window = newWindow ?? { start: target.start, end: target.end, hours };
   return {
-    ...createAlert('off', fireAt, spotWindow, rows),
+    ...createAlert(newWindow ? 'changed' : 'off', fireAt, rateWindow(row, window, context), rows),
     limitingFactor: findLimitingFactor(hours, row.activity, conditions),
   };
 }
@@ -106,11 +116,11 @@ function decideNextChange(
   );
   if (sameDayChanges.length >= MAX_DAILY_COUNT) return undefined;
 
-  const [offAlert] = listOpenAnnouncements(records)
-    .flatMap((announcement) => decideOffAlert(announcement, fireAt, context) ?? [])
+  const [lossAlert] = listOpenAnnouncements(records)
+    .flatMap((announcement) => decideLossAlert(announcement, fireAt, context) ?? [])
     .sort((a, b) => a.target.start - b.target.start);
   // New windows never use up both of a day's alerts.
-  if (offAlert || sameDayChanges.some(({ kind }) => kind === 'appeared')) return offAlert;
+  if (lossAlert || sameDayChanges.some(({ kind }) => kind === 'appeared')) return lossAlert;
   return decideAppearedAlert(records, fireAt, context);
 }
 

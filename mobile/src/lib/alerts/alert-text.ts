@@ -65,6 +65,10 @@ export function formatAlert(
       : [
           [session, text.measureText, formatTide(alert, context)].filter(Boolean).join(', '),
           text.gearText && t('notifications.take', { gear: text.gearText }),
+          alert.limitingFactor &&
+            t('notifications.otherHours', {
+              reason: t(`planner.limitingFactors.${alert.limitingFactor}`),
+            }),
         ];
   const title = t(`notifications.titles.${alert.kind}`, {
     day: formatDay(alert, context),

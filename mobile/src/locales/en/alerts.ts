@@ -1,6 +1,6 @@
 export const alerts = {
   title: 'Alerts',
-  info: 'Alerts cover your favourites, within your free hours, and only windows that are likely.\n\nThe evening before, you get one alert for tomorrow’s best window.\n\nA plan changes when a window appears within 3 days, or when one that we announced falls through. You get at most two of these a day, and none from {{quietStart}} to {{quietEnd}}.\n\nYour phone works them out, with no account, from a forecast at most 36 hours old. It can check late or not at all, so look at the forecast before you go.',
+  info: 'Alerts cover your favourites, within your free hours, and only windows that are likely.\n\nThe evening before, you get one alert for tomorrow’s best window.\n\nA plan changes when a window appears within 3 days, or when one that we announced falls through or loses most of its hours. You get at most two of these a day, and none from {{quietStart}} to {{quietEnd}}.\n\nYour phone works them out, with no account, from a forecast at most 36 hours old. It can check late or not at all, so look at the forecast before you go.',
   evening: {
     title: 'The evening before',
     hint: 'At {{time}}, for a likely window at a favourite',

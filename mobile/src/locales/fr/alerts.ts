@@ -2,7 +2,7 @@ import type { alerts as english } from '../en/alerts';
 
 export const alerts: typeof english = {
   title: 'Alertes',
-  info: 'Les alertes portent sur vos favoris, pendant vos heures libres, et seulement sur les créneaux probables.\n\nLa veille au soir, vous recevez une alerte pour le meilleur créneau du lendemain.\n\nLe programme change quand un créneau apparaît dans les 3 jours, ou quand un créneau annoncé tombe à l’eau. Vous recevez au plus deux de ces alertes par jour, et aucune de {{quietStart}} à {{quietEnd}}.\n\nVotre téléphone les calcule, sans compte, avec une prévision de 36 heures au plus. Il peut vérifier en retard, ou pas du tout\u00A0: regardez la prévision avant de partir.',
+  info: 'Les alertes portent sur vos favoris, pendant vos heures libres, et seulement sur les créneaux probables.\n\nLa veille au soir, vous recevez une alerte pour le meilleur créneau du lendemain.\n\nLe programme change quand un créneau apparaît dans les 3 jours, ou quand un créneau annoncé tombe à l’eau ou perd la plupart de ses heures. Vous recevez au plus deux de ces alertes par jour, et aucune de {{quietStart}} à {{quietEnd}}.\n\nVotre téléphone les calcule, sans compte, avec une prévision de 36 heures au plus. Il peut vérifier en retard, ou pas du tout\u00A0: regardez la prévision avant de partir.',
   evening: {
     title: 'La veille au soir',
     hint: 'À {{time}}, pour un créneau probable sur un favori',

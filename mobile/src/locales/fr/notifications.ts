@@ -4,6 +4,7 @@ export const notifications: typeof english = {
   titles: {
     evening: '{{day}}, c’est bon {{spot, at}}',
     appeared: '{{day}}, un créneau s’ouvre {{spot, at}}',
+    changed: '{{day}} {{spot, at}}, l’horaire change',
     off: '{{day}} {{spot, at}}, ce n’est plus bon',
   },
   today: 'aujourd’hui',
@@ -17,5 +18,6 @@ export const notifications: typeof english = {
   take: 'À prendre\u00A0: {{gear}}',
   windLow: 'Le vent est tombé à {{wind}}',
   windHigh: 'Le vent est monté à {{wind}}',
+  otherHours: '{{reason}} le reste du temps',
   source: 'Prévision de {{time}}',
 };

@@ -45,6 +45,7 @@ describe('an announced window', () => {
   test.each<[string, WindSpan[]]>([
     ['is unchanged', THURSDAY],
     ['shifts by one hour', [[2, 14, 20]]],
+    ['keeps half of its hours', [[2, 13, 16]]],
     ['is joined by another on its day', [[2, 8, 11], ...THURSDAY]],
     ['loses its data', [[2, 13, 19, null]]],
   ])('is no news when it %s', (_, spans) => {
@@ -82,6 +83,50 @@ describe('an announced window', () => {
     expect(decide([], { ...options, history: nightHistory }).alerts).toMatchObject([
       { kind: 'off', fireAt: getTime(1, 7) },
     ]);
+  });
+});
+
+describe('an announced window that loses most of its hours', () => {
+  const { history } = decide(THURSDAY);
+  const now = getTime(0, 15);
+  const SHORTENED: WindSpan[] = [[2, 13, 15]];
+
+  test.each<WindSpan>([
+    [2, 13, 15],
+    [2, 18, 21],
+    [2, 9, 14],
+  ])('is announced on day %d with its new hours, %d to %d', (dayIndex, startHour, endHour) => {
+    const target = { start: getTime(dayIndex, startHour), end: getTime(dayIndex, endHour) };
+    expect(decide([[dayIndex, startHour, endHour]], { history, now }).alerts).toMatchObject([
+      { kind: 'changed', limitingFactor: 'windLow', target },
+    ]);
+  });
+
+  test('is announced shortly before its start', () => {
+    expect(decide(SHORTENED, { history, now: getTime(2, 12) }).alerts).toMatchObject([
+      { kind: 'changed' },
+    ]);
+  });
+
+  test('is off when its new hours are not free', () => {
+    const span = { startHour: 13, endHour: 24 };
+    const freeHours = { weekdays: span, weekends: span };
+    expect(decide([[2, 9, 14]], { history, now, freeHours }).alerts).toMatchObject([
+      { kind: 'off' },
+    ]);
+  });
+
+  test('is not announced after a failed refresh', () => {
+    expect(decide(SHORTENED, { history, now, hasRefreshFailed: true }).alerts).toEqual([]);
+  });
+
+  test.each<[string, WindSpan[], string[]]>([
+    ['is announced only once', SHORTENED, []],
+    ['is off when the rest falls through', [], ['off']],
+  ])('%s', (_, spans, expectedKinds) => {
+    const changedHistory = decide(SHORTENED, { history, now }).history;
+    const { alerts } = decide(spans, { history: changedHistory, now: getTime(1, 9) });
+    expect(alerts.map(({ kind }) => kind)).toEqual(expectedKinds);
   });
 });
 
