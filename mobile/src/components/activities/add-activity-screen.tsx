@@ -3,9 +3,9 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LimitScreen } from '@/components/ui/limit-screen';
+import { RecordLimitGuard } from '@/components/ui/record-limit-guard';
 import { createStartingActivity, MAX_ACTIVITY_COUNT } from '@/domain/activity';
-import { activityCollection } from '@/stores/collections';
+import { useActivities } from '@/stores/activities';
 import { useSpots } from '@/stores/spots';
 
 import { ActivityForm } from './activity-form';
@@ -14,29 +14,26 @@ export function AddActivityScreen() {
   const { t } = useTranslation();
   const { origin } = useLocalSearchParams<{ origin?: string }>();
   const offersSpots = useSpots().length > 0 && origin !== 'spot';
-  // Read once, so that saving the last allowed activity does not replace the closing form.
-  const [isAtLimit] = useState(() => activityCollection.getValue().length >= MAX_ACTIVITY_COUNT);
+  const activityCount = useActivities().length;
   const [activity] = useState(() => ({ ...createStartingActivity('kitesurf'), id: randomUUID() }));
 
   function openSpots(): void {
     router.replace(`/activity/spots/${activity.id}`);
   }
 
-  if (!isAtLimit) {
-    return (
+  return (
+    <RecordLimitGuard
+      scope="activities"
+      header={t('activities.form.newTitle')}
+      icon="options"
+      recordCount={activityCount}
+      limit={MAX_ACTIVITY_COUNT}
+    >
       <ActivityForm
         activity={activity}
         isNew
         navigateAfterSave={offersSpots ? openSpots : undefined}
       />
-    );
-  }
-  return (
-    <LimitScreen
-      header={t('activities.form.newTitle')}
-      icon="options"
-      title={t('activities.limit.title')}
-      message={t('activities.limit.message', { limit: MAX_ACTIVITY_COUNT })}
-    />
+    </RecordLimitGuard>
   );
 }

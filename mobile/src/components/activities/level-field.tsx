@@ -4,15 +4,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Banner } from '@/components/ui/banner';
-import { SegmentedControl } from '@/components/ui/segmented-control';
-import { FieldLabel } from '@/components/ui/text-field';
 import { SPACING } from '@/constants/theme';
-import { findMatchingLevel, getLevelLimits, hasLevels, LEVELS, type Level } from '@/domain/levels';
+import { findMatchingLevel, getLevelLimits, hasLevels, type Level } from '@/domain/levels';
 import {
   getLimitValues,
   pickEnabledNumbers,
   type ActivityFormValues,
 } from '@/lib/forms/activity-form';
+
+import { LevelControl } from './level-control';
 
 /** The presets of the selected sport, with the one that the form's values match. */
 export function LevelField() {
@@ -32,10 +32,8 @@ export function LevelField() {
   if (!hasLevels(sport)) return <Banner tone="info" message={t('activities.notSafetyLimits')} />;
   return (
     <View style={styles.field}>
-      <FieldLabel label={t('activities.form.level')} />
-      <SegmentedControl
+      <LevelControl
         label={t('activities.form.level')}
-        options={LEVELS.map((value) => ({ value, label: t(`activities.levels.${value}`) }))}
         value={matchingLevel}
         onChange={applyLevel}
       />

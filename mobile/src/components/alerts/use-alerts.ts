@@ -17,15 +17,15 @@ export function useAlerts() {
 
   useFocusEffect(
     useCallback(() => {
-      function readAccess(): void {
+      function readPermissions(): void {
         Promise.all([
           notifications.getPermission().then(setPermission),
           backgroundTask.isAvailable().then(setIsBackgroundAvailable),
         ]).catch((error) => logger.logError('Read the alert permissions', error));
       }
-      readAccess();
+      readPermissions();
       const subscription = AppState.addEventListener('change', (state) => {
-        if (state === 'active') readAccess();
+        if (state === 'active') readPermissions();
       });
       return () => subscription.remove();
     }, [notifications, backgroundTask, logger]),
@@ -45,14 +45,14 @@ export function useAlerts() {
   }
 
   const isOn = settings.isEveningOn || settings.isChangeOn;
-  const isBlocked = permission !== null && permission !== 'granted';
+  const isPermissionMissing = permission !== null && permission !== 'granted';
   return {
     settings,
     /** Null until it is read. */
     permission,
     isOn,
     /** True if the rider wants alerts, and the phone does not allow notifications. */
-    isBlocked: isBlocked && (isOn || wasRefused),
+    isBlocked: isPermissionMissing && (isOn || wasRefused),
     isActive: isOn && permission === 'granted',
     wasRefused,
     isBackgroundAvailable,

@@ -46,7 +46,7 @@ export function KeyScreen() {
     retry: false,
     gcTime: 0,
   });
-  if (isFetchedAfterMount) return <KeyForm saved={data ?? null} />;
+  if (isFetchedAfterMount) return <KeyForm savedEndpoint={data ?? null} />;
   return (
     <Screen title={t('assistant.setup.title')} headerLeft={<BackButton />}>
       {null}
@@ -54,13 +54,18 @@ export function KeyScreen() {
   );
 }
 
-function KeyForm({ saved }: { saved: AiEndpoint | null }) {
+function KeyForm({ savedEndpoint }: { savedEndpoint: AiEndpoint | null }) {
   const { t } = useTranslation();
   const { secrets } = useServices();
   const [hasWriteFailed, setHasWriteFailed] = useState(false);
   const form = useForm<AiCredential>({
-    defaultValues: { provider: 'openai', ...AI_PROVIDER_DEFAULTS.openai, ...saved, apiKey: '' },
-    resolver: createResolver(createCredentialFormSchema(t, saved)),
+    defaultValues: {
+      provider: 'openai',
+      ...AI_PROVIDER_DEFAULTS.openai,
+      ...savedEndpoint,
+      apiKey: '',
+    },
+    resolver: createResolver(createCredentialFormSchema(t, savedEndpoint)),
   });
   const { isDirty, isSubmitting } = form.formState;
   const [provider, baseUrl] = useWatch({ control: form.control, name: ['provider', 'baseUrl'] });
@@ -68,7 +73,8 @@ function KeyForm({ saved }: { saved: AiEndpoint | null }) {
 
   function selectProvider(nextProvider: AiProvider): void {
     if (nextProvider === provider) return;
-    const endpoint = saved?.provider === nextProvider ? saved : AI_PROVIDER_DEFAULTS[nextProvider];
+    const endpoint =
+      savedEndpoint?.provider === nextProvider ? savedEndpoint : AI_PROVIDER_DEFAULTS[nextProvider];
     form.setValue('provider', nextProvider, { shouldDirty: true });
     form.setValue('baseUrl', endpoint.baseUrl, { shouldDirty: true });
     form.setValue('model', endpoint.model, { shouldDirty: true });
@@ -99,10 +105,10 @@ function KeyForm({ saved }: { saved: AiEndpoint | null }) {
   return (
     <FormProvider {...form}>
       <FormScreen title={t('assistant.setup.title')} footer={footer}>
-        <Card title={saved ? undefined : t('assistant.setup.promptTitle')}>
+        <Card title={savedEndpoint ? undefined : t('assistant.setup.promptTitle')}>
           <AppText>{t('assistant.setup.prompt')}</AppText>
         </Card>
-        {!saved && <OfflineSummary />}
+        {!savedEndpoint && <OfflineSummary />}
         <View>
           <FieldLabel label={t('assistant.setup.provider')} />
           <PillWrap label={t('assistant.setup.provider')}>
@@ -134,7 +140,9 @@ function KeyForm({ saved }: { saved: AiEndpoint | null }) {
           name="apiKey"
           label={t('assistant.setup.key')}
           placeholder={
-            canReuseKey(saved, { provider, baseUrl }) ? t('assistant.setup.keySaved') : undefined
+            canReuseKey(savedEndpoint, { provider, baseUrl })
+              ? t('assistant.setup.keySaved')
+              : undefined
           }
           secureTextEntry
           {...VERBATIM_INPUT_PROPS}
@@ -144,7 +152,7 @@ function KeyForm({ saved }: { saved: AiEndpoint | null }) {
           label={t('assistant.setup.model')}
           {...VERBATIM_INPUT_PROPS}
         />
-        {saved && (
+        {savedEndpoint && (
           <DeleteButton
             label={t('assistant.setup.remove')}
             confirmation={{

@@ -1,9 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LimitScreen } from '@/components/ui/limit-screen';
 import { NotFoundScreen } from '@/components/ui/not-found-screen';
+import { RecordLimitGuard } from '@/components/ui/record-limit-guard';
 import { MAX_GEAR_COUNT } from '@/domain/gear';
 import { useActivities } from '@/stores/activities';
 import { useGear } from '@/stores/gear';
@@ -14,16 +13,18 @@ export function AddGearScreen() {
   const { t } = useTranslation();
   const { activityId } = useLocalSearchParams<{ activityId?: string }>();
   const activity = useActivities().find(({ id }) => id === activityId);
-  // A snapshot, so that the saved item does not trigger the limit during the transition.
-  const [itemCount] = useState(useGear().length);
+  const itemCount = useGear().length;
   if (!activity) return <NotFoundScreen />;
-  if (itemCount < MAX_GEAR_COUNT) return <GearForm activity={activity} />;
+
   return (
-    <LimitScreen
+    <RecordLimitGuard
+      scope="gear"
       header={t('gear.form.addTitle')}
       icon="bag-handle"
-      title={t('gear.limit.title')}
-      message={t('gear.limit.message', { limit: MAX_GEAR_COUNT })}
-    />
+      recordCount={itemCount}
+      limit={MAX_GEAR_COUNT}
+    >
+      <GearForm activity={activity} />
+    </RecordLimitGuard>
   );
 }

@@ -22,7 +22,7 @@ export function UnitsCard() {
   return (
     <>
       <SectionTitle title={t('more.settings.unitsTitle')} />
-      <Card testID="units-card" style={styles.card}>
+      <Card testID="units-card">
         {UNIT_SETTING_NAMES.map((name) => (
           <UnitRow key={name} name={name} />
         ))}
@@ -58,7 +58,6 @@ function UnitRow({ name }: { name: (typeof UNIT_SETTING_NAMES)[number] }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.sm },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { FormProvider, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +5,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { FormScreen } from '@/components/ui/form-screen';
 import { FormTextField } from '@/components/ui/form-text-field';
-import { LimitScreen } from '@/components/ui/limit-screen';
+import { RecordLimitGuard } from '@/components/ui/record-limit-guard';
 import { MAX_FEED_SOURCE_COUNT } from '@/domain/news/feed-source';
 import { useAddFeedSource } from '@/hooks/news/use-add-feed-source';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
@@ -19,16 +18,17 @@ import { describeFeedError } from './describe-feed-error';
 
 export function AddSourceScreen() {
   const { t } = useTranslation();
-  // A snapshot, so that the saved source does not trigger the limit during the transition.
-  const [sourceCount] = useState(useFeedSources().length);
-  if (sourceCount < MAX_FEED_SOURCE_COUNT) return <AddSourceForm />;
+  const sourceCount = useFeedSources().length;
   return (
-    <LimitScreen
+    <RecordLimitGuard
+      scope="news"
       header={t('news.add.title')}
       icon="newspaper"
-      title={t('news.limit.title')}
-      message={t('news.limit.message', { limit: MAX_FEED_SOURCE_COUNT })}
-    />
+      recordCount={sourceCount}
+      limit={MAX_FEED_SOURCE_COUNT}
+    >
+      <AddSourceForm />
+    </RecordLimitGuard>
   );
 }
 

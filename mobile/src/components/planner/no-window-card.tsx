@@ -16,11 +16,11 @@ export function NoWindowCard({ rows, hasHiddenWindows }: NoWindowCardProps) {
 
   function formatReason(): string {
     if (hasHiddenWindows) return t('planner.notFree.message');
-    const main = findMainLimitingFactor(rows);
-    if (!main) return t('planner.noWindow.noReason');
+    const mainFactor = findMainLimitingFactor(rows);
+    if (!mainFactor) return t('planner.noWindow.noReason');
     return t('planner.noWindow.reason', {
-      factor: t(`planner.limitingFactors.${main.factor}`),
-      count: main.dayCount,
+      factor: t(`planner.limitingFactors.${mainFactor.factor}`),
+      count: mainFactor.dayCount,
     });
   }
 

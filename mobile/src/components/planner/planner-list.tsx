@@ -32,7 +32,7 @@ type Item = { key: string } & (
   | { kind: 'grid'; rows: PlannerRowState[]; hasTitle: boolean }
 );
 
-/** The best windows are on different days. The others follow the toggle, which so stays in place. */
+/** The best windows are on different days. The others follow the toggle, so that it never moves. */
 function listItems({ rows, windows }: Planner, showsAllWindows: boolean): Item[] {
   const bestWindows = pickBestWindows(windows).slice(0, BEST_WINDOW_COUNT);
   const otherWindows = windows.filter((spotWindow) => !bestWindows.includes(spotWindow));

@@ -65,7 +65,6 @@ export function CoordinateField({ axis, onEnter, onSubmitEditing }: CoordinateFi
       style={[styles.field, { flexBasis: MIN_FIELD_WIDTH * fontScale }]}
       accessory={
         <Touchable
-          role="button"
           label={t(`position.${axis}.negate`)}
           onPress={() => onEnter({ [axis]: negateCoordinateText(value) }, invalid)}
         >

@@ -20,7 +20,6 @@ export function MyLocationButton({ isBusy, onPress }: MyLocationButtonProps) {
   const colors = useColors();
   return (
     <Touchable
-      role="button"
       label={t('position.myLocation')}
       aria-busy={isBusy}
       onPress={isBusy ? undefined : onPress}

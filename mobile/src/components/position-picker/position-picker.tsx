@@ -26,8 +26,8 @@ interface PositionPickerProps {
 
 /**
  * A map above the `latitude` and `longitude` fields of the enclosing FormProvider, whose schema
- * extends `createPositionSchema` inside `acceptCoordinatePair`. It is
- * drawn edge to edge, as FormScreen's `top`.
+ * extends `createPositionSchema` inside `acceptCoordinatePair`. It is drawn edge
+ * to edge, as FormScreen's `top`.
  */
 export function PositionPicker({ fallbackCenter, onSubmitEditing }: PositionPickerProps) {
   const { t } = useTranslation();

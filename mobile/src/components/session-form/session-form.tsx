@@ -68,17 +68,18 @@ export function SessionForm({ values, session, isImport = false }: SessionFormPr
   const forecast = useSpotForecast(spot.timeZone ? null : spot);
   const timeZone = spot.timeZone ?? forecast?.timeZone;
 
-  const submitSession = handleSubmit((submitted) => {
+  const submitSession = handleSubmit((fields) => {
     // A snapshot can have arrived since the form opened.
-    const previous = sessionStore.getSession(sessionId);
-    const spotWithZone = { ...submitted.spot, timeZone: timeZone ?? null };
-    const saved = toSession(sessionId, { ...submitted, spot: spotWithZone }, previous);
-    if (!hasLogCapacity(sessionStore.store.getState().sessions, saved)) {
+    const previousSession = sessionStore.getSession(sessionId);
+    const spotWithZone = { ...fields.spot, timeZone: timeZone ?? null };
+    const nextSession = toSession(sessionId, { ...fields, spot: spotWithZone }, previousSession);
+    if (!hasLogCapacity(sessionStore.store.getState().sessions, nextSession)) {
       form.setError('root', { message: t('data.logFull') });
       return;
     }
-    void saveSession(saved);
-    if (!previous || getSnapshotKey(previous) !== getSnapshotKey(saved)) startSnapshot(saved);
+    void saveSession(nextSession);
+    if (!previousSession || getSnapshotKey(previousSession) !== getSnapshotKey(nextSession))
+      startSnapshot(nextSession);
     leaveForm(
       isEdit ? undefined : () => router.dismissTo(`/log/${sessionId}`, { withAnchor: true }),
     );

@@ -34,14 +34,14 @@ export function TimeFields({ timeZone, hasSavedClockTimes, isRecorded }: TimeFie
   const errors = useFormErrors(control);
   const [startTime, endTime] = useWatch({ control, name: FIELD_NAMES });
   const times = { startTime, endTime };
-  const hasEnteredTimes = useRef(hasSavedClockTimes);
-  const previousZone = useRef(timeZone);
+  const hasEnteredTimesRef = useRef(hasSavedClockTimes);
+  const previousZoneRef = useRef(timeZone);
 
   // Entered times keep their clock reading in a new zone. The defaults stay relative to now.
   useEffect(() => {
-    const sourceZone = previousZone.current;
-    previousZone.current = timeZone;
-    if (sourceZone === timeZone || isRecorded || !hasEnteredTimes.current) return;
+    const sourceZone = previousZoneRef.current;
+    previousZoneRef.current = timeZone;
+    if (sourceZone === timeZone || isRecorded || !hasEnteredTimesRef.current) return;
     for (const name of FIELD_NAMES) {
       setValue(name, getSameClockTime(getValues(name), sourceZone, timeZone), {
         shouldDirty: true,
@@ -52,7 +52,7 @@ export function TimeFields({ timeZone, hasSavedClockTimes, isRecorded }: TimeFie
 
   /** Moving the start keeps a valid duration, as in a calendar. */
   function changeTime(name: keyof typeof times, time: number): void {
-    hasEnteredTimes.current = true;
+    hasEnteredTimesRef.current = true;
     if (name === 'startTime' && !errors.endTime) {
       setValue('endTime', getShiftedEndTime(times, time), { shouldDirty: true });
     }

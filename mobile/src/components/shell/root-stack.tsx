@@ -5,6 +5,28 @@ import { useSetting } from '@/stores/settings';
 
 import { RecoveryScreen } from './recovery-screen';
 
+const FORM_ROUTES = [
+  'spot/new',
+  'spot/import',
+  'spot/[id]',
+  'activity/new',
+  'activity/[id]',
+  'activity/spots/[id]',
+  'gear/new',
+  'gear/[id]',
+  'session/new',
+  'session/import',
+  'session/edit/[id]',
+  'checklist/new',
+  'checklist/[id]',
+  'business/new',
+  'business/[id]',
+  'feed-source/new',
+  'feed-source/[id]',
+  'assistant/key',
+  'report',
+  'tutorial',
+];
 /** From iOS 26, a swipe anywhere goes back, which conflicts with the map, dial and carousel. */
 const FORM_OPTIONS = { animation: 'slide_from_bottom', fullScreenGestureEnabled: false } as const;
 /** A link's route usually leads on to another screen at once. */
@@ -18,29 +40,12 @@ export function RootStack() {
     <Stack screenOptions={{ headerShown: false }} unstable_screenErrorBoundary={RecoveryScreen}>
       <Stack.Protected guard={isDisclaimerAccepted}>
         <Stack.Screen name="(tabs)" />
-        <Stack.Screen name="spot/new" options={FORM_OPTIONS} />
-        <Stack.Screen name="spot/import" options={FORM_OPTIONS} />
+        {FORM_ROUTES.map((name) => (
+          <Stack.Screen key={name} name={name} options={FORM_OPTIONS} />
+        ))}
         <Stack.Screen name="restore" />
-        <Stack.Screen name="spot/[id]" options={FORM_OPTIONS} />
-        <Stack.Screen name="activity/new" options={FORM_OPTIONS} />
-        <Stack.Screen name="activity/[id]" options={FORM_OPTIONS} />
-        <Stack.Screen name="activity/spots/[id]" options={FORM_OPTIONS} />
-        <Stack.Screen name="gear/new" options={FORM_OPTIONS} />
-        <Stack.Screen name="gear/[id]" options={FORM_OPTIONS} />
-        <Stack.Screen name="session/new" options={FORM_OPTIONS} />
-        <Stack.Screen name="session/import" options={FORM_OPTIONS} />
-        <Stack.Screen name="session/edit/[id]" options={FORM_OPTIONS} />
-        <Stack.Screen name="checklist/new" options={FORM_OPTIONS} />
-        <Stack.Screen name="checklist/[id]" options={FORM_OPTIONS} />
         <Stack.Screen name="pack/[id]" />
-        <Stack.Screen name="business/new" options={FORM_OPTIONS} />
-        <Stack.Screen name="business/[id]" options={FORM_OPTIONS} />
-        <Stack.Screen name="feed-source/new" options={FORM_OPTIONS} />
-        <Stack.Screen name="feed-source/[id]" options={FORM_OPTIONS} />
         <Stack.Screen name="assistant/index" />
-        <Stack.Screen name="assistant/key" options={FORM_OPTIONS} />
-        <Stack.Screen name="report" options={FORM_OPTIONS} />
-        <Stack.Screen name="tutorial" options={FORM_OPTIONS} />
         <Stack.Screen name="window" options={LINK_OPTIONS} />
         <Stack.Screen name="+not-found" />
       </Stack.Protected>

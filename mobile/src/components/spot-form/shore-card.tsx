@@ -28,7 +28,7 @@ export function ShoreCard() {
   const exposure = orientationDeg === null ? shore : getStraightExposure(orientationDeg);
   const setOrientation = (value: number | null) => changeSettings({ orientationDeg: value });
 
-  function getText() {
+  function describeResult() {
     if (orientationDeg !== null) {
       return {
         title: t('spotForm.orientation.value', {
@@ -43,7 +43,7 @@ export function ShoreCard() {
       message: t(`spotForm.shore.${result}.message`),
     };
   }
-  const { title, message } = getText();
+  const { title, message } = describeResult();
 
   return (
     <Card style={styles.card}>

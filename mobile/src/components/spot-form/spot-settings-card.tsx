@@ -11,7 +11,7 @@ import { formatTideRule } from '@/lib/tide-text';
 
 import { usePositionSettings } from './use-position-settings';
 
-/** The row that sums up and opens "When it works here", and the flat water switch. */
+/** The row that summarises and opens "When it works here", and the flat water switch. */
 export function SpotSettingsCard({ onOpenRules }: { onOpenRules: () => void }) {
   const { t } = useTranslation();
   const { formatDirection } = useFormatter();

@@ -9,7 +9,7 @@ import type { SpotCandidate } from '@/domain/imports/spot-candidates';
 
 import { CandidateRow } from './candidate-row';
 
-/** A row that only flies past during a scroll does not count as viewed. */
+/** A row that is visible for less than `minimumViewTime` does not count as viewed. */
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 1, minimumViewTime: 100 };
 
 interface CandidateRowsProps {

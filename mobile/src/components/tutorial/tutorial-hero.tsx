@@ -49,7 +49,7 @@ export function TutorialHero({ width, height, children }: TutorialHeroProps) {
           />
         </Svg>
       </LinearGradient>
-      <View style={styles.stage}>
+      <View style={styles.pictureArea}>
         <View
           onLayout={(event) => setPictureHeight(event.nativeEvent.layout.height)}
           style={[styles.picture, { width: pictureWidth, transform: [{ scale }] }]}
@@ -71,6 +71,6 @@ export function TutorialHero({ width, height, children }: TutorialHeroProps) {
 const styles = StyleSheet.create({
   // Ends above the bottom edge, where rounding would show a line under the front wave.
   gradient: { bottom: SPACING.xxs },
-  stage: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  pictureArea: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   picture: { position: 'absolute' },
 });

@@ -59,7 +59,7 @@ export function Tutorial({ lastCardFooter }: TutorialProps) {
           Shorecall
         </HeroText>
         {!isLastCard && (
-          <Touchable role="button" label={t('tutorial.skip')} onPress={() => showCard(LAST_INDEX)}>
+          <Touchable label={t('tutorial.skip')} onPress={() => showCard(LAST_INDEX)}>
             <HeroText variant="action" isCentered isDense>
               {t('tutorial.skip')}
             </HeroText>

@@ -1,7 +1,7 @@
 import { useLocalSearchParams, useNavigation, type NativeStackNavigationProp } from 'expo-router';
 import { createContext, use, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View, type ViewProps } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { RADIUS, SPACING } from '@/constants/theme';
@@ -15,15 +15,14 @@ export const FormScrollContext = createContext<((view: View) => void) | null>(nu
 interface FormSectionProps {
   /** The value of the route's `section` parameter that targets this section. */
   name: string;
-  style?: ViewProps['style'];
   children: ReactNode;
 }
 
 /** A part of a `FormScreen` that a link scrolls to and highlights with `?section=<name>`. */
-export function FormSection({ name, style, children }: FormSectionProps) {
+export function FormSection({ name, children }: FormSectionProps) {
   const { section } = useLocalSearchParams<{ section?: string }>();
   return (
-    <View style={style}>
+    <View>
       {section === name && <SectionHighlight name={name} />}
       {children}
     </View>

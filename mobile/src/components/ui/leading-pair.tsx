@@ -13,18 +13,16 @@ interface LeadingPairProps {
   /** A forecast hour, or the summary of a window. */
   values: Pick<ForecastHour, 'windKt' | 'gustKt' | 'surfHeightM' | 'surfPeriodS'>;
   size?: TileSize;
-  /** Draws grey tiles, for outdated values. */
-  isMuted?: boolean;
 }
 
 /** The measure that leads for `activity`: swell height and period for surf, else wind and gust. */
-export function LeadingPair({ activity, values, size = 'large', isMuted }: LeadingPairProps) {
+export function LeadingPair({ activity, values, size = 'large' }: LeadingPairProps) {
   const { formatHeightValue, formatPeriodValue, heightUnitLabel, periodUnitLabel } = useFormatter();
   const { windKt, gustKt, surfHeightM, surfPeriodS } = values;
   if (!activity || !isLedBySwell(activity)) {
-    return <WindPair windKt={windKt} gustKt={gustKt} size={size} isMuted={isMuted} />;
+    return <WindPair windKt={windKt} gustKt={gustKt} size={size} />;
   }
-  const tileProps = { size, isSwell: !isMuted && surfHeightM !== null };
+  const tileProps = { size, isSwell: surfHeightM !== null };
   return (
     <View style={tileStyles.pair}>
       <ValueTile

@@ -17,5 +17,4 @@ export function SafetyStopLine({ text }: { text: string }) {
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   lineText: { flex: 1 },
-  // Negative margins cancel the empty part of the 44-point target.
 });

@@ -22,7 +22,7 @@ import { useSpots } from '@/stores/spots';
 import { LinkNoticeScreen } from './link-notice-screen';
 import { LinkedForecast } from './linked-forecast';
 
-/** The route of `getShareLink`. It hosts the first run, so that its parameters outlive that. */
+/** The route of `getShareLink`. It renders the first run itself, to keep its parameters. */
 export function ShareLinkScreen() {
   const { t } = useTranslation();
   const isDisclaimerAccepted = useSetting('disclaimerAccepted');
@@ -42,10 +42,10 @@ function SessionDestination({ session }: { session: SharedSession }) {
   const { t } = useTranslation();
   const now = useNow();
   const spot = findNearest(session, useSpots(), NEARBY_SPOT_RADIUS_M)?.candidate;
-  const isFar = session.start > now + FORECAST_DAY_COUNT * DAY_MS;
+  const isPastHorizon = session.start > now + FORECAST_DAY_COUNT * DAY_MS;
   // Fixed on mount, so that the notice does not replace the forecast when the session ends.
   const [dayProblem] = useState<'past' | 'far' | false>(
-    session.end <= now ? 'past' : isFar && 'far',
+    session.end <= now ? 'past' : isPastHorizon && 'far',
   );
   const [isNoticeRead, setIsNoticeRead] = useState(false);
 

@@ -63,7 +63,7 @@ export function WindowTargetSheet(props: WindowTargetSheetProps) {
     ? formatWindowText(spotWindow, { t, formatter, now, gear: [] }).timeText
     : `${formatDate(span.start, 'shortWeekdayDay', timeZone)} · ${formatTimeSpan(span, timeZone)}`;
 
-  function pack(checklistId: string | undefined): void {
+  function selectChecklist(checklistId: string | undefined): void {
     onClose();
     openPacking(checklistId);
   }
@@ -81,7 +81,7 @@ export function WindowTargetSheet(props: WindowTargetSheetProps) {
       <Sheet title={t('windows.sheet.chooseChecklist')} subtitle={timeText} onClose={onClose}>
         <ChecklistChoice
           checklists={checklists}
-          onSelect={pack}
+          onSelect={selectChecklist}
           onCancel={() => setIsChoosingChecklist(false)}
         />
       </Sheet>
@@ -121,7 +121,9 @@ export function WindowTargetSheet(props: WindowTargetSheetProps) {
           spotWindow={spotWindow}
           fetchedAt={forecast.fetchedAt}
           onPack={() =>
-            checklists.length > 1 ? setIsChoosingChecklist(true) : pack(checklists[0]?.id)
+            checklists.length > 1
+              ? setIsChoosingChecklist(true)
+              : selectChecklist(checklists[0]?.id)
           }
         />
       )}
