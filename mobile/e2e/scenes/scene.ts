@@ -26,7 +26,7 @@ export interface Scene extends OpenAppOptions {
   states: Record<string, Step>;
 }
 
-export interface Variant {
+interface Variant {
   language: Language;
   viewport: { width: number; height: number };
   hasLongNames: boolean;

@@ -73,7 +73,7 @@ function mergeActivities(stored: Activity[], imported: Activity[]): Activity[] {
 }
 
 /**
- * Adds the records of `imported` to `stored`, which wins on equal ids. If `stored` has no record
+ * Adds the records of `imported` to `stored`, skipping equal ids. If `stored` has no record
  * but activities, its starting activities and the settings equal to `startingSettings` are replaced.
  */
 export function mergeBackup(

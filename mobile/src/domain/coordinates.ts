@@ -19,7 +19,7 @@ export type CoordinateProblem =
   | 'minutesOutOfRange'
   | 'outOfRange';
 
-export type CoordinateResult = { degrees: number } | { problem: CoordinateProblem };
+type CoordinateResult = { degrees: number } | { problem: CoordinateProblem };
 
 /** Five decimals of a degree are about one metre. */
 export const COORDINATE_DECIMALS = 5;

@@ -1,14 +1,14 @@
 import type { Settings } from './settings';
 
 /** The phone's regional settings. Null is a setting that the system does not report. */
-export interface PhonePreferences {
+interface PhonePreferences {
   regionCode: string | null;
   measurementSystem: 'metric' | 'us' | 'uk' | null;
   temperatureUnit: 'celsius' | 'fahrenheit' | null;
   uses24hourClock: boolean | null;
 }
 
-export type PhoneUnits = Pick<
+type PhoneUnits = Pick<
   Settings,
   'heightUnit' | 'temperatureUnit' | 'distanceUnit' | 'rainUnit' | 'clock'
 >;

@@ -15,7 +15,7 @@ export const positionSettingsSchema = spotSchema.pick({
   isOffshoreSafe: true,
 });
 export type PositionSettings = z.infer<typeof positionSettingsSchema>;
-export type PositionSettingName = keyof PositionSettings;
+type PositionSettingName = keyof PositionSettings;
 
 export const DEFAULT_POSITION_SETTINGS: PositionSettings = {
   orientationDeg: null,
@@ -30,7 +30,7 @@ export const anchoredSettingsSchema = z.object({
   anchor: positionSchema.nullable(),
   settings: positionSettingsSchema,
 });
-export type AnchoredSettings = z.infer<typeof anchoredSettingsSchema>;
+type AnchoredSettings = z.infer<typeof anchoredSettingsSchema>;
 
 function listCustomSettings(settings: PositionSettings): PositionSettingName[] {
   const names = positionSettingsSchema.keyof().options;

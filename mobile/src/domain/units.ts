@@ -19,15 +19,6 @@ export interface Units {
   clock: (typeof CLOCKS)[number];
 }
 
-export const METRIC_UNITS: Units = {
-  speed: 'kt',
-  height: 'm',
-  temperature: 'celsius',
-  distance: 'km',
-  rain: 'mm',
-  clock: '24h',
-};
-
 export const METERS_PER_FOOT = 0.3048;
 export const METERS_PER_MILE = 1609.344;
 

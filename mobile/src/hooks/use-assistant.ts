@@ -15,7 +15,7 @@ import { useNow } from './use-now';
 /** A summary says "now" and gives the forecast's age, so it cannot be replayed indefinitely. */
 const TRANSCRIPT_LIFETIME_MS = 30 * MINUTE_MS;
 
-export type AssistantStatus = 'idle' | 'thinking' | 'speaking';
+type AssistantStatus = 'idle' | 'requesting' | 'speaking';
 
 export interface Transcript {
   summary: Summary;
@@ -94,7 +94,7 @@ export function useAssistant(onKeyMissing?: () => void) {
   }
 
   async function summarizeDay(draft: SummaryDraft): Promise<void> {
-    const signal = startTask('thinking');
+    const signal = startTask('requesting');
     setTranscript(null);
     const nextTranscript = await requestTranscript(draft, signal);
     if (signal.aborted) return;

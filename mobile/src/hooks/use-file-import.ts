@@ -13,7 +13,7 @@ const TIME_SLICE_MS = 30;
 
 export type FileImportFailure = ImportErrorReason | 'readFailed';
 
-export type FileImportState<Result> =
+type FileImportState<Result> =
   | { status: 'idle' }
   /** `progress` runs from 0 to 1. It is also 0 while the picker is open. */
   | { status: 'reading'; progress: number }
@@ -77,11 +77,11 @@ export function useFileImport<Result>(readFile: (bytes: Uint8Array) => ImportSte
   }
 
   /** Stops reading, or discards the result or the failure. */
-  function cancel(): void {
+  function cancelImport(): void {
     controllerRef.current?.abort();
     controllerRef.current = null;
     setState({ status: 'idle' });
   }
 
-  return { state, pickFile, cancel };
+  return { state, pickFile, cancelImport };
 }

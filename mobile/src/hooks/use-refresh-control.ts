@@ -3,7 +3,7 @@ import type { RefreshControlProps } from 'react-native';
 
 import { useColors } from './use-colors';
 
-/** Downloads that take longer go on without the spinner. */
+/** Downloads that take longer continue without the spinner. */
 const MAX_SPINNER_MS = 10_000;
 
 /** Returns RefreshControl props whose spinner shows for a pull, not for a background refresh. */

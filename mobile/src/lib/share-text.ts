@@ -5,7 +5,7 @@ import { capitalize } from './capitalize';
 import { getShareLink, getShareParams } from './share-link';
 import { formatWindowText, type WindowTextContext } from './window-text';
 
-export interface ShareTextContext extends Omit<WindowTextContext, 'now'> {
+interface ShareTextContext extends Omit<WindowTextContext, 'now'> {
   /** When the window's forecast was downloaded. */
   fetchedAt: number;
 }

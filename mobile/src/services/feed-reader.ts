@@ -12,7 +12,7 @@ export interface FoundFeed {
   feed: Feed;
 }
 
-export type FeedErrorReason =
+type FeedErrorReason =
   | 'invalidAddress'
   | 'unreachable'
   /** The phone blocked plain http, and https is unreachable: the host is down or has no https. */

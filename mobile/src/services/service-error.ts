@@ -1,4 +1,4 @@
-export type ServiceErrorKind =
+type ServiceErrorKind =
   'unreachable' | 'timeout' | 'rateLimited' | 'rejected' | 'serverError' | 'invalidResponse';
 
 export interface ServiceErrorOptions extends ErrorOptions {

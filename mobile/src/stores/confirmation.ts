@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-export interface ConfirmationRequest {
+interface ConfirmationRequest {
   title: string;
   message: string;
   confirmLabel: string;

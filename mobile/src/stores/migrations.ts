@@ -33,7 +33,7 @@ export function migrateSettingsToVersion2(settings: unknown): unknown {
   };
 }
 
-/** These fields are optional in version 2, so a stored value wins. */
+/** These fields are optional in version 2, so a stored value is kept. */
 export function migrateSettingsToVersion3(settings: unknown): unknown {
   return {
     heightUnit: 'm',

@@ -8,12 +8,12 @@ import { TideRuleCard, type TideSettings } from '@/components/tides/tide-rule-ca
 import type { Position } from '@/domain/spot';
 import { RuntimeProvider } from '@/hooks/runtime-provider';
 import { FormatterContext } from '@/hooks/use-formatter';
-import { METRIC_UNITS } from '@/domain/units';
 import { createFormatter } from '@/lib/formatter';
 import { i18n } from '@/lib/i18n';
 import { ServicesContext, type Services } from '@/services/services';
 
 import { unreadableBundledData } from '../fakes/file-bundled-data';
+import { METRIC_UNITS } from '../helpers/metric-units';
 import { advanceTime, createTestServices } from '../helpers/render-app';
 
 // The card is rendered without a navigator, whose focus its sheet reads.

@@ -1,6 +1,6 @@
 import type { BackgroundTask } from '@/services/background-task';
 
-export interface ManualBackgroundTask extends BackgroundTask {
+interface ManualBackgroundTask extends BackgroundTask {
   isEnabled(): boolean;
   run(): Promise<void>;
 }

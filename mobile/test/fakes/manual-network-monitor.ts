@@ -1,6 +1,6 @@
 import type { NetworkMonitor } from '@/services/network-monitor';
 
-export interface ManualNetworkMonitor extends NetworkMonitor {
+interface ManualNetworkMonitor extends NetworkMonitor {
   setOnline(isOnline: boolean): void;
 }
 

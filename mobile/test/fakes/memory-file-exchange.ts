@@ -1,6 +1,6 @@
 import type { FileExchange } from '@/services/file-exchange';
 
-export interface MemoryFileExchange extends FileExchange {
+interface MemoryFileExchange extends FileExchange {
   /** The shared files that have not been deleted. */
   sharedFiles: { fileName: string; json: string }[];
   /** The contents of the calendar files that have not been deleted. */

@@ -15,7 +15,7 @@ export interface NotificationsState {
   settingsOpenCount: number;
 }
 
-export const DEFAULT_NOTIFICATIONS_STATE: NotificationsState = {
+const DEFAULT_NOTIFICATIONS_STATE: NotificationsState = {
   permission: 'undetermined',
   promptAnswer: 'granted',
   scheduled: [],
@@ -23,7 +23,7 @@ export const DEFAULT_NOTIFICATIONS_STATE: NotificationsState = {
   settingsOpenCount: 0,
 };
 
-export interface MemoryNotifications extends Notifications {
+interface MemoryNotifications extends Notifications {
   store: StoreApi<NotificationsState>;
   /** Moves the notification `id` from the scheduled ones to the delivered ones. */
   deliver(id: string): void;

@@ -1,6 +1,6 @@
 import type { Calendar, Locale } from 'expo-localization';
 
-export interface PhoneLocale {
+interface PhoneLocale {
   locale: Pick<Locale, 'languageCode' | 'regionCode' | 'measurementSystem' | 'temperatureUnit'>;
   calendar: Pick<Calendar, 'uses24hourClock'>;
 }

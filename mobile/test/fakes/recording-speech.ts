@@ -1,6 +1,6 @@
 import type { Speech } from '@/services/speech';
 
-export interface RecordingSpeech extends Speech {
+interface RecordingSpeech extends Speech {
   utterances: { text: string; language: string; signal: AbortSignal }[];
 }
 

@@ -14,7 +14,7 @@ import { buildSpot, TEST_NOW } from './builders';
 import { createTestServices } from './render-app';
 
 export const FAVOURITE = buildSpot({ favourite: true });
-export const ALERTS_ON = { ...DEFAULT_ALERT_SETTINGS, isEveningOn: true, isChangeOn: true };
+const ALERTS_ON = { ...DEFAULT_ALERT_SETTINGS, isEveningOn: true, isChangeOn: true };
 
 /** A phone with alerts on, one favourite and one other spot, on which the app has not started. */
 export async function createAlertHarness(provider = createConstantForecastProvider()) {

@@ -1,8 +1,9 @@
 import type * as z from 'zod';
 
-import { METRIC_UNITS } from '@/domain/units';
 import { createFormatter } from '@/lib/formatter';
 import { i18n } from '@/lib/i18n';
+
+import { METRIC_UNITS } from './metric-units';
 
 export const t = i18n.getFixedT('en');
 export const formatter = createFormatter(t, 'en', METRIC_UNITS);

@@ -6,7 +6,7 @@ import type { PlanOptions } from '@/domain/planner/planner';
 import { buildSpotPlan } from '@/domain/planner/spot-plan';
 import type { Language } from '@/domain/settings';
 import type { Spot } from '@/domain/spot';
-import { METRIC_UNITS, type SpeedUnit, type Units } from '@/domain/units';
+import type { SpeedUnit, Units } from '@/domain/units';
 import type { SpotConditions } from '@/domain/verdict/spot-conditions';
 import { createFormatter } from '@/lib/formatter';
 import { i18n } from '@/lib/i18n';
@@ -15,6 +15,7 @@ import { createSpeechFormatter } from '@/lib/summary/speech-formatter';
 
 import { buildHourlyForecast } from '../domain/planner-fixtures';
 import { buildActivity, buildConditions, buildSpot, TEST_NOW } from './builders';
+import { METRIC_UNITS } from './metric-units';
 
 export interface SpotScenario extends Partial<Spot> {
   conditions?: Partial<SpotConditions>;

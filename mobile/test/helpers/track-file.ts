@@ -8,7 +8,7 @@ const FIX_INTERVAL_MS = 5000;
 const FIX_STEP_DEG = 0.00065;
 const FIXES_PER_LEG = 24;
 
-export interface TrackFileOptions {
+interface TrackFileOptions {
   startTime?: number;
   start?: Position;
   /** The text of the track's `type` element. */

@@ -47,7 +47,7 @@ test('reports the progress, then the result with the name of the file', async ()
 test('runs no step after cancel', async () => {
   const onStep = jest.fn();
   const { result } = await startImport(createSlowReader(onStep));
-  act(() => result.current.cancel());
+  act(() => result.current.cancelImport());
   await act(() => jest.runAllTimersAsync());
 
   expect(onStep).toHaveBeenCalledTimes(1);

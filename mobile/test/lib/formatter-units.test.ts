@@ -1,9 +1,9 @@
 import { HOUR_MS } from '@/domain/time';
-import { METRIC_UNITS } from '@/domain/units';
 import { createFormatter, type Formatter } from '@/lib/formatter';
 import { i18n } from '@/lib/i18n';
 
 import { TEST_NOW } from '../helpers/builders';
+import { METRIC_UNITS } from '../helpers/metric-units';
 import { buildDraft } from '../helpers/summary-builders';
 import { US_UNITS } from '../helpers/units';
 

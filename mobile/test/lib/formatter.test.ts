@@ -1,7 +1,9 @@
 import type { Language } from '@/domain/settings';
-import { METRIC_UNITS, type SpeedUnit } from '@/domain/units';
+import type { SpeedUnit } from '@/domain/units';
 import { createFormatter } from '@/lib/formatter';
 import { i18n } from '@/lib/i18n';
+
+import { METRIC_UNITS } from '../helpers/metric-units';
 
 function buildFormatter(unit: SpeedUnit = 'kt', language: Language = 'en') {
   return createFormatter(i18n.getFixedT(language), language, { ...METRIC_UNITS, speed: unit });

@@ -1,9 +1,10 @@
-import { convertToKnots, METRIC_UNITS } from '@/domain/units';
+import { convertToKnots } from '@/domain/units';
 import { createFormatter } from '@/lib/formatter';
 import { createReportFormSchema, getInitialReportValues } from '@/lib/forms/report-form';
 
 import { buildHour } from '../helpers/builders';
 import { formatter, listIssues, t } from '../helpers/form-issues';
+import { METRIC_UNITS } from '../helpers/metric-units';
 import { buildReportDraft } from '../helpers/report-builders';
 
 const schema = createReportFormSchema(t, formatter);

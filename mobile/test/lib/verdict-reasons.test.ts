@@ -1,11 +1,11 @@
 import type { ForecastHour } from '@/domain/forecast/forecast';
 import { computeVerdict } from '@/domain/verdict/verdict';
-import { METRIC_UNITS } from '@/domain/units';
 import { createFormatter } from '@/lib/formatter';
 import { i18n } from '@/lib/i18n';
 import { listVerdictReasons } from '@/lib/verdict/verdict-reasons';
 
 import { buildActivity, buildConditions, buildHour } from '../helpers/builders';
+import { METRIC_UNITS } from '../helpers/metric-units';
 
 function formatReasons(overrides: Partial<ForecastHour>): string {
   const t = i18n.getFixedT('en');

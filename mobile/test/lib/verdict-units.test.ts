@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import type { Activity } from '@/domain/activity';
 import type { ForecastHour } from '@/domain/forecast/forecast';
-import { HEIGHT_UNITS, METRIC_UNITS, RAIN_UNITS, SPEED_UNITS, type Units } from '@/domain/units';
+import { HEIGHT_UNITS, RAIN_UNITS, SPEED_UNITS, type Units } from '@/domain/units';
 import { isOutOfLimits } from '@/domain/verdict/check-names';
 import { computeVerdict } from '@/domain/verdict/verdict';
 import { createFormatter } from '@/lib/formatter';
@@ -11,6 +11,7 @@ import { CHECK_TEXTS } from '@/lib/verdict/check-texts';
 import { listVerdictReasons } from '@/lib/verdict/verdict-reasons';
 
 import { buildActivity, buildConditions, buildHour } from '../helpers/builders';
+import { METRIC_UNITS } from '../helpers/metric-units';
 
 const t = i18n.getFixedT('en');
 const RUN_OPTIONS = { seed: 12, numRuns: 200 };

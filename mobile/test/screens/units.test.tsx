@@ -2,7 +2,6 @@ import { screen } from 'expo-router/testing-library';
 
 import type { Activity } from '@/domain/activity';
 import { getUnits } from '@/domain/settings';
-import { METRIC_UNITS } from '@/domain/units';
 import { applyPhoneUnits } from '@/hooks/apply-phone-units';
 import { activityCollection, settingsCollection } from '@/stores/collections';
 import { openStorage } from '@/stores/storage/storage-handle';
@@ -12,6 +11,7 @@ import { createMemoryStorage } from '../fakes/memory-storage';
 import { setPhoneLocale, US_PHONE } from '../fakes/phone-locales';
 import { buildActivity } from '../helpers/builders';
 import { enterText } from '../helpers/enter-text';
+import { METRIC_UNITS } from '../helpers/metric-units';
 import { pressControl } from '../helpers/press-control';
 import { renderApp } from '../helpers/render-app';
 import { US_SETTINGS } from '../helpers/units';

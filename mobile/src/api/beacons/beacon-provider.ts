@@ -7,7 +7,7 @@ import { parseMetarResponse, parseStationResponse } from './beacon-responses';
 
 const NO_CONTENT_STATUS = 204;
 
-export interface BeaconProviderOptions {
+interface BeaconProviderOptions {
   /** The origin that serves /v1/live/all. */
   stationApiUrl?: string;
   /** The origin that serves /api/data/metar. */

@@ -10,7 +10,7 @@ const ACCEPTED_TYPES = 'application/rss+xml, application/atom+xml, application/x
 /** The errors of Android and iOS for a blocked http request. Expo's fetch has no error codes. */
 const HTTP_BLOCKED_MESSAGE = /cleartext|App Transport Security/i;
 
-export interface Download {
+interface Download {
   /** The URL after redirects. */
   url: string;
   contentType: string | null;

@@ -41,7 +41,7 @@ const FORECAST_PERIOD_PARAMS = {
 
 const NOT_COVERED_REASON = /no data is available/i;
 
-export interface ForecastProviderOptions {
+interface ForecastProviderOptions {
   /** The origin that serves /v1/forecast. */
   forecastApiUrl: string;
   /** The origin that serves /v1/marine. */

@@ -63,7 +63,7 @@ function Conversation({ spots }: { spots: Spot[] }) {
           <Waveform isActive={status === 'speaking'} />
           <HeroText variant="overline">{t(`assistant.statuses.${status}`)}</HeroText>
         </HeroCard>
-        {transcript || status === 'thinking' ? (
+        {transcript || status === 'requesting' ? (
           <View style={[styles.request, { backgroundColor: colors.selected }]}>
             <AppText variant="label" color="onSelected">
               {t('assistant.summarise')}

@@ -19,7 +19,7 @@ export function ImportSpotsScreen() {
   // A snapshot, so that the saved spots trigger no limit during the transition.
   const [spots] = useState(useSpots());
   const phonePosition = useKnownPosition();
-  const { state, pickFile, cancel } = useFileImport((bytes) =>
+  const { state, pickFile, cancelImport } = useFileImport((bytes) =>
     readSpotCandidates(bytes, { spots, phonePosition, namePrefix: t('spotImport.namePrefix') }),
   );
 
@@ -37,7 +37,9 @@ export function ImportSpotsScreen() {
           action={{ label: t('imports.pick'), onPress: pickFile }}
         />
       )}
-      {state.status === 'reading' && <ImportProgress progress={state.progress} onCancel={cancel} />}
+      {state.status === 'reading' && (
+        <ImportProgress progress={state.progress} onCancel={cancelImport} />
+      )}
       {state.status === 'failed' && (
         <ImportFailure kind="spots" reason={state.reason} onPickFile={pickFile} />
       )}

@@ -13,7 +13,7 @@ import { TrackReview } from './track-review';
 
 export function ImportTrackScreen() {
   const { t } = useTranslation();
-  const { state, pickFile, cancel } = useFileImport(readSessionTrack);
+  const { state, pickFile, cancelImport } = useFileImport(readSessionTrack);
   const { sessions, isLoading } = useSessions();
 
   if (state.status === 'done') {
@@ -30,7 +30,9 @@ export function ImportTrackScreen() {
           action={{ label: t('imports.pick'), onPress: pickFile }}
         />
       )}
-      {state.status === 'reading' && <ImportProgress progress={state.progress} onCancel={cancel} />}
+      {state.status === 'reading' && (
+        <ImportProgress progress={state.progress} onCancel={cancelImport} />
+      )}
       {state.status === 'failed' && (
         <ImportFailure kind="track" reason={state.reason} onPickFile={pickFile} />
       )}

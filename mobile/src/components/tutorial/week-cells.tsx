@@ -9,8 +9,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 /** A Thursday. The pictures show its weekday only. */
 const FIRST_DAY_START = Date.UTC(2026, 0, 1);
 
-export type PictureDay =
-  'no' | 'marginal' | [startHour: number, endHour: number, confidence: Confidence];
+type PictureDay = 'no' | 'marginal' | [startHour: number, endHour: number, confidence: Confidence];
 
 export function getPictureSpan(dayIndex: number, startHour: number, endHour: number) {
   const dayStart = FIRST_DAY_START + dayIndex * DAY_MS;

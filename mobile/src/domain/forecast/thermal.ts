@@ -16,7 +16,7 @@ const AFTERNOON_HOURS = [12, 13, 14, 15, 16, 17];
 export const RISE_THRESHOLDS_C = [6, 10];
 const CLEAR_SKY_MAX_CLOUD_PCT = 30;
 
-export interface ThermalPotential {
+interface ThermalPotential {
   /** 0 to 3. */
   score: number;
   level: ThermalLevel;

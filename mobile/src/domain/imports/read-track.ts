@@ -15,7 +15,7 @@ import { readXmlRecording } from './xml-recording';
 
 const TRACK_ENTRY_PATTERN = /\.(fit|gpx|tcx)$/i;
 
-export interface RecordedTrack extends TimeRange {
+interface RecordedTrack extends TimeRange {
   start: Position;
   distanceM: number;
   /** The best over 10 seconds. Null if the track is too short or too sparse to measure it. */

@@ -10,7 +10,7 @@ const JITTER_RADIUS_M = 10;
 /** A shorter gap is a loss of signal, and a longer one is a pause. */
 const MAX_SIGNAL_LOSS_MS = 5 * MINUTE_MS;
 const SPEED_WINDOW_MS = 10_000;
-/** Fixes further apart than this say nothing about 10 seconds. */
+/** Fixes further apart than this cannot measure a 10-second speed. */
 const MAX_SPEED_WINDOW_MS = 30_000;
 
 /** Excludes what was covered during a pause, or at an impossible speed. */

@@ -32,7 +32,7 @@ export function* readSessionTrack(bytes: Uint8Array): ImportSteps<ImportedTrack>
   return { ...fields, track };
 }
 
-export interface SessionMatch {
+interface SessionMatch {
   /** 'duplicate' came from the same file. The others overlap the track in time. */
   kind: 'duplicate' | 'withTrack' | 'withoutTrack';
   session: Session;

@@ -6,14 +6,14 @@ import type { NewsItem } from './news-item';
 const FUTURE_TOLERANCE_MS = DAY_MS;
 const TRACKING_PARAMETER_PATTERN = /[?&](utm_\w+|xtor)=[^&#]*/g;
 
-export interface SourceItems {
+interface SourceItems {
   source: FeedSource;
   items: readonly NewsItem[];
   /** When `items` were downloaded, in epoch milliseconds. */
   fetchedAt: number;
 }
 
-export interface NewsEntry {
+interface NewsEntry {
   /** Unique within the merged list. */
   key: string;
   source: FeedSource;

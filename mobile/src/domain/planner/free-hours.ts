@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { clamp } from '../clamp';
 import { HOUR_MS } from '../time';
 
 /** Hours of the day, in the spot's time. An empty span means never. */
@@ -39,7 +40,7 @@ export function moveSpanBound(span: FreeSpan, bound: keyof FreeSpan, hour: numbe
     bound === 'startHour'
       ? [0, span.endHour - MIN_SPAN_HOUR_COUNT]
       : [span.startHour + MIN_SPAN_HOUR_COUNT, 24];
-  const clampedHour = Math.min(Math.max(Math.round(hour), min), max);
+  const clampedHour = clamp(Math.round(hour), min, max);
   return { ...span, [bound]: Math.max(0, clampedHour) };
 }
 

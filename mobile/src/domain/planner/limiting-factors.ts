@@ -23,7 +23,7 @@ function listHourFactors(hour: ForecastHour, activity: Activity, conditions: Spo
   );
 }
 
-/** The first to occur wins a tie. */
+/** On a tie, returns the first to occur. */
 function findMostFrequent(factors: LimitingFactor[]): LimitingFactor | undefined {
   const counts = new Map<LimitingFactor, number>();
   for (const factor of factors) counts.set(factor, (counts.get(factor) ?? 0) + 1);

@@ -70,7 +70,7 @@ export function listFreeWindows(
   return groupIntoWindows(hours, now);
 }
 
-/** Returns every window of `rows` in time order. Those in progress tie, and favourites win ties. */
+/** Returns every window of `rows` by start, then favourites first. A past start counts as now. */
 export function listWindows(rows: PlannerRow[], options: PlanOptions): SpotWindow[] {
   const { now } = options;
   return rows

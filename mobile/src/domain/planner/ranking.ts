@@ -1,4 +1,5 @@
 import type { Activity } from '../activity';
+import { clamp } from '../clamp';
 import type { ForecastHour } from '../forecast/forecast';
 import { isOffshoreWind } from '../shore/shore';
 import type { SpotConditions } from '../verdict/spot-conditions';
@@ -12,16 +13,12 @@ const QUALITY_STEP_COUNT = 5;
 const SHORT_PERIOD_S = 6;
 const LONG_PERIOD_S = 14;
 
-function clampToUnit(value: number): number {
-  return Math.max(0, Math.min(1, value));
-}
-
 /** A long period, and light or offshore wind. */
 function scoreSurfHour(hour: ForecastHour, { windMaxKt }: Activity, { exposure }: SpotConditions) {
   const period = ((hour.surfPeriodS ?? 0) - SHORT_PERIOD_S) / (LONG_PERIOD_S - SHORT_PERIOD_S);
   const isOffshore = exposure && hour.dirDeg !== null && isOffshoreWind(hour.dirDeg, exposure);
   const wind = isOffshore ? 1 : 1 - (hour.windKt ?? 0) / Math.max(1, windMaxKt);
-  return (clampToUnit(period) + clampToUnit(wind)) / 2;
+  return (clamp(period, 0, 1) + clamp(wind, 0, 1)) / 2;
 }
 
 /** Wind well inside the range, and steady. Without a minimum, the calmer the better. */
@@ -30,7 +27,7 @@ function scoreWindHour({ windKt, gustKt }: ForecastHour, { windMinKt, windMaxKt 
   const idealKt = windMinKt === 0 ? 0 : (windMinKt + windMaxKt) / 2;
   const margin = 1 - Math.abs(speedKt - idealKt) / Math.max(1, windMaxKt - idealKt);
   const steadiness = 1 - ((gustKt ?? speedKt) - speedKt) / Math.max(1, speedKt, windMaxKt / 2);
-  return (clampToUnit(margin) + clampToUnit(steadiness)) / 2;
+  return (clamp(margin, 0, 1) + clamp(steadiness, 0, 1)) / 2;
 }
 
 function getQualityStep({ window: { hours }, activity, conditions }: SpotWindow): number {

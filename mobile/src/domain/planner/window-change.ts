@@ -40,7 +40,7 @@ function measureOverlap(a: WindowSpan, b: WindowSpan): number {
   return intersectionMs / (Math.max(a.end, b.end) - Math.min(a.start, b.start));
 }
 
-/** Returns the member of `candidates` that overlaps `span` best. The first wins a tie. */
+/** Returns the member of `candidates` that overlaps `span` most; on a tie, the first. */
 export function findOverlapping<Span extends WindowSpan>(
   candidates: Span[],
   span: WindowSpan,

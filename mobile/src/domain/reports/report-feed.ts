@@ -51,7 +51,7 @@ export function listSpotKeys(spots: readonly Spot[]): string[] {
   return [...new Set(spots.map(toSpotKey))].sort();
 }
 
-/** Returns the reports of both lists, newest first. For an id in both, `second` wins. */
+/** Returns the reports of both lists, newest first. For an id in both, `second` is used. */
 export function mergeReports(first: readonly Report[], second: readonly Report[]): Report[] {
   const reportsById = new Map([...first, ...second].map((report) => [report.id, report]));
   return [...reportsById.values()].sort(

@@ -13,7 +13,7 @@ const OUTLIER_DISTANCE_KT = 6;
 const OUTLIER_MEDIAN_RATIO = 0.5;
 const MAX_UTC_OFFSET_MS = 14 * HOUR_MS;
 
-export interface SessionMonth {
+interface SessionMonth {
   year: number;
   /** 0 is January. */
   monthIndex: number;
@@ -76,7 +76,7 @@ export function listDistinctSessions(sessions: Session[], field: keyof SessionFi
   return [...sessionsByValue.values()];
 }
 
-export interface YearTotals {
+interface YearTotals {
   sessionCount: number;
   /** The time on the water, so of water sports only. */
   durationMs: number;

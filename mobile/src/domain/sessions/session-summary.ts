@@ -10,9 +10,9 @@ const MIN_RESULTANT_LENGTH = 0.1;
 type MeanMeasure = 'windKt' | 'dirDeg' | 'swellM' | 'swellPeriodS' | 'swellDirDeg' | 'tempC';
 
 /** Means over the session, except `gustKt`, the maximum. A measure with no value is null. */
-export type SessionSummary = Pick<SnapshotHour, MeanMeasure | 'gustKt'> & { durationMs: number };
+type SessionSummary = Pick<SnapshotHour, MeanMeasure | 'gustKt'> & { durationMs: number };
 
-export interface WeightedValue {
+interface WeightedValue {
   value: number;
   weight: number;
 }

@@ -3,10 +3,10 @@ import * as z from 'zod';
 
 import type { Position } from '../spot';
 
-export const MIN_TRACK_POINT_COUNT = 2;
+const MIN_TRACK_POINT_COUNT = 2;
 export const MAX_TRACK_POINT_COUNT = 300;
 export const MAX_TRACK_DISTANCE_M = 5_000_000;
-export const MAX_TRACK_SPEED_KT = 200;
+const MAX_TRACK_SPEED_KT = 200;
 const MAX_TRACK_TIME = Date.UTC(2200, 0);
 
 /** A polyline point is two numbers, each of at most five continuation characters and a final one. */

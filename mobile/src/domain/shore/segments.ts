@@ -25,7 +25,7 @@ export function getNearestPoint(segment: Segment, point: Point, marginRatio = 0)
   return { x: segment.x + fraction * segment.deltaX, y: segment.y + fraction * segment.deltaY };
 }
 
-export function getSegmentDistanceM(segment: Segment, point: Point): number {
+function getSegmentDistanceM(segment: Segment, point: Point): number {
   const { x, y } = getNearestPoint(segment, point);
   return Math.hypot(x - point.x, y - point.y);
 }

@@ -12,7 +12,7 @@ import { NEARBY_GAUGE_COUNT, type NearbyGauge } from './gauge';
 const HEADER_BYTES = 4;
 const ROW_BYTES = 16;
 
-/** About 330 km. A gauge beyond it says nothing about a spot. */
+/** About 330 km. A more distant gauge does not predict the tide at a spot. */
 const SEARCH_RADIUS_DEG = 3;
 
 /** Returns the nearest of the rows that follow `index.pos`, ranked on a plane. */

@@ -7,7 +7,7 @@ export const MIN_TIDE_RANGE_M = 0.045;
 const MODEL_DELAY_MINUTES = 30;
 export const MODEL_RESOLUTION_MINUTES = 30;
 
-export type LevelSample = { time: number; seaLevelM: number | null };
+type LevelSample = { time: number; seaLevelM: number | null };
 
 function splitIntoSegments(samples: readonly LevelSample[]): TidePoint[][] {
   const segments: TidePoint[][] = [[]];

@@ -1,3 +1,4 @@
+import { clamp } from '../clamp';
 import { MAX_TIDE_SPAN_MINUTES, type TideRule } from '../spot-rules';
 import { HOUR_MS, MINUTE_MS, type TimeRange } from '../time';
 import { findPreviousIndex, type SpotTide, type TideExtremum, type TideResult } from './tide';
@@ -75,5 +76,5 @@ export function moveTideSpanEdge(rule: TideRule, edge: TideSpanEdge, minutes: nu
   const steppedMinutes = Math.round(minutes / TIDE_SPAN_STEP_MINUTES) * TIDE_SPAN_STEP_MINUTES;
   const minMinutes = Math.max(0, MIN_TIDE_SPAN_MINUTES - otherMinutes);
   const maxMinutes = getMaxTideSpanMinutes(rule.stage);
-  return { ...rule, [edge]: Math.min(Math.max(steppedMinutes, minMinutes), maxMinutes) };
+  return { ...rule, [edge]: clamp(steppedMinutes, minMinutes, maxMinutes) };
 }

@@ -26,7 +26,7 @@ export interface SpotTide {
 /** A spot's tide, or the reason why there is none. Null means that the spot has no tide. */
 export type TideResult = SpotTide | 'loading' | 'failed' | null;
 
-export interface TideState {
+interface TideState {
   trend: 'rising' | 'falling';
   /** Each stage is a third of the time between two extrema. */
   stage: TideRule['stage'];

@@ -13,7 +13,7 @@ import { computeLevel, isBetterLevel, type VerdictLevel } from './verdict';
 export const CARD_HOUR_COUNT = 3;
 export const CARD_DAY_COUNT = 7;
 
-export interface BestSpell extends BestHour {
+interface BestSpell extends BestHour {
   /** Null when the spell includes the first hour. */
   start: number | null;
   /** Null when the spell includes the last hour. */

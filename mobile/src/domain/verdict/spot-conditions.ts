@@ -16,7 +16,7 @@ export interface SpotConditions extends Pick<
   liveWind: { station: Beacon; now: number } | null;
 }
 
-/** An orientation that the rider has set wins over the `estimate` from the shoreline. */
+/** An orientation that the rider has set overrides the `estimate` from the shoreline. */
 export function getExposure(
   orientationDeg: number | null,
   estimate: Exposure | null,

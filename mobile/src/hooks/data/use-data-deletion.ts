@@ -1,6 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { useServices } from '@/services/services';
+import { deleteCredential } from '@/stores/ai-credential';
 import { deletePersonalData } from '@/stores/personal-data';
 
 import { getAppInstance } from '../app-instance';
@@ -14,7 +15,7 @@ export function useDataDeletion() {
   return useMutation({
     networkMode: 'always',
     async mutationFn() {
-      await secrets.deleteCredential();
+      await deleteCredential(secrets);
       await files.deleteTemporaryFiles();
       await notifications.dismissDelivered();
       logger.deleteLog();

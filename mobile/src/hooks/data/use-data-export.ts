@@ -8,7 +8,7 @@ import { encodeExportFile } from '@/stores/export-file';
 import { readPersonalData, readCorruptEntries } from '@/stores/personal-data';
 import type { CollectionName } from '@/stores/storage/storage-problems';
 
-export interface ExportWarnings {
+interface ExportWarnings {
   unreadableNames: CollectionName[];
   isTooLargeToImport: boolean;
 }

@@ -11,7 +11,7 @@ import { usePlanOptions } from './use-plan-options';
 import { useSpotStates } from './use-spot-states';
 
 /** Bounds the planner's extra downloads, which are one request per spot and model. */
-export const MAX_COMPARED_SPOT_COUNT = 12;
+const MAX_COMPARED_SPOT_COUNT = 12;
 
 /** Plans `selectedActivity` at `spots`. No query depends on which activity is selected. */
 export function usePlanner(spots: Spot[], activities: Activity[], selectedActivity: Activity) {

@@ -75,7 +75,7 @@ export function useProvisionalRefresh(): void {
   }, [isOnline, startSnapshot]);
 }
 
-export interface SessionSnapshotResult {
+interface SessionSnapshotResult {
   status: SnapshotStatus;
   /** True when the snapshot has no swell, and another fetch may supply it. */
   isSeaMissing: boolean;

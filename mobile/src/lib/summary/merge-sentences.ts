@@ -3,7 +3,7 @@ import type { Activity } from '@/domain/activity';
 import type { SpeechFormatter } from './speech-formatter';
 
 /** A sentence about one activity, which `formatSentence` can also format for several. */
-export interface ActivitySentence {
+interface ActivitySentence {
   activity: Activity;
   formatSentence(activities: string): string;
 }

@@ -5,7 +5,7 @@ export const assistant = {
   stop: 'Stop',
   replay: 'Replay',
   loading: 'Checking your spots…',
-  statuses: { idle: 'Ready', thinking: 'Thinking', speaking: 'Speaking' },
+  statuses: { idle: 'Ready', requesting: 'Thinking', speaking: 'Speaking' },
   intro: {
     title: 'Your day, out loud',
     text: 'Hear today’s best window, how each favourite looks, and every safety stop. An AI arranges it with your own key. The local summary needs no key, and works offline.',

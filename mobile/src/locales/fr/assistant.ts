@@ -7,7 +7,7 @@ export const assistant: typeof english = {
   stop: 'Arrêter',
   replay: 'Réécouter',
   loading: 'Analyse de vos spots…',
-  statuses: { idle: 'Prêt', thinking: 'Réflexion', speaking: 'Lecture' },
+  statuses: { idle: 'Prêt', requesting: 'Réflexion', speaking: 'Lecture' },
   intro: {
     title: 'Votre journée, à voix haute',
     text: 'Écoutez le meilleur créneau du jour, l’état de chaque favori et toutes les alertes de sécurité. Une IA les agence avec votre propre clé. Le résumé local se passe de clé et fonctionne hors ligne.',

@@ -109,7 +109,7 @@ export function createPersistentCache(
     );
     const nextIndex = [...index.filter(([key]) => key !== storageKey), [storageKey, size]];
     try {
-      // The index goes first, so that an interrupted write leaves no unlisted entry.
+      // The index is written first, so that an interrupted write leaves no unlisted entry.
       await storage.multiSet([
         [INDEX_KEY, JSON.stringify(nextIndex)],
         [storageKey, text],
