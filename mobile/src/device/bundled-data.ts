@@ -1,20 +1,27 @@
-import { Asset } from 'expo-asset';
+import type { Asset } from 'expo-asset';
 import { File, FileMode } from 'expo-file-system';
 
 import type { BundledAssetName, BundledData } from '@/services/bundled-data';
 
 import { getBundledAsset } from './bundled-assets';
 
+/**
+ * Each new Asset calls the native module, which on Android hashes the cached file, or rewrites it
+ * while another read is using it. An Asset that is reused makes one call for all reads.
+ */
+const assets = new Map<BundledAssetName, Asset>();
+
 /** iOS reads an asset in the app bundle. Android first copies it from the APK to the cache. */
 async function getAssetFile(assetName: BundledAssetName): Promise<File> {
-  let asset = await getBundledAsset(assetName).downloadAsync();
-  // The system can clear the cache while the app runs, and an Asset downloads only once.
-  if (asset.localUri && !new File(asset.localUri).exists) {
-    const { name, type, hash, uri } = asset;
-    asset = await new Asset({ name, type, hash, uri }).downloadAsync();
+  let asset = assets.get(assetName);
+  // The system can clear the cache while the app runs.
+  if (!asset || (asset.localUri && !new File(asset.localUri).exists)) {
+    asset = getBundledAsset(assetName);
+    assets.set(assetName, asset);
   }
-  if (!asset.localUri) throw new Error(`Asset ${assetName} has no localUri`);
-  return new File(asset.localUri);
+  const { localUri } = await asset.downloadAsync();
+  if (!localUri) throw new Error(`Asset ${assetName} has no localUri`);
+  return new File(localUri);
 }
 
 export const bundledData: BundledData = {
