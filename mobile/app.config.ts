@@ -59,7 +59,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     './plugins/without-push-entitlement',
-    ['expo-notifications', { icon: './assets/adaptive-monochrome.png' }],
+    ['expo-notifications', { icon: './assets/notification-icon.png' }],
     'expo-background-task',
     // The iOS 27 SDK requires the scene life cycle, which SDK 57's template does not adopt.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
