@@ -21,6 +21,8 @@ function respondWith(body: string, status = 200, headers = {}): RequestHandler {
   return (_url, response) => response.writeHead(status, headers).end(body);
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 describe('fetchWeather', () => {
   test('requests one model in knots, with coordinates rounded to 2 decimals', async () => {
     const { server, provider } = await startProvider(respondWith(createWeatherBody()));
@@ -121,6 +123,20 @@ describe('failures', () => {
       kind: 'rateLimited',
     });
     expect(server.requestUrls).toHaveLength(1);
+  });
+
+  test.each([
+    ['the phone has slept, which pauses performance.now', Date],
+    ['the system time was set back', performance],
+  ])('sends again after the Retry-After delay when %s', async (_, runningClock) => {
+    const { server, provider } = await startProvider(
+      respondWith('{}', 429, { 'Retry-After': '600' }),
+    );
+    await expect(provider.fetchWeather(POSITION, 'mixed')).rejects.toThrow('status 429');
+    const endTime = runningClock.now() + 600_000;
+    jest.spyOn(runningClock, 'now').mockReturnValue(endTime);
+    await expect(provider.fetchWeather(POSITION, 'gfs')).rejects.toThrow('status 429');
+    expect(server.requestUrls).toHaveLength(2);
   });
 });
 

@@ -11,6 +11,17 @@ interface QueuedRequest {
 }
 
 /**
+ * Returns a function that reads the time left of `durationMs`. It uses both clocks, because
+ * `performance.now` pauses while the phone sleeps, and `Date.now` can be set back.
+ */
+function startCountdown(durationMs: number): () => number {
+  const monotonicEndTime = performance.now() + durationMs;
+  const systemEndTime = Date.now() + durationMs;
+  return () =>
+    Math.ceil(Math.min(monotonicEndTime - performance.now(), systemEndTime - Date.now()));
+}
+
+/**
  * Sends one request at a time: those of the priority group first, then in arrival order. Requests
  * reject unsent during a Retry-After delay, and once the server has stopped responding.
  */
@@ -18,8 +29,7 @@ export function createRequestQueue(getPriorityGroup: () => string | undefined) {
   const requests: QueuedRequest[] = [];
   let isProcessing = false;
   let timeoutCount = 0;
-  /** On the monotonic clock, which setting the phone's time does not move. */
-  let blockedUntil = 0;
+  let getRemainingDelayMs = () => 0;
 
   async function processRequests(): Promise<void> {
     isProcessing = true;
@@ -32,7 +42,7 @@ export function createRequestQueue(getPriorityGroup: () => string | undefined) {
 
   function recordFailure(error: ServiceError): void {
     const defaultDelayMs = error.kind === 'rateLimited' ? DEFAULT_RATE_LIMIT_DELAY_MS : 0;
-    blockedUntil = performance.now() + (error.retryAfterMs ?? defaultDelayMs);
+    getRemainingDelayMs = startCountdown(error.retryAfterMs ?? defaultDelayMs);
     timeoutCount = error.kind === 'timeout' ? timeoutCount + 1 : 0;
     if (timeoutCount < MAX_CONSECUTIVE_TIMEOUTS) return;
     timeoutCount = 0;
@@ -41,7 +51,7 @@ export function createRequestQueue(getPriorityGroup: () => string | undefined) {
 
   async function sendIfAllowed<Result>(sendRequest: () => Promise<Result>, signal?: AbortSignal) {
     if (signal?.aborted) throw new Error('The request was aborted while queued');
-    const retryAfterMs = Math.ceil(blockedUntil - performance.now());
+    const retryAfterMs = getRemainingDelayMs();
     if (retryAfterMs > 0) {
       throw new ServiceError('rateLimited', `Blocked for ${retryAfterMs} ms`, { retryAfterMs });
     }
