@@ -3,7 +3,14 @@ import type { Locator, Page } from '@playwright/test';
 import { buildSpot } from '../../test/helpers/builders';
 import { openApp, restartApp } from '../support/app-state';
 import { expect, test } from '../support/fixtures';
-import { addSpot, expectSpotOrder, getButton, getSpotCard, getSpotCards } from '../support/screens';
+import {
+  addSpot,
+  expectSpotOrder,
+  getBox,
+  getButton,
+  getSpotCard,
+  getSpotCards,
+} from '../support/screens';
 
 function buildSpots(names: string[]) {
   return names.map((name, index) =>
@@ -13,10 +20,6 @@ function buildSpots(names: string[]) {
 
 const LIST_TOP_Y = 80;
 const MIN_CARD_HEIGHT = 200;
-
-async function getBox(locator: Locator) {
-  return (await locator.boundingBox())!;
-}
 
 /** Waits for the list's reaction to each step, because a busy machine delays the long press. */
 async function dragAbove(page: Page, source: Locator, target: Locator): Promise<void> {

@@ -3,22 +3,18 @@ import type { Locator, Page } from '@playwright/test';
 import { buildChecklist, buildSpot } from '../../test/helpers/builders';
 import { openApp } from '../support/app-state';
 import { expect, test } from '../support/fixtures';
-import { expectSpotOrder, getButton } from '../support/screens';
+import { expectSpotOrder, getBox, getButton } from '../support/screens';
 
 const MOVE_STEP_COUNT = 12;
 
 test.use({ hasTouch: true });
 
-async function getBox(locator: Locator) {
-  return (await locator.boundingBox())!;
-}
-
-/** Moves a finger up or down from the middle of `source`. `waitForHold` makes it a long press. */
-async function moveFinger(
+/** Moves a finger up or down from the middle of `source`. `waitForLongPress` makes it a long press. */
+async function moveTouch(
   page: Page,
   source: Locator,
   distance: number,
-  waitForHold?: () => Promise<unknown>,
+  waitForLongPress?: () => Promise<unknown>,
 ): Promise<() => Promise<unknown>> {
   const session = await page.context().newCDPSession(page);
   const box = await getBox(source);
@@ -29,7 +25,7 @@ async function moveFinger(
     type: 'touchStart',
     touchPoints: createPoints(0),
   });
-  await waitForHold?.();
+  await waitForLongPress?.();
   for (let step = 1; step <= MOVE_STEP_COUNT; step++) {
     const touchPoints = createPoints((distance * step) / MOVE_STEP_COUNT);
     await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
@@ -42,7 +38,7 @@ async function dragAbove(page: Page, source: Locator, target: Locator): Promise<
   const targetY = (await getBox(target)).y;
   const distance = targetY - (await getBox(source)).y;
   // The list stops scrolling while it holds a row.
-  const isHeld = () =>
+  const isDragActive = () =>
     source.evaluate((element) => {
       let scroller = element.parentElement;
       while (scroller && scroller.scrollHeight <= scroller.clientHeight + 20) {
@@ -50,14 +46,14 @@ async function dragAbove(page: Page, source: Locator, target: Locator): Promise<
       }
       return scroller !== null && getComputedStyle(scroller).overflowY === 'hidden';
     });
-  const liftFinger = await moveFinger(page, source, distance * 1.2, () =>
-    expect.poll(isHeld, 'the row is held').toBe(true),
+  const endTouch = await moveTouch(page, source, distance * 1.2, () =>
+    expect.poll(isDragActive, 'the row is held').toBe(true),
   );
   await expect
     .poll(async () => (await getBox(target)).y, 'the target row moves down')
     .toBeGreaterThan(targetY - distance / 2);
-  await liftFinger();
-  await expect.poll(isHeld, 'the row is released').toBe(false);
+  await endTouch();
+  await expect.poll(isDragActive, 'the row is released').toBe(false);
 }
 
 async function openLongChecklist(page: Page): Promise<(number: number) => Locator> {
@@ -94,7 +90,7 @@ test('a swipe without a long press scrolls the list', async ({ page }) => {
   const getItem = await openLongChecklist(page);
   const initialY = (await getBox(getItem(8))).y;
 
-  await moveFinger(page, getItem(8), -200);
+  await moveTouch(page, getItem(8), -200);
 
   await expect.poll(async () => (await getBox(getItem(8))).y).toBeLessThan(initialY - 100);
 });

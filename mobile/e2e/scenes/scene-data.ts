@@ -18,7 +18,7 @@ const LONG_SOURCE_TITLE = 'Le journal des sports de glisse et de la météo mari
 
 /** Returns the dev entry's sample data. `hasLongNames` renames one record of each collection. */
 export async function buildSceneData(now: number, hasLongNames: boolean): Promise<OpenAppOptions> {
-  function rename<Item>(items: Item[], longName: Partial<Item>, index = 0): Item[] {
+  function applyLongName<Item>(items: Item[], longName: Partial<Item>, index = 0): Item[] {
     if (!hasLongNames) return items;
     return items.map((item, itemIndex) => (itemIndex === index ? { ...item, ...longName } : item));
   }
@@ -28,16 +28,16 @@ export async function buildSceneData(now: number, hasLongNames: boolean): Promis
   const activities = SPORTS.map(createStartingActivity);
 
   return {
-    spots: rename(spots, { name: LONG_SPOT_NAME }),
-    activities: rename(activities, { name: LONG_ACTIVITY_NAME }, SPORTS.indexOf('windsurf')),
-    gear: rename(SAMPLE_GEAR, { name: LONG_GEAR_NAME }),
+    spots: applyLongName(spots, { name: LONG_SPOT_NAME }),
+    activities: applyLongName(activities, { name: LONG_ACTIVITY_NAME }, SPORTS.indexOf('windsurf')),
+    gear: applyLongName(SAMPLE_GEAR, { name: LONG_GEAR_NAME }),
     sessions: await buildSampleSessions(spots, activities, now),
-    checklists: rename(SAMPLE_CHECKLISTS, { name: LONG_CHECKLIST_NAME }),
-    businesses: rename(SAMPLE_BUSINESSES, { name: LONG_BUSINESS_NAME }),
+    checklists: applyLongName(SAMPLE_CHECKLISTS, { name: LONG_CHECKLIST_NAME }),
+    businesses: applyLongName(SAMPLE_BUSINESSES, { name: LONG_BUSINESS_NAME }),
     storage: {
       'data:feedSources': {
         version: 1,
-        data: rename(SAMPLE_SOURCES, { title: LONG_SOURCE_TITLE }),
+        data: applyLongName(SAMPLE_SOURCES, { title: LONG_SOURCE_TITLE }),
       },
     },
   };

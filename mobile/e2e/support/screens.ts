@@ -82,3 +82,7 @@ export async function selectDay(page: Page, dayIndex: number): Promise<void> {
   await tab.click();
   await expect(tab).toHaveAttribute('aria-selected', 'true');
 }
+
+export async function getBox(locator: Locator) {
+  return (await locator.boundingBox())!;
+}

@@ -26,10 +26,10 @@ test('reads a feed that takes longer than the timeout and never stalls', async (
 
 test('findFeed does not wait for queued downloads', async () => {
   const controller = new AbortController();
-  const hangingServer = await startMockServer(() => undefined);
+  const unresponsiveServer = await startMockServer(() => undefined);
   const { origin } = await startMockServer((_, response) => response.end(RSS));
   const reader = createFeedReader();
-  const refreshes = fetchAllSources(reader, hangingServer.origin, controller.signal);
+  const refreshes = fetchAllSources(reader, unresponsiveServer.origin, controller.signal);
 
   const firstResult = await Promise.race([reader.findFeed(origin), ...refreshes]);
   controller.abort();

@@ -180,16 +180,16 @@ describe('replacePersonalData', () => {
 
   test('is not undone by an openStorage call while it runs', async () => {
     const storage = await createFilledStorage();
-    let reopening: Promise<void> | undefined;
+    let reopenPromise: Promise<void> | undefined;
     const setItem = storage.setItem;
     jest.spyOn(storage, 'setItem').mockImplementationOnce(async (key, text) => {
       await setItem(key, text);
-      reopening = openStorage(storage, createMemoryLogger());
+      reopenPromise = openStorage(storage, createMemoryLogger());
       await new Promise((resolve) => setTimeout(resolve, 0));
     });
     const removeItem = jest.spyOn(storage, 'removeItem');
     await replacePersonalData(IMPORTED);
-    await reopening;
+    await reopenPromise;
     expect(removeItem.mock.calls).toEqual([['rollback-pending']]);
   });
 

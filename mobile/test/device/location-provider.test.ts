@@ -10,7 +10,7 @@ jest.mock('expo-location', () => ({
   requestForegroundPermissionsAsync: jest.fn(),
 }));
 
-const native = jest.mocked(Location);
+const locationMock = jest.mocked(Location);
 const LOCATION = { coords: { latitude: 47.65, longitude: 0 } } as Location.LocationObject;
 
 const APPROXIMATE_PERMISSIONS = [
@@ -20,15 +20,15 @@ const APPROXIMATE_PERMISSIONS = [
 
 function setPermission(granted: boolean, details = {}): void {
   const response = { granted, ...details } as Location.LocationPermissionResponse;
-  native.getForegroundPermissionsAsync.mockResolvedValue(response);
-  native.requestForegroundPermissionsAsync.mockReset().mockResolvedValue(response);
+  locationMock.getForegroundPermissionsAsync.mockResolvedValue(response);
+  locationMock.requestForegroundPermissionsAsync.mockReset().mockResolvedValue(response);
 }
 
 beforeEach(() => {
   jest.useFakeTimers();
   setPermission(true);
-  native.getCurrentPositionAsync.mockResolvedValue(LOCATION);
-  native.getLastKnownPositionAsync.mockResolvedValue(LOCATION);
+  locationMock.getCurrentPositionAsync.mockResolvedValue(LOCATION);
+  locationMock.getLastKnownPositionAsync.mockResolvedValue(LOCATION);
 });
 
 describe('requestPosition', () => {
@@ -55,7 +55,7 @@ describe('requestPosition', () => {
     [501, 'approximate'],
   ])('reports an accuracy of %i m as %s', async (accuracy, status) => {
     const coords = { ...LOCATION.coords, accuracy };
-    native.getCurrentPositionAsync.mockResolvedValue({ ...LOCATION, coords });
+    locationMock.getCurrentPositionAsync.mockResolvedValue({ ...LOCATION, coords });
     expect(await locationProvider.requestPosition()).toMatchObject({ status });
   });
 
@@ -65,12 +65,14 @@ describe('requestPosition', () => {
   });
 
   test('reports disabled location services as unavailable', async () => {
-    native.getCurrentPositionAsync.mockRejectedValue(new Error('Location services are disabled'));
+    locationMock.getCurrentPositionAsync.mockRejectedValue(
+      new Error('Location services are disabled'),
+    );
     expect(await locationProvider.requestPosition()).toEqual({ status: 'unavailable' });
   });
 
   test('reports a timeout as unavailable', async () => {
-    native.getCurrentPositionAsync.mockReturnValue(new Promise(() => {}));
+    locationMock.getCurrentPositionAsync.mockReturnValue(new Promise(() => {}));
     const result = locationProvider.requestPosition();
     await jest.advanceTimersByTimeAsync(POSITION_TIMEOUT_MS);
     expect(await result).toEqual({ status: 'unavailable' });
@@ -90,11 +92,13 @@ describe('getKnownPosition', () => {
   test('returns null without prompting when permission is missing', async () => {
     setPermission(false);
     expect(await locationProvider.getKnownPosition()).toBeNull();
-    expect(native.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+    expect(locationMock.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
   });
 
   test('returns null when the native call fails', async () => {
-    native.getLastKnownPositionAsync.mockRejectedValue(new Error('Location services are disabled'));
+    locationMock.getLastKnownPositionAsync.mockRejectedValue(
+      new Error('Location services are disabled'),
+    );
     expect(await locationProvider.getKnownPosition()).toBeNull();
   });
 });

@@ -1,18 +1,11 @@
-import { computeDestinationPoint } from 'geolib';
-
 import { getSpeedDifference, selectNearbyBeacons } from '@/domain/forecast/beacon';
 import { getBeaconTile, listTileBoxes } from '@/domain/forecast/beacon-tile';
-import type { Position } from '@/domain/spot';
 
 import { buildBeacon } from '../helpers/beacon-builders';
 import { buildSpot, TEST_NOW } from '../helpers/builders';
+import { movePosition } from '../helpers/recording-builders';
 
 const spot = buildSpot();
-
-function movePosition({ lat, lon }: Position, distanceM: number, bearingDeg = 0): Position {
-  const { latitude, longitude } = computeDestinationPoint({ lat, lon }, distanceM, bearingDeg);
-  return { lat: latitude, lon: longitude };
-}
 
 function buildBeaconAt(distanceKm: number, ageMinutes = 3) {
   return buildBeacon({ id: `${distanceKm}`, ageMinutes, ...movePosition(spot, distanceKm * 1000) });

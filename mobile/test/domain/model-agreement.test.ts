@@ -24,7 +24,7 @@ function createForecast(model: ComparedModel, windsKt: number[] | null) {
 
 describe('measureAgreement', () => {
   const { hours } = createForecast('gfs', GO_WINDS_KT);
-  const measure = (forecasts: ModelForecasts) =>
+  const getAgreement = (forecasts: ModelForecasts) =>
     measureAgreement(forecasts, hours, KITESURF, buildConditions());
 
   test.each([
@@ -38,17 +38,17 @@ describe('measureAgreement', () => {
       arome: createForecast('arome', windsKt),
       gfs: createForecast('gfs', GO_WINDS_KT),
     };
-    expect(measure(forecasts)).toEqual(expected);
+    expect(getAgreement(forecasts)).toEqual(expected);
   });
 
   test("leaves out a model's last hour, which has no rain", () => {
     const weather = createWeather([{}, {}, { rainMmH: null }]);
     const arome = buildForecast({ model: 'arome', weather, sea: 'flatWater' });
-    expect(measure({ arome })?.goShare).toBe(1);
+    expect(getAgreement({ arome })?.goShare).toBe(1);
   });
 
   test('is null when no model has a verdict', () => {
-    expect(measure({})).toBeNull();
+    expect(getAgreement({})).toBeNull();
   });
 });
 

@@ -10,35 +10,37 @@ import {
 
 import { buildActivity, buildConditions, buildHour, TEST_NOW } from '../helpers/builders';
 
-const go = buildHour();
-const marginal = buildHour({ windKt: 27 });
-const noData = buildHour({ windKt: null });
-const no = buildHour({ windKt: 5 });
+const goHour = buildHour();
+const marginalHour = buildHour({ windKt: 27 });
+const noDataHour = buildHour({ windKt: null });
+const noHour = buildHour({ windKt: 5 });
 
 test.each([
-  ['go', [no, noData, marginal, go]],
-  ['marginal', [no, noData, marginal]],
-  ['noData', [no, noData]],
-  ['no', [no]],
+  ['go', [noHour, noDataHour, marginalHour, goHour]],
+  ['marginal', [noHour, noDataHour, marginalHour]],
+  ['noData', [noHour, noDataHour]],
+  ['no', [noHour]],
 ])('the best level is %s', (expected, hours) => {
   expect(findBestHour(hours, buildActivity(), buildConditions())?.level).toBe(expected);
 });
 
 test('the earliest of equally good hours is the best', () => {
-  expect(findBestHour([no, go, buildHour()], buildActivity(), buildConditions())?.hour).toBe(go);
+  expect(
+    findBestHour([noHour, goHour, buildHour()], buildActivity(), buildConditions())?.hour,
+  ).toBe(goHour);
 });
 
 test('the current hour is among the remaining hours', () => {
   const previous = buildHour({ time: TEST_NOW - HOUR_MS });
-  expect(getRemainingHours([previous, go], TEST_NOW + HOUR_MS - 1)).toEqual([go]);
+  expect(getRemainingHours([previous, goHour], TEST_NOW + HOUR_MS - 1)).toEqual([goHour]);
 });
 
 test('the peak wind ignores the night', () => {
-  expect(getDaylightPeak([buildHour({ windKt: 40, isDay: false }), go], 'windKt')).toBe(20);
+  expect(getDaylightPeak([buildHour({ windKt: 40, isDay: false }), goHour], 'windKt')).toBe(20);
 });
 
 test('the peak wind of hours without data is null', () => {
-  expect(getDaylightPeak([noData], 'windKt')).toBeNull();
+  expect(getDaylightPeak([noDataHour], 'windKt')).toBeNull();
 });
 
 test('consecutive hours of a stop are one spell, and a gap starts another', () => {
@@ -54,27 +56,27 @@ test('consecutive hours of a stop are one spell, and a gap starts another', () =
 test('an earlier gust stop of one activity does not hide a later one of another', () => {
   const squall = buildHour({ time: TEST_NOW + HOUR_MS, gustKt: 38 });
   const activities = [buildActivity({ sport: 'sup' }), buildActivity()];
-  expect(listStopSpells([go, squall], activities, buildConditions())).toMatchObject([
-    { stop: 'gusts', start: go.time, activities: [{ sport: 'sup' }] },
+  expect(listStopSpells([goHour, squall], activities, buildConditions())).toMatchObject([
+    { stop: 'gusts', start: goHour.time, activities: [{ sport: 'sup' }] },
     { stop: 'gusts', start: squall.time, activities: [{ sport: 'kitesurf' }] },
   ]);
 });
 
 describe('the hour that explains a day', () => {
-  const night = buildHour({ isDay: false });
+  const nightHour = buildHour({ isDay: false });
   const findHour = (hours: ForecastHour[]) =>
     findClosestHour(hours, buildActivity(), buildConditions());
 
   test('is its best', () => {
-    expect(findHour([no, marginal])).toBe(marginal);
+    expect(findHour([noHour, marginalHour])).toBe(marginalHour);
   });
 
   test('is in daylight, with the wind nearest to the range', () => {
-    const nearlyEnough = buildHour({ windKt: 11 });
-    expect(findHour([night, no, nearlyEnough])).toBe(nearlyEnough);
+    const lightWindHour = buildHour({ windKt: 11 });
+    expect(findHour([nightHour, noHour, lightWindHour])).toBe(lightWindHour);
   });
 
   test('is at night when no daylight is left', () => {
-    expect(findHour([night])).toBe(night);
+    expect(findHour([nightHour])).toBe(nightHour);
   });
 });

@@ -53,7 +53,7 @@ const createRecords = <Value extends { id: string }>(record: fc.Arbitrary<Value>
 const id = fc.uuid();
 const time = fc.integer({ min: 0, max: Date.UTC(2100, 0) });
 const instant = time.map((value) => new Date(value).toISOString());
-const measure = fc.option(createNumber(0, 100));
+const measureArbitrary = fc.option(createNumber(0, 100));
 const sectors = fc.subarray([...SECTORS_DEG], { minLength: 1 });
 const freeSpan = fc.record({ startHour: fc.nat(12), endHour: fc.integer({ min: 12, max: 24 }) });
 const position = { lat: createNumber(-90, 90), lon: createNumber(-180, 180) };
@@ -108,24 +108,24 @@ const activity = fc
 const hour = fc.record({
   time,
   model: fc.constantFrom(...FORECAST_MODELS),
-  windKt: measure,
-  gustKt: measure,
-  dirDeg: measure,
-  swellM: measure,
-  swellPeriodS: measure,
-  swellDirDeg: measure,
-  seaLevelM: measure,
-  waterTempC: measure,
-  tempC: measure,
-  cloudPct: measure,
-  rainMmH: measure,
+  windKt: measureArbitrary,
+  gustKt: measureArbitrary,
+  dirDeg: measureArbitrary,
+  swellM: measureArbitrary,
+  swellPeriodS: measureArbitrary,
+  swellDirDeg: measureArbitrary,
+  seaLevelM: measureArbitrary,
+  waterTempC: measureArbitrary,
+  tempC: measureArbitrary,
+  cloudPct: measureArbitrary,
+  rainMmH: measureArbitrary,
   isDay: fc.option(fc.boolean()),
   isThunderNear: fc.option(fc.boolean()),
 });
 
 const track = fc.record({
   distanceM: createNumber(0, MAX_TRACK_DISTANCE_M),
-  bestSpeedKt: measure,
+  bestSpeedKt: measureArbitrary,
   startTime: time,
   path: fc.array(fc.record(position), { minLength: 2 }).map(encodeTrackPath),
 });

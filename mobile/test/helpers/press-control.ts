@@ -10,3 +10,9 @@ export async function pressControl(
   fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime(0);
 }
+
+/** Presses a button, and advances the clock by 100 ms for the loads that the press starts. */
+export async function pressButton(name: string | RegExp): Promise<void> {
+  await pressControl('button', name);
+  await advanceTime(100);
+}

@@ -6,7 +6,7 @@ import type { Position } from '@/domain/spot';
 export const RECORDING_START_TIME = Date.UTC(2025, 5, 14, 10);
 export const RECORDING_ORIGIN = { lat: 47.6, lon: -3.2 };
 
-export function movePosition({ lat, lon }: Position, distanceM: number, bearingDeg: number) {
+export function movePosition({ lat, lon }: Position, distanceM: number, bearingDeg = 0) {
   const { latitude, longitude } = computeDestinationPoint({ lat, lon }, distanceM, bearingDeg);
   return { lat: latitude, lon: longitude };
 }

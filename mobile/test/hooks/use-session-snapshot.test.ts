@@ -39,26 +39,26 @@ async function launchWithSession(session: Session) {
     act(() => result.current.fetchSnapshot());
     await advanceTime(durationMs);
   }
-  const getStored = () => sessionStore.getSession(session.id);
-  return { forecast: harness, result, fetchSnapshot, getStored };
+  const getStoredSession = () => sessionStore.getSession(session.id);
+  return { forecast: harness, result, fetchSnapshot, getStoredSession };
 }
 
 test('copies cached hours without a request', async () => {
   const session = buildPastSession(1);
-  const { forecast, fetchSnapshot, getStored } = await launchWithSession(session);
+  const { forecast, fetchSnapshot, getStoredSession } = await launchWithSession(session);
   await fetchSnapshot();
-  expect(getStored()?.snapshot).toEqual(buildSnapshot(session));
+  expect(getStoredSession()?.snapshot).toEqual(buildSnapshot(session));
   expect(forecast.fetchPastWeather).not.toHaveBeenCalled();
   expect(forecast.fetchPastMarine).not.toHaveBeenCalled();
 });
 
 test('fetches the hours that the cache lacks', async () => {
   const session = buildPastSession(91);
-  const { result, fetchSnapshot, getStored } = await launchWithSession(session);
+  const { result, fetchSnapshot, getStoredSession } = await launchWithSession(session);
   await fetchSnapshot(0);
   expect(result.current.status).toBe('fetching');
   await advanceTime(RESPONSE_DELAY_MS);
-  expect(getStored()?.snapshot).toEqual(buildSnapshot(session));
+  expect(getStoredSession()?.snapshot).toEqual(buildSnapshot(session));
 });
 
 test('reports a failed fetch, which can be repeated', async () => {
@@ -71,28 +71,32 @@ test('reports a failed fetch, which can be repeated', async () => {
 });
 
 test('keeps the wind when only the sea request fails', async () => {
-  const { forecast, fetchSnapshot, getStored } = await launchWithSession(buildPastSession(10));
+  const { forecast, fetchSnapshot, getStoredSession } = await launchWithSession(
+    buildPastSession(10),
+  );
   forecast.fetchPastMarine.mockRejectedValueOnce(new Error('Timeout'));
   await fetchSnapshot();
-  expect(getStored()?.snapshot[0]).toMatchObject({ windKt: 20, swellM: null });
+  expect(getStoredSession()?.snapshot[0]).toMatchObject({ windKt: 20, swellM: null });
 });
 
 test('offers the sea again after its request failed', async () => {
-  const { forecast, result, fetchSnapshot, getStored } = await launchWithSession(
+  const { forecast, result, fetchSnapshot, getStoredSession } = await launchWithSession(
     buildPastSession(10),
   );
   forecast.fetchPastMarine.mockRejectedValueOnce(new Error('Timeout'));
   await fetchSnapshot();
   expect(result.current.isSeaMissing).toBe(true);
   await fetchSnapshot();
-  expect(getStored()?.snapshot[0]?.swellM).toBe(1);
+  expect(getStoredSession()?.snapshot[0]?.swellM).toBe(1);
 });
 
 test('stores that the provider has no swell', async () => {
-  const { forecast, fetchSnapshot, getStored } = await launchWithSession(buildPastSession(10));
+  const { forecast, fetchSnapshot, getStoredSession } = await launchWithSession(
+    buildPastSession(10),
+  );
   forecast.fetchPastMarine.mockResolvedValue(null);
   await fetchSnapshot();
-  expect(decodeSession(encodeSession(getStored()!)).spot.isSeaAbsent).toBe(true);
+  expect(decodeSession(encodeSession(getStoredSession()!)).spot.isSeaAbsent).toBe(true);
 });
 
 test('does not offer the sea where the provider has none', async () => {
@@ -125,18 +129,21 @@ test('sends no request for a session over 92 days old', async () => {
 test('a failed fetch keeps the saved hours', async () => {
   const session = buildPastSession(10);
   const snapshot = buildSnapshot(session).slice(0, 1);
-  const { forecast, fetchSnapshot, getStored } = await launchWithSession({ ...session, snapshot });
+  const { forecast, fetchSnapshot, getStoredSession } = await launchWithSession({
+    ...session,
+    snapshot,
+  });
   forecast.fetchPastWeather.mockRejectedValueOnce(new Error('Timeout'));
   await fetchSnapshot();
-  expect(getStored()?.snapshot).toEqual(snapshot);
+  expect(getStoredSession()?.snapshot).toEqual(snapshot);
 });
 
 test('fetching the swell keeps the saved wind and its model', async () => {
   const session = buildPastSession(10);
   const snapshot = buildSnapshot(session, { windKt: 27, model: 'arome', swellM: null });
-  const { fetchSnapshot, getStored } = await launchWithSession({ ...session, snapshot });
+  const { fetchSnapshot, getStoredSession } = await launchWithSession({ ...session, snapshot });
   await fetchSnapshot();
-  expect(getStored()?.snapshot[0]).toMatchObject({ windKt: 27, model: 'arome', swellM: 1 });
+  expect(getStoredSession()?.snapshot[0]).toMatchObject({ windKt: 27, model: 'arome', swellM: 1 });
 });
 
 describe('with a forecast cached nine days before the session', () => {
@@ -149,31 +156,35 @@ describe('with a forecast cached nine days before the session', () => {
   }
 
   test('stores provisional hours if the request fails', async () => {
-    const { forecast, fetchSnapshot, getStored } = await launchAfterSession();
+    const { forecast, fetchSnapshot, getStoredSession } = await launchAfterSession();
     forecast.fetchPastWeather.mockRejectedValueOnce(new Error('Offline'));
     await fetchSnapshot();
-    const { snapshot } = decodeSession(encodeSession(getStored()!));
+    const { snapshot } = decodeSession(encodeSession(getStoredSession()!));
     expect(snapshot[0]).toMatchObject({ windKt: 20, isProvisional: true });
   });
 
   test('prefers the past hours of the provider', async () => {
-    const { forecast, fetchSnapshot, getStored } = await launchAfterSession();
+    const { forecast, fetchSnapshot, getStoredSession } = await launchAfterSession();
     const { fetchPastWeather } = createConstantForecastProvider({ windKt: 27 });
     forecast.fetchPastWeather.mockImplementation(fetchPastWeather);
     await fetchSnapshot();
-    expect(getStored()?.snapshot).toEqual(buildSnapshot(session, { windKt: 27 }));
+    expect(getStoredSession()?.snapshot).toEqual(buildSnapshot(session, { windKt: 27 }));
   });
 });
 
 test('a failed sea request keeps the provisional swell', async () => {
   const session = buildPastSession(10);
   const snapshot = buildSnapshot(session, { windKt: 15, swellM: 2 });
-  const { forecast, fetchSnapshot, getStored } = await launchWithSession(
+  const { forecast, fetchSnapshot, getStoredSession } = await launchWithSession(
     markProvisional({ ...session, snapshot }),
   );
   forecast.fetchPastMarine.mockRejectedValueOnce(new Error('Timeout'));
   await fetchSnapshot();
-  expect(getStored()?.snapshot[0]).toMatchObject({ windKt: 20, swellM: 2, isProvisional: true });
+  expect(getStoredSession()?.snapshot[0]).toMatchObject({
+    windKt: 20,
+    swellM: 2,
+    isProvisional: true,
+  });
 });
 
 test('provisional hours are replaced when the connection returns', async () => {
@@ -204,10 +215,10 @@ describe('during a fetch', () => {
     ['a deletion', () => deleteSession(session.id), undefined],
     ['a wipe of all data', () => sessionStore.load(createConnection()), undefined],
   ])('%s is not undone by the response', async (_name, applyChange, expected) => {
-    const { fetchSnapshot, getStored } = await launchWithSession(session);
+    const { fetchSnapshot, getStoredSession } = await launchWithSession(session);
     await fetchSnapshot(0);
     await act(applyChange);
     await advanceTime(RESPONSE_DELAY_MS);
-    expect(getStored()).toEqual(expected);
+    expect(getStoredSession()).toEqual(expected);
   });
 });

@@ -36,7 +36,7 @@ const createWindBody = (gustKt: number | null = 25) =>
 const respondWithNulls = () => createMarineBody({ wave_height: fillDays(null) });
 const failWith503 = (retryAfterMs?: number) =>
   Promise.reject(new ServiceError('serverError', 'Status 503', { retryAfterMs }));
-const timeOut = () =>
+const rejectAfterTimeout = () =>
   new Promise<never>((_, reject) =>
     setTimeout(() => reject(new ServiceError('timeout', 'No response')), 8000),
   );
@@ -67,7 +67,7 @@ beforeEach(() => {
   });
 });
 
-async function settle(durationMs = 100): Promise<void> {
+async function flushRequests(durationMs = 100): Promise<void> {
   await advanceTime(durationMs);
   await advanceTime(10);
 }
@@ -80,14 +80,14 @@ async function renderSpots({ services, ...options }: RenderAppOptions = {}): Pro
     services: { forecast, ...services },
     ...options,
   });
-  await settle();
+  await flushRequests();
 }
 
 const getRefreshControl = () => screen.UNSAFE_getByType(RefreshControl).props;
 
 async function pullToRefresh(): Promise<void> {
   act(() => getRefreshControl().onRefresh());
-  await settle();
+  await flushRequests();
 }
 
 describe('a failed or empty answer', () => {
@@ -141,7 +141,7 @@ describe('a failed or empty answer', () => {
 
 describe("one service's failure", () => {
   test.each([
-    ['hangs', timeOut],
+    ['hangs', rejectAfterTimeout],
     ['asks for a delay', () => failWith503(300_000)],
   ])('leaves all wind on time when the marine host %s', async (_name, respond) => {
     responses.waves = responses.longRangeWaves = respond;
@@ -150,17 +150,17 @@ describe("one service's failure", () => {
   });
 
   test('leaves the default waves on time when the long-range model hangs', async () => {
-    responses.longRangeWaves = timeOut;
+    responses.longRangeWaves = rejectAfterTimeout;
     await renderSpots({ spots: SIX_SPOTS });
     expect(countRequests('waves')).toBe(SIX_SPOTS.length);
   });
 
   test('ends pull to refresh within 10 s', async () => {
     await renderSpots({ spots: SIX_SPOTS });
-    responses.weather = timeOut;
+    responses.weather = rejectAfterTimeout;
     await pullToRefresh();
     expect(getRefreshControl().refreshing).toBe(true);
-    await settle(10_000);
+    await flushRequests(10_000);
     expect(getRefreshControl().refreshing).toBe(false);
   });
 });
@@ -168,9 +168,9 @@ describe("one service's failure", () => {
 describe('the retry delay', () => {
   async function expectRetryAfter(delayMs: number): Promise<void> {
     const requestCount = countRequests('weather');
-    await settle(delayMs - 1000);
+    await flushRequests(delayMs - 1000);
     expect(countRequests('weather')).toBe(requestCount);
-    await settle(1000);
+    await flushRequests(1000);
     expect(countRequests('weather')).toBe(requestCount + 1);
   }
 
@@ -186,7 +186,7 @@ describe('the retry delay', () => {
 
   test('is 15 s again after a success', async () => {
     await renderSpots();
-    await settle(17 * MINUTE_MS);
+    await flushRequests(17 * MINUTE_MS);
     responses.weather = createWindBody;
     await pullToRefresh();
     responses.weather = failWith503;
@@ -205,7 +205,7 @@ describe('the retry delay', () => {
     const network = createManualNetworkMonitor({ isOnline: false });
     await renderSpots({ services: { network } });
     act(() => network.setOnline(true));
-    await settle();
+    await flushRequests();
     await expectRetryAfter(15_000);
   });
 
@@ -220,7 +220,7 @@ describe('while the monitor says offline', () => {
   test('Retry sends the request, and its success ends the offline state', async () => {
     await renderSpots({ services: { network: createManualNetworkMonitor({ isOnline: false }) } });
     fireEvent.press(screen.getAllByRole('button', { name: 'Retry' })[0]!);
-    await settle();
+    await flushRequests();
     expect(screen.getByText('Kitesurf · Go')).toBeOnTheScreen();
     expect(screen.queryByText(/You’re offline/)).toBeNull();
   });
@@ -233,7 +233,7 @@ describe('while the monitor says offline', () => {
     act(() => network.setOnline(false));
     fireEvent.press(screen.getByRole('button', { name: 'Penthièvre' }));
     act(() => updateForecastSelection({ model: 'gfs' }));
-    await settle();
+    await flushRequests();
     expect(screen.getByText('GFS isn’t saved for offline use. Showing Mixed.')).toBeOnTheScreen();
     expect(screen.getByText(/^W, onshore · /)).toBeOnTheScreen();
   });

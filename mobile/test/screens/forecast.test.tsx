@@ -18,7 +18,7 @@ async function renderForecast(options: RenderAppOptions = {}) {
   return view;
 }
 
-async function press(role: string, name: string | RegExp) {
+async function pressAndLoad(role: string, name: string | RegExp) {
   fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime(100);
 }
@@ -27,7 +27,7 @@ beforeEach(() => useForecastSelection.setState(useForecastSelection.getInitialSt
 
 test('without spots the tab offers to add one', async () => {
   await renderForecast({ spots: [] });
-  await press('button', 'Add a spot');
+  await pressAndLoad('button', 'Add a spot');
   expect(screen).toHavePathname('/spot/new');
 });
 
@@ -43,15 +43,15 @@ test("today's rows start at the current hour", async () => {
 
 test('an hour row opens the explanation of its verdict', async () => {
   await renderForecast();
-  await press('button', /^15:00/);
+  await pressAndLoad('button', /^15:00/);
   expect(screen.getByText('Tue 16 Jun · 15:00')).toBeOnTheScreen();
 });
 
 test('a model that does not cover the spot is named', async () => {
   const forecast = createConstantForecastProvider({}, { uncoveredModels: ['arome'] });
   await renderForecast({ services: { forecast } });
-  await press('button', 'Forecast model, Mixed');
-  await press('radio', /^AROME/);
+  await pressAndLoad('button', 'Forecast model, Mixed');
+  await pressAndLoad('radio', /^AROME/);
   expect(
     await screen.findByText('AROME doesn’t cover this spot. Showing Mixed.'),
   ).toBeOnTheScreen();
@@ -72,8 +72,8 @@ test('days past the horizon of a model are marked as Mixed', async () => {
 test('the tab remembers the chosen spot across a restart', async () => {
   const spots = [buildSpot(), buildSpot({ id: 'spot-2', name: 'La Torche', order: 1 })];
   const { services, unmount } = await renderForecast({ spots });
-  await press('button', /Change spot/);
-  await press('radio', 'La Torche');
+  await pressAndLoad('button', /Change spot/);
+  await pressAndLoad('radio', 'La Torche');
   unmount();
   await renderApp({ url: '/forecast', services });
   expect(screen.getByRole('button', { name: 'La Torche. Change spot' })).toBeOnTheScreen();
@@ -96,7 +96,7 @@ test('a failed download can be retried', async () => {
     .spyOn(forecast, 'fetchWeather')
     .mockRejectedValueOnce(new ServiceError('timeout', 'Timeout'));
   await renderForecast({ services: { forecast } });
-  await press('button', 'Retry');
+  await pressAndLoad('button', 'Retry');
   expect(screen.getByText('Hour by hour')).toBeOnTheScreen();
 });
 
@@ -120,7 +120,7 @@ describe('switching from Madrid time to Lisbon time', () => {
 
   test('keeps a date that was chosen in the strip', async () => {
     await renderTwoZones();
-    await press('tab', /^Thu 18/);
+    await pressAndLoad('tab', /^Thu 18/);
     await expectThursdayInLisbon();
   });
 
@@ -142,7 +142,7 @@ test('offline, the update time shows once, in the zone of the spot', async () =>
 
 test('an hour tapped without activities opens no sheet once there is one', async () => {
   await renderForecast({ spots: [buildSpot({ activityIds: [] })] });
-  await press('button', /^15:00/);
+  await pressAndLoad('button', /^15:00/);
   act(() => updateSpot('spot-1', { activityIds: ['kitesurf'] }));
   await advanceTime(100);
   expect(screen.queryByText('Tue 16 Jun · 15:00')).toBeNull();

@@ -10,6 +10,7 @@ import { spotCollection } from '@/stores/collections';
 
 import { buildSpot } from '../helpers/builders';
 import { createOneWindowProvider, WINDOW_START } from '../helpers/planner-forecast';
+import { pressButton } from '../helpers/press-control';
 import { advanceTime, renderApp, type RenderAppOptions } from '../helpers/render-app';
 
 const SESSION: SharedSession = {
@@ -37,11 +38,6 @@ async function openLink(link: string, options: RenderAppOptions = {}) {
   const view = await renderApp({ url, spots: [], services, ...options });
   await advanceTime(100);
   return view;
-}
-
-async function pressButton(name: string): Promise<void> {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(100);
 }
 
 test('opens the own spot within 200 m, on that day and sport', async () => {

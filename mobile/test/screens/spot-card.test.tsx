@@ -71,9 +71,9 @@ describe('the tide line', () => {
   });
 
   test('reads no asset before the card has a forecast', async () => {
-    const waitForever = () => new Promise<never>(() => undefined);
-    const readBytes = jest.fn(waitForever);
-    const forecast = { ...createConstantForecastProvider(), fetchWeather: waitForever };
+    const createPendingPromise = () => new Promise<never>(() => undefined);
+    const readBytes = jest.fn(createPendingPromise);
+    const forecast = { ...createConstantForecastProvider(), fetchWeather: createPendingPromise };
     await renderApp({ spots: [surfSpot], services: { forecast, bundledData: { readBytes } } });
     await advanceTime(1000);
     expect(readBytes).not.toHaveBeenCalled();

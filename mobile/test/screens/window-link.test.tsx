@@ -9,6 +9,7 @@ import { ServiceError } from '@/services/service-error';
 import { createConstantForecastProvider } from '../fakes/constant-forecast-provider';
 import { buildSpot } from '../helpers/builders';
 import { createOneWindowProvider, WINDOW_START } from '../helpers/planner-forecast';
+import { pressButton } from '../helpers/press-control';
 import { advanceTime, renderApp, type RenderAppOptions } from '../helpers/render-app';
 
 const SPOT = buildSpot({ id: 'linked', name: 'Kerhillio' });
@@ -31,11 +32,6 @@ function replaceWeather(fetchWeather: ForecastProvider['fetchWeather']): RenderA
 
 async function followLink(): Promise<void> {
   act(() => router.push(getWindowPath(TARGET)));
-  await advanceTime(100);
-}
-
-async function pressButton(name: string): Promise<void> {
-  fireEvent.press(screen.getByRole('button', { name }));
   await advanceTime(100);
 }
 

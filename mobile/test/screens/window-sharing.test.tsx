@@ -1,4 +1,4 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import ICAL from 'ical.js';
 
 import { HOUR_MS } from '@/domain/time';
@@ -7,6 +7,7 @@ import { getWindowPath } from '@/lib/window-path';
 import { createMemoryFileExchange } from '../fakes/memory-file-exchange';
 import { buildSpot } from '../helpers/builders';
 import { createOneWindowProvider, WINDOW_START } from '../helpers/planner-forecast';
+import { pressButton } from '../helpers/press-control';
 import { advanceTime, renderApp, type RenderAppOptions } from '../helpers/render-app';
 import { US_SETTINGS } from '../helpers/units';
 
@@ -23,11 +24,6 @@ async function openSheet(options: RenderAppOptions = {}) {
   });
   await advanceTime(100);
   return { files, logger: services.logger };
-}
-
-async function pressButton(name: string): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime(100);
 }
 
 test('the sheet shares the window with a map link and an app link', async () => {

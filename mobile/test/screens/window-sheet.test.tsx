@@ -9,6 +9,7 @@ import { useForecastSelection } from '@/stores/forecast-selection';
 import { createConstantForecastProvider } from '../fakes/constant-forecast-provider';
 import { buildSpot, TEST_NOW } from '../helpers/builders';
 import { createOneWindowProvider, WINDOW_START } from '../helpers/planner-forecast';
+import { pressButton } from '../helpers/press-control';
 import { advanceTime, renderApp, type RenderAppOptions } from '../helpers/render-app';
 
 async function openSheet({ services, ...options }: RenderAppOptions = {}) {
@@ -21,11 +22,6 @@ async function openSheet({ services, ...options }: RenderAppOptions = {}) {
   fireEvent.press(await screen.findByTestId('window-row'));
   await advanceTime(100);
   return view;
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(100);
 }
 
 /** The window of `createOneWindowProvider`, 2 kt stronger and one hour longer. */

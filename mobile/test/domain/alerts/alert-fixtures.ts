@@ -30,11 +30,11 @@ function buildSpanForecast(spans: WindSpan[]): SpotForecast {
 
 /** Returns two models that both forecast `forecast`. */
 export function buildModels(forecast: SpotForecast) {
-  const relabel = (model: 'ecmwf' | 'gfs') => ({
+  const copyAsModel = (model: 'ecmwf' | 'gfs') => ({
     ...forecast,
     hours: forecast.hours.map((hour) => ({ ...hour, model })),
   });
-  return { ecmwf: relabel('ecmwf'), gfs: relabel('gfs') };
+  return { ecmwf: copyAsModel('ecmwf'), gfs: copyAsModel('gfs') };
 }
 
 export function buildAlertRow(forecast: SpotForecast, now: number, spot: Partial<Spot> = {}) {

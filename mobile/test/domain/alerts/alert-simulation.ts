@@ -40,26 +40,26 @@ function createRandom(seed: number) {
 
 /** Plays four weeks in which runs are late, skipped or failing, and the rider flies west. */
 export function simulateAlerts(seed: number): Delivery[] {
-  const drawInteger = createRandom(seed);
-  const drawDay = () => ({
-    windKt: [5, 20, 20, 45][drawInteger(4)]!,
-    startHour: 8 + drawInteger(9),
-    hourCount: 1 + drawInteger(6),
-    isConfirmed: drawInteger(4) > 0,
+  const getRandomInteger = createRandom(seed);
+  const createRandomDay = () => ({
+    windKt: [5, 20, 20, 45][getRandomInteger(4)]!,
+    startHour: 8 + getRandomInteger(9),
+    hourCount: 1 + getRandomInteger(6),
+    isConfirmed: getRandomInteger(4) > 0,
   });
 
   const spots = SPOTS.map((spot) => ({
     spot,
-    days: Array.from({ length: DAY_COUNT + 7 }, drawDay),
+    days: Array.from({ length: DAY_COUNT + 7 }, createRandomDay),
     download: undefined as Pick<Delivery, 'forecast' | 'modelForecast'> | undefined,
   }));
 
-  function downloadForecasts(days: ReturnType<typeof drawDay>[], now: number) {
+  function downloadForecasts(days: ReturnType<typeof createRandomDay>[], now: number) {
     const firstHourIndex = Math.floor((now - START_TIME) / HOUR_MS);
     const todayIndex = Math.floor(firstHourIndex / 24);
     for (let dayIndex = todayIndex; dayIndex < todayIndex + 4; dayIndex++) {
-      if (drawInteger(4) === 0) days[dayIndex] = drawDay();
-      else days[dayIndex]!.startHour += drawInteger(3) - 1;
+      if (getRandomInteger(4) === 0) days[dayIndex] = createRandomDay();
+      else days[dayIndex]!.startHour += getRandomInteger(3) - 1;
     }
 
     const buildSeries = (isModel: boolean): SpotForecast => {
@@ -86,8 +86,8 @@ export function simulateAlerts(seed: number): Delivery[] {
     deliveries.push(...scheduled.filter(({ fireAt }) => fireAt <= now));
     scheduled = scheduled.filter(({ fireAt }) => fireAt > now);
 
-    if (now > START_TIME && drawInteger(40) === 0) offlineUntil = now + 2 * DAY_MS;
-    const hasRefreshFailed = now > START_TIME && (now < offlineUntil || drawInteger(5) === 0);
+    if (now > START_TIME && getRandomInteger(40) === 0) offlineUntil = now + 2 * DAY_MS;
+    const hasRefreshFailed = now > START_TIME && (now < offlineUntil || getRandomInteger(5) === 0);
     if (!hasRefreshFailed) {
       for (const entry of spots) entry.download = downloadForecasts(entry.days, now);
     }
@@ -115,8 +115,8 @@ export function simulateAlerts(seed: number): Delivery[] {
       phoneTimeZone,
     }));
 
-    const isSkipped = drawInteger(20) === 0;
-    now += (isSkipped ? 30 * 60 : 15 + drawInteger(6 * 60)) * MINUTE_MS;
+    const isSkipped = getRandomInteger(20) === 0;
+    now += (isSkipped ? 30 * 60 : 15 + getRandomInteger(6 * 60)) * MINUTE_MS;
   }
   return deliveries;
 }

@@ -4,42 +4,44 @@ import { getTime, runDecision, type RunOptions, type WindSpan } from './alert-fi
 
 const THURSDAY: WindSpan[] = [[2, 13, 19]];
 
-const decide = (spans: WindSpan[], options: RunOptions = {}) =>
+const decideChangeAlerts = (spans: WindSpan[], options: RunOptions = {}) =>
   runDecision(spans, { ...options, settings: { isChangeOn: true, ...options.settings } });
 
 describe('a new window', () => {
   test('is announced a minute later', () => {
-    expect(decide(THURSDAY).alerts).toMatchObject([
+    expect(decideChangeAlerts(THURSDAY).alerts).toMatchObject([
       { kind: 'appeared', fireAt: getTime(0, 12) + MINUTE_MS, target: { start: getTime(2, 13) } },
     ]);
   });
 
   test('is not announced more than 3 days ahead', () => {
-    expect(decide([[3, 13, 19]]).alerts).toEqual([]);
+    expect(decideChangeAlerts([[3, 13, 19]]).alerts).toEqual([]);
   });
 
   test('is not announced while it is only possible', () => {
-    expect(decide(THURSDAY, { modelSpans: [[2, 13, 16]] }).alerts).toEqual([]);
+    expect(decideChangeAlerts(THURSDAY, { modelSpans: [[2, 13, 16]] }).alerts).toEqual([]);
   });
 
   test.each([22, 23, 24, 30])('found at hour %d waits for 07:00', (hour) => {
-    expect(decide(THURSDAY, { now: getTime(0, hour) }).alerts[0]?.fireAt).toBe(getTime(1, 7));
+    expect(decideChangeAlerts(THURSDAY, { now: getTime(0, hour) }).alerts[0]?.fireAt).toBe(
+      getTime(1, 7),
+    );
   });
 
   test("leaves the day's second alert unused", () => {
-    const { alerts } = decide([[1, 13, 19], ...THURSDAY]);
+    const { alerts } = decideChangeAlerts([[1, 13, 19], ...THURSDAY]);
     expect(alerts.map(({ fireAt }) => fireAt)).toEqual([getTime(0, 12) + MINUTE_MS, getTime(1, 7)]);
   });
 
   test('is not announced after its evening alert', () => {
     const settings = { isEveningOn: true, eveningMinutes: 22.5 * 60 };
-    const { alerts } = decide([[1, 13, 19]], { now: getTime(0, 22), settings });
+    const { alerts } = decideChangeAlerts([[1, 13, 19]], { now: getTime(0, 22), settings });
     expect(alerts.map(({ kind }) => kind)).toEqual(['evening']);
   });
 });
 
 describe('an announced window', () => {
-  const { history } = decide(THURSDAY);
+  const { history } = decideChangeAlerts(THURSDAY);
   const now = getTime(0, 15);
 
   test.each<[string, WindSpan[]]>([
@@ -49,23 +51,25 @@ describe('an announced window', () => {
     ['is joined by another on its day', [[2, 8, 11], ...THURSDAY]],
     ['loses its data', [[2, 13, 19, null]]],
   ])('is no news when it %s', (_, spans) => {
-    expect(decide(spans, { history, now }).alerts).toEqual([]);
+    expect(decideChangeAlerts(spans, { history, now }).alerts).toEqual([]);
   });
 
   test('is off when the wind drops', () => {
-    expect(decide([], { history, now }).alerts).toMatchObject([
+    expect(decideChangeAlerts([], { history, now }).alerts).toMatchObject([
       { kind: 'off', limitingFactor: 'windLow', target: { start: getTime(2, 13) } },
     ]);
   });
 
   test('is off only once', () => {
-    const offHistory = decide([], { history, now }).history;
-    expect(decide([], { history: offHistory, now: getTime(1, 9) }).alerts).toEqual([]);
+    const offHistory = decideChangeAlerts([], { history, now }).history;
+    expect(decideChangeAlerts([], { history: offHistory, now: getTime(1, 9) }).alerts).toEqual([]);
   });
 
   test('is not announced again when it returns', () => {
-    const offHistory = decide([], { history, now }).history;
-    expect(decide(THURSDAY, { history: offHistory, now: getTime(1, 9) }).alerts).toEqual([]);
+    const offHistory = decideChangeAlerts([], { history, now }).history;
+    expect(
+      decideChangeAlerts(THURSDAY, { history: offHistory, now: getTime(1, 9) }).alerts,
+    ).toEqual([]);
   });
 
   test.each<[string, RunOptions]>([
@@ -74,20 +78,20 @@ describe('an announced window', () => {
     ['its spot is no longer a favourite', { spot: { favourite: false } }],
     ['its last hour has started', { now: getTime(2, 18.5) }],
   ])('is not off when %s', (_, options) => {
-    expect(decide([], { history, now, ...options }).alerts).toEqual([]);
+    expect(decideChangeAlerts([], { history, now, ...options }).alerts).toEqual([]);
   });
 
   test('stays off after a failed refresh during the night', () => {
-    const nightHistory = decide([], { history, now: getTime(0, 23) }).history;
+    const nightHistory = decideChangeAlerts([], { history, now: getTime(0, 23) }).history;
     const options = { now: getTime(1, 3), fetchedAt: getTime(0, 23), hasRefreshFailed: true };
-    expect(decide([], { ...options, history: nightHistory }).alerts).toMatchObject([
+    expect(decideChangeAlerts([], { ...options, history: nightHistory }).alerts).toMatchObject([
       { kind: 'off', fireAt: getTime(1, 7) },
     ]);
   });
 });
 
 describe('an announced window that loses most of its hours', () => {
-  const { history } = decide(THURSDAY);
+  const { history } = decideChangeAlerts(THURSDAY);
   const now = getTime(0, 15);
   const SHORTENED: WindSpan[] = [[2, 13, 15]];
 
@@ -97,13 +101,13 @@ describe('an announced window that loses most of its hours', () => {
     [2, 9, 14],
   ])('is announced on day %d with its new hours, %d to %d', (dayIndex, startHour, endHour) => {
     const target = { start: getTime(dayIndex, startHour), end: getTime(dayIndex, endHour) };
-    expect(decide([[dayIndex, startHour, endHour]], { history, now }).alerts).toMatchObject([
-      { kind: 'changed', limitingFactor: 'windLow', target },
-    ]);
+    expect(
+      decideChangeAlerts([[dayIndex, startHour, endHour]], { history, now }).alerts,
+    ).toMatchObject([{ kind: 'changed', limitingFactor: 'windLow', target }]);
   });
 
   test('is announced shortly before its start', () => {
-    expect(decide(SHORTENED, { history, now: getTime(2, 12) }).alerts).toMatchObject([
+    expect(decideChangeAlerts(SHORTENED, { history, now: getTime(2, 12) }).alerts).toMatchObject([
       { kind: 'changed' },
     ]);
   });
@@ -111,32 +115,34 @@ describe('an announced window that loses most of its hours', () => {
   test('is off when its new hours are not free', () => {
     const span = { startHour: 13, endHour: 24 };
     const freeHours = { weekdays: span, weekends: span };
-    expect(decide([[2, 9, 14]], { history, now, freeHours }).alerts).toMatchObject([
+    expect(decideChangeAlerts([[2, 9, 14]], { history, now, freeHours }).alerts).toMatchObject([
       { kind: 'off' },
     ]);
   });
 
   test('is not announced after a failed refresh', () => {
-    expect(decide(SHORTENED, { history, now, hasRefreshFailed: true }).alerts).toEqual([]);
+    expect(decideChangeAlerts(SHORTENED, { history, now, hasRefreshFailed: true }).alerts).toEqual(
+      [],
+    );
   });
 
   test.each<[string, WindSpan[], string[]]>([
     ['is announced only once', SHORTENED, []],
     ['is off when the rest falls through', [], ['off']],
   ])('%s', (_, spans, expectedKinds) => {
-    const changedHistory = decide(SHORTENED, { history, now }).history;
-    const { alerts } = decide(spans, { history: changedHistory, now: getTime(1, 9) });
+    const changedHistory = decideChangeAlerts(SHORTENED, { history, now }).history;
+    const { alerts } = decideChangeAlerts(spans, { history: changedHistory, now: getTime(1, 9) });
     expect(alerts.map(({ kind }) => kind)).toEqual(expectedKinds);
   });
 });
 
 test('a short window that starts one hour early is not off while it ends', () => {
-  const { history } = decide([[1, 13, 15]]);
-  expect(decide([[1, 12, 14]], { history, now: getTime(1, 12.75) }).alerts).toEqual([]);
+  const { history } = decideChangeAlerts([[1, 13, 15]]);
+  expect(decideChangeAlerts([[1, 12, 14]], { history, now: getTime(1, 12.75) }).alerts).toEqual([]);
 });
 
 test('a window that is off is announced before a new one', () => {
-  const { history } = decide(THURSDAY);
-  const { alerts } = decide([[3, 8, 12]], { history, now: getTime(1, 9) });
+  const { history } = decideChangeAlerts(THURSDAY);
+  const { alerts } = decideChangeAlerts([[3, 8, 12]], { history, now: getTime(1, 9) });
   expect(alerts.map(({ kind }) => kind)).toEqual(['off', 'appeared']);
 });

@@ -5,7 +5,7 @@ import { getTime, runDecision, type RunOptions, type WindSpan } from './alert-fi
 
 const TOMORROW: WindSpan[] = [[1, 13, 19]];
 
-const decide = (spans: WindSpan[], options: RunOptions = {}) =>
+const decideEveningAlerts = (spans: WindSpan[], options: RunOptions = {}) =>
   runDecision(spans, { ...options, settings: { isEveningOn: true, ...options.settings } });
 
 test('nothing is scheduled by default', () => {
@@ -13,7 +13,9 @@ test('nothing is scheduled by default', () => {
 });
 
 test("tomorrow's best window is announced at the rider's time", () => {
-  const { alerts } = decide([[1, 8, 10], ...TOMORROW], { settings: { eveningMinutes: 20.5 * 60 } });
+  const { alerts } = decideEveningAlerts([[1, 8, 10], ...TOMORROW], {
+    settings: { eveningMinutes: 20.5 * 60 },
+  });
   expect(alerts).toMatchObject([
     { fireAt: getTime(0, 20.5), target: { start: getTime(1, 13), end: getTime(1, 19) } },
   ]);
@@ -21,11 +23,11 @@ test("tomorrow's best window is announced at the rider's time", () => {
 
 test('the window is trimmed to free hours', () => {
   const freeHours = { weekdays: { startHour: 17, endHour: 22 }, weekends: ALL_DAY };
-  expect(decide(TOMORROW, { freeHours }).alerts[0]?.target.start).toBe(getTime(1, 17));
+  expect(decideEveningAlerts(TOMORROW, { freeHours }).alerts[0]?.target.start).toBe(getTime(1, 17));
 });
 
 test("a window that starts today is announced for tomorrow's hours", () => {
-  expect(decide([[0, 20, 30]]).alerts[0]?.target.start).toBe(getTime(1, 0));
+  expect(decideEveningAlerts([[0, 20, 30]]).alerts[0]?.target.start).toBe(getTime(1, 0));
 });
 
 test.each<[string, RunOptions]>([
@@ -33,35 +35,37 @@ test.each<[string, RunOptions]>([
   ['that the models do not confirm', { modelSpans: [[1, 13, 16]] }],
   ['whose forecast would be over 36 hours old', { fetchedAt: getTime(0, 19 - 36) - MINUTE_MS }],
 ])('a window %s is not announced', (_, options) => {
-  expect(decide(TOMORROW, options).alerts).toEqual([]);
+  expect(decideEveningAlerts(TOMORROW, options).alerts).toEqual([]);
 });
 
 test('the following evening is scheduled too', () => {
-  const { alerts } = decide([...TOMORROW, [2, 13, 19]]);
+  const { alerts } = decideEveningAlerts([...TOMORROW, [2, 13, 19]]);
   expect(alerts.map(({ fireAt }) => fireAt)).toEqual([getTime(0, 19), getTime(1, 19)]);
 });
 
 describe('after a run at noon', () => {
-  const { history } = decide(TOMORROW);
+  const { history } = decideEveningAlerts(TOMORROW);
   const now = getTime(0, 19.25);
 
   test('a later time does not repeat the delivered alert', () => {
     const settings = { eveningMinutes: 21 * 60 };
-    expect(decide(TOMORROW, { history, now, settings }).alerts).toEqual([]);
+    expect(decideEveningAlerts(TOMORROW, { history, now, settings }).alerts).toEqual([]);
   });
 
   test('a flight west does not repeat the delivered alert', () => {
-    expect(decide(TOMORROW, { history, now, timeZone: 'Atlantic/Azores' }).alerts).toEqual([]);
+    expect(
+      decideEveningAlerts(TOMORROW, { history, now, timeZone: 'Atlantic/Azores' }).alerts,
+    ).toEqual([]);
   });
 
   test('an alert that the phone delays is kept', () => {
     const scheduledIds = history.scheduled.map(({ id }) => id);
-    expect(decide(TOMORROW, { history, now, scheduledIds }).alerts).toMatchObject([
+    expect(decideEveningAlerts(TOMORROW, { history, now, scheduledIds }).alerts).toMatchObject([
       { fireAt: now + MINUTE_MS },
     ]);
   });
 
   test('the alert is cancelled when the wind drops before it fires', () => {
-    expect(decide([], { history, now: getTime(0, 18) }).alerts).toEqual([]);
+    expect(decideEveningAlerts([], { history, now: getTime(0, 18) }).alerts).toEqual([]);
   });
 });

@@ -27,7 +27,7 @@ function buildList(...parameters: Parameters<typeof createSteps>) {
   return runSteps(createSteps(...parameters));
 }
 
-function offsetPlace({ lat, lon }: Position, distanceM: number, bearingDeg = 0) {
+function buildPlaceAt({ lat, lon }: Position, distanceM: number, bearingDeg = 0) {
   const point = computeDestinationPoint({ lat, lon }, distanceM, bearingDeg, 6_378_137);
   return { name: `${distanceM} m`, lat: point.latitude, lon: point.longitude };
 }
@@ -45,17 +45,17 @@ const listNames = (candidates: Iterable<{ name: string }>) =>
 
 describe('duplicates', () => {
   test('a place 200 m from a spot names that spot', () => {
-    const { candidates } = buildList([offsetPlace(BEACH, 200)], { spots: [BEACH] });
+    const { candidates } = buildList([buildPlaceAt(BEACH, 200)], { spots: [BEACH] });
     expect(candidates[0]?.duplicate).toEqual({ kind: 'spot', name: 'Kerhillio', distanceM: 200 });
   });
 
   test('a place 201 m from a spot is selected', () => {
-    const list = buildList([offsetPlace(BEACH, 201)], { spots: [BEACH] });
+    const list = buildList([buildPlaceAt(BEACH, 201)], { spots: [BEACH] });
     expect(listNames(getDefaultSelection(list))).toEqual(['201 m']);
   });
 
   test('only a selected place makes a later one a duplicate', () => {
-    const list = buildList([BEACH, offsetPlace(BEACH, 150), offsetPlace(BEACH, 300)]);
+    const list = buildList([BEACH, buildPlaceAt(BEACH, 150), buildPlaceAt(BEACH, 300)]);
     expect(listNames(getDefaultSelection(list))).toEqual(['Kerhillio', '300 m']);
   });
 
@@ -66,7 +66,7 @@ describe('duplicates', () => {
     fc.assert(
       fc.property(latitude, longitude, distance, fc.nat(359), (lat, lon, distanceM, bearingDeg) => {
         const first = { name: 'First', lat: lat / 1000, lon: lon / 1000 };
-        const second = offsetPlace(first, distanceM, bearingDeg);
+        const second = buildPlaceAt(first, distanceM, bearingDeg);
         expect(buildList([first, second]).candidates[1]?.duplicate !== null).toBe(
           getDistanceM(second, first) <= NEARBY_SPOT_RADIUS_M,
         );
@@ -101,7 +101,7 @@ describe('names', () => {
 
 describe('with more places than fit', () => {
   const places = buildPlaces(101);
-  const nearPlace50 = offsetPlace(places[50]!, 300);
+  const nearPlace50 = buildPlaceAt(places[50]!, 300);
 
   test('the nearest to the phone come first', () => {
     const list = buildList(places, { phonePosition: nearPlace50, spots: [BEACH] });
@@ -110,7 +110,7 @@ describe('with more places than fit', () => {
   });
 
   test('without a position, the nearest to any spot come first', () => {
-    const list = buildList(places, { spots: [nearPlace50, offsetPlace(places[90]!, 250)] });
+    const list = buildList(places, { spots: [nearPlace50, buildPlaceAt(places[90]!, 250)] });
     expect(list.order).toBe('spots');
     expect(listNames(list.candidates.slice(0, 2))).toEqual(['Place 90', 'Place 50']);
   });
@@ -126,7 +126,7 @@ describe('with more places than fit', () => {
   });
 
   test('duplicates take no capacity from distinct places', () => {
-    const { candidates, capacity } = buildList(places, { spots: [offsetPlace(places[0]!, 10)] });
+    const { candidates, capacity } = buildList(places, { spots: [buildPlaceAt(places[0]!, 10)] });
     const selection = selectCandidates(new Set(), candidates, capacity);
     expect([...selection]).toEqual(candidates.slice(1, 100));
   });
