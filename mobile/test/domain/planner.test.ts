@@ -153,6 +153,17 @@ describe('a day outlook', () => {
     const outlooks = listOutlooks(buildRow('A', Array(15).fill(20))).slice(0, 2);
     expect(outlooks.map(({ bestWindow }) => bestWindow?.window.hours.length)).toEqual([12, 3]);
   });
+
+  test('has the window within the free hours, not a better one outside them', () => {
+    const row = buildRow('A', [20, 20, 20, 20, 5, 20, 20, 20]);
+    const freeHours = { weekdays: { startHour: 18, endHour: 24 }, weekends: ALL_DAY };
+    expect(
+      listDayOutlooks({ ...row, plan: row.plan! }, { ...OPTIONS, freeHours })[0],
+    ).toMatchObject({
+      bestWindow: { window: { start: TEST_NOW + 6 * HOUR_MS, end: TEST_NOW + 8 * HOUR_MS } },
+      isOutsideFreeHours: false,
+    });
+  });
 });
 
 test('the compared spots are those with a window that models could make likely', () => {

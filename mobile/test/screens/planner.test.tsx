@@ -57,6 +57,14 @@ test('a window in another time zone has the local time and its zone', async () =
   expect(screen.getByText('Thu 18 · 02:00–05:00 GMT-10')).toBeOnTheScreen();
 });
 
+test("the grid omits the phone's dates when every spot is on another date", async () => {
+  await renderPlanner({
+    services: { forecast: createOneWindowProvider('Pacific/Kiritimati') },
+    now: TEST_NOW + HOUR_MS,
+  });
+  expect(screen.getAllByText('Wed 17', { includeHiddenElements: true })).toHaveLength(1);
+});
+
 test('changing the activity makes no request, even after a failed one', async () => {
   const provider = createOneWindowProvider();
   const fetchMarine = jest.fn(provider.fetchMarine);
@@ -96,10 +104,11 @@ test('three windows are listed until the rider asks for all', async () => {
 describe('with free hours that hide every window', () => {
   const freeHours = { ...ALWAYS_FREE, weekdays: { startHour: 18, endHour: 22 } };
 
-  test('the planner says so, and keeps the day cell', async () => {
+  test('the planner says so, and marks the day cell', async () => {
     await renderPlanner({ settings: { freeHours } });
     expect(screen.getByText('Nothing in your free hours')).toBeOnTheScreen();
-    expect(screen.getByRole('button', THURSDAY_CELL)).toBeOnTheScreen();
+    const name = `${THURSDAY_CELL.name}, outside your free hours`;
+    expect(screen.getByRole('button', { name })).toBeOnTheScreen();
   });
 
   test('the link opens My week', async () => {

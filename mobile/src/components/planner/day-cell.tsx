@@ -11,6 +11,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 const VARIANTS = {
   window: { fill: 'go', border: 'go', text: 'onGo', glyph: '' },
   uncertain: { fill: 'card', border: 'go', text: 'go', glyph: '' },
+  notFree: { fill: 'track', border: 'track', text: 'textSecondary', glyph: '' },
   marginal: { fill: 'marginal', border: 'marginal', text: 'onMarginal', glyph: '~' },
   no: { fill: 'track', border: 'track', text: 'textSecondary', glyph: '×' },
   noData: { fill: 'card', border: 'border', text: 'textSecondary', glyph: '–' },
@@ -18,12 +19,18 @@ const VARIANTS = {
 
 /** The part of a day's outlook that a cell draws. */
 export interface DayCellValue extends Pick<DayOutlook, 'level'> {
+  isOutsideFreeHours?: boolean;
   bestWindow:
     | (Pick<SpotWindow, 'timeZone' | 'confidence'> & { window: { start: number; end: number } })
     | undefined;
 }
 
-function getVariant({ bestWindow, level }: DayCellValue): keyof typeof VARIANTS {
+function getVariant({
+  bestWindow,
+  level,
+  isOutsideFreeHours,
+}: DayCellValue): keyof typeof VARIANTS {
+  if (isOutsideFreeHours) return 'notFree';
   if (bestWindow) return bestWindow.confidence === 'uncertain' ? 'uncertain' : 'window';
   return level === 'go' ? 'marginal' : level;
 }
@@ -32,13 +39,14 @@ function getVariant({ bestWindow, level }: DayCellValue): keyof typeof VARIANTS 
 export function useDayCellText(): (day: DayOutlook) => string {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
-  return ({ bestWindow, level }) => {
+  return ({ bestWindow, level, isOutsideFreeHours }) => {
     if (!bestWindow) return t(level === 'go' ? 'windows.cell.loneHour' : `levels.${level}`);
     const { window, timeZone, confidence } = bestWindow;
-    return t(`windows.cell.${confidence === 'uncertain' ? 'uncertain' : 'window'}`, {
+    const text = t(`windows.cell.${confidence === 'uncertain' ? 'uncertain' : 'window'}`, {
       start: formatTime(window.start, timeZone),
       end: formatTime(window.end, timeZone),
     });
+    return isOutsideFreeHours ? t('windows.cell.notFree', { text }) : text;
   };
 }
 

@@ -8,7 +8,7 @@ import { listCalendarDates } from '@/lib/calendar-dates';
 import type { PlannerRowState } from '@/queries/planner-rows';
 
 import { DateHeader } from './date-header';
-import { useGridSizes } from './grid-layout';
+import { getRowCalendar, useGridSizes } from './grid-layout';
 import { GridRow } from './grid-row';
 import { GridRowLabel } from './grid-row-label';
 import { useLinkedScroll, type ScrollGroup } from './use-linked-scroll';
@@ -25,6 +25,7 @@ export function GridCard({ rows, options, hasTitle, scrollGroup }: GridCardProps
   const { t } = useTranslation();
   const { datesHeight } = useGridSizes();
   const scrollProps = useLinkedScroll(scrollGroup);
+  const hasPhoneDates = rows.some((row) => !getRowCalendar(row, options.now).hasOwnDates);
   return (
     <Card
       title={hasTitle ? t('planner.grid.title') : undefined}
@@ -40,12 +41,12 @@ export function GridCard({ rows, options, hasTitle, scrollGroup }: GridCardProps
           contentContainerStyle={styles.daysContent}
           {...scrollProps}
         >
-          <DateHeader dates={listCalendarDates(options.now)} />
+          {hasPhoneDates && <DateHeader dates={listCalendarDates(options.now)} />}
           {rows.map((row) => (
             <GridRow key={row.spot.id} options={options} {...row} />
           ))}
         </ScrollView>
-        <View style={[styles.labels, { top: datesHeight }]}>
+        <View style={[styles.labels, { top: hasPhoneDates ? datesHeight : 0 }]}>
           {rows.map((row) => (
             <GridRowLabel key={row.spot.id} row={row} now={options.now} />
           ))}

@@ -5,7 +5,7 @@ export const planner = {
   open: 'Open the planner',
   grid: {
     title: 'When it works · 12 days',
-    info: 'Each cell is one day at one spot. Green gives the day’s best window, and an outline means that it is uncertain. ~ is Marginal or a single Go hour, × is No, and a dash is no data. Swipe for later days, and tap a cell to open that day.\n\nA window is two or more Go hours in a row. It is Likely within 4 days when the models agree, and Uncertain after 6 days or when most of them don’t. Your free hours trim the best windows, but not this grid.',
+    info: 'Each cell is one day at one spot. Green gives the day’s best window, and an outline means that it is uncertain. ~ is Marginal or a single Go hour, × is No, and a dash is no data. Swipe for later days, and tap a cell to open that day.\n\nA window is two or more Go hours in a row. It is Likely within 4 days when the models agree, and Uncertain after 6 days or when most of them don’t. Windows are trimmed to your free hours. Grey hours are a window outside them.',
     cell: '{{spot}}, {{date}}, {{verdict}}',
     seaMissing: 'no sea forecast',
   },

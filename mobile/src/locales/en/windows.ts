@@ -54,6 +54,7 @@ export const windows = {
   cell: {
     window: 'Go from {{start}} to {{end}}',
     uncertain: 'Go from {{start}} to {{end}}, uncertain',
+    notFree: '{{text}}, outside your free hours',
     loneHour: 'Go only briefly',
   },
 };

@@ -5,7 +5,7 @@ export const planner: typeof english = {
   open: 'Ouvrir le planning',
   grid: {
     title: 'Quand ça marche · 12 jours',
-    info: 'Chaque case est un jour sur un spot. Le vert donne le meilleur créneau du jour, et un simple contour signifie qu’il est incertain. ~ signifie Limite ou une seule heure Go, × Non, et un tiret l’absence de données. Faites glisser pour les jours suivants, et touchez une case pour ouvrir ce jour.\n\nUn créneau compte au moins deux heures Go de suite. Il est Probable à moins de 4 jours si les modèles s’accordent, et Incertain après 6 jours ou si la plupart le contredisent. Vos heures libres filtrent les meilleurs créneaux, mais pas cette grille.',
+    info: 'Chaque case est un jour sur un spot. Le vert donne le meilleur créneau du jour, et un simple contour signifie qu’il est incertain. ~ signifie Limite ou une seule heure Go, × Non, et un tiret l’absence de données. Faites glisser pour les jours suivants, et touchez une case pour ouvrir ce jour.\n\nUn créneau compte au moins deux heures Go de suite. Il est Probable à moins de 4 jours si les modèles s’accordent, et Incertain après 6 jours ou si la plupart le contredisent. Les créneaux sont limités à vos heures libres. Des heures en gris indiquent un créneau en dehors de celles-ci.',
     cell: '{{spot}}, {{date}}, {{verdict}}',
     seaMissing: 'mer inconnue',
   },

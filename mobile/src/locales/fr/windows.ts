@@ -56,6 +56,7 @@ export const windows: typeof english = {
   cell: {
     window: 'Go de {{start}} à {{end}}',
     uncertain: 'Go de {{start}} à {{end}}, incertain',
+    notFree: '{{text}}, hors de vos heures libres',
     loneHour: 'Go brièvement seulement',
   },
 };
