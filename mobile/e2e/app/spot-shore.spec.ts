@@ -34,7 +34,6 @@ test('the same beach is No outside its tide span', async ({ page }) => {
   await getButton(page, /^Edit/).click();
   await getButton(page, /^When it works here/).click();
   await page.getByRole('radio', { name: 'High' }).click();
-  await getButton(page, 'Done').click();
   await getButton(page, 'Save spot').click();
 
   // High water is at 18:33, and the span is 2 h either side.

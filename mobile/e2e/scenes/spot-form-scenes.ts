@@ -95,7 +95,7 @@ export const SPOT_FORM_SCENES: Scene[] = [
     states: {
       'spot-rules': waitForText('spotForm.sectors.swell'),
       'spot-form-enclosed': chainSteps(
-        tapControl('spotForm.rules.done'),
+        tapControl('actions.back'),
         waitForText('spotForm.shore.enclosed.title'),
       ),
     },

@@ -8,14 +8,19 @@ import { requestConfirmation } from '@/stores/confirmation';
 
 /**
  * Asks before a form with `hasChanges` is left by Cancel, a swipe or Android Back.
+ * `onBack`, given on a form's second page, handles those gestures instead.
  * Returns the function that leaves without asking, for after a save or a delete.
  */
-export function useDiscardGuard(hasChanges: boolean): (navigate?: () => void) => void {
+export function useDiscardGuard(
+  hasChanges: boolean,
+  onBack?: () => void,
+): (navigate?: () => void) => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isSavedRef = useRef(false);
 
-  usePreventRemove(hasChanges, async ({ data }) => {
+  usePreventRemove(hasChanges || onBack !== undefined, async ({ data }) => {
+    if (onBack && !isSavedRef.current) return onBack();
     const canLeave =
       isSavedRef.current ||
       (await requestConfirmation({

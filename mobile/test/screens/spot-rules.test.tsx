@@ -17,11 +17,6 @@ async function openRules(overrides: Partial<Spot> = {}): Promise<void> {
   await advanceTime(100);
 }
 
-async function saveRules() {
-  await pressControl('button', 'Done');
-  return saveSpot();
-}
-
 async function pressSector(roseLabel: string, direction: string): Promise<void> {
   fireEvent.press(within(screen.getByLabelText(roseLabel)).getByLabelText(`From the ${direction}`));
   await advanceTime(0);
@@ -35,13 +30,29 @@ test('stores the rules of a new spot with the rest of its form', async () => {
   await pressControl('switch', 'Offshore wind is safe here');
   await pressControl('switch', 'Pause this spot');
   await enterText('Note', ' Oyster beds ');
-  expect(await saveRules()).toMatchObject({
+  await pressControl('button', 'Done');
+  expect(await saveSpot()).toMatchObject({
     name: 'Conleau',
     tideRule: { stage: 'high' },
     isOffshoreSafe: true,
     isPaused: true,
     note: 'Oyster beds',
   });
+});
+
+test('one tap saves the rules of a stored spot and leaves the form', async () => {
+  await openRules();
+  await pressControl('radio', 'High');
+  expect(await saveSpot()).toMatchObject({ tideRule: { stage: 'high' } });
+  expect(screen).toHavePathname('/');
+});
+
+test('saving the rules shows an error of the first page', async () => {
+  await renderApp({ url: '/spot/spot-1', spots: [buildSpot()] });
+  await enterText('Name', '');
+  await pressControl('button', /^When it works here/);
+  await saveSpot();
+  expect(await screen.findByText('Give this spot a name.')).toBeOnTheScreen();
 });
 
 test('sums up the rules in their row', async () => {
@@ -58,31 +69,31 @@ test('sums up the rules in their row', async () => {
 test('stores all eight wind sectors as null', async () => {
   await openRules({ windSectors: [45, 90, 135, 180, 225, 270, 315] });
   await pressSector('Wind', 'north');
-  expect((await saveRules())?.windSectors).toBeNull();
+  expect((await saveSpot())?.windSectors).toBeNull();
 });
 
 test('refuses to deselect the last sector', async () => {
   await openRules({ windSectors: [0] });
   await pressSector('Wind', 'north');
   expect(screen.getByText('Keep at least one direction.')).toBeOnTheScreen();
-  expect((await saveRules())?.windSectors).toEqual([0]);
+  expect((await saveSpot())?.windSectors).toEqual([0]);
 });
 
 test('leaves untouched swell sectors null', async () => {
   await openRules({ orientationDeg: 270 });
-  expect((await saveRules())?.swellSectors).toBeNull();
+  expect((await saveSpot())?.swellSectors).toBeNull();
 });
 
 test('starts the swell sectors from those within 110° of the orientation', async () => {
   await openRules({ orientationDeg: 270 });
   await pressSector('Swell, for surf', 'north');
-  expect((await saveRules())?.swellSectors).toEqual([180, 225, 270, 315]);
+  expect((await saveSpot())?.swellSectors).toEqual([180, 225, 270, 315]);
 });
 
 test('stays open while the note is too long', async () => {
   await openRules();
   await enterText('Note', 'a'.repeat(301));
-  await pressControl('button', 'Done');
+  await saveSpot();
   expect(screen.getByText('Shorten the note to 300 characters or fewer.')).toBeOnTheScreen();
 });
 

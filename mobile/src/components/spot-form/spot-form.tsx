@@ -71,9 +71,16 @@ export function SpotForm({ spot, otherSpots, sharedSession, trackStart }: SpotFo
       ...(trackStart && getTrackFormValues(formatter, trackStart, activities)),
     },
   });
-  const { control, handleSubmit, setFocus } = form;
+  const { control, handleSubmit, setFocus, trigger } = form;
   const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control });
-  const leaveForm = useDiscardGuard(isDirty && !isRulesOpen);
+
+  /** The first page does not show the note, so its error is resolved on the second. */
+  async function closeRules(): Promise<void> {
+    if (await trigger('note', { shouldFocus: true })) router.setParams({ section: 'rules' });
+  }
+
+  const onBack = isRulesOpen ? closeRules : undefined;
+  const leaveForm = useDiscardGuard(isDirty, onBack);
 
   /** The cache is keyed by position, so it stays while any spot is at that of `previousSpot`. */
   function evictUnusedCache(previousSpot: Spot): void {
@@ -97,7 +104,7 @@ export function SpotForm({ spot, otherSpots, sharedSession, trackStart }: SpotFo
       addSpot(details);
       leaveForm(trackStart ? undefined : returnToSpots);
     }
-  });
+  }, onBack);
 
   function deleteAndLeave(deletedSpot: Spot): void {
     deleteSpot(deletedSpot.id);
@@ -105,10 +112,19 @@ export function SpotForm({ spot, otherSpots, sharedSession, trackStart }: SpotFo
     leaveForm(returnToSpots);
   }
 
+  const saveButton = (
+    <Button
+      label={t('spotForm.save')}
+      isBusy={isSubmitting || isSubmitSuccessful}
+      onPress={() => saveSpot()}
+    />
+  );
+
   if (isRulesOpen) {
+    const doneButton = <Button label={t('spotForm.rules.done')} onPress={closeRules} />;
     return (
       <FormProvider {...form}>
-        <SpotRulesScreen onClose={() => router.setParams({ section: 'rules' })} />
+        <SpotRulesScreen footer={spot ? saveButton : doneButton} />
       </FormProvider>
     );
   }
@@ -123,13 +139,7 @@ export function SpotForm({ spot, otherSpots, sharedSession, trackStart }: SpotFo
             onSubmitEditing={() => setFocus('name')}
           />
         }
-        footer={
-          <Button
-            label={t('spotForm.save')}
-            isBusy={isSubmitting || isSubmitSuccessful}
-            onPress={() => saveSpot()}
-          />
-        }
+        footer={saveButton}
       >
         {sharedSession && <Banner tone="info" message={t('share.prefilled')} />}
         {trackStart && <Banner tone="info" message={t('trackImport.spotPrefilled')} />}

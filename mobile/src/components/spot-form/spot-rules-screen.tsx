@@ -1,9 +1,8 @@
-import { usePreventRemove } from 'expo-router/react-navigation';
-import { useController, useFormContext, useWatch } from 'react-hook-form';
+import type { ReactNode } from 'react';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { TideRuleCard } from '@/components/tides/tide-rule-card';
-import { Button } from '@/components/ui/button';
 import { FormScreen } from '@/components/ui/form-screen';
 import { FormSection } from '@/components/ui/form-section';
 import { FormTextField } from '@/components/ui/form-text-field';
@@ -18,29 +17,16 @@ import { usePositionSettings } from './use-position-settings';
 export const RULES_SECTIONS = ['top', 'tide', 'sectors', 'offshore', 'pause'];
 
 /** "When it works here": the second page of the enclosing spot form, which saves its values. */
-export function SpotRulesScreen({ onClose }: { onClose: () => void }) {
+export function SpotRulesScreen({ footer }: { footer: ReactNode }) {
   const { t } = useTranslation();
-  const { trigger } = useFormContext<SpotFormValues>();
   const name = useWatch<SpotFormValues, 'name'>({ name: 'name' });
   const { field: tideRule } = useController<SpotFormValues, 'tideRule'>({ name: 'tideRule' });
   const { field: isPaused } = useController<SpotFormValues, 'isPaused'>({ name: 'isPaused' });
   const { pin, settings, changeSettings } = usePositionSettings();
   const { tideSource, tideShiftMinutes, isOffshoreSafe } = settings;
 
-  /** The first page does not show the note, so its error is resolved here. */
-  async function closeIfValid(): Promise<void> {
-    if (await trigger('note', { shouldFocus: true })) onClose();
-  }
-
-  // Android Back and the iOS swipe return to the first page.
-  usePreventRemove(true, closeIfValid);
-
   return (
-    <FormScreen
-      title={name.trim() || t('spotForm.rules.title')}
-      hasBackButton
-      footer={<Button label={t('spotForm.rules.done')} onPress={closeIfValid} />}
-    >
+    <FormScreen title={name.trim() || t('spotForm.rules.title')} hasBackButton footer={footer}>
       <FormSection name="tide">
         <TideRuleCard
           position={pin}
