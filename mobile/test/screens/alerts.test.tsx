@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 
 import { DEFAULT_ALERT_SETTINGS } from '@/domain/alerts/alert';
 import { DAY_MS, HOUR_MS } from '@/domain/time';
-import { settingsCollection } from '@/stores/collections';
+import { settingsCollection, spotCollection } from '@/stores/collections';
 
 import { createConstantForecastProvider } from '../fakes/constant-forecast-provider';
 import { createManualBackgroundTask } from '../fakes/manual-background-task';
@@ -87,6 +87,14 @@ describe('the Alerts card', () => {
   ])('shows %s without an active favourite', async (expectedText, spot) => {
     await renderAlerts({ spots: [spot] });
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('without a favourite, a spot is starred from the notice', async () => {
+    await renderAlerts({ spots: [buildSpot()] });
+    await pressControl('button', 'Choose a spot');
+    fireEvent.press(screen.getByText('Penthièvre'));
+    await advanceTime(100);
+    expect(spotCollection.getValue()).toMatchObject([{ favourite: true }]);
   });
 
   test('reports restricted background checks', async () => {

@@ -23,6 +23,11 @@ describe('the list', () => {
     expect(screen.getByRole('radio', { name: 'Wingfoil' })).toBeChecked();
   });
 
+  test("without gear, opens on an activity of the rider's spots", async () => {
+    await openGear({ gear: [], spots: [buildSpot({ activityIds: ['sailing'] })] });
+    expect(screen.getByRole('radio', { name: 'Sailing' })).toBeChecked();
+  });
+
   test('counts the sessions that name an item', async () => {
     await openGear({ sessions: [buildSession({ gearNotes: '9 m² kite, boots' })] });
     expect(screen.getByText('1 session')).toBeOnTheScreen();

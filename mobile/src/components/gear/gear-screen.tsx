@@ -9,10 +9,12 @@ import { ListCard } from '@/components/ui/list';
 import { PillStrip } from '@/components/ui/pill';
 import { BackButton, Screen, ScreenScroll } from '@/components/ui/screen';
 import { listActivityGear } from '@/domain/gear';
+import { getDefaultActivityIds } from '@/domain/spot-defaults';
 import { useColors } from '@/hooks/use-colors';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useActivities } from '@/stores/activities';
 import { useGear } from '@/stores/gear';
+import { useSpots } from '@/stores/spots';
 
 import { CoverageCard } from './coverage-card';
 import { GearRow } from './gear-row';
@@ -23,8 +25,11 @@ export function GearScreen() {
   const { formatActivityName } = useFormatter();
   const activities = useActivities();
   const gear = useGear();
+  const spots = useSpots();
   const [selectedId, setSelectedId] = useState(
-    () => activities.find(({ id }) => gear.some(({ activityId }) => activityId === id))?.id,
+    () =>
+      activities.find(({ id }) => gear.some(({ activityId }) => activityId === id))?.id ??
+      getDefaultActivityIds(spots, activities)[0],
   );
   const activity = activities.find(({ id }) => id === selectedId) ?? activities[0];
 
