@@ -72,5 +72,9 @@ export const SPOTS_SCENES: Scene[] = [
       'spots-paused-and-no-activities': chainSteps(waitForSpots, waitForText('spots.noActivities')),
     },
   },
+  {
+    spots: [buildSpot({ name: 'Le Jaï', lat: 43.43, lon: 5.17, orientationDeg: null })],
+    states: { 'spots-shore-missing': chainSteps(waitForSpots, waitForText('spots.shoreMissing')) },
+  },
   { spots: [], sessions: [], states: { 'spots-empty': waitForText('spots.empty.title') } },
 ];

@@ -59,3 +59,23 @@ test('Forecast gives the update time in the zone of the spot', async () => {
   );
   expect(screen.getByText('Updated 00:30')).toBeOnTheScreen();
 });
+
+describe('on a lagoon that the shoreline lacks', () => {
+  const ETANG_DE_BERRE = { lat: 43.43, lon: 5.17, orientationDeg: null };
+  const NOTICE = /^No shore found near this pin/;
+
+  test.each(['/', '/forecast'])('%s asks for the orientation', async (url) => {
+    await renderSpot(url, createConstantForecastProvider(), buildSpot(ETANG_DE_BERRE));
+    expect(screen.getByText(NOTICE)).toBeOnTheScreen();
+  });
+
+  test.each([{ isOffshoreSafe: true }, { isFlatWater: true }, { activityIds: ['hiking'] }])(
+    'a spot with %j is not asked',
+    async (overrides) => {
+      const spot = buildSpot({ ...ETANG_DE_BERRE, ...overrides });
+      await renderSpot('/', createConstantForecastProvider(), spot);
+      expect(screen.getByText(/ · (Go|No)/)).toBeOnTheScreen();
+      expect(screen.queryByText(NOTICE)).toBeNull();
+    },
+  );
+});

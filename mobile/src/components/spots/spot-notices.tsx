@@ -17,6 +17,13 @@ export function SpotNotices({ result }: { result: SpotResult }) {
   const { spot, conditions, forecast, shore, areConditionsLoading, refresh } = result;
   const activities = useSpotActivities(spot);
   const isOnWater = activities.some(isWaterSport);
+  // The sea is near, so the pin is off the beach or on a lagoon that the shoreline lacks.
+  const isShoreMissing =
+    typeof shore === 'object' &&
+    shore?.kind === 'inland' &&
+    forecast?.seaStatus === 'available' &&
+    !spot.isOffshoreSafe &&
+    activities.some(({ avoidsOffshore }) => avoidsOffshore);
   const openSection = (section: string) =>
     router.push({ pathname: '/spot/[id]', params: { id: spot.id, section } });
   return (
@@ -25,9 +32,9 @@ export function SpotNotices({ result }: { result: SpotResult }) {
       {forecast && activities.some(needsSeaData) && (
         <SeaNotice spotId={spot.id} seaStatus={forecast.seaStatus} onRetry={refresh} />
       )}
-      {isOnWater && shore === 'failed' && (
+      {isOnWater && (shore === 'failed' || isShoreMissing) && (
         <Banner
-          message={t('spots.shoreUnreadable')}
+          message={t(isShoreMissing ? 'spots.shoreMissing' : 'spots.shoreUnreadable')}
           action={{ label: t('spots.setOrientation'), onPress: () => openSection('shore') }}
         />
       )}

@@ -32,6 +32,7 @@ export const spots = {
   noActivities: 'No activities chosen here.',
   chooseActivities: 'Choose',
   shoreUnreadable: 'The shoreline couldn’t be read here, so offshore wind is unknown.',
+  shoreMissing: 'No shore found near this pin, so offshore wind isn’t stopped.',
   tideMissing: 'This spot has a tide rule, but no tide data.',
   editRule: 'Edit the rule',
   paused: 'Paused: left out of the planner.',

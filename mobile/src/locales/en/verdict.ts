@@ -62,7 +62,7 @@ export const verdict = {
     noOpenSea: 'No open sea here',
     shoreUnknown: 'The shoreline is unknown here',
     offshoreAbove: 'Stops over {{wind}}, or gusts over {{gust}}',
-    noOffshore: 'No wind is offshore here',
+    noOffshore: 'No open water found here',
     offshoreSafe: 'Marked as safe at this spot',
     gusty: 'Stops at twice the wind, and over {{margin}} more',
     liveWind: '{{station}}, at {{time}}',

@@ -35,6 +35,7 @@ export const spots: typeof english = {
   noActivities: 'Aucune activité choisie ici.',
   chooseActivities: 'Choisir',
   shoreUnreadable: 'Le rivage n’a pas pu être lu ici : le vent de terre est inconnu.',
+  shoreMissing: 'Aucun rivage trouvé près de ce point : le vent de terre n’est pas détecté.',
   tideMissing: 'Ce spot a une règle de marée, mais pas de données de marée.',
   editRule: 'Modifier la règle',
   paused: 'En pause : absent du planning.',

@@ -63,7 +63,7 @@ export const verdict: typeof english = {
     noOpenSea: 'Pas de pleine mer ici',
     shoreUnknown: 'Rivage inconnu ici',
     offshoreAbove: 'Alerte au-delà de {{wind}}, ou {{gust}} en rafales',
-    noOffshore: 'Aucun vent ne pousse au large ici',
+    noOffshore: 'Aucune eau ouverte trouvée ici',
     offshoreSafe: 'Indiqué sans danger sur ce spot',
     gusty: 'Alerte au double du vent, et plus de {{margin}} d’écart',
     liveWind: '{{station}}, à {{time}}',
