@@ -91,7 +91,7 @@ export class SessionStore {
         session ? [] : SESSION_KEY_PREFIX + id,
       );
       const entries = changes.flatMap(([, session]) => (session ? [encodeSession(session)] : []));
-      // Deletions go first, because they free the space that the writes may need.
+      // Deletions run first, because they free the space that the writes may need.
       await storage.multiRemove(deletedKeys);
       if (entries.length > 0) await storage.multiSet(entries);
       for (const [id, session] of changes) {
