@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet, useColorScheme, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AppRoot } from '@/app-root';
 import { COLOR_SCHEMES } from '@/constants/theme';
 import { defineAlertTask } from '@/hooks/alerts/define-alert-task';
 import { ColorsContext } from '@/hooks/use-colors';
-import { useSetting } from '@/stores/settings';
+import { useIsDark } from '@/hooks/use-is-dark';
 
 import { createDevServices, type DevServices } from './dev-services';
 import { devStore } from './dev-store';
@@ -18,9 +18,7 @@ import { persistNotificationsStandIn } from './stand-ins/alert-stand-ins';
 export function DevApp() {
   const [services, setServices] = useState<DevServices | null>(null);
   const [isPanelOpen, setIsPanelOpen] = useState(false);
-  const appearance = useSetting('appearance');
-  const systemScheme = useColorScheme();
-  const isDark = (appearance === 'system' ? systemScheme : appearance) === 'dark';
+  const isDark = useIsDark();
 
   // The dev state is rehydrated before the app sends its first request.
   useEffect(() => {

@@ -62,18 +62,18 @@ async function renderCard(
   return () => onChange.mock.lastCall?.[0];
 }
 
-const press = (role: 'radio' | 'button', name: string | RegExp) =>
+const pressControl = (role: 'radio' | 'button', name: string | RegExp) =>
   fireEvent.press(screen.getByRole(role, { name }));
 
 test('a stage starts with 2 hours on each side, also before there is a position', async () => {
   const getValue = await renderCard(null);
-  press('radio', 'High');
+  pressControl('radio', 'High');
   expect(getValue()?.tideRule).toEqual(HIGH_RULE);
 });
 
 test('Any removes the rule', async () => {
   const getValue = await renderCard(KERHILLIO, { tideRule: HIGH_RULE });
-  press('radio', 'Any');
+  pressControl('radio', 'Any');
   expect(getValue()?.tideRule).toBeNull();
 });
 
@@ -93,30 +93,30 @@ test.each(['tide-span-tap', 'tide-start-drag'])('%s moves the start of the span'
 
 test('the sheet changes the gauge', async () => {
   await renderCard(KERHILLIO);
-  press('button', 'Change');
-  press('radio', /^Le Crouesty/);
-  press('button', 'Done');
+  pressControl('button', 'Change');
+  pressControl('radio', /^Le Crouesty/);
+  pressControl('button', 'Done');
   expect(screen.getByText('Gauge: Le Crouesty, 22 km')).toBeOnTheScreen();
 });
 
 test('the nearest gauge is stored as the default', async () => {
   const getValue = await renderCard(KERHILLIO, { tideSource: 'model' });
-  press('button', 'Change');
-  press('radio', /^Port Tudy/);
+  pressControl('button', 'Change');
+  pressControl('radio', /^Port Tudy/);
   expect(getValue()?.tideSource).toBeNull();
 });
 
 test('the shift stops at 3 hours', async () => {
   const getValue = await renderCard(KERHILLIO, { tideShiftMinutes: 170 });
-  press('button', 'Change');
-  press('button', 'Later');
+  pressControl('button', 'Change');
+  pressControl('button', 'Later');
   expect(getValue()?.tideShiftMinutes).toBe(180);
 });
 
 test('a lake offers to remove its rule', async () => {
   const getValue = await renderCard({ lat: 45.868, lon: 10.872 }, { tideRule: HIGH_RULE });
   expect(screen.getByText('A lake has no tide.')).toBeOnTheScreen();
-  press('button', 'Remove the tide rule');
+  pressControl('button', 'Remove the tide rule');
   expect(getValue()?.tideRule).toBeNull();
 });
 

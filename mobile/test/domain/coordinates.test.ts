@@ -9,6 +9,8 @@ import {
   type CoordinateProblem,
 } from '@/domain/coordinates';
 
+import { createDegreesArbitrary } from '../helpers/degrees-arbitrary';
+
 const PROPERTY_OPTIONS = { seed: 20270110, numRuns: 300 };
 
 function parsePair(text: string) {
@@ -109,9 +111,6 @@ describe('negateCoordinateText', () => {
 });
 
 describe('round trips', () => {
-  const createDegreesArbitrary = (limit: number) =>
-    fc.integer({ min: -limit * 1e5, max: limit * 1e5 }).map((units) => units / 1e5);
-
   test('parses any decimal pair, with any separators', () => {
     const decimalMark = fc.constantFrom('.', ',');
     const separator = fc.constantFrom(', ', '; ', ' ', ',', ' / ');

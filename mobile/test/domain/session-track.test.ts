@@ -6,8 +6,8 @@ import {
   MAX_TRACK_POINT_COUNT,
 } from '@/domain/sessions/session-track';
 
-const createDegreesArbitrary = (limit: number) =>
-  fc.integer({ min: -limit * 1e5, max: limit * 1e5 }).map((value) => value / 1e5);
+import { createDegreesArbitrary } from '../helpers/degrees-arbitrary';
+
 const pointArbitrary = fc
   .tuple(createDegreesArbitrary(90), createDegreesArbitrary(180))
   .map(([lat, lon]) => ({ lat, lon }));

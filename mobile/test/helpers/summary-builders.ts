@@ -69,3 +69,7 @@ export function buildDraft(scenarios: SpotScenario[], options: DraftOptions = {}
     ),
   );
 }
+
+export function buildLocalText(scenarios: SpotScenario[], options?: DraftOptions): string {
+  return buildDraft(scenarios, options).localSummary.spokenText;
+}

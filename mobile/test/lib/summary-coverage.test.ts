@@ -2,10 +2,7 @@ import { ALL_DAY } from '@/domain/planner/free-hours';
 import { HOUR_MS } from '@/domain/time';
 
 import { TEST_NOW } from '../helpers/builders';
-import { buildDraft, type SpotScenario } from '../helpers/summary-builders';
-
-const buildLocalText = (...args: Parameters<typeof buildDraft>) =>
-  buildDraft(...args).localSummary.spokenText;
+import { buildLocalText, type SpotScenario } from '../helpers/summary-builders';
 
 describe('after dark, with one spot in daylight', () => {
   const options = { now: TEST_NOW + 10 * HOUR_MS };

@@ -5,11 +5,8 @@ import { HOUR_MS } from '@/domain/time';
 
 import { buildWindForecast } from '../domain/planner-fixtures';
 import { buildGearItem, TEST_NOW } from '../helpers/builders';
-import { buildDraft, type SpotScenario } from '../helpers/summary-builders';
+import { buildDraft, buildLocalText, type SpotScenario } from '../helpers/summary-builders';
 import { buildTide } from '../helpers/tide-builders';
-
-const buildLocalText = (...args: Parameters<typeof buildDraft>) =>
-  buildDraft(...args).localSummary.spokenText;
 
 describe('free hours', () => {
   const freeHours = { weekdays: { startHour: 17, endHour: 24 }, weekends: ALL_DAY };

@@ -2,10 +2,8 @@ import { HOUR_MS } from '@/domain/time';
 
 import { buildBeacon } from '../helpers/beacon-builders';
 import { buildActivity, TEST_NOW } from '../helpers/builders';
-import { buildDraft, type SpotScenario } from '../helpers/summary-builders';
+import { buildDraft, buildLocalText, type SpotScenario } from '../helpers/summary-builders';
 
-const buildLocalText = (...args: Parameters<typeof buildDraft>) =>
-  buildDraft(...args).localSummary.spokenText;
 const CALM_SPOT: SpotScenario = { getHour: () => ({ windKt: 5 }) };
 const GUSTY_SPOT: SpotScenario = {
   name: 'La Torche',

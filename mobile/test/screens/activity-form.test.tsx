@@ -2,8 +2,8 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { createStartingActivity, type Activity } from '@/domain/activity';
 import type { SpeedUnit } from '@/domain/units';
-import { activityCollection } from '@/stores/collections';
 
+import { saveForm } from '../helpers/activity-form';
 import { buildActivity } from '../helpers/builders';
 import { enterText } from '../helpers/enter-text';
 import { pressControl } from '../helpers/press-control';
@@ -14,12 +14,6 @@ const RANGE_ERROR = 'The minimum cannot be above the maximum.';
 async function openForm(units: SpeedUnit = 'kt', activity = buildActivity()): Promise<void> {
   await renderApp({ url: '/more/activities', settings: { units }, activities: [activity] });
   await pressControl('button', /^Kitesurf/);
-}
-
-/** Presses Save and returns the activity that is stored afterwards. */
-async function saveForm(): Promise<Activity | undefined> {
-  await pressControl('button', 'Save conditions');
-  return activityCollection.getValue()[0];
 }
 
 test('the notice of a refused save disappears once the values are corrected', async () => {

@@ -3,12 +3,13 @@ import { screen } from 'expo-router/testing-library';
 import type { Activity } from '@/domain/activity';
 import { getUnits } from '@/domain/settings';
 import { applyPhoneUnits } from '@/hooks/apply-phone-units';
-import { activityCollection, settingsCollection } from '@/stores/collections';
+import { settingsCollection } from '@/stores/collections';
 import { openStorage } from '@/stores/storage/storage-handle';
 
 import { createMemoryLogger } from '../fakes/memory-logger';
 import { createMemoryStorage } from '../fakes/memory-storage';
 import { setPhoneLocale, US_PHONE } from '../fakes/phone-locales';
+import { saveForm } from '../helpers/activity-form';
 import { buildActivity } from '../helpers/builders';
 import { enterText } from '../helpers/enter-text';
 import { METRIC_UNITS } from '../helpers/metric-units';
@@ -44,11 +45,6 @@ describe('the activity form in feet and inches', () => {
       activities: [buildActivity(limits)],
     });
     await pressControl('button', /^Kitesurf/);
-  }
-
-  async function saveForm(): Promise<Activity | undefined> {
-    await pressControl('button', 'Save conditions');
-    return activityCollection.getValue()[0];
   }
 
   test('keeps the stored metres after an increment and a decrement', async () => {

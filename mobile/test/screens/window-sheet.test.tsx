@@ -41,7 +41,7 @@ function replaceArome(fetchArome: ForecastProvider['fetchWeather']): ForecastPro
   };
 }
 
-function buildChecklist(name: string) {
+function buildPumpChecklist(name: string) {
   return { id: name, name, items: [{ id: 'item', text: `${name} pump`, done: false, order: 0 }] };
 }
 
@@ -115,13 +115,13 @@ describe('Pack', () => {
   });
 
   test('opens the only checklist', async () => {
-    await openSheet({ checklists: [buildChecklist('Kite')] });
+    await openSheet({ checklists: [buildPumpChecklist('Kite')] });
     await pressButton('Pack');
     expect(screen.getByText('Kite pump')).toBeOnTheScreen();
   });
 
   test('offers a choice among several', async () => {
-    await openSheet({ checklists: [buildChecklist('Kite'), buildChecklist('Wing')] });
+    await openSheet({ checklists: [buildPumpChecklist('Kite'), buildPumpChecklist('Wing')] });
     await pressButton('Pack');
     await pressButton(/^Wing,/);
     expect(screen.getByText('Wing pump')).toBeOnTheScreen();

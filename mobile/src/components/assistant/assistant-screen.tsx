@@ -17,7 +17,7 @@ import { useAssistant, type Transcript } from '@/hooks/use-assistant';
 import { useColors } from '@/hooks/use-colors';
 import { useSpots } from '@/stores/spots';
 
-import { TranscriptCard } from './transcript-card';
+import { PlaybackResult } from './playback-result';
 import { Waveform } from './waveform';
 
 function openKeyForm(): void {
@@ -81,15 +81,7 @@ function Conversation({ spots }: { spots: Spot[] }) {
           </Card>
         )}
         {transcript?.failure && <FailureBanner failure={transcript.failure} />}
-        {hasSpeechFailed && (
-          <Banner isAnnounced icon="volume-mute-outline" message={t('assistant.speechFailed')} />
-        )}
-        {transcript && (
-          <TranscriptCard
-            summary={transcript.summary}
-            onReplay={() => playTranscript(transcript)}
-          />
-        )}
+        <PlaybackResult {...{ transcript, hasSpeechFailed, playTranscript }} />
       </ScreenScroll>
       <ScreenFooter>
         {status === 'idle' ? (

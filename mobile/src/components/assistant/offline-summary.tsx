@@ -7,7 +7,7 @@ import { useAssistant } from '@/hooks/use-assistant';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useSpots } from '@/stores/spots';
 
-import { TranscriptCard } from './transcript-card';
+import { PlaybackResult } from './playback-result';
 
 /** Offers the local summary on the setup prompt while offline, and reads it there. */
 export function OfflineSummary() {
@@ -37,12 +37,7 @@ export function OfflineSummary() {
           onPress={stopPlayback}
         />
       )}
-      {hasSpeechFailed && (
-        <Banner isAnnounced icon="volume-mute-outline" message={t('assistant.speechFailed')} />
-      )}
-      {transcript && (
-        <TranscriptCard summary={transcript.summary} onReplay={() => playTranscript(transcript)} />
-      )}
+      <PlaybackResult {...{ transcript, hasSpeechFailed, playTranscript }} />
     </>
   );
 }

@@ -1,10 +1,10 @@
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
 
 import { COLOR_SCHEMES } from '@/constants/theme';
 import { ColorsContext } from '@/hooks/use-colors';
+import { useIsDark } from '@/hooks/use-is-dark';
 import { useServices } from '@/services/services';
 import { useSetting } from '@/stores/settings';
 
@@ -12,8 +12,7 @@ import { useSetting } from '@/stores/settings';
 export function AppearanceProvider({ children }: { children: ReactNode }) {
   const { setSystemAppearance } = useServices();
   const appearance = useSetting('appearance');
-  const systemScheme = useColorScheme();
-  const isDark = (appearance === 'system' ? systemScheme : appearance) === 'dark';
+  const isDark = useIsDark();
   const colors = isDark ? COLOR_SCHEMES.dark : COLOR_SCHEMES.light;
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   const navigationTheme = {

@@ -16,8 +16,13 @@ import { useSpotTide } from '@/hooks/forecast/use-spot-tide';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 import { capitalize } from '@/lib/capitalize';
+import {
+  formatChange,
+  formatChangeLabel,
+  formatSea,
+  formatWindowTide,
+} from '@/lib/window-fact-text';
 
-import { formatChange, formatChangeLabel, formatSea, formatWindowTide } from './fact-texts';
 import { useWindowText } from './use-window-text';
 
 interface WindowFactsProps {

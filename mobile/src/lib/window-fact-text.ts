@@ -7,8 +7,9 @@ import type { SpotWindow } from '@/domain/planner/planner';
 import type { WindowChange } from '@/domain/planner/window-change';
 import { findPeakHour, type GoWindow } from '@/domain/planner/windows';
 import { getTideState, listTideExtrema, type TideResult } from '@/domain/tides/tide';
-import { formatMinutes } from '@/lib/duration-text';
-import type { Formatter } from '@/lib/formatter';
+
+import { formatMinutes } from './duration-text';
+import type { Formatter } from './formatter';
 
 const MAX_EXTREMUM_COUNT = 2;
 
