@@ -87,6 +87,10 @@ module.exports = defineConfig([
           message: 'A pressable element requires accessibilityRole, or accessible={false}.',
         },
         {
+          selector: String.raw`Literal[regex.pattern=/\[(\^|\\s\\S)\][*+]\?/]`,
+          message: 'Hermes scans to the end of the input for each lazy loop over any character.',
+        },
+        {
           selector: "BinaryExpression[left.object.name='Platform'][right.value='web']",
           message: 'Production code has no web branch. Inject a stand-in from mobile/dev.',
         },

@@ -94,6 +94,7 @@ describe('text', () => {
     ["Today's wind <10 knots", "Today's wind <10 knots"],
     ["<img alt=l'été>Wind", 'Wind'],
     ['<![CDATA[Wind < 10 knots]]>', 'Wind < 10 knots'],
+    ['<![CDATA[[a]] ]> 1 < 2 [b]]]> < 3', '[a]] ]> 1 < 2 [b] < 3'],
     ['Kite &lt;GoPro&gt; review', 'Kite <GoPro> review'],
     ['Kite &amp;lt;GoPro&amp;gt; review', 'Kite <GoPro> review'],
     ['<![CDATA[<b>Kite</b> <GoPro Hero 12> review]]>', 'Kite <GoPro Hero 12> review'],

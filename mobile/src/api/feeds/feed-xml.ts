@@ -11,7 +11,8 @@ export interface XmlElement {
 /** Elements that can be long or contain malformed HTML. Their content stays unparsed. */
 const RAW_TAGS = ['item', 'entry', 'title', 'subtitle', 'description'];
 
-const CDATA_SECTION = /<!\[CDATA\[[^]*?(?:\]\]>|$)/;
+/** Without a lazy loop, for which Hermes would scan the rest of the document at each section. */
+const CDATA_SECTION = /<!\[CDATA\[[^\]]*(?:\](?!\]>)[^\]]*)*(?:\]\]>|$)/;
 /** A `<` that starts no well-formed tag, as in "wind < 10". The parser would skip the next tag. */
 const UNESCAPED_LESS_THAN = /<(?!!|[^\s\d<>"'](?:[^<>"']|"[^<"]*"|'[^<']*')*>)/;
 const ESCAPE_PATTERN = new RegExp(`${CDATA_SECTION.source}|${UNESCAPED_LESS_THAN.source}`, 'g');
@@ -42,8 +43,8 @@ export function getChild(parent: XmlElement | undefined, tag: string): XmlElemen
 }
 
 export function parseDocument(xml: string): XmlElement {
-  const escapedXml = xml.replace(ESCAPE_PATTERN, (match) => (match === '<' ? '&lt;' : match));
   try {
+    const escapedXml = xml.replace(ESCAPE_PATTERN, (match) => (match === '<' ? '&lt;' : match));
     return documentParser.parse(escapedXml) as XmlElement;
   } catch (cause) {
     throw new FeedError('notAFeed', 'The document is not well-formed XML', { cause });
