@@ -81,6 +81,15 @@ describe("Mixed's share in another model's hour", () => {
 });
 
 test.each([
+  [{}, { isThunderNear: null, hasFog: null }],
+  [{ hasThunder: true }, { isThunderNear: true, hasFog: null }],
+  [{ hasFog: true }, { isThunderNear: null, hasFog: true }],
+])('without Mixed, an AROME hour of %j rules out no hazard', (own, expected) => {
+  const forecast = buildForecast({ model: 'arome', weather: createWeather([own]), fill: null });
+  expect(forecast.hours[0]).toMatchObject(expected);
+});
+
+test.each([
   [45, { hasFog: true, isThunderNear: false }],
   [48, { hasFog: true, isThunderNear: false }],
   [86, { hasFog: false, isThunderNear: false }],

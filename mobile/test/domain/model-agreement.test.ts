@@ -43,7 +43,12 @@ describe('measureAgreement', () => {
 
   test("leaves out a model's last hour, which has no rain", () => {
     const weather = createWeather([{}, {}, { rainMmH: null }]);
-    const arome = buildForecast({ model: 'arome', weather, sea: 'flatWater' });
+    const arome = buildForecast({
+      model: 'arome',
+      weather,
+      fill: createWeather([{}, {}]),
+      sea: 'flatWater',
+    });
     expect(getAgreement({ arome })?.goShare).toBe(1);
   });
 

@@ -62,6 +62,8 @@ function buildHours(
   const { surfHeightM, surfPeriodS, surfDirDeg } = marine;
   const hours: ForecastHour[] = [];
   const thunderIndexes: number[] = [];
+  // Without Mixed, another model can report a hazard but cannot rule it out.
+  const noHazard = model !== 'mixed' && fill === null ? null : false;
 
   for (let index = 0; index < hourCount; index++) {
     const weatherRow = index + weatherOffset;
@@ -85,7 +87,7 @@ function buildHours(
     const code = weather.weatherCode[weatherRow] ?? fillCode ?? null;
     const otherCode = fillCode ?? 0;
     const hasThunder =
-      code === null ? null : code >= MIN_THUNDER_CODE || otherCode >= MIN_THUNDER_CODE;
+      code === null ? null : code >= MIN_THUNDER_CODE || otherCode >= MIN_THUNDER_CODE || noHazard;
     if (hasThunder) thunderIndexes.push(index);
 
     hours.push({
@@ -107,7 +109,7 @@ function buildHours(
       rainMmH: source.rainMmH[row] ?? null,
       isDay: daylight === null ? null : daylight === 1,
       isThunderNear: hasThunder,
-      hasFog: code === null ? null : isFogCode(code) || isFogCode(otherCode),
+      hasFog: code === null ? null : isFogCode(code) || isFogCode(otherCode) || noHazard,
     });
   }
 
