@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 
 import { pickActivities, type Activity } from '@/domain/activity';
-import { findMatchingLevel, getLevelLimits, type Level } from '@/domain/levels';
+import { DEFAULT_LEVEL, findMatchingLevel, getLevelLimits, type Level } from '@/domain/levels';
 import type { Spot } from '@/domain/spot';
 
 import { activityCollection, spotCollection } from './collections';
@@ -37,6 +37,8 @@ export function saveActivity(activity: Activity): void {
 
 /** Applies `level` to every activity whose limits equal a preset. The rider's own limits stay. */
 export function applyRiderLevel(level: Level): void {
+  // The preselected level must not raise limits that the rider has lowered.
+  if (level === DEFAULT_LEVEL) return;
   void activityCollection.update((activities) =>
     activities.map((activity) =>
       findMatchingLevel(activity.sport, activity)

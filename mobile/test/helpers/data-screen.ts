@@ -8,8 +8,7 @@ import { createMemoryFileExchange } from '../fakes/memory-file-exchange';
 import { createMemoryLogger } from '../fakes/memory-logger';
 import { createMemoryStorage } from '../fakes/memory-storage';
 import { buildPersonalData } from './personal-data-builders';
-import { pressControl } from './press-control';
-import { advanceTime, renderApp } from './render-app';
+import { renderApp } from './render-app';
 
 export const STORED = buildPersonalData();
 export const IMPORTED = buildPersonalData({ spots: [], sessions: [] });
@@ -18,7 +17,7 @@ export const IMPORTED_JSON = encodeExportFile({
   data: IMPORTED,
 });
 
-export interface OpenOptions {
+export interface DataScreenOptions {
   url?: string;
   pickedText?: string;
   /** Replaces entries of the stored data. */
@@ -26,12 +25,12 @@ export interface OpenOptions {
   services?: Partial<Services>;
 }
 
-export async function openApp({
+export async function openDataScreen({
   url = '/more/data',
   pickedText,
   entries = [],
   services,
-}: OpenOptions) {
+}: DataScreenOptions) {
   const storage = createMemoryStorage();
   await openStorage(storage, createMemoryLogger());
   await replacePersonalData(STORED);
@@ -41,9 +40,4 @@ export async function openApp({
   await renderApp({ url, services: { storage, files, logger, ...services } });
   const readExport = () => decodeExportFile(Buffer.from(files.sharedFiles[0]?.json ?? '')).data;
   return { storage, files, logger, readExport };
-}
-
-export async function pressButton(name: string): Promise<void> {
-  await pressControl('button', name);
-  await advanceTime(10);
 }

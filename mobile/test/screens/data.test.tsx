@@ -12,10 +12,10 @@ import { createMemoryReportsApi } from '../../dev/stand-ins/memory-reports-api';
 import { createConstantForecastProvider } from '../fakes/constant-forecast-provider';
 import { createMemorySecretStorage } from '../fakes/memory-secret-storage';
 import { buildSpot } from '../helpers/builders';
-import { IMPORTED, IMPORTED_JSON, openApp, pressButton, STORED } from '../helpers/data-screen';
+import { IMPORTED, IMPORTED_JSON, openDataScreen, STORED } from '../helpers/data-screen';
 import { setPhoneLocale, US_PHONE } from '../fakes/phone-locales';
 import { US_SETTINGS } from '../helpers/units';
-import { pressControl } from '../helpers/press-control';
+import { pressButton, pressControl } from '../helpers/press-control';
 import { advanceTime } from '../helpers/render-app';
 import { buildReport } from '../helpers/report-builders';
 import { buildSession } from '../helpers/session-builders';
@@ -31,20 +31,22 @@ const delayResponse = () => new Promise((resolve) => setTimeout(resolve, RESPONS
 
 describe('export', () => {
   test('shares every record', async () => {
-    const { readExport } = await openApp({});
+    const { readExport } = await openDataScreen({});
     await pressButton('Export my data');
     expect(readExport()).toEqual(STORED);
   });
 
   test('warns before it omits an unreadable collection', async () => {
-    const { files } = await openApp({ entries: [['data:spots', '{"version":99,"data":[]}']] });
+    const { files } = await openDataScreen({
+      entries: [['data:spots', '{"version":99,"data":[]}']],
+    });
     await pressButton('Export my data');
     expect(screen.getByText(/will be incomplete.*: spots\./)).toBeOnTheScreen();
     expect(files.sharedFiles).toEqual([]);
   });
 
   test('shows a failure', async () => {
-    const { files } = await openApp({});
+    const { files } = await openDataScreen({});
     jest.spyOn(files, 'shareJsonFile').mockRejectedValue(new Error('Disk full'));
     await pressButton('Export my data');
     expect(screen.getByText(/The export could not be created/)).toBeOnTheScreen();
@@ -53,14 +55,14 @@ describe('export', () => {
 
 describe('import', () => {
   test('compares the record counts of the file and the phone', async () => {
-    await openApp({ pickedText: IMPORTED_JSON });
+    await openDataScreen({ pickedText: IMPORTED_JSON });
     await pressButton('Import a file');
     await pressControl('radio', 'Replace');
     expect(screen.getByLabelText('Sessions: 1 on this phone, 0 in the file')).toBeOnTheScreen();
   });
 
   test('changes nothing when cancelled', async () => {
-    await openApp({ pickedText: IMPORTED_JSON });
+    await openDataScreen({ pickedText: IMPORTED_JSON });
     await pressButton('Import a file');
     await pressButton('Cancel');
     expect((await readPersonalData()).data).toEqual(STORED);
@@ -69,14 +71,14 @@ describe('import', () => {
   test('adds by default, and keeps the records that the file lacks', async () => {
     const spot = buildSpot({ id: 'imported', order: 1 });
     const data = { ...IMPORTED, spots: [spot] };
-    await openApp({ pickedText: encodeExportFile({ exportedAt: spot.createdAt, data }) });
+    await openDataScreen({ pickedText: encodeExportFile({ exportedAt: spot.createdAt, data }) });
     await pressButton('Import a file');
     await pressButton('Add to my data');
     expect((await readPersonalData()).data).toEqual({ ...STORED, spots: [...STORED.spots, spot] });
   });
 
   test('updates the counts when the data changes during the preview', async () => {
-    await openApp({ pickedText: IMPORTED_JSON });
+    await openDataScreen({ pickedText: IMPORTED_JSON });
     await pressButton('Import a file');
     await act(() => spotCollection.update((spots) => [...spots, buildSpot({ id: 'later' })]));
     expect(screen.getByLabelText('Spots: 2 on this phone, 0 to add')).toBeOnTheScreen();
@@ -84,7 +86,7 @@ describe('import', () => {
 
   test('does not add over an unreadable collection', async () => {
     const entries: StorageEntry[] = [['data:spots', '{"version":99,"data":[]}']];
-    await openApp({ pickedText: IMPORTED_JSON, entries });
+    await openDataScreen({ pickedText: IMPORTED_JSON, entries });
     await pressButton('Import a file');
     expect(screen.getByText(/adding would erase them/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Add to my data' })).toBeNull();
@@ -92,7 +94,7 @@ describe('import', () => {
   });
 
   test('replaces the data once confirmed', async () => {
-    await openApp({ pickedText: IMPORTED_JSON });
+    await openDataScreen({ pickedText: IMPORTED_JSON });
     await pressButton('Import a file');
     await pressControl('radio', 'Replace');
     await pressButton('Replace my data');
@@ -106,7 +108,7 @@ describe('import', () => {
     [/newer version/, IMPORTED_JSON.replace('"version":1', '"version":2')],
     [/over 20 MB/, IMPORTED_JSON.padEnd(MAX_EXPORT_BYTES + 1)],
   ])('names the cause: %s', async (message, pickedText) => {
-    await openApp({ pickedText });
+    await openDataScreen({ pickedText });
     await pressButton('Import a file');
     expect(screen.getByText(message)).toBeOnTheScreen();
   });
@@ -115,7 +117,7 @@ describe('import', () => {
 describe('Delete all data', () => {
   test('erases the storage, the files, the error log and the credential', async () => {
     const secrets = createMemorySecretStorage('credential');
-    const { storage, files, logger } = await openApp({ services: { secrets } });
+    const { storage, files, logger } = await openDataScreen({ services: { secrets } });
     await pressButton('Export my data');
     logger.logError('Read spots', new Error('I/O error'));
     await deleteAllData();
@@ -127,27 +129,27 @@ describe('Delete all data', () => {
   });
 
   test('opens the tutorial', async () => {
-    await openApp({});
+    await openDataScreen({});
     await deleteAllData();
     expect(screen).toHavePathname('/first-run');
   });
 
   test('takes the units from the phone again', async () => {
     setPhoneLocale(US_PHONE);
-    await openApp({});
+    await openDataScreen({});
     await deleteAllData();
     expect((await readPersonalData()).data.settings).toMatchObject(US_SETTINGS);
   });
 
   test('erases nothing when cancelled', async () => {
-    await openApp({});
+    await openDataScreen({});
     await pressButton('Delete all data');
     await pressButton('Cancel');
     expect((await readPersonalData()).data).toEqual(STORED);
   });
 
   test('shows a failure', async () => {
-    const { storage } = await openApp({});
+    const { storage } = await openDataScreen({});
     jest.spyOn(storage, 'multiRemove').mockRejectedValue(new Error('I/O error'));
     await deleteAllData();
     expect(screen.getByText(/could not be deleted/)).toBeOnTheScreen();
@@ -159,7 +161,7 @@ describe('Delete all data', () => {
       delayResponse().then(() => provider.fetchWeather(buildSpot(), 'mixed')),
     );
     const forecast = { ...provider, fetchWeather };
-    const { storage } = await openApp({ url: '/', services: { forecast } });
+    const { storage } = await openDataScreen({ url: '/', services: { forecast } });
     await advanceTime(10);
     act(() => router.push('/more/data'));
     await deleteAllData();
@@ -175,7 +177,7 @@ describe('Delete all data', () => {
       ReturnType<typeof provider.fetchPastWeather>,
       Parameters<typeof provider.fetchPastWeather>
     >((...args) => delayResponse().then(() => provider.fetchPastWeather(...args)));
-    const { storage } = await openApp({
+    const { storage } = await openDataScreen({
       url: '/log/session-1',
       entries: [encodeSession(buildSession({ snapshot: [] }))],
       services: { forecast: { ...provider, fetchPastWeather } },
@@ -193,7 +195,7 @@ describe('Delete all data', () => {
 
   test('a report in flight stores nothing', async () => {
     const postReport = jest.fn(() => delayResponse().then(() => buildReport({ id: 'posted' })));
-    const { storage } = await openApp({
+    const { storage } = await openDataScreen({
       url: '/report',
       entries: [
         [
@@ -219,19 +221,19 @@ describe('Delete all data', () => {
 
 describe('the error log', () => {
   test('records the cause of a failed import', async () => {
-    const { logger } = await openApp({ pickedText: '{' });
+    const { logger } = await openDataScreen({ pickedText: '{' });
     await pressButton('Import a file');
     expect(logger.entries).toMatchObject([{ error: { cause: { name: 'SyntaxError' } } }]);
   });
 
   test('is reported as empty when it has no entry to share', async () => {
-    await openApp({});
+    await openDataScreen({});
     await pressButton('Share the error log');
     expect(screen.getByText('No errors have been noted.')).toBeOnTheScreen();
   });
 
   test('shows a failure to share', async () => {
-    const { logger } = await openApp({});
+    const { logger } = await openDataScreen({});
     jest.spyOn(logger, 'shareLog').mockRejectedValue(new Error('No share sheet'));
     await pressButton('Share the error log');
     expect(screen.getByText(/error log could not be shared/)).toBeOnTheScreen();

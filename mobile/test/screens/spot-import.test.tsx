@@ -10,11 +10,10 @@ import { createFileBundledData } from '../fakes/file-bundled-data';
 import { createFixedLocationProvider } from '../fakes/fixed-location-provider';
 import { createMemoryFileExchange } from '../fakes/memory-file-exchange';
 import { buildSpot } from '../helpers/builders';
-import { pressButton } from '../helpers/data-screen';
 import { enterText } from '../helpers/enter-text';
 import { buildPersonalData } from '../helpers/personal-data-builders';
 import { buildGpx, buildPlaces } from '../helpers/place-builders';
-import { pressControl } from '../helpers/press-control';
+import { pressButton, pressControl } from '../helpers/press-control';
 import { advanceTime, renderApp } from '../helpers/render-app';
 import { fillRequiredFields, saveSpot } from '../helpers/spot-form';
 

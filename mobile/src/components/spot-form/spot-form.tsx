@@ -9,7 +9,6 @@ import { DeleteButton } from '@/components/ui/delete-button';
 import { FormScreen } from '@/components/ui/form-screen';
 import { FormSection } from '@/components/ui/form-section';
 import { FormTextField } from '@/components/ui/form-text-field';
-import { DEFAULT_LEVEL } from '@/domain/levels';
 import { getSettingsAt } from '@/domain/position-settings';
 import { MAX_SPOT_NAME_LENGTH, type Spot } from '@/domain/spot';
 import { getDefaultActivityIds } from '@/domain/spot-defaults';
@@ -99,8 +98,7 @@ export function SpotForm({ spot, otherSpots, sharedSession, trackStart }: SpotFo
       evictUnusedCache(spot);
       leaveForm();
     } else {
-      // The preselected level must not raise limits that the rider has lowered.
-      if (level !== DEFAULT_LEVEL) applyRiderLevel(level);
+      applyRiderLevel(level);
       addSpot(details);
       leaveForm(trackStart ? undefined : returnToSpots);
     }

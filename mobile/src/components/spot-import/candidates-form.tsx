@@ -73,8 +73,7 @@ export function CandidatesForm({ list, fileName, spots }: CandidatesFormProps) {
     isSavedRef.current = true;
     const { activityIds, level } = form.getValues();
     const defaults = { ...DEFAULT_SPOT_RULES, ...DEFAULT_POSITION_SETTINGS, activityIds };
-    // The preselected level must not raise limits that the rider has lowered.
-    if (level !== DEFAULT_LEVEL) applyRiderLevel(level);
+    applyRiderLevel(level);
     addSpots(
       candidates
         .filter((candidate) => selection.has(candidate))
