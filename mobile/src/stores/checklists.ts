@@ -11,6 +11,14 @@ export function useChecklists(): Checklist[] {
   return useStore(checklistCollection.store);
 }
 
+/** Unlike `useChecklists`, it does not re-render its caller when an item is toggled. */
+export function useChecklistIds(): string[] {
+  return useStore(
+    checklistCollection.store,
+    useShallow((checklists) => checklists.map(({ id }) => id)),
+  );
+}
+
 /** Re-renders its caller only when the selected value changes, by shallow comparison. */
 export function useChecklistValue<Value>(
   checklistId: string,

@@ -19,6 +19,14 @@ export function useSpots(): Spot[] {
   return useStore(spotCollection.store, useShallow(sortSpots));
 }
 
+/** Returns the names by spot id. Starring or reordering a spot does not re-render the caller. */
+export function useSpotNames(): Map<string, string> {
+  return useStore(
+    spotCollection.store,
+    useShallow((spots) => new Map(spots.map(({ id, name }) => [id, name]))),
+  );
+}
+
 /** Adds spots at the end of the list, in one update, and returns them. */
 export function addSpots(detailsList: SpotDetails[]): Spot[] {
   const spots = spotCollection.getValue();

@@ -6,16 +6,16 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '@/components/ui/floating-button';
 import { ListCard } from '@/components/ui/list';
 import { BackButton, Screen, ScreenScroll } from '@/components/ui/screen';
-import { useChecklists } from '@/stores/checklists';
+import { useChecklistIds } from '@/stores/checklists';
 
 import { ChecklistRow } from './checklist-row';
 
 export function ChecklistsScreen() {
   const { t } = useTranslation();
-  const checklists = useChecklists();
+  const checklistIds = useChecklistIds();
   return (
     <Screen title={t('checklists.title')} headerLeft={<BackButton />}>
-      {checklists.length === 0 ? (
+      {checklistIds.length === 0 ? (
         <EmptyState
           icon="checkbox"
           title={t('checklists.empty.title')}
@@ -24,8 +24,8 @@ export function ChecklistsScreen() {
       ) : (
         <ScreenScroll contentContainerStyle={styles.content}>
           <ListCard>
-            {checklists.map((checklist) => (
-              <ChecklistRow key={checklist.id} checklist={checklist} onSelect={openChecklist} />
+            {checklistIds.map((id) => (
+              <ChecklistRow key={id} checklistId={id} onSelect={openChecklist} />
             ))}
           </ListCard>
         </ScreenScroll>

@@ -7,17 +7,17 @@ import { formatMinutes } from '@/lib/duration-text';
 import { capitalize } from '@/lib/capitalize';
 import type { DatePattern } from '@/lib/formatting/time-format';
 import { useActivities } from '@/stores/activities';
-import { useSpots } from '@/stores/spots';
+import { useSpotNames } from '@/stores/spots';
 
 /** Names follow a rename, and come from the session's own copies after a deletion. */
 export function useSessionText() {
   const { t } = useTranslation();
   const { formatDate, formatTime, formatActivityName } = useFormatter();
-  const spots = useSpots();
+  const spotNames = useSpotNames();
   const activities = useActivities();
 
   function getSpotName({ spotId, spot }: Session): string {
-    return (spots.find(({ id }) => id === spotId) ?? spot).name;
+    return spotNames.get(spotId) ?? spot.name;
   }
 
   function getActivity({ activityId, activity }: Session): Session['activity'] {

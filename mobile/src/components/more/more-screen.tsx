@@ -12,7 +12,7 @@ import { useFreeSpanText } from '@/components/week/use-free-span-text';
 import { isAlwaysFree } from '@/domain/planner/free-hours';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useActivities } from '@/stores/activities';
-import { useChecklists } from '@/stores/checklists';
+import { useChecklistIds } from '@/stores/checklists';
 import { useGear } from '@/stores/gear';
 import { useSetting } from '@/stores/settings';
 
@@ -20,7 +20,7 @@ export function MoreScreen() {
   const { t } = useTranslation();
   const { language, speedUnitLabel } = useFormatter();
   const activityCount = useActivities().length;
-  const checklistCount = useChecklists().length;
+  const checklistCount = useChecklistIds().length;
   const gearCount = useGear().length;
   const freeHours = useSetting('freeHours');
   const formatSpan = useFreeSpanText();

@@ -24,7 +24,7 @@ export function ChecklistChoice({ checklists, onSelect, onCancel }: ChecklistCho
     <>
       <DividedList>
         {checklists.map((checklist) => (
-          <ChecklistRow key={checklist.id} checklist={checklist} onSelect={onSelect} />
+          <ChecklistRow key={checklist.id} checklistId={checklist.id} onSelect={onSelect} />
         ))}
       </DividedList>
       <Button variant="secondary" label={t('actions.back')} onPress={onCancel} />
