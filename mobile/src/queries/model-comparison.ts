@@ -14,6 +14,7 @@ import { listForecastResources, selectSpotForecast, type ForecastSpot } from './
 /** 'failed' is a failed download with no cache, also for lack of a network. */
 type ModelStatus = 'loading' | 'ready' | 'outdated' | 'notCovered' | 'failed';
 
+/** Keeps its identity until one of its values changes. */
 export interface ModelComparison {
   /** Only the models whose status is 'ready'. */
   forecasts: ModelForecasts;
@@ -54,5 +55,17 @@ export function selectModelComparison(
     }
   }
   const isLoading = Object.values(statuses).includes('loading');
-  return { forecasts, statuses, isLoading, fetchedAt: getExtent(fetchTimes).min, hasRefreshFailed };
+  const fetchedAt = getExtent(fetchTimes).min;
+  const inputs = [
+    ...COMPARED_MODELS.flatMap((model) => [statuses[model], forecasts[model]]),
+    fetchedAt,
+    hasRefreshFailed,
+  ];
+  return runtime.memoize(runtime, `models:${spot.lat},${spot.lon}`, inputs, () => ({
+    forecasts,
+    statuses,
+    isLoading,
+    fetchedAt,
+    hasRefreshFailed,
+  }));
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Svg, { Text, type TextProps } from 'react-native-svg';
 
@@ -44,7 +44,11 @@ export function ChartCanvas({ width, onWidthChange, height, label, children }: C
 
 type ChartLabelProps = Omit<TextProps, 'color'> & { color?: ColorName };
 
-export function ChartLabel({ color = 'textSecondary', ...textProps }: ChartLabelProps) {
+/** Memoized, because most axis labels are the same on every day. */
+export const ChartLabel = memo(function ChartLabel({
+  color = 'textSecondary',
+  ...textProps
+}: ChartLabelProps) {
   const colors = useColors();
   const { fontFamily, fontSize } = TEXT_VARIANTS.micro;
   return (
@@ -56,4 +60,4 @@ export function ChartLabel({ color = 'textSecondary', ...textProps }: ChartLabel
       {...textProps}
     />
   );
-}
+});

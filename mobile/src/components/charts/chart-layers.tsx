@@ -1,5 +1,4 @@
-import { Fragment } from 'react';
-import { Line, Path, Rect } from 'react-native-svg';
+import { G, Path } from 'react-native-svg';
 
 import type { ForecastHour } from '@/domain/forecast/forecast';
 import { HOUR_MS } from '@/domain/time';
@@ -11,7 +10,8 @@ import { getWindColor } from '@/lib/wind-color';
 import { ChartLabel } from './chart-canvas';
 import { buildHourBlocksPath, type ChartScale } from './chart-scale';
 
-const MIN_BAR_HEIGHT = 3;
+const BAR_RADIUS = 2;
+const MIN_BAR_HEIGHT = 2 * BAR_RADIUS;
 const BAR_GAP = 2;
 const GRID_STEPS = [2, 5, 10, 20, 50, 100];
 const MIN_GRID_SPACING = 16;
@@ -29,22 +29,26 @@ export function NightShading({ hours, scale }: LayerProps) {
   );
 }
 
+/** The bars of one colour share a path, since each SVG element is a native view. */
 export function WindBars({ hours, scale }: LayerProps) {
-  return hours.map(({ time, windKt }, index) => {
-    if (windKt === null) return null;
-    const height = Math.max(MIN_BAR_HEIGHT, scale.bottom - scale.getY(windKt));
-    return (
-      <Rect
-        key={index}
-        x={scale.getX(time) + BAR_GAP / 2}
-        y={scale.bottom - height}
-        width={scale.hourWidth - BAR_GAP}
-        height={height}
-        rx={2}
-        fill={getWindColor(windKt)}
-      />
-    );
-  });
+  const pathsByColor = new Map<string, string>();
+  const width = scale.hourWidth - BAR_GAP - 2 * BAR_RADIUS;
+  for (const { time, windKt } of hours) {
+    if (windKt === null) continue;
+    const color = getWindColor(windKt);
+    const x = scale.getX(time) + BAR_GAP / 2 + BAR_RADIUS;
+    const top = Math.min(scale.getY(windKt), scale.bottom - MIN_BAR_HEIGHT) + BAR_RADIUS;
+    const path = `M${x} ${top}h${width}V${scale.bottom - BAR_RADIUS}H${x}Z`;
+    pathsByColor.set(color, (pathsByColor.get(color) ?? '') + path);
+  }
+  // The stroke rounds the corners.
+  return (
+    <G strokeWidth={2 * BAR_RADIUS} strokeLinejoin="round">
+      {[...pathsByColor].map(([color, path], index) => (
+        <Path key={index} d={path} fill={color} stroke={color} />
+      ))}
+    </G>
+  );
 }
 
 /** Grid lines at round speeds in the rider's unit, on a scale in knots up to `maxKt`. */
@@ -54,18 +58,28 @@ export function SpeedGrid({ scale, maxKt }: { scale: ChartScale; maxKt: number }
   const maxSpeed = convertFromKnots(maxKt, unit);
   const maxLineCount = (scale.bottom - scale.top) / MIN_GRID_SPACING;
   const step = GRID_STEPS.find((candidate) => maxSpeed / candidate <= maxLineCount) ?? 100;
-  return Array.from({ length: Math.floor(maxSpeed / step) }, (_, index) => {
+  const lines = Array.from({ length: Math.floor(maxSpeed / step) }, (_, index) => {
     const speed = (index + 1) * step;
-    const y = scale.getY(convertToKnots(speed, unit));
-    return (
-      <Fragment key={speed}>
-        <Line x1={scale.left} x2={scale.right} y1={y} y2={y} stroke={colors.border} />
-        <ChartLabel x={scale.left - 5} y={Math.max(y + 4, scale.top + 6)} textAnchor="end">
+    return { speed, y: scale.getY(convertToKnots(speed, unit)) };
+  });
+  return (
+    <>
+      <Path
+        d={lines.map(({ y }) => `M${scale.left} ${y}H${scale.right}`).join('')}
+        stroke={colors.border}
+      />
+      {lines.map(({ speed, y }, index) => (
+        <ChartLabel
+          key={index}
+          x={scale.left - 5}
+          y={Math.max(y + 4, scale.top + 6)}
+          textAnchor="end"
+        >
           {speed}
         </ChartLabel>
-      </Fragment>
-    );
-  });
+      ))}
+    </>
+  );
 }
 
 /** Returns the hours that have a label on the time axis: every third hour. */

@@ -7,18 +7,24 @@ import type { LandSeries } from '@/domain/forecast/forecast-series';
 import { useColors } from '@/hooks/use-colors';
 
 import { DayTab } from './day-tab';
-import type { ForecastView } from './forecast-view';
+import type { ForecastOverview } from './forecast-view';
 
 const BASE_TAB_WIDTH = 52;
 const TAB_GAP = 5;
 
-export function DayStrip({ view, land }: { view: ForecastView; land: LandSeries | undefined }) {
+interface DayStripProps {
+  overview: ForecastOverview;
+  dayIndex: number;
+  land: LandSeries | undefined;
+}
+
+export function DayStrip({ overview, dayIndex, land }: DayStripProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const scrollRef = useRef<ScrollView>(null);
   const tabWidth = BASE_TAB_WIDTH * Math.min(Math.max(fontScale, 1), DENSE_FONT_SCALE_LIMIT);
-  const tabCenter = SPACING.lg + view.dayIndex * (tabWidth + TAB_GAP) + tabWidth / 2;
+  const tabCenter = SPACING.lg + dayIndex * (tabWidth + TAB_GAP) + tabWidth / 2;
   const offsetX = Math.max(0, tabCenter - windowWidth / 2);
 
   useEffect(() => {
@@ -37,8 +43,15 @@ export function DayStrip({ view, land }: { view: ForecastView; land: LandSeries 
       style={{ backgroundColor: colors.page }}
       contentContainerStyle={styles.strip}
     >
-      {view.days.map((day, index) => (
-        <DayTab key={day.start} view={view} index={index} land={land} width={tabWidth} />
+      {overview.days.map((day, index) => (
+        <DayTab
+          key={day.start}
+          overview={overview}
+          index={index}
+          isSelected={index === dayIndex}
+          land={land}
+          width={tabWidth}
+        />
       ))}
     </ScrollView>
   );

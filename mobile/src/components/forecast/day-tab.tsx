@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,15 +15,16 @@ import { useColors } from '@/hooks/use-colors';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useQuarterHour } from '@/hooks/use-now';
 
-import { isFilledFromMixed, type ForecastView } from './forecast-view';
+import { isFilledFromMixed, type ForecastOverview } from './forecast-view';
 import { ThermalMark } from './thermal-meter';
 import { selectDay } from './use-selected-day';
 
 const CELL_HEIGHT = 22;
 
 interface DayTabProps {
-  view: ForecastView;
+  overview: ForecastOverview;
   index: number;
+  isSelected: boolean;
   land: LandSeries | undefined;
   width: number;
 }
@@ -37,22 +39,22 @@ function useDayDetails(start: number, timeZone: string, land: LandSeries | undef
 }
 
 /** One day of the strip: the peak of the leading measure, and the day cell. */
-export function DayTab({ view, index, land, width }: DayTabProps) {
+export const DayTab = memo(function DayTab(props: DayTabProps) {
+  const { overview, index, isSelected, land, width } = props;
   const { t } = useTranslation();
   const colors = useColors();
   const { formatHeight, formatHeightValue, formatSpeed, formatSpeedValue } = useFormatter();
   const describeOutlook = useDayCellText();
   const now = useQuarterHour();
-  const { conditions, forecast, activity } = view;
-  const day = view.days[index]!;
-  const outlook = view.outlooks[index];
+  const { conditions, forecast, activity } = overview;
+  const day = overview.days[index]!;
+  const outlook = overview.outlooks[index];
   const { dateText, thermal } = useDayDetails(day.start, forecast.timeZone, land);
   const dayName = index === 0 ? t('forecast.today') : dateText;
-  const isSelected = index === view.dayIndex;
   const hours = getRemainingHours(day.hours, now);
   const isSwell = activity !== undefined && isLedBySwell(activity);
   const peak = getDaylightPeak(hours, isSwell ? 'surfHeightM' : 'windKt');
-  const hasMixedHours = hours.some((hour) => isFilledFromMixed(hour, view));
+  const hasMixedHours = hours.some((hour) => isFilledFromMixed(hour, overview));
   const labelParts = [
     dayName,
     isSwell
@@ -104,7 +106,7 @@ export function DayTab({ view, index, land, width }: DayTabProps) {
       )}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tab: {

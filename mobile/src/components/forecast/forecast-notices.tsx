@@ -7,17 +7,17 @@ import { SPACING } from '@/constants/theme';
 import type { SpotResult } from '@/hooks/forecast/use-spot-states';
 
 import { ForecastBanners } from './forecast-banners';
-import type { ForecastView } from './forecast-view';
+import type { ForecastOverview } from './forecast-view';
 
 interface ForecastNoticesProps {
-  view: ForecastView;
+  overview: ForecastOverview;
   result: SpotResult;
 }
 
 /** What the rider must know before reading the forecast below. */
-export function ForecastNotices({ view, result }: ForecastNoticesProps) {
+export function ForecastNotices({ overview, result }: ForecastNoticesProps) {
   const { t } = useTranslation();
-  const { spot, forecast } = view;
+  const { spot, forecast } = overview;
   const { timeZone, model } = forecast;
   return (
     <View style={styles.notices}>

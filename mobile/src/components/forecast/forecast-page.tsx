@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
 import { BeaconsCard } from '@/components/beacons/beacons-card';
@@ -8,82 +8,41 @@ import { LogSessionButton } from '@/components/session-form/log-session-button';
 import { screenStyles } from '@/components/ui/screen';
 import { VerdictSheet } from '@/components/verdict/verdict-sheet';
 import type { Spot } from '@/domain/spot';
-import { useDayOutlooks } from '@/hooks/forecast/use-day-outlooks';
-import { useLandForecast } from '@/hooks/forecast/use-land-forecast';
-import { useModelComparisons } from '@/hooks/forecast/use-model-comparisons';
-import { useSpotState } from '@/hooks/forecast/use-spot-states';
-import { useSpotTide } from '@/hooks/forecast/use-spot-tide';
-import { useRefreshReports } from '@/hooks/reports/use-report-feed';
 import { useRuntime } from '@/hooks/runtime-provider';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
-import { listBeaconResources } from '@/queries/beacons';
-import { loadResources } from '@/queries/load-resources';
-import { useSpotActivities } from '@/stores/activities';
-import { useForecastSelection } from '@/stores/forecast-selection';
-import { useSetting } from '@/stores/settings';
 
 import { ActivityBar } from './activity-bar';
 import { DataCredits } from './data-credits';
+import { DayDetails } from './day-details';
 import { DayStrip } from './day-strip';
 import { ForecastNotices } from './forecast-notices';
 import { ForecastPlaceholder } from './forecast-placeholder';
-import type { ForecastView } from './forecast-view';
-import { HourTable } from './hour-table';
-import { ModelsCard } from './models-card';
 import { ShoreHeader } from './shore-header';
-import { ThermalCard } from './thermal-card';
 import { TimelineCard } from './timeline/timeline-card';
+import { useForecastData, type ForecastData } from './use-forecast-data';
+import { useIsInViewport } from './use-is-in-viewport';
 import { useSelectedDay } from './use-selected-day';
 
 const DAY_STRIP_INDEX = 1;
 
 export function ForecastPage({ spot }: { spot: Spot }) {
-  const selection = useForecastSelection();
-  const defaultModel = useSetting('defaultModel');
-  const model = selection.model ?? defaultModel;
-  const runtime = useRuntime();
-  const result = useSpotState(spot, model);
-  const { forecast, conditions } = result;
-  const land = useLandForecast(result);
-  const models = useModelComparisons(forecast ? [spot] : []);
-  const { tide, refresh: refreshTide } = useSpotTide(spot, forecast);
-  const refreshReports = useRefreshReports();
-  const refreshControlProps = useRefreshControl(() =>
-    Promise.all([
-      result.refresh(),
-      land.refresh(),
-      models.refresh(),
-      loadResources(runtime, listBeaconResources(runtime, spot), 'manual'),
-      refreshReports(),
-    ]),
-  );
-  const activities = useSpotActivities(spot);
-  const activity = activities.find(({ id }) => id === selection.activityId) ?? activities[0];
-  const [plan] = useDayOutlooks(result, activity ? [activity] : [], models.modelsBySpotId);
-  const { days, dayIndex } = useSelectedDay(forecast);
-  const [explainedTime, setExplainedTime] = useState<number | null>(null);
-
+  const { services } = useRuntime();
   const isFocused = useIsFocused();
   useEffect(
-    () => (isFocused ? runtime.services.forecast.prioritizePosition(spot) : undefined),
-    [runtime, isFocused, spot],
+    () => (isFocused ? services.forecast.prioritizePosition(spot) : undefined),
+    [services, isFocused, spot],
   );
+  return <ForecastContent spot={spot} data={useForecastData(spot)} />;
+}
 
-  const day = days[dayIndex];
-  const view: ForecastView | undefined = forecast &&
-    day && {
-      spot,
-      conditions,
-      forecast,
-      activity,
-      days,
-      outlooks: plan?.days ?? [],
-      dayIndex,
-      day,
-      tide: tide && typeof tide === 'object' ? tide : undefined,
-      explainHour: (hour) => setExplainedTime(activity ? hour.time : null),
-    };
-  const explainedHour = day?.hours.find((hour) => hour.time === explainedTime);
+/** Subscribes to the selected day, so that a change of day runs no query hook. */
+function ForecastContent({ spot, data }: { spot: Spot; data: ForecastData }) {
+  const { model, activities, activity, result, land, overview } = data;
+  const { forecast, conditions } = result;
+  const view = useSelectedDay(overview);
+  const refreshControlProps = useRefreshControl(data.refreshAll);
+  const { isInViewport, scrollProps, onParentLayout, onSectionLayout } = useIsInViewport();
+  const explainedHour = view?.day.hours.find((hour) => hour.time === data.explainedTime);
 
   return (
     <>
@@ -91,28 +50,32 @@ export function ForecastPage({ spot }: { spot: Spot }) {
         testID="forecast-page"
         stickyHeaderIndices={[DAY_STRIP_INDEX]}
         refreshControl={<RefreshControl {...refreshControlProps} />}
+        {...scrollProps}
       >
         <View>
           <ShoreHeader spot={spot} view={view} />
           <ActivityBar activities={activities} activityId={activity?.id} model={model} />
-          {view && <ForecastNotices view={view} result={result} />}
+          {overview && <ForecastNotices overview={overview} result={result} />}
         </View>
-        <View>{view && <DayStrip view={view} land={land.entry?.value} />}</View>
-        <View style={[screenStyles.content, view && styles.cards]}>
+        <View>
+          {overview && view && (
+            <DayStrip overview={overview} dayIndex={view.dayIndex} land={land.entry?.value} />
+          )}
+        </View>
+        <View style={[screenStyles.content, view && styles.cards]} onLayout={onParentLayout}>
           {view ? (
             <>
               <TimelineCard
                 view={view}
-                tideResult={tide}
+                tideResult={data.tide}
                 hasRefreshFailed={result.hasRefreshFailed}
-                onRetry={() => Promise.all([refreshTide(), result.refresh()])}
+                onRetry={data.refreshTide}
               />
-              <HourTable view={view} />
-              <ThermalCard view={view} land={land} />
-              <ModelsCard
+              <DayDetails
                 view={view}
-                models={models.comparisons.get(spot.id)!}
-                onRetry={models.refresh}
+                data={data}
+                isInViewport={isInViewport}
+                onLayout={onSectionLayout}
               />
             </>
           ) : (
@@ -131,7 +94,7 @@ export function ForecastPage({ spot }: { spot: Spot }) {
           forecast={forecast}
           hour={explainedHour}
           activity={activity}
-          onClose={() => setExplainedTime(null)}
+          onClose={data.closeExplanation}
         />
       )}
     </>

@@ -1,21 +1,16 @@
 import { useEffect } from 'react';
 
-import type { ForecastDay, SpotForecast } from '@/domain/forecast/forecast';
-import { listForecastDays } from '@/domain/forecast/forecast-days';
+import type { ForecastDay } from '@/domain/forecast/forecast';
 import { getNoonOfSameDate } from '@/domain/time-zone';
-import { useQuarterHour } from '@/hooks/use-now';
 import { updateForecastSelection, useForecastSelection } from '@/stores/forecast-selection';
 
-function useForecastDays(forecast: SpotForecast | undefined): ForecastDay[] {
-  const now = useQuarterHour();
-  return forecast ? listForecastDays(forecast, now) : [];
-}
+import type { ForecastOverview, ForecastView } from './forecast-view';
 
-/** Returns the days of `forecast`, and the index of the one with the selected calendar date. */
-export function useSelectedDay(forecast: SpotForecast | undefined) {
-  const days = useForecastDays(forecast);
-  const { dayTime, dayTimeZone } = useForecastSelection();
-  const timeZone = forecast?.timeZone;
+/** Returns `overview` on the day with the selected calendar date. */
+export function useSelectedDay(overview: ForecastOverview | undefined): ForecastView | undefined {
+  const dayTime = useForecastSelection((selection) => selection.dayTime);
+  const dayTimeZone = useForecastSelection((selection) => selection.dayTimeZone);
+  const timeZone = overview?.forecast.timeZone;
 
   useEffect(() => {
     if (timeZone && dayTime !== null && dayTimeZone === null) {
@@ -23,13 +18,17 @@ export function useSelectedDay(forecast: SpotForecast | undefined) {
     }
   }, [dayTime, dayTimeZone, timeZone]);
 
-  if (dayTime === null || !timeZone) return { days, dayIndex: 0 };
+  if (!overview || !timeZone) return undefined;
   const time =
-    dayTimeZone === null || dayTimeZone === timeZone
+    dayTime === null || dayTimeZone === null || dayTimeZone === timeZone
       ? dayTime
       : getNoonOfSameDate(dayTime, dayTimeZone, timeZone);
-  const dayIndex = days.findLastIndex(({ start }) => start <= time);
-  return { days, dayIndex: Math.max(0, dayIndex) };
+  const dayIndex = Math.max(
+    0,
+    overview.days.findLastIndex(({ start }) => time !== null && start <= time),
+  );
+  const day = overview.days[dayIndex];
+  return day && { ...overview, dayIndex, day };
 }
 
 export function selectDay({ start }: Pick<ForecastDay, 'start'>, timeZone: string): void {

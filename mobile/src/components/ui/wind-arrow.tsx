@@ -4,7 +4,13 @@ import type { ColorName } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 
 /** An arrow 20 units long around the origin. It points down, as a wind from 0° blows. */
-export const WIND_ARROW_PATH = 'M0 10L-6.5 -9L0 -4.5L6.5 -9Z';
+export const WIND_ARROW_POINTS = [
+  [0, 10],
+  [-6.5, -9],
+  [0, -4.5],
+  [6.5, -9],
+] as const;
+export const WIND_ARROW_PATH = `M${WIND_ARROW_POINTS.join('L')}Z`;
 
 interface WindArrowProps {
   /** The bearing that the wind comes from. The arrow points where it goes. Null draws nothing. */

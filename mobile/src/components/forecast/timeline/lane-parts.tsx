@@ -1,10 +1,11 @@
 import { Path } from 'react-native-svg';
 
 import type { ChartBounds } from '@/components/charts/chart-scale';
-import { WIND_ARROW_PATH } from '@/components/ui/wind-arrow';
+import { WIND_ARROW_POINTS } from '@/components/ui/wind-arrow';
 import type { ForecastHour } from '@/domain/forecast/forecast';
 import { useColors } from '@/hooks/use-colors';
 
+const ARROW_SCALE = 0.55;
 const WAVE = 'q1.75 -2 3.5 0t3.5 0t3.5 0t3.5 0';
 const ICON_PATHS = {
   swell: `M0 -4${WAVE}M0 0${WAVE}M0 4${WAVE}`,
@@ -32,15 +33,25 @@ export function LaneIcon({ name, y }: { name: keyof typeof ICON_PATHS; y: number
   );
 }
 
-/** Points where a flow from `dirDeg` goes. */
-export function LaneArrow({ x, y, dirDeg }: { x: number; y: number; dirDeg: number | null }) {
+interface Arrow {
+  x: number;
+  dirDeg: number | null;
+}
+
+function buildArrowPath({ x, dirDeg }: Arrow, y: number): string {
+  if (dirDeg === null) return '';
+  const angle = (dirDeg * Math.PI) / 180;
+  const cos = ARROW_SCALE * Math.cos(angle);
+  const sin = ARROW_SCALE * Math.sin(angle);
+  const points = WIND_ARROW_POINTS.map(([dx, dy]) => [
+    x + dx * cos - dy * sin,
+    y + dx * sin + dy * cos,
+  ]);
+  return `M${points.join('L')}Z`;
+}
+
+/** A row of arrows in one path. Each points where a flow from its `dirDeg` goes. */
+export function LaneArrows({ arrows, y }: { arrows: Arrow[]; y: number }) {
   const colors = useColors();
-  if (dirDeg === null) return null;
-  return (
-    <Path
-      d={WIND_ARROW_PATH}
-      fill={colors.text}
-      transform={`translate(${x} ${y}) rotate(${dirDeg}) scale(0.55)`}
-    />
-  );
+  return <Path d={arrows.map((arrow) => buildArrowPath(arrow, y)).join('')} fill={colors.text} />;
 }

@@ -30,7 +30,6 @@ function getSkyIcon(hours: ForecastHour[], middleHour: ForecastHour): IconName |
 /** The sky and the air of every three hours. Screen readers get them from the hour rows. */
 export function SkyRow({ hours }: { hours: ForecastHour[] }) {
   const { formatDegrees } = useFormatter();
-  const isNarrow = useIsNarrow();
   return (
     <View aria-hidden style={styles.row}>
       {splitIntoChunks(hours, HOURS_PER_ITEM)
@@ -38,15 +37,20 @@ export function SkyRow({ hours }: { hours: ForecastHour[] }) {
         .map((group, index) => {
           const middleHour = group[1] ?? group[0]!;
           const icon = getSkyIcon(group, middleHour);
-          return (
-            <View key={index} style={[styles.item, !isNarrow && styles.wideItem]}>
-              {icon && <Icon name={icon} size={14} />}
-              <AppText variant="micro" color="textSecondary" maxFontSizeMultiplier={1}>
-                {formatDegrees(middleHour.tempC)}
-              </AppText>
-            </View>
-          );
+          return <SkyItem key={index} icon={icon} text={formatDegrees(middleHour.tempC)} />;
         })}
+    </View>
+  );
+}
+
+function SkyItem({ icon, text }: { icon: IconName | undefined; text: string }) {
+  const isNarrow = useIsNarrow();
+  return (
+    <View style={[styles.item, !isNarrow && styles.wideItem]}>
+      {icon && <Icon name={icon} size={14} />}
+      <AppText variant="micro" color="textSecondary" maxFontSizeMultiplier={1}>
+        {text}
+      </AppText>
     </View>
   );
 }

@@ -1,4 +1,3 @@
-import { Fragment } from 'react';
 import { G, Path } from 'react-native-svg';
 
 import { ChartLabel } from '@/components/charts/chart-canvas';
@@ -12,7 +11,7 @@ import { useColors } from '@/hooks/use-colors';
 import { useFormatter } from '@/hooks/use-formatter';
 
 import { formatWaves } from '../format-waves';
-import { LaneArrow, LaneIcon, type LaneProps } from './lane-parts';
+import { LaneArrows, LaneIcon, type LaneProps } from './lane-parts';
 
 /** The labels lie under a height of 0, so that the line never crosses them. */
 const LABEL_ROW_HEIGHT = 16;
@@ -48,6 +47,12 @@ export function SwellLane({ hours, bounds, activity }: SwellLaneProps) {
   const areaPaths = runs.map(
     (run) => `${buildLinePath(run)}V${bounds.bottom}H${scale.getX(run.start)}Z`,
   );
+  const labels = LABELLED_HOUR_INDEXES.flatMap((index) => {
+    const hour = hours[index]!;
+    const { heightM, periodS, dirDeg } = getRiddenWaves(hour, activity);
+    if (heightM === null) return [];
+    return { x: scale.getX(hour.time), dirDeg, text: formatWaves(formatter, heightM, periodS) };
+  });
   return (
     <G testID="swell-lane">
       <LaneIcon name="swell" y={labelY} />
@@ -58,20 +63,15 @@ export function SwellLane({ hours, bounds, activity }: SwellLaneProps) {
         stroke={colors.brand}
         strokeWidth={1.5}
       />
-      {LABELLED_HOUR_INDEXES.map((index) => {
-        const hour = hours[index]!;
-        const { heightM, periodS, dirDeg } = getRiddenWaves(hour, activity);
-        if (heightM === null) return null;
-        const x = scale.getX(hour.time);
-        return (
-          <Fragment key={index}>
-            <LaneArrow x={x + ARROW_OFFSET} y={labelY} dirDeg={dirDeg} />
-            <ChartLabel x={x + TEXT_OFFSET} y={labelY + 4} textAnchor="start" color="text">
-              {formatWaves(formatter, heightM, periodS)}
-            </ChartLabel>
-          </Fragment>
-        );
-      })}
+      <LaneArrows
+        arrows={labels.map(({ x, dirDeg }) => ({ x: x + ARROW_OFFSET, dirDeg }))}
+        y={labelY}
+      />
+      {labels.map(({ x, text }, index) => (
+        <ChartLabel key={index} x={x + TEXT_OFFSET} y={labelY + 4} textAnchor="start" color="text">
+          {text}
+        </ChartLabel>
+      ))}
     </G>
   );
 }

@@ -6,7 +6,7 @@ import type { Activity } from '@/domain/activity';
 import { HOUR_MS } from '@/domain/time';
 import { useColors } from '@/hooks/use-colors';
 
-import { LaneArrow, type LaneProps } from './lane-parts';
+import { LaneArrows, type LaneProps } from './lane-parts';
 
 const ARROW_ROW_HEIGHT = 16;
 const MIN_SCALE_KT = 20;
@@ -45,14 +45,13 @@ export function WindLane({ hours, bounds, idealWind }: WindLaneProps) {
         strokeDasharray="3 3"
         strokeLinejoin="round"
       />
-      {getAxisHours(hours).map(({ time, dirDeg }, index) => (
-        <LaneArrow
-          key={index}
-          x={scale.getX(time + HOUR_MS / 2)}
-          y={plot.bottom + ARROW_ROW_HEIGHT / 2 + 1}
-          dirDeg={dirDeg}
-        />
-      ))}
+      <LaneArrows
+        arrows={getAxisHours(hours).map(({ time, dirDeg }) => ({
+          x: scale.getX(time + HOUR_MS / 2),
+          dirDeg,
+        }))}
+        y={plot.bottom + ARROW_ROW_HEIGHT / 2 + 1}
+      />
     </G>
   );
 }
