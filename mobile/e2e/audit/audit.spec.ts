@@ -3,7 +3,7 @@ import { source as axeSource } from 'axe-core';
 import { FONTS, MIN_TARGET_SIZE } from '@/constants/theme';
 
 import { SCENES } from '../scenes/catalogue';
-import { COMPACT_US_VARIANT, getSceneName, playScene, SCENE_NOW } from '../scenes/scene';
+import { COMPACT_US_VARIANT, getSceneName, runScene, SCENE_NOW } from '../scenes/scene';
 import { waitForRole } from '../scenes/steps';
 import { expect, test } from '../support/fixtures';
 import { findAxeViolations, findControlViolations, findOverflowViolations } from './page-checks';
@@ -15,7 +15,7 @@ test.beforeEach(({ page }) => page.addInitScript(axeSource));
 
 for (const scene of SCENES) {
   test(`accessible, within 320 pt and in US units: ${getSceneName(scene)}`, ({ page }) =>
-    playScene(page, scene, COMPACT_US_VARIANT, async (stateName) => {
+    runScene(page, scene, COMPACT_US_VARIANT, async (stateName) => {
       const violations = [
         ...(await page.evaluate(findControlViolations, MIN_TARGET_SIZE)),
         ...(await page.evaluate(findOverflowViolations)),
@@ -28,7 +28,7 @@ for (const scene of SCENES) {
 }
 
 test('the English tab labels fit within 320 pt', ({ page }) =>
-  playScene(
+  runScene(
     page,
     { url: '/more', states: { more: waitForRole('tablist') } },
     { ...COMPACT_US_VARIANT, language: 'en' },

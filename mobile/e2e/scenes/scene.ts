@@ -72,7 +72,7 @@ export async function waitForStableLayout(page: Page): Promise<void> {
 }
 
 /** Opens `scene` and calls `inspectState` in each of its states. */
-export async function playScene(
+export async function runScene(
   page: Page,
   { states, ...options }: Scene,
   { language, viewport, hasLongNames, settings }: Variant,

@@ -7,7 +7,7 @@ import {
   COMPACT_US_VARIANT,
   COMPACT_VARIANT,
   getSceneName,
-  playScene,
+  runScene,
   SCENE_NOW,
   STANDARD_VARIANT,
   waitForStableLayout,
@@ -44,7 +44,7 @@ async function saveFullScreenshot(page: Page, directoryName: string, name: strin
 
 for (const scene of SCENES) {
   test(`light and dark: ${getSceneName(scene)}`, ({ page }) =>
-    playScene(page, scene, STANDARD_VARIANT, async (stateName) => {
+    runScene(page, scene, STANDARD_VARIANT, async (stateName) => {
       await saveScreenshot(page, 'light', stateName);
       await page.emulateMedia({ colorScheme: 'dark' });
       await saveScreenshot(page, 'dark', stateName);
@@ -52,7 +52,7 @@ for (const scene of SCENES) {
     }));
 
   test(`compact: ${getSceneName(scene)}`, ({ page }) =>
-    playScene(page, scene, COMPACT_VARIANT, async (stateName) => {
+    runScene(page, scene, COMPACT_VARIANT, async (stateName) => {
       await saveScreenshot(page, 'compact', stateName);
       await saveFullScreenshot(page, 'compact', stateName);
     }));
@@ -60,7 +60,7 @@ for (const scene of SCENES) {
 
 for (const scene of MAIN_SCENES) {
   test(`12-hour clock: ${getSceneName(scene)}`, ({ page }) =>
-    playScene(page, scene, { ...COMPACT_US_VARIANT, language: 'en' }, async (stateName) => {
+    runScene(page, scene, { ...COMPACT_US_VARIANT, language: 'en' }, async (stateName) => {
       await saveScreenshot(page, '12-hour', stateName);
       await saveFullScreenshot(page, '12-hour', stateName);
     }));

@@ -128,8 +128,8 @@ describe('airfields', () => {
   });
 
   test('keeps the latest report of an airfield', async () => {
-    const earlier = { ...METAR, obsTime: METAR.obsTime - 1800, wspd: 5 };
-    const { fetchAirfields } = await startProvider([earlier, METAR, earlier]);
+    const earlierMetar = { ...METAR, obsTime: METAR.obsTime - 1800, wspd: 5 };
+    const { fetchAirfields } = await startProvider([earlierMetar, METAR, earlierMetar]);
     await expect(fetchAirfields(TILE)).resolves.toMatchObject([
       { name: 'Vannes/Meucon (LFRV)', windKt: 12, observedAt: '2026-06-16T10:00:00.000Z' },
     ]);

@@ -124,10 +124,13 @@ describe.each([
   });
 
   test('lists the reports of several spots, newest first', async () => {
-    const older = await postReport();
-    const newer = await postReport({ spotKey: getSpotKey(20) });
+    const olderReport = await postReport();
+    const newerReport = await postReport({ spotKey: getSpotKey(20) });
 
-    expect(await listReports({ spotKeys: [getSpotKey(), getSpotKey(20)] })).toEqual([newer, older]);
+    expect(await listReports({ spotKeys: [getSpotKey(), getSpotKey(20)] })).toEqual([
+      newerReport,
+      olderReport,
+    ]);
   });
 
   test('lists only the reports within radiusKm', async () => {

@@ -108,10 +108,10 @@ describe('a failed write', () => {
   const error = new Error('Disk full');
 
   async function updateWithFailedWrite() {
-    const loaded = await loadCollection();
-    jest.spyOn(loaded.storage, 'setItem').mockRejectedValueOnce(error);
-    await loaded.collection.update(() => ['a']);
-    return loaded;
+    const loadedCollection = await loadCollection();
+    jest.spyOn(loadedCollection.storage, 'setItem').mockRejectedValueOnce(error);
+    await loadedCollection.collection.update(() => ['a']);
+    return loadedCollection;
   }
 
   test('keeps the value in memory', async () => {

@@ -105,9 +105,9 @@ describe('writing', () => {
 
   test('moves a session whose start changes', async () => {
     const { store } = await openStore([OLDER, NEWER]);
-    const moved = buildSession({ id: OLDER.id, start: '2026-06-12T12:00:00.000Z' });
-    await store.setSession(moved.id, moved);
-    expect(await store.readAll()).toEqual([moved, NEWER]);
+    const movedSession = buildSession({ id: OLDER.id, start: '2026-06-12T12:00:00.000Z' });
+    await store.setSession(movedSession.id, movedSession);
+    expect(await store.readAll()).toEqual([movedSession, NEWER]);
   });
 
   test('deletes one of two sessions with the same start', async () => {
@@ -153,8 +153,8 @@ describe('a row that storage cannot return', () => {
       keys.includes('data:sessions:older')
         ? Promise.reject(new Error('Row too big'))
         : storage.multiGet(keys);
-    const opened = await openStore([OLDER, NEWER], { ...storage, multiGet });
-    return { ...opened, readableStorage: storage };
+    const openedStore = await openStore([OLDER, NEWER], { ...storage, multiGet });
+    return { ...openedStore, readableStorage: storage };
   }
 
   test('hides no other session', async () => {

@@ -39,9 +39,9 @@ test('reads a range of an asset', async () => {
 });
 
 test('opens an asset read-only, since the iOS app bundle is not writable', async () => {
-  const open = jest.spyOn(File.prototype, 'open');
+  const openSpy = jest.spyOn(File.prototype, 'open');
   await bundledData.readBytes('shoreline', 0, 1);
-  expect(open).toHaveBeenCalledWith(FileMode.ReadOnly);
+  expect(openSpy).toHaveBeenCalledWith(FileMode.ReadOnly);
 });
 
 test('copies an asset once for concurrent reads, since a second copy truncates the file', async () => {

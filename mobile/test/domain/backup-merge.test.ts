@@ -22,12 +22,12 @@ const FRESH_INSTALL: PersonalData = {
   reporter: { hiddenReports: [], ownReports: [] },
 };
 
-const mergeData = (stored: Partial<PersonalData>, imported: Partial<PersonalData>) =>
-  mergeBackup(buildPersonalData(stored), buildPersonalData(imported), DEFAULT_SETTINGS);
+const mergeData = (stored: Partial<PersonalData>, importedData: Partial<PersonalData>) =>
+  mergeBackup(buildPersonalData(stored), buildPersonalData(importedData), DEFAULT_SETTINGS);
 
 test('the stored record and settings win', () => {
-  const imported = { spots: [buildSpot({ name: 'Old name' })], settings: DEFAULT_SETTINGS };
-  expect(mergeData({}, imported)).toEqual(buildPersonalData());
+  const importedData = { spots: [buildSpot({ name: 'Old name' })], settings: DEFAULT_SETTINGS };
+  expect(mergeData({}, importedData)).toEqual(buildPersonalData());
 });
 
 test('a track that was imported on two phones makes one session', () => {
@@ -82,8 +82,8 @@ test.each<[string, Partial<Activity>, number, number]>([
 });
 
 test('a preset is not replaced by an activity that tightens no limit', () => {
-  const imported = { activities: [{ ...KITESURF, windMinKt: 3 }] };
-  expect(mergeData({ activities: [KITESURF] }, imported).activities).toEqual([KITESURF]);
+  const importedData = { activities: [{ ...KITESURF, windMinKt: 3 }] };
+  expect(mergeData({ activities: [KITESURF] }, importedData).activities).toEqual([KITESURF]);
 });
 
 test.each([

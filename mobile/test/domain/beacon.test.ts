@@ -40,8 +40,8 @@ test.each([
   ['station', -2, [true]],
   ['station', -1440, []],
 ] as const)('a %s reading aged %d minutes gives isLive %j', (kind, ageMinutes, expected) => {
-  const selected = selectNearbyBeacons([buildBeacon({ kind, ageMinutes })], spot, TEST_NOW);
-  expect(selected.map(({ isLive }) => isLive)).toEqual(expected);
+  const selectedBeacons = selectNearbyBeacons([buildBeacon({ kind, ageMinutes })], spot, TEST_NOW);
+  expect(selectedBeacons.map(({ isLive }) => isLive)).toEqual(expected);
 });
 
 test('finds a beacon across 180°', () => {

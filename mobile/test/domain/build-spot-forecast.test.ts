@@ -22,8 +22,10 @@ describe('weather values', () => {
   });
 
   test('keeps missing values null', () => {
-    const missing = { gustKt: null, dirDeg: null, rainMmH: null, tempC: null, isDay: null };
-    expect(buildForecast({ weather: createWeather([missing]) }).hours[0]).toMatchObject(missing);
+    const missingValues = { gustKt: null, dirDeg: null, rainMmH: null, tempC: null, isDay: null };
+    expect(buildForecast({ weather: createWeather([missingValues]) }).hours[0]).toMatchObject(
+      missingValues,
+    );
   });
 
   test('keeps 0 as a value', () => {

@@ -59,20 +59,20 @@ describe('the gauge asset', () => {
 });
 
 describe('selectGauge', () => {
-  const near = buildGauge({ id: 'near', distanceM: 40_000 });
-  const far = buildGauge({ id: 'far', distanceM: 40_001 });
+  const nearGauge = buildGauge({ id: 'near', distanceM: 40_000 });
+  const distantGauge = buildGauge({ id: 'far', distanceM: 40_001 });
 
   test.each([
-    [null, near],
-    ['far', far],
-    ['removed', near],
+    [null, nearGauge],
+    ['far', distantGauge],
+    ['removed', nearGauge],
     ['model', null],
   ])('resolves the source %s', (tideSource, expectedGauge) => {
-    expect(selectGauge([near, far], tideSource)).toBe(expectedGauge);
+    expect(selectGauge([nearGauge, distantGauge], tideSource)).toBe(expectedGauge);
   });
 
   test('selects the model when the nearest gauge is beyond 40 km', () => {
-    expect(selectGauge([far], null)).toBeNull();
+    expect(selectGauge([distantGauge], null)).toBeNull();
   });
 });
 

@@ -66,7 +66,7 @@ describe('duplicates', () => {
   });
 
   test('keeps unlinked items of two sources that share an id', () => {
-    const unlinked = { ...item, link: null };
-    expect(mergeTitles([unlinked], [unlinked])).toEqual(['a', 'a']);
+    const unlinkedItem = { ...item, link: null };
+    expect(mergeTitles([unlinkedItem], [unlinkedItem])).toEqual(['a', 'a']);
   });
 });

@@ -136,8 +136,8 @@ describe('listWindSuggestions', () => {
   });
 
   test('gives none once the activity has that range', () => {
-    const updated = buildActivity({ windMinKt: 17, windMaxKt: 24 });
-    expect(listWindSuggestions(threeSessions, [updated])).toEqual([]);
+    const updatedActivity = buildActivity({ windMinKt: 17, windMaxKt: 24 });
+    expect(listWindSuggestions(threeSessions, [updatedActivity])).toEqual([]);
   });
 
   test('gives none above the wind that an activity can store', () => {

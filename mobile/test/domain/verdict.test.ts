@@ -124,19 +124,19 @@ test('widening the ranges of an activity never worsens a verdict', () => {
         exposure: getStraightExposure(orientationDeg),
       })),
       (hour, sport, dirsAllowed, { wind, swell, rain }, conditions) => {
-        const narrow = buildActivity({ sport, dirsAllowed });
+        const narrowActivity = buildActivity({ sport, dirsAllowed });
         const reduceLimit = (limit: number | null) => limit && Math.max(0, limit - swell);
-        const wide = buildActivity({
+        const wideActivity = buildActivity({
           sport,
-          windMinKt: Math.max(0, narrow.windMinKt - wind),
-          windMaxKt: narrow.windMaxKt + wind,
-          swellMinM: reduceLimit(narrow.swellMinM),
-          swellMaxM: narrow.swellMaxM && narrow.swellMaxM + swell,
-          swellPeriodMinS: reduceLimit(narrow.swellPeriodMinS),
-          rainMaxMmH: narrow.rainMaxMmH + rain,
+          windMinKt: Math.max(0, narrowActivity.windMinKt - wind),
+          windMaxKt: narrowActivity.windMaxKt + wind,
+          swellMinM: reduceLimit(narrowActivity.swellMinM),
+          swellMaxM: narrowActivity.swellMaxM && narrowActivity.swellMaxM + swell,
+          swellPeriodMinS: reduceLimit(narrowActivity.swellPeriodMinS),
+          rainMaxMmH: narrowActivity.rainMaxMmH + rain,
         });
-        const narrowLevel = getLevel(hour, narrow, conditions);
-        expect(isBetterLevel(narrowLevel, getLevel(hour, wide, conditions))).toBe(false);
+        const narrowLevel = getLevel(hour, narrowActivity, conditions);
+        expect(isBetterLevel(narrowLevel, getLevel(hour, wideActivity, conditions))).toBe(false);
       },
     ),
     { seed: 1, numRuns: 2000 },

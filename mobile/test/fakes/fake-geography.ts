@@ -66,7 +66,7 @@ function getHalfDayHours({ lat }: Position, time: number): number {
   return (12 * Math.acos(Math.max(-1, Math.min(1, cosine)))) / Math.PI;
 }
 
-export function isSunUp(position: Position, time: number): boolean {
+export function isDaylight(position: Position, time: number): boolean {
   const halfDayHours = getHalfDayHours(position, time);
   return halfDayHours > 0 && Math.abs(getSolarHour(position, time) - 12) <= halfDayHours;
 }

@@ -3,7 +3,7 @@ import { FORECAST_MODELS, type ForecastModel } from '@/domain/forecast/forecast'
 import type { Position } from '@/domain/spot';
 import { HOUR_MS } from '@/domain/time';
 
-import { getSeasonFactor, getSolarHour, isSunUp } from './fake-geography';
+import { getSeasonFactor, getSolarHour, isDaylight } from './fake-geography';
 import { getFakeSeaLevelM } from './fake-tide';
 import type { LandConditions, MarineConditions, WeatherConditions } from './series-builders';
 
@@ -62,11 +62,11 @@ export function getFakeWeather(
   model: ForecastModel,
   time: number,
 ): WeatherConditions {
-  const front = getFrontStrength(position, time);
+  const frontStrength = getFrontStrength(position, time);
   const modelSeed = SEEDS.model + FORECAST_MODELS.indexOf(model);
   const modelError = sampleNoise(position, modelSeed, time, 7) - 0.5;
   const cloud = clampToUnit(
-    1.2 * sampleNoise(position, SEEDS.cloud, time, 20) - 0.35 + 1.5 * front,
+    1.2 * sampleNoise(position, SEEDS.cloud, time, 20) - 0.35 + 1.5 * frontStrength,
   );
   const gustiness = sampleNoise(position, SEEDS.gust, time, 2);
 
@@ -77,20 +77,20 @@ export function getFakeWeather(
     (getGradientWindKt(position, time) + seaBreezeKt) *
     getExposureFactor(position) *
     (1 + 0.2 * modelError);
-  const dirDeg = 160 + 200 * sampleNoise(position, SEEDS.direction, time, 40) - 35 * front;
+  const dirDeg = 160 + 200 * sampleNoise(position, SEEDS.direction, time, 40) - 35 * frontStrength;
 
   return {
     windKt: roundDecimal(windKt, 1),
-    gustKt: roundDecimal(windKt * (1.15 + 0.15 * gustiness + 0.2 * front) + 1, 1),
+    gustKt: roundDecimal(windKt * (1.15 + 0.15 * gustiness + 0.2 * frontStrength) + 1, 1),
     dirDeg: Math.round(dirDeg + 20 * modelError) % 360,
     tempC: roundDecimal(
       getSeasonalTempC(position, time) + heating * (5 - 3.5 * cloud) + modelError,
       1,
     ),
     cloudPct: Math.round(100 * cloud),
-    rainMmH: roundDecimal(Math.max(0, front - 0.3) * (1 + 6 * gustiness), 1),
-    isDay: isSunUp(position, time) && isSunUp(position, time + HOUR_MS),
-    hasThunder: front > 0.85 && gustiness > 0.7,
+    rainMmH: roundDecimal(Math.max(0, frontStrength - 0.3) * (1 + 6 * gustiness), 1),
+    isDay: isDaylight(position, time) && isDaylight(position, time + HOUR_MS),
+    hasThunder: frontStrength > 0.85 && gustiness > 0.7,
     hasFog: windKt < 6 && heating < -0.3 && gustiness > 0.6,
   };
 }

@@ -202,15 +202,15 @@ test('provisional hours are replaced when the connection returns', async () => {
 
 describe('during a fetch', () => {
   const session = buildPastSession(10);
-  const moved = buildPastSession(11);
-  const annotated = { ...session, notes: 'Gusty' };
+  const movedSession = buildPastSession(11);
+  const annotatedSession = { ...session, notes: 'Gusty' };
 
   test.each([
-    ['a change of time', () => saveSession(moved), moved],
+    ['a change of time', () => saveSession(movedSession), movedSession],
     [
       'a change of notes',
-      () => saveSession(annotated),
-      { ...annotated, snapshot: buildSnapshot(session) },
+      () => saveSession(annotatedSession),
+      { ...annotatedSession, snapshot: buildSnapshot(session) },
     ],
     ['a deletion', () => deleteSession(session.id), undefined],
     ['a wipe of all data', () => sessionStore.load(createConnection()), undefined],

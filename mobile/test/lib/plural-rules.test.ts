@@ -20,9 +20,9 @@ test('i18next uses the rules on an engine without Intl.PluralRules', () => {
   let texts: string[] = [];
 
   jest.isolateModules(() => {
-    const isolated = jest.requireActual<{ i18n: typeof i18n }>('@/lib/i18n').i18n;
-    isolated.addResources('fr', 'translation', { day_one: 'jour', day_other: 'jours' });
-    const translate = isolated.getFixedT('fr') as (key: string, options: object) => string;
+    const isolatedI18n = jest.requireActual<{ i18n: typeof i18n }>('@/lib/i18n').i18n;
+    isolatedI18n.addResources('fr', 'translation', { day_one: 'jour', day_other: 'jours' });
+    const translate = isolatedI18n.getFixedT('fr') as (key: string, options: object) => string;
     texts = [0, 1, 2].map((count) => translate('day', { count }));
   });
   property.restore();

@@ -24,8 +24,8 @@ test('a shore is restored a year later without reading the shoreline', async () 
   await loadShore(createTestRuntime({}, storage));
   jest.setSystemTime(Date.now() + 365 * 86_400_000);
 
-  const restarted = createTestRuntime({ bundledData: unreadableBundledData }, storage);
-  expect(await loadShore(restarted)).toMatchObject({ kind: 'open' });
+  const restartedRuntime = createTestRuntime({ bundledData: unreadableBundledData }, storage);
+  expect(await loadShore(restartedRuntime)).toMatchObject({ kind: 'open' });
 });
 
 test('a shore fails when the shoreline is unreadable', async () => {
