@@ -1,6 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
 import { createConstantForecastProvider } from '../fakes/constant-forecast-provider';
+import { buildSpot } from '../helpers/builders';
 import { buildSessionWithWind, markProvisional } from '../helpers/log-builders';
 import { pressControl } from '../helpers/press-control';
 import { renderApp } from '../helpers/render-app';
@@ -68,6 +69,14 @@ test('"Compare with another" requires only the second session', async () => {
   await pressControl('button', 'Compare with another');
   await pressControl('checkbox', /Wind 30/);
   expect(screen.getByLabelText('Average wind: 20 kt against 30 kt')).toBeOnTheScreen();
+});
+
+test('the deletion dialog uses the current name of a renamed spot', async () => {
+  const spot = buildSpot({ name: 'Isthme' });
+  await renderApp({ url: '/log', spots: [spot], sessions: [buildSession({ spotId: spot.id })] });
+  await pressControl('button', /^Isthme/);
+  await pressControl('button', 'Delete session');
+  expect(screen.getByText(/^Your session at Isthme/)).toBeOnTheScreen();
 });
 
 test('a confirmed deletion returns to the log without the session', async () => {

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { DeleteButton } from '@/components/ui/delete-button';
 import type { Session } from '@/domain/sessions/session';
-import { useFormatter } from '@/hooks/use-formatter';
+
+import { useSessionText } from './use-session-text';
 
 interface DeleteSessionButtonProps {
   session: Session;
@@ -11,15 +12,16 @@ interface DeleteSessionButtonProps {
 
 export function DeleteSessionButton({ session, onConfirm }: DeleteSessionButtonProps) {
   const { t } = useTranslation();
-  const { formatDate } = useFormatter();
-  const { spot, start } = session;
-  const date = formatDate(Date.parse(start), 'date', spot.timeZone ?? undefined);
+  const { getSpotName, formatStart } = useSessionText();
   return (
     <DeleteButton
       label={t('log.detail.delete')}
       confirmation={{
         title: t('log.detail.deleteTitle'),
-        message: t('log.detail.deleteMessage', { spot: spot.name, date }),
+        message: t('log.detail.deleteMessage', {
+          spot: getSpotName(session),
+          date: formatStart(session, 'date'),
+        }),
       }}
       onConfirm={onConfirm}
     />
