@@ -16,6 +16,20 @@ function buildSpots(spotCount: number, favouriteCount: number) {
   );
 }
 
+for (const [width, dayCount] of [
+  [320, 6],
+  [360, 7],
+] as const) {
+  test(`a card shows ${dayCount} whole days at ${width} pt`, async ({ page }) => {
+    await page.setViewportSize({ width, height: 844 });
+    await openApp(page, { spots: buildSpots(1, 0) });
+
+    const days = page.getByTestId('spot-week').getByRole('button');
+    await expect(days).toHaveCount(dayCount);
+    await expect(days.last()).toBeInViewport({ ratio: 1 });
+  });
+}
+
 test('seven days at two favourites are in view without scrolling', async ({ page }) => {
   await openApp(page, { spots: buildSpots(4, 2) });
 

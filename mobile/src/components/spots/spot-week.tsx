@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { openForecast } from '@/components/forecast/open-forecast';
 import { DayCell, useDayCellText } from '@/components/planner/day-cell';
@@ -11,18 +11,21 @@ import { CARD_DAY_COUNT, pickBestWeek } from '@/domain/verdict/card-outlook';
 import { useDayOutlooks } from '@/hooks/forecast/use-day-outlooks';
 import { useModelComparisons } from '@/hooks/forecast/use-model-comparisons';
 import { useFormatter } from '@/hooks/use-formatter';
-import { useIsNarrow } from '@/hooks/use-is-narrow';
 import type { SpotState } from '@/queries/spot-state';
 import { useSpotActivities } from '@/stores/activities';
 
 const CELL_INSET = SPACING.xxs;
+/** The page's margins, and the card's padding and borders. */
+const CONTENT_INSET = 4 * SPACING.lg + 2;
+/** How far the days can extend into the card's padding, on each side. */
+const MAX_OVERHANG = SPACING.sm;
 
-/** The next seven days of the spot's best activity. It downloads no other model. */
+/** The next days of the spot's best activity, up to a week. It downloads no other model. */
 export function SpotWeek({ state, onLongPress }: { state: SpotState; onLongPress: () => void }) {
   const { t } = useTranslation();
   const { formatActivityName, formatDate } = useFormatter();
   const describeDay = useDayCellText();
-  const isNarrow = useIsNarrow();
+  const contentWidth = useWindowDimensions().width - CONTENT_INSET;
   const { spot, forecast } = state;
   const activities = useSpotActivities(spot);
   const { modelsBySpotId } = useModelComparisons([spot], { isPassive: true });
@@ -30,6 +33,9 @@ export function SpotWeek({ state, onLongPress }: { state: SpotState; onLongPress
   if (!week || !forecast) return <WeekPlaceholder activityCount={activities.length} />;
 
   const activityName = formatActivityName(week.activity);
+  const maxDayCount = Math.floor((contentWidth + 2 * MAX_OVERHANG) / MIN_TARGET_SIZE);
+  const dayCount = Math.min(CARD_DAY_COUNT, maxDayCount);
+  const overhang = Math.max(CELL_INSET, (dayCount * MIN_TARGET_SIZE - contentWidth) / 2);
   return (
     <View testID="spot-week">
       {activities.length > 1 && (
@@ -37,15 +43,8 @@ export function SpotWeek({ state, onLongPress }: { state: SpotState; onLongPress
           {t('spots.week.caption', { activity: activityName })}
         </AppText>
       )}
-      {/* Scrolls only where the card is narrower than seven targets. */}
-      <ScrollView
-        horizontal
-        alwaysBounceHorizontal={false}
-        showsHorizontalScrollIndicator={false}
-        style={styles.scroll}
-        contentContainerStyle={[styles.days, isNarrow && styles.narrowDays]}
-      >
-        {week.days.slice(0, CARD_DAY_COUNT).map((day, dayIndex) => {
+      <View style={[styles.days, { marginHorizontal: -overhang }]}>
+        {week.days.slice(0, dayCount).map((day, dayIndex) => {
           const dayName =
             dayIndex === 0
               ? t('spots.week.today')
@@ -77,7 +76,7 @@ export function SpotWeek({ state, onLongPress }: { state: SpotState; onLongPress
             </Touchable>
           );
         })}
-      </ScrollView>
+      </View>
     </View>
   );
 }
@@ -90,8 +89,6 @@ export function WeekPlaceholder({ activityCount }: { activityCount: number }) {
 
 const styles = StyleSheet.create({
   caption: { marginBottom: SPACING.xxs },
-  scroll: { marginHorizontal: -SPACING.lg },
-  days: { flexGrow: 1, paddingHorizontal: SPACING.lg - CELL_INSET },
-  narrowDays: { paddingHorizontal: SPACING.sm },
-  day: { flexGrow: 1, width: MIN_TARGET_SIZE, gap: SPACING.xxs, paddingHorizontal: CELL_INSET },
+  days: { flexDirection: 'row' },
+  day: { flex: 1, gap: SPACING.xxs, paddingHorizontal: CELL_INSET },
 });
