@@ -35,6 +35,10 @@ export function BusinessesScreen() {
   const groups = groupBusinesses(businesses, useKnownPosition(), useSpots());
   const visibleGroups = groups.filter((group) => category === null || group.category === category);
   const emptyKey = groups.length === 0 ? 'businesses.empty' : 'businesses.emptyCategory';
+  const addAction = {
+    label: t('businesses.add'),
+    onPress: () => router.push({ pathname: '/business/new', params: category ? { category } : {} }),
+  };
 
   return (
     <Screen title={t('businesses.header')} headerLeft={<BackButton />}>
@@ -51,7 +55,10 @@ export function BusinessesScreen() {
         </PillStrip>
       )}
       {visibleGroups.length > 0 ? (
-        <BusinessDirectory groups={visibleGroups} category={category} />
+        <>
+          <BusinessDirectory groups={visibleGroups} category={category} />
+          <FloatingButton {...addAction} />
+        </>
       ) : (
         <EmptyState
           icon="storefront"
@@ -59,14 +66,9 @@ export function BusinessesScreen() {
             category: category ? t(`businesses.categories.${category}`) : '',
           })}
           message={t(`${emptyKey}.message`)}
+          action={addAction}
         />
       )}
-      <FloatingButton
-        label={t('businesses.add')}
-        onPress={() =>
-          router.push({ pathname: '/business/new', params: category ? { category } : {} })
-        }
-      />
     </Screen>
   );
 }

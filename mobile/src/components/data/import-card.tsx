@@ -10,7 +10,7 @@ import type { ImportProblem, useDataImport } from '@/hooks/data/use-data-import'
 
 import { ImportPreviewCard } from './import-preview-card';
 
-function describeProblem(t: TFunction, problem: ImportProblem): string {
+export function describeImportProblem(t: TFunction, problem: ImportProblem): string {
   return t(`data.import.problems.${problem.kind}`, {
     megabytes: MAX_EXPORT_MEGABYTES,
     collection: 'collection' in problem ? t(`storage.collections.${problem.collection}`) : '',
@@ -38,7 +38,7 @@ export function ImportCard({ dataImport }: { dataImport: ReturnType<typeof useDa
     <Card title={t('data.import.title')}>
       <AppText color="textSecondary">{t('data.import.text')}</AppText>
       {state.status === 'failed' && (
-        <Banner tone="error" message={describeProblem(t, state.problem)} />
+        <Banner tone="error" message={describeImportProblem(t, state.problem)} />
       )}
       {state.status === 'imported' && (
         <Banner

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 
@@ -18,10 +18,11 @@ export function ImportProgress({ progress, onCancel }: ImportProgressProps) {
   const colors = useColors();
   const percent = Math.round(100 * progress);
   return (
-    <View style={styles.container}>
-      <AppText variant="headline" role="heading" isCentered>
-        {t('imports.reading')}
-      </AppText>
+    <EmptyState
+      icon="document-text"
+      title={t('imports.reading')}
+      message={t('imports.readingMessage')}
+    >
       <View
         accessible
         role="progressbar"
@@ -29,23 +30,16 @@ export function ImportProgress({ progress, onCancel }: ImportProgressProps) {
         aria-valuemin={0}
         aria-valuemax={100}
         aria-valuenow={percent}
-        style={[styles.track, { backgroundColor: colors.brandTint }]}
+        style={[styles.track, { backgroundColor: colors.border }]}
       >
         <View style={[styles.fill, { width: `${percent}%`, backgroundColor: colors.brand }]} />
       </View>
       <Button variant="secondary" label={t('imports.stop')} onPress={onCancel} />
-    </View>
+    </EmptyState>
   );
 }
 
 const styles = StyleSheet.create({
-  container: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.xl,
-    padding: SPACING.xl,
-  },
-  track: { width: '100%', maxWidth: 320, borderRadius: RADIUS.pill, overflow: 'hidden' },
-  fill: { height: 8 },
+  track: { marginBottom: SPACING.md, borderRadius: RADIUS.pill, overflow: 'hidden' },
+  fill: { height: 8, minWidth: 8, borderRadius: RADIUS.pill },
 });

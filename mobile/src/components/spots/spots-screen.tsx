@@ -8,7 +8,6 @@ import { NextSessionCard } from '@/components/planner/next-session-card';
 import { openPlanner } from '@/components/planner/open-planner';
 import { IconButton, TextButton } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { FloatingButton } from '@/components/ui/floating-button';
 import { Screen } from '@/components/ui/screen';
 import { Wordmark } from '@/components/ui/wordmark';
 import { SPACING } from '@/constants/theme';
@@ -55,25 +54,23 @@ export function SpotsScreen() {
       }
     >
       {spots.length === 0 ? (
-        <>
-          <EmptyState
-            icon="location"
-            title={t('spots.empty.title')}
-            message={t('spots.empty.message')}
-          >
-            <View style={styles.importActions}>
-              <TextButton
-                label={t('spotImport.open')}
-                onPress={() => router.navigate('/spot/import')}
-              />
-              <TextButton
-                label={t('spotImport.restore')}
-                onPress={() => router.navigate('/restore')}
-              />
-            </View>
-          </EmptyState>
-          <FloatingButton showsLabel {...addAction} />
-        </>
+        <EmptyState
+          icon="location"
+          title={t('spots.empty.title')}
+          message={t('spots.empty.message')}
+          action={{ icon: 'add', ...addAction }}
+        >
+          <View style={styles.importActions}>
+            <TextButton
+              label={t('spotImport.open')}
+              onPress={() => router.navigate('/spot/import')}
+            />
+            <TextButton
+              label={t('spotImport.restore')}
+              onPress={() => router.navigate('/restore')}
+            />
+          </View>
+        </EmptyState>
       ) : (
         <View style={styles.list}>
           <SpotList
@@ -103,12 +100,7 @@ function SpotsHeader({ spots, model }: { spots: Spot[]; model: ForecastModel }) 
 }
 
 const styles = StyleSheet.create({
-  importActions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: SPACING.xl,
-  },
+  importActions: { alignItems: 'center' },
   list: { flex: 1 },
   header: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -10,7 +10,7 @@ import { Button } from './button';
 import { Icon, type IconName } from './icon';
 
 const PICTURE_SIZE = 168;
-/** Below this window height, the picture is scaled down so that the action stays visible. */
+/** Below this window height, the picture and the title are smaller, so that the action stays visible. */
 const SHORT_WINDOW_HEIGHT = 700;
 const SHORT_WINDOW_SCALE = 0.6;
 
@@ -18,8 +18,8 @@ interface EmptyStateProps {
   icon: IconName;
   title: string;
   message: string;
-  action?: { label: string; onPress: () => void };
-  /** Secondary actions. */
+  action?: Pick<ComponentProps<typeof Button>, 'label' | 'icon' | 'isBusy' | 'onPress'>;
+  /** Drawn under `action`, such as secondary actions. Buttons share one width. */
   children?: ReactNode;
 }
 
@@ -44,14 +44,16 @@ export function EmptyState({ icon, title, message, action, children }: EmptyStat
         </Svg>
         <Icon name={icon} size={68} color="brand" />
       </View>
-      <AppText variant="headline" role="heading" isCentered>
+      <AppText variant={isShortWindow ? 'title' : 'headline'} role="heading" isCentered>
         {title}
       </AppText>
       <AppText color="textSecondary" isCentered style={styles.message}>
         {message}
       </AppText>
-      {action && <Button style={styles.action} {...action} />}
-      {children}
+      <View style={styles.actions}>
+        {action && <Button {...action} />}
+        {children}
+      </View>
     </ScrollView>
   );
 }
@@ -80,5 +82,5 @@ const styles = StyleSheet.create({
     transformOrigin: 'bottom',
   },
   message: { maxWidth: 320 },
-  action: { marginTop: SPACING.md },
+  actions: { gap: SPACING.sm, minWidth: 200, maxWidth: '100%', marginTop: SPACING.md },
 });

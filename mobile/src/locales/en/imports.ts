@@ -2,6 +2,7 @@ export const imports = {
   pick: 'Choose a file',
   pickAnother: 'Choose another file',
   reading: 'Reading the file',
+  readingMessage: 'It is read on your phone, and sent nowhere. A large file can take a moment.',
   stop: 'Cancel reading',
   failures: {
     empty: {

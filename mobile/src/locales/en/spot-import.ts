@@ -3,6 +3,8 @@ export const spotImport = {
   title: 'Import spots',
   restore: 'Restore a backup',
   restoreTitle: 'Restore a backup',
+  restoreIntro: 'Bring your data back',
+  restoreFailed: 'Couldn’t restore this file',
   intro: {
     title: 'Bring your spots in',
     message:

@@ -4,6 +4,8 @@ export const imports: typeof english = {
   pick: 'Choisir un fichier',
   pickAnother: 'Choisir un autre fichier',
   reading: 'Lecture du fichier',
+  readingMessage:
+    'Il est lu sur votre téléphone, sans être envoyé. Un gros fichier peut prendre un moment.',
   stop: 'Annuler la lecture',
   failures: {
     empty: {

@@ -5,6 +5,8 @@ export const spotImport: typeof english = {
   title: 'Importer',
   restore: 'Restaurer une sauvegarde',
   restoreTitle: 'Restauration',
+  restoreIntro: 'Retrouvez vos données',
+  restoreFailed: 'Restauration impossible',
   intro: {
     title: 'Retrouvez vos spots',
     message:
