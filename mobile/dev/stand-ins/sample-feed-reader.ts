@@ -4,11 +4,16 @@ import { FeedError, type Feed, type FeedReader } from '@/services/feed-reader';
 
 import { SAMPLE_FEEDS, type SampleFeed } from '../sample-data/sample-feeds';
 
+const FAILURE_REASONS: Record<string, FeedError['reason']> = {
+  'no-feed.example': 'notAFeed',
+  'http-only.example': 'insecureAddress',
+};
+
 function findSample(address: string): SampleFeed {
   const hostname = parseTypedAddress(address).hostname.replace(/^www\./, '');
   const sample = SAMPLE_FEEDS.find(({ url }) => new URL(url).hostname === hostname);
   if (sample) return sample;
-  const reason = hostname === 'no-feed.example' ? 'notAFeed' : 'unreachable';
+  const reason = FAILURE_REASONS[hostname] ?? 'unreachable';
   throw new FeedError(reason, `No sample feed has hostname ${hostname}`);
 }
 
@@ -22,7 +27,7 @@ function buildFeed({ url, title, articles }: SampleFeed): Feed {
   return { title, items };
 }
 
-/** Serves SAMPLE_FEEDS by hostname. no-feed.example has no feed; other hosts are unreachable. */
+/** Serves SAMPLE_FEEDS by hostname. A host that is not in FAILURE_REASONS either is unreachable. */
 export const sampleFeedReader: FeedReader = {
   async fetchFeed(url) {
     const sample = findSample(url);

@@ -83,6 +83,10 @@ export const MORE_SCENES: Scene[] = [
         waitForText('data.import.problems.unknownFormat'),
       ),
       'data-import-preview': chainSteps(importOwnExport, waitForText('data.import.confirmAdd')),
+      'data-privacy': ({ page, t }) =>
+        page
+          .getByRole('heading', { name: t('data.privacy.title') })
+          .evaluate((heading) => heading.scrollIntoView()),
     },
   },
   {
@@ -110,6 +114,16 @@ export const MORE_SCENES: Scene[] = [
         tapControl('news.sources.add'),
         tapControl('news.add.submit'),
         waitForText('news.add.addressEmpty'),
+      ),
+    },
+  },
+  {
+    url: '/feed-source/new',
+    states: {
+      'source-form-http-blocked': chainSteps(
+        fillField('news.add.address', 'http://http-only.example'),
+        tapControl('news.add.submit'),
+        waitForText('news.errors.insecureAddress'),
       ),
     },
   },

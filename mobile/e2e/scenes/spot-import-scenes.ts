@@ -5,7 +5,14 @@ import { buildSpot } from '../../test/helpers/builders';
 import { buildGpx, buildPlaces } from '../../test/helpers/place-builders';
 import { chooseFile } from '../support/choose-file';
 import type { Scene, Step } from './scene';
-import { chainSteps, fillField, tapControl, waitForRole, waitForText } from './steps';
+import {
+  chainSteps,
+  fillField,
+  openFileChooser,
+  tapControl,
+  waitForRole,
+  waitForText,
+} from './steps';
 
 const url = '/spot/import';
 const BEACHES = [
@@ -34,13 +41,10 @@ export const SPOT_IMPORT_SCENES: Scene[] = [
         pickFile('imports.pick', 'Buy wax'),
         waitForText('imports.failures.unsupportedFormat.title'),
       ),
-      // The state lasts while the chooser is open.
-      'spot-import-reading': async (context) => {
-        const chooserEvent = context.page.waitForEvent('filechooser');
-        await tapControl('imports.pickAnother')(context);
-        await chooserEvent;
-        await waitForRole('progressbar')(context);
-      },
+      'spot-import-reading': chainSteps(
+        openFileChooser('imports.pickAnother'),
+        waitForRole('progressbar'),
+      ),
       'spot-import-list': chainSteps(
         tapControl('imports.stop'),
         pickFile('imports.pick', buildGpx(BEACHES, 1)),
@@ -75,6 +79,10 @@ export const SPOT_IMPORT_SCENES: Scene[] = [
       'restore-error': chainSteps(
         pickFile('spotImport.restore', '', 'backup.json'),
         waitForText('data.import.problems.empty'),
+      ),
+      'restore-reading': chainSteps(
+        openFileChooser('imports.pickAnother'),
+        waitForText('spotImport.restoreIntro'),
       ),
     },
   },

@@ -76,6 +76,15 @@ export const closeDialog: Step = async ({ page }) => {
   }).toPass({ timeout: 15_000 });
 };
 
+/** Opens the file chooser and leaves it open, so that the import stays in progress. */
+export function openFileChooser(key: ParseKeys): Step {
+  return async (context) => {
+    const chooserEvent = context.page.waitForEvent('filechooser');
+    await tapControl(key)(context);
+    await chooserEvent;
+  };
+}
+
 export const tapBack = tapControl('actions.back');
 
 /** Switches the network off in the dev panel, so that the app keeps what it has loaded. */

@@ -3,7 +3,7 @@ import type { ParseKeys } from 'i18next';
 import { buildSession, buildTrack } from '../../test/helpers/session-builders';
 import { buildTrackGpx, TRACK_START_TIME } from '../../test/helpers/track-file';
 import { SCENE_NOW, type Scene, type Step } from './scene';
-import { chainSteps, tapControl, waitForText } from './steps';
+import { chainSteps, openFileChooser, tapControl, waitForRole, waitForText } from './steps';
 
 const SESSION = buildSession({ spotId: 'deleted-spot', start: '2026-06-08T12:00:00.000Z' });
 
@@ -23,7 +23,12 @@ export const TRACK_IMPORT_SCENES: Scene[] = [
     states: {
       'track-import-entry': waitForText('trackImport.action'),
       'track-import': chainSteps(tapControl('trackImport.action'), waitForText('imports.pick')),
+      'track-import-reading': chainSteps(
+        openFileChooser('imports.pick'),
+        waitForRole('progressbar'),
+      ),
       'track-import-error': chainSteps(
+        tapControl('imports.stop'),
         pickFile('{}', 'imports.pick'),
         waitForText('imports.failures.unsupportedFormat.title'),
       ),
