@@ -15,7 +15,7 @@ const MIN_GRAPHIC_CONTRAST = 3;
 type BackgroundsByColor = [foreground: ColorName, backgrounds: ColorName[]][];
 
 const TEXT_BACKGROUNDS: BackgroundsByColor = [
-  ['text', ['page', 'card', 'muted', 'track', 'brandTint']],
+  ['text', ['page', 'card', 'muted', 'track', 'thumb', 'brandTint']],
   ['textSecondary', ['page', 'card', 'muted', 'track', 'brandTint']],
   ['brand', ['page', 'card', 'track', 'brandTint']],
   ['go', ['page', 'card']],

@@ -45,7 +45,16 @@ function FieldStepper({ name, side, dependentName }: FieldStepperProps) {
   };
   if (measureName !== 'speed') {
     const measure = measures[measureName];
-    return <MeasureStepper ref={ref} measure={measure} value={value} max={max} {...sharedProps} />;
+    return (
+      <MeasureStepper
+        ref={ref}
+        measure={measure}
+        value={value}
+        max={max}
+        isSwell={measureName === 'height' || measureName === 'period'}
+        {...sharedProps}
+      />
+    );
   }
   return (
     <SpeedStepper ref={ref} valueKt={value} maxKt={max} hasWindColor={!!side} {...sharedProps} />

@@ -23,7 +23,7 @@ export function SessionConditionsCard({ session }: { session: Session }) {
   const formatter = useFormatter();
   const { formatDirection, formatSpeed, formatTemperature } = formatter;
   const measures = useMeasures(session);
-  const windDirection = useWindDirection(session).text;
+  const { text: windDirection, dirDeg, orientationDeg } = useWindDirection(session);
   const { windKt, gustKt, swellM, swellPeriodS, swellDirDeg, tempC } = summarizeSession(session);
   const isSwellFirst = session.activity.sport === 'surf' && Boolean(swellM);
 
@@ -32,6 +32,11 @@ export function SessionConditionsCard({ session }: { session: Session }) {
     return t('log.conditions.swellFrom', { swell, direction: formatDirection(swellDirDeg) });
   }
 
+  // Without a shore angle, `windDirection` is a lone compass point.
+  const windTitle =
+    dirDeg !== null && orientationDeg === null
+      ? t('log.conditions.windFrom', { direction: windDirection })
+      : windDirection;
   const windText = t('wind.pair', { wind: formatSpeed(windKt), gust: formatSpeed(gustKt) });
   const details = [
     isSwellFirst && `${windText} · ${windDirection}`,
@@ -52,7 +57,6 @@ export function SessionConditionsCard({ session }: { session: Session }) {
               <ValueTile
                 {...measures[name].tile}
                 {...(name === 'gustKt' && { unit: t('wind.gust') })}
-                isSwell={isSwellFirst}
                 side={index === 0 ? 'left' : 'right'}
               />
             </View>
@@ -60,7 +64,7 @@ export function SessionConditionsCard({ session }: { session: Session }) {
         </View>
         <View style={styles.text}>
           <AppText variant="strong">
-            {isSwellFirst ? formatSwell(t('log.measures.swellM')) : windDirection}
+            {isSwellFirst ? formatSwell(t('log.measures.swellM')) : windTitle}
           </AppText>
           <AppText variant="caption" color="textSecondary">
             {details.filter(Boolean).join(' · ')}

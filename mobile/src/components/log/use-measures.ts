@@ -22,7 +22,7 @@ export interface Measure {
   /** The value and its unit, for screen readers. */
   description: string;
   /** The props of its `ValueTile`. */
-  tile: { value: string; unit?: string; windKt: number | null };
+  tile: { value: string; unit?: string; windKt?: number | null; isSwell?: boolean };
 }
 
 /** Returns the session's summary, ready to display. */
@@ -36,12 +36,17 @@ export function useMeasures(session: Session): Record<MeasureName, Measure> {
     value: number | null,
     text: string,
     unit: string,
-    isWind = false,
+    kind?: 'wind' | 'swell',
   ): Measure {
     if (value === null) {
-      return { value, description: t('levels.noData'), tile: { value: text, windKt: null } };
+      return { value, description: t('levels.noData'), tile: { value: text } };
     }
-    const tile = { value: text, unit, windKt: isWind ? value : null };
+    const tile = {
+      value: text,
+      unit,
+      windKt: kind === 'wind' ? value : null,
+      isSwell: kind === 'swell',
+    };
     return { value, description: `${text} ${unit}`, tile };
   }
 
@@ -55,13 +60,19 @@ export function useMeasures(session: Session): Record<MeasureName, Measure> {
       formatter.distanceUnitLabel,
     ),
     bestSpeedKt: createMeasure(bestSpeedKt, formatSpeedValue(bestSpeedKt, 1), speedUnitLabel),
-    windKt: createMeasure(windKt, formatSpeedValue(windKt), speedUnitLabel, true),
-    gustKt: createMeasure(gustKt, formatSpeedValue(gustKt), speedUnitLabel, true),
-    swellM: createMeasure(swellM, formatter.formatHeightValue(swellM), formatter.heightUnitLabel),
+    windKt: createMeasure(windKt, formatSpeedValue(windKt), speedUnitLabel, 'wind'),
+    gustKt: createMeasure(gustKt, formatSpeedValue(gustKt), speedUnitLabel, 'wind'),
+    swellM: createMeasure(
+      swellM,
+      formatter.formatHeightValue(swellM),
+      formatter.heightUnitLabel,
+      'swell',
+    ),
     swellPeriodS: createMeasure(
       swellPeriodS,
       formatter.formatPeriodValue(swellPeriodS),
       formatter.periodUnitLabel,
+      'swell',
     ),
     tempC: createMeasure(
       tempC,

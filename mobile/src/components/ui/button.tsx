@@ -13,6 +13,9 @@ const VARIANTS = {
   destructive: { fill: 'no', text: 'onNo' },
 } satisfies Record<string, { fill: ColorName; text: ColorName }>;
 
+/** Replaces the reduced opacity of `Touchable`, so that the label stays legible. */
+const DISABLED_COLORS = { fill: 'muted', text: 'textSecondary' } as const;
+
 interface ButtonProps extends Omit<TouchableProps, 'children'> {
   variant?: keyof typeof VARIANTS;
   icon?: IconName;
@@ -29,7 +32,7 @@ export function Button({
   ...touchableProps
 }: ButtonProps) {
   const colors = useColors();
-  const { fill, text } = VARIANTS[variant];
+  const { fill, text } = touchableProps.disabled ? DISABLED_COLORS : VARIANTS[variant];
   return (
     <Touchable
       aria-busy={isBusy}
@@ -84,6 +87,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xl,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.pill,
+    opacity: 1,
   },
   label: { flexShrink: 1 },
   iconButton: { alignItems: 'center' },

@@ -22,6 +22,8 @@ export interface EditableTileProps {
   decimals?: number;
   /** Colours the tile from the wind scale. */
   windKt?: number | null;
+  /** Colours the tile as a swell height or period. */
+  isSwell?: boolean;
   size?: 'small' | 'large';
   side?: TileSide;
   hasError?: boolean;
@@ -37,6 +39,7 @@ export function EditableTile({
   unit,
   decimals = INPUT_DECIMALS,
   windKt = null,
+  isSwell,
   size = 'large',
   side,
   hasError,
@@ -44,7 +47,7 @@ export function EditableTile({
 }: EditableTileProps) {
   const colors = useColors();
   const { formatNumber } = useFormatter();
-  const { backgroundColor, color } = useTileColors(windKt);
+  const { backgroundColor, color } = useTileColors(windKt, isSwell);
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   // The draft text is shown while it represents `value`, so that a render preserves "2,".

@@ -39,7 +39,7 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
             <View
               style={[
                 styles.thumb,
-                isSelected && { backgroundColor: colors.card, boxShadow: SHADOWS.card },
+                isSelected && { backgroundColor: colors.thumb, boxShadow: SHADOWS.card },
               ]}
             >
               <AppText

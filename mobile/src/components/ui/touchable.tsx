@@ -22,9 +22,9 @@ export function Touchable({ label, role = 'button', style, ...pressableProps }: 
       aria-label={label}
       style={({ pressed }) => [
         styles.target,
+        pressableProps.disabled && styles.disabled,
         style,
         pressed && styles.pressed,
-        pressableProps.disabled && styles.disabled,
       ]}
       {...pressableProps}
     />

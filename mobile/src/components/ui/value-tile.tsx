@@ -29,8 +29,12 @@ interface ValueTileProps {
   side?: TileSide;
 }
 
-export function useTileColors(windKt: number | null): { backgroundColor: string; color: string } {
+export function useTileColors(
+  windKt: number | null,
+  isSwell?: boolean,
+): { backgroundColor: string; color: string } {
   const colors = useColors();
+  if (isSwell) return SWELL_TILE_COLORS;
   if (windKt === null) return { backgroundColor: colors.muted, color: colors.text };
   return { backgroundColor: getWindColor(windKt), color: ON_WIND_COLOR };
 }
@@ -44,8 +48,7 @@ export function ValueTile({
   size = 'large',
   side,
 }: ValueTileProps) {
-  const windColors = useTileColors(windKt);
-  const { backgroundColor, ...textStyle } = isSwell ? SWELL_TILE_COLORS : windColors;
+  const { backgroundColor, ...textStyle } = useTileColors(windKt, isSwell);
   return (
     <View
       style={[tileStyles.tile, tileStyles[size], side && tileStyles[side], { backgroundColor }]}

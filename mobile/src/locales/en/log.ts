@@ -73,13 +73,14 @@ export const log = {
   conditions: {
     title: 'Conditions',
     info: 'These come from the forecast saved with each session, not from measurements. Values are averaged over the time of the session, except the gust, which is the strongest. A dash is a missing value.\n\nThe tide is predicted from the spot’s gauge, with heights above its chart datum. With no gauge, a model gives a rough trend. It is not for navigation.',
+    windFrom: 'Wind from {{direction}}',
     swellFrom: '{{swell}} from {{direction}}',
     air: 'Air\u00A0{{temperature}}',
   },
   provisional: {
     label: 'Provisional conditions',
     message:
-      'These conditions are provisional: they come from an earlier forecast. They update once you’re online, and stay out of your wind statistics until then.',
+      'Provisional conditions, from an earlier forecast. They stay out of your wind statistics until they update online.',
     tooOld:
       'These conditions come from an earlier forecast and can no longer be updated. They stay out of your wind statistics.',
   },

@@ -75,13 +75,14 @@ export const log: typeof english = {
   conditions: {
     title: 'Conditions',
     info: 'Elles viennent de la prévision gardée avec chaque session, pas de mesures. Les valeurs sont des moyennes sur la durée de la session, sauf la rafale, qui est la plus forte. Un tiret signale une valeur manquante.\n\nLa marée est prédite d’après le marégraphe du spot, avec des hauteurs au-dessus de son zéro hydrographique. Sans marégraphe, un modèle donne une tendance approximative. Elle ne convient pas à la navigation.',
+    windFrom: 'Vent, secteur {{direction}}',
     swellFrom: '{{swell}}, secteur {{direction}}',
     air: 'Air\u00A0{{temperature}}',
   },
   provisional: {
     label: 'Conditions provisoires',
     message:
-      'Ces conditions sont provisoires\u00A0: elles viennent d’une ancienne prévision. Elles seront mises à jour une fois en ligne et, d’ici là, ne comptent pas dans vos statistiques de vent.',
+      'Conditions provisoires, d’une ancienne prévision. Vos statistiques de vent les ignorent jusqu’à leur mise à jour en ligne.',
     tooOld:
       'Ces conditions viennent d’une ancienne prévision et ne peuvent plus être mises à jour. Elles ne comptent pas dans vos statistiques de vent.',
   },
