@@ -13,6 +13,7 @@ import { getHourAt } from '@/domain/forecast/forecast-days';
 import type { CommunityReport } from '@/domain/reports/report-feed';
 import { useSpotForecast } from '@/hooks/forecast/use-spot-states';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 
 import { CurrentMeter } from './current-meter';
 import { FlagReportButton } from './flag-report-button';
@@ -22,6 +23,7 @@ import { ReportOrigin } from './report-origin';
 export function ReportCard({ report, spot, distanceM, otherSpots }: CommunityReport) {
   const { t } = useTranslation();
   const { formatSpeed } = useFormatter();
+  const isNarrow = useIsNarrow();
   const forecast = useSpotForecast(spot);
   const serverTime = Date.parse(report.createdAt);
   const forecastWindKt = (forecast && getHourAt(forecast, serverTime)?.windKt) ?? null;
@@ -37,7 +39,7 @@ export function ReportCard({ report, spot, distanceM, otherSpots }: CommunityRep
       <View style={styles.row}>
         <WindPair windKt={report.windKt} gustKt={report.gustKt} />
         <WindDirection dirDeg={report.dirDeg} />
-        <View style={styles.water}>
+        <View style={[styles.water, isNarrow && styles.narrowWater]}>
           <View style={styles.seaState}>
             <WavesIcon />
             <AppText variant="strong" isDense>
@@ -77,6 +79,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.xl,
     rowGap: SPACING.xxs,
   },
+  narrowWater: { flexBasis: '100%', justifyContent: 'space-between' },
   seaState: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   forecast: { flex: 1 },
 });

@@ -27,7 +27,7 @@ export function UnsentFlagBanner({ style }: Pick<ViewProps, 'style'>) {
         icon="flag-outline"
         message={t('community.flag.unsent')}
         action={{ label: t('actions.retry'), onPress: resendFlags }}
-        secondaryAction={{ label: t('actions.close'), onPress: clearUnsentFlags }}
+        secondaryAction={{ label: t('actions.dismiss'), onPress: clearUnsentFlags }}
       />
     </View>
   );

@@ -56,7 +56,7 @@ export function GearForm({ activity, item }: { activity: Activity; item?: GearIt
         <FormTextField<GearFormValues>
           name="name"
           label={t('gear.form.name')}
-          placeholder={t(`gear.form.examples.${activity.sport}`)}
+          placeholder={t('gear.form.example', { name: t(`gear.form.examples.${activity.sport}`) })}
           lengthLimit={MAX_GEAR_NAME_LENGTH}
           autoCorrect={false}
           returnKeyType="done"

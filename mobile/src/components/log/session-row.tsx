@@ -72,6 +72,7 @@ export function SessionRow({ session, isFirst, isLast, isSelected, onPress }: Se
           </AppText>
           {isProvisional && <AppText variant="caption">{t('log.provisional.label')}</AppText>}
           <View style={styles.lastLine}>
+            {isNarrow && windPair}
             <SessionRating rating={session.rating} />
             {distance && (
               <View style={styles.distance}>
@@ -81,7 +82,6 @@ export function SessionRow({ session, isFirst, isLast, isSelected, onPress }: Se
                 </AppText>
               </View>
             )}
-            {isNarrow && <View style={styles.narrowWind}>{windPair}</View>}
           </View>
         </View>
         {!isNarrow && windPair}
@@ -102,8 +102,13 @@ export function SessionRow({ session, isFirst, isLast, isSelected, onPress }: Se
 const styles = StyleSheet.create({
   segment: { marginHorizontal: SPACING.lg, paddingHorizontal: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.md },
-  lastLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  lastLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
+  },
   distance: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  narrowWind: { marginLeft: 'auto' },
   text: { flex: 1, gap: SPACING.xxs, marginLeft: SPACING.xs },
 });

@@ -28,6 +28,11 @@ export function ConfidenceLabel({
   const themeColors = useColors();
   const colors = isOnHero ? COLOR_SCHEMES.dark : themeColors;
   const filledCount = BAR_HEIGHTS.length - CONFIDENCES.indexOf(confidence);
+  // A no-break space keeps a number with its next word, as in "9 m²" and "3/2 wetsuit".
+  const text = [t(`windows.confidences.${confidence}`), ...details]
+    .filter(Boolean)
+    .join('\u00A0· ')
+    .replace(/(\d) /g, '$1\u00A0');
   return (
     <View style={styles.label}>
       <View aria-hidden style={[styles.bars, isProminent && styles.prominentBars]}>
@@ -47,7 +52,7 @@ export function ConfidenceLabel({
         color={isProminent ? 'text' : 'textSecondary'}
         style={[styles.text, isOnHero && { color: ON_HERO_COLOR }]}
       >
-        {[t(`windows.confidences.${confidence}`), ...details].filter(Boolean).join(' · ')}
+        {text}
       </AppText>
     </View>
   );

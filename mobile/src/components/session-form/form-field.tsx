@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FieldLabel } from '@/components/ui/text-field';
-import { SPACING } from '@/constants/theme';
 
 export function FormField({ label, children }: { label: string; children: ReactNode }) {
   return (
@@ -14,5 +13,5 @@ export function FormField({ label, children }: { label: string; children: ReactN
 }
 
 const styles = StyleSheet.create({
-  field: { gap: SPACING.xs },
+  field: { gap: 6 },
 });

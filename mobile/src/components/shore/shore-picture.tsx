@@ -7,6 +7,7 @@ import type { Sport } from '@/domain/activity';
 import type { ForecastHour } from '@/domain/forecast/forecast';
 import type { Position } from '@/domain/spot';
 import { useColors } from '@/hooks/use-colors';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 
 import { CoastDrawing } from './coast-drawing';
 import { CoastPin } from './coast-pin';
@@ -31,6 +32,8 @@ interface ShorePictureProps {
 export function ShorePicture({ position, hour, sport, isOnHero }: ShorePictureProps) {
   const themeColors = useColors();
   const palette = isOnHero ? HERO_COAST_COLORS : themeColors;
+  // On a narrow hero card, the text covers the whole picture.
+  const isUnderText = useIsNarrow() && isOnHero;
   const [size, setSize] = useState<{ width: number; height: number } | null>(null);
   const { windKt = null, dirDeg = null, surfHeightM, surfPeriodS, surfDirDeg = null } = hour ?? {};
   const hasCrests = sport === 'surf' && Boolean(surfHeightM) && surfDirDeg !== null;
@@ -64,7 +67,7 @@ export function ShorePicture({ position, hour, sport, isOnHero }: ShorePicturePr
           // The swell lines show through the sea, and the land hides them.
           palette={{ ...palette, sea: 'transparent' }}
         >
-          <CoastPin {...anchor} />
+          {!isUnderText && <CoastPin {...anchor} />}
         </CoastDrawing>
       )}
       {size && !hasCrests && windKt !== null && dirDeg !== null && (
@@ -78,7 +81,7 @@ export function ShorePicture({ position, hour, sport, isOnHero }: ShorePicturePr
       )}
       {isOnHero && (
         <LinearGradient
-          colors={[HERO_GRADIENT[0], `${HERO_GRADIENT[0]}00`]}
+          colors={[HERO_GRADIENT[0], `${HERO_GRADIENT[0]}${isUnderText ? '99' : '00'}`]}
           start={{ x: 0.4, y: 0 }}
           end={{ x: 0.9, y: 0 }}
           style={StyleSheet.absoluteFill}

@@ -103,7 +103,7 @@ export function TideSourceSheet(props: TideSourceSheetProps) {
 
 const styles = StyleSheet.create({
   shiftRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  shiftText: { flexGrow: 1, flexShrink: 1, flexBasis: 120, gap: SPACING.xxs },
-  stepper: { flexDirection: 'row', alignItems: 'center' },
+  shiftText: { flexGrow: 1, flexShrink: 1, flexBasis: 160, gap: SPACING.xxs },
+  stepper: { flexDirection: 'row', marginLeft: 'auto', alignItems: 'center' },
   shiftValue: { minWidth: 64 },
 });

@@ -40,7 +40,7 @@ export function TrackPrompt({ imported, title, message, session, actions }: Trac
       ))}
     >
       <Card>
-        <AppText variant="headline" role="heading">
+        <AppText variant="title" role="heading">
           {title}
         </AppText>
         <AppText color="textSecondary">{message}</AppText>

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { RADIUS, SPACING, type ColorName } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
@@ -7,6 +7,9 @@ import { useColors } from '@/hooks/use-colors';
 import { AppText } from './app-text';
 import { TextButton } from './button';
 import { Icon, type IconName } from './icon';
+
+/** A longer message, at the default text size, takes the whole width, above its action. */
+const MAX_INLINE_MESSAGE_LENGTH = 70;
 
 const TONES = {
   warning: { fill: 'banner', text: 'onBanner', icon: 'warning-outline' },
@@ -29,22 +32,23 @@ export function Banner(props: BannerProps) {
   useAnnouncement((isAnnounced ?? tone === 'error') ? message : undefined);
   const colors = useColors();
   const { fill, text, icon: toneIcon } = TONES[tone];
-  const actionButton = action && <TextButton color={text} style={styles.action} {...action} />;
+  const { fontScale } = useWindowDimensions();
+  const isStacked = secondaryAction || message.length * fontScale > MAX_INLINE_MESSAGE_LENGTH;
   return (
     <View style={[styles.banner, { backgroundColor: colors[fill] }]}>
-      <View style={styles.content}>
+      <View style={[styles.content, isStacked && styles.fullWidth]}>
         <Icon name={icon ?? toneIcon} size={18} color={text} />
         <AppText variant="caption" color={text} style={styles.message}>
           {message}
         </AppText>
       </View>
-      {secondaryAction ? (
-        <View style={styles.actionPair}>
-          <TextButton color={text} style={styles.action} {...secondaryAction} />
-          {actionButton}
+      {action && (
+        <View style={[styles.actions, isStacked && styles.stackedActions]}>
+          {secondaryAction && (
+            <TextButton color={text} style={styles.action} {...secondaryAction} />
+          )}
+          <TextButton color={text} style={styles.action} {...action} />
         </View>
-      ) : (
-        actionButton
       )}
     </View>
   );
@@ -56,7 +60,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     alignItems: 'center',
-    columnGap: SPACING.sm,
+    columnGap: SPACING.md,
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.md,
   },
@@ -67,16 +71,17 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 136,
+    flexBasis: 132,
   },
+  fullWidth: { flexBasis: '100%' },
   message: { flex: 1, paddingVertical: 10 },
-  // Two actions wrap together.
-  actionPair: {
+  actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
-    columnGap: SPACING.md,
+    columnGap: SPACING.xl,
     maxWidth: '100%',
   },
+  stackedActions: { marginTop: -SPACING.md },
   action: { alignItems: 'flex-end', maxWidth: '100%' },
 });

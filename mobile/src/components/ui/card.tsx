@@ -61,7 +61,9 @@ export function InfoButton({ title, info }: { title: string; info: string }) {
       />
       {isOpen && (
         <Sheet title={title} onClose={() => setIsOpen(false)}>
-          <AppText variant="prose">{info}</AppText>
+          {info.split('\n\n').map((paragraph) => (
+            <AppText key={paragraph}>{paragraph}</AppText>
+          ))}
           <Button variant="secondary" label={t('actions.gotIt')} onPress={() => setIsOpen(false)} />
         </Sheet>
       )}

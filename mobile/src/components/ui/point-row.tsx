@@ -16,18 +16,21 @@ interface PointRowProps {
 export function PointRow({ icon, title, text }: PointRowProps) {
   return (
     <View style={styles.row}>
-      <IconTile>
-        <Icon name={icon} color="brand" />
-      </IconTile>
-      <View style={styles.text}>
-        <AppText variant="rowTitle">{title}</AppText>
-        <AppText color="textSecondary">{text}</AppText>
+      <View style={styles.header}>
+        <IconTile>
+          <Icon name={icon} color="brand" />
+        </IconTile>
+        <AppText variant="rowTitle" style={styles.title}>
+          {title}
+        </AppText>
       </View>
+      <AppText color="textSecondary">{text}</AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.md, paddingVertical: SPACING.md },
-  text: { flex: 1, gap: SPACING.xxs },
+  row: { gap: SPACING.sm, paddingVertical: SPACING.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  title: { flex: 1 },
 });

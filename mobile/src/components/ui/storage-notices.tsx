@@ -49,5 +49,5 @@ export function StorageNotices() {
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+  notice: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
 });

@@ -35,14 +35,14 @@ export function CheckRow({ check, status, text, onOpenSetting }: CheckRowProps) 
   const content = (
     <>
       <VerdictBadge level={STATUS_LEVELS[status]} />
-      <AppText variant="strong" style={styles.name}>
-        {name}
-      </AppText>
-      <View style={styles.result}>
-        <AppText variant={text.isDirection ? 'direction' : 'value'} style={styles.rightAligned}>
-          {capitalize(value)}
-        </AppText>
-        <AppText variant="caption" color="textSecondary" style={styles.rightAligned}>
+      <View style={styles.text}>
+        <View style={styles.firstLine}>
+          <AppText variant="strong">{name}</AppText>
+          <AppText variant={text.isDirection ? 'direction' : 'value'} style={styles.value}>
+            {capitalize(value)}
+          </AppText>
+        </View>
+        <AppText variant="caption" color="textSecondary">
           {note}
         </AppText>
       </View>
@@ -72,8 +72,13 @@ export function CheckRow({ check, status, text, onOpenSetting }: CheckRowProps) 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingVertical: 6 },
-  name: { maxWidth: '38%' },
-  result: { flex: 1, alignItems: 'flex-end' },
-  rightAligned: { textAlign: 'right' },
+  text: { flex: 1 },
+  firstLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
+  value: { flexGrow: 1, flexShrink: 1, paddingRight: SPACING.xxs, textAlign: 'right' },
   chevron: { width: CHEVRON_SIZE },
 });

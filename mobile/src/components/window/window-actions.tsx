@@ -5,6 +5,7 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { SPACING } from '@/constants/theme';
 import type { SpotWindow } from '@/domain/planner/planner';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { useWindowSharing } from '@/hooks/use-window-sharing';
 
 interface WindowActionsProps {
@@ -17,6 +18,8 @@ interface WindowActionsProps {
 export function WindowActions({ spotWindow, fetchedAt, onPack }: WindowActionsProps) {
   const { t } = useTranslation();
   const { shareWindow, errorMessage } = useWindowSharing(spotWindow, fetchedAt);
+  // Without icons, the three buttons fit on one row of a narrow phone.
+  const isNarrow = useIsNarrow();
   const actions = [
     { icon: 'share-outline', label: t('share.action'), onPress: () => shareWindow('text') },
     {
@@ -30,8 +33,14 @@ export function WindowActions({ spotWindow, fetchedAt, onPack }: WindowActionsPr
     <>
       {errorMessage && <Banner tone="error" message={errorMessage} />}
       <View style={styles.actions}>
-        {actions.map((action) => (
-          <Button key={action.icon} variant="secondary" style={styles.action} {...action} />
+        {actions.map(({ icon, ...action }) => (
+          <Button
+            key={icon}
+            icon={isNarrow ? undefined : icon}
+            variant="secondary"
+            style={styles.action}
+            {...action}
+          />
         ))}
       </View>
     </>

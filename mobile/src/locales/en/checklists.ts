@@ -28,7 +28,7 @@ export const checklists = {
     addTitle: 'New checklist',
     editTitle: 'Edit checklist',
     name: 'Name',
-    namePlaceholder: 'Kite day',
+    namePlaceholder: 'e.g. Kite day',
     nameEmpty: 'Give this checklist a name.',
     nameTooLong: 'Shorten the name to {{limit}} characters.',
     items: 'Items',

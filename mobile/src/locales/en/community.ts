@@ -1,7 +1,7 @@
 export const community = {
   title: 'Community',
   beta: 'Beta',
-  heading: 'Near your favourites · last 3 hours',
+  heading: 'Near your favourites · last\u00A03\u00A0hours',
   live: 'Live',
   report: 'Report',
   distance: '{{distance}} away',
@@ -13,7 +13,7 @@ export const community = {
   summary: '{{seaState}} · current {{level}}/5',
   newestReport: 'Report {{age}}',
   newestDisputedReport: 'Disputed report {{age}}',
-  allSpotsHeading: 'Near your spots · last 3 hours',
+  allSpotsHeading: 'Near your spots · last\u00A03\u00A0hours',
   alsoNear: 'Also near {{names}}',
   disputed: 'Disputed: several riders flagged this report. Any comment is hidden.',
   flag: {

@@ -27,6 +27,7 @@ export const gear = {
     addTitle: 'New gear',
     editTitle: 'Edit gear',
     name: 'Name',
+    example: 'e.g. {{name}}',
     examples: {
       kitesurf: '9 m² kite',
       windsurf: '5.3 m² sail',

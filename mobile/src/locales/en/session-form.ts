@@ -15,7 +15,7 @@ export const sessionForm = {
   rating: 'Rating',
   ratingHint: 'You can also rate it later.',
   gearNotes: 'Gear',
-  gearNotesPlaceholder: '9 m² kite, 4/3 wetsuit',
+  gearNotesPlaceholder: 'e.g. 9 m² kite, 4/3 wetsuit',
   notes: 'Notes',
   notesPlaceholder: 'How did it go?',
   track: {

@@ -30,7 +30,7 @@ export const checklists: typeof english = {
     addTitle: 'Nouvelle liste',
     editTitle: 'Modifier',
     name: 'Nom',
-    namePlaceholder: 'Journée kite',
+    namePlaceholder: 'Ex. Journée kite',
     nameEmpty: 'Donnez un nom à cette checklist.',
     nameTooLong: 'Raccourcissez le nom à {{limit}} caractères.',
     items: 'Éléments',

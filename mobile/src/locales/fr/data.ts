@@ -88,7 +88,7 @@ export const data: typeof english = {
   errorLog: {
     title: 'Rapport d’erreurs',
     text: 'Les erreurs récentes sont notées sur ce téléphone et ne le quittent que si vous les partagez. Elles peuvent citer vos spots et vos sources d’actualités, jamais votre clé d’IA.',
-    action: 'Partager le rapport d’erreurs',
+    action: 'Partager le rapport',
     empty: 'Aucune erreur n’a été notée.',
     failed: 'Le rapport d’erreurs n’a pas pu être partagé. Réessayez.',
   },

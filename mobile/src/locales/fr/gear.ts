@@ -30,6 +30,7 @@ export const gear: typeof english = {
     addTitle: 'Ajout de matériel',
     editTitle: 'Matériel',
     name: 'Nom',
+    example: 'Ex. {{name}}',
     examples: {
       kitesurf: 'Aile 9 m²',
       windsurf: 'Voile 5,3 m²',

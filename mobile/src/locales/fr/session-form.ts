@@ -17,7 +17,7 @@ export const sessionForm: typeof english = {
   rating: 'Appréciation',
   ratingHint: 'Vous pourrez aussi la donner plus tard.',
   gearNotes: 'Matériel',
-  gearNotesPlaceholder: 'Aile de 9 m², combinaison 4/3',
+  gearNotesPlaceholder: 'Ex. aile de 9 m², combi 4/3',
   notes: 'Notes',
   notesPlaceholder: 'Comment ça s’est passé ?',
   track: {
