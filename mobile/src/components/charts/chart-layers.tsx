@@ -12,9 +12,12 @@ import { buildHourBlocksPath, type ChartScale } from './chart-scale';
 
 const BAR_RADIUS = 2;
 const MIN_BAR_HEIGHT = 2 * BAR_RADIUS;
+const AXIS_STEP_HOURS = 3;
 const BAR_GAP = 2;
 const GRID_STEPS = [2, 5, 10, 20, 50, 100];
 const MIN_GRID_SPACING = 16;
+/** The width of a character of `ChartLabel`, with a share of the gap between two labels. */
+const LABEL_CHARACTER_WIDTH = 8;
 
 export interface LayerProps {
   hours: ForecastHour[];
@@ -84,7 +87,7 @@ export function SpeedGrid({ scale, maxKt }: { scale: ChartScale; maxKt: number }
 
 /** Returns the hours that have a label on the time axis: every third hour. */
 export function getAxisHours(hours: ForecastHour[]): ForecastHour[] {
-  return hours.filter((_, index) => index % 3 === 0);
+  return hours.filter((_, index) => index % AXIS_STEP_HOURS === 0);
 }
 
 interface HourLabelsProps extends LayerProps {
@@ -92,11 +95,17 @@ interface HourLabelsProps extends LayerProps {
   timeZone: string;
 }
 
+/** `hours` are those of `getAxisHours`. Every second label is omitted where they would touch. */
 export function HourLabels({ hours, scale, y, timeZone }: HourLabelsProps) {
   const { formatHour } = useFormatter();
-  return hours.map(({ time }, index) => (
-    <ChartLabel key={index} x={scale.getX(time + HOUR_MS / 2)} y={y}>
-      {formatHour(time, timeZone)}
-    </ChartLabel>
-  ));
+  const labels = hours.map(({ time }) => ({ time, text: formatHour(time, timeZone) }));
+  const labelWidth = LABEL_CHARACTER_WIDTH * Math.max(...labels.map(({ text }) => text.length));
+  const step = labelWidth > AXIS_STEP_HOURS * scale.hourWidth ? 2 : 1;
+  return labels
+    .filter((_, index) => index % step === 0)
+    .map(({ time, text }, index) => (
+      <ChartLabel key={index} x={scale.getX(time + HOUR_MS / 2)} y={y}>
+        {text}
+      </ChartLabel>
+    ));
 }
