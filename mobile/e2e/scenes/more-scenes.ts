@@ -4,6 +4,7 @@ import { encodeExportFile } from '@/stores/export-file';
 
 import { TEST_API_KEY } from '../../dev/stand-ins/fake-summary-model';
 import { buildPersonalData } from '../../test/helpers/personal-data-builders';
+import { chooseFile } from '../support/choose-file';
 import type { Scene, Step } from './scene';
 import {
   chainSteps,
@@ -32,12 +33,13 @@ function saveApiKey(apiKey: string): Step {
 }
 
 function importFile(contents: string): Step {
-  return async (context) => {
-    const chooserEvent = context.page.waitForEvent('filechooser');
-    await tapControl('data.import.action')(context);
-    const file = { name: 'data.json', mimeType: 'application/json', buffer: Buffer.from(contents) };
-    await (await chooserEvent).setFiles(file);
-  };
+  return (context) =>
+    chooseFile(
+      context.page,
+      () => tapControl('data.import.action')(context),
+      'data.json',
+      contents,
+    );
 }
 
 const importOwnExport: Step = async (context) => {

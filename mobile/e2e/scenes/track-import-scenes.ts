@@ -2,18 +2,15 @@ import type { ParseKeys } from 'i18next';
 
 import { buildSession, buildTrack } from '../../test/helpers/session-builders';
 import { buildTrackGpx, TRACK_START_TIME } from '../../test/helpers/track-file';
+import { chooseFile } from '../support/choose-file';
 import { SCENE_NOW, type Scene, type Step } from './scene';
 import { chainSteps, openFileChooser, tapControl, waitForRole, waitForText } from './steps';
 
 const SESSION = buildSession({ spotId: 'deleted-spot', start: '2026-06-08T12:00:00.000Z' });
 
 function pickFile(contents: string, buttonKey: ParseKeys = 'imports.pickAnother'): Step {
-  return async (context) => {
-    const chooserEvent = context.page.waitForEvent('filechooser');
-    await tapControl(buttonKey)(context);
-    const file = { name: 'track.gpx', mimeType: 'text/xml', buffer: Buffer.from(contents) };
-    await (await chooserEvent).setFiles(file);
-  };
+  return (context) =>
+    chooseFile(context.page, () => tapControl(buttonKey)(context), 'track.gpx', contents);
 }
 
 export const TRACK_IMPORT_SCENES: Scene[] = [

@@ -1,7 +1,6 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LimitScreen } from '@/components/ui/limit-screen';
+import { RecordLimitGuard } from '@/components/ui/record-limit-guard';
 import { MAX_CHECKLIST_COUNT } from '@/domain/checklist';
 import { useChecklists } from '@/stores/checklists';
 
@@ -9,15 +8,16 @@ import { ChecklistForm } from './checklist-form';
 
 export function AddChecklistScreen() {
   const { t } = useTranslation();
-  // A snapshot, so that the saved checklist does not trigger the limit during the transition.
-  const [checklistCount] = useState(useChecklists().length);
-  if (checklistCount < MAX_CHECKLIST_COUNT) return <ChecklistForm />;
+  const checklistCount = useChecklists().length;
   return (
-    <LimitScreen
+    <RecordLimitGuard
+      scope="checklists"
       header={t('checklists.form.addTitle')}
       icon="checkbox"
-      title={t('checklists.limit.title')}
-      message={t('checklists.limit.message', { limit: MAX_CHECKLIST_COUNT })}
-    />
+      recordCount={checklistCount}
+      limit={MAX_CHECKLIST_COUNT}
+    >
+      <ChecklistForm />
+    </RecordLimitGuard>
   );
 }

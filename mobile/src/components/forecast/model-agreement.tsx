@@ -18,7 +18,7 @@ interface ModelAgreementProps {
   forecasts: ModelForecasts;
 }
 
-/** How far the models back the day's window. Without a window, which of them see a Go hour. */
+/** The models' agreement on the day's window. Without a window, the models that have a Go hour. */
 export function ModelAgreement({ view, outlook, forecasts }: ModelAgreementProps) {
   const { t } = useTranslation();
   const { formatTimeSpan } = useFormatter();

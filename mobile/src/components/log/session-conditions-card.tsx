@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { tileStyles, ValueTile } from '@/components/ui/value-tile';
 import { SPACING } from '@/constants/theme';
+import { isLedBySwell } from '@/domain/activity';
 import type { Session } from '@/domain/sessions/session';
 import { summarizeSession } from '@/domain/sessions/session-summary';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -25,7 +26,7 @@ export function SessionConditionsCard({ session }: { session: Session }) {
   const measures = useMeasures(session);
   const { text: windDirection, dirDeg, orientationDeg } = useWindDirection(session);
   const { windKt, gustKt, swellM, swellPeriodS, swellDirDeg, tempC } = summarizeSession(session);
-  const isSwellFirst = session.activity.sport === 'surf' && Boolean(swellM);
+  const isSwellFirst = isLedBySwell(session.activity) && Boolean(swellM);
 
   function formatSwell(swell: string): string {
     if (swellDirDeg === null) return swell;

@@ -10,7 +10,6 @@ import { isWaterSport } from '@/domain/activity';
 import { getSessionDurationMs, type Session } from '@/domain/sessions/session';
 import { DAY_MS } from '@/domain/time';
 import { hasDifferentUtcOffset } from '@/domain/time-zone';
-import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 import { saveSession } from '@/stores/sessions';
 
@@ -19,14 +18,13 @@ import { useSessionText } from './use-session-text';
 
 export function SessionSummaryCard({ session }: { session: Session }) {
   const { t } = useTranslation();
-  const { formatTimeSpan } = useFormatter();
   const text = useSessionText();
-  const timeZone = session.spot.timeZone ?? undefined;
-  const span = { start: Date.parse(session.start), end: Date.parse(session.end) };
-  const isThisYear = new Date(span.start).getFullYear() === new Date(useNow(DAY_MS)).getFullYear();
+  const { timeZone } = session.spot;
+  const startTime = Date.parse(session.start);
+  const isThisYear = new Date(startTime).getFullYear() === new Date(useNow(DAY_MS)).getFullYear();
   const heading = [
     text.formatStart(session, isThisYear ? 'shortWeekdayDayMonth' : 'shortWeekdayDate'),
-    formatTimeSpan(span, timeZone),
+    text.formatTimes(session),
     text.getActivityName(session),
   ].join(' · ');
   return (
@@ -37,7 +35,7 @@ export function SessionSummaryCard({ session }: { session: Session }) {
         </AppText>
         {session.rating !== null && <Stars rating={session.rating} />}
       </View>
-      {timeZone && hasDifferentUtcOffset(timeZone, span.start) && (
+      {timeZone && hasDifferentUtcOffset(timeZone, startTime) && (
         <AppText variant="caption" color="textSecondary">
           {t('log.detail.spotTime')}
         </AppText>

@@ -12,7 +12,7 @@ import { useSpotNames } from '@/stores/spots';
 /** Names follow a rename, and come from the session's own copies after a deletion. */
 export function useSessionText() {
   const { t } = useTranslation();
-  const { formatDate, formatTime, formatActivityName } = useFormatter();
+  const { formatDate, formatTime, formatTimeSpan, formatActivityName } = useFormatter();
   const spotNames = useSpotNames();
   const activities = useActivities();
 
@@ -37,6 +37,11 @@ export function useSessionText() {
     return formatTime(Date.parse(start), spot.timeZone ?? undefined);
   }
 
+  function formatTimes({ start, end, spot }: Session): string {
+    const span = { start: Date.parse(start), end: Date.parse(end) };
+    return formatTimeSpan(span, spot.timeZone ?? undefined);
+  }
+
   function formatDuration(durationMs: number): string {
     return formatMinutes(t, Math.round(durationMs / MINUTE_MS));
   }
@@ -47,6 +52,7 @@ export function useSessionText() {
     getActivityName,
     formatStart,
     formatStartTime,
+    formatTimes,
     formatDuration,
   };
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { formatWaves } from '@/components/forecast/format-waves';
 import { AppText } from '@/components/ui/app-text';
 import { LeadingPair } from '@/components/ui/leading-pair';
 import { WavesIcon } from '@/components/ui/sport-icon';
@@ -47,12 +48,11 @@ interface OtherMeasuresProps extends MeasureProps {
 export function OtherMeasures({ spot, hour, activity, conditions }: OtherMeasuresProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { formatDirection, formatHeight, formatPeriod, formatSpeed } = formatter;
+  const { formatDirection, formatSpeed } = formatter;
   const station = conditions.liveWind?.station;
   const shoreText = formatter.formatShoreAngle(hour.dirDeg, conditions.exposure);
   const windText = `${formatSpeed(hour.windKt)} ${formatDirection(hour.dirDeg)}`;
-  const periodText = hour.swellPeriodS ? ` ${formatPeriod(hour.swellPeriodS)}` : '';
-  const swellText = formatHeight(hour.swellM) + periodText;
+  const swellText = formatWaves(formatter, hour.swellM, hour.swellPeriodS);
 
   return (
     <View style={styles.others}>

@@ -59,9 +59,7 @@ export function TrackPrompt({ imported, title, message, session, actions }: Trac
 
 function SessionLine({ session }: { session: Session }) {
   const text = useSessionText();
-  const { formatTimeSpan } = useFormatter();
-  const span = { start: Date.parse(session.start), end: Date.parse(session.end) };
-  const timeRange = formatTimeSpan(span, session.spot.timeZone ?? undefined);
+
   return (
     <View style={styles.row}>
       <IconTile>
@@ -70,7 +68,7 @@ function SessionLine({ session }: { session: Session }) {
       <View style={styles.details}>
         <AppText variant="rowTitle">{text.getSpotName(session)}</AppText>
         <AppText variant="caption" color="textSecondary">
-          {`${text.formatStart(session, 'shortDate')} · ${timeRange}`}
+          {`${text.formatStart(session, 'shortDate')} · ${text.formatTimes(session)}`}
         </AppText>
       </View>
     </View>

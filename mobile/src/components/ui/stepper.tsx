@@ -71,7 +71,6 @@ export function StepButton({ icon, label, onStep }: StepButtonProps) {
 
   return (
     <Touchable
-      role="button"
       label={label}
       delayLongPress={REPEAT_DELAY_MS}
       onPress={onStep}

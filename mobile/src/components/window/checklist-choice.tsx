@@ -7,7 +7,7 @@ import { DividedList } from '@/components/ui/list';
 import type { Checklist } from '@/domain/checklist';
 
 /** Opens a checklist above the current tab, or the form for a new one without `checklistId`. */
-export function openPacking(checklistId: string | undefined): void {
+export function openChecklist(checklistId: string | undefined): void {
   if (checklistId) router.push({ pathname: '/pack/[id]', params: { id: checklistId } });
   else router.push('/checklist/new');
 }

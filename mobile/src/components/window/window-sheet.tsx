@@ -17,7 +17,7 @@ import { useNow } from '@/hooks/use-now';
 import { formatWindowText } from '@/lib/window-text';
 import { useChecklists } from '@/stores/checklists';
 
-import { ChecklistChoice, openPacking } from './checklist-choice';
+import { ChecklistChoice, openChecklist } from './checklist-choice';
 import { ModelAgreement } from './model-agreement';
 import { NoWindowNotice } from './no-window-notice';
 import { WindowActions } from './window-actions';
@@ -65,7 +65,7 @@ export function WindowTargetSheet(props: WindowTargetSheetProps) {
 
   function selectChecklist(checklistId: string | undefined): void {
     onClose();
-    openPacking(checklistId);
+    openChecklist(checklistId);
   }
 
   function openDay(): void {

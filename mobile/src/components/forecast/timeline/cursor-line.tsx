@@ -13,7 +13,7 @@ const LINE_ALPHA = '80';
 const NOW_ALPHA = '50';
 const KNOB_SIZE = 12;
 
-/** The cursor, and a mark for now once it has left. They are views, so no SVG is redrawn. */
+/** The cursor, and a mark for now if the cursor is elsewhere. As views, they redraw no SVG. */
 export function CursorLine({ view, scale }: { view: ForecastView; scale: ChartScale }) {
   const colors = useColors();
   const now = useNow();
