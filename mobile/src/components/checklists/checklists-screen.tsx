@@ -13,6 +13,7 @@ import { ChecklistRow } from './checklist-row';
 export function ChecklistsScreen() {
   const { t } = useTranslation();
   const checklistIds = useChecklistIds();
+  const addAction = { label: t('checklists.add'), onPress: () => router.push('/checklist/new') };
   return (
     <Screen title={t('checklists.title')} headerLeft={<BackButton />}>
       {checklistIds.length === 0 ? (
@@ -20,17 +21,20 @@ export function ChecklistsScreen() {
           icon="checkbox"
           title={t('checklists.empty.title')}
           message={t('checklists.empty.message')}
+          action={addAction}
         />
       ) : (
-        <ScreenScroll contentContainerStyle={styles.content}>
-          <ListCard>
-            {checklistIds.map((id) => (
-              <ChecklistRow key={id} checklistId={id} onSelect={openChecklist} />
-            ))}
-          </ListCard>
-        </ScreenScroll>
+        <>
+          <ScreenScroll contentContainerStyle={styles.content}>
+            <ListCard>
+              {checklistIds.map((id) => (
+                <ChecklistRow key={id} checklistId={id} onSelect={openChecklist} />
+              ))}
+            </ListCard>
+          </ScreenScroll>
+          <FloatingButton {...addAction} />
+        </>
       )}
-      <FloatingButton label={t('checklists.add')} onPress={() => router.push('/checklist/new')} />
     </Screen>
   );
 }
