@@ -1,5 +1,8 @@
+import path from 'node:path';
+
 import { transformSync } from '@babel/core';
 
+import babelConfig from '../../babel.config';
 import exposeUnusedExports from '../../babel/expose-unused-exports';
 
 function transformCode(code: string) {
@@ -36,4 +39,17 @@ test('converts the default export of a namespace to an export specifier', () => 
   expect(transformCode("import * as z from 'zod'; export { z }; export default z;")).toBe(
     "import * as _z from 'zod'; export { _z as z }; export { _z as default };",
   );
+});
+
+test.each([
+  ['mobile/src/lib/chunk.ts', true],
+  ['node_modules/zod/index.js', true],
+  ['mobile/node_modules/zod/index.js', true],
+  ['mobile/dev/index.tsx', false],
+  ['node_modules/react/index.js', false],
+  ['node_modules/other/mobile/src/index.js', false],
+  ['/mobile/src/shorecall/node_modules/react/index.js', false],
+])('the override for %s matches: %s', (filePath, expected) => {
+  const absolutePath = path.resolve(__dirname, '../../..', filePath);
+  expect(babelConfig.overrides[0]!.test(absolutePath)).toBe(expected);
 });
