@@ -9,6 +9,7 @@ function createEnvelope(columns: Record<string, Column>) {
     latitude: 47.65,
     longitude: -2.75,
     timezone: 'Europe/Paris',
+    utc_offset_seconds: 7200,
     hourly: { time, ...columns },
   };
 }

@@ -1,4 +1,6 @@
 import { parseWeatherResponse } from '@/api/forecast/weather-response';
+import { weatherSeriesSchema } from '@/domain/forecast/forecast-series';
+import { getUtcOffsetMs } from '@/domain/time-zone';
 
 import { createWeatherBody, START_SECONDS } from './forecast-bodies';
 
@@ -11,6 +13,15 @@ test("stores the start as a UTC instant with the spot's time zone", () => {
     timeZone: 'Europe/Paris',
   });
 });
+
+test.each([7200, 0, 20_700, -12_600])(
+  'uses utc_offset_seconds %i for a time zone that the runtime lacks',
+  (offsetSeconds) => {
+    const fields = { timezone: 'Atlantis/Capital', utc_offset_seconds: offsetSeconds };
+    const { timeZone, startTime } = weatherSeriesSchema.parse(parseColumns({}, fields));
+    expect(getUtcOffsetMs(startTime, timeZone) / 1000).toBeCloseTo(offsetSeconds);
+  },
+);
 
 test("takes an hour's rain and gust from the provider's next row", () => {
   expect(
@@ -77,7 +88,8 @@ test.each([
 test.each([
   ['an unrelated object', '{"status":"ok"}'],
   ['wind in km/h', createWeatherBody({}, { hourly_units: { wind_speed_10m: 'km/h' } })],
-  ['an unknown time zone', createWeatherBody({}, { timezone: 'Atlantis/Capital' })],
+  ['no time zone', createWeatherBody({}, { timezone: undefined })],
+  ['an impossible UTC offset', createWeatherBody({}, { utc_offset_seconds: 25 * 3600 })],
   ['a gap between hours', createWeatherBody({ time: [0, 3600, 10_800] })],
   ['text in a column', createWeatherBody({}, { hourly: { time: [0], wind_speed_10m: ['12'] } })],
 ])('rejects %s as an invalid response', (_name, body) => {

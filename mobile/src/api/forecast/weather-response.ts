@@ -21,6 +21,7 @@ import {
 const MAX_WIND_KT = 250;
 const DAWN_MS = 30 * MINUTE_MS;
 const MAX_WEATHER_CODE = 99;
+const MAX_UTC_OFFSET_SECONDS = 14 * 3600;
 
 const variablesSchema = z.object({
   wind_speed_10m: columnSchema,
@@ -39,7 +40,8 @@ export const WEATHER_VARIABLES = Object.keys(variablesSchema.shape);
 const windUnitSchema = z.enum(['kn', 'undefined']);
 
 const responseSchema = z.object({
-  timezone: timeZoneSchema,
+  timezone: z.string(),
+  utc_offset_seconds: z.int().min(-MAX_UTC_OFFSET_SECONDS).max(MAX_UTC_OFFSET_SECONDS),
   hourly_units: z.object({
     wind_speed_10m: windUnitSchema,
     wind_gusts_10m: windUnitSchema.optional(),
@@ -78,6 +80,13 @@ function buildSunTimes(sunrises: Column, sunsets: Column): SunTimes[] {
   });
 }
 
+/** Returns the fixed offset, such as "+02:00", if the phone's zone database lacks `timeZone`. */
+function resolveTimeZone(timeZone: string, offsetSeconds: number): string {
+  if (timeZoneSchema.safeParse(timeZone).success) return timeZone;
+  const hoursAndMinutes = new Date(Math.abs(offsetSeconds) * 1000).toISOString().slice(11, 16);
+  return `${offsetSeconds < 0 ? '-' : '+'}${hoursAndMinutes}`;
+}
+
 /** Converts a /v1/forecast body. Returns null when the model does not cover the position. */
 export function parseWeatherResponse(text: string): WeatherSeries | null {
   const response = parseHourlyResponse(text, responseSchema);
@@ -89,7 +98,7 @@ export function parseWeatherResponse(text: string): WeatherSeries | null {
 
   const sunTimes = buildSunTimes(daily.sunrise, daily.sunset);
   return {
-    timeZone: response.timezone,
+    timeZone: resolveTimeZone(response.timezone, response.utc_offset_seconds),
     startTime: hourly.time,
     windKt,
     dirDeg: sanitizeBearingColumn(hourly.wind_direction_10m),
