@@ -6,6 +6,8 @@ import type { ForecastProvider } from '@/services/forecast-provider';
 import { createConstantForecastProvider } from '../fakes/constant-forecast-provider';
 import { buildSpot, TEST_NOW } from '../helpers/builders';
 import { advanceTime, renderApp } from '../helpers/render-app';
+import { renderCommunity } from '../helpers/render-community';
+import { buildReport } from '../helpers/report-builders';
 
 async function renderSpot(url: string, forecast: ForecastProvider, spot = buildSpot()) {
   const view = await renderApp({ url, spots: [spot], services: { forecast } });
@@ -16,6 +18,26 @@ async function renderSpot(url: string, forecast: ForecastProvider, spot = buildS
 test('an hour without gusts has no verdict', async () => {
   await renderSpot('/', createConstantForecastProvider({ gustKt: null }));
   expect(screen.getByText('Kitesurf · No data')).toBeOnTheScreen();
+});
+
+describe('a rider report over the gust limit', () => {
+  async function renderWithReport(url: string) {
+    const services = { forecast: createConstantForecastProvider() };
+    await renderCommunity([buildReport({ windKt: 45, gustKt: 60 })], { url, services });
+    await advanceTime(100);
+  }
+
+  test("leaves the card's verdict at Go", async () => {
+    await renderWithReport('/');
+    expect(await screen.findByText(/Report just now$/)).toBeOnTheScreen();
+    expect(screen.getByText('Kitesurf · Go')).toBeOnTheScreen();
+  });
+
+  test('leaves the current hour on Forecast at Go', async () => {
+    await renderWithReport('/forecast');
+    expect(await screen.findByTestId('report-row')).toHaveTextContent(/45.*60/);
+    expect(screen.getAllByTestId('hour-row')[0]).toHaveAccessibleName(/^12:00.*, Go$/);
+  });
 });
 
 test('Forecast names a safety stop on a Go day', async () => {
