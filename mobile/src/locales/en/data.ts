@@ -112,7 +112,7 @@ export const data = {
       },
       assistant: {
         title: 'Assistant',
-        text: 'Only when you tap “Summarise my day”, the AI provider you chose gets your key, your language and an outline: how many parts the summary has, and which are about a favourite. It gets no names, coordinates, forecasts, verdicts, notes or sessions.',
+        text: 'Only when you tap “Summarise my day”, the AI provider you chose gets your key, your language and an outline: how many parts the summary has, and which are about a favourite. It gets no names, coordinates, forecasts, verdicts, notes or sessions. Your phone’s speech engine reads the summary, and may send its text to an online voice.',
       },
       sharing: {
         title: 'Sharing and the calendar',

@@ -117,7 +117,7 @@ export const data: typeof english = {
       },
       assistant: {
         title: 'Assistant',
-        text: 'Seulement quand vous touchez «\u00A0Résumer ma journée\u00A0», le fournisseur d’IA choisi reçoit votre clé, votre langue et le plan du résumé\u00A0: le nombre de parties, et celles qui portent sur un favori. Il ne reçoit ni noms, ni coordonnées, ni prévisions, ni verdicts, ni notes, ni sessions.',
+        text: 'Seulement quand vous touchez «\u00A0Résumer ma journée\u00A0», le fournisseur d’IA choisi reçoit votre clé, votre langue et le plan du résumé\u00A0: le nombre de parties, et celles qui portent sur un favori. Il ne reçoit ni noms, ni coordonnées, ni prévisions, ni verdicts, ni notes, ni sessions. La synthèse vocale du téléphone lit le résumé, et peut envoyer son texte à une voix en ligne.',
       },
       sharing: {
         title: 'Partage et agenda',
