@@ -12,7 +12,7 @@ GSHHG_LAND_LEVEL = 1
 HALF_WIDTH_DEG = 0.004
 CELL_DEG = 1
 # Reclaimed land also differs between the sources, but much of its outline is on the sea.
-MAX_SHARE_ON_SEA = 0.1
+MAX_FRACTION_ON_SEA = 0.1
 
 
 def find_cores(land, gshhg_land, west, south, east, north):
@@ -42,9 +42,9 @@ def join_polygons(polygons):
     return shapely.union_all(get_polygons(shapely.make_valid(simplified)))
 
 
-def get_share_on_sea(lagoon, land_index):
-    surroundings = lagoon.buffer(HALF_WIDTH_DEG / 2).exterior
-    points = shapely.line_interpolate_point(surroundings, np.linspace(0, 1, 200), normalized=True)
+def get_fraction_on_sea(lagoon, land_index):
+    buffer_ring = lagoon.buffer(HALF_WIDTH_DEG / 2).exterior
+    points = shapely.line_interpolate_point(buffer_ring, np.linspace(0, 1, 200), normalized=True)
     land = land_index.geometries[land_index.query(lagoon)]
     return 1 - shapely.contains(land[:, np.newaxis], points).any(axis=0).mean()
 
@@ -58,5 +58,5 @@ def find_lagoons(land, south_deg, north_deg):
     return [
         lagoon
         for lagoon in candidates[get_area_km2(candidates) >= MIN_LAKE_KM2]
-        if get_share_on_sea(lagoon, land_index) <= MAX_SHARE_ON_SEA
+        if get_fraction_on_sea(lagoon, land_index) <= MAX_FRACTION_ON_SEA
     ]

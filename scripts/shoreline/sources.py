@@ -10,8 +10,8 @@ DEGREE_KM = 111.195
 MIN_LAND_KM2 = 1
 MIN_ISLET_KM2 = 0.04
 MIN_LAKE_KM2 = 10
-# A lake of which a smaller share lies on OpenStreetMap's land is already part of its sea.
-MIN_LAKE_SHARE_ON_LAND = 0.7
+# A lake of which a smaller fraction lies on OpenStreetMap's land is already part of its sea.
+MIN_LAKE_FRACTION_ON_LAND = 0.7
 # Lake outlines are rough, so they are kept this far from the sea's outline.
 SEA_MARGIN_DEG = 0.002
 GSHHG_LAKE_LEVEL = 2
@@ -62,7 +62,7 @@ def clip_to_land(lake, land):
         return lake
     bounds = lake.envelope.buffer(2 * SEA_MARGIN_DEG).bounds
     nearby_land = shapely.union_all(shapely.make_valid(shapely.clip_by_rect(land, *bounds)))
-    if lake.intersection(nearby_land).area < MIN_LAKE_SHARE_ON_LAND * lake.area:
+    if lake.intersection(nearby_land).area < MIN_LAKE_FRACTION_ON_LAND * lake.area:
         return None
     return lake.intersection(nearby_land.buffer(-SEA_MARGIN_DEG))
 

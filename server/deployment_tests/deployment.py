@@ -1,11 +1,10 @@
 """Run the documented processes behind deploy/nginx.conf, with other ports and paths."""
 
 import os
-import socket
 import ssl
 import subprocess
 from collections.abc import Iterator
-from contextlib import ExitStack, contextmanager, suppress
+from contextlib import contextmanager, suppress
 from dataclasses import dataclass
 from pathlib import Path
 from signal import SIGKILL
@@ -15,6 +14,7 @@ from websockets.sync.client import ClientConnection, connect
 
 from deployment_tests.documentation import apply_replacements, read_command
 from tests.polling import TIMEOUT_SECONDS, wait_until
+from tests.ports import find_free_ports
 
 CLIENT_ADDRESS = "127.0.0.2"
 CERTIFICATE_COMMAND = (
@@ -125,11 +125,3 @@ class Deployment:
                 stderr=subprocess.STDOUT,
                 start_new_session=True,
             )
-
-
-def find_free_ports(count: int) -> list[int]:
-    with ExitStack() as stack:
-        sockets = [
-            stack.enter_context(socket.create_server(("127.0.0.1", 0))) for _ in range(count)
-        ]
-        return [server_socket.getsockname()[1] for server_socket in sockets]

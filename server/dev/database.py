@@ -1,11 +1,17 @@
 """Create, migrate and drop the development and test databases."""
 
+import sys
+from collections.abc import Iterator
+from contextlib import contextmanager
 from pathlib import Path
+from uuid import uuid4
 
 from alembic import command
 from alembic.config import Config
-from sqlalchemy import URL, NullPool, create_engine
+from sqlalchemy import URL, NullPool, create_engine, make_url
 from sqlalchemy.exc import OperationalError
+
+from dev.settings import DevSettings
 
 PYPROJECT_PATH = Path(__file__).resolve().parent.parent / "pyproject.toml"
 
@@ -20,8 +26,18 @@ def prepare_database(database_url: URL, revision: str = "head") -> None:
     command.upgrade(create_alembic_config(database_url), revision)
 
 
-def drop_database(database_url: URL) -> None:
-    _execute_ddl(database_url, "DROP DATABASE {name}")
+@contextmanager
+def create_temporary_database(revision: str = "head") -> Iterator[URL]:
+    """Yield the URL of a new database at `revision` on the development server, then drop it."""
+    url = make_url(str(DevSettings().database_url)).set(database=f"shorecall_test_{uuid4().hex}")
+    try:
+        prepare_database(url, revision)
+    except OperationalError as error:
+        sys.exit(format_connection_error(url, error))
+    try:
+        yield url
+    finally:
+        _execute_ddl(url, "DROP DATABASE {name}")
 
 
 def format_connection_error(database_url: URL, error: OperationalError) -> str:

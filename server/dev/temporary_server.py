@@ -4,40 +4,30 @@ import os
 import signal
 import socket
 import sys
-from uuid import uuid4
 
 import uvicorn
-from sqlalchemy import make_url
-from sqlalchemy.exc import OperationalError
 
-from dev.database import drop_database, format_connection_error, prepare_database
-from dev.settings import DevSettings, build_environment
+from dev.database import (
+    create_temporary_database,
+)
+from dev.settings import build_environment
 
 
 def main() -> None:
-    settings = DevSettings()
-    name = f"shorecall_test_{uuid4().hex}"
-    database_url = make_url(str(settings.database_url)).set(database=name)
-    try:
-        prepare_database(database_url)
-    except OperationalError as error:
-        sys.exit(format_connection_error(database_url, error))
-
-    os.environ.update(build_environment(database_url))
-    os.environ["CORS_ORIGINS"] = '["*"]'
-    # Uvicorn raises SIGTERM again after its shutdown. The default action would skip `finally`.
+    # Uvicorn raises SIGTERM again after its shutdown. The default action would leave the database.
     signal.signal(signal.SIGTERM, lambda *_: sys.exit())
-    try:
+    with (
+        create_temporary_database() as database_url,
+        socket.create_server(("127.0.0.1", 0)) as server_socket,
+    ):
+        os.environ.update(build_environment(database_url), CORS_ORIGINS='["*"]')
         config = uvicorn.Config(
             "shorecall_server.app:create_app", factory=True, log_level="warning"
         )
         config.load()
-        with socket.create_server(("127.0.0.1", 0)) as server_socket:
-            port = server_socket.getsockname()[1]
-            print(f"Listening on http://127.0.0.1:{port} with database {name}", flush=True)
-            uvicorn.Server(config).run(sockets=[server_socket])
-    finally:
-        drop_database(database_url)
+        url = f"http://127.0.0.1:{server_socket.getsockname()[1]}"
+        print(f"Listening on {url} with database {database_url.database}", flush=True)
+        uvicorn.Server(config).run(sockets=[server_socket])
 
 
 if __name__ == "__main__":

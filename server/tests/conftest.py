@@ -1,4 +1,3 @@
-import socket
 from collections.abc import Iterator
 from contextlib import ExitStack
 from pathlib import Path
@@ -6,15 +5,17 @@ from uuid import uuid4
 
 import pytest
 from fastapi.testclient import TestClient
-from sqlalchemy import URL, Engine, delete, make_url
-from sqlalchemy.exc import OperationalError
+from sqlalchemy import URL, Engine, delete
 
-from dev.database import drop_database, format_connection_error, prepare_database
+from dev.database import (
+    create_temporary_database,
+)
 from dev.settings import DevSettings, build_environment
 from shorecall_server.app import create_app
 from shorecall_server.database import create_database_engine
 from shorecall_server.reports.models import RateLimitRecord, ReportRecord
 from shorecall_server.settings import Settings
+from tests.ports import find_free_ports
 from tests.tcp_proxy import TcpProxy, run_tcp_proxy
 from tests.workers import StartWorker, Worker, run_worker
 
@@ -22,13 +23,11 @@ from tests.workers import StartWorker, Worker, run_worker
 @pytest.fixture(scope="session")
 def database_url() -> Iterator[URL]:
     """A temporary database on the development MySQL server, built from the migrations."""
-    url = make_url(str(DevSettings().database_url)).set(database=f"shorecall_test_{uuid4().hex}")
     try:
-        prepare_database(url)
-    except OperationalError as error:
-        pytest.exit(format_connection_error(url, error), pytest.ExitCode.TESTS_FAILED)
-    yield url
-    drop_database(url)
+        with create_temporary_database() as url:
+            yield url
+    except SystemExit as error:
+        pytest.exit(str(error), pytest.ExitCode.TESTS_FAILED)
 
 
 @pytest.fixture
@@ -68,10 +67,7 @@ def redis_proxy(settings: Settings) -> Iterator[TcpProxy]:
 @pytest.fixture
 def closed_port() -> int:
     """A loopback port that refuses connections."""
-    with socket.socket() as temporary_socket:
-        temporary_socket.bind(("127.0.0.1", 0))
-        port: int = temporary_socket.getsockname()[1]
-    return port
+    return find_free_ports(1)[0]
 
 
 @pytest.fixture

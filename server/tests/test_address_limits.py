@@ -25,7 +25,7 @@ from shorecall_server.settings import Settings
 from tests.reports.factories import build_body
 
 SPOT_KEYS = [f"47.{index:03}_-2.760" for index in range(100)]
-CLUB_PHONE_COUNT = 50
+CLIENT_COUNT = 50
 MAX_ATTEMPT_COUNT = 300
 ADDRESS = "192.0.2.1"
 
@@ -132,7 +132,7 @@ def test_closed_socket_no_longer_counts(settings: Settings) -> None:
                 subscribe_to_spots(websocket, key_count=1)
 
 
-def test_refuses_read_that_waits_too_long(
+def test_refuses_read_after_queue_timeout(
     settings: Settings, monkeypatch: pytest.MonkeyPatch
 ) -> None:
     monkeypatch.setattr(address_limits, "QUEUE_TIMEOUT_SECONDS", 0.01)
@@ -155,9 +155,9 @@ def test_bounds_tracked_addresses(settings: Settings) -> None:
     assert limits.get_quota.cache_info().currsize == MAX_ADDRESS_COUNT
 
 
-def test_serves_club_that_opens_the_app_at_once(client: TestClient) -> None:
+def test_serves_50_connected_clients_of_one_address(client: TestClient) -> None:
     with ExitStack() as stack:
-        for _ in range(CLUB_PHONE_COUNT):
+        for _ in range(CLIENT_COUNT):
             assert read_reports(client, key_count=30).status_code == 200
             subscribe_to_spots(stack.enter_context(client.websocket_connect("/reports/live")), 30)
             assert read_reports(client, key_count=30).status_code == 200

@@ -18,7 +18,7 @@ from tests.reports.factories import build_body
 from tests.workers import StartWorker, Worker, run_worker
 
 SPOT_KEY = "47.651_-2.763"
-PAYLOAD_FIELDS = {"spotKey": SPOT_KEY, "comment": "private-comment", "deviceTag": "private-tag"}
+PRIVATE_FIELDS = {"spotKey": SPOT_KEY, "comment": "private-comment", "deviceTag": "private-tag"}
 PRIVATE_PATTERN = re.compile(r"private-|47\.651|2\.763")
 
 
@@ -34,7 +34,7 @@ def create_failing_app() -> FastAPI:
 
 def send_requests(worker: Worker) -> list[int]:
     """Send valid and invalid requests, and return their status codes."""
-    payload = build_body(**PAYLOAD_FIELDS)
+    payload = build_body(**PRIVATE_FIELDS)
     with httpx2.Client(base_url=worker.url, trust_env=False) as client:
         responses = [
             client.post("/reports", json=payload),

@@ -1,12 +1,15 @@
 from collections.abc import Iterator
-from uuid import uuid4
 
 import pytest
 from alembic import command
 from fastapi.testclient import TestClient
 from sqlalchemy import URL, NullPool, create_engine, text
 
-from dev.database import create_alembic_config, drop_database, prepare_database
+from dev.database import (
+    create_alembic_config,
+    create_temporary_database,
+    prepare_database,
+)
 from dev.settings import DevSettings
 from shorecall_server.app import create_app
 from shorecall_server.reports.service import get_current_time
@@ -16,11 +19,9 @@ FIRST_REVISION = "7c1e5a90b3d4"
 
 
 @pytest.fixture
-def first_revision_url(database_url: URL) -> Iterator[URL]:
-    url = database_url.set(database=f"shorecall_test_{uuid4().hex}")
-    prepare_database(url, FIRST_REVISION)
-    yield url
-    drop_database(url)
+def first_revision_url() -> Iterator[URL]:
+    with create_temporary_database(FIRST_REVISION) as url:
+        yield url
 
 
 def test_models_match_migrations(database_url: URL) -> None:
@@ -28,7 +29,7 @@ def test_models_match_migrations(database_url: URL) -> None:
     command.check(create_alembic_config(database_url))
 
 
-def test_reports_of_first_revision_migrate_whole(first_revision_url: URL) -> None:
+def test_reports_of_first_revision_migrate_without_data_loss(first_revision_url: URL) -> None:
     now = get_current_time().replace(microsecond=123000)
     with create_engine(first_revision_url, poolclass=NullPool).begin() as connection:
         connection.execute(

@@ -77,7 +77,7 @@ def wait_for_status(responses: list[httpx2.Response], status_code: int, count: i
     )
 
 
-def check_subscription(worker: Worker) -> bool:
+def can_subscribe(worker: Worker) -> bool:
     try:
         with open_subscription(worker, SPOT_KEY):
             return True
@@ -130,10 +130,10 @@ def test_resumes_live_updates_when_redis_returns(
     worker: Worker, http_client: httpx2.Client, redis_proxy: TcpProxy
 ) -> None:
     redis_proxy.outage = "disconnected"
-    wait_until(lambda: not check_subscription(worker), "a refused subscription")
+    wait_until(lambda: not can_subscribe(worker), "a refused subscription")
 
     redis_proxy.outage = None
-    wait_until(lambda: check_subscription(worker), "a confirmed subscription")
+    wait_until(lambda: can_subscribe(worker), "a confirmed subscription")
 
     with open_subscription(worker, SPOT_KEY) as connection:
         report = post_report(http_client).json()

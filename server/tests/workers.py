@@ -1,7 +1,6 @@
 """Run the API in real uvicorn processes."""
 
 import os
-import socket
 import subprocess
 import sys
 import time
@@ -11,6 +10,9 @@ from pathlib import Path
 from typing import NamedTuple, Protocol
 
 import httpx2
+
+from tests.polling import POLL_INTERVAL_SECONDS
+from tests.ports import find_free_ports
 
 SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
 STARTUP_TIMEOUT_SECONDS = 60
@@ -35,8 +37,7 @@ def run_worker(
     options: tuple[str, ...] = (),
 ) -> Iterator[Worker]:
     """Run one worker on a free loopback port. Its stdout and stderr go to `log_path`."""
-    with socket.create_server(("127.0.0.1", 0)) as temporary_socket:
-        port = temporary_socket.getsockname()[1]
+    [port] = find_free_ports(1)
     command = [sys.executable, "-m", "uvicorn", "--factory", factory, f"--port={port}", *options]
     with (
         log_path.open("w") as log_file,
@@ -63,7 +64,7 @@ def _wait_until_listening(worker: Worker, process: subprocess.Popen[bytes]) -> N
             try:
                 client.get(f"{worker.url}/health")
             except httpx2.ConnectError:
-                time.sleep(0.05)
+                time.sleep(POLL_INTERVAL_SECONDS)
             else:
                 return
     raise RuntimeError(f"uvicorn did not listen on {worker.url}:\n{worker.log_path.read_text()}")

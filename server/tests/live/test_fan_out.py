@@ -1,28 +1,13 @@
-from datetime import UTC, datetime
-
 import httpx2
 import pytest
 from websockets import ConnectionClosed
 
 from shorecall_server.live.client import MAX_QUEUED_MESSAGES
-from shorecall_server.live.messages import ReportMessage
-from shorecall_server.redis_client import create_redis_client
-from shorecall_server.reports.schemas import Report
 from shorecall_server.settings import Settings
+from tests.live.messages import publish_payload, serialize_report
 from tests.live.sockets import open_subscription, receive_message
 from tests.reports.factories import SPOT_KEY, build_body
 from tests.workers import StartWorker
-
-
-def publish_payload(settings: Settings, payload: str) -> None:
-    with create_redis_client(str(settings.redis_url)) as redis_client:
-        redis_client.publish(f"{settings.redis_namespace}:reports", payload)
-
-
-def serialize_report(report_id: int, comment: str = "") -> str:
-    fields = {"id": report_id, "comment": comment, "createdAt": datetime.now(UTC)}
-    report = Report.model_validate(build_body(spotKey=SPOT_KEY, isDisputed=False) | fields)
-    return ReportMessage(report=report).model_dump_json()
 
 
 def test_delivers_report_posted_to_another_worker(start_worker: StartWorker) -> None:

@@ -5,20 +5,20 @@ from pathlib import Path
 
 from sqlalchemy import URL
 
+from deployment_tests.documentation import read_command
 from dev.settings import build_environment
 from shorecall_server.live.client import MAX_QUEUED_MESSAGES
 from shorecall_server.settings import Settings
+from tests.live.messages import publish_payload, serialize_report
 from tests.live.sockets import open_subscription, receive_message
-from tests.live.test_fan_out import publish_payload, serialize_report
 from tests.polling import wait_until
 from tests.reports.factories import SPOT_KEY
-from tests.workers import SERVER_DIRECTORY, run_worker
+from tests.workers import run_worker
 
 
 def read_documented_options() -> tuple[str, ...]:
     """Return the WebSocket and timeout options of the uvicorn command in docs/server.md."""
-    text = (SERVER_DIRECTORY.parent / "docs/server.md").read_text().replace("\\\n", " ")
-    [command] = re.findall(r"uvicorn --factory .*", text)
+    command = " ".join(read_command("uvicorn"))
     options = re.findall(r"(--(?:ws|timeout)-\S+) (\S+)", command)
     return tuple(f"{name}={value}" for name, value in options)
 

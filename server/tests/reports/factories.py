@@ -12,6 +12,7 @@ from shorecall_server.reports.schemas import ReportCreate
 from shorecall_server.reports.service import get_current_time
 
 SPOT_KEY = "47.650_-2.760"
+JSON_HEADERS = {"Content-Type": "application/json"}
 
 
 def build_body(**overrides: object) -> dict[str, object]:

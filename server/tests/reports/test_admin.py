@@ -1,29 +1,15 @@
-import os
-import subprocess
-import sys
-
 import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy import URL
 
 from dev.settings import build_environment
+from tests.reports.admin import run_admin
 from tests.reports.factories import SPOT_KEY, build_body, fetch_ids, flag_report, post_report_id
-from tests.workers import SERVER_DIRECTORY
 
 
 @pytest.fixture
 def environment(database_url: URL) -> dict[str, str]:
     return build_environment(database_url)
-
-
-def run_admin(environment: dict[str, str], *arguments: str) -> subprocess.CompletedProcess[str]:
-    return subprocess.run(
-        [sys.executable, "-m", "shorecall_server.admin", *arguments],
-        cwd=SERVER_DIRECTORY,
-        env=os.environ | environment,
-        capture_output=True,
-        text=True,
-    )
 
 
 def test_lists_flagged_reports_by_flag_count(

@@ -12,9 +12,7 @@ from shorecall_server.app import create_app
 from shorecall_server.reports import repository
 from shorecall_server.reports.service import get_current_time
 from shorecall_server.settings import Settings
-from tests.reports.factories import SPOT_KEY, build_body, fetch_reports
-
-JSON_HEADERS = {"Content-Type": "application/json"}
+from tests.reports.factories import JSON_HEADERS, SPOT_KEY, build_body, fetch_reports
 
 
 def test_returns_201_with_report_and_without_device_tag(client: TestClient) -> None:

@@ -14,7 +14,7 @@ from tests.reports.factories import SPOT_KEY, fetch_ids, insert_reports
 ROW_COUNT = 20_000
 # In a cell of the scattered reports, but south of all of them.
 EMPTY_KEY = "47.605_-2.760"
-QUIET_KEY = "43.150_6.150"
+SPARSE_KEY = "43.150_6.150"
 
 
 @pytest.fixture
@@ -43,11 +43,11 @@ def test_bounds_rows_read(engine: Engine) -> None:
 
 
 @pytest.mark.usefixtures("scattered_reports")
-def test_lists_all_reports_of_quiet_spot(client: TestClient, engine: Engine) -> None:
-    quiet_ids = insert_reports(engine, ["43.151_6.150"] * 3, age_minutes=170)
+def test_lists_all_reports_of_sparse_spot(client: TestClient, engine: Engine) -> None:
+    sparse_ids = insert_reports(engine, ["43.151_6.150"] * 3, age_minutes=170)
     insert_reports(engine, ["43.199_6.199"])
 
-    assert fetch_ids(client, SPOT_KEY, QUIET_KEY, radiusKm=2)[-3:] == quiet_ids[::-1]
+    assert fetch_ids(client, SPOT_KEY, SPARSE_KEY, radiusKm=2)[-3:] == sparse_ids[::-1]
 
 
 @pytest.mark.usefixtures("scattered_reports")
@@ -57,11 +57,11 @@ def test_lists_old_report_of_exact_key(client: TestClient, engine: Engine) -> No
     assert fetch_ids(client, EMPTY_KEY) == expected_ids
 
 
-def test_fills_response_from_busy_spot_beside_quiet_spots(
+def test_fills_response_from_dense_spot_beside_sparse_spots(
     client: TestClient, engine: Engine
 ) -> None:
-    quiet_keys = [f"{latitude}.050_0.050" for latitude in range(50)]
-    quiet_ids = insert_reports(engine, quiet_keys, age_minutes=60)
-    busy_ids = insert_reports(engine, [SPOT_KEY] * 450)
+    sparse_keys = [f"{latitude}.050_0.050" for latitude in range(50)]
+    sparse_ids = insert_reports(engine, sparse_keys, age_minutes=60)
+    dense_ids = insert_reports(engine, [SPOT_KEY] * 450)
 
-    assert fetch_ids(client, SPOT_KEY, *quiet_keys) == (quiet_ids + busy_ids[-150:])[::-1]
+    assert fetch_ids(client, SPOT_KEY, *sparse_keys) == (sparse_ids + dense_ids[-150:])[::-1]

@@ -91,7 +91,7 @@ def test_flood_of_10_areas_leaves_5_posts_to_other_area(
     assert post_reports(client, FLOOD_ADDRESS, [SPOT_KEY] * 6) == [201] * 5 + [429]
 
 
-def test_posts_in_other_areas_never_use_up_limit(client: TestClient, settings: Settings) -> None:
+def test_posts_in_other_areas_never_exhaust_limit(client: TestClient, settings: Settings) -> None:
     settings.address_posts_per_hour = 1
 
     statuses = post_reports(client, "203.0.113.7", DISTANT_KEYS[:12])

@@ -93,25 +93,27 @@ def test_returns_newest_200_reports(client: TestClient, engine: Engine) -> None:
     assert fetch_ids(client, SPOT_KEY) == ids[::-1][:200]
 
 
-@pytest.mark.parametrize("busy_keys", [[SPOT_KEY] * 230, generate_adjacent_keys(230)])
-def test_busy_spot_does_not_displace_reports_of_other_spot(
-    client: TestClient, engine: Engine, busy_keys: list[str]
+@pytest.mark.parametrize("dense_keys", [[SPOT_KEY] * 230, generate_adjacent_keys(230)])
+def test_dense_spot_does_not_displace_reports_of_other_spot(
+    client: TestClient, engine: Engine, dense_keys: list[str]
 ) -> None:
     other_ids = insert_reports(engine, [DISTANT_KEY], age_minutes=160)
     other_ids += insert_reports(engine, [DISTANT_KEY], age_minutes=170)
-    busy_ids = insert_reports(engine, busy_keys)
+    dense_ids = insert_reports(engine, dense_keys)
 
-    assert fetch_ids(client, SPOT_KEY, DISTANT_KEY, radiusKm=2) == busy_ids[::-1][:198] + other_ids
+    assert fetch_ids(client, SPOT_KEY, DISTANT_KEY, radiusKm=2) == dense_ids[::-1][:198] + other_ids
 
 
-def test_busy_key_does_not_displace_other_key_in_radius(client: TestClient, engine: Engine) -> None:
+def test_dense_key_does_not_displace_other_key_in_radius(
+    client: TestClient, engine: Engine
+) -> None:
     other_ids = insert_reports(engine, [KEY_AT_1900_M], age_minutes=160)
-    busy_ids = insert_reports(engine, [SPOT_KEY] * 230)
+    dense_ids = insert_reports(engine, [SPOT_KEY] * 230)
 
-    assert fetch_ids(client, SPOT_KEY, radiusKm=2) == busy_ids[::-1][:199] + other_ids
+    assert fetch_ids(client, SPOT_KEY, radiusKm=2) == dense_ids[::-1][:199] + other_ids
 
 
-def test_busy_spot_outside_radius_does_not_affect_result(
+def test_dense_spot_outside_radius_does_not_affect_result(
     client: TestClient, engine: Engine
 ) -> None:
     insert_reports(engine, [KEY_AT_2100_M] * 230)

@@ -7,8 +7,8 @@ from sqlalchemy import URL
 
 from dev.settings import build_environment
 from tests.live.sockets import open_subscription, receive_message
+from tests.reports.admin import run_admin
 from tests.reports.factories import SPOT_KEY, post_report_id
-from tests.reports.test_admin import run_admin
 from tests.workers import StartWorker
 
 

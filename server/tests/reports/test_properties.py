@@ -6,7 +6,7 @@ from hypothesis import strategies as st
 
 from shorecall_server.reports.geo import Position, compute_cell, list_cells
 from tests.distance import compute_distance_km
-from tests.reports.factories import SPOT_KEY, build_body, fetch_reports
+from tests.reports.factories import JSON_HEADERS, SPOT_KEY, build_body, fetch_reports
 
 # derandomize seeds each test from its source. The examples of one test share a client.
 SEEDED_SETTINGS = settings(
@@ -38,9 +38,7 @@ def test_post_returns_no_5xx_for_any_field_value(
 ) -> None:
     content = json.dumps(build_body(**overrides))
 
-    response = client.post(
-        "/reports", content=content, headers={"Content-Type": "application/json"}
-    )
+    response = client.post("/reports", content=content, headers=JSON_HEADERS)
 
     assert response.status_code in {201, 400, 413, 429}
 

@@ -12,6 +12,7 @@ from shorecall_server.database import Base
 from shorecall_server.reports import service
 from shorecall_server.reports.identifiers import normalize_address
 from shorecall_server.settings import Settings
+from tests.polling import TIMEOUT_SECONDS
 from tests.reports.factories import SPOT_KEY, build_body, fetch_ids
 from tests.workers import StartWorker, Worker
 
@@ -38,7 +39,7 @@ def post_report(client: Client, **overrides: object) -> int:
 def post_concurrently(workers: list[Worker], bodies: list[dict[str, object]]) -> Counter[int]:
     barrier = Barrier(len(bodies))
     with (
-        Client(timeout=30, limits=Limits(max_keepalive_connections=0)) as client,
+        Client(timeout=TIMEOUT_SECONDS, limits=Limits(max_keepalive_connections=0)) as client,
         ThreadPoolExecutor(len(bodies)) as executor,
     ):
 
@@ -51,7 +52,7 @@ def post_concurrently(workers: list[Worker], bodies: list[dict[str, object]]) ->
 
 
 def post_with_forwarded_for(worker: Worker, header_values: list[str]) -> list[int]:
-    with Client(base_url=worker.url, timeout=30) as client:
+    with Client(base_url=worker.url, timeout=TIMEOUT_SECONDS) as client:
         return [
             client.post(
                 "/reports", json=build_body(), headers={"X-Forwarded-For": value}
