@@ -1,7 +1,7 @@
 import type { ForecastHour } from '@/domain/forecast/forecast';
 import { listDayOutlooks } from '@/domain/planner/day-outlook';
 import { ALL_DAY, isFreeHour } from '@/domain/planner/free-hours';
-import { findMainLimitingFactor } from '@/domain/planner/limiting-factors';
+import { findLimitingFactor, findMainLimitingFactor } from '@/domain/planner/limiting-factors';
 import {
   findNextWindow,
   listWindows,
@@ -12,7 +12,13 @@ import { rankWindows, pickBestWindows } from '@/domain/planner/ranking';
 import { buildSpotPlan } from '@/domain/planner/spot-plan';
 import { DAY_MS, HOUR_MS } from '@/domain/time';
 
-import { buildActivity, buildConditions, buildSpot, TEST_NOW } from '../helpers/builders';
+import {
+  buildActivity,
+  buildConditions,
+  buildHour,
+  buildSpot,
+  TEST_NOW,
+} from '../helpers/builders';
 import { buildHourlyForecast, buildPlannerRow, buildWindForecast } from './planner-fixtures';
 
 const OPTIONS = { now: TEST_NOW };
@@ -174,6 +180,12 @@ test('the compared spots are those with a window that models could make likely',
     ['0', '1'],
     ['0', '1', '2'],
   ]);
+});
+
+test('for surf, a flat sea is the limiting factor before an onshore wind', () => {
+  const hour = buildHour({ windKt: 15, gustKt: 18, swellM: 0.1, surfHeightM: 0.1 });
+  const activity = buildActivity({ sport: 'surf' });
+  expect(findLimitingFactor([hour], activity, buildConditions())).toBe('swellLow');
 });
 
 describe('findMainLimitingFactor', () => {

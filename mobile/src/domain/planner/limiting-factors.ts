@@ -9,18 +9,22 @@ import type { PlannerRow } from './planner';
 export type LimitingFactor =
   Exclude<CheckName, 'wind' | 'swell'> | `${'wind' | 'swell'}${'Low' | 'High'}` | 'noData';
 
+/** The order breaks ties, and surf depends on swell before wind. */
+const SURF_CHECK_NAMES = [...new Set<CheckName>(['swell', ...CHECK_NAMES])];
+
 function listHourFactors(hour: ForecastHour, activity: Activity, conditions: SpotConditions) {
   const verdict = computeVerdict(hour, activity, conditions);
   // Darkness recurs every day, so an hour that it rules out explains nothing.
   if (verdict.daylight === 'fail') return [];
   if (verdict.level === 'noData') return ['noData' as const];
-  return CHECK_NAMES.filter((check) => isOutOfLimits(verdict[check])).map(
-    (check): LimitingFactor => {
+  const checks = activity.sport === 'surf' ? SURF_CHECK_NAMES : CHECK_NAMES;
+  return checks
+    .filter((check) => isOutOfLimits(verdict[check]))
+    .map((check): LimitingFactor => {
       if (check === 'wind') return (hour.windKt ?? 0) < activity.windMinKt ? 'windLow' : 'windHigh';
       if (check !== 'swell') return check;
       return (hour.swellM ?? 0) > (activity.swellMaxM ?? Infinity) ? 'swellHigh' : 'swellLow';
-    },
-  );
+    });
 }
 
 /** On a tie, returns the first to occur. */
