@@ -21,6 +21,19 @@ async function logSession(page: Page, date: string, rating: number): Promise<voi
   await getButton(page, 'Save session').click();
 }
 
+test("a session's header shows the whole of a long spot name", async ({ page }) => {
+  const spot = buildSpot({ name: 'Gâvres, Grande Plage côté océan' });
+  await openApp(page, { url: '/log/session-1', spots: [spot], sessions: [buildSession()] });
+
+  const isClipped = await page
+    .getByRole('heading', { name: spot.name })
+    .evaluate(
+      (title) =>
+        title.scrollWidth > title.clientWidth || title.scrollHeight > title.clientHeight + 1,
+    );
+  expect(isClipped).toBe(false);
+});
+
 test('acceptance 10: a session saves a snapshot, and a comparison shows both winds', async ({
   page,
 }) => {

@@ -47,7 +47,14 @@ export function Screen({ title, headerLeft, headerRight, children }: ScreenProps
 
 export function HeaderTitle({ title }: { title: string }) {
   return (
-    <AppText variant="title" role="heading" numberOfLines={1} isDense style={styles.titleText}>
+    <AppText
+      variant="title"
+      role="heading"
+      numberOfLines={2}
+      isCentered
+      isDense
+      style={styles.titleText}
+    >
       {title}
     </AppText>
   );
