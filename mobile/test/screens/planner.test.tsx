@@ -159,6 +159,13 @@ test('an activity that no spot has is explained', async () => {
   expect(screen.getByText('No spot for Kayak')).toBeOnTheScreen();
 });
 
+test('an activity that no spot has can be added to the saved spots', async () => {
+  await renderPlanner();
+  await selectActivity('Kayak');
+  fireEvent.press(screen.getByRole('button', { name: 'Choose spots' }));
+  expect(await screen.findByText('Where do you want a verdict for Kayak?')).toBeOnTheScreen();
+});
+
 test('without spots, the planner offers to add one', async () => {
   await renderPlanner({ spots: [] });
   expect(screen.getByRole('button', { name: 'Add a spot' })).toBeOnTheScreen();

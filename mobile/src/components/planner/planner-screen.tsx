@@ -128,7 +128,7 @@ function ActivityPlanner({ spots, activities, activity }: ActivityPlannerProps) 
         icon="location"
         title={t('planner.noSpotForActivity.title', { activity: formatActivityName(activity) })}
         message={t('planner.noSpotForActivity.message')}
-        action={{ label: t('spots.add'), onPress: openSpotForm }}
+        action={{ label: t('planner.noSpotForActivity.action'), onPress: () => router.push(`/activity/spots/${activity.id}`) }}
       />
     );
   }

@@ -58,7 +58,8 @@ export const planner = {
   },
   noSpotForActivity: {
     title: 'No spot for {{activity}}',
-    message: 'Add this activity to one of your spots, or add a new spot for it.',
+    message: 'Add this activity to your spots to see when it is on.',
+    action: 'Choose spots',
   },
   noActivities: {
     title: 'No activities',

@@ -58,7 +58,8 @@ export const planner: typeof english = {
   },
   noSpotForActivity: {
     title: '{{activity}} : aucun spot',
-    message: 'Ajoutez cette activité à l’un de vos spots, ou créez un spot pour elle.',
+    message: 'Ajoutez cette activité à vos spots pour voir quand ça marche.',
+    action: 'Choisir les spots',
   },
   noActivities: {
     title: 'Aucune activité',
