@@ -13,9 +13,8 @@ test('importing from 50,000 places fills the list and shows the first new card',
   );
   await openApp(page, { spots, devState: { position: { lat: 47, lon: -3 } } });
   await page.getByRole('tab', { name: 'More' }).click();
-  await getButton(page, 'Import spots').click();
   const gpx = buildGpx(buildPlaces(50_000));
-  await chooseFile(page, () => getButton(page, 'Choose a file').click(), 'coast.gpx', gpx);
+  await chooseFile(page, () => getButton(page, 'Import spots').click(), 'coast.gpx', gpx);
 
   const rows = page.getByRole('checkbox', { name: /^Place/ });
   await expect(rows.first()).toHaveAccessibleName(/^Place 100, Open/, { timeout: 30_000 });

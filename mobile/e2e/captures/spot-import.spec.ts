@@ -14,8 +14,7 @@ for (const fileName of ['spots.kml', 'SPOTS.KML']) {
     const directory = getRequiredSetting('CAPTURES_DIRECTORY');
     const content = readFileSync(path.join(directory, 'imports', 'spots.kml'));
     await openApp(page, {});
-    await getButton(page, 'Import spots').click();
-    await chooseFile(page, () => getButton(page, 'Choose a file').click(), fileName, content);
+    await chooseFile(page, () => getButton(page, 'Import spots').click(), fileName, content);
 
     const list = page.getByTestId('spot-candidates');
     await expect(list).toContainText(

@@ -5,9 +5,8 @@ import { getButton } from './screens';
 /** From the Log tab, imports the file at the path `file`, or a file with the content `file`. */
 export async function importTrack(page: Page, file: string | Buffer): Promise<void> {
   await page.getByRole('tab', { name: 'Log' }).click();
-  await getButton(page, 'Import a track').click();
   const chooserEvent = page.waitForEvent('filechooser');
-  await getButton(page, 'Choose a file').click();
+  await getButton(page, 'Import a track').click();
   await (
     await chooserEvent
   ).setFiles(

@@ -43,6 +43,12 @@ export function useFileImport<Result>(readFile: (bytes: Uint8Array) => ImportSte
   const [state, setState] = useState<FileImportState<Result>>({ status: 'idle' });
   /** Null unless an import is running. */
   const controllerRef = useRef<AbortController>(null);
+  /** The inputs of `readFile`, such as the phone's position, can load while the picker is open. */
+  const readFileRef = useRef(readFile);
+
+  useEffect(() => {
+    readFileRef.current = readFile;
+  });
 
   useEffect(() => () => controllerRef.current?.abort(), []);
 
@@ -50,7 +56,7 @@ export function useFileImport<Result>(readFile: (bytes: Uint8Array) => ImportSte
     const file = await files.pickFile(MAX_IMPORT_BYTES);
     if (file.status === 'cancelled') return { status: 'idle' };
     if (file.status === 'tooLarge') return { status: 'failed', reason: 'tooLarge' };
-    const outcome = await runSteps(readFile(file.bytes), signal, (progress) =>
+    const outcome = await runSteps(readFileRef.current(file.bytes), signal, (progress) =>
       setState({ status: 'reading', progress }),
     );
     return outcome ? { status: 'done', fileName: file.fileName, ...outcome } : { status: 'idle' };

@@ -10,7 +10,6 @@ type ImportOptions = RenderAppOptions & { fileText?: string };
 
 export async function pickTrackFile(): Promise<void> {
   await pressControl('button', 'Import a track');
-  await pressControl('button', 'Choose a file');
   await advanceTime(1000);
 }
 

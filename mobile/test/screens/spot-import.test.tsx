@@ -31,7 +31,7 @@ const getCheckbox = (name: RegExp) => screen.getByRole('checkbox', { name });
 async function pickFile(text: string, spots: Spot[] = [KERHILLIO], services?: Partial<Services>) {
   const files = createMemoryFileExchange(text, 'Brittany.gpx');
   const app = await renderApp({ url, spots, services: { files, ...services } });
-  await pressButton('Choose a file');
+  await advanceTime(10);
   return app;
 }
 

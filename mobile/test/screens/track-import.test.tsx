@@ -130,10 +130,18 @@ test('names the cause of an unreadable file', async () => {
   expect(screen.getByText('This file is empty')).toBeOnTheScreen();
 });
 
+test('the picker opens at once, and cancelling it shows which files to choose', async () => {
+  const files = createMemoryFileExchange();
+  const pickFile = jest.spyOn(files, 'pickFile');
+  await importTrack({ services: { files } });
+  expect(pickFile).toHaveBeenCalledTimes(1);
+  expect(screen.getByText(/^Choose a GPX, TCX or FIT file/)).toBeOnTheScreen();
+});
+
 test('cancelling the reading returns to the choice of a file', async () => {
   const files = createMemoryFileExchange(buildTrackGpx({ startTime: TEST_NOW - 2 * HOUR_MS }));
-  await renderApp({ url: '/session/import', spots: [buildSpot()], services: { files } });
-  fireEvent.press(screen.getByRole('button', { name: 'Choose a file' }));
+  await renderApp({ url: '/log', spots: [buildSpot()], services: { files } });
+  fireEvent.press(await screen.findByRole('button', { name: 'Import a track' }));
   await pressControl('button', 'Cancel reading');
   await advanceTime(1000);
   expect(screen.getByRole('button', { name: 'Choose a file' })).toBeOnTheScreen();

@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/empty-state';
@@ -16,10 +17,14 @@ interface FileImportScreenProps extends ReturnType<typeof useFileImport> {
   kind: keyof typeof KINDS;
 }
 
-/** The states of an import that precede its result: idle, reading and failed. */
+/** Opens the picker at once, and shows the states that precede a result: idle, reading and failed. */
 export function FileImportScreen({ kind, state, pickFile, cancelImport }: FileImportScreenProps) {
   const { t } = useTranslation();
   const { scope, icon } = KINDS[kind];
+  const openPicker = useEffectEvent(pickFile);
+
+  useEffect(() => openPicker(), []);
+
   return (
     <Screen title={t(`${scope}.title`)} headerLeft={<CancelButton />}>
       {state.status === 'idle' && (
