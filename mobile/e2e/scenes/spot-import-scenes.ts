@@ -14,7 +14,7 @@ import {
   waitForText,
 } from './steps';
 
-const url = '/spot/import';
+const url = '/more';
 const BEACHES = [
   { name: 'La Torche', lat: 47.8405, lon: -4.349 },
   { name: 'Le Dossen', lat: 48.7005, lon: -4.0625 },
@@ -36,18 +36,20 @@ export const SPOT_IMPORT_SCENES: Scene[] = [
     spots: [buildSpot({ name: 'Kerhillio', lat: 47.609, lon: -3.166 })],
     sessions: [],
     states: {
-      'spot-import-start': waitForText('spotImport.intro.title'),
+      'spot-import-reading': chainSteps(
+        openFileChooser('spotImport.open'),
+        waitForRole('progressbar'),
+      ),
+      'spot-import-start': chainSteps(
+        tapControl('imports.stop'),
+        waitForText('spotImport.intro.title'),
+      ),
       'spot-import-error': chainSteps(
         pickFile('imports.pick', 'Buy wax'),
         waitForText('imports.failures.unsupportedFormat.title'),
       ),
-      'spot-import-reading': chainSteps(
-        openFileChooser('imports.pickAnother'),
-        waitForRole('progressbar'),
-      ),
       'spot-import-list': chainSteps(
-        tapControl('imports.stop'),
-        pickFile('imports.pick', buildGpx(BEACHES, 1)),
+        pickFile('imports.pickAnother', buildGpx(BEACHES, 1)),
         waitForShore,
       ),
     },
@@ -58,7 +60,7 @@ export const SPOT_IMPORT_SCENES: Scene[] = [
     sessions: [],
     states: {
       'spot-import-many': chainSteps(
-        pickFile('imports.pick', buildGpx([...BEACHES, ...buildPlaces(120)])),
+        pickFile('spotImport.open', buildGpx([...BEACHES, ...buildPlaces(120)])),
         waitForText('spotImport.order.phone'),
       ),
       'spot-import-at-limit': chainSteps(

@@ -19,13 +19,12 @@ export const TRACK_IMPORT_SCENES: Scene[] = [
     sessions: [],
     states: {
       'track-import-entry': waitForText('trackImport.action'),
-      'track-import': chainSteps(tapControl('trackImport.action'), waitForText('imports.pick')),
       'track-import-reading': chainSteps(
-        openFileChooser('imports.pick'),
+        openFileChooser('trackImport.action'),
         waitForRole('progressbar'),
       ),
+      'track-import': chainSteps(tapControl('imports.stop'), waitForText('imports.pick')),
       'track-import-error': chainSteps(
-        tapControl('imports.stop'),
         pickFile('{}', 'imports.pick'),
         waitForText('imports.failures.unsupportedFormat.title'),
       ),
@@ -37,11 +36,11 @@ export const TRACK_IMPORT_SCENES: Scene[] = [
     },
   },
   {
-    url: '/session/import',
+    url: '/log',
     sessions: [SESSION],
     states: {
       'track-import-overlap': chainSteps(
-        pickFile(buildTrackGpx({ start: { lat: 50.585, lon: -2.43 } }), 'imports.pick'),
+        pickFile(buildTrackGpx({ start: { lat: 50.585, lon: -2.43 } }), 'trackImport.action'),
         waitForText('trackImport.withoutTrack.title'),
       ),
       'track-import-no-spot': chainSteps(
@@ -55,11 +54,11 @@ export const TRACK_IMPORT_SCENES: Scene[] = [
     },
   },
   {
-    url: '/session/import',
+    url: '/log',
     sessions: [{ ...SESSION, track: buildTrack({ startTime: TRACK_START_TIME }) }],
     states: {
       'track-import-duplicate': chainSteps(
-        pickFile(buildTrackGpx(), 'imports.pick'),
+        pickFile(buildTrackGpx(), 'trackImport.action'),
         waitForText('trackImport.duplicate.title'),
       ),
       'track-edit': chainSteps(

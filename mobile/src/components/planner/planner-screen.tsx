@@ -128,7 +128,10 @@ function ActivityPlanner({ spots, activities, activity }: ActivityPlannerProps) 
         icon="location"
         title={t('planner.noSpotForActivity.title', { activity: formatActivityName(activity) })}
         message={t('planner.noSpotForActivity.message')}
-        action={{ label: t('planner.noSpotForActivity.action'), onPress: () => router.push(`/activity/spots/${activity.id}`) }}
+        action={{
+          label: t('planner.noSpotForActivity.action'),
+          onPress: () => router.push(`/activity/spots/${activity.id}`),
+        }}
       />
     );
   }

@@ -111,5 +111,5 @@ const styles = StyleSheet.create({
   emptySide: { minWidth: SPACING.sm },
   rightSide: { justifyContent: 'flex-end' },
   title: { flexShrink: 1, justifyContent: 'center' },
-  titleText: { flexShrink: 1, paddingHorizontal: SPACING.xs },
+  titleText: { flexShrink: 1, paddingHorizontal: SPACING.xs, paddingVertical: SPACING.xxs },
 });

@@ -15,7 +15,7 @@ export const alerts = {
       'Notifications are off for Shorecall in your phone’s settings, so no alert can reach you.',
     undetermined: 'No alert can reach you until you allow notifications on this phone.',
     allow: 'Allow',
-    noFavourite: 'Alerts cover favourites only. Tap the star of a spot to get its alerts.',
+    noFavourite: 'Alerts cover favourites only. You have none yet.',
     allPaused: 'Your favourites are all paused, so they have no alerts.',
     restricted:
       'Your phone doesn’t let Shorecall check in the background. Alerts are updated only while the app is open.',

@@ -17,8 +17,7 @@ export const alerts: typeof english = {
       'Les notifications de Shorecall sont coupées dans les réglages du téléphone\u00A0: aucune alerte ne peut arriver.',
     undetermined: 'Autorisez les notifications sur ce téléphone pour recevoir vos alertes.',
     allow: 'Autoriser',
-    noFavourite:
-      'Les alertes ne portent que sur les favoris. Touchez l’étoile d’un spot pour recevoir les siennes.',
+    noFavourite: 'Les alertes ne portent que sur les favoris. Vous n’en avez pas encore.',
     allPaused: 'Tous vos favoris sont en pause\u00A0: ils n’ont pas d’alertes.',
     restricted:
       'Votre téléphone empêche Shorecall de vérifier en arrière-plan. Les alertes ne sont mises à jour que si l’app est ouverte.',
