@@ -197,8 +197,8 @@ describe('findMainLimitingFactor', () => {
   }
 
   test('is missing data on a day whose only windy hours have no verdict', () => {
-    const main = findFactor((index) => (index % 24 < 3 ? { swellM: null } : { windKt: 5 }));
-    expect(main?.factor).toBe('noData');
+    const mainFactor = findFactor((index) => (index % 24 < 3 ? { swellM: null } : { windKt: 5 }));
+    expect(mainFactor?.factor).toBe('noData');
   });
 
   test('counts the days on which the factor prevails', () => {
@@ -220,10 +220,10 @@ describe('findMainLimitingFactor', () => {
   });
 
   test('ignores the conditions of dark hours', () => {
-    const main = findFactor((index) =>
+    const mainFactor = findFactor((index) =>
       index % 24 === 14 ? { rainMmH: 9 } : { isDay: false, windKt: 5 },
     );
-    expect(main?.factor).toBe('rain');
+    expect(mainFactor?.factor).toBe('rain');
   });
 
   test('finds none in a polar night', () => {
