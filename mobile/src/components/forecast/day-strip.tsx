@@ -8,17 +8,18 @@ import { useColors } from '@/hooks/use-colors';
 
 import { DayTab } from './day-tab';
 import type { ForecastOverview } from './forecast-view';
+import { useSelectedDay } from './use-selected-day';
 
 const BASE_TAB_WIDTH = 52;
 const TAB_GAP = 5;
 
 interface DayStripProps {
   overview: ForecastOverview;
-  dayIndex: number;
   land: LandSeries | undefined;
 }
 
-export function DayStrip({ overview, dayIndex, land }: DayStripProps) {
+export function DayStrip({ overview, land }: DayStripProps) {
+  const dayIndex = useSelectedDay(overview)?.dayIndex ?? 0;
   const { t } = useTranslation();
   const colors = useColors();
   const { width: windowWidth, fontScale } = useWindowDimensions();

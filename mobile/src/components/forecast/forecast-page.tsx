@@ -13,18 +13,17 @@ import { useRefreshControl } from '@/hooks/use-refresh-control';
 
 import { ActivityBar } from './activity-bar';
 import { DataCredits } from './data-credits';
-import { DayDetails } from './day-details';
+import { DayCards } from './day-cards';
 import { DayStrip } from './day-strip';
 import { ForecastNotices } from './forecast-notices';
 import { ForecastPlaceholder } from './forecast-placeholder';
 import { ShoreHeader } from './shore-header';
-import { TimelineCard } from './timeline/timeline-card';
-import { useForecastData, type ForecastData } from './use-forecast-data';
+import { useForecastData } from './use-forecast-data';
 import { useIsInViewport } from './use-is-in-viewport';
-import { useSelectedDay } from './use-selected-day';
 
 const DAY_STRIP_INDEX = 1;
 
+/** The parts that show the selected day subscribe to it, so that changing it runs no query hook. */
 export function ForecastPage({ spot }: { spot: Spot }) {
   const { services } = useRuntime();
   const isFocused = useIsFocused();
@@ -32,17 +31,12 @@ export function ForecastPage({ spot }: { spot: Spot }) {
     () => (isFocused ? services.forecast.prioritizePosition(spot) : undefined),
     [services, isFocused, spot],
   );
-  return <ForecastContent spot={spot} data={useForecastData(spot)} />;
-}
-
-/** Subscribes to the selected day, so that a change of day runs no query hook. */
-function ForecastContent({ spot, data }: { spot: Spot; data: ForecastData }) {
+  const data = useForecastData(spot);
   const { model, activities, activity, result, land, overview } = data;
   const { forecast, conditions } = result;
-  const view = useSelectedDay(overview);
   const refreshControlProps = useRefreshControl(data.refreshAll);
   const { isInViewport, scrollProps, onParentLayout, onSectionLayout } = useIsInViewport();
-  const explainedHour = view?.day.hours.find((hour) => hour.time === data.explainedTime);
+  const explainedHour = forecast?.hours.find((hour) => hour.time === data.explainedTime);
 
   return (
     <>
@@ -53,38 +47,26 @@ function ForecastContent({ spot, data }: { spot: Spot; data: ForecastData }) {
         {...scrollProps}
       >
         <View>
-          <ShoreHeader spot={spot} view={view} />
+          <ShoreHeader spot={spot} overview={overview} />
           <ActivityBar activities={activities} activityId={activity?.id} model={model} />
           {overview && <ForecastNotices overview={overview} result={result} />}
         </View>
-        <View>
-          {overview && view && (
-            <DayStrip overview={overview} dayIndex={view.dayIndex} land={land.entry?.value} />
-          )}
-        </View>
-        <View style={[screenStyles.content, view && styles.cards]} onLayout={onParentLayout}>
-          {view ? (
-            <>
-              <TimelineCard
-                view={view}
-                tideResult={data.tide}
-                hasRefreshFailed={result.hasRefreshFailed}
-                onRetry={data.refreshTide}
-              />
-              <DayDetails
-                view={view}
-                data={data}
-                isInViewport={isInViewport}
-                onLayout={onSectionLayout}
-              />
-            </>
+        <View>{overview && <DayStrip overview={overview} land={land.entry?.value} />}</View>
+        <View style={[screenStyles.content, overview && styles.cards]} onLayout={onParentLayout}>
+          {overview ? (
+            <DayCards
+              overview={overview}
+              data={data}
+              areDetailsInViewport={isInViewport}
+              onDetailsLayout={onSectionLayout}
+            />
           ) : (
             <ForecastPlaceholder isLoading={result.status === 'loading'} onRetry={result.refresh} />
           )}
           <BeaconsCard position={spot} forecast={forecast} />
           <RiderReportsCard spot={spot} />
           <LogSessionButton spotId={spot.id} activityId={activity?.id} />
-          {view && <DataCredits />}
+          {overview && <DataCredits />}
         </View>
       </ScrollView>
       {forecast && activity && explainedHour && (

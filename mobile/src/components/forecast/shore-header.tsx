@@ -16,12 +16,14 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 import { capitalize } from '@/lib/capitalize';
 
-import type { ForecastView } from './forecast-view';
+import type { ForecastOverview, ForecastView } from './forecast-view';
 import { formatWaves } from './format-waves';
 import { useCursorHour } from './use-cursor-hour';
+import { useSelectedDay } from './use-selected-day';
 
 /** The hour under the cursor, on the spot's shore. Without a forecast, only the shore. */
-export function ShoreHeader({ spot, view }: { spot: Spot; view: ForecastView | undefined }) {
+export function ShoreHeader({ spot, overview }: { spot: Spot; overview?: ForecastOverview }) {
+  const view = useSelectedDay(overview);
   return (
     <View testID="shore-header" style={styles.header}>
       {view ? (
