@@ -29,6 +29,12 @@ import { SpotWeek, WeekPlaceholder } from './spot-week';
 import { TideLine } from './tide-line';
 
 const SKELETON_BLOCKS = [{ height: 28, width: '45%' }, { height: 44 }] as const;
+/** Several chips push the other measures onto their own line, and the week gets a caption. */
+const TALL_SKELETON_BLOCKS = [
+  SKELETON_BLOCKS[0],
+  { height: 16, width: '35%' },
+  { height: 60 },
+] as const;
 /** A longer name takes the header's whole width, and the tiles go under it. */
 const MAX_INLINE_NAME_LENGTH = 24;
 const TITLE_LETTER_WIDTH = 10;
@@ -130,10 +136,11 @@ function estimateWordWidth(name: string): number {
   return Math.max(...name.split(/[\s-]/).map((word) => word.length)) * TITLE_LETTER_WIDTH;
 }
 
-function MissingForecast({ result: { status, refresh } }: { result: SpotResult }) {
+function MissingForecast({ result: { spot, status, refresh } }: { result: SpotResult }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  if (status === 'loading') return <Skeleton blocks={[...SKELETON_BLOCKS]} />;
+  const blocks = spot.activityIds.length > 1 ? TALL_SKELETON_BLOCKS : SKELETON_BLOCKS;
+  if (status === 'loading') return <Skeleton blocks={[...blocks]} />;
   return (
     <Banner
       icon="cloud-offline-outline"

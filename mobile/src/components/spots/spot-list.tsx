@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { type RenderItemParams } from 'react-native-draggable-flatlist';
@@ -13,6 +13,7 @@ import { useRefreshControl } from '@/hooks/use-refresh-control';
 import { reorderSpots } from '@/stores/spots';
 
 import { SpotCard } from './spot-card';
+import { SpotsHeader } from './spots-header';
 import { useNewSpotScroll } from './use-new-spot-scroll';
 
 type GroupName = 'favourites' | 'others' | 'all';
@@ -22,19 +23,22 @@ type Row = Spot | GroupName;
 const DRAG_ACTIVATION_DISTANCE = 20;
 /** Lifting a half-hidden card starts the automatic scroll, so it must be slow enough to react to. */
 const AUTOSCROLL_SPEED = 40;
+/** Fills a phone's screen. */
+const INITIAL_CARD_COUNT = 3;
 
 interface SpotListProps {
   /** In display order. */
   spots: Spot[];
-  header: ReactElement;
   onRefresh: () => Promise<unknown>;
 }
 
-export function SpotList({ spots, header, onRefresh }: SpotListProps) {
+export function SpotList({ spots, onRefresh }: SpotListProps) {
   const refreshControlProps = useRefreshControl(onRefresh);
   const [droppedRows, setDroppedRows] = useState<Row[] | null>(null);
   const [isDragging, setIsDragging] = useState(false);
   const { listRef, handleViewableItemsChanged } = useNewSpotScroll<GroupName>(spots);
+  const rows = buildRows(spots);
+  const titleCount = rows.length - spots.length;
 
   // The list clears a row's drag offset only when that row moves. So it shows the order as
   // dropped for one frame, also when a spot dropped in the other group returns to its own.
@@ -49,17 +53,17 @@ export function SpotList({ spots, header, onRefresh }: SpotListProps) {
     <DragList
       ref={listRef}
       onViewableItemsChanged={handleViewableItemsChanged}
-      data={droppedRows ?? buildRows(spots)}
+      data={droppedRows ?? rows}
       keyExtractor={getRowKey}
       renderItem={renderRow}
       onDragBegin={() => setIsDragging(true)}
       onDragEnd={handleDragEnd}
       activationDistance={DRAG_ACTIVATION_DISTANCE}
       autoscrollSpeed={AUTOSCROLL_SPEED}
-      initialNumToRender={5}
-      maxToRenderPerBatch={3}
+      initialNumToRender={titleCount + INITIAL_CARD_COUNT}
+      maxToRenderPerBatch={1}
       windowSize={5}
-      ListHeaderComponent={header}
+      ListHeaderComponent={<SpotsHeader spots={spots} />}
       ListFooterComponent={DataCredits}
       ListFooterComponentStyle={styles.row}
       // On Android, pull to refresh would take over a downward drag at the top of the list.

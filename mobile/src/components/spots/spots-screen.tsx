@@ -1,19 +1,12 @@
 import { router } from 'expo-router';
-import { useState, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ForecastBanners } from '@/components/forecast/forecast-banners';
-import { NextSessionCard } from '@/components/planner/next-session-card';
 import { openPlanner } from '@/components/planner/open-planner';
 import { IconButton, TextButton } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { Wordmark } from '@/components/ui/wordmark';
-import { SPACING } from '@/constants/theme';
-import type { ForecastModel } from '@/domain/forecast/forecast';
-import type { Spot } from '@/domain/spot';
-import { useSpotStates } from '@/hooks/forecast/use-spot-states';
 import { useRuntime } from '@/hooks/runtime-provider';
 import { loadSpotStates } from '@/queries/spot-state';
 import { useSetting } from '@/stores/settings';
@@ -75,7 +68,6 @@ export function SpotsScreen() {
         <View style={styles.list}>
           <SpotList
             spots={spots}
-            header={<SpotsHeader spots={spots} model={model} />}
             onRefresh={() => loadSpotStates(runtime, spots, model, 'manual')}
           />
           {isTouchLocked && <View collapsable={false} style={StyleSheet.absoluteFill} />}
@@ -85,22 +77,7 @@ export function SpotsScreen() {
   );
 }
 
-/** Covers every spot, mounted or not. It starts after the first card, so that it cannot delay it. */
-function SpotsHeader({ spots, model }: { spots: Spot[]; model: ForecastModel }) {
-  const [firstState] = useSpotStates(spots.slice(0, 1), model).states;
-  const [isStarted, setIsStarted] = useState(false);
-  if (!isStarted && firstState?.status !== 'loading') setIsStarted(true);
-  const { states, refresh } = useSpotStates(useDeferredValue(isStarted, false) ? spots : [], model);
-  return (
-    <View style={styles.header}>
-      <ForecastBanners states={states} onRetry={refresh} />
-      <NextSessionCard states={states} />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   importActions: { alignItems: 'center' },
   list: { flex: 1 },
-  header: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
 });
