@@ -18,13 +18,13 @@ export function useNewSpotScroll<OtherRow>(spots: Spot[]) {
   const isFocused = useIsFocused();
   const [previousSpots, setPreviousSpots] = useState(spots);
   const [newSpotIds, setNewSpotIds] = useState<string[]>([]);
-  const [status, setStatus] = useState<'idle' | 'outOfView' | 'inView'>('idle');
+  const [status, setStatus] = useState<'idle' | 'unmeasured' | 'outOfView' | 'inView'>('idle');
   if (spots.length !== previousSpots.length) {
     const previousIds = new Set(previousSpots.map(({ id }) => id));
     const addedIds = spots.map(({ id }) => id).filter((id) => !previousIds.has(id));
     setPreviousSpots(spots);
     setNewSpotIds(addedIds);
-    setStatus(addedIds.length > 0 ? 'outOfView' : 'idle');
+    setStatus(addedIds.length > 0 ? 'unmeasured' : 'idle');
   }
   const firstNewSpot = spots.find(({ id }) => id === newSpotIds[0]);
 
@@ -32,9 +32,9 @@ export function useNewSpotScroll<OtherRow>(spots: Spot[]) {
     if (status === 'idle' || !isFocused || !firstNewSpot) return;
     // scrollToItem needs a measured row, which every row up to a viewable one is.
     const scrollList = () =>
-      status === 'inView'
-        ? listRef.current?.scrollToItem({ item: firstNewSpot, animated: false })
-        : listRef.current?.scrollToEnd({ animated: false });
+      status === 'unmeasured'
+        ? listRef.current?.scrollToEnd({ animated: false })
+        : listRef.current?.scrollToItem({ item: firstNewSpot, animated: false });
     const interval = setInterval(scrollList, SCROLL_INTERVAL_MS);
     const timeout =
       status === 'inView' ? setTimeout(() => setStatus('idle'), MIN_VIEW_DURATION_MS) : undefined;
@@ -46,7 +46,9 @@ export function useNewSpotScroll<OtherRow>(spots: Spot[]) {
 
   function handleViewableItemsChanged({ viewableItems }: { viewableItems: ViewToken[] }): void {
     if (status === 'idle') return;
-    setStatus(viewableItems.some(({ key }) => newSpotIds.includes(key)) ? 'inView' : 'outOfView');
+    const viewableIds = viewableItems.map(({ key }) => key).filter((id) => newSpotIds.includes(id));
+    if (viewableIds.some((id) => id === firstNewSpot?.id)) setStatus('inView');
+    else if (viewableIds.length > 0 || status === 'inView') setStatus('outOfView');
   }
 
   return { listRef, handleViewableItemsChanged };
