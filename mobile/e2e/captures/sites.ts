@@ -85,7 +85,11 @@ export async function expectDayRows(
   ]);
   await selectDay(page, dayIndex);
   const showEarlyButton = getButton(page, 'Show the hours before dawn');
-  if (await showEarlyButton.isVisible()) await showEarlyButton.click();
-  await expect.poll(() => readRows(page), `rows of day ${dayIndex}`).toEqual(expectedRows);
+  // The table renders after the timeline, so the button can appear late.
+  async function readAllRows(): Promise<string[][]> {
+    if (await showEarlyButton.isVisible()) await showEarlyButton.click();
+    return readRows(page);
+  }
+  await expect.poll(readAllRows, `rows of day ${dayIndex}`).toEqual(expectedRows);
   return expectedRows;
 }
