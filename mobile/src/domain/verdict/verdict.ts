@@ -9,6 +9,11 @@ export type VerdictLevel = 'go' | 'marginal' | 'noData' | 'no';
 /** The level of one hour for one activity, with the result of each check. */
 export type Verdict = Record<CheckName, CheckStatus> & { level: VerdictLevel };
 
+/** The order changes no level. Daylight is the cheapest check, and fails about half of the hours. */
+const ORDERED_CHECKS = [
+  CHECKS.daylight,
+  ...CHECK_NAMES.filter((name) => name !== 'daylight').map((name) => CHECKS[name]),
+];
 const LEVEL_RANKS: Record<VerdictLevel, number> = { go: 3, marginal: 2, noData: 1, no: 0 };
 
 export function isBetterLevel(level: VerdictLevel, otherLevel: VerdictLevel): boolean {
@@ -23,8 +28,9 @@ export function computeLevel(
 ): VerdictLevel {
   let marginalCount = 0;
   let hasMissingValue = false;
-  for (const name of CHECK_NAMES) {
-    const status = CHECKS[name](hour, activity, conditions);
+  // This runs for every hour of every spot, and an interpreter allocates for each `for…of` step.
+  for (let index = 0; index < ORDERED_CHECKS.length; index++) {
+    const status = ORDERED_CHECKS[index]!(hour, activity, conditions);
     if (status === 'fail') return 'no';
     if (status === 'marginal') marginalCount++;
     else if (status === 'missing') hasMissingValue = true;
