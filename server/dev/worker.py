@@ -2,7 +2,9 @@
 
 import signal
 import sys
+from threading import Thread
 
+from celery.beat import Service
 from celery.signals import worker_ready
 from redis import RedisError
 
@@ -31,7 +33,11 @@ def main() -> None:
     # A SIGHUP during startup stays pending until Celery's handler has been replaced.
     signal.pthread_sigmask(signal.SIG_BLOCK, {signal.SIGHUP})
     worker_ready.connect(install_hangup_handler)
-    create_celery_app(settings).worker_main(["--quiet", "worker", "--beat", "--pool=solo"])
+    app = create_celery_app(settings)
+    # With `--beat`, the scheduler runs in a forked process, whose first publication can fail.
+    scheduler = Service(app, scheduler_cls=app.conf.beat_scheduler)
+    Thread(target=scheduler.start, daemon=True).start()
+    app.worker_main(["--quiet", "worker", "--pool=solo"])
 
 
 if __name__ == "__main__":

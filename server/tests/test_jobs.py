@@ -81,7 +81,7 @@ def test_dev_worker_exits_when_its_terminal_closes(database_url: URL, engine: En
 
             os.killpg(process.pid, signal.SIGHUP)
 
-            # Returns only when the scheduler, which inherits stdout, has exited too.
+            # Returns only when every process that inherits stdout has exited.
             process.communicate(timeout=TIMEOUT_SECONDS)
             assert process.returncode == 0
         finally:
