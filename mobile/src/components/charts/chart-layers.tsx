@@ -19,7 +19,7 @@ const MIN_GRID_SPACING = 16;
 /** The width of a character of `ChartLabel`, with a share of the gap between two labels. */
 const LABEL_CHARACTER_WIDTH = 8;
 
-export interface LayerProps {
+interface LayerProps {
   hours: ForecastHour[];
   scale: ChartScale;
 }

@@ -53,31 +53,31 @@ function CursorConditions({ view }: { view: ForecastView }) {
   return (
     <>
       <ShorePicture position={spot} hour={hour} sport={activity?.sport} />
-      <Plate>
+      <TextBackground>
         <AppText variant="captionStrong" isDense>
           {isNow
             ? t('forecast.header.now')
             : `${dateText} · ${formatShortTime(hour.time, forecast.timeZone)}`}
         </AppText>
-      </Plate>
+      </TextBackground>
       <View style={styles.pair}>
         <View
           style={[StyleSheet.absoluteFill, styles.pairOutline, { backgroundColor: colors.card }]}
         />
         <LeadingPair size="hero" activity={activity} values={hour} />
       </View>
-      <Plate>
+      <TextBackground>
         <MeasureLine view={view} hour={hour} />
         <WaterLine view={view} hour={hour} isNow={isNow} />
-      </Plate>
+      </TextBackground>
     </>
   );
 }
 
 /** Keeps text legible on the picture. */
-function Plate({ children }: { children: ReactNode }) {
+function TextBackground({ children }: { children: ReactNode }) {
   const colors = useColors();
-  return <View style={[styles.plate, { backgroundColor: colors.card }]}>{children}</View>;
+  return <View style={[styles.textBackground, { backgroundColor: colors.card }]}>{children}</View>;
 }
 
 interface LineProps {
@@ -153,7 +153,7 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: RADIUS.lg + SPACING.xxs,
     transform: [{ skewX: '-8deg' }],
   },
-  plate: {
+  textBackground: {
     maxWidth: '82%',
     paddingHorizontal: 10,
     paddingVertical: SPACING.xs,

@@ -16,7 +16,7 @@ export const MEASURE_NAMES = [
 ] as const;
 export type MeasureName = (typeof MEASURE_NAMES | typeof TRACK_MEASURE_NAMES)[number];
 
-export interface Measure {
+interface Measure {
   /** In the stored unit. Null is missing. */
   value: number | null;
   /** The value and its unit, for screen readers. */

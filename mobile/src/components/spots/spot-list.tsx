@@ -66,7 +66,7 @@ export function SpotList({ spots, onRefresh }: SpotListProps) {
       ListHeaderComponent={<SpotsHeader spots={spots} />}
       ListFooterComponent={DataCredits}
       ListFooterComponentStyle={styles.row}
-      // On Android, pull to refresh would take over a downward drag at the top of the list.
+      // On Android, pull to refresh would capture a downward drag at the top of the list.
       refreshControl={<RefreshControl enabled={!isDragging} {...refreshControlProps} />}
       containerStyle={styles.list}
       contentContainerStyle={styles.content}

@@ -15,7 +15,7 @@ const MIN_RAIN_MM_H = 0.2;
 const MAX_CLEAR_CLOUD_PCT = 30;
 const MIN_OVERCAST_CLOUD_PCT = 75;
 
-/** Thunder or rain in any of `hours` wins over the cloud of `middleHour`. */
+/** Thunder or rain in any of `hours` has precedence over the cloud of `middleHour`. */
 function getSkyIcon(hours: ForecastHour[], middleHour: ForecastHour): IconName | undefined {
   if (hours.some(({ isThunderNear }) => isThunderNear)) return 'thunderstorm-outline';
   if (hours.some(({ rainMmH }) => (rainMmH ?? 0) >= MIN_RAIN_MM_H)) return 'rainy-outline';

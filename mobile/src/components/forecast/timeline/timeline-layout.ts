@@ -7,9 +7,9 @@ const AXIS_HEIGHT = 16;
 const WIND_FIRST_HEIGHTS = { verdict: 8, wind: 100, swell: 30, tide: 52 };
 const SWELL_FIRST_HEIGHTS = { verdict: 8, swell: 72, wind: 58, tide: 52 };
 
-export type LaneName = keyof typeof WIND_FIRST_HEIGHTS;
+type LaneName = keyof typeof WIND_FIRST_HEIGHTS;
 
-export interface TimelineLayout {
+interface TimelineLayout {
   /** A hidden lane has no entry. */
   lanes: Partial<Record<LaneName, ChartBounds>>;
   /** All the lanes together. */
