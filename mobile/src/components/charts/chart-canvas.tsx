@@ -4,6 +4,7 @@ import Svg, { Text, type TextProps } from 'react-native-svg';
 
 import { SPACING, TEXT_VARIANTS, type ColorName } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
+import { createVisibleLayoutHandler } from '@/lib/layout-handler';
 
 const CARD_BORDER_WIDTH = 1;
 
@@ -30,10 +31,7 @@ export function ChartCanvas({ width, onWidthChange, height, label, children }: C
       role="img"
       aria-label={label}
       collapsable={false}
-      onLayout={({ nativeEvent: { layout } }) => {
-        // A hidden screen lays out at zero width.
-        if (layout.width > 0) onWidthChange(layout.width);
-      }}
+      onLayout={createVisibleLayoutHandler((layout) => onWidthChange(layout.width))}
     >
       <Svg aria-hidden width={width} height={height}>
         {children}

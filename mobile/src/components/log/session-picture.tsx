@@ -8,6 +8,7 @@ import { decodeTrackPath, type SessionTrack } from '@/domain/sessions/session-tr
 import { projectTrack } from '@/domain/sessions/track-projection';
 import type { Position } from '@/domain/spot';
 import { useFormatter } from '@/hooks/use-formatter';
+import { createVisibleLayoutHandler } from '@/lib/layout-handler';
 
 import { TrackDrawing } from './track-drawing';
 
@@ -40,10 +41,7 @@ export function SessionPicture({ track, position, isOnWater, height, style }: Se
       {...(label && { accessible: true, role: 'img', 'aria-label': label })}
       testID="session-picture"
       style={[{ height }, style]}
-      onLayout={({ nativeEvent: { layout } }) => {
-        // A hidden screen lays out at zero width.
-        if (layout.width > 0) setWidth(layout.width);
-      }}
+      onLayout={createVisibleLayoutHandler((layout) => setWidth(layout.width))}
     >
       {width > 0 && projection && <TrackDrawing {...{ projection, width, height, isOnWater }} />}
       {width > 0 && !projection && (

@@ -8,6 +8,7 @@ import type { ForecastHour } from '@/domain/forecast/forecast';
 import type { Position } from '@/domain/spot';
 import { useColors } from '@/hooks/use-colors';
 import { useIsNarrow } from '@/hooks/use-is-narrow';
+import { createVisibleLayoutHandler } from '@/lib/layout-handler';
 
 import { CoastDrawing } from './coast-drawing';
 import { CoastPin } from './coast-pin';
@@ -44,10 +45,7 @@ export function ShorePicture({ position, hour, sport, isOnHero }: ShorePicturePr
       aria-hidden
       testID="shore-picture"
       style={[StyleSheet.absoluteFill, styles.picture, { backgroundColor: palette.sea }]}
-      onLayout={({ nativeEvent: { layout } }) => {
-        // A hidden screen lays out at zero width.
-        if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
-      }}
+      onLayout={createVisibleLayoutHandler(({ width, height }) => setSize({ width, height }))}
     >
       {size && hasCrests && (
         <FlowLayer

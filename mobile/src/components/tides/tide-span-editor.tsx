@@ -16,6 +16,7 @@ import {
 } from '@/domain/tides/tide-rule';
 import { useColors } from '@/hooks/use-colors';
 import { formatMinutes } from '@/lib/duration-text';
+import { createVisibleLayoutHandler } from '@/lib/layout-handler';
 
 const HEIGHT = 80;
 const HANDLE_RADIUS = 10;
@@ -117,9 +118,7 @@ export function TideSpanEditor({ rule, onChange }: TideSpanEditorProps) {
       >
         <View
           collapsable={false}
-          onLayout={({ nativeEvent: { layout } }) =>
-            layout.width > 0 && onWidthChange(layout.width)
-          }
+          onLayout={createVisibleLayoutHandler((layout) => onWidthChange(layout.width))}
         >
           <Svg aria-hidden width={width} height={HEIGHT}>
             <Path d={`${curvePath}V${HEIGHT}H0Z`} fill={colors.brand} opacity={0.13} />
