@@ -38,11 +38,6 @@ export function PositionPicker({ fallbackCenter, onSubmitEditing }: PositionPick
   const [mapType, setMapType] = useState<MapType>('standard');
   const [isFullScreen, setIsFullScreen] = useState(false);
   const knownPosition = useKnownPosition();
-  const { status, requestLocation } = useLocationRequest((position, isPrecise) =>
-    isPrecise
-      ? enterText(formatPositionText(formatter, position), true)
-      : setEnteredCenter(position),
-  );
 
   function setFields({ latitude, longitude }: Partial<PositionText>, shouldValidate: boolean) {
     const options = { shouldDirty: true, shouldValidate };
@@ -56,6 +51,12 @@ export function PositionPicker({ fallbackCenter, onSubmitEditing }: PositionPick
     const position = parsePosition(getValues());
     if (position) setEnteredCenter(position);
   }
+
+  const { status, requestLocation } = useLocationRequest((position, isPrecise) =>
+    isPrecise
+      ? enterText(formatPositionText(formatter, position), true)
+      : setEnteredCenter(position),
+  );
 
   /** The map that appears opens on the pin, wherever the other one was. */
   function toggleFullScreen(): void {
