@@ -1,15 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { FormProvider, useForm, useFormState } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/button';
-import { DeleteButton } from '@/components/ui/delete-button';
-import { FormScreen } from '@/components/ui/form-screen';
 import { FormTextField } from '@/components/ui/form-text-field';
+import { RecordForm } from '@/components/ui/record-form';
 import type { Activity } from '@/domain/activity';
 import { MAX_GEAR_NAME_LENGTH, type GearItem } from '@/domain/gear';
-import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useFormatter } from '@/hooks/use-formatter';
 import { createGearFormSchema, type GearFormValues } from '@/lib/forms/gear-form';
 import { createResolver } from '@/lib/forms/schema-resolver';
@@ -28,53 +25,35 @@ export function GearForm({ activity, item }: { activity: Activity; item?: GearIt
     resolver: createResolver(createGearFormSchema(t, formatter, otherItems)),
     defaultValues: { name: item?.name ?? '', activityId: activity.id, windMinKt, windMaxKt },
   });
-  const { isDirty, isSubmitSuccessful } = useFormState({ control: form.control });
-  const leaveForm = useDiscardGuard(isDirty);
-
-  const submitForm = form.handleSubmit((fields) => {
-    saveGearItem({ id, ...fields });
-    leaveForm();
-  });
-
-  function deleteAndLeave(): void {
-    deleteGearItem(id);
-    leaveForm();
-  }
 
   return (
-    <FormProvider {...form}>
-      <FormScreen
-        title={t(item ? 'gear.form.editTitle' : 'gear.form.addTitle')}
-        footer={
-          <Button
-            label={t('gear.form.save')}
-            isBusy={isSubmitSuccessful}
-            onPress={() => submitForm()}
-          />
+    <RecordForm
+      form={form}
+      title={t(item ? 'gear.form.editTitle' : 'gear.form.addTitle')}
+      saveLabel={t('gear.form.save')}
+      onSave={(fields) => saveGearItem({ id, ...fields })}
+      deletion={
+        item && {
+          label: t('gear.delete.action'),
+          confirmation: {
+            title: t('gear.delete.title', { name: item.name }),
+            message: t('gear.delete.message'),
+          },
+          onConfirm: () => deleteGearItem(id),
         }
-      >
-        <FormTextField<GearFormValues>
-          name="name"
-          label={t('gear.form.name')}
-          placeholder={t('gear.form.example', { name: t(`gear.form.examples.${activity.sport}`) })}
-          lengthLimit={MAX_GEAR_NAME_LENGTH}
-          autoCorrect={false}
-          returnKeyType="done"
-        />
-        <WindRangeCard
-          title={t('gear.form.wind', { activity: formatter.formatActivityName(activity) })}
-        />
-        {item && (
-          <DeleteButton
-            label={t('gear.delete.action')}
-            confirmation={{
-              title: t('gear.delete.title', { name: item.name }),
-              message: t('gear.delete.message'),
-            }}
-            onConfirm={deleteAndLeave}
-          />
-        )}
-      </FormScreen>
-    </FormProvider>
+      }
+    >
+      <FormTextField<GearFormValues>
+        name="name"
+        label={t('gear.form.name')}
+        placeholder={t('gear.form.example', { name: t(`gear.form.examples.${activity.sport}`) })}
+        lengthLimit={MAX_GEAR_NAME_LENGTH}
+        autoCorrect={false}
+        returnKeyType="done"
+      />
+      <WindRangeCard
+        title={t('gear.form.wind', { activity: formatter.formatActivityName(activity) })}
+      />
+    </RecordForm>
   );
 }

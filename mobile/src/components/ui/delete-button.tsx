@@ -4,7 +4,7 @@ import { requestConfirmation } from '@/stores/confirmation';
 
 import { Button } from './button';
 
-interface DeleteButtonProps {
+export interface DeleteButtonProps {
   label: string;
   /** The dialog's text. `confirmLabel` defaults to "Delete". */
   confirmation: { title: string; message: string; confirmLabel?: string };
