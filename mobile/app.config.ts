@@ -93,6 +93,7 @@ const config: ExpoConfig = {
       },
     ],
     ['./plugins/with-async-storage-size', { megabytes: 64 }],
+    './plugins/with-stripped-bytecode',
   ],
 };
 

@@ -1,5 +1,5 @@
 /**
- * Checks the privacy, storage, map, alert and life cycle settings of the generated native projects.
+ * Checks the privacy, storage, map, alert, life cycle and bytecode settings of the native projects.
  * Usage: check-native-projects.ts <directory in which `expo prebuild` ran>
  */
 import assert from 'node:assert/strict';
@@ -101,8 +101,19 @@ function checkIosProject(mapsApiKey: string): void {
   }
 }
 
+function checkBytecodeSettings(): void {
+  assert.match(
+    readProjectFile('android/app/build.gradle'),
+    /^\s*hermesFlags = .*"-output-source-map", "-fstrip-function-names"/m,
+  );
+  const xcodeEnvironment = readProjectFile('ios/.xcode.env');
+  assert.match(xcodeEnvironment, /^export HERMES_CLI_PATH=.*\/hermes\/build\/bin\/hermesc"$/m);
+  assert.match(xcodeEnvironment, /^export SOURCEMAP_FILE=/m);
+}
+
 const mapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
 assert(mapsApiKey, 'GOOGLE_MAPS_API_KEY must have the value that prebuild used.');
 checkAndroidProject(mapsApiKey);
 checkIosProject(mapsApiKey);
+checkBytecodeSettings();
 console.log('The Android and iOS projects have the expected settings.');

@@ -27,7 +27,7 @@ const INITIALIZER_PATHS = [
   'src/lib/plural-rules.ts',
 ];
 const UNUSED_ZOD_LOCALE_PATH = /\/zod\/v4\/locales\/(?!en\.js$)/;
-const MAX_BYTECODE_MB = 6.2;
+const MAX_BYTECODE_MB = 5.5;
 const DATA_DIRECTORY = path.join(__dirname, '../mobile/assets/data');
 const DATA_FILE_NAMES = ['shoreline.db', 'tide-gauges.db'];
 const MAX_DATA_MB = 14;
