@@ -83,11 +83,14 @@ export function getDisplayedMax(max: number, { factor, step, inputDecimals }: Sc
   return roundDecimal(Math.floor((max * factor) / step + FLOAT_TOLERANCE) * step, inputDecimals);
 }
 
-/** Preserves the decimals of a stored `value` that was typed in `scale`, and rounds any other. */
+/**
+ * Preserves the decimals of a stored `value` that was typed in `scale`, and rounds any other. An
+ * integer `value` counts as typed in the stored unit: 25 kt is exactly 46.3 km/h, and displays as 46.
+ */
 export function getDisplayedValue(value: number, scale: Scale): number {
   const converted = value * scale.factor;
   const typed = roundDecimal(converted, scale.inputDecimals);
-  return Math.abs(converted - typed) < FLOAT_TOLERANCE
+  return !Number.isInteger(value) && Math.abs(converted - typed) < FLOAT_TOLERANCE
     ? typed
     : roundDecimal(converted, scale.decimals);
 }

@@ -92,3 +92,21 @@ test('a period of 5.96 s is 0.04 s under a minimum of 6 s', () => {
   const context = buildContext({ swellPeriodS: 5.96 }, { swellPeriodMinS: 6 }, METRIC_UNITS);
   expect(CHECK_TEXTS.period(context).reason).toBe('Wave period is 0.04\u00A0s under your minimum.');
 });
+
+describe('limits of 15–25 kt in km/h', () => {
+  const buildKmhContext = (hour: Partial<ForecastHour>) =>
+    buildContext(hour, {}, { ...METRIC_UNITS, speed: 'kmh' });
+
+  test.each([
+    ['wind', 'You like 28–46\u00A0km/h'],
+    ['gusts', 'Up to 65\u00A0km/h'],
+    ['gusty', 'Stops at twice the wind, and over 19\u00A0km/h more'],
+  ] as const)('are whole numbers in the %s check', (check, expectedNote) => {
+    expect(CHECK_TEXTS[check](buildKmhContext({ windKt: 20 })).note).toBe(expectedNote);
+  });
+
+  test('keep a decimal when the wind is between the rounded and the stored limit', () => {
+    const { note } = CHECK_TEXTS.wind(buildKmhContext({ windKt: 24.95 }));
+    expect(note).toBe('You like 28–46.3\u00A0km/h');
+  });
+});

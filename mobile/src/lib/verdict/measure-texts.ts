@@ -3,7 +3,7 @@ import type { MeasureCheck } from '@/domain/verdict/check-names';
 import { getJudgedRainMmH, getRiddenWaves, isAbove } from '@/domain/verdict/measure-checks';
 
 import type { Measure } from '../formatting/quantity-format';
-import { findAgreeingDecimals } from './agreeing-decimals';
+import { findAgreeingDecimals, roundLimit } from './agreeing-decimals';
 import type { CheckText, DescribeCheck, VerdictContext } from './check-texts';
 
 interface Comparison {
@@ -15,7 +15,13 @@ interface Comparison {
   name?: string;
 }
 
-function findDecimals({ measure, value, min, max }: Comparison): number {
+function roundLimits({ measure, value, min = null, max = null }: Comparison) {
+  return { min: roundLimit(measure, min, value), max: roundLimit(measure, max, value) };
+}
+
+function findDecimals(comparison: Comparison): number {
+  const { measure, value } = comparison;
+  const { min, max } = roundLimits(comparison);
   if (value === null) return measure.inputDecimals;
   return findAgreeingDecimals(
     measure,
@@ -30,7 +36,8 @@ function describeMeasure(
   comparison: Comparison,
   decimals = findDecimals(comparison),
 ): CheckText {
-  const { measure, value, min, max = null, name = t(`verdict.checks.${check}`) } = comparison;
+  const { measure, value, name = t(`verdict.checks.${check}`) } = comparison;
+  const { min, max } = roundLimits(comparison);
   const formatAmount = (amount: number | null) => measure.format(amount, decimals);
   const roundAmount = (amount?: number | null) =>
     roundDecimal(measure.convert(amount ?? 0), decimals);

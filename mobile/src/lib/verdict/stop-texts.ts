@@ -14,7 +14,7 @@ import {
 } from '@/domain/verdict/stop-checks';
 
 import { MISSING_VALUE, type Formatter } from '../formatter';
-import { findAgreeingDecimals } from './agreeing-decimals';
+import { findAgreeingDecimals, roundLimit } from './agreeing-decimals';
 import type { CheckText, DescribeCheck, VerdictContext } from './check-texts';
 
 const GUST_SETTING = { form: 'activity', section: 'gusts' } as const;
@@ -53,9 +53,10 @@ function describeHazard(stop: 'thunder' | 'fog', isPresent: boolean | null, t: T
 
 function describeOffshore({ hour, activity, conditions, t, formatter }: VerdictContext): CheckText {
   const { exposure, isOffshoreSafe } = conditions;
+  const { speed } = formatter.measures;
   let note: string = t('verdict.notes.offshoreAbove', {
-    wind: formatter.formatSpeed(OFFSHORE_WIND_ABOVE_KT, 1),
-    gust: formatter.formatSpeed(OFFSHORE_GUST_ABOVE_KT, 1),
+    wind: speed.format(roundLimit(speed, OFFSHORE_WIND_ABOVE_KT, hour.windKt), 1),
+    gust: speed.format(roundLimit(speed, OFFSHORE_GUST_ABOVE_KT, hour.gustKt), 1),
   });
   if (exposure?.offshoreArcs.length === 0) note = t('verdict.notes.noOffshore');
   if (!exposure) note = t('verdict.notes.shoreUnknown');
@@ -72,7 +73,7 @@ function describeOffshore({ hour, activity, conditions, t, formatter }: VerdictC
 
 export const STOP_TEXTS: Record<SafetyStop, DescribeCheck> = {
   gusts({ verdict, hour, activity, t, formatter }) {
-    const limitKt = getGustLimitKt(activity);
+    const limitKt = roundLimit(formatter.measures.speed, getGustLimitKt(activity), hour.gustKt);
     const decimals = findGustDecimals(hour.gustKt, limitKt, formatter);
     const gust = formatter.formatSpeed(hour.gustKt, decimals);
     const limit = formatter.formatSpeed(limitKt, decimals);
@@ -84,13 +85,15 @@ export const STOP_TEXTS: Record<SafetyStop, DescribeCheck> = {
   },
 
   gusty({ verdict, hour, activity, t, formatter }) {
-    const speedsKt = [hour.windKt ?? 0, hour.gustKt ?? 0, activity.gustMarginKt ?? 0] as const;
-    const decimals = findAgreeingDecimals(formatter.measures.speed, speedsKt, isGusty);
+    const { speed } = formatter.measures;
+    const [windKt, gustKt] = [hour.windKt ?? 0, hour.gustKt ?? 0];
+    const marginKt = roundLimit(speed, activity.gustMarginKt, gustKt - windKt);
+    const decimals = findAgreeingDecimals(speed, [windKt, gustKt, marginKt ?? 0], isGusty);
     const value = verdict.gusty === 'fail' ? t('verdict.values.yes') : t('verdict.values.no');
     return {
       value: verdict.gusty === 'missing' ? MISSING_VALUE : value,
       note: t('verdict.notes.gusty', {
-        margin: formatter.formatSpeed(activity.gustMarginKt, decimals),
+        margin: formatter.formatSpeed(marginKt, decimals),
       }),
       reason: t('verdict.reasons.gusty', {
         wind: formatter.formatSpeed(hour.windKt, decimals),
@@ -102,8 +105,9 @@ export const STOP_TEXTS: Record<SafetyStop, DescribeCheck> = {
 
   liveWind({ activity, conditions, timeZone, t, formatter }) {
     const station = conditions.liveWind?.station;
-    const limitKt = getGustLimitKt(activity);
-    const decimals = findGustDecimals(station ? getPeakSpeedKt(station) : null, limitKt, formatter);
+    const peakKt = station ? getPeakSpeedKt(station) : null;
+    const limitKt = roundLimit(formatter.measures.speed, getGustLimitKt(activity), peakKt);
+    const decimals = findGustDecimals(peakKt, limitKt, formatter);
     const values = {
       station: station?.name,
       reading: formatReading(station, t, formatter, decimals),
