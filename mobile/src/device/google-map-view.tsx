@@ -1,20 +1,14 @@
+import { getCalendars } from 'expo-localization';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import MapView, { Marker, PROVIDER_GOOGLE, type LatLng, type Region } from 'react-native-maps';
 
 import { COLOR_SCHEMES } from '@/constants/theme';
-import { BEACH_SPAN_DEG, fitMapArea } from '@/domain/map-area';
+import { BEACH_SPAN_DEG, fitMapArea, getTimeZoneArea, type MapArea } from '@/domain/map-area';
 import type { Position } from '@/domain/spot';
 import type { MapMarker, MapViewProps } from '@/services/map-view';
 
 import { GoogleMarker } from './google-marker';
-
-const WESTERN_EUROPE: Region = {
-  latitude: 46,
-  longitude: 0,
-  latitudeDelta: 14,
-  longitudeDelta: 14,
-};
 
 function toLatLng({ lat, lon }: Position): LatLng {
   return { latitude: lat, longitude: lon };
@@ -24,12 +18,18 @@ function getRegion(center: Position): Region {
   return { ...toLatLng(center), latitudeDelta: BEACH_SPAN_DEG, longitudeDelta: BEACH_SPAN_DEG };
 }
 
+function toRegion(area: MapArea): Region {
+  return { ...toLatLng(area), latitudeDelta: area.latSpanDeg, longitudeDelta: area.lonSpanDeg };
+}
+
+function getTimeZoneRegion(): Region {
+  return toRegion(getTimeZoneArea(getCalendars()[0].timeZone, Date.now()));
+}
+
 /** fitToCoordinates has no minimum span, so it would show a single marker at maximum zoom. */
 function fitRegion(markers: MapMarker[]): Region | null {
   const area = fitMapArea(markers.map(({ position }) => position));
-  return (
-    area && { ...toLatLng(area), latitudeDelta: area.latSpanDeg, longitudeDelta: area.lonSpanDeg }
-  );
+  return area && toRegion(area);
 }
 
 export function GoogleMapView({
@@ -45,6 +45,7 @@ export function GoogleMapView({
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const mapRef = useRef<MapView>(null);
   const [isReady, setIsReady] = useState(false);
+  const [timeZoneRegion] = useState(getTimeZoneRegion);
 
   // The native map drops camera commands that arrive before onMapReady.
   useEffect(() => {
@@ -76,7 +77,7 @@ export function GoogleMapView({
       userInterfaceStyle={scheme}
       // 'hybrid' is the satellite layer with place names.
       mapType={mapType === 'satellite' ? 'hybrid' : 'standard'}
-      initialRegion={center ? getRegion(center) : (fittedRegion ?? WESTERN_EUROPE)}
+      initialRegion={center ? getRegion(center) : (fittedRegion ?? timeZoneRegion)}
       // North stays up, as on the shore dial.
       rotateEnabled={false}
       pitchEnabled={false}

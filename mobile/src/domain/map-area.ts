@@ -1,5 +1,7 @@
 import { measureRange, wrapLongitude } from './geometry';
 import type { Position } from './spot';
+import { HOUR_MS } from './time';
+import { getUtcOffsetMs } from './time-zone';
 
 /** The smallest span that a map shows: about 2 km. */
 export const BEACH_SPAN_DEG = 0.02;
@@ -10,6 +12,10 @@ const MARGIN_FACTOR = 1.9;
 const NORTH_SHIFT_RATIO = 0.2;
 const MAX_MERCATOR_LATITUDE = 85;
 const MAX_LONGITUDE_SPAN_DEG = 359;
+
+const LONGITUDE_DEG_PER_HOUR = 15;
+const SOUTHERN_ZONE_PATTERN =
+  /^(Australia|Indian)|Argentina|Buenos|Montevideo|Santiago|Sao_Paulo|Lima|Johannesburg|Auckland|Noumea|Tahiti/;
 
 /** A centre and the spans around it. */
 export interface MapArea extends Position {
@@ -34,5 +40,17 @@ export function fitMapArea(positions: readonly Position[]): MapArea | null {
       BEACH_SPAN_DEG,
       Math.min(MAX_LONGITUDE_SPAN_DEG, longitudes.span * MARGIN_FACTOR),
     ),
+  };
+}
+
+/** Returns a continent-sized area around `timeZone`, estimated from its name and UTC offset. */
+export function getTimeZoneArea(timeZone: string | null, now: number): MapArea {
+  if (timeZone?.startsWith('Europe')) return { lat: 48, lon: 8, latSpanDeg: 26, lonSpanDeg: 40 };
+  const offsetHours = getUtcOffsetMs(now, timeZone) / HOUR_MS;
+  return {
+    lat: SOUTHERN_ZONE_PATTERN.test(timeZone ?? '') ? -25 : 28,
+    lon: wrapLongitude(offsetHours * LONGITUDE_DEG_PER_HOUR),
+    latSpanDeg: 45,
+    lonSpanDeg: 60,
   };
 }

@@ -1,4 +1,7 @@
-import { BEACH_SPAN_DEG, fitMapArea } from '@/domain/map-area';
+import { wrapLongitude } from '@/domain/geometry';
+import { BEACH_SPAN_DEG, fitMapArea, getTimeZoneArea } from '@/domain/map-area';
+
+import { TEST_NOW } from '../helpers/builders';
 
 test('has no area for no positions', () => {
   expect(fitMapArea([])).toBeNull();
@@ -29,4 +32,20 @@ test('keeps a worldwide area within the coordinate range', () => {
   ])!;
   expect(area.lat + area.latSpanDeg / 2).toBeLessThanOrEqual(85);
   expect(area.lonSpanDeg).toBeLessThan(360);
+});
+
+test.each([
+  ['Europe/Lisbon', 38.7, -9.1],
+  ['Europe/Paris', 47.6, -3.1],
+  ['America/New_York', 41.5, -71.3],
+  ['America/Los_Angeles', 37.8, -122.4],
+  ['America/Sao_Paulo', -23, -43.2],
+  ['Africa/Johannesburg', -33.9, 18.4],
+  ['Australia/Sydney', -33.9, 151.2],
+  ['Pacific/Auckland', -36.8, 174.8],
+  ['Pacific/Honolulu', 20.9, -156.4],
+])('the area of %s contains %d, %d', (timeZone, lat, lon) => {
+  const area = getTimeZoneArea(timeZone, TEST_NOW);
+  expect(Math.abs(lat - area.lat)).toBeLessThan(area.latSpanDeg / 2);
+  expect(Math.abs(wrapLongitude(lon - area.lon))).toBeLessThan(area.lonSpanDeg / 2);
 });
