@@ -6,10 +6,11 @@ import { buildActivity, buildSpot } from '../helpers/builders';
 import { buildSessionWithWind } from '../helpers/log-builders';
 import { pressControl } from '../helpers/press-control';
 import { renderApp } from '../helpers/render-app';
-import { buildSession } from '../helpers/session-builders';
+import { buildSession, buildSnapshot } from '../helpers/session-builders';
 
 const url = '/log';
-const surfSession = buildSession({ activityId: 'surf', activity: { name: null, sport: 'surf' } });
+const SURF_ACTIVITY = { activityId: 'surf', activity: { name: null, sport: 'surf' } } as const;
+const surfSession = buildSession(SURF_ACTIVITY);
 const reefSession = buildSessionWithWind(30, {
   spotId: 'reef',
   spot: { ...buildSession().spot, name: 'Reef' },
@@ -32,6 +33,12 @@ test("shows this year's totals", async () => {
 test("a row shows the spot's current name", async () => {
   await renderApp({ url, spots: [buildSpot({ name: 'Renamed' })], sessions: [surfSession] });
   expect(screen.getByRole('button', { name: /^Renamed, Surf, Mon 15 · 14:00/ })).toBeOnTheScreen();
+});
+
+test('a surf row leads with height and period', async () => {
+  const snapshot = buildSnapshot(surfSession, { swellM: 1.4, swellPeriodS: 12 });
+  await renderApp({ url, sessions: [{ ...surfSession, snapshot }] });
+  expect(screen.getByRole('button', { name: /1\.4.m 12.s$/ })).toHaveTextContent(/1\.4.?m12.?s/);
 });
 
 test('a row shows the stored name of a deleted spot', async () => {
@@ -91,6 +98,14 @@ test('a comparison has no value for a session without conditions', async () => {
   await pressControl('checkbox', /^Reef/);
   await pressControl('checkbox', /^Penthièvre/);
   expect(screen.getByLabelText('Average wind: 30 kt against No data')).toHaveTextContent(/–$/);
+});
+
+test('a comparison of surf sessions starts with the swell', async () => {
+  await renderApp({ url, sessions: [surfSession, { ...reefSession, ...SURF_ACTIVITY }] });
+  await pressControl('button', 'Compare');
+  await pressControl('checkbox', /^Reef/);
+  await pressControl('checkbox', /^Penthièvre/);
+  expect(screen.getAllByLabelText(/ against /)[0]).toHaveTextContent(/Swell/);
 });
 
 test('a comparison with an unknown session is not found', async () => {

@@ -6,10 +6,17 @@ import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { ValueTile } from '@/components/ui/value-tile';
 import { SPACING } from '@/constants/theme';
+import { isLedBySwell } from '@/domain/activity';
 import type { Session } from '@/domain/sessions/session';
 
 import { ComparisonTextRows } from './comparison-text-rows';
-import { MEASURE_NAMES, TRACK_MEASURE_NAMES, useMeasures, type MeasureName } from './use-measures';
+import {
+  SWELL_MEASURE_NAMES,
+  TRACK_MEASURE_NAMES,
+  useMeasures,
+  WIND_MEASURE_NAMES,
+  type MeasureName,
+} from './use-measures';
 
 interface SessionPair {
   first: Session;
@@ -27,9 +34,12 @@ export function TrackComparisonCard(sessions: SessionPair) {
 
 export function ComparisonCard(sessions: SessionPair) {
   const { t } = useTranslation();
+  const leadingNames = isLedBySwell(sessions.first.activity)
+    ? [...SWELL_MEASURE_NAMES, ...WIND_MEASURE_NAMES]
+    : [...WIND_MEASURE_NAMES, ...SWELL_MEASURE_NAMES];
   return (
     <Card title={t('log.conditions.title')} info={t('log.conditions.info')}>
-      <MeasureRows {...sessions} names={MEASURE_NAMES} />
+      <MeasureRows {...sessions} names={[...leadingNames, 'tempC', 'duration']} />
       <ComparisonTextRows {...sessions} />
     </Card>
   );

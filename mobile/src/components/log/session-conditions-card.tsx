@@ -12,11 +12,8 @@ import { summarizeSession } from '@/domain/sessions/session-summary';
 import { useFormatter } from '@/hooks/use-formatter';
 
 import { SessionTideRow } from './session-tide-row';
-import { useMeasures } from './use-measures';
+import { SWELL_MEASURE_NAMES, useMeasures, WIND_MEASURE_NAMES } from './use-measures';
 import { useWindDirection } from './use-wind-direction';
-
-const WIND_NAMES = ['windKt', 'gustKt'] as const;
-const SWELL_NAMES = ['swellM', 'swellPeriodS'] as const;
 
 /** Leads with the wind, or with the swell for surf. */
 export function SessionConditionsCard({ session }: { session: Session }) {
@@ -49,7 +46,7 @@ export function SessionConditionsCard({ session }: { session: Session }) {
     <Card title={t('log.conditions.title')} info={t('log.conditions.info')}>
       <View style={styles.row}>
         <View style={tileStyles.pair}>
-          {(isSwellFirst ? SWELL_NAMES : WIND_NAMES).map((name, index) => (
+          {(isSwellFirst ? SWELL_MEASURE_NAMES : WIND_MEASURE_NAMES).map((name, index) => (
             <View
               key={name}
               accessible

@@ -1,14 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { formatWaves } from '@/components/forecast/format-waves';
 import { AppText } from '@/components/ui/app-text';
 import { CardSegment } from '@/components/ui/card-segment';
 import { Icon } from '@/components/ui/icon';
+import { LeadingPair } from '@/components/ui/leading-pair';
 import { Divider, IconTile } from '@/components/ui/list';
 import { SportIcon } from '@/components/ui/sport-icon';
 import { Touchable } from '@/components/ui/touchable';
-import { WindPair } from '@/components/ui/wind-pair';
 import { SPACING } from '@/constants/theme';
+import { isLedBySwell } from '@/domain/activity';
 import type { Session } from '@/domain/sessions/session';
 import { hasProvisionalHours } from '@/domain/sessions/session-snapshot';
 import { summarizeSession } from '@/domain/sessions/session-summary';
@@ -29,10 +31,12 @@ interface SessionRowProps {
 
 export function SessionRow({ session, isFirst, isLast, isSelected, onPress }: SessionRowProps) {
   const { t } = useTranslation();
-  const { formatSpeed, formatDistanceValue, distanceUnitLabel } = useFormatter();
+  const formatter = useFormatter();
+  const { formatSpeed, formatDistanceValue, distanceUnitLabel } = formatter;
   const isNarrow = useIsNarrow();
   const text = useSessionText();
-  const { windKt, gustKt, durationMs } = summarizeSession(session);
+  const { windKt, gustKt, swellM, swellPeriodS, durationMs } = summarizeSession(session);
+  const activity = text.getActivity(session);
   const spotName = text.getSpotName(session);
   const timeText = `${text.formatStart(session, 'shortWeekdayDay')} · ${text.formatStartTime(session)} · ${text.formatDuration(durationMs)}`;
   const isProvisional = hasProvisionalHours(session.snapshot);
@@ -47,9 +51,12 @@ export function SessionRow({ session, isFirst, isLast, isSelected, onPress }: Se
     windKt === null
       ? t('log.noConditions')
       : t('wind.pair', { wind: formatSpeed(windKt), gust: formatSpeed(gustKt) }),
+    ...(isLedBySwell(activity) && swellM ? [formatWaves(formatter, swellM, swellPeriodS)] : []),
     ...(isProvisional ? [t('log.provisional.label')] : []),
   ].join(', ');
-  const windPair = <WindPair size="small" windKt={windKt} gustKt={gustKt} />;
+  // A snapshot stores the total sea, and no swell component.
+  const values = { windKt, gustKt, surfHeightM: swellM, surfPeriodS: swellPeriodS };
+  const leadingPair = <LeadingPair size="small" activity={activity} values={values} />;
 
   return (
     <CardSegment {...{ isFirst, isLast, isSelected }} style={styles.segment}>
@@ -63,7 +70,7 @@ export function SessionRow({ session, isFirst, isLast, isSelected, onPress }: Se
         style={styles.row}
       >
         <IconTile>
-          <SportIcon sport={text.getActivity(session).sport} size={20} />
+          <SportIcon sport={activity.sport} size={20} />
         </IconTile>
         <View style={styles.text}>
           <AppText variant="subtitle">{spotName}</AppText>
@@ -72,7 +79,7 @@ export function SessionRow({ session, isFirst, isLast, isSelected, onPress }: Se
           </AppText>
           {isProvisional && <AppText variant="caption">{t('log.provisional.label')}</AppText>}
           <View style={styles.lastLine}>
-            {isNarrow && windPair}
+            {isNarrow && leadingPair}
             <SessionRating rating={session.rating} />
             {distance && (
               <View style={styles.distance}>
@@ -84,7 +91,7 @@ export function SessionRow({ session, isFirst, isLast, isSelected, onPress }: Se
             )}
           </View>
         </View>
-        {!isNarrow && windPair}
+        {!isNarrow && leadingPair}
         {isSelected === undefined ? (
           <Icon name="chevron-forward" size={18} color="fieldBorder" />
         ) : (

@@ -6,15 +6,12 @@ import { MINUTE_MS } from '@/domain/time';
 import { useFormatter } from '@/hooks/use-formatter';
 
 export const TRACK_MEASURE_NAMES = ['distanceM', 'bestSpeedKt'] as const;
-export const MEASURE_NAMES = [
-  'windKt',
-  'gustKt',
-  'swellM',
-  'swellPeriodS',
-  'tempC',
-  'duration',
-] as const;
-export type MeasureName = (typeof MEASURE_NAMES | typeof TRACK_MEASURE_NAMES)[number];
+export const WIND_MEASURE_NAMES = ['windKt', 'gustKt'] as const;
+export const SWELL_MEASURE_NAMES = ['swellM', 'swellPeriodS'] as const;
+export type MeasureName =
+  | (typeof WIND_MEASURE_NAMES | typeof SWELL_MEASURE_NAMES | typeof TRACK_MEASURE_NAMES)[number]
+  | 'tempC'
+  | 'duration';
 
 interface Measure {
   /** In the stored unit. Null is missing. */
