@@ -201,6 +201,13 @@ describe('with the sea forecast failing', () => {
   });
 });
 
+test('a lake gets its windows once it is confirmed as flat water', async () => {
+  const forecast = { ...createOneWindowProvider(), fetchMarine: async () => null };
+  await renderPlanner({ services: { forecast } });
+  fireEvent.press(screen.getByRole('button', { name: 'Yes, it’s flat' }));
+  expect(await screen.findByTestId('window-row')).toBeOnTheScreen();
+});
+
 test('outdated models are not counted', async () => {
   const { services, unmount } = await renderPlanner();
   await screen.findByText('Likely · Penthièvre');

@@ -12,6 +12,7 @@ import { isAlwaysFree } from '@/domain/planner/free-hours';
 import type { Planner } from '@/hooks/forecast/use-planner';
 import type { PlannerRowState } from '@/queries/planner-rows';
 import { useSetting } from '@/stores/settings';
+import { updateSpot } from '@/stores/spots';
 
 import { NoWindowCard } from './no-window-card';
 
@@ -28,6 +29,12 @@ export function WindowsHeader({
   const loadingCount = countRows('loading');
   const missingCount = countRows('unavailable');
   const seaMissingCount = countRows('seaMissing');
+  const spotsWithoutSea = states
+    .filter(({ forecast }) => forecast?.seaStatus === 'absent')
+    .map(({ spot }) => spot)
+    .filter(({ id }) => rows.some(({ spot, status }) => spot.id === id && status === 'seaMissing'));
+  const [spotWithoutSea] = spotsWithoutSea;
+  const seaFailedCount = seaMissingCount - spotsWithoutSea.length;
   const hasWindows = windows.length > 0;
   const hasHiddenWindows = rows.some(({ plan }) => plan?.windows.length);
   return (
@@ -44,9 +51,20 @@ export function WindowsHeader({
         }
       />
       {missingCount > 0 && <Banner message={t('planner.missingSpots', { count: missingCount })} />}
-      {seaMissingCount > 0 && (
+      {spotWithoutSea && (
         <Banner
-          message={t('planner.seaMissing', { count: seaMissingCount })}
+          tone="info"
+          icon="water-outline"
+          message={t('planner.seaAbsent', { spot: spotWithoutSea.name })}
+          action={{
+            label: t('forecast.sea.confirmFlat'),
+            onPress: () => updateSpot(spotWithoutSea.id, { isFlatWater: true }),
+          }}
+        />
+      )}
+      {seaFailedCount > 0 && (
+        <Banner
+          message={t('planner.seaMissing', { count: seaFailedCount })}
           action={{ label: t('actions.retry'), onPress: refresh }}
         />
       )}

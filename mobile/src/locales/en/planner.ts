@@ -24,6 +24,7 @@ export const planner = {
   loadingSpots_other: 'Still loading {{count}} spots.',
   missingSpots_one: '{{count}} spot has no forecast and is left out.',
   missingSpots_other: '{{count}} spots have no forecast and are left out.',
+  seaAbsent: 'No sea forecast at {{spot}}. Is it flat water?',
   seaMissing_one: '{{count}} spot has no sea forecast, so its windows may be missing.',
   seaMissing_other: '{{count}} spots have no sea forecast, so their windows may be missing.',
   noWindow: {

@@ -24,6 +24,7 @@ export const planner: typeof english = {
   loadingSpots_other: 'Encore {{count}} spots à charger.',
   missingSpots_one: '{{count}} spot sans prévisions n’est pas pris en compte.',
   missingSpots_other: '{{count}} spots sans prévisions ne sont pas pris en compte.',
+  seaAbsent: 'Pas de prévision de mer {{spot, at}}. L’eau y est-elle plate ?',
   seaMissing_one: '{{count}} spot n’a pas de prévision de mer : il peut manquer des créneaux.',
   seaMissing_other: '{{count}} spots n’ont pas de prévision de mer : il peut manquer des créneaux.',
   noWindow: {
