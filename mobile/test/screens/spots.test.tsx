@@ -50,7 +50,7 @@ test('the verdict moves on with the clock', async () => {
 
 test('a safety stop within the next hours is named on the card', async () => {
   await renderChangingWeather(2, { windKt: 20, gustKt: 38 });
-  expect(await screen.findByText('Gusts of 38 kt from 14:00')).toBeOnTheScreen();
+  expect(await screen.findByText('Gusts up to 38 kt from 14:00')).toBeOnTheScreen();
 });
 
 test('one tap marks a spot without a sea forecast as flat water', async () => {

@@ -52,7 +52,7 @@ export const spots = {
   },
   stops: {
     thunder: 'Thunder {{when}}',
-    gusts: 'Gusts of {{gust}} {{when}}',
+    gusts: 'Gusts up to {{gust}} {{when}}',
     offshore: 'Offshore wind {{when}}',
     gusty: 'Very gusty wind {{when}}',
     fog: 'Fog {{when}}',

@@ -55,7 +55,7 @@ export const spots: typeof english = {
   },
   stops: {
     thunder: 'Orage {{when}}',
-    gusts: 'Rafales à {{gust}} {{when}}',
+    gusts: 'Rafales jusqu’à {{gust}} {{when}}',
     offshore: 'Vent de terre {{when}}',
     gusty: 'Vent très irrégulier {{when}}',
     fog: 'Brouillard {{when}}',
