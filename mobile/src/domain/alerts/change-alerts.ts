@@ -108,6 +108,7 @@ function decideAppearedAlert(
 /** Returns the next change to announce at `fireAt`, after `records`. An 'off' alert has precedence. */
 function decideNextChange(
   records: AlertRecord[],
+  eveningAlerts: Alert[],
   fireAt: number,
   context: AlertContext,
 ): Alert | undefined {
@@ -121,7 +122,11 @@ function decideNextChange(
     .sort((a, b) => a.target.start - b.target.start);
   // New windows never use up both of a day's alerts.
   if (lossAlert || sameDayChanges.some(({ kind }) => kind === 'appeared')) return lossAlert;
-  return decideAppearedAlert(records, fireAt, context);
+  // The window of this day's evening alert counts as announced before that alert fires.
+  const sameDayEvenings = eveningAlerts.filter(
+    (alert) => alert.fireAt > fireAt && isSameDayIn(context.timeZone, alert.fireAt, fireAt),
+  );
+  return decideAppearedAlert([...records, ...sameDayEvenings], fireAt, context);
 }
 
 /** Returns the first time outside the quiet hours today, if any remains, and tomorrow. */
@@ -142,7 +147,8 @@ export function decideChangeAlerts(context: AlertContext, eveningAlerts: Alert[]
       const earlierAlerts = [...eveningAlerts, ...alerts]
         .filter((alert) => alert.fireAt <= fireAt)
         .sort((a, b) => a.fireAt - b.fireAt);
-      const alert = decideNextChange([...context.delivered, ...earlierAlerts], fireAt, context);
+      const records = [...context.delivered, ...earlierAlerts];
+      const alert = decideNextChange(records, eveningAlerts, fireAt, context);
       if (!alert) break;
       alerts.push(alert);
     }

@@ -38,6 +38,16 @@ describe('a new window', () => {
     const { alerts } = decideChangeAlerts([[1, 13, 19]], { now: getTime(0, 22), settings });
     expect(alerts.map(({ kind }) => kind)).toEqual(['evening']);
   });
+
+  test('is not announced on the day of its evening alert', () => {
+    const { alerts } = decideChangeAlerts([[1, 13, 19]], { settings: { isEveningOn: true } });
+    expect(alerts.map(({ kind }) => kind)).toEqual(['evening']);
+  });
+
+  test('is announced a day before its evening alert', () => {
+    const { alerts } = decideChangeAlerts(THURSDAY, { settings: { isEveningOn: true } });
+    expect(alerts.map(({ kind }) => kind)).toEqual(['appeared', 'evening']);
+  });
 });
 
 describe('an announced window', () => {
