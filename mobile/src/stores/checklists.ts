@@ -37,6 +37,14 @@ export function saveChecklist(checklist: Checklist): void {
   void checklistCollection.update((checklists) => upsertRecord(checklists, checklist));
 }
 
+/** Returns the id of the new checklist. */
+export function createChecklist(name: string, itemTexts: string[]): string {
+  const id = randomUUID();
+  const items = itemTexts.map((text, order) => ({ id: randomUUID(), text, done: false, order }));
+  saveChecklist({ id, name, items });
+  return id;
+}
+
 export function deleteChecklist(checklistId: string): void {
   void checklistCollection.update((checklists) =>
     checklists.filter(({ id }) => id !== checklistId),

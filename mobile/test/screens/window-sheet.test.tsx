@@ -108,10 +108,10 @@ test('the day opens on Forecast', async () => {
 });
 
 describe('Pack', () => {
-  test('opens the form without a checklist', async () => {
+  test("creates the sport's checklist when there is none", async () => {
     await openSheet();
     await pressButton('Pack');
-    expect(screen).toHavePathname('/checklist/new');
+    expect(screen.getByRole('checkbox', { name: 'Bar and lines' })).not.toBeChecked();
   });
 
   test('opens the only checklist', async () => {

@@ -1,16 +1,9 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { ChecklistRow } from '@/components/checklists/checklist-row';
 import { Button } from '@/components/ui/button';
 import { DividedList } from '@/components/ui/list';
 import type { Checklist } from '@/domain/checklist';
-
-/** Opens a checklist above the current tab, or the form for a new one without `checklistId`. */
-export function openChecklist(checklistId: string | undefined): void {
-  if (checklistId) router.push({ pathname: '/pack/[id]', params: { id: checklistId } });
-  else router.push('/checklist/new');
-}
 
 interface ChecklistChoiceProps {
   checklists: Checklist[];

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -15,9 +16,9 @@ import { useSeenWindows } from '@/hooks/forecast/use-seen-windows';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 import { formatWindowText } from '@/lib/window-text';
-import { useChecklists } from '@/stores/checklists';
+import { createChecklist, useChecklists } from '@/stores/checklists';
 
-import { ChecklistChoice, openChecklist } from './checklist-choice';
+import { ChecklistChoice } from './checklist-choice';
 import { ModelAgreement } from './model-agreement';
 import { NoWindowNotice } from './no-window-notice';
 import { WindowActions } from './window-actions';
@@ -63,9 +64,16 @@ export function WindowTargetSheet(props: WindowTargetSheetProps) {
     ? formatWindowText(spotWindow, { t, formatter, now, gear: [] }).timeText
     : `${formatDate(span.start, 'shortWeekdayDay', timeZone)} · ${formatTimeSpan(span, timeZone)}`;
 
-  function selectChecklist(checklistId: string | undefined): void {
+  function selectChecklist(checklistId: string): void {
     onClose();
-    openChecklist(checklistId);
+    router.push({ pathname: '/pack/[id]', params: { id: checklistId } });
+  }
+
+  function createStarterChecklist(): string {
+    const itemTexts = ([activity.sport, 'common'] as const).flatMap((key) =>
+      t(`checklists.starterItems.${key}`).split('|'),
+    );
+    return createChecklist(formatActivityName(activity), itemTexts);
   }
 
   function openDay(): void {
@@ -123,7 +131,7 @@ export function WindowTargetSheet(props: WindowTargetSheetProps) {
           onPack={() =>
             checklists.length > 1
               ? setIsChoosingChecklist(true)
-              : selectChecklist(checklists[0]?.id)
+              : selectChecklist(checklists[0]?.id ?? createStarterChecklist())
           }
         />
       )}

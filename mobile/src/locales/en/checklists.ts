@@ -14,6 +14,18 @@ export const checklists = {
   allPacked: 'All packed',
   resetTicks: 'Reset ticks',
   dragHint: 'Hold and drag to reorder',
+  /** The items of the checklist that Pack creates, separated by "|". */
+  starterItems: {
+    kitesurf: 'Kite|Bar and lines|Board|Harness|Pump|Wetsuit',
+    windsurf: 'Board and fin|Sail|Mast and boom|Mast foot and extension|Harness|Wetsuit',
+    wingfoil: 'Wing and leash|Board|Foil and screws|Pump|Helmet|Wetsuit',
+    surf: 'Board|Fins|Leash|Wax|Wetsuit',
+    sup: 'Board and fin|Paddle|Leash|Buoyancy aid|Phone in a dry bag',
+    kayak: 'Kayak|Paddle|Buoyancy aid|Spare clothes|Phone in a dry bag',
+    sailing: 'Sails|Rudder and centreboard|Drain plugs|Life jacket|Phone in a dry bag',
+    hiking: 'Boots|Rain jacket|Map|First aid kit',
+    common: 'Drinking water|Sunscreen',
+  },
   item: {
     add: 'Add an item',
     submit: 'Add',

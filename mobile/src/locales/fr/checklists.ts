@@ -16,6 +16,18 @@ export const checklists: typeof english = {
   allPacked: 'Tout est prêt',
   resetTicks: 'Tout décocher',
   dragHint: 'Maintenez et faites glisser pour réordonner',
+  starterItems: {
+    kitesurf: 'Aile|Barre et lignes|Planche|Harnais|Pompe|Combinaison',
+    windsurf:
+      'Planche et aileron|Voile|Mât et wishbone|Pied de mât et rallonge|Harnais|Combinaison',
+    wingfoil: 'Wing et leash|Planche|Foil et vis|Pompe|Casque|Combinaison',
+    surf: 'Planche|Dérives|Leash|Wax|Combinaison',
+    sup: 'Planche et aileron|Pagaie|Leash|Gilet|Téléphone en sac étanche',
+    kayak: 'Kayak|Pagaie|Gilet|Vêtements de rechange|Téléphone en sac étanche',
+    sailing: 'Voiles|Safran et dérive|Bouchons|Gilet|Téléphone en sac étanche',
+    hiking: 'Chaussures|Veste de pluie|Carte|Trousse de secours',
+    common: 'Eau|Crème solaire',
+  },
   item: {
     add: 'Ajouter un élément',
     submit: 'Ajouter',
