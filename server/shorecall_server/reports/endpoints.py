@@ -1,7 +1,7 @@
 from http import HTTPStatus
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, Path, Query
+from fastapi import APIRouter, Depends, Path, Query, Request
 from pydantic import AwareDatetime
 
 from shorecall_server.address_limits import get_client_address
@@ -16,7 +16,12 @@ from shorecall_server.reports.schemas import RadiusKm, Report, ReportCreate, Spo
 router = APIRouter(prefix="/reports", tags=["reports"], responses=ERROR_RESPONSES)
 
 
-AddressDependency = Annotated[str, Depends(get_client_address)]
+async def get_request_address(request: Request) -> str:
+    """FastAPI would run the synchronous `get_client_address` in its thread pool."""
+    return get_client_address(request)
+
+
+AddressDependency = Annotated[str, Depends(get_request_address)]
 
 
 @router.post("", status_code=HTTPStatus.CREATED, responses=RATE_LIMIT_RESPONSE)
