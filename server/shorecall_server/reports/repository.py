@@ -1,23 +1,13 @@
-"""The queries of reports. They use Core, because ORM loading would dominate a GET."""
+"""The queries of reports. Reads use driver-level SQL, because ORM loading would dominate a GET."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from datetime import datetime
 
 from pydantic import TypeAdapter
-from sqlalchemy import (
-    ColumnElement,
-    Connection,
-    Engine,
-    TextClause,
-    bindparam,
-    delete,
-    insert,
-    select,
-    text,
-)
+from sqlalchemy import ColumnElement, Connection, Engine, delete, insert, select
 from sqlalchemy.orm import InstrumentedAttribute
 
-from shorecall_server.database import UtcDateTime
+from shorecall_server.database import convert_to_naive_utc
 from shorecall_server.reports.geo import compute_cell, parse_spot_key
 from shorecall_server.reports.models import RateLimitRecord, ReportRecord
 from shorecall_server.reports.schemas import Report, ReportCreate
@@ -33,14 +23,14 @@ _SELECT_REPORTS = """
         'comment', IF(is_disputed, '', comment), 'isDisputed', is_disputed
     )) FROM (SELECT * FROM reports {}) AS selected
 """
-_SELECT_IN_CELLS = text(
-    _SELECT_REPORTS.format(
-        "FORCE INDEX (ix_reports_cell_created_at_spot_key) "
-        "WHERE cell IN :cells AND created_at >= :since LIMIT :limit"
-    )
-).bindparams(bindparam("since", type_=UtcDateTime))
-_SELECT_BY_IDS = text(_SELECT_REPORTS.format("WHERE id IN :ids"))
-_SELECT_BY_HASH = text(_SELECT_REPORTS.format("WHERE idempotency_hash = :idempotency_hash"))
+_IN_CELLS = (
+    "FORCE INDEX (ix_reports_cell_created_at_spot_key) "
+    "WHERE cell IN %(cells)s AND created_at >= %(since)s LIMIT %(limit)s"
+)
+_SELECT_IN_CELLS = _SELECT_REPORTS.format(_IN_CELLS)
+_COUNT_IN_CELLS = f"SELECT COUNT(*) FROM (SELECT 1 FROM reports {_IN_CELLS}) AS selected"
+_SELECT_BY_IDS = _SELECT_REPORTS.format("WHERE id IN %(ids)s")
+_SELECT_BY_HASH = _SELECT_REPORTS.format("WHERE idempotency_hash = %(idempotency_hash)s")
 _REPORT_LIST = TypeAdapter(list[Report])
 
 
@@ -79,12 +69,24 @@ def delete_report(connection: Connection, report_id: int) -> None:
     connection.execute(delete(ReportRecord).filter_by(id=report_id))
 
 
+def count_reports_in_cells(
+    connection: Connection, cells: Iterable[int], since: datetime, limit: int
+) -> int:
+    """Count at most `limit` reports, reading only the index."""
+    parameters = {"cells": tuple(cells), "since": convert_to_naive_utc(since), "limit": limit}
+    return int(connection.exec_driver_sql(_COUNT_IN_CELLS, parameters).scalar_one())
+
+
 def list_reports_in_cells(
     connection: Connection, cells: Sequence[int], since: datetime, limit: int
 ) -> list[Report]:
     """Return at most `limit` reports, in no particular order."""
     return _fetch_reports(
-        connection, _SELECT_IN_CELLS, cells=tuple(cells), since=since, limit=limit
+        connection,
+        _SELECT_IN_CELLS,
+        cells=tuple(cells),
+        since=convert_to_naive_utc(since),
+        limit=limit,
     )
 
 
@@ -124,7 +126,7 @@ def _delete_in_batches(
             row_count += connection.execute(statement).rowcount
 
 
-def _fetch_reports(
-    connection: Connection, statement: TextClause, **parameters: object
-) -> list[Report]:
-    return _REPORT_LIST.validate_json(connection.scalar(statement, parameters) or "[]")
+def _fetch_reports(connection: Connection, query: str, **parameters: object) -> list[Report]:
+    return _REPORT_LIST.validate_json(
+        connection.exec_driver_sql(query, parameters).scalar() or "[]"
+    )

@@ -3,12 +3,13 @@
 from collections import Counter, defaultdict
 from collections.abc import Iterable
 from datetime import datetime
+from operator import attrgetter
 
 from sqlalchemy import Connection
 
 from shorecall_server.reports import candidate_repository
 from shorecall_server.reports.candidate_repository import Candidate
-from shorecall_server.reports.geo import Position, SearchArea, compute_cell, parse_spot_key
+from shorecall_server.reports.geo import Position, SearchArea
 
 # The first 10 posts of an address in its hour are regular. Its later ones are bulk.
 MIN_REGULAR_PRIORITY = -9
@@ -34,7 +35,7 @@ def _read_candidates(connection: Connection, area: SearchArea, since: datetime) 
     newest_per_cell = candidate_repository.list_newest(connection, "cell", area.cells, since)
     if not newest_per_cell:
         return set()
-    center_cells = {compute_cell(parse_spot_key(spot_key)) for spot_key in area.spot_keys}
+    center_cells = area.compute_center_cells()
     cells = [candidate.cell for candidate in _sort_newest_first(newest_per_cell)]
     cells.sort(key=lambda cell: cell not in center_cells)
     return {
@@ -96,4 +97,4 @@ def _is_bulk(candidate: Candidate) -> bool:
 
 
 def _sort_newest_first(candidates: Iterable[Candidate]) -> list[Candidate]:
-    return sorted(candidates, key=lambda item: (item.created_at, item.id), reverse=True)
+    return sorted(candidates, key=attrgetter("created_at", "id"), reverse=True)

@@ -14,6 +14,8 @@ from shorecall_server.settings import Settings
 
 MAX_REPORT_AGE = timedelta(hours=3)
 MAX_REPORT_COUNT = 200
+# With fewer spot keys, the probe's round trip would cost more than the read that it can avoid.
+MIN_PROBED_KEY_COUNT = 25
 
 
 def get_current_time() -> datetime:
@@ -61,8 +63,8 @@ def list_reports(connection: Connection, area: SearchArea, since: datetime | Non
     oldest_time = now - MAX_REPORT_AGE
     # The upper bound prevents an overflow when a time in year 9999 is converted to UTC.
     since = min(max(since or oldest_time, oldest_time), now + MAX_REPORT_AGE)
-    reports = repository.list_reports_in_cells(connection, area.cells, since, MAX_REPORT_COUNT + 1)
-    if len(reports) > MAX_REPORT_COUNT:
+    reports = _list_all_in_cells(connection, area, since)
+    if reports is None:
         ids = selection.select_report_ids(connection, area, since, MAX_REPORT_COUNT)
         return _sort_newest_first(repository.list_reports_by_id(connection, ids))
     return _sort_newest_first(report for report in reports if area.contains(report.spot_key))
@@ -72,6 +74,20 @@ def delete_expired_rows(engine: Engine) -> int:
     """Delete expired reports and rate-limit counters. Return the row count."""
     now = get_current_time()
     return repository.delete_expired_rows(engine, report_cutoff=now - MAX_REPORT_AGE, now=now)
+
+
+def _list_all_in_cells(
+    connection: Connection, area: SearchArea, since: datetime
+) -> list[Report] | None:
+    """Return the reports in the cells of `area`, or None if they exceed MAX_REPORT_COUNT."""
+    limit = MAX_REPORT_COUNT + 1
+    if len(area.spot_keys) >= MIN_PROBED_KEY_COUNT:
+        # Reports concentrate at spots, so the probe counts only the cells of the spot keys.
+        center_cells = area.compute_center_cells()
+        if repository.count_reports_in_cells(connection, center_cells, since, limit) == limit:
+            return None
+    reports = repository.list_reports_in_cells(connection, area.cells, since, limit)
+    return reports if len(reports) < limit else None
 
 
 def _sort_newest_first(reports: Iterable[Report]) -> list[Report]:

@@ -92,16 +92,17 @@ def test_valid_report_round_trips(
 
 @SEEDED_SETTINGS
 @given(
-    center=st.builds(Position, latitudes, longitudes | st.sampled_from([-179.99, 179.99])),
+    center=st.tuples(latitudes, longitudes | st.sampled_from([-179.99, 179.99])),
     latitude_offset=st.floats(-0.09, 0.09),
     longitude_offset=st.floats(-0.5, 0.5),
 )
 def test_cells_cover_every_position_within_radius(
     center: Position, latitude_offset: float, longitude_offset: float
 ) -> None:
-    position = Position(
-        max(-90, min(90, center.latitude + latitude_offset)),
-        (center.longitude + longitude_offset + 180) % 360 - 180,
+    latitude, longitude = center
+    position = (
+        max(-90, min(90, latitude + latitude_offset)),
+        (longitude + longitude_offset + 180) % 360 - 180,
     )
     radius_km = compute_distance_km(center, position) + 1e-6
 
