@@ -9,7 +9,7 @@ const MOVE_STEP_COUNT = 12;
 
 test.use({ hasTouch: true });
 
-/** Moves a finger up or down from the middle of `source`. `waitForLongPress` makes it a long press. */
+/** Moves a touch point up or down from the middle of `source`. `waitForLongPress` makes it a long press. */
 async function moveTouch(
   page: Page,
   source: Locator,
@@ -56,11 +56,11 @@ async function dragAbove(page: Page, source: Locator, target: Locator): Promise<
   await expect.poll(isDragActive, 'the row is released').toBe(false);
 }
 
-async function openLongChecklist(page: Page): Promise<(number: number) => Locator> {
+async function openLongChecklist(page: Page): Promise<(itemNumber: number) => Locator> {
   const texts = Array.from({ length: 30 }, (_, index) => `Item ${index + 1}`);
   const checklist = buildChecklist({}, texts);
   await openApp(page, { url: `/more/checklists/${checklist.id}`, checklists: [checklist] });
-  return (number) => page.getByRole('checkbox', { name: `Item ${number}`, exact: true });
+  return (itemNumber) => page.getByRole('checkbox', { name: `Item ${itemNumber}`, exact: true });
 }
 
 test('a long press and a drag reorder the spots', async ({ page }) => {

@@ -80,7 +80,7 @@ test.each([
   expect(await measureEntryBytes(resource)).toBeLessThanOrEqual(JSON.stringify(hours).length / 5);
 });
 
-test("leaves 3 MB of a 7 MB store to the rider's data with 100 spots on all models", async () => {
+test("leaves 2.8 MB of a 7 MB store to the rider's data with 100 spots on all models", async () => {
   const storage = createMemoryStorage({ maxBytes: 7 * MEGABYTE });
   const riderData = 'x'.repeat(1.4 * MEGABYTE);
   await storage.setItem('data:spots', riderData);

@@ -24,13 +24,27 @@ test.each([
   expect(await executeTask({ data: null, error: null, executionInfo })).toBe(expected);
 });
 
-test('registers and unregisters the defined task, with its interval in minutes', async () => {
-  backgroundTask.define(() => Promise.resolve());
-  const [taskName] = jest.mocked(defineTask).mock.lastCall!;
-  await backgroundTask.setEnabled(true);
-  await backgroundTask.setEnabled(false);
-  expect(BackgroundTask.registerTaskAsync).toHaveBeenCalledWith(taskName, { minimumInterval: 180 });
-  expect(BackgroundTask.unregisterTaskAsync).toHaveBeenCalledWith(taskName);
+describe('setEnabled', () => {
+  let taskName: string;
+
+  beforeEach(() => {
+    backgroundTask.define(() => Promise.resolve());
+    [taskName] = jest.mocked(defineTask).mock.lastCall!;
+  });
+
+  test('registers the defined task, with its interval in minutes', async () => {
+    await backgroundTask.setEnabled(true);
+
+    expect(BackgroundTask.registerTaskAsync).toHaveBeenCalledWith(taskName, {
+      minimumInterval: 180,
+    });
+  });
+
+  test('unregisters the defined task', async () => {
+    await backgroundTask.setEnabled(false);
+
+    expect(BackgroundTask.unregisterTaskAsync).toHaveBeenCalledWith(taskName);
+  });
 });
 
 test.each([

@@ -68,15 +68,23 @@ test('on Android only, creates the translated channel before the prompt', async 
   expect(channelNames).toEqual(Platform.OS === 'android' ? ['Alertes de session'] : []);
 });
 
-test('cancels the ids that are gone, and schedules the others by date', async () => {
-  const requests = [{ identifier: 'alert-1' }, { identifier: 'alert-9000' }];
-  library.getAllScheduledNotificationsAsync.mockResolvedValue(requests as never);
-  await notifications.replaceScheduled([buildNotification(9000)]);
-  expect(library.cancelScheduledNotificationAsync.mock.calls).toEqual([['alert-1']]);
-  expect(library.scheduleNotificationAsync).toHaveBeenCalledWith({
-    identifier: 'alert-9000',
-    content: { title: 'Title', body: 'Body', data: TARGET, sound: true },
-    trigger: { type: 'date', date: 9000, channelId: 'alerts' },
+describe('replaceScheduled, with two scheduled ids', () => {
+  beforeEach(async () => {
+    const requests = [{ identifier: 'alert-1' }, { identifier: 'alert-9000' }];
+    library.getAllScheduledNotificationsAsync.mockResolvedValue(requests as never);
+    await notifications.replaceScheduled([buildNotification(9000)]);
+  });
+
+  test('cancels only the id that is no longer listed', () => {
+    expect(library.cancelScheduledNotificationAsync.mock.calls).toEqual([['alert-1']]);
+  });
+
+  test('schedules the listed id by date', () => {
+    expect(library.scheduleNotificationAsync).toHaveBeenCalledWith({
+      identifier: 'alert-9000',
+      content: { title: 'Title', body: 'Body', data: TARGET, sound: true },
+      trigger: { type: 'date', date: 9000, channelId: 'alerts' },
+    });
   });
 });
 
@@ -94,13 +102,23 @@ test('schedules only the soonest, under the 64 that iOS keeps', async () => {
   expect(library.scheduleNotificationAsync.mock.lastCall?.[0].identifier).toBe('alert-60');
 });
 
-test('reports the tap that launched the app once, and clears it', () => {
-  const listener = jest.fn();
-  library.getLastNotificationResponse.mockReturnValueOnce(buildResponse(TARGET));
-  notifications.subscribeToTaps(listener);
-  library.addNotificationResponseReceivedListener.mock.lastCall![0](buildResponse(TARGET));
-  expect(listener.mock.calls).toEqual([[TARGET]]);
-  expect(library.clearLastNotificationResponse).toHaveBeenCalled();
+describe('the tap that launched the app', () => {
+  beforeEach(() => library.getLastNotificationResponse.mockReturnValueOnce(buildResponse(TARGET)));
+
+  test('is reported once', () => {
+    const listener = jest.fn();
+
+    notifications.subscribeToTaps(listener);
+    library.addNotificationResponseReceivedListener.mock.lastCall![0](buildResponse(TARGET));
+
+    expect(listener.mock.calls).toEqual([[TARGET]]);
+  });
+
+  test('is cleared', () => {
+    notifications.subscribeToTaps(jest.fn());
+
+    expect(library.clearLastNotificationResponse).toHaveBeenCalled();
+  });
 });
 
 test('ignores a tap whose data is not a window', () => {

@@ -56,7 +56,7 @@ describe('findTideExtrema', () => {
     expect(listExtrema([0, 1, 0, null, 0, 1, 0, -1])).toEqual([['high', 5]]);
   });
 
-  test('ignores a wobble of a centimetre', () => {
+  test('ignores a fluctuation of a centimetre', () => {
     expect(listExtrema([0, 0.01, 0, 0.01, 0])).toEqual([]);
   });
 });

@@ -34,7 +34,7 @@ describe('findNextWindow', () => {
     expect(findNextWindow(listWindows(rows, OPTIONS))?.spot.id).toBe('B');
   });
 
-  test('an uncertain window gives way to a later one', () => {
+  test('a later window takes precedence over an uncertain one', () => {
     const rows = [buildRow('A', [20, 20]), buildRow('B', [20, 20], { dayIndex: 1 })];
     const gfs = buildWindForecast([5, 5]);
     const hours = gfs.hours.map((hour) => ({ ...hour, model: 'gfs' as const }));

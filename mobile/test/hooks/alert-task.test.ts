@@ -15,18 +15,31 @@ const createPendingPromise = () => new Promise<never>(() => undefined);
 
 afterEach(() => jest.useRealTimers());
 
-test('without a UI, the task downloads only favourites and schedules their alerts', async () => {
-  const app = await createAlertHarness();
-  await app.backgroundTask.run();
-  expect(new Set(app.fetchWeather.mock.calls.map(([{ lat }]) => lat))).toEqual(
-    new Set([FAVOURITE.lat]),
-  );
-  expect(app.listScheduled()[0]?.title).toContain(FAVOURITE.name);
-  expect((await readHistory()).scheduled).toHaveLength(app.listScheduled().length);
-  expect(app.logger.entries).toEqual([]);
+describe('without a UI, the task', () => {
+  let app: Awaited<ReturnType<typeof createAlertHarness>>;
+
+  beforeEach(async () => {
+    app = await createAlertHarness();
+    await app.backgroundTask.run();
+  });
+
+  test('downloads only favourites', () => {
+    expect(new Set(app.fetchWeather.mock.calls.map(([{ lat }]) => lat))).toEqual(
+      new Set([FAVOURITE.lat]),
+    );
+  });
+
+  test('schedules their alerts without an error', () => {
+    expect(app.listScheduled()[0]?.title).toContain(FAVOURITE.name);
+    expect(app.logger.entries).toEqual([]);
+  });
+
+  test('records each scheduled alert', async () => {
+    expect((await readHistory()).scheduled).toHaveLength(app.listScheduled().length);
+  });
 });
 
-test('a favourite without a window costs no compared model', async () => {
+test('no compared model is downloaded for a favourite without a window', async () => {
   const app = await createAlertHarness(createConstantForecastProvider({ windKt: 3 }));
   await app.backgroundTask.run();
   expect(app.fetchWeather.mock.calls.map(([, model]) => model)).toEqual(['mixed']);
@@ -114,7 +127,7 @@ test('a deletion during a run leaves no alert, task or storage key', async () =>
   expect(await app.services.storage.getAllKeys()).toEqual([]);
 });
 
-test('a run that an import overtakes schedules nothing', async () => {
+test('a run schedules nothing if an import completes during it', async () => {
   const app = await createAlertHarness();
   app.fetchWeather.mockImplementationOnce(async (...args) => {
     await replacePersonalData((await readPersonalData()).data);

@@ -31,10 +31,17 @@ afterEach(() => {
   jest.useRealTimers();
 });
 
-test('startup schedules the alerts and registers the task, and no run follows', async () => {
-  await jest.advanceTimersByTimeAsync(2 * HOUR_MS);
+test('startup schedules the alerts', () => {
   expect(app.listScheduled()).not.toEqual([]);
+});
+
+test('startup registers the task', () => {
   expect(app.backgroundTask.isEnabled()).toBe(true);
+});
+
+test('no run follows the one at startup while the inputs are unchanged', async () => {
+  await jest.advanceTimersByTimeAsync(2 * HOUR_MS);
+
   expect(runAlerts).not.toHaveBeenCalled();
 });
 
@@ -78,13 +85,20 @@ test('a failed download is not repeated by the runs that follow it', async () =>
   expect(app.fetchWeather).not.toHaveBeenCalled();
 });
 
-test('turning both alerts off cancels everything, and later changes cause no run', async () => {
+test('turning both alerts off cancels the alerts and the task', async () => {
+  updateSettings({ alerts: DEFAULT_ALERT_SETTINGS });
+  await waitForRuns();
+
+  expect(app.listScheduled()).toEqual([]);
+  expect(app.backgroundTask.isEnabled()).toBe(false);
+});
+
+test('a change after both alerts are turned off causes no further run', async () => {
   updateSettings({ alerts: DEFAULT_ALERT_SETTINGS });
   updateSettings({ language: 'fr' });
   await waitForRuns();
+
   expect(runAlerts).toHaveBeenCalledTimes(1);
-  expect(app.listScheduled()).toEqual([]);
-  expect(app.backgroundTask.isEnabled()).toBe(false);
 });
 
 test('an import with alerts off cancels them when the spots load after the settings', async () => {

@@ -7,6 +7,7 @@ import { ServicesContext, type Services } from '@/services/services';
 import { openStorage } from '@/stores/storage/storage-handle';
 
 import { createConstantForecastProvider } from '../fakes/constant-forecast-provider';
+import { createManualNetworkMonitor } from '../fakes/manual-network-monitor';
 import { createMemoryLogger } from '../fakes/memory-logger';
 import { createMemoryStorage } from '../fakes/memory-storage';
 import { buildSpot } from '../helpers/builders';
@@ -48,15 +49,7 @@ export function createHarness(provider = createConstantForecastProvider()) {
   const storage = createMemoryStorage();
   const logger = createMemoryLogger();
 
-  let isOnline = true;
-  const networkListeners = new Set<(isOnline: boolean) => void>();
-  const network: Services['network'] = {
-    subscribe(listener) {
-      networkListeners.add(listener);
-      listener(isOnline);
-      return () => networkListeners.delete(listener);
-    },
-  };
+  const network = createManualNetworkMonitor();
 
   const appStateListeners = new Set<(state: AppStateStatus) => void>();
   jest.spyOn(AppState, 'addEventListener').mockImplementation((_type, listener) => {
@@ -89,9 +82,8 @@ export function createHarness(provider = createConstantForecastProvider()) {
       await advanceTime();
       return view;
     },
-    async setOnline(value: boolean) {
-      isOnline = value;
-      act(() => networkListeners.forEach((listener) => listener(value)));
+    async setOnline(isOnline: boolean) {
+      act(() => network.setOnline(isOnline));
       await advanceTime();
     },
     async setAppState(state: AppStateStatus) {

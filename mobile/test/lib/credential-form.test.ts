@@ -30,7 +30,7 @@ test.each<[Partial<AiCredential>, keyof typeof assistant.setup.problems]>([
   [{ model: ' ' }, 'modelMissing'],
   [{ apiKey: '', provider: 'mistral' }, 'keyMissing'],
   [{ apiKey: '', baseUrl: 'https://example.org/v1' }, 'keyMissing'],
-])('rejects case %# with its message', (overrides, messageKey) => {
+])('rejects %j as %s', (overrides, messageKey) => {
   expect(schema.safeParse({ ...SAVED, ...overrides }).error?.issues[0]?.message).toBe(
     t(`assistant.setup.problems.${messageKey}`, { limit: 400 }),
   );

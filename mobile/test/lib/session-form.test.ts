@@ -12,9 +12,10 @@ import { buildActivity, buildSpot, TEST_NOW } from '../helpers/builders';
 import { listIssues, t } from '../helpers/form-issues';
 import { buildSession, buildTrack } from '../helpers/session-builders';
 
+afterEach(() => jest.restoreAllMocks());
+
 describe('createSessionFormSchema', () => {
   beforeEach(() => jest.spyOn(Date, 'now').mockReturnValue(TEST_NOW));
-  afterEach(() => jest.restoreAllMocks());
 
   function getIssues(changes: Partial<SessionFormValues>) {
     const values = { ...createSessionValues(buildSpot(), buildActivity(), TEST_NOW), rating: 3 };
@@ -69,7 +70,6 @@ describe('toSession', () => {
   test('keeps the hours at a corrected position when they are too old to fetch again', () => {
     jest.spyOn(Date, 'now').mockReturnValueOnce(TEST_NOW + 100 * DAY_MS);
     expect(editSession(copySpot(buildSpot({ lat: 48 }))).snapshot).toEqual(session.snapshot);
-    jest.restoreAllMocks();
   });
 
   test('keeps the track when the times are edited', () => {

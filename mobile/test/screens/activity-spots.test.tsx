@@ -70,9 +70,9 @@ describe('the spots of an existing activity', () => {
   });
 });
 
-test('an activity created from the spot form is ticked there', async () => {
-  await renderApp({ url: '/spot/a', activities, spots });
+test.each(['/spot/a', '/spot/new'])('an activity created from %s is ticked there', async (url) => {
+  await renderApp({ url, activities, spots });
   await saveNewActivity('New activity');
-  expect(screen).toHavePathname('/spot/a');
+  expect(screen).toHavePathname(url);
   expect(screen.getByRole('checkbox', { name: 'Big air' })).toBeChecked();
 });

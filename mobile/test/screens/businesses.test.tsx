@@ -131,8 +131,10 @@ describe('the form', () => {
 
   test('rejects a business without a name', async () => {
     await openBusinesses({ url: '/business/new' });
+    fireEvent(screen.getByTestId('map'), 'pickPosition', { lat: 47.65, lon: -2.76 });
     await pressControl('button', 'Save business');
     expect(screen.getByText('Give this business a name.')).toBeOnTheScreen();
+    expect(businessCollection.getValue()).toEqual([cafe, school]);
   });
 
   test('changes only the edited field', async () => {

@@ -39,10 +39,16 @@ test.each([
   expect(screen.getAllByText(pattern)).toHaveLength(expectedCount);
 });
 
-test('a comment is one paragraph, and its link is plain text', async () => {
+test('a comment is one paragraph', async () => {
   await renderCommunity([buildReport({ comment: `See${'\n'.repeat(170)}https://a.invalid` })]);
   const comment = screen.getByText(/^See/);
   expect(comment.props.children).toBe('See https://a.invalid');
+});
+
+test('a URL in a comment is plain text', async () => {
+  await renderCommunity([buildReport({ comment: 'https://a.invalid' })]);
+
+  expect(screen.getByText('https://a.invalid')).toBeOnTheScreen();
   expect(screen.queryByRole('link')).not.toBeOnTheScreen();
 });
 

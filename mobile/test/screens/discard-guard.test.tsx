@@ -1,11 +1,12 @@
 import { screen } from 'expo-router/testing-library';
 
-import { buildFeedSource, buildSpot } from '../helpers/builders';
+import { buildFeedSource, buildGearItem, buildSpot } from '../helpers/builders';
 import { enterText } from '../helpers/enter-text';
 import { pressControl } from '../helpers/press-control';
 import { advanceTime, renderApp } from '../helpers/render-app';
 
 const source = buildFeedSource();
+const gearItem = buildGearItem();
 
 describe.each([
   ['/activity/kitesurf', 'Minimum wind'],
@@ -14,12 +15,13 @@ describe.each([
   ['/checklist/new', 'Item 1'],
   ['/feed-source/new', 'Website or feed address'],
   [`/feed-source/${source.id}`, 'Name'],
+  [`/gear/${gearItem.id}`, 'Name'],
   ['/report', 'Wind'],
   ['/session/new', 'Notes'],
   ['/spot/new', 'Latitude'],
 ])('Cancel in %s', (url, fieldLabel) => {
   beforeEach(async () => {
-    await renderApp({ url, spots: [buildSpot()], feedSources: [source] });
+    await renderApp({ url, spots: [buildSpot()], feedSources: [source], gear: [gearItem] });
     await advanceTime(100);
   });
 

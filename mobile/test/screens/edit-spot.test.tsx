@@ -41,6 +41,7 @@ test('keeps the stored longitude when only the latitude is edited', async () => 
 
 test('does not warn that the spot is near itself', async () => {
   await openForm();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue(spot.name);
   expect(screen.queryByText(/from your spot/)).toBeNull();
 });
 

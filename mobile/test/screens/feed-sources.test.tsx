@@ -69,6 +69,7 @@ test('rejects an address that resolves to a stored feed', async () => {
   await openSources(async () => ({ url: source.url, feed }));
   await submitAddress('old-kite.example');
   expect(screen.getByText(/already added this feed, as “Kite Journal”/)).toBeOnTheScreen();
+  expect(feedSourceCollection.getValue()).toEqual([source]);
 });
 
 test('stores nothing when the form is discarded during the request', async () => {

@@ -46,6 +46,12 @@ test('requests nothing until News is opened', async () => {
   expect(fetchFeed).not.toHaveBeenCalled();
   await pressControl('button', 'News');
   await advanceTime(10);
+  expect(fetchFeed).toHaveBeenCalledTimes(2);
+});
+
+test('groups the items by day, with undated items last', async () => {
+  await openNews();
+
   expect(readRows()).toEqual(['Today', 'Breeze', 'Yesterday', 'Swell', 'No date', 'Gear']);
 });
 

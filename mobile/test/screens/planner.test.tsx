@@ -190,8 +190,9 @@ describe('with the sea forecast failing', () => {
     return renderPlanner({ spots, services: { forecast: { ...provider, fetchMarine } } });
   }
 
-  test('the wind is not blamed', async () => {
+  test('the missing sea forecast is named, not a lack of wind', async () => {
     await renderWithFailingSea([SECOND_SPOT]);
+    expect(screen.getByText(/^1 spot has no sea forecast/)).toBeOnTheScreen();
     expect(screen.queryByText(/Not enough wind/)).toBeNull();
   });
 

@@ -45,9 +45,11 @@ test('says at once how to copy a position when a link has none', async () => {
   expect(await screen.findByText(/This link holds no position/)).toBeOnTheScreen();
 });
 
-test('splits a typed pair only once it is complete', async () => {
+test('splits a typed pair only on blur', async () => {
   await renderApp({ url });
   await typeText('Latitude', '47.65, -2.76');
+  expect(getFieldTexts()).toEqual(['47.65, -2.76', '']);
+
   await blurField('Latitude');
   expect(getFieldTexts()).toEqual(['47.65', '-2.76']);
 });

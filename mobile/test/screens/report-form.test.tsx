@@ -58,6 +58,7 @@ test('changing the spot keeps the entered values', async () => {
   await pressControl('radio', 'Distant');
   await advanceTime(100);
   expect(screen.getByRole('radio', { name: 'Chop' })).toBeChecked();
+  expect(screen.getByLabelText('Wind')).toHaveDisplayValue('30');
   expect(screen.getByLabelText('Gust')).toHaveDisplayValue('30');
 });
 

@@ -95,11 +95,18 @@ test('reads the shore of a row only once it is in view', async () => {
   expect(getCheckbox(/^Conleau, Reading the shore$/)).toBeOnTheScreen();
 });
 
-test('None unticks every place, and All ticks every place', async () => {
+test('None unticks every place', async () => {
   await pickFile(GPX);
   await pressButton('None');
   expect(screen.getByRole('button', { name: 'Tick the spots to add' })).toBeDisabled();
+});
+
+test('All ticks every place', async () => {
+  await pickFile(GPX);
+  await pressButton('None');
+
   await pressButton('All');
+
   expect(screen.getByRole('button', { name: 'Add 3 spots' })).toBeEnabled();
 });
 

@@ -85,6 +85,8 @@ describe('an unreadable collection', () => {
 
   test('has a notice that Dismiss removes', async () => {
     await openDataScreen({ entries });
+    expect(screen.getByText(message)).toBeOnTheScreen();
+
     await pressButton('Dismiss');
     expect(screen.queryByText(message)).toBeNull();
   });

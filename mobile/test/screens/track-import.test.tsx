@@ -130,11 +130,16 @@ test('names the cause of an unreadable file', async () => {
   expect(screen.getByText('This file is empty')).toBeOnTheScreen();
 });
 
-test('the picker opens at once, and cancelling it shows which files to choose', async () => {
+test('the picker opens without a further tap', async () => {
   const files = createMemoryFileExchange();
   const pickFile = jest.spyOn(files, 'pickFile');
   await importTrack({ services: { files } });
   expect(pickFile).toHaveBeenCalledTimes(1);
+});
+
+test('cancelling the picker shows which files to choose', async () => {
+  await importTrack({ services: { files: createMemoryFileExchange() } });
+
   expect(screen.getByText(/^Choose a GPX, TCX or FIT file/)).toBeOnTheScreen();
 });
 

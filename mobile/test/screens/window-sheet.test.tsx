@@ -68,6 +68,7 @@ test('a window that free hours trim stays trimmed', async () => {
 
 test('a window that is opened for the first time has no change', async () => {
   await openSheet();
+  expect(screen.getByRole('heading', { name: /^Thu 18/ })).toBeOnTheScreen();
   expect(screen.queryByText(/^Since/)).toBeNull();
 });
 

@@ -40,10 +40,13 @@ describe.each([1, 2, 3, 4, 5, 6, 7, 8])('over four weeks with seed %d', (seed) =
       .filter(({ target }) => target.spotId === spotId && target.start < end && start < target.end);
   }
 
-  test('the frequent kinds are delivered, and alerts continue after the flight', () => {
+  test('the frequent kinds are delivered', () => {
     expect(deliveries.map(({ kind }) => kind)).toEqual(
       expect.arrayContaining(['evening', 'appeared', 'off']),
     );
+  });
+
+  test('alerts continue after the change of time zone', () => {
     expect(deliveries.at(-1)?.phoneTimeZone).toBe('America/New_York');
   });
 
@@ -65,9 +68,12 @@ describe.each([1, 2, 3, 4, 5, 6, 7, 8])('over four weeks with seed %d', (seed) =
   });
 
   test('weekday windows are within free hours', () => {
-    const starts = announcements.map(({ target }) => getSpotClock(target.start));
-    for (const start of starts.filter((date) => !isWeekend(date))) {
-      expect(start.getHours()).toBeGreaterThanOrEqual(FREE_HOURS.weekdays.startHour);
+    const { startHour, endHour } = FREE_HOURS.weekdays;
+    for (const { target } of announcements) {
+      const start = getSpotClock(target.start);
+      if (isWeekend(start)) continue;
+      expect(start.getHours()).toBeGreaterThanOrEqual(startHour);
+      expect(start.getHours() + (target.end - target.start) / HOUR_MS).toBeLessThanOrEqual(endHour);
     }
   });
 

@@ -38,7 +38,7 @@ function createRandom(seed: number) {
   return (bound: number) => values.pop()! % bound;
 }
 
-/** Plays four weeks in which runs are late, skipped or failing, and the rider flies west. */
+/** Simulates four weeks in which runs are late, skipped or failing, and the rider flies west. */
 export function simulateAlerts(seed: number): Delivery[] {
   const getRandomInteger = createRandom(seed);
   const createRandomDay = () => ({

@@ -60,7 +60,7 @@ describe('an announced window', () => {
     ['keeps half of its hours', [[2, 13, 16]]],
     ['is joined by another on its day', [[2, 8, 11], ...THURSDAY]],
     ['loses its data', [[2, 13, 19, null]]],
-  ])('is no news when it %s', (_, spans) => {
+  ])('causes no alert when it %s', (_, spans) => {
     expect(decideChangeAlerts(spans, { history, now }).alerts).toEqual([]);
   });
 
@@ -138,7 +138,7 @@ describe('an announced window that loses most of its hours', () => {
 
   test.each<[string, WindSpan[], string[]]>([
     ['is announced only once', SHORTENED, []],
-    ['is off when the rest falls through', [], ['off']],
+    ['is off when its remaining hours are no longer Go', [], ['off']],
   ])('%s', (_, spans, expectedKinds) => {
     const changedHistory = decideChangeAlerts(SHORTENED, { history, now }).history;
     const { alerts } = decideChangeAlerts(spans, { history: changedHistory, now: getTime(1, 9) });

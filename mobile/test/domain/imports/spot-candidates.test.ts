@@ -145,6 +145,9 @@ test('places that just fit keep the order of the file, and are all selected', ()
 
 test('50,000 places at one position are read in steps of at most 250', () => {
   const progressValues = [...createSteps(Array.from({ length: 50_000 }, () => BEACH))];
-  expect(progressValues.length).toBeGreaterThanOrEqual(200);
+  const stepSizes = progressValues.map((value, index) =>
+    Math.round(50_000 * (value - (progressValues[index - 1] ?? 0))),
+  );
+  expect(Math.max(...stepSizes)).toBeLessThanOrEqual(250);
   expect(progressValues.at(-1)).toBe(1);
 });

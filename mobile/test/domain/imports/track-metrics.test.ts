@@ -69,7 +69,7 @@ test('keeps the fixes before a correction of the position', () => {
   expect(readFixes(fixes).startTime).toBe(RECORDING_START_TIME);
 });
 
-test('does not count the way covered during a pause', () => {
+test('does not count the displacement during a pause', () => {
   const startTime = RECORDING_START_TIME + 3_600_000;
   const origin = movePosition(RECORDING_ORIGIN, 30_000, 0);
   expect(readFixes([...FIXES, ...buildFixes({ startTime, origin })])).toMatchObject({
