@@ -67,6 +67,10 @@ export const SPOT_FORM_SCENES: Scene[] = [
         enterPosition('46.51, 6.61'),
         waitForText('spotForm.shore.checkLake'),
       ),
+      'spot-form-lake-rough': chainSteps(
+        enterPosition('47.354, 8.55'),
+        waitForText('spotForm.shore.rough.message'),
+      ),
     },
   },
   {

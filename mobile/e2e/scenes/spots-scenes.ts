@@ -74,7 +74,28 @@ export const SPOTS_SCENES: Scene[] = [
   },
   {
     spots: [buildSpot({ name: 'Le Jaï', lat: 43.43, lon: 5.17, orientationDeg: null })],
-    states: { 'spots-shore-missing': chainSteps(waitForSpots, waitForText('spots.shoreMissing')) },
+    devState: { constantWeather: { windKt: 20 } },
+    states: {
+      'spots-shore-missing': chainSteps(waitForSpots, waitForText('spots.shoreUncertain.missing')),
+      'verdict-sheet-shore-unknown': chainSteps(tapControl('verdict.chip'), waitForRole('dialog')),
+    },
+  },
+  {
+    spots: [
+      buildSpot({ name: 'Étang de l’Or', lat: 43.575, lon: 4.03, orientationDeg: null }),
+      buildSpot({ ...GAVRES, name: 'Zürich', lat: 47.354, lon: 8.55, orientationDeg: null }),
+    ],
+    devState: { constantWeather: { windKt: 20, dirDeg: 180 } },
+    states: {
+      'spots-shore-distant-and-rough': chainSteps(
+        waitForText('spots.shoreUncertain.distant'),
+        waitForText('spots.shoreUncertain.rough'),
+      ),
+      'spot-form-shore-distant': chainSteps(
+        tapControl('spots.setOrientation'),
+        waitForText('spotForm.shore.movePin'),
+      ),
+    },
   },
   { spots: [], sessions: [], states: { 'spots-empty': waitForText('spots.empty.title') } },
 ];

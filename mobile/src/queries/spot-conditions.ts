@@ -1,6 +1,7 @@
 import { findLiveStation, listSpotStations, type Beacon } from '@/domain/forecast/beacon';
 import type { SpotForecast } from '@/domain/forecast/forecast';
 import { type Shore } from '@/domain/shore/shore';
+import { getShoreUncertainty } from '@/domain/shore/uncertainty';
 import type { Spot } from '@/domain/spot';
 import { HOUR_BOUNDARY_RESOLUTION_MS } from '@/domain/time';
 import { getExposure, type SpotConditions } from '@/domain/verdict/spot-conditions';
@@ -56,6 +57,9 @@ export function selectConditions(
     orientationDeg === null
       ? getValueOrStatus(readResource(createShoreResource(runtime, spot)))
       : null;
+  const estimate = typeof shore === 'string' ? null : shore;
+  const seaStatus = spot.isFlatWater ? 'flatWater' : (forecast?.seaStatus ?? 'loading');
+  const shoreUncertainty = estimate && getShoreUncertainty(estimate, seaStatus);
   const tide = tideRule && selectSpotTide(runtime, readResource, spot, forecast, now);
   const station = selectLiveStation(runtime, readResource, spot, now);
   // Rounded, so that a live station does not rebuild the spot's plans every minute.
@@ -65,13 +69,18 @@ export function selectConditions(
     ...Object.values(rules),
     orientationDeg,
     shore,
+    shoreUncertainty,
     tide,
     station,
     station && roundedNow,
   ];
   const conditions = runtime.memoize(runtime, `conditions:${spot.id}`, inputs, () => ({
     ...rules,
-    exposure: getExposure(orientationDeg, typeof shore === 'string' ? null : shore),
+    // The orientation of an uncertain shore could name an offshore wind "onshore".
+    exposure: shoreUncertainty
+      ? { ...estimate, orientationDeg: null }
+      : getExposure(orientationDeg, estimate),
+    shoreUncertainty,
     tide: typeof tide === 'string' ? null : tide,
     liveWind: station ? { station, now: roundedNow } : null,
   }));

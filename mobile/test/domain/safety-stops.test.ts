@@ -47,6 +47,15 @@ describe('gusty wind', () => {
 
 describe('offshore wind', () => {
   test.each([
+    [20, 90, 'no'],
+    [20, 270, 'noData'],
+    [6, 270, 'go'],
+  ])('%s kt from %s° on an uncertain shore is %s', (windKt, dirDeg, expected) => {
+    const activity = { windMinKt: 0 };
+    expect(getLevel({ windKt, dirDeg }, activity, { shoreUncertainty: 'distant' })).toBe(expected);
+  });
+
+  test.each([
     [0, 'no'],
     [180, 'go'],
     [67.5, 'no'],

@@ -41,6 +41,7 @@ export function buildActivity(overrides: Partial<Activity> = {}): Activity {
 export function buildConditions(overrides: Partial<SpotConditions> = {}): SpotConditions {
   return {
     exposure: getStraightExposure(270),
+    shoreUncertainty: null,
     isOffshoreSafe: false,
     windSectors: null,
     swellSectors: null,

@@ -9,6 +9,7 @@ function buildShore(overrides: Partial<Shore>): Shore {
     kind: 'open',
     isLake: false,
     launch: null,
+    setbackM: 0,
     orientationDeg: 225,
     facingsDeg: [225],
     offshoreArcs: [[337.5, 112.5]],

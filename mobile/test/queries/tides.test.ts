@@ -37,7 +37,14 @@ async function loadTide(runtime: Runtime, overrides: Partial<Spot> = {}, now = T
 
 function storeShore(runtime: Runtime, shore: Pick<Shore, 'kind' | 'isLake'>): void {
   storeEntry(runtime, createShoreResource(runtime, KERHILLIO), {
-    value: { launch: null, orientationDeg: null, facingsDeg: [], offshoreArcs: [], ...shore },
+    value: {
+      launch: null,
+      setbackM: 0,
+      orientationDeg: null,
+      facingsDeg: [],
+      offshoreArcs: [],
+      ...shore,
+    },
     fetchedAt: TEST_NOW,
   });
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useImperativeHandle, useState, type Ref } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Linking, StyleSheet, View } from 'react-native';
@@ -17,7 +17,13 @@ import { FullScreenMap } from './full-screen-map';
 import { PickerMap } from './picker-map';
 import { useEnteredPosition } from './use-entered-position';
 
+export interface PositionPickerHandle {
+  /** Fills the fields with `position`, and centres the map on it. */
+  movePin: (position: Position) => void;
+}
+
 interface PositionPickerProps {
+  ref?: Ref<PositionPickerHandle>;
   /** The map's centre when there is neither a pin nor a known device position. */
   fallbackCenter: Position | null;
   /** Called by the keyboard's Next key in the longitude field. */
@@ -29,7 +35,7 @@ interface PositionPickerProps {
  * extends `createPositionSchema` inside `acceptCoordinatePair`. It is drawn edge
  * to edge, as FormScreen's `top`.
  */
-export function PositionPicker({ fallbackCenter, onSubmitEditing }: PositionPickerProps) {
+export function PositionPicker({ ref, fallbackCenter, onSubmitEditing }: PositionPickerProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { getValues, setValue, setFocus } = useFormContext<PositionText>();
@@ -52,11 +58,14 @@ export function PositionPicker({ fallbackCenter, onSubmitEditing }: PositionPick
     if (position) setEnteredCenter(position);
   }
 
+  function movePin(position: Position): void {
+    enterText(formatPositionText(formatter, position), true);
+  }
+
   const { status, requestLocation } = useLocationRequest((position, isPrecise) =>
-    isPrecise
-      ? enterText(formatPositionText(formatter, position), true)
-      : setEnteredCenter(position),
+    isPrecise ? movePin(position) : setEnteredCenter(position),
   );
+  useImperativeHandle(ref, () => ({ movePin }));
 
   /** The map that appears opens on the pin, wherever the other one was. */
   function toggleFullScreen(): void {

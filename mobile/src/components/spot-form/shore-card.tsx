@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +10,11 @@ import { Divider } from '@/components/ui/list';
 import { SPACING } from '@/constants/theme';
 import { getSector } from '@/domain/compass';
 import { getStraightExposure } from '@/domain/shore/shore';
+import { getShoreUncertainty } from '@/domain/shore/uncertainty';
+import type { Position } from '@/domain/spot';
+import { getExposure } from '@/domain/verdict/spot-conditions';
 import { useShore } from '@/hooks/forecast/use-shore';
+import { useFormatter } from '@/hooks/use-formatter';
 import { describeOffshoreWind, describeShore } from '@/lib/shore-text';
 
 import { OrientationEditor } from './orientation-editor';
@@ -18,15 +23,22 @@ import { SidePills } from './side-picker';
 import { usePositionSettings } from './use-position-settings';
 
 /** The shoreline's estimate at the pin, and the orientation with which the rider overrides it. */
-export function ShoreCard() {
+export function ShoreCard({ onMovePin }: { onMovePin: (position: Position) => void }) {
   const { t } = useTranslation();
+  const { formatDistance } = useFormatter();
+  const { section } = useLocalSearchParams<{ section?: string }>();
   const { pin, settings, changeSettings } = usePositionSettings();
-  const { orientationDeg, isOffshoreSafe } = settings;
-  const [isAdjusting, setIsAdjusting] = useState(false);
+  const { orientationDeg, isFlatWater, isOffshoreSafe } = settings;
+  const [isAdjusting, setIsAdjusting] = useState(section === 'shore' && orientationDeg === null);
   const result = useShore(pin) ?? 'noPin';
   const shore = typeof result === 'string' ? null : result;
-  const exposure = orientationDeg === null ? shore : getStraightExposure(orientationDeg);
   const setOrientation = (value: number | null) => changeSettings({ orientationDeg: value });
+  const shoreUncertainty =
+    shore && getShoreUncertainty(shore, isFlatWater ? 'flatWater' : 'loading');
+  const uncertainty = orientationDeg === null ? shoreUncertainty : null;
+  const exposure = getExposure(orientationDeg, uncertainty ? null : shore);
+  // A lake's outline is too rough to move a pin to.
+  const distantLaunch = uncertainty === 'distant' && !shore?.isLake ? shore?.launch : null;
 
   function describeResult() {
     if (orientationDeg !== null) {
@@ -35,6 +47,14 @@ export function ShoreCard() {
           direction: t(`compass.title.${getSector(orientationDeg)}`),
         }),
         message: describeOffshoreWind(t, getStraightExposure(orientationDeg)),
+      };
+    }
+    if (shore && (uncertainty === 'distant' || uncertainty === 'rough')) {
+      return {
+        title: t(`spotForm.shore.${uncertainty}.title`),
+        message: t(`spotForm.shore.${uncertainty}.message`, {
+          distance: formatDistance(shore.setbackM),
+        }),
       };
     }
     if (typeof result !== 'string') return describeShore(t, result);
@@ -49,7 +69,7 @@ export function ShoreCard() {
     <Card style={styles.card}>
       <View style={styles.row}>
         <ShoreCardPicture
-          position={shore && (shore.launch ?? pin)}
+          position={shore && (shoreUncertainty ? pin : shore.launch)}
           exposure={exposure}
           isLoading={result === 'loading'}
         />
@@ -60,7 +80,7 @@ export function ShoreCard() {
           <AppText variant="caption" color="textSecondary">
             {isOffshoreSafe ? t('spotForm.shore.markedSafe') : message}
           </AppText>
-          {shore?.isLake && shore.kind !== 'enclosed' && orientationDeg === null && (
+          {shore?.isLake && !uncertainty && orientationDeg === null && (
             <AppText variant="captionStrong" color="onBanner">
               {t(
                 shore.orientationDeg === null
@@ -72,6 +92,13 @@ export function ShoreCard() {
           <View style={styles.actions}>
             {shore?.kind === 'twoSided' && (
               <SidePills shore={shore} orientationDeg={orientationDeg} onChange={setOrientation} />
+            )}
+            {distantLaunch && (
+              <TextButton
+                label={t('spotForm.shore.movePin')}
+                style={styles.wrappingAction}
+                onPress={() => onMovePin(distantLaunch)}
+              />
             )}
             {pin && (
               <TextButton
@@ -108,4 +135,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     marginBottom: -SPACING.xs,
   },
+  wrappingAction: { maxWidth: '100%' },
 });

@@ -1,8 +1,12 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import { useRef } from 'react';
 import { FormProvider, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { PositionPicker } from '@/components/position-picker/position-picker';
+import {
+  PositionPicker,
+  type PositionPickerHandle,
+} from '@/components/position-picker/position-picker';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { DeleteButton } from '@/components/ui/delete-button';
@@ -60,6 +64,7 @@ export function SpotForm({ spot, otherSpots, sharedSession, trackStart }: SpotFo
   const formatter = useFormatter();
   const activities = useActivities();
   const runtime = useRuntime();
+  const pickerRef = useRef<PositionPickerHandle>(null);
   const { section = '' } = useLocalSearchParams<{ section?: string }>();
   const isRulesOpen = RULES_SECTIONS.includes(section);
   const form = useForm({
@@ -133,6 +138,7 @@ export function SpotForm({ spot, otherSpots, sharedSession, trackStart }: SpotFo
         title={t(spot ? 'spotForm.editTitle' : 'spotForm.addTitle')}
         top={
           <PositionPicker
+            ref={pickerRef}
             fallbackCenter={otherSpots[0] ?? null}
             onSubmitEditing={() => setFocus('name')}
           />
@@ -153,7 +159,7 @@ export function SpotForm({ spot, otherSpots, sharedSession, trackStart }: SpotFo
           returnKeyType="done"
         />
         <FormSection name="shore">
-          <ShoreCard />
+          <ShoreCard onMovePin={(position) => pickerRef.current?.movePin(position)} />
         </FormSection>
         {!spot && otherSpots.length === 0 && <LevelField />}
         <FormSection name="activities">

@@ -10,6 +10,7 @@ import { useSpotActivities } from '@/stores/activities';
 import { updateSpot } from '@/stores/spots';
 
 import { NoActivitiesNotice } from './no-activities-notice';
+import { ShoreNotice } from './shore-notice';
 
 /** What keeps a spot from having full verdicts, each with the action that resolves it. */
 export function SpotNotices({ result }: { result: SpotResult }) {
@@ -17,13 +18,6 @@ export function SpotNotices({ result }: { result: SpotResult }) {
   const { spot, conditions, forecast, shore, areConditionsLoading, refresh } = result;
   const activities = useSpotActivities(spot);
   const isOnWater = activities.some(isWaterSport);
-  // The sea is near, so the pin is off the beach or on a lagoon that the shoreline lacks.
-  const isShoreMissing =
-    typeof shore === 'object' &&
-    shore?.kind === 'inland' &&
-    forecast?.seaStatus === 'available' &&
-    !spot.isOffshoreSafe &&
-    activities.some(({ avoidsOffshore }) => avoidsOffshore);
   const openSection = (section: string) =>
     router.push({ pathname: '/spot/[id]', params: { id: spot.id, section } });
   return (
@@ -32,10 +26,11 @@ export function SpotNotices({ result }: { result: SpotResult }) {
       {forecast && activities.some(needsSeaData) && (
         <SeaNotice spotId={spot.id} seaStatus={forecast.seaStatus} onRetry={refresh} />
       )}
-      {isOnWater && (shore === 'failed' || isShoreMissing) && (
-        <Banner
-          message={t(isShoreMissing ? 'spots.shoreMissing' : 'spots.shoreUnreadable')}
-          action={{ label: t('spots.setOrientation'), onPress: () => openSection('shore') }}
+      {isOnWater && (
+        <ShoreNotice
+          result={result}
+          activities={activities}
+          onSetOrientation={() => openSection('shore')}
         />
       )}
       {isOnWater && typeof shore === 'object' && shore?.kind === 'twoSided' && (

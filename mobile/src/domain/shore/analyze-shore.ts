@@ -3,7 +3,7 @@ import { DEGREE_M, getLongitudeDegreeM, wrapLongitude, type Point } from '../geo
 import type { Position } from '../spot';
 import { containsOrigin, ORIGIN, type Coast } from './coast';
 import { DRIFT_RANGE_M, getUpwindArc, listOpenBearingsDeg, mergeArcs } from './drift';
-import { computeExposure, NO_EXPOSURE, REACH_M } from './exposure';
+import { computeExposure, LAKE_BEARING_RADIUS_M, NO_EXPOSURE, REACH_M } from './exposure';
 import { getNearestPoint, listSegments } from './segments';
 import type { Exposure, Shore } from './shore';
 
@@ -34,6 +34,7 @@ function analyzeOpenWater(position: Position, coast: Coast): Shore {
     kind: openSectorsDeg.length > 0 ? 'open' : 'enclosed',
     isLake: containsOrigin(coast.filter(({ layer }) => layer === 'lake')),
     launch: position,
+    setbackM: 0,
     orientationDeg: null,
     facingsDeg: openSectorsDeg,
     offshoreArcs: mergeArcs(openBearingsDeg.map(getUpwindArc)),
@@ -50,16 +51,19 @@ function analyzeNearestShore(
   coast: Coast,
   searchRadiusM: number,
 ): Shore | null {
-  const candidates = listSegments(removeIslets(coast), searchRadiusM + REACH_M);
+  const rings = removeIslets(coast);
+  const candidates = listSegments(rings, searchRadiusM + REACH_M);
   const nearestM = Math.min(...candidates.map(({ distanceM }) => distanceM));
-  const segments = candidates
-    .filter(({ distanceM }) => distanceM <= nearestM + REACH_M)
-    .sort((a, b) => a.distanceM - b.distanceM);
-  const [nearest] = segments;
+  const nearest = candidates.find(({ distanceM }) => distanceM === nearestM);
   if (!nearest || nearestM > searchRadiusM) return null;
-  const exposure = computeExposure(segments, nearestM);
+  const radiusM = Math.max(nearestM + REACH_M, nearest.isLake ? LAKE_BEARING_RADIUS_M : 0);
+  const segments = candidates
+    .filter(({ distanceM }) => distanceM <= radiusM)
+    .sort((a, b) => a.distanceM - b.distanceM);
+  const exposure = computeExposure(segments, nearest);
+  const setbackM = containsOrigin(rings) ? nearestM : 0;
   const launch = offsetPosition(position, getNearestPoint(nearest, ORIGIN));
-  return { kind: getKind(exposure), isLake: nearest.isLake, launch, ...exposure };
+  return { kind: getKind(exposure), isLake: nearest.isLake, launch, setbackM, ...exposure };
 }
 
 /** `readCoast` resolves to the coast within a radius of `position`, which is its origin. */
@@ -75,7 +79,7 @@ export async function analyzeShore(
   const shore = analyzeNearestShore(position, coast, LAND_SEARCH_M);
   if (shore) return shore;
   if (containsOrigin(removeIslets(coast))) {
-    return { kind: 'inland', isLake: false, launch: null, ...NO_EXPOSURE };
+    return { kind: 'inland', isLake: false, launch: null, setbackM: 0, ...NO_EXPOSURE };
   }
   const widerCoast = await readCoast(WATER_SEARCH_M + REACH_M);
   return (

@@ -14,6 +14,12 @@ import { getStraightExposure, isOffshoreWind, type Exposure } from './shore';
 
 /** A shore at most this much farther than the nearest one can be the rider's launch as well. */
 const LAUNCH_TOLERANCE_M = 300;
+/** The error of a lake's outline, any point of which within this distance can be the launch. */
+export const LAKE_ERROR_M = 1000;
+/** At this radius, the bearing to a lake's water no longer depends on the outline's error. */
+export const LAKE_BEARING_RADIUS_M = 4000;
+/** Below this length of the summed normals, the lake lies equally on opposite sides. */
+const MIN_LAKE_CHORD_M = 1000;
 const MIN_LAUNCH_SPACING_M = 60;
 const START_OFFSET_M = 100;
 /** The drift from any launch stays within this distance beyond the nearest shore. */
@@ -33,13 +39,16 @@ interface Launch {
 }
 
 /** Returns the possible launches, nearest first. */
-function listLaunches(segments: Segment[], nearestM: number): Launch[] {
+function listLaunches(segments: Segment[], nearest: Segment): Launch[] {
+  const seaRadiusM = nearest.distanceM + LAUNCH_TOLERANCE_M;
+  const radiusM = nearest.isLake ? Math.max(seaRadiusM, LAKE_ERROR_M) : seaRadiusM;
   const adjacentSegments = segments.filter(
-    ({ distanceM }) => distanceM <= nearestM + LAUNCH_TOLERANCE_M + 2 * START_OFFSET_M,
+    ({ distanceM }) => distanceM <= radiusM + 2 * START_OFFSET_M,
   );
   const launches: Launch[] = [];
   for (const segment of segments) {
-    if (segment.distanceM > nearestM + LAUNCH_TOLERANCE_M) break;
+    if (segment.distanceM > radiusM) break;
+    if (segment.distanceM > seaRadiusM && !segment.isLake) continue;
     // From the very end of a segment, the step off the shore could land on the next one.
     const shorePoint = getNearestPoint(segment, ORIGIN, 0.05);
     const normal = getNormal(segment);
@@ -59,23 +68,44 @@ function listLaunches(segments: Segment[], nearestM: number): Launch[] {
   return launches;
 }
 
-/** Returns the mean normal of the shore that faces `launch`, or null where it is not straight. */
-function getOrientationDeg(segments: Segment[], { shorePoint, start }: Launch): number | null {
-  const sum = { x: 0, y: 0 };
-  let totalLengthM = 0;
+/** Returns the sum of the normals of `segments`, each weighted by its length inside a circle. */
+function sumNormals(segments: Segment[], center: Point, radiusM: number) {
+  const sum = { x: 0, y: 0, totalLengthM: 0 };
   for (const segment of segments) {
-    if (getClearanceM(segment, start) <= 0) continue;
-    const lengthM = getLengthWithinM(segment, shorePoint, ORIENTATION_RADIUS_M);
+    const lengthM = getLengthWithinM(segment, center, radiusM);
     const normal = getNormal(segment);
     sum.x += lengthM * normal.x;
     sum.y += lengthM * normal.y;
-    totalLengthM += lengthM;
+    sum.totalLengthM += lengthM;
   }
-  return Math.hypot(sum.x, sum.y) > MIN_STRAIGHTNESS * totalLengthM ? getBearingDeg(sum) : null;
+  return sum;
+}
+
+/** Returns the mean normal of the shore that faces `launch`, or null where it is not straight. */
+function getOrientationDeg(segments: Segment[], { shorePoint, start }: Launch): number | null {
+  const facingSegments = segments.filter((segment) => getClearanceM(segment, start) > 0);
+  const sum = sumNormals(facingSegments, shorePoint, ORIENTATION_RADIUS_M);
+  return Math.hypot(sum.x, sum.y) > MIN_STRAIGHTNESS * sum.totalLengthM ? getBearingDeg(sum) : null;
 }
 
 function getMeanBearingDeg(bearingsDeg: number[]): number {
   return getBearingDeg(sumVectors(bearingsDeg.map(getUnitVector)));
+}
+
+function getFacingDeg(segments: Segment[], launch: Launch): number {
+  return getOrientationDeg(segments, launch) ?? getMeanBearingDeg(launch.openBearingsDeg);
+}
+
+/**
+ * Returns each orientation that a beach can have on a misplaced outline: those of `launches`, and
+ * the bearing to the body of the lake, which differs from them at the end of a long lake.
+ */
+function listLakeFacingsDeg(segments: Segment[], launches: Launch[]): number[] {
+  const lakeSegments = segments.filter(({ isLake }) => isLake);
+  const sum = sumNormals(lakeSegments, ORIGIN, LAKE_BEARING_RADIUS_M);
+  const facingsDeg = launches.map((launch) => getFacingDeg(segments, launch));
+  if (Math.hypot(sum.x, sum.y) > MIN_LAKE_CHORD_M) facingsDeg.push(getBearingDeg(sum));
+  return facingsDeg;
 }
 
 function isOppositeSide({ openBearingsDeg }: Launch, other: Launch): boolean {
@@ -86,22 +116,24 @@ function isOppositeSide({ openBearingsDeg }: Launch, other: Launch): boolean {
   );
 }
 
-/** `segments` is sorted by distance, and the first is `nearestM` from the origin. */
-export function computeExposure(segments: Segment[], nearestM: number): Exposure {
-  const openLaunches = listLaunches(segments, nearestM).filter(
+/** `segments` is sorted by distance from the origin, and starts with `nearestSegment`. */
+export function computeExposure(segments: Segment[], nearestSegment: Segment): Exposure {
+  const openLaunches = listLaunches(segments, nearestSegment).filter(
     ({ openBearingsDeg }) => openBearingsDeg.length > 0,
   );
   const [nearest] = openLaunches;
   if (!nearest) return NO_EXPOSURE;
   const openBearingsDeg = new Set(openLaunches.flatMap((launch) => launch.openBearingsDeg));
-  const offshoreArcs = mergeArcs([...openBearingsDeg].map(getUpwindArc));
+  const lakeFacingsDeg = nearestSegment.isLake ? listLakeFacingsDeg(segments, openLaunches) : [];
+  const offshoreArcs = mergeArcs([
+    ...[...openBearingsDeg].map(getUpwindArc),
+    ...lakeFacingsDeg.flatMap((facingDeg) => getStraightExposure(facingDeg).offshoreArcs),
+  ]);
   const drift = { ...NO_EXPOSURE, offshoreArcs };
 
   const opposite = openLaunches.find((launch) => isOppositeSide(nearest, launch));
   if (opposite) {
-    const facingsDeg = [nearest, opposite].map(
-      (launch) => getOrientationDeg(segments, launch) ?? getMeanBearingDeg(launch.openBearingsDeg),
-    );
+    const facingsDeg = [nearest, opposite].map((launch) => getFacingDeg(segments, launch));
     return { ...drift, facingsDeg };
   }
 

@@ -11,6 +11,8 @@ export const shoreSchema = z.object({
   isLake: z.boolean(),
   /** The point of the shore that is nearest to the position. Null inland. */
   launch: positionSchema.nullable(),
+  /** The distance from a position on land to `launch`. It is 0 on water and inland. */
+  setbackM: z.number(),
   /** The bearing from the beach to open water, where it is clear. */
   orientationDeg: bearingSchema.nullable(),
   /** The bearing to the open water of each side, clear or not. Empty without open water. */

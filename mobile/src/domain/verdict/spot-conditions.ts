@@ -1,5 +1,6 @@
 import type { Beacon } from '../forecast/beacon';
 import { getStraightExposure, type Exposure } from '../shore/shore';
+import type { ShoreUncertainty } from '../shore/uncertainty';
 import type { SpotRules } from '../spot-rules';
 import type { SpotTide } from '../tides/tide';
 
@@ -10,6 +11,8 @@ export interface SpotConditions extends Pick<
 > {
   /** From the rider's orientation, or else the shoreline. Null while it is unknown. */
   exposure: Exposure | null;
+  /** Unless it is null, a wind that `exposure` does not call offshore can still be so. */
+  shoreUncertainty: ShoreUncertainty;
   /** Null without a tide rule, and without tide data. */
   tide: SpotTide | null;
   /** The strongest reading at the spot. It applies to the hour that contains `now`. */

@@ -47,13 +47,15 @@ export const STOP_CHECKS: Record<SafetyStop, Check> = {
     return isCurrentHour ? checkGustLimit(getPeakSpeedKt(liveWind.station), activity) : 'unused';
   },
 
-  offshore({ windKt, gustKt, dirDeg }, { avoidsOffshore }, { exposure, isOffshoreSafe }) {
+  offshore({ windKt, gustKt, dirDeg }, { avoidsOffshore }, conditions) {
+    const { exposure, shoreUncertainty, isOffshoreSafe } = conditions;
     if (!avoidsOffshore || isOffshoreSafe) return 'unused';
     if (!exposure) return 'missing';
-    if (exposure.offshoreArcs.length === 0) return 'pass';
-    if (dirDeg !== null && !isOffshoreWind(dirDeg, exposure)) return 'pass';
+    if (!shoreUncertainty && exposure.offshoreArcs.length === 0) return 'pass';
+    const isOffshore = dirDeg !== null && isOffshoreWind(dirDeg, exposure);
+    if (!shoreUncertainty && dirDeg !== null && !isOffshore) return 'pass';
     if ((windKt ?? 0) > OFFSHORE_WIND_ABOVE_KT || (gustKt ?? 0) > OFFSHORE_GUST_ABOVE_KT) {
-      return dirDeg === null ? 'missing' : 'fail';
+      return isOffshore ? 'fail' : 'missing';
     }
     return windKt === null || gustKt === null ? 'missing' : 'pass';
   },

@@ -51,15 +51,17 @@ function describeHazard(stop: 'thunder' | 'fog', isPresent: boolean | null, t: T
   };
 }
 
-function describeOffshore({ hour, activity, conditions, t, formatter }: VerdictContext): CheckText {
-  const { exposure, isOffshoreSafe } = conditions;
+function describeOffshore(context: VerdictContext): CheckText {
+  const { verdict, hour, activity, conditions, t, formatter } = context;
+  const { shoreUncertainty, isOffshoreSafe } = conditions;
+  const exposure = shoreUncertainty && verdict.offshore !== 'fail' ? null : conditions.exposure;
   const { speed } = formatter.measures;
   let note: string = t('verdict.notes.offshoreAbove', {
     wind: speed.format(roundLimit(speed, OFFSHORE_WIND_ABOVE_KT, hour.windKt), 1),
     gust: speed.format(roundLimit(speed, OFFSHORE_GUST_ABOVE_KT, hour.gustKt), 1),
   });
   if (exposure?.offshoreArcs.length === 0) note = t('verdict.notes.noOffshore');
-  if (!exposure) note = t('verdict.notes.shoreUnknown');
+  if (!exposure && verdict.offshore !== 'pass') note = t('verdict.notes.shoreUnknown');
   if (isOffshoreSafe) note = t('verdict.notes.offshoreSafe');
   const unangledValue = exposure && hour.dirDeg !== null ? t('verdict.values.no') : MISSING_VALUE;
   return {

@@ -52,8 +52,18 @@ export const spotForm = {
     },
     inland: {
       title: 'No open water nearby',
-      message: 'No wind counts as offshore here. If you launch from a shore, adjust it.',
+      message: 'Small lakes, rivers and some lagoons aren’t known. If you launch here, adjust it.',
     },
+    distant: {
+      title: 'Where do you launch?',
+      message:
+        'The nearest known shore is {{distance}} away. If you launch on other water, adjust it.',
+    },
+    rough: {
+      title: 'Where is the water?',
+      message: 'This lake’s outline is too rough here. Adjust it, or wind may show No data.',
+    },
+    movePin: 'Move the pin there',
     sea: 'Open sea to the {{direction}}',
     lake: 'Lake to the {{direction}}',
     unclear: 'Open water, uneven shore',

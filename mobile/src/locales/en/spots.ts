@@ -32,11 +32,16 @@ export const spots = {
   noActivities: 'No activities chosen here.',
   chooseActivities: 'Choose',
   shoreUnreadable: 'The shoreline couldn’t be read here, so offshore wind is unknown.',
-  shoreMissing: 'No shore found near this pin, so offshore wind isn’t stopped.',
+  shoreUncertain: {
+    missing: 'No shore was found near this pin, so offshore wind is unknown.',
+    distant: 'This pin is {{distance}} from the nearest known shore, so offshore wind is unknown.',
+    rough: 'This lake’s outline is too rough here, so offshore wind is unknown.',
+  },
   tideMissing: 'This spot has a tide rule, but no tide data.',
   editRule: 'Edit the rule',
   paused: 'Paused: left out of the planner.',
   resume: 'Resume',
+  markSafe: 'Mark as safe',
   setOrientation: 'Set the orientation',
   nextSession: {
     title: 'Next session',

@@ -54,8 +54,18 @@ export const spotForm: typeof english = {
     },
     inland: {
       title: 'Pas de plan d’eau proche',
-      message: 'Aucun vent ne compte comme vent de terre. Si vous partez d’une rive, ajustez-la.',
+      message:
+        'Petits lacs, rivières et certains étangs sont inconnus. Si vous partez d’ici, ajustez.',
     },
+    distant: {
+      title: 'D’où partez-vous ?',
+      message: 'Le premier rivage connu est à {{distance}}. Pour un autre plan d’eau, ajustez.',
+    },
+    rough: {
+      title: 'Où est l’eau ?',
+      message: 'Le contour du lac est trop imprécis ici. Ajustez, sinon le verdict peut manquer.',
+    },
+    movePin: 'Y placer le repère',
     sea: 'Mer ouverte côté {{direction}}',
     lake: 'Lac côté {{direction}}',
     unclear: 'Rivage découpé',

@@ -35,11 +35,16 @@ export const spots: typeof english = {
   noActivities: 'Aucune activité choisie ici.',
   chooseActivities: 'Choisir',
   shoreUnreadable: 'Le rivage n’a pas pu être lu ici : le vent de terre est inconnu.',
-  shoreMissing: 'Aucun rivage trouvé près de ce point : le vent de terre n’est pas détecté.',
+  shoreUncertain: {
+    missing: 'Aucun rivage trouvé près de ce repère : le vent de terre est inconnu.',
+    distant: 'Ce repère est à {{distance}} du premier rivage connu : le vent de terre est inconnu.',
+    rough: 'Le contour du lac est trop imprécis ici : le vent de terre est inconnu.',
+  },
   tideMissing: 'Ce spot a une règle de marée, mais pas de données de marée.',
   editRule: 'Modifier la règle',
   paused: 'En pause : absent du planning.',
   resume: 'Reprendre',
+  markSafe: 'Déclarer sans danger',
   setOrientation: 'Orienter le spot',
   nextSession: {
     title: 'Prochaine session',

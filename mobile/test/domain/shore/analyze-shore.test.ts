@@ -55,6 +55,16 @@ test('a lake over 10 km² has offshore wind, as the sea has', async () => {
   expect(listOffshoreSectors(podersdorf)).toEqual([90, 135, 180]);
 });
 
+test.each([
+  ['Torbole', { lat: 45.8705, lon: 10.8725 }],
+  ['the mouth of the Sarca', { lat: 45.872, lon: 10.866 }],
+  ['Riva', { lat: 45.88, lon: 10.85 }],
+])('wind down a misplaced lake is offshore at %s, and wind up it is not', async (_, position) => {
+  const shore = await findShore(position);
+  const windsFromDeg = [350, 0, 20, 180, 200];
+  expect(windsFromDeg.filter((windDeg) => isOffshoreWind(windDeg, shore))).toEqual([350, 0, 20]);
+});
+
 test('a lagoon that OpenStreetMap counts as land is a lake', async () => {
   const workum = await findShore({ lat: 52.968, lon: 5.405 });
   expect(workum).toMatchObject({ kind: 'open', isLake: true });
