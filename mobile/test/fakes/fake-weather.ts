@@ -89,7 +89,8 @@ export function getFakeWeather(
     ),
     cloudPct: Math.round(100 * cloud),
     rainMmH: roundDecimal(Math.max(0, frontStrength - 0.3) * (1 + 6 * gustiness), 1),
-    isDay: isDaylight(position, time) && isDaylight(position, time + HOUR_MS),
+    // Daylight starts 30 minutes before sunrise, as in the real provider.
+    isDay: isDaylight(position, time + HOUR_MS / 2) && isDaylight(position, time + HOUR_MS),
     hasThunder: frontStrength > 0.85 && gustiness > 0.7,
     hasFog: windKt < 6 && heating < -0.3 && gustiness > 0.6,
   };
