@@ -10,6 +10,7 @@ export type PositionText = Record<Axis, string>;
 export type CoordinateProblem =
   | 'empty'
   | 'noDigits'
+  | 'placeName'
   | 'unreadable'
   | 'ambiguous'
   | 'pair'
@@ -115,7 +116,7 @@ export function splitCoordinatePair(text: string): PositionText | null {
 
 function getSyntaxProblem(normalizedText: string): CoordinateProblem {
   if (normalizedText === '') return 'empty';
-  if (!/\d/.test(normalizedText)) return 'noDigits';
+  if (!/\d/.test(normalizedText)) return /[A-Z]{2}/.test(normalizedText) ? 'placeName' : 'noDigits';
   if (splitCoordinatePair(normalizedText)) return 'pair';
   return AMBIGUOUS_PATTERN.test(normalizedText) ? 'ambiguous' : 'unreadable';
 }

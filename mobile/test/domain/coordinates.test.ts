@@ -49,6 +49,7 @@ describe('parseCoordinate', () => {
     ['  ', 'latitude', 'empty'],
     ['-', 'latitude', 'noDigits'],
     ['N', 'latitude', 'noDigits'],
+    ['West Wittering', 'latitude', 'placeName'],
     ['47 39', 'latitude', 'ambiguous'],
     ['47, 65', 'latitude', 'ambiguous'],
     ['47,65,2', 'latitude', 'ambiguous'],

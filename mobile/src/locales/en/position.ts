@@ -31,6 +31,7 @@ export const position = {
   },
   problems: {
     noDigits: 'The number is missing.',
+    placeName: 'Shorecall can’t search by name. Tap the place on the map, or paste a map link.',
     ambiguous: 'This could be one coordinate or two. Write one as 47.65, or two as 47; 65.',
     pair: 'These are two coordinates. Put one in each field.',
     linkWithoutPosition:

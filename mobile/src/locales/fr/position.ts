@@ -34,6 +34,7 @@ export const position: typeof english = {
   },
   problems: {
     noDigits: 'Il manque le nombre.',
+    placeName: 'Shorecall ne cherche pas par nom. Touchez le lieu sur la carte, ou collez un lien.',
     ambiguous: 'Une coordonnée ou deux ? Écrivez 47,65 pour une, ou 47 ; 65 pour deux.',
     pair: 'Ce sont deux coordonnées. Mettez-en une par champ.',
     linkWithoutPosition:
