@@ -132,7 +132,7 @@ const styles = StyleSheet.create({
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: SPACING.sm,
+    columnGap: SPACING.lg,
     marginBottom: -SPACING.xs,
   },
   wrappingAction: { maxWidth: '100%' },
