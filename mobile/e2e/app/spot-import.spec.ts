@@ -1,5 +1,6 @@
 import { buildSpot } from '../../test/helpers/builders';
-import { buildGpx, buildPlaces } from '../../test/helpers/place-builders';
+import { buildPlaces } from '../../test/helpers/place-builders';
+import { buildGpxPlaces } from '../../test/helpers/place-file-builders';
 import { openApp } from '../support/app-state';
 import { chooseFile } from '../support/choose-file';
 import { expect, test } from '../support/fixtures';
@@ -13,7 +14,7 @@ test('importing from 50,000 places fills the list and shows the first new card',
   );
   await openApp(page, { spots, devState: { position: { lat: 47, lon: -3 } } });
   await page.getByRole('tab', { name: 'More' }).click();
-  const gpx = buildGpx(buildPlaces(50_000));
+  const gpx = buildGpxPlaces(buildPlaces(50_000));
   await chooseFile(page, () => getButton(page, 'Import spots').click(), 'coast.gpx', gpx);
 
   const rows = page.getByRole('checkbox', { name: /^Place/ });

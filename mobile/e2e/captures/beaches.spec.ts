@@ -9,13 +9,13 @@ import { computeVerdict } from '@/domain/verdict/verdict';
 
 import { buildActivity, buildConditions, buildHour } from '../../test/helpers/builders';
 import { findShore } from '../../test/helpers/shore';
+import { getRequiredSetting } from '../support/replay-server';
 
 /** Onshore and cross-on wind, as angles from a beach's orientation. */
 const ONSHORE_ANGLES_DEG = [-67, -45, -22, 0, 22, 45, 67];
 
 async function loadBeaches() {
-  const directory = process.env.CAPTURES_DIRECTORY;
-  if (!directory) throw new Error('CAPTURES_DIRECTORY is not set');
+  const directory = getRequiredSetting('CAPTURES_DIRECTORY');
   const text = readFileSync(path.join(directory, 'shore/beaches.csv'), 'utf8');
   const rows = text.trim().split('\n').slice(1);
   expect(rows).not.toHaveLength(0);

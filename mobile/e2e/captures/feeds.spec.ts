@@ -6,6 +6,8 @@ import { expect, test } from '@playwright/test';
 import { decodeBody, parseFeed } from '@/api/feeds/feed-parser';
 import { newsItemSchema } from '@/domain/news/news-item';
 
+import { getRequiredSetting } from '../support/replay-server';
+
 interface ExpectedFeed {
   feedUrl: string;
   feedTitle: string;
@@ -17,8 +19,7 @@ interface ExpectedFeed {
 const UNDECLARED_CHARSET_FILE = 'rss-uol-undeclared-charset.xml';
 
 function readCapture(fileName: string): Buffer {
-  const directory = process.env.CAPTURES_DIRECTORY;
-  if (!directory) throw new Error('CAPTURES_DIRECTORY is not set');
+  const directory = getRequiredSetting('CAPTURES_DIRECTORY');
   return readFileSync(path.join(directory, 'feeds', fileName));
 }
 

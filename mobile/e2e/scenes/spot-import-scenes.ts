@@ -2,7 +2,8 @@ import { expect } from '@playwright/test';
 import type { ParseKeys } from 'i18next';
 
 import { buildSpot } from '../../test/helpers/builders';
-import { buildGpx, buildPlaces } from '../../test/helpers/place-builders';
+import { buildPlaces } from '../../test/helpers/place-builders';
+import { buildGpxPlaces } from '../../test/helpers/place-file-builders';
 import { chooseFile } from '../support/choose-file';
 import type { Scene, Step } from './scene';
 import {
@@ -49,7 +50,7 @@ export const SPOT_IMPORT_SCENES: Scene[] = [
         waitForText('imports.failures.unsupportedFormat.title'),
       ),
       'spot-import-list': chainSteps(
-        pickFile('imports.pickAnother', buildGpx(BEACHES, 1)),
+        pickFile('imports.pickAnother', buildGpxPlaces(BEACHES, 1)),
         waitForShore,
       ),
     },
@@ -60,7 +61,7 @@ export const SPOT_IMPORT_SCENES: Scene[] = [
     sessions: [],
     states: {
       'spot-import-many': chainSteps(
-        pickFile('spotImport.open', buildGpx([...BEACHES, ...buildPlaces(120)])),
+        pickFile('spotImport.open', buildGpxPlaces([...BEACHES, ...buildPlaces(120)])),
         waitForText('spotImport.order.phone'),
       ),
       'spot-import-at-limit': chainSteps(

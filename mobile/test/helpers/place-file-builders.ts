@@ -13,11 +13,13 @@ export function buildKmlPlaces(places: FilePlace[]): string {
   return buildKml(places.map(buildPlacemark).join(''));
 }
 
-export function buildGpxPlaces(places: FilePlace[]): string {
+export function buildGpxPlaces(places: FilePlace[], routeCount = 0): string {
   const waypoints = places.map(
     ({ name, lat, lon }) => `<wpt lat="${lat}" lon="${lon}">\n  <name>${name ?? ''}</name>\n</wpt>`,
   );
-  return `<?xml version="1.0" encoding="UTF-8"?>\n<gpx>\n${waypoints.join('\n')}</gpx>\n`;
+  const route = '<rte><rtept lat="47.6" lon="-3.2"/><rtept lat="47.5" lon="-3.1"/></rte>';
+  const body = waypoints.join('\n') + route.repeat(routeCount);
+  return `<?xml version="1.0" encoding="UTF-8"?>\n<gpx>\n${body}</gpx>\n`;
 }
 
 export function buildGeoJsonPlaces(places: FilePlace[]): string {

@@ -133,7 +133,7 @@ describe('requests', () => {
     expect(forecast.fetchWeather).toHaveBeenCalledTimes(5);
   });
 
-  test("put the spot's position first", async () => {
+  test("ask the provider to prioritise the spot's position", async () => {
     const forecast = { ...createProvider(), prioritizePosition: jest.fn() };
     await renderForecast({}, forecast);
     expect(forecast.prioritizePosition).toHaveBeenCalledWith(buildSpot());

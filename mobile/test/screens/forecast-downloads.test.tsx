@@ -128,6 +128,7 @@ describe('a failed or empty answer', () => {
     responses.gfs = () => createWeatherBody({ wind_speed_10m: fillDays(null) });
     await pullToRefresh();
     expect(screen.queryAllByText(/GFS doesn’t cover/)).toEqual([]);
+    expect(screen.getAllByText(/^Couldn’t refresh/)[0]).toBeOnTheScreen();
   });
 
   test('keeps recent gusts after an answer without them', async () => {

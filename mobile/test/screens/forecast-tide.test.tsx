@@ -35,12 +35,20 @@ const selectDay = (dayCount: number) =>
 
 beforeEach(() => useForecastSelection.setState(useForecastSelection.getInitialState()));
 
-test('shows times, heights, the gauge, the water temperature and the warning', async () => {
+test('shows the times and heights', async () => {
   await renderForecast();
   expect(
     getCard().getByLabelText(/High \d\d:\d\d · [45](\.\d)? m, Low \d\d:\d\d · [01](\.\d)? m/),
   ).toBeOnTheScreen();
+});
+
+test('names the gauge, with the navigation warning', async () => {
+  await renderForecast();
   expect(getCard().getByText('Gauge: Port Tudy, 21 km · Not for navigation.')).toBeOnTheScreen();
+});
+
+test('shows the water temperature', async () => {
+  await renderForecast();
   expect(screen.getByText(/Water 15°$/)).toBeOnTheScreen();
 });
 

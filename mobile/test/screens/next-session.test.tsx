@@ -41,18 +41,30 @@ test('without a session, the card opens the planner', async () => {
   expect(screen).toHavePathname('/planner');
 });
 
-test('starring a spot wins it the tie without rebuilding any plan', async () => {
+describe('starring a spot', () => {
+  async function starSecondSpot(): Promise<void> {
+    fireEvent.press(screen.getByRole('button', { name: 'Add B to favourites' }));
+    await advanceTime(100);
+  }
+
   const buildSpy = jest.spyOn(spotPlan, 'buildSpotPlan');
-  await renderSpots(createOneWindowProvider());
-  await screen.findByText('Kitesurf at A');
-  expect(buildSpy).toHaveBeenCalledTimes(2);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Add B to favourites' }));
-  await advanceTime(100);
+  beforeEach(async () => {
+    buildSpy.mockClear();
+    await renderSpots(createOneWindowProvider());
+    await screen.findByText('Kitesurf at A');
+  });
 
-  expect(screen.getByText('Kitesurf at B')).toBeOnTheScreen();
-  expect(buildSpy).toHaveBeenCalledTimes(2);
-  buildSpy.mockRestore();
+  test('wins it the tie', async () => {
+    await starSecondSpot();
+    expect(screen.getByText('Kitesurf at B')).toBeOnTheScreen();
+  });
+
+  test('rebuilds no plan', async () => {
+    expect(buildSpy).toHaveBeenCalledTimes(2);
+    await starSecondSpot();
+    expect(buildSpy).toHaveBeenCalledTimes(2);
+  });
 });
 
 test('complete forecasts without a window give "Nothing in the next 12 days"', async () => {

@@ -12,7 +12,8 @@ import { createMemoryFileExchange } from '../fakes/memory-file-exchange';
 import { buildSpot } from '../helpers/builders';
 import { enterText } from '../helpers/enter-text';
 import { buildPersonalData } from '../helpers/personal-data-builders';
-import { buildGpx, buildPlaces } from '../helpers/place-builders';
+import { buildPlaces } from '../helpers/place-builders';
+import { buildGpxPlaces } from '../helpers/place-file-builders';
 import { pressButton, pressControl } from '../helpers/press-control';
 import { advanceTime, renderApp } from '../helpers/render-app';
 import { fillRequiredFields, saveSpot } from '../helpers/spot-form';
@@ -21,7 +22,10 @@ const url = '/spot/import';
 const KERHILLIO = buildSpot({ name: 'Kerhillio', lat: 47.609, lon: -3.166 });
 const CONLEAU = { name: 'Conleau', lat: 47.65, lon: -2.76 };
 const LA_TORCHE = { name: 'La Torche', lat: 47.8405, lon: -4.349 };
-const GPX = buildGpx([LA_TORCHE, CONLEAU, { name: 'Erdeven', lat: 47.6095, lon: -3.1665 }], 1);
+const GPX = buildGpxPlaces(
+  [LA_TORCHE, CONLEAU, { name: 'Erdeven', lat: 47.6095, lon: -3.1665 }],
+  1,
+);
 
 const buildSpots = (spotCount: number) =>
   Array.from({ length: spotCount }, (_, order) => buildSpot({ id: `spot-${order}`, order }));
@@ -76,7 +80,7 @@ test('an imported spot equals one from the spot form', async () => {
   const formSpot = await saveSpot();
   app.unmount();
 
-  await pickFile(buildGpx([CONLEAU]), []);
+  await pickFile(buildGpxPlaces([CONLEAU]), []);
   await pressButton('Add 1 spot');
   expect(spotCollection.getValue()).toEqual([
     { ...formSpot, id: expect.any(String), createdAt: expect.any(String) },
@@ -130,7 +134,7 @@ test('later spots do not ask the level', async () => {
 });
 
 test('cannot tick past the limit', async () => {
-  await pickFile(buildGpx([LA_TORCHE, CONLEAU]), buildSpots(MAX_SPOT_COUNT - 1));
+  await pickFile(buildGpxPlaces([LA_TORCHE, CONLEAU]), buildSpots(MAX_SPOT_COUNT - 1));
   await pressControl('checkbox', /^Conleau/);
   expect(getCheckbox(/^La Torche/)).toBeDisabled();
   expect(screen.getByText('That fills your list of 100 spots.')).toBeOnTheScreen();
@@ -138,14 +142,14 @@ test('cannot tick past the limit', async () => {
 
 test('says the order when location is not granted', async () => {
   const location = createFixedLocationProvider({ status: 'denied' });
-  await pickFile(buildGpx(buildPlaces(150)), [], { location });
+  await pickFile(buildGpxPlaces(buildPlaces(150)), [], { location });
   expect(
     screen.getByText('You have room for 100 more spots. Places are in the file’s order.'),
   ).toBeOnTheScreen();
 });
 
 test('a tick stays while the filter hides its place', async () => {
-  await pickFile(buildGpx([...buildPlaces(150), LA_TORCHE, CONLEAU]), []);
+  await pickFile(buildGpxPlaces([...buildPlaces(150), LA_TORCHE, CONLEAU]), []);
   await enterText('Filter by name', 'TORCHE');
   await pressButton('All');
   await enterText('Filter by name', 'conleau');
@@ -163,7 +167,7 @@ test.each([
   ['This file is empty', ''],
   ['Not the right kind of file', 'Buy wax'],
   ['This file is damaged', GPX.slice(0, 90)],
-  ['No places in this file', buildGpx([], 1)],
+  ['No places in this file', buildGpxPlaces([], 1)],
 ])('"%s" changes nothing and offers another file', async (title, text) => {
   await pickFile(text);
   expect(screen.getByText(title)).toBeOnTheScreen();

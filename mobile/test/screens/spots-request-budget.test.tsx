@@ -30,7 +30,7 @@ function createMovingWindProvider(requestTimes: number[]): ForecastProvider {
   };
 }
 
-test('12 spots on Mixed cost at most 48 requests in any hour, while the best spots change', async () => {
+test('12 spots on Mixed cost 48 requests in their busiest hour, while the best spots change', async () => {
   const requestTimes: number[] = [];
   await renderApp({ spots: SPOTS, services: { forecast: createMovingWindProvider(requestTimes) } });
   await screen.findByText(/^Likely/);

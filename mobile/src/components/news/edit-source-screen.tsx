@@ -1,16 +1,13 @@
-import { FormProvider, useForm, useFormState } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/app-text';
-import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { DeleteButton } from '@/components/ui/delete-button';
-import { FormScreen } from '@/components/ui/form-screen';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { NotFoundScreen } from '@/components/ui/not-found-screen';
+import { RecordForm } from '@/components/ui/record-form';
 import { MAX_FEED_TITLE_LENGTH, type FeedSource } from '@/domain/news/feed-source';
 import { useRuntime } from '@/hooks/runtime-provider';
-import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useRouteRecord } from '@/hooks/use-route-record';
 import { createEditSourceFormSchema } from '@/lib/forms/feed-source-form';
 import { createResolver } from '@/lib/forms/schema-resolver';
@@ -30,53 +27,38 @@ function EditSourceForm({ source }: { source: FeedSource }) {
     resolver: createResolver(createEditSourceFormSchema(t)),
     defaultValues: { title: source.title },
   });
-  const { control, handleSubmit } = form;
-  const { isDirty, isSubmitSuccessful } = useFormState({ control });
-  const leaveForm = useDiscardGuard(isDirty);
 
-  const submitForm = handleSubmit(({ title }) => {
-    saveFeedSource({ ...source, title });
-    leaveForm();
-  });
-
-  function deleteAndLeave(): void {
+  function deleteSource(): void {
     deleteFeedSource(source.id);
     removeResources(runtime, getFeedKey(source));
-    leaveForm();
   }
 
   return (
-    <FormProvider {...form}>
-      <FormScreen
-        title={t('news.edit.title')}
-        footer={
-          <Button
-            label={t('news.edit.save')}
-            isBusy={isSubmitSuccessful}
-            onPress={() => submitForm()}
-          />
-        }
-      >
-        <FormTextField<{ title: string }>
-          name="title"
-          label={t('news.edit.name')}
-          lengthLimit={MAX_FEED_TITLE_LENGTH}
-          autoCorrect={false}
-          returnKeyType="done"
-        />
-        <Card title={t('news.edit.address')}>
-          <AppText selectable>{source.url}</AppText>
-        </Card>
-        <DeleteButton
-          label={t('news.remove.action')}
-          confirmation={{
-            title: t('news.remove.title', { title: source.title }),
-            message: t('news.remove.message'),
-            confirmLabel: t('news.remove.confirm'),
-          }}
-          onConfirm={deleteAndLeave}
-        />
-      </FormScreen>
-    </FormProvider>
+    <RecordForm
+      form={form}
+      title={t('news.edit.title')}
+      saveLabel={t('news.edit.save')}
+      onSave={({ title }) => saveFeedSource({ ...source, title })}
+      deletion={{
+        label: t('news.remove.action'),
+        confirmation: {
+          title: t('news.remove.title', { title: source.title }),
+          message: t('news.remove.message'),
+          confirmLabel: t('news.remove.confirm'),
+        },
+        onConfirm: deleteSource,
+      }}
+    >
+      <FormTextField<{ title: string }>
+        name="title"
+        label={t('news.edit.name')}
+        lengthLimit={MAX_FEED_TITLE_LENGTH}
+        autoCorrect={false}
+        returnKeyType="done"
+      />
+      <Card title={t('news.edit.address')}>
+        <AppText selectable>{source.url}</AppText>
+      </Card>
+    </RecordForm>
   );
 }
