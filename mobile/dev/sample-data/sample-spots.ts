@@ -60,7 +60,6 @@ export const SAMPLE_SPOTS: SampleSpot[] = [
     lon: -3.0492,
     orientationDeg: null,
     isFlatWater: true,
-    isOffshoreSafe: true,
     activityIds: ['sup', 'kayak', 'hiking'],
     favourite: false,
   },

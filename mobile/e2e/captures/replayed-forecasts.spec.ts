@@ -80,14 +80,13 @@ test("AROME's later days are filled from Mixed and marked", async ({ page }) => 
   await expect(page.getByText('AROME doesn’t reach this day. Showing Mixed.')).toBeVisible();
 });
 
-test('the inland site asks about flat water, then about offshore wind', async ({ page }) => {
+test('the inland site asks about flat water, and has verdicts after one tap', async ({ page }) => {
   const servedHours = await addSite(page, INLAND_SITE, ['SUP'], NOON_INDEX);
   const card = getSpotCard(page, INLAND_SITE.name);
   await expect(card).toContainText('No sea forecast here. Is this flat water?');
   await expect(getButton(card, /^SUP · No data/)).toBeVisible();
 
   await getButton(card, 'Yes, it’s flat').click();
-  await getButton(card, 'Mark as safe').click();
 
   await expect(getButton(card, /^SUP · (Go|Marginal|No)( .+)?$/)).toBeVisible();
   await openForecast(page, INLAND_SITE.name);

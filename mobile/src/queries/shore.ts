@@ -12,7 +12,7 @@ import type { Resource } from './resource';
 import type { Runtime } from './runtime';
 
 /** Increase it when the analysis or the shoreline asset changes, to discard stored results. */
-const SHORE_VERSION = 2;
+const SHORE_VERSION = 3;
 
 function loadCoast({ services }: Runtime, origin: Position, radiusM: number): Promise<Coast> {
   return readCoast(

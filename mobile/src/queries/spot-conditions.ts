@@ -1,10 +1,9 @@
 import { findLiveStation, listSpotStations, type Beacon } from '@/domain/forecast/beacon';
 import type { SpotForecast } from '@/domain/forecast/forecast';
 import { type Shore } from '@/domain/shore/shore';
-import { getShoreUncertainty } from '@/domain/shore/uncertainty';
 import type { Spot } from '@/domain/spot';
 import { HOUR_BOUNDARY_RESOLUTION_MS } from '@/domain/time';
-import { getExposure, type SpotConditions } from '@/domain/verdict/spot-conditions';
+import { getShoreConditions, type SpotConditions } from '@/domain/verdict/spot-conditions';
 
 import { createStationsResource } from './beacons';
 import { getValueOrStatus, type Resource, type ResourceReader } from './resource';
@@ -57,9 +56,6 @@ export function selectConditions(
     orientationDeg === null
       ? getValueOrStatus(readResource(createShoreResource(runtime, spot)))
       : null;
-  const estimate = typeof shore === 'string' ? null : shore;
-  const seaStatus = spot.isFlatWater ? 'flatWater' : (forecast?.seaStatus ?? 'loading');
-  const shoreUncertainty = estimate && getShoreUncertainty(estimate, seaStatus);
   const tide = tideRule && selectSpotTide(runtime, readResource, spot, forecast, now);
   const station = selectLiveStation(runtime, readResource, spot, now);
   // Rounded, so that a live station does not rebuild the spot's plans every minute.
@@ -68,19 +64,15 @@ export function selectConditions(
   const inputs = [
     ...Object.values(rules),
     orientationDeg,
+    spot.isFlatWater,
     shore,
-    shoreUncertainty,
     tide,
     station,
     station && roundedNow,
   ];
   const conditions = runtime.memoize(runtime, `conditions:${spot.id}`, inputs, () => ({
     ...rules,
-    // The orientation of an uncertain shore could name an offshore wind "onshore".
-    exposure: shoreUncertainty
-      ? { ...estimate, orientationDeg: null }
-      : getExposure(orientationDeg, estimate),
-    shoreUncertainty,
+    ...getShoreConditions(spot, typeof shore === 'string' ? null : shore),
     tide: typeof tide === 'string' ? null : tide,
     liveWind: station ? { station, now: roundedNow } : null,
   }));

@@ -81,12 +81,12 @@ test('nothing is claimed when a forecast has failed', async () => {
   await renderSpots(
     createCalmProvider(() => Promise.reject(new ServiceError('timeout', 'Timeout'))),
   );
-  expect(await screen.findByText('Some forecasts are missing')).toBeOnTheScreen();
+  expect(await screen.findByText('Some data is missing')).toBeOnTheScreen();
 });
 
 test('nothing is claimed when a missing swell hides the verdicts', async () => {
   await renderSpots({ ...createConstantForecastProvider(), fetchMarine: async () => null });
-  expect(await screen.findByText('Some forecasts are missing')).toBeOnTheScreen();
+  expect(await screen.findByText('Some data is missing')).toBeOnTheScreen();
 });
 
 test('a session is provisional while another spot has no sea forecast', async () => {

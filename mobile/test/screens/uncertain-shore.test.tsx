@@ -11,8 +11,7 @@ import { saveSpot } from '../helpers/spot-form';
 const ETANG_DE_BERRE = { lat: 43.433, lon: 5.165 };
 /** The shoreline lacks this lagoon, and has the sea 700 m to the south. */
 const ETANG_DE_L_OR = { lat: 43.562, lon: 4.03 };
-const HOOD_RIVER = { lat: 45.716, lon: -121.512, isFlatWater: true };
-const SILVAPLANA = { lat: 46.451, lon: 9.791, isFlatWater: true };
+const LYON = { lat: 45.76, lon: 4.84, isFlatWater: true };
 const TORBOLE = { lat: 45.8705, lon: 10.8725, isFlatWater: true };
 const NOTICE = /so offshore wind is unknown\.$/;
 
@@ -28,8 +27,7 @@ async function renderSpot(overrides: Partial<Spot>, dirDeg = 180, url = '/') {
 test.each([
   ['the Étang de Berre', 135, 'No data', ETANG_DE_BERRE],
   ['the Étang de l’Or', 170, 'No data', ETANG_DE_L_OR],
-  ['Hood River', 180, 'No data', HOOD_RIVER],
-  ['Silvaplana', 315, 'No data', SILVAPLANA],
+  ['the Étang de Berre as flat water', 135, 'No data', { ...ETANG_DE_BERRE, isFlatWater: true }],
   ['Torbole', 0, 'No', TORBOLE],
 ])('at %s, offshore wind from %d° is %s', async (_, dirDeg, level, spot) => {
   await renderSpot(spot, dirDeg);
@@ -38,6 +36,12 @@ test.each([
 
 test('onshore wind is Go at Torbole, with no notice', async () => {
   await renderSpot(TORBOLE, 200);
+  expect(screen.getByText('Kitesurf · Go')).toBeOnTheScreen();
+  expect(screen.queryByText(NOTICE)).toBeNull();
+});
+
+test('flat water far from the sea is Go, with no notice', async () => {
+  await renderSpot(LYON);
   expect(screen.getByText('Kitesurf · Go')).toBeOnTheScreen();
   expect(screen.queryByText(NOTICE)).toBeNull();
 });
@@ -62,7 +66,7 @@ test.each([{ isOffshoreSafe: true }, { orientationDeg: 180 }, { activityIds: ['h
 );
 
 test('the notice marks offshore wind as safe in one tap', async () => {
-  await renderSpot(SILVAPLANA);
+  await renderSpot(ETANG_DE_BERRE);
   await pressControl('button', 'Mark as safe');
   expect(await screen.findByText('Kitesurf · Go')).toBeOnTheScreen();
 });
@@ -74,7 +78,7 @@ test('the notice does not offer to mark offshore wind as safe near the open sea'
 });
 
 test('the notice opens the orientation dial in one tap', async () => {
-  await renderSpot(SILVAPLANA);
+  await renderSpot(ETANG_DE_BERRE);
   await pressControl('button', 'Set the orientation');
   expect(await screen.findByRole('adjustable')).toBeOnTheScreen();
 });

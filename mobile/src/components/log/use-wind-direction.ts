@@ -1,6 +1,6 @@
 import type { Session } from '@/domain/sessions/session';
 import { summarizeSession } from '@/domain/sessions/session-summary';
-import { getExposure } from '@/domain/verdict/spot-conditions';
+import { getShoreConditions } from '@/domain/verdict/spot-conditions';
 import { useShore } from '@/hooks/forecast/use-shore';
 import { useFormatter } from '@/hooks/use-formatter';
 
@@ -8,9 +8,9 @@ import { useFormatter } from '@/hooks/use-formatter';
 export function useWindDirection(session: Session) {
   const { formatDirection, formatShoreAngle } = useFormatter();
   const { dirDeg } = summarizeSession(session);
-  const { orientationDeg } = session.spot;
-  const shore = useShore(orientationDeg === null ? session.spot : null);
-  const exposure = getExposure(orientationDeg, typeof shore === 'object' ? shore : null);
+  const { spot } = session;
+  const shore = useShore(spot.orientationDeg === null ? spot : null);
+  const { exposure } = getShoreConditions(spot, typeof shore === 'object' ? shore : null);
   return {
     dirDeg,
     orientationDeg: exposure?.orientationDeg ?? null,

@@ -12,7 +12,7 @@ import { getSector } from '@/domain/compass';
 import { getStraightExposure } from '@/domain/shore/shore';
 import { getShoreUncertainty } from '@/domain/shore/uncertainty';
 import type { Position } from '@/domain/spot';
-import { getExposure } from '@/domain/verdict/spot-conditions';
+import { getShoreConditions } from '@/domain/verdict/spot-conditions';
 import { useShore } from '@/hooks/forecast/use-shore';
 import { useFormatter } from '@/hooks/use-formatter';
 import { describeOffshoreWind, describeShore } from '@/lib/shore-text';
@@ -33,10 +33,9 @@ export function ShoreCard({ onMovePin }: { onMovePin: (position: Position) => vo
   const result = useShore(pin) ?? 'noPin';
   const shore = typeof result === 'string' ? null : result;
   const setOrientation = (value: number | null) => changeSettings({ orientationDeg: value });
-  const shoreUncertainty =
-    shore && getShoreUncertainty(shore, isFlatWater ? 'flatWater' : 'loading');
+  const shoreUncertainty = shore && getShoreUncertainty(shore, isFlatWater);
   const uncertainty = orientationDeg === null ? shoreUncertainty : null;
-  const exposure = getExposure(orientationDeg, uncertainty ? null : shore);
+  const { exposure } = getShoreConditions(settings, uncertainty ? null : shore);
   // A lake's outline is too rough to move a pin to.
   const distantLaunch = uncertainty === 'distant' && !shore?.isLake ? shore?.launch : null;
 
@@ -49,7 +48,7 @@ export function ShoreCard({ onMovePin }: { onMovePin: (position: Position) => vo
         message: describeOffshoreWind(t, getStraightExposure(orientationDeg)),
       };
     }
-    if (shore && (uncertainty === 'distant' || uncertainty === 'rough')) {
+    if (shore && uncertainty) {
       return {
         title: t(`spotForm.shore.${uncertainty}.title`),
         message: t(`spotForm.shore.${uncertainty}.message`, {

@@ -16,13 +16,11 @@ interface ShoreNoticeProps {
 export function ShoreNotice({ result, activities, onSetOrientation }: ShoreNoticeProps) {
   const { t } = useTranslation();
   const { formatDistance } = useFormatter();
-  const { spot, shore, forecast } = result;
+  const { spot, shore } = result;
   const { shoreUncertainty } = result.conditions;
   const action = { label: t('spots.setOrientation'), onPress: onSetOrientation };
   if (shore === 'failed') return <Banner message={t('spots.shoreUnreadable')} action={action} />;
   if (!shore || shore === 'loading' || !shoreUncertainty) return null;
-  // The sea forecast can still settle whether an inland spot is uncertain.
-  if (!forecast || forecast.seaStatus === 'loading') return null;
   if (spot.isOffshoreSafe || !activities.some(({ avoidsOffshore }) => avoidsOffshore)) return null;
 
   const markSafeAction = {

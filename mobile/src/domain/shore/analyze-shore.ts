@@ -10,6 +10,8 @@ import type { Exposure, Shore } from './shore';
 /** How far the launch can be from a position on land, and from one on water. */
 const LAND_SEARCH_M = 3000;
 const WATER_SEARCH_M = 10_000;
+/** How far inland a lagoon can reach. */
+const LAGOON_RANGE_M = 20_000;
 
 function getKind({ facingsDeg }: Exposure): Shore['kind'] {
   if (facingsDeg.length === 0) return 'enclosed';
@@ -39,6 +41,11 @@ function analyzeOpenWater(position: Position, coast: Coast): Shore {
     facingsDeg: openSectorsDeg,
     offshoreArcs: mergeArcs(openBearingsDeg.map(getUpwindArc)),
   };
+}
+
+function analyzeInland(coast: Coast): Shore {
+  const isNearSea = listSegments(removeIslets(coast), LAGOON_RANGE_M).some(({ isLake }) => !isLake);
+  return { kind: 'inland', isLake: false, launch: null, setbackM: 0, isNearSea, ...NO_EXPOSURE };
 }
 
 function removeIslets(coast: Coast): Coast {
@@ -79,7 +86,7 @@ export async function analyzeShore(
   const shore = analyzeNearestShore(position, coast, LAND_SEARCH_M);
   if (shore) return shore;
   if (containsOrigin(removeIslets(coast))) {
-    return { kind: 'inland', isLake: false, launch: null, setbackM: 0, ...NO_EXPOSURE };
+    return analyzeInland(await readCoast(LAGOON_RANGE_M));
   }
   const widerCoast = await readCoast(WATER_SEARCH_M + REACH_M);
   return (

@@ -13,6 +13,8 @@ export const shoreSchema = z.object({
   launch: positionSchema.nullable(),
   /** The distance from a position on land to `launch`. It is 0 on water and inland. */
   setbackM: z.number(),
+  /** Set only inland: whether the position is near enough to the sea to be on a lagoon. */
+  isNearSea: z.boolean().optional(),
   /** The bearing from the beach to open water, where it is clear. */
   orientationDeg: bearingSchema.nullable(),
   /** The bearing to the open water of each side, clear or not. Empty without open water. */

@@ -1,4 +1,3 @@
-import type { SeaStatus } from '../forecast/forecast';
 import { LAKE_ERROR_M } from './exposure';
 import type { Shore } from './shore';
 
@@ -9,11 +8,11 @@ const MAX_FLAT_WATER_SETBACK_M = 200;
 
 /** Returns why the rider may launch from another shore than `shore`, or null if it is reliable. */
 export function getShoreUncertainty(
-  { kind, isLake, setbackM }: Shore,
-  seaStatus: SeaStatus,
+  { kind, isLake, setbackM, isNearSea }: Shore,
+  isFlatWater: boolean,
 ): 'missing' | 'distant' | 'rough' | null {
-  if (kind === 'inland') return seaStatus === 'absent' ? null : 'missing';
-  const maxSeaSetbackM = seaStatus === 'flatWater' ? MAX_FLAT_WATER_SETBACK_M : MAX_SETBACK_M;
+  if (kind === 'inland') return isNearSea ? 'missing' : null;
+  const maxSeaSetbackM = isFlatWater ? MAX_FLAT_WATER_SETBACK_M : MAX_SETBACK_M;
   if (setbackM > (isLake ? LAKE_ERROR_M + MAX_SETBACK_M : maxSeaSetbackM)) return 'distant';
   // The land that encloses a narrow lake can be an error of its outline.
   return isLake && kind === 'enclosed' ? 'rough' : null;

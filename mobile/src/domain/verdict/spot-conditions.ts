@@ -1,6 +1,7 @@
 import type { Beacon } from '../forecast/beacon';
-import { getStraightExposure, type Exposure } from '../shore/shore';
-import type { ShoreUncertainty } from '../shore/uncertainty';
+import { getStraightExposure, type Exposure, type Shore } from '../shore/shore';
+import { getShoreUncertainty, type ShoreUncertainty } from '../shore/uncertainty';
+import type { Spot } from '../spot';
 import type { SpotRules } from '../spot-rules';
 import type { SpotTide } from '../tides/tide';
 
@@ -20,9 +21,15 @@ export interface SpotConditions extends Pick<
 }
 
 /** An orientation that the rider has set overrides the `estimate` from the shoreline. */
-export function getExposure(
-  orientationDeg: number | null,
-  estimate: Exposure | null,
-): Exposure | null {
-  return orientationDeg === null ? estimate : getStraightExposure(orientationDeg);
+export function getShoreConditions(
+  { orientationDeg, isFlatWater }: Pick<Spot, 'orientationDeg' | 'isFlatWater'>,
+  estimate: Shore | null,
+): Pick<SpotConditions, 'exposure' | 'shoreUncertainty'> {
+  if (orientationDeg !== null) {
+    return { exposure: getStraightExposure(orientationDeg), shoreUncertainty: null };
+  }
+  const shoreUncertainty = estimate && getShoreUncertainty(estimate, isFlatWater);
+  // The orientation of an uncertain shore could name an offshore wind "onshore".
+  const exposure = shoreUncertainty ? { ...estimate, orientationDeg: null } : estimate;
+  return { exposure, shoreUncertainty };
 }

@@ -52,6 +52,10 @@ export const spotForm = {
     },
     inland: {
       title: 'No open water nearby',
+      message: 'No wind counts as offshore here. If you launch from a shore, adjust it.',
+    },
+    missing: {
+      title: 'No open water nearby',
       message: 'Small lakes, rivers and some lagoons aren’t known. If you launch here, adjust it.',
     },
     distant: {

@@ -52,7 +52,7 @@ export const spots = {
     none: { title: 'Nothing in the next 12 days', message: 'See what stands in the way' },
     paused: { title: 'All your spots are paused', message: 'Resume one to plan it' },
     notFree: { title: 'Nothing in your free hours', message: 'It works at other times' },
-    incomplete: { title: 'No session found yet', message: 'Some forecasts are missing' },
+    incomplete: { title: 'No session found yet', message: 'Some data is missing' },
     noActivities: { title: 'No activities chosen', message: 'Choose one for your spots' },
   },
   stops: {

@@ -54,6 +54,10 @@ export const spotForm: typeof english = {
     },
     inland: {
       title: 'Pas de plan d’eau proche',
+      message: 'Aucun vent ne compte comme vent de terre. Si vous partez d’une rive, ajustez-la.',
+    },
+    missing: {
+      title: 'Pas de plan d’eau proche',
       message:
         'Petits lacs, rivières et certains étangs sont inconnus. Si vous partez d’ici, ajustez.',
     },

@@ -55,7 +55,7 @@ export const spots: typeof english = {
     none: { title: 'Rien d’ici 12 jours', message: 'Voyez ce qui bloque' },
     paused: { title: 'Tous vos spots sont en pause', message: 'Reprenez-en un pour le planifier' },
     notFree: { title: 'Rien pendant vos heures libres', message: 'Ça marche à d’autres moments' },
-    incomplete: { title: 'Rien pour l’instant', message: 'Il manque des prévisions' },
+    incomplete: { title: 'Rien pour l’instant', message: 'Il manque des données' },
     noActivities: { title: 'Aucune activité choisie', message: 'Choisissez-en une pour vos spots' },
   },
   stops: {
