@@ -105,6 +105,11 @@ export function createQuantityFormat(t: TFunction, units: Units, numberFormat: N
     return `${formatNumber(convertTemperature(riseC) - convertTemperature(0), 1)}°`;
   }
 
+  /** Any rain displays as at least the last decimal: 0.1 mm is 0.004 in, which would round to 0. */
+  function raiseToDisplayedRain(rainMmH: number | null): number | null {
+    return rainMmH && Math.max(rainMmH, 10 ** -rain.decimals / rain.factor);
+  }
+
   function formatDistance(distanceM: number): string {
     const shortDistance = Math.round(distanceM / shortDistanceUnitM / 10) * 10;
     if (shortDistance < 1000) return formatQuantity(shortDistance, shortDistanceUnitLabel);
@@ -142,8 +147,8 @@ export function createQuantityFormat(t: TFunction, units: Units, numberFormat: N
 
     rainUnitLabel: rain.unitLabel,
     /** "0.5 mm/h" or "0.02 in/h" */
-    formatRain: rain.format,
-    formatRainValue: rain.formatValue,
+    formatRain: (rainMmH: number | null) => rain.format(raiseToDisplayedRain(rainMmH)),
+    formatRainValue: (rainMmH: number | null) => rain.formatValue(raiseToDisplayedRain(rainMmH)),
 
     temperatureUnitLabel,
     /** "15 °C" or "59 °F" */

@@ -50,7 +50,7 @@ export const planner = {
     swellDirection: 'Wrong swell direction',
     tide: 'Wrong tide',
     fog: 'Fog',
-    daylight: 'No daylight',
+    daylight: 'Too dark',
     noData: 'Forecast data missing',
   } satisfies Record<LimitingFactor, string>,
   allPaused: {
