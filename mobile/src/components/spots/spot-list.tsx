@@ -62,8 +62,13 @@ export function SpotList({ spots, onRefresh }: SpotListProps) {
       autoscrollSpeed={AUTOSCROLL_SPEED}
       initialNumToRender={titleCount + INITIAL_CARD_COUNT}
       maxToRenderPerBatch={1}
-      windowSize={5}
-      ListHeaderComponent={<SpotsHeader spots={spots} />}
+      windowSize={3}
+      ListHeaderComponent={
+        <>
+          <SpotsHeader spots={spots} />
+          {spots.some(({ favourite }) => favourite) && <GroupTitle groupName="favourites" />}
+        </>
+      }
       ListFooterComponent={DataCredits}
       ListFooterComponentStyle={styles.row}
       // On Android, pull to refresh would capture a downward drag at the top of the list.
@@ -74,33 +79,35 @@ export function SpotList({ spots, onRefresh }: SpotListProps) {
   );
 }
 
+/** The favourites' title is in the list's header, so that a first star mounts and shifts no row. */
 function buildRows(spots: Spot[]): Row[] {
   const favourites = spots.filter((spot) => spot.favourite);
   const others = spots.filter((spot) => !spot.favourite);
   if (favourites.length === 0) return ['all', ...others];
-  if (others.length === 0) return ['favourites', ...favourites];
-  return ['favourites', ...favourites, 'others', ...others];
+  if (others.length === 0) return favourites;
+  return [...favourites, 'others', ...others];
 }
 
 function getRowKey(row: Row): string {
-  return typeof row === 'string' ? `group:${row}` : row.id;
+  return typeof row === 'string' ? 'group-title' : row.id;
 }
 
 function renderRow({ item, drag, isActive }: RenderItemParams<Row>) {
+  if (typeof item === 'string') return <GroupTitle groupName={item} />;
   return (
     <View style={styles.row}>
-      {typeof item === 'string' ? (
-        <GroupTitle groupName={item} />
-      ) : (
-        <SpotCard spot={item} isDragged={isActive} onDragStart={drag} />
-      )}
+      <SpotCard spot={item} isDragged={isActive} onDragStart={drag} />
     </View>
   );
 }
 
 function GroupTitle({ groupName }: { groupName: GroupName }) {
   const { t } = useTranslation();
-  return <SectionTitle title={t(`spots.groups.${groupName}`)} />;
+  return (
+    <View style={styles.row}>
+      <SectionTitle title={t(`spots.groups.${groupName}`)} />
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
