@@ -102,6 +102,7 @@ export function HourCells({ hour, text, mark }: HourCellsProps) {
 export function ColumnHeadings({ hasVerdicts }: { hasVerdicts: boolean }) {
   const { t } = useTranslation();
   const { temperatureUnitLabel } = useFormatter();
+  const isNarrow = useIsNarrow();
   const headings = [
     ['hour', ''],
     ['wind', t('forecast.hours.columns.wind')],
@@ -120,7 +121,7 @@ export function ColumnHeadings({ hasVerdicts }: { hasVerdicts: boolean }) {
           color="textSecondary"
           isCentered
           maxFontSizeMultiplier={1}
-          style={hourColumns[column]}
+          style={[hourColumns[column], isNarrow && styles.narrowHeading]}
         >
           {heading}
         </AppText>
@@ -147,6 +148,7 @@ const styles = StyleSheet.create({
   // Such as "12pm".
   longHour: { fontSize: 13 },
   headings: { paddingBottom: 6 },
+  narrowHeading: { fontSize: 10, letterSpacing: -0.2 },
   wrappingCell: {
     flexDirection: 'row',
     flexWrap: 'wrap',
