@@ -42,8 +42,11 @@ export const FORECAST_SCENES: Scene[] = [
     states: {
       forecast: waitForForecast,
       'forecast-later-day': selectDay(4),
-      'forecast-model-menu': openDialog('forecast.model'),
-      'spot-picker-sheet': chainSteps(closeDialog, openDialog('forecast.switchSpot')),
+      'forecast-model-menu': tapControl('forecast.model'),
+      'spot-picker-sheet': chainSteps(
+        tapControl('forecast.model'),
+        openDialog('forecast.switchSpot'),
+      ),
       'card-info-sheet': chainSteps(closeDialog, openDialog('actions.about')),
       'verdict-sheet': chainSteps(closeDialog, tapTestId('hour-row', 1), waitForRole('dialog')),
       'forecast-hours': chainSteps(closeDialog, scrollTo('hour-row')),
@@ -69,7 +72,7 @@ export const FORECAST_SCENES: Scene[] = [
         waitForSpots,
         goOffline,
         tapTab('forecast'),
-        openDialog('forecast.model'),
+        tapControl('forecast.model'),
         tapControl('models.arome', 'radio'),
         waitForText('forecast.fallback.offline'),
       ),

@@ -61,15 +61,19 @@ export async function openForecast(page: Page, spotName: string): Promise<void> 
 }
 
 export function getModelMenu(page: Page): Locator {
-  return getButton(page, /^Forecast model, /);
+  return getButton(page, /^Forecast model/);
+}
+
+/** Expands the model options if they are collapsed, and returns the option `name`. */
+export async function revealModelOption(page: Page, name: string): Promise<Locator> {
+  const menu = getModelMenu(page);
+  if ((await menu.getAttribute('aria-expanded')) === 'false') await menu.click();
+  return page.getByRole('radiogroup', { name: 'Forecast model' }).getByRole('radio', { name });
 }
 
 export async function selectModel(page: Page, name: string): Promise<void> {
+  await (await revealModelOption(page, name)).click();
   await getModelMenu(page).click();
-  await page
-    .getByRole('dialog')
-    .getByRole('radio', { name: `${name}, ` })
-    .click();
   await expect(getModelMenu(page)).toHaveAccessibleName(`Forecast model, ${name}`);
 }
 

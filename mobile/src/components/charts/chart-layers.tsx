@@ -14,6 +14,7 @@ const BAR_RADIUS = 2;
 const MIN_BAR_HEIGHT = 2 * BAR_RADIUS;
 const AXIS_STEP_HOURS = 3;
 const BAR_GAP = 2;
+const BAR_COLOR_STEP_KT = 2;
 const GRID_STEPS = [2, 5, 10, 20, 50, 100];
 const MIN_GRID_SPACING = 16;
 /** The width of a character of `ChartLabel`, with a share of the gap between two labels. */
@@ -38,7 +39,7 @@ export function WindBars({ hours, scale }: LayerProps) {
   const width = scale.hourWidth - BAR_GAP - 2 * BAR_RADIUS;
   for (const { time, windKt } of hours) {
     if (windKt === null) continue;
-    const color = getWindColor(windKt);
+    const color = getWindColor(Math.round(windKt / BAR_COLOR_STEP_KT) * BAR_COLOR_STEP_KT);
     const x = scale.getX(time) + BAR_GAP / 2 + BAR_RADIUS;
     const top = Math.min(scale.getY(windKt), scale.bottom - MIN_BAR_HEIGHT) + BAR_RADIUS;
     const path = `M${x} ${top}h${width}V${scale.bottom - BAR_RADIUS}H${x}Z`;

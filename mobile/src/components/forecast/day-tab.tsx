@@ -1,25 +1,21 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { DayCell, useDayCellText } from '@/components/planner/day-cell';
+import { useDayCellText } from '@/components/planner/day-cell';
 import { AppText } from '@/components/ui/app-text';
 import { Touchable } from '@/components/ui/touchable';
-import { ValueTile } from '@/components/ui/value-tile';
 import { RADIUS, SPACING } from '@/constants/theme';
-import { isLedBySwell } from '@/domain/activity';
 import type { LandSeries } from '@/domain/forecast/forecast-series';
 import { computeThermalPotential } from '@/domain/forecast/thermal';
-import { getDaylightPeak, getRemainingHours } from '@/domain/verdict/outlook';
 import { useColors } from '@/hooks/use-colors';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useQuarterHour } from '@/hooks/use-now';
 
-import { isFilledFromMixed, type ForecastOverview } from './forecast-view';
+import { DayTabValues, summarizeDay } from './day-tab-values';
+import type { ForecastOverview } from './forecast-view';
 import { ThermalMark } from './thermal-meter';
 import { selectDay } from './use-selected-day';
-
-const CELL_HEIGHT = 22;
 
 interface DayTabProps {
   overview: ForecastOverview;
@@ -29,32 +25,22 @@ interface DayTabProps {
   width: number;
 }
 
-/** A hook of its own is memoized by itself, so that a change of selection converts no time zone. */
-function useDayDetails(start: number, timeZone: string, land: LandSeries | undefined) {
-  const { formatDate } = useFormatter();
-  return {
-    dateText: formatDate(start, 'shortWeekdayDay', timeZone),
-    thermal: land && computeThermalPotential(land, start, timeZone),
-  };
-}
-
-/** One day of the strip: the peak of the leading measure, and the day cell. */
-export const DayTab = memo(function DayTab(props: DayTabProps) {
-  const { overview, index, isSelected, land, width } = props;
+/** A hook of its own is memoized by itself, so that a change of selection formats no text. */
+function useTabText(
+  overview: ForecastOverview,
+  index: number,
+  land: LandSeries | undefined,
+  now: number,
+) {
   const { t } = useTranslation();
-  const colors = useColors();
-  const { formatHeight, formatHeightValue, formatSpeed, formatSpeedValue } = useFormatter();
+  const { formatDate, formatHeight, formatSpeed } = useFormatter();
   const describeOutlook = useDayCellText();
-  const now = useQuarterHour();
-  const { conditions, forecast, activity } = overview;
-  const day = overview.days[index]!;
-  const outlook = overview.outlooks[index];
-  const { dateText, thermal } = useDayDetails(day.start, forecast.timeZone, land);
-  const dayName = index === 0 ? t('forecast.today') : dateText;
-  const hours = getRemainingHours(day.hours, now);
-  const isSwell = activity !== undefined && isLedBySwell(activity);
-  const peak = getDaylightPeak(hours, isSwell ? 'surfHeightM' : 'windKt');
-  const hasMixedHours = hours.some((hour) => isFilledFromMixed(hour, overview));
+  const { start } = overview.days[index]!;
+  const { timeZone } = overview.forecast;
+  const { isSwell, peak, outlook, hasMixedHours } = summarizeDay(overview, index, now);
+  const thermal = land && computeThermalPotential(land, start, timeZone);
+  const dayName =
+    index === 0 ? t('forecast.today') : formatDate(start, 'shortWeekdayDay', timeZone);
   const labelParts = [
     dayName,
     isSwell
@@ -64,13 +50,27 @@ export const DayTab = memo(function DayTab(props: DayTabProps) {
     thermal && thermal.level !== 'none' && t(`forecastCards.thermal.marks.${thermal.level}`),
     hasMixedHours && t('models.mixed'),
   ];
+  return {
+    dayName,
+    label: labelParts.filter(Boolean).join(', '),
+    thermalScore: thermal?.score ?? 0,
+  };
+}
+
+/** One day of the strip: the peak of the leading measure, and the day cell. */
+export const DayTab = memo(function DayTab(props: DayTabProps) {
+  const { overview, index, isSelected, land, width } = props;
+  const colors = useColors();
+  const now = useQuarterHour();
+  const { dayName, label, thermalScore } = useTabText(overview, index, land, now);
+  const hasThermal = typeof overview.conditions.exposure?.orientationDeg === 'number';
 
   return (
     <Touchable
       role="tab"
-      label={labelParts.filter(Boolean).join(', ')}
+      label={label}
       aria-selected={isSelected}
-      onPress={() => selectDay(day, forecast.timeZone)}
+      onPress={() => selectDay(overview.days[index]!, overview.forecast.timeZone)}
       style={[
         styles.tab,
         isSelected && { boxShadow: `0 0 0 1px ${colors.brand}` },
@@ -89,21 +89,11 @@ export const DayTab = memo(function DayTab(props: DayTabProps) {
       >
         {dayName}
       </AppText>
-      {isSwell ? (
-        <ValueTile size="small" isSwell={peak !== null} value={formatHeightValue(peak)} />
-      ) : (
-        <ValueTile size="small" windKt={peak} value={formatSpeedValue(peak)} />
-      )}
-      {outlook && <DayCell day={outlook} height={CELL_HEIGHT} />}
-      {activity && !outlook && <View style={styles.pendingCell} />}
-      {typeof conditions.exposure?.orientationDeg === 'number' && (
-        <ThermalMark score={thermal?.score ?? 0} />
-      )}
-      {hasMixedHours && (
-        <AppText variant="micro" color="textSecondary" isDense>
-          {t('models.mixed')}
-        </AppText>
-      )}
+      <DayTabValues
+        index={index}
+        now={now}
+        thermalMark={hasThermal && <ThermalMark score={thermalScore} />}
+      />
     </Touchable>
   );
 });
@@ -119,5 +109,4 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.md,
   },
-  pendingCell: { height: CELL_HEIGHT },
 });

@@ -4,19 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { SpotNotices } from '@/components/spots/spot-notices';
 import { Banner } from '@/components/ui/banner';
 import { SPACING } from '@/constants/theme';
-import type { SpotResult } from '@/hooks/forecast/use-spot-states';
 
 import { ForecastBanners } from './forecast-banners';
-import type { ForecastOverview } from './forecast-view';
-
-interface ForecastNoticesProps {
-  overview: ForecastOverview;
-  result: SpotResult;
-}
+import { useModelData, type ForecastData } from './use-forecast-data';
 
 /** What the rider must know before reading the forecast below. */
-export function ForecastNotices({ overview, result }: ForecastNoticesProps) {
+export function ForecastNotices({ data }: { data: ForecastData }) {
   const { t } = useTranslation();
+  const { overview, result } = useModelData(data);
+  if (!overview) return null;
   const { spot, forecast } = overview;
   const { timeZone, model } = forecast;
   return (

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
 import { BeaconsCard } from '@/components/beacons/beacons-card';
@@ -7,6 +7,7 @@ import { RiderReportsCard } from '@/components/community/rider-reports-card';
 import { LogSessionButton } from '@/components/session-form/log-session-button';
 import { screenStyles } from '@/components/ui/screen';
 import { VerdictSheet } from '@/components/verdict/verdict-sheet';
+import type { ForecastModel } from '@/domain/forecast/forecast';
 import type { Spot } from '@/domain/spot';
 import { useRuntime } from '@/hooks/runtime-provider';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
@@ -14,25 +15,34 @@ import { useRefreshControl } from '@/hooks/use-refresh-control';
 import { ActivityBar } from './activity-bar';
 import { DataCredits } from './data-credits';
 import { DayCards } from './day-cards';
-import { DayStrip } from './day-strip';
+import { DayStrip, STRIP_OVERLAP } from './day-strip';
 import { ForecastNotices } from './forecast-notices';
-import { ForecastPlaceholder } from './forecast-placeholder';
 import { ShoreHeader } from './shore-header';
 import { useForecastData } from './use-forecast-data';
 import { useIsInViewport } from './use-is-in-viewport';
+import { useSelectedModel } from './use-selected-model';
 
 const DAY_STRIP_INDEX = 1;
 
-/** The parts that show the selected day subscribe to it, so that changing it runs no query hook. */
+/**
+ * The parts that show the selected day and model subscribe to them, so that a change is painted
+ * before any query hook runs. The queries follow the model in a deferred render.
+ */
 export function ForecastPage({ spot }: { spot: Spot }) {
+  const model = useDeferredValue(useSelectedModel());
+  return <PageContent spot={spot} model={model} />;
+}
+
+function PageContent({ spot, model }: { spot: Spot; model: ForecastModel }) {
   const { services } = useRuntime();
   const isFocused = useIsFocused();
   useEffect(
     () => (isFocused ? services.forecast.prioritizePosition(spot) : undefined),
     [services, isFocused, spot],
   );
-  const data = useForecastData(spot);
-  const { model, activities, activity, result, land, overview } = data;
+  const data = useForecastData(spot, model);
+  const { activities, activity } = data;
+  const { result, overview } = data.modelData;
   const { forecast, conditions } = result;
   const refreshControlProps = useRefreshControl(data.refreshAll);
   const { isInViewport, scrollProps, onParentLayout, onSectionLayout } = useIsInViewport();
@@ -46,23 +56,18 @@ export function ForecastPage({ spot }: { spot: Spot }) {
         refreshControl={<RefreshControl {...refreshControlProps} />}
         {...scrollProps}
       >
-        <View>
-          <ShoreHeader spot={spot} overview={overview} />
-          <ActivityBar activities={activities} activityId={activity?.id} model={model} />
-          {overview && <ForecastNotices overview={overview} result={result} />}
+        <View style={styles.header}>
+          <ShoreHeader spot={spot} data={data} />
+          <ActivityBar activities={activities} activityId={activity?.id} />
+          <ForecastNotices data={data} />
         </View>
-        <View>{overview && <DayStrip overview={overview} land={land.entry?.value} />}</View>
+        <View>{overview && <DayStrip data={data} />}</View>
         <View style={[screenStyles.content, overview && styles.cards]} onLayout={onParentLayout}>
-          {overview ? (
-            <DayCards
-              overview={overview}
-              data={data}
-              areDetailsInViewport={isInViewport}
-              onDetailsLayout={onSectionLayout}
-            />
-          ) : (
-            <ForecastPlaceholder isLoading={result.status === 'loading'} onRetry={result.refresh} />
-          )}
+          <DayCards
+            data={data}
+            areDetailsInViewport={isInViewport}
+            onDetailsLayout={onSectionLayout}
+          />
           <BeaconsCard position={spot} forecast={forecast} />
           <RiderReportsCard spot={spot} />
           <LogSessionButton spotId={spot.id} activityId={activity?.id} />
@@ -84,5 +89,6 @@ export function ForecastPage({ spot }: { spot: Spot }) {
 }
 
 const styles = StyleSheet.create({
+  header: { paddingBottom: STRIP_OVERLAP },
   cards: { paddingTop: 0 },
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,31 +16,38 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 import { capitalize } from '@/lib/capitalize';
 
-import type { ForecastOverview, ForecastView } from './forecast-view';
+import type { ForecastView } from './forecast-view';
 import { formatWaves } from './format-waves';
 import { useCursorHour } from './use-cursor-hour';
+import { useModelData, type ForecastData } from './use-forecast-data';
 import { useSelectedDay } from './use-selected-day';
 
+interface ShoreHeaderProps {
+  spot: Spot;
+  data: ForecastData;
+}
+
 /** The hour under the cursor, on the spot's shore. Without a forecast, only the shore. */
-export function ShoreHeader({ spot, overview }: { spot: Spot; overview?: ForecastOverview }) {
-  const view = useSelectedDay(overview);
+export function ShoreHeader(props: ShoreHeaderProps) {
   return (
     <View testID="shore-header" style={styles.header}>
-      {view ? (
-        <CursorConditions view={view} />
-      ) : (
-        <ShorePicture position={spot} hour={undefined} sport={undefined} />
-      )}
+      <HeaderContent {...props} />
     </View>
   );
 }
 
-function useDateText({ day, dayIndex, forecast }: ForecastView): string {
+function HeaderContent({ spot, data }: ShoreHeaderProps) {
+  const view = useSelectedDay(useModelData(data).overview);
+  if (!view) return <ShorePicture position={spot} hour={undefined} sport={undefined} />;
+  return <CursorConditions view={view} />;
+}
+
+function useDateText(dayIndex: number, start: number, timeZone: string): string {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   return dayIndex === 0
     ? t('forecast.header.today')
-    : capitalize(formatDate(day.start, 'weekdayDay', forecast.timeZone));
+    : capitalize(formatDate(start, 'weekdayDay', timeZone));
 }
 
 function CursorConditions({ view }: { view: ForecastView }) {
@@ -49,10 +56,12 @@ function CursorConditions({ view }: { view: ForecastView }) {
   const { formatShortTime } = useFormatter();
   const { spot, activity, forecast } = view;
   const { hour, isNow } = useCursorHour(view);
-  const dateText = useDateText(view);
+  // The picture is decorative, so the values do not wait for its arrows.
+  const pictureHour = useDeferredValue(hour);
+  const dateText = useDateText(view.dayIndex, view.day.start, forecast.timeZone);
   return (
     <>
-      <ShorePicture position={spot} hour={hour} sport={activity?.sport} />
+      <ShorePicture position={spot} hour={pictureHour} sport={activity?.sport} />
       <TextBackground>
         <AppText variant="captionStrong" isDense>
           {isNow

@@ -1,66 +1,108 @@
 import { useState } from 'react';
 
-import type { SpotForecast } from '@/domain/forecast/forecast';
+import type { ForecastHour, ForecastModel } from '@/domain/forecast/forecast';
 import { listForecastDays } from '@/domain/forecast/forecast-days';
 import { listDayOutlooks } from '@/domain/planner/day-outlook';
-import type { PlannerRow } from '@/domain/planner/planner';
 import type { Spot } from '@/domain/spot';
+import type { TideResult } from '@/domain/tides/tide';
 import { useLandForecast } from '@/hooks/forecast/use-land-forecast';
 import { useModelComparisons } from '@/hooks/forecast/use-model-comparisons';
-import { useSpotState } from '@/hooks/forecast/use-spot-states';
+import { useSpotState, type SpotResult } from '@/hooks/forecast/use-spot-states';
 import { useSpotTide } from '@/hooks/forecast/use-spot-tide';
 import { useRefreshReports } from '@/hooks/reports/use-report-feed';
 import { useRuntime } from '@/hooks/runtime-provider';
 import { useNow, useQuarterHour } from '@/hooks/use-now';
 import { listBeaconResources } from '@/queries/beacons';
 import { loadResources } from '@/queries/load-resources';
-import type { ModelComparison } from '@/queries/model-comparison';
+import { createMemoize } from '@/queries/memoize';
 import { selectPlannerRow } from '@/queries/planner-rows';
+import { UNREQUESTED_STATE, type ResourceReader } from '@/queries/resource';
+import { selectSpotState, type SpotState } from '@/queries/spot-state';
+import { selectSpotTide } from '@/queries/tides';
 import { useSpotActivities } from '@/stores/activities';
 import { useForecastSelection } from '@/stores/forecast-selection';
-import { useSetting } from '@/stores/settings';
 
 import type { ForecastOverview } from './forecast-view';
+import { useSelectedModel } from './use-selected-model';
 
 export type ForecastData = ReturnType<typeof useForecastData>;
 
+/** The part of the page's data that depends on the model. */
+interface ModelData {
+  result: SpotResult;
+  tide: TideResult;
+  overview: ForecastOverview | undefined;
+}
+
+/** Returns the data of the selected model, also before the page has rendered with that model. */
+export function useModelData(data: ForecastData): ModelData {
+  const model = useSelectedModel();
+  return model === data.model ? data.modelData : data.readModelData(model);
+}
+
 /** Loads everything on the Forecast page that does not depend on the selected day. */
-export function useForecastData(spot: Spot) {
+export function useForecastData(spot: Spot, model: ForecastModel) {
   const runtime = useRuntime();
   const now = useNow();
-  const defaultModel = useSetting('defaultModel');
-  const model = useForecastSelection((selection) => selection.model) ?? defaultModel;
+  const quarterHour = useQuarterHour();
   const activityId = useForecastSelection((selection) => selection.activityId);
   const result = useSpotState(spot, model);
-  const { forecast, conditions } = result;
   const land = useLandForecast(result);
-  const models = useModelComparisons(forecast ? [spot] : []);
+  const models = useModelComparisons(result.forecast ? [spot] : []);
   const comparison = models.comparisons.get(spot.id);
-  const { tide, refresh: refreshTide } = useSpotTide(spot, forecast);
+  const { tide, refresh: refreshTide } = useSpotTide(spot, result.forecast);
   const refreshReports = useRefreshReports();
   const activities = useSpotActivities(spot);
   const activity = activities.find(({ id }) => id === activityId) ?? activities[0];
   const [explainedTime, setExplainedTime] = useState<number | null>(null);
-  const overview = useOverview({
-    spot,
-    conditions,
-    forecast,
-    activity,
-    tide: tide && typeof tide === 'object' ? tide : undefined,
-    plan: activity && selectPlannerRow(runtime, result, activity, now).plan,
-    comparison,
-    setExplainedTime,
-  });
+  const [memoize] = useState(createMemoize);
+
+  /** The overview is memoized on its inputs alone, so a query's status renders no card. */
+  function selectOverview(state: SpotState, tideResult: TideResult): ForecastOverview | undefined {
+    const { forecast, conditions } = state;
+    if (!forecast) return undefined;
+    const knownTide = tideResult && typeof tideResult === 'object' ? tideResult : undefined;
+    const plan = activity && selectPlannerRow(runtime, state, activity, now).plan;
+    const inputs = [spot, conditions, activity, knownTide, plan, comparison, now];
+    const modelsBySpotId = new Map(
+      comparison?.isLoading === false ? [[spot.id, comparison.forecasts]] : [],
+    );
+    return memoize(forecast, 'overview', inputs, () => ({
+      spot,
+      conditions,
+      forecast,
+      activity,
+      tide: knownTide,
+      days: memoize(forecast, 'days', [quarterHour], () => listForecastDays(forecast, quarterHour)),
+      outlooks:
+        activity && plan ? listDayOutlooks({ spot, activity, plan }, { now, modelsBySpotId }) : [],
+      explainHour: (hour: ForecastHour) => setExplainedTime(activity ? hour.time : null),
+    }));
+  }
+
+  /** Reads another model from the query cache, where the comparison has usually put it. */
+  function readModelData(otherModel: ForecastModel): ModelData {
+    const readResource: ResourceReader = ({ key }) =>
+      runtime.queryClient.getQueryState([key]) ?? UNREQUESTED_STATE;
+    const state = selectSpotState(runtime, readResource, spot, otherModel, now);
+    const otherTide = selectSpotTide(runtime, readResource, spot, state.forecast, now);
+    return {
+      // A missing forecast is requested when the page renders with `otherModel`.
+      result: { ...state, status: state.forecast ? 'ready' : 'loading', refresh: result.refresh },
+      tide: otherTide,
+      overview: selectOverview(state, otherTide),
+    };
+  }
 
   return {
     model,
+    modelData: { result, tide, overview: selectOverview(result, tide) },
+    readModelData: (otherModel: ForecastModel) =>
+      memoize(result, otherModel, [activity, now], () => readModelData(otherModel)),
     activities,
     activity,
-    result,
     land,
     comparison,
-    tide,
-    overview,
     explainedTime,
     closeExplanation: () => setExplainedTime(null),
     refreshModels: models.refresh,
@@ -74,37 +116,5 @@ export function useForecastData(spot: Spot) {
         loadResources(runtime, listBeaconResources(runtime, spot), 'manual'),
         refreshReports(),
       ]),
-  };
-}
-
-interface OverviewInputs extends Pick<
-  ForecastOverview,
-  'spot' | 'conditions' | 'activity' | 'tide'
-> {
-  forecast: SpotForecast | undefined;
-  plan: PlannerRow['plan'];
-  comparison: ModelComparison | undefined;
-  setExplainedTime: (time: number | null) => void;
-}
-
-/** A separate hook is memoized on these inputs alone, so a query's status renders no card. */
-function useOverview(inputs: OverviewInputs): ForecastOverview | undefined {
-  const { spot, conditions, forecast, activity, tide, plan, comparison, setExplainedTime } = inputs;
-  const now = useNow();
-  const quarterHour = useQuarterHour();
-  if (!forecast) return undefined;
-  const modelsBySpotId = new Map(
-    comparison?.isLoading === false ? [[spot.id, comparison.forecasts]] : [],
-  );
-  return {
-    spot,
-    conditions,
-    forecast,
-    activity,
-    tide,
-    days: listForecastDays(forecast, quarterHour),
-    outlooks:
-      activity && plan ? listDayOutlooks({ spot, activity, plan }, { now, modelsBySpotId }) : [],
-    explainHour: (hour) => setExplainedTime(activity ? hour.time : null),
   };
 }

@@ -29,6 +29,7 @@ export const forecast = {
   chooseSpot: 'Choose a spot',
   editSpot: 'Edit spot',
   model: 'Forecast model',
+  modelShort: 'Model',
   activity: 'Activity',
   notCovered: '{{model}} doesn’t cover this spot. Showing Mixed.',
   fallback: {

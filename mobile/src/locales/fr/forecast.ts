@@ -31,6 +31,7 @@ export const forecast: typeof english = {
   chooseSpot: 'Choisir un spot',
   editSpot: 'Modifier le spot',
   model: 'Modèle de prévision',
+  modelShort: 'Modèle',
   activity: 'Activité',
   notCovered: '{{model}} ne couvre pas ce spot. Le modèle Mixte est affiché.',
   fallback: {

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -5,11 +6,13 @@ import type { ForecastView } from '@/components/forecast/forecast-view';
 import { useCursorHour } from '@/components/forecast/use-cursor-hour';
 import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/button';
+import type { IconName } from '@/components/ui/icon';
 import { LeadingPair } from '@/components/ui/leading-pair';
 import { Touchable } from '@/components/ui/touchable';
 import { VerdictBadge } from '@/components/ui/verdict';
 import { SPACING } from '@/constants/theme';
 import { computeLevel } from '@/domain/verdict/verdict';
+import { useColors } from '@/hooks/use-colors';
 import { useFormatter } from '@/hooks/use-formatter';
 
 import { createCursorStep } from './cursor-actions';
@@ -17,13 +20,12 @@ import { createCursorStep } from './cursor-actions';
 /** Reads out the cursor's hour, explains its verdict, and moves the cursor without a drag. */
 export function CursorControls({ view }: { view: ForecastView }) {
   const { t } = useTranslation();
+  const colors = useColors();
   const { formatShortTime, formatWindAndGust } = useFormatter();
   const { activity, conditions, forecast } = view;
   const { hour } = useCursorHour(view);
   const time = formatShortTime(hour.time, forecast.timeZone);
   const level = activity && computeLevel(hour, activity, conditions);
-  const stepBack = createCursorStep(view, hour, -1);
-  const stepForward = createCursorStep(view, hour, 1);
   const label = `${t('forecast.timeline.cursor', { time })}, ${formatWindAndGust(hour.windKt, hour.gustKt)}`;
   const values = (
     <>
@@ -35,13 +37,11 @@ export function CursorControls({ view }: { view: ForecastView }) {
   );
 
   return (
-    <View style={styles.row}>
-      <IconButton
+    <View style={[styles.row, { borderColor: colors.border }]}>
+      <StepButton
         icon="chevron-back"
-        size={20}
         label={t('forecast.timeline.previousHour')}
-        disabled={!stepBack}
-        onPress={stepBack}
+        onStep={createCursorStep(view, hour, -1)}
       />
       {level ? (
         <Touchable
@@ -58,19 +58,41 @@ export function CursorControls({ view }: { view: ForecastView }) {
           {values}
         </View>
       )}
-      <IconButton
+      <StepButton
         icon="chevron-forward"
-        size={20}
         label={t('forecast.timeline.nextHour')}
-        disabled={!stepForward}
-        onPress={stepForward}
+        onStep={createCursorStep(view, hour, 1)}
       />
     </View>
   );
 }
 
+interface StepButtonProps {
+  icon: IconName;
+  label: string;
+  /** Undefined disables the button. */
+  onStep: (() => void) | undefined;
+}
+
+/** `onStep` changes with every hour. It is read from a ref, so that the button does not render. */
+function StepButton({ icon, label, onStep }: StepButtonProps) {
+  const onStepRef = useRef(onStep);
+  useEffect(() => {
+    onStepRef.current = onStep;
+  });
+  return (
+    <IconButton
+      icon={icon}
+      size={20}
+      label={label}
+      disabled={!onStep}
+      onPress={() => onStepRef.current?.()}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', marginHorizontal: -SPACING.sm },
+  row: { flexDirection: 'row', borderTopWidth: 1, borderBottomWidth: 1 },
   readout: {
     flex: 1,
     flexDirection: 'row',

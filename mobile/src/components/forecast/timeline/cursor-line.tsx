@@ -20,7 +20,12 @@ export function CursorLine({ view, scale }: { view: ForecastView; scale: ChartSc
   const { hour, isNow } = useCursorHour(view);
   const getLineStyle = (time: number, backgroundColor: string) => [
     styles.line,
-    { height: scale.bottom, backgroundColor, transform: [{ translateX: scale.getX(time) }] },
+    {
+      top: scale.top,
+      height: scale.bottom - scale.top,
+      backgroundColor,
+      transform: [{ translateX: scale.getX(time) }],
+    },
   ];
   return (
     <>
@@ -39,7 +44,6 @@ export function CursorLine({ view, scale }: { view: ForecastView; scale: ChartSc
 const styles = StyleSheet.create({
   line: {
     position: 'absolute',
-    top: 0,
     left: -LINE_WIDTH / 2,
     width: LINE_WIDTH,
     alignItems: 'center',

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,7 +7,6 @@ import { DayWarnings } from '@/components/forecast/day-warnings';
 import type { ForecastView } from '@/components/forecast/forecast-view';
 import { AppText } from '@/components/ui/app-text';
 import { Card, InfoButton } from '@/components/ui/card';
-import { Divider } from '@/components/ui/list';
 import { SPACING } from '@/constants/theme';
 import { MAX_GAUGE_DISTANCE_M } from '@/domain/tides/gauge';
 import type { TideResult } from '@/domain/tides/tide';
@@ -30,6 +30,20 @@ interface TimelineCardProps {
 
 /** The selected day: its answer, its safety stops, and all its measures on one time axis. */
 export function TimelineCard({ view, tideResult, hasRefreshFailed, onRetry }: TimelineCardProps) {
+  // The notes hold no verdict, so the timeline does not wait for them.
+  const notesView = useDeferredValue(view);
+  return (
+    <Card testID="timeline-card" style={styles.card}>
+      <AnswerLine view={view} />
+      <DayWarnings view={view} />
+      <Timeline view={view} isTideLoading={tideResult === 'loading'} />
+      <CursorControls view={view} />
+      <CardNotes view={notesView} {...{ tideResult, hasRefreshFailed, onRetry }} />
+    </Card>
+  );
+}
+
+function CardNotes({ view, tideResult, hasRefreshFailed, onRetry }: TimelineCardProps) {
   const { t } = useTranslation();
   const { formatDistance } = useFormatter();
   const { tide } = view;
@@ -39,21 +53,13 @@ export function TimelineCard({ view, tideResult, hasRefreshFailed, onRetry }: Ti
     tide?.gauge?.attribution,
   ];
   return (
-    <Card testID="timeline-card" style={styles.card}>
-      <AnswerLine view={view} />
-      <DayWarnings view={view} />
-      <Timeline view={view} isTideLoading={tideResult === 'loading'} />
-      <View>
-        <Divider />
-        <CursorControls view={view} />
-        <Divider />
-      </View>
+    <>
       <TideNotes view={view} tideResult={tideResult} onRetry={onRetry} />
       <View style={styles.footer}>
         <TimeNotes view={view} hasRefreshFailed={hasRefreshFailed} />
         <InfoButton title={t('forecast.timeline.title')} info={info.filter(Boolean).join('\n\n')} />
       </View>
-    </Card>
+    </>
   );
 }
 

@@ -12,10 +12,11 @@ import { isLedBySwell } from '@/domain/activity';
 import { getExtent } from '@/domain/extent';
 import { getRiddenWaves } from '@/domain/verdict/measure-checks';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 
 import { createCursorGesture } from './cursor-actions';
 import { CursorLine } from './cursor-line';
-import { SkyRow } from './sky-row';
+import { SkyLane } from './sky-lane';
 import { SwellLane } from './swell-lane';
 import { TideLane } from './tide-lane';
 import { layOutLanes } from './timeline-layout';
@@ -36,6 +37,7 @@ interface TimelineProps {
 export function Timeline({ view, isTideLoading }: TimelineProps) {
   const { t } = useTranslation();
   const chartWidth = useChartWidth(SPACING.md);
+  const isNarrow = useIsNarrow();
   const { activity, conditions, forecast, day } = view;
   const { hours } = day;
   const tide = useDayTide(view);
@@ -43,7 +45,7 @@ export function Timeline({ view, isTideLoading }: TimelineProps) {
   const waveActivity = activity ?? DEFAULT_ACTIVITY;
   const hasWind = hours.some(({ windKt }) => windKt !== null);
   const hasSwell = hours.some((hour) => getRiddenWaves(hour, waveActivity).heightM);
-  const { lanes, plot, height } = layOutLanes(
+  const { sky, lanes, plot, height } = layOutLanes(
     { left: VALUE_AXIS_WIDTH, right: chartWidth.width },
     {
       verdict: activity !== undefined,
@@ -51,7 +53,7 @@ export function Timeline({ view, isTideLoading }: TimelineProps) {
       swell: hasSwell || forecast.seaStatus === 'loading',
       tide: tide !== undefined || isTideLoading,
     },
-    isLedBySwell(waveActivity),
+    { isSwellFirst: isLedBySwell(waveActivity), isSkyStacked: isNarrow },
   );
   const scale = createChartScale(hours, plot, 0, 1);
 
@@ -61,27 +63,25 @@ export function Timeline({ view, isTideLoading }: TimelineProps) {
       {(lanes.wind ?? lanes.swell ?? lanes.tide) && (
         <GestureDetector gesture={createCursorGesture(view, scale)}>
           <View testID="timeline" collapsable={false}>
-            <SkyRow hours={hours} />
-            <View>
-              <ChartCanvas {...chartWidth} height={height} label={label}>
-                <NightShading hours={hours} scale={scale} />
-                {lanes.verdict && activity && (
-                  <VerdictLane {...{ hours, activity, conditions }} bounds={lanes.verdict} />
-                )}
-                {lanes.wind && <WindLane hours={hours} bounds={lanes.wind} idealWind={activity} />}
-                {lanes.swell && (
-                  <SwellLane hours={hours} bounds={lanes.swell} activity={waveActivity} />
-                )}
-                {lanes.tide && tide && <TideLane hours={hours} bounds={lanes.tide} tide={tide} />}
-                <HourLabels
-                  hours={getAxisHours(hours)}
-                  scale={scale}
-                  y={height - 2}
-                  timeZone={forecast.timeZone}
-                />
-              </ChartCanvas>
-              <CursorLine view={view} scale={scale} />
-            </View>
+            <ChartCanvas {...chartWidth} height={height} label={label}>
+              <SkyLane hours={hours} bounds={sky} isStacked={isNarrow} />
+              <NightShading hours={hours} scale={scale} />
+              {lanes.verdict && activity && (
+                <VerdictLane {...{ hours, activity, conditions }} bounds={lanes.verdict} />
+              )}
+              {lanes.wind && <WindLane hours={hours} bounds={lanes.wind} idealWind={activity} />}
+              {lanes.swell && (
+                <SwellLane hours={hours} bounds={lanes.swell} activity={waveActivity} />
+              )}
+              {lanes.tide && tide && <TideLane hours={hours} bounds={lanes.tide} tide={tide} />}
+              <HourLabels
+                hours={getAxisHours(hours)}
+                scale={scale}
+                y={height - 2}
+                timeZone={forecast.timeZone}
+              />
+            </ChartCanvas>
+            <CursorLine view={view} scale={scale} />
           </View>
         </GestureDetector>
       )}
