@@ -1,11 +1,29 @@
 import { TZDate, tzOffset } from '@date-fns/tz';
 
-import { MINUTE_MS } from './time';
+import { DAY_MS, MINUTE_MS } from './time';
+
+/** Each lookup calls Intl, which is slow on phones, so the offsets at UTC midnights are cached. */
+const midnightOffsets = new Map<string, number>();
+
+function getMidnightOffsetMinutes(timeZone: string, dayIndex: number): number {
+  const key = `${timeZone}:${dayIndex}`;
+  const offset = midnightOffsets.get(key) ?? tzOffset(timeZone, new Date(dayIndex * DAY_MS));
+  midnightOffsets.set(key, offset);
+  return offset;
+}
 
 /** Returns the offset east of UTC at `time`. Without `timeZone`, the phone's zone applies. */
 export function getUtcOffsetMs(time: number, timeZone?: string | null): number {
-  const date = new Date(time);
-  return (timeZone ? tzOffset(timeZone, date) : -date.getTimezoneOffset()) * MINUTE_MS;
+  if (!timeZone) return -new Date(time).getTimezoneOffset() * MINUTE_MS;
+  const dayIndex = Math.floor(time / DAY_MS);
+  const offset = getMidnightOffsetMinutes(timeZone, dayIndex);
+  const hasClockChange = offset !== getMidnightOffsetMinutes(timeZone, dayIndex + 1);
+  return (hasClockChange ? tzOffset(timeZone, new Date(time)) : offset) * MINUTE_MS;
+}
+
+/** Returns the number of calendar days in `timeZone` from 1 January 1970 to `time`. */
+export function getCalendarDayIndex(time: number, timeZone?: string): number {
+  return Math.floor((time + getUtcOffsetMs(time, timeZone)) / DAY_MS);
 }
 
 /** True when the clocks in `timeZone` differ from the phone's at `time`. */

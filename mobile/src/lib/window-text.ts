@@ -65,7 +65,7 @@ function formatGear(
 
 export function formatWindowText(spotWindow: SpotWindow, context: WindowTextContext): WindowText {
   const { t, formatter, now } = context;
-  const { formatDate, formatShortTime, formatTimeSpan } = formatter;
+  const { formatDate, formatUtcOffset, formatShortTime, formatTimeSpan } = formatter;
   const { activity, conditions, timeZone, dayIndex, window } = spotWindow;
   const { start, end } = window;
   const isInProgress = start <= now;
@@ -79,7 +79,7 @@ export function formatWindowText(spotWindow: SpotWindow, context: WindowTextCont
     end - start >= DAY_MS ? `${startText} – ${formatDay(end)} · ${endText}` : sameDayText;
   const dayText = dayIndex === 0 ? t('windows.today') : formatDay(start);
   const zoneText = hasDifferentUtcOffset(timeZone, start)
-    ? ` ${formatDate(start, 'utcOffset', timeZone)}`
+    ? ` ${formatUtcOffset(start, timeZone)}`
     : '';
 
   const wind = getExtent(window.hours.map(({ windKt }) => windKt));

@@ -14,12 +14,12 @@ import { CELL_HEIGHT } from './grid-row';
 /** The part of a row that does not scroll: the spot's name, and the reason for missing cells. */
 export function GridRowLabel({ row, now }: { row: PlannerRowState; now: number }) {
   const { t } = useTranslation();
-  const { formatDate } = useFormatter();
+  const { formatUtcOffset } = useFormatter();
   const isOnline = useIsOnline();
   const { nameHeight, datesHeight } = useGridSizes();
   const { spotTimeZone, hasOwnDates } = getRowCalendar(row, now);
   const notes = [
-    spotTimeZone && formatDate(now, 'utcOffset', spotTimeZone),
+    spotTimeZone && formatUtcOffset(now, spotTimeZone),
     row.status === 'seaMissing' && t('planner.grid.seaMissing'),
   ].filter(Boolean);
 

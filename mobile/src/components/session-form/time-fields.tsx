@@ -29,7 +29,7 @@ interface TimeFieldsProps {
 
 export function TimeFields({ timeZone, hasSavedClockTimes, isRecorded }: TimeFieldsProps) {
   const { t } = useTranslation();
-  const { formatDate } = useFormatter();
+  const { formatUtcOffset } = useFormatter();
   const { control, getValues, setValue, trigger } = useFormContext<SessionFormValues>();
   const errors = useFormErrors(control);
   const [startTime, endTime] = useWatch({ control, name: FIELD_NAMES });
@@ -91,7 +91,7 @@ export function TimeFields({ timeZone, hasSavedClockTimes, isRecorded }: TimeFie
       </ListCard>
       {timeZone && hasDifferentUtcOffset(timeZone, startTime) && (
         <AppText variant="caption" color="textSecondary">
-          {t('sessionForm.timeZone', { zone: formatDate(startTime, 'utcOffset', timeZone) })}
+          {t('sessionForm.timeZone', { zone: formatUtcOffset(startTime, timeZone) })}
         </AppText>
       )}
     </FormField>

@@ -1,10 +1,10 @@
 import { tz } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
-import { isSameDay } from 'date-fns/isSameDay';
 import { set } from 'date-fns/set';
 
 import type { PlannedRow, PlanOptions, SpotWindow } from '../planner/planner';
 import { HOUR_MS, MINUTE_MS } from '../time';
+import { getCalendarDayIndex } from '../time-zone';
 import type { Alert, AlertRecord, AlertTarget } from './alert';
 
 const MAX_FORECAST_AGE_MS = 36 * HOUR_MS;
@@ -36,7 +36,7 @@ const getZoneOptions = (timeZone: string | undefined) => ({
 });
 
 export function isSameDayIn(timeZone: string | undefined, a: number, b: number): boolean {
-  return isSameDay(a, b, getZoneOptions(timeZone));
+  return getCalendarDayIndex(a, timeZone) === getCalendarDayIndex(b, timeZone);
 }
 
 /** Returns the instant when the phone's clock reads `minuteOfDay`, `dayOffset` days from today. */

@@ -6,7 +6,7 @@ import type { TFunction } from 'i18next';
 
 import type { Language } from '@/domain/settings';
 import { DAY_MS, HOUR_MS } from '@/domain/time';
-import { getUtcOffsetMs } from '@/domain/time-zone';
+import { getCalendarDayIndex, getUtcOffsetMs } from '@/domain/time-zone';
 import type { Units } from '@/domain/units';
 import type { dates } from '@/locales/en/dates';
 
@@ -36,6 +36,11 @@ export function getClockTime(time: number, timeZone: string | undefined) {
     minutes: padNumber(date.getUTCMinutes()),
     meridiem: hour < 12 ? 'am' : 'pm',
   } as const;
+}
+
+/** Returns "GMT+1". */
+function formatUtcOffset(time: number, timeZone: string): string {
+  return format(new TZDate(time, timeZone), 'O');
 }
 
 /** `isInOneHalfDay` is true if one "am" or "pm" describes both ends. */
@@ -94,7 +99,8 @@ export function createTimeFormat(
   }
 
   function formatDate(time: number, pattern: DatePattern, timeZone?: string): string {
-    const date = timeZone ? new TZDate(time, timeZone) : time;
+    // The same calendar date at local noon. A TZDate would call Intl, which is slow on phones.
+    const date = new Date(1970, 0, 1 + getCalendarDayIndex(time, timeZone), 12);
     return format(date, t(`dates.${dateOrder}.${pattern}`), { locale: DATE_LOCALES[language] });
   }
 
@@ -117,6 +123,7 @@ export function createTimeFormat(
     formatHourSpan,
     formatDate,
     formatDateTime,
+    formatUtcOffset,
     formatAge,
   };
 }

@@ -12,7 +12,6 @@ const dayFirst = {
   date: 'd MMMM y', // 16 January 2027
   shortWeekdayDate: 'EEE d MMM y', // Sat 16 Jan 2027
   monthYear: 'LLLL y', // January 2027
-  utcOffset: 'O', // GMT+1
 };
 
 export const dates = {

@@ -66,7 +66,7 @@ function CardNotes({ view, tideResult, hasRefreshFailed, onRetry }: TimelineCard
 /** The sun, the update time and the time zone. */
 function TimeNotes(props: Pick<TimelineCardProps, 'view' | 'hasRefreshFailed'>) {
   const { t } = useTranslation();
-  const { formatDate, formatTime } = useFormatter();
+  const { formatUtcOffset, formatTime } = useFormatter();
   const isOnline = useIsOnline();
   const now = useNow();
   const { sunTimes, hours } = props.view.day;
@@ -89,7 +89,7 @@ function TimeNotes(props: Pick<TimelineCardProps, 'view' | 'hasRefreshFailed'>) 
     isFresh && t('forecast.freshness.updated', { time: formatTime(fetchedAt, timeZone) }),
     hasDifferentUtcOffset(timeZone, now) &&
       t('forecast.timeZone', {
-        zone: formatDate(now, 'utcOffset', timeZone),
+        zone: formatUtcOffset(now, timeZone),
         time: formatTime(now, timeZone),
       }),
   ];
