@@ -61,6 +61,11 @@ describe('the answer line', () => {
     expect(getAnswer()).toHaveAccessibleName(/^Go only briefly, at 15:00\. No later window/);
   });
 
+  test('does not rule out a window on later days without data', async () => {
+    await renderForecast({}, (time) => ({ windKt: time > TEST_NOW + 72 * HOUR_MS ? null : 5 }));
+    expect(getAnswer()).toHaveAccessibleName(/some days lack data$/);
+  });
+
   test('gives the window with its confidence', async () => {
     await renderForecast();
     await selectWednesday();

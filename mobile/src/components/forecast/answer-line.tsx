@@ -145,7 +145,9 @@ function describeMissingWindow(
   const { conditions, outlooks, dayIndex } = view;
   const { timeZone } = view.forecast;
   const closestHour = findClosestHour(hours, activity, conditions);
-  const next = outlooks.slice(dayIndex + 1).find(({ bestWindow }) => bestWindow)?.bestWindow;
+  const laterOutlooks = outlooks.slice(dayIndex + 1);
+  const next = laterOutlooks.find(({ bestWindow }) => bestWindow)?.bestWindow;
+  const isNextUnknown = laterOutlooks.some((outlook) => outlook.level === 'noData');
 
   function formatTitle(): string {
     if (level === 'noData' || !closestHour) return t('forecast.answer.noData');
@@ -167,7 +169,9 @@ function describeMissingWindow(
   return {
     level: level === 'go' ? 'marginal' : level,
     title: formatTitle(),
-    detail: next ? formatNext(next) : t('forecast.answer.noNext'),
+    detail: next
+      ? formatNext(next)
+      : t(`forecast.answer.${isNextUnknown ? 'nextUnknown' : 'noNext'}`),
     closestHour: closestHour ?? undefined,
   };
 }

@@ -69,6 +69,7 @@ export const forecast = {
     noData: 'No data for a verdict',
     next: 'Next: {{day}} {{time}}',
     nextUncertain: 'Next: {{day}} {{time}}, uncertain',
+    nextUnknown: 'No later window yet: some days lack data',
     noNext: 'No later window in the forecast',
   },
   timeline: {

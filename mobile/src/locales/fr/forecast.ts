@@ -71,6 +71,7 @@ export const forecast: typeof english = {
     noData: 'Pas de données pour un verdict',
     next: 'Prochain : {{day}} {{time}}',
     nextUncertain: 'Prochain : {{day}} {{time}}, incertain',
+    nextUnknown: 'Pas d’autre créneau connu : il manque des données',
     noNext: 'Aucun créneau plus tard dans les prévisions',
   },
   timeline: {
