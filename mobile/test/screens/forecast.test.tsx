@@ -152,3 +152,9 @@ test('a flat-water hour is read without a height or a period', async () => {
   await renderForecast({ spots: [buildSpot({ isFlatWater: true })] });
   expect(screen.getAllByTestId('hour-row')[0]).toHaveAccessibleName(/from W, no swell, 18/);
 });
+
+test('the answer follows a change of language', async () => {
+  await renderForecast({ services: { forecast: createConstantForecastProvider({ windKt: 4 }) } });
+  await act(async () => updateSettings({ language: 'fr' }));
+  expect(screen.getByTestId('answer-line')).toHaveAccessibleName(/^Non/);
+});

@@ -1,8 +1,8 @@
-import { createContext, use, type ReactNode } from 'react';
+import { createContext, memo, use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DayCell } from '@/components/planner/day-cell';
+import { DayCell, type DayCellValue } from '@/components/planner/day-cell';
 import { AppText } from '@/components/ui/app-text';
 import { ValueTile } from '@/components/ui/value-tile';
 import { isLedBySwell } from '@/domain/activity';
@@ -15,6 +15,17 @@ const CELL_HEIGHT = 22;
 
 /** The selected model's overview. It reaches the values without rendering the tabs around them. */
 export const TabOverviewContext = createContext<ForecastOverview | undefined>(undefined);
+
+function getCellKey({ level, isOutsideFreeHours, bestWindow }: DayCellValue): string {
+  const { confidence, timeZone, window } = bestWindow ?? {};
+  return [level, isOutsideFreeHours, confidence, timeZone, window?.start, window?.end].join();
+}
+
+/** Models often agree on a day, whose cell then formats no time. */
+const TabCell = memo(
+  DayCell,
+  (previous, next) => getCellKey(previous.day) === getCellKey(next.day),
+);
 
 /** Returns the peak of the leading measure, and the outlook, of the day at `index`. */
 export function summarizeDay(overview: ForecastOverview, index: number, now: number) {
@@ -47,7 +58,7 @@ export function DayTabValues({ index, now, thermalMark }: DayTabValuesProps) {
       ) : (
         <ValueTile size="small" windKt={peak} value={formatSpeedValue(peak)} />
       )}
-      {outlook && <DayCell day={outlook} height={CELL_HEIGHT} />}
+      {outlook && <TabCell day={outlook} height={CELL_HEIGHT} />}
       {overview.activity && !outlook && <View style={styles.pendingCell} />}
       {thermalMark}
       {hasMixedHours && <MixedMark />}

@@ -14,11 +14,11 @@ import { HOUR_MS } from '@/domain/time';
 import { useColors } from '@/hooks/use-colors';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
-import { capitalize } from '@/lib/capitalize';
 
 import type { ForecastView } from './forecast-view';
 import { formatWaves } from './format-waves';
 import { useCursorHour } from './use-cursor-hour';
+import { useDayDescription } from './use-day-description';
 import { useModelData, type ForecastData } from './use-forecast-data';
 import { useSelectedDay } from './use-selected-day';
 
@@ -42,14 +42,6 @@ function HeaderContent({ spot, data }: ShoreHeaderProps) {
   return <CursorConditions view={view} />;
 }
 
-function useDateText(dayIndex: number, start: number, timeZone: string): string {
-  const { t } = useTranslation();
-  const { formatDate } = useFormatter();
-  return dayIndex === 0
-    ? t('forecast.header.today')
-    : capitalize(formatDate(start, 'weekdayDay', timeZone));
-}
-
 function CursorConditions({ view }: { view: ForecastView }) {
   const { t } = useTranslation();
   const colors = useColors();
@@ -58,7 +50,7 @@ function CursorConditions({ view }: { view: ForecastView }) {
   const { hour, isNow } = useCursorHour(view);
   // The picture is decorative, so the values do not wait for its arrows.
   const pictureHour = useDeferredValue(hour);
-  const dateText = useDateText(view.dayIndex, view.day.start, forecast.timeZone);
+  const { dateText } = useDayDescription(view);
   return (
     <>
       <ShorePicture position={spot} hour={pictureHour} sport={activity?.sport} />

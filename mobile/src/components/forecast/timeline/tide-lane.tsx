@@ -4,8 +4,8 @@ import { ChartLabel } from '@/components/charts/chart-canvas';
 import { createChartScale, spreadLabels } from '@/components/charts/chart-scale';
 import { useColors } from '@/hooks/use-colors';
 
+import type { DayTide } from './day-tide';
 import { LaneIcon, type LaneProps } from './lane-parts';
-import type { DayTide } from './use-day-tide';
 
 /** The curve's vertical inset, reserved for a row of labels on each side. */
 const LABEL_ROW_HEIGHT = 15;

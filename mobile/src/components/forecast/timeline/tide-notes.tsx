@@ -3,13 +3,12 @@ import { View } from 'react-native';
 
 import { CardFailure } from '@/components/forecast/card-notices';
 import type { ForecastView } from '@/components/forecast/forecast-view';
+import { useDayDescription } from '@/components/forecast/use-day-description';
 import { useTideSourceText } from '@/components/tides/use-tide-source-text';
 import { AppText } from '@/components/ui/app-text';
 import { getTideState, type SpotTide, type TideResult } from '@/domain/tides/tide';
 import { useNow } from '@/hooks/use-now';
 import { formatTideRule, formatTideState } from '@/lib/tide-text';
-
-import { useDayTide } from './use-day-tide';
 
 interface TideNotesProps {
   view: ForecastView;
@@ -31,7 +30,7 @@ export function TideNotes({ view, tideResult, onRetry }: TideNotesProps) {
 function KnownTideNotes({ view, tide }: { view: ForecastView; tide: SpotTide }) {
   const { t } = useTranslation();
   const now = useNow();
-  const dayTide = useDayTide(view);
+  const dayTide = useDayDescription(view).tide;
   const sourceText = useTideSourceText(tide.gauge, tide.shiftMinutes);
   const state = view.dayIndex === 0 ? getTideState(tide, now) : null;
   const { tideRule } = view.spot;

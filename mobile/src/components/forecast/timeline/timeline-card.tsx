@@ -5,6 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { AnswerLine } from '@/components/forecast/answer-line';
 import { DayWarnings } from '@/components/forecast/day-warnings';
 import type { ForecastView } from '@/components/forecast/forecast-view';
+import {
+  useDayDescription,
+  usePrefetchAdjacentDays,
+} from '@/components/forecast/use-day-description';
 import { AppText } from '@/components/ui/app-text';
 import { Card, InfoButton } from '@/components/ui/card';
 import { SPACING } from '@/constants/theme';
@@ -30,13 +34,19 @@ interface TimelineCardProps {
 
 /** The selected day: its answer, its safety stops, and all its measures on one time axis. */
 export function TimelineCard({ view, tideResult, hasRefreshFailed, onRetry }: TimelineCardProps) {
+  const { answer, tide, timelineLabel } = useDayDescription(view);
   // The notes hold no verdict, so the timeline does not wait for them.
   const notesView = useDeferredValue(view);
   return (
     <Card testID="timeline-card" style={styles.card}>
-      <AnswerLine view={view} />
+      <AnswerLine view={view} answer={answer} />
       <DayWarnings view={view} />
-      <Timeline view={view} isTideLoading={tideResult === 'loading'} />
+      <Timeline
+        view={view}
+        tide={tide}
+        label={timelineLabel}
+        isTideLoading={tideResult === 'loading'}
+      />
       <CursorControls view={view} />
       <CardNotes view={notesView} {...{ tideResult, hasRefreshFailed, onRetry }} />
     </Card>
@@ -46,6 +56,8 @@ export function TimelineCard({ view, tideResult, hasRefreshFailed, onRetry }: Ti
 function CardNotes({ view, tideResult, hasRefreshFailed, onRetry }: TimelineCardProps) {
   const { t } = useTranslation();
   const { formatDistance } = useFormatter();
+  // `view` is deferred here, so this runs after the timeline has been painted.
+  usePrefetchAdjacentDays(view);
   const { tide } = view;
   const info = [
     t('forecast.timeline.info'),

@@ -9,39 +9,36 @@ import type { ForecastView } from '@/components/forecast/forecast-view';
 import { AppText } from '@/components/ui/app-text';
 import { SPACING } from '@/constants/theme';
 import { isLedBySwell } from '@/domain/activity';
-import { getExtent } from '@/domain/extent';
 import { getRiddenWaves } from '@/domain/verdict/measure-checks';
-import { useFormatter } from '@/hooks/use-formatter';
 import { useIsNarrow } from '@/hooks/use-is-narrow';
 
 import { createCursorGesture } from './cursor-actions';
 import { CursorLine } from './cursor-line';
+import type { DayTide } from './day-tide';
 import { SkyLane } from './sky-lane';
 import { SwellLane } from './swell-lane';
 import { TideLane } from './tide-lane';
+import { DEFAULT_ACTIVITY } from './timeline-label';
 import { layOutLanes } from './timeline-layout';
-import { useDayTide, type DayTide } from './use-day-tide';
 import { VerdictLane } from './verdict-lane';
 import { WindLane } from './wind-lane';
 
-/** Without an activity, the waves are the total sea, as they are for a wind sport. */
-const DEFAULT_ACTIVITY = { sport: 'kitesurf' } as const;
-
 interface TimelineProps {
   view: ForecastView;
+  tide: DayTide | undefined;
+  /** The text equivalent of the lanes. */
+  label: string;
   /** Reserves the tide's lane, so that the page does not move when it loads. */
   isTideLoading: boolean;
 }
 
 /** Sky and air, verdict, wind, swell and tide on one time axis, under one cursor. */
-export function Timeline({ view, isTideLoading }: TimelineProps) {
+export function Timeline({ view, tide, label, isTideLoading }: TimelineProps) {
   const { t } = useTranslation();
   const chartWidth = useChartWidth(SPACING.md);
   const isNarrow = useIsNarrow();
   const { activity, conditions, forecast, day } = view;
   const { hours } = day;
-  const tide = useDayTide(view);
-  const label = useTimelineLabel(view, tide);
   const waveActivity = activity ?? DEFAULT_ACTIVITY;
   const hasWind = hours.some(({ windKt }) => windKt !== null);
   const hasSwell = hours.some((hour) => getRiddenWaves(hour, waveActivity).heightM);
@@ -87,31 +84,4 @@ export function Timeline({ view, isTideLoading }: TimelineProps) {
       )}
     </>
   );
-}
-
-/** Returns the text equivalent of the wind, swell and tide lanes. */
-function useTimelineLabel({ day, activity }: ForecastView, tide: DayTide | undefined): string {
-  const { t } = useTranslation();
-  const { formatHeightRange, formatPeriod, formatSpeed } = useFormatter();
-  const wind = getExtent(day.hours.map(({ windKt }) => windKt));
-  const waves = day.hours.map((hour) => getRiddenWaves(hour, activity ?? DEFAULT_ACTIVITY));
-  const height = getExtent(waves.map(({ heightM }) => heightM));
-  const extremaText = tide?.extrema
-    .map(({ kind, label }) => t(`tides.card.${kind}`, { time: label }))
-    .join(', ');
-  const sentences = [
-    wind.max !== null &&
-      t('forecast.timeline.wind', {
-        min: formatSpeed(wind.min),
-        max: formatSpeed(wind.max),
-        gust: formatSpeed(getExtent(day.hours.map(({ gustKt }) => gustKt)).max),
-      }),
-    height.max &&
-      t('forecast.timeline.swell', {
-        height: formatHeightRange(height.min!, height.max),
-        period: formatPeriod(getExtent(waves.map(({ periodS }) => periodS)).max),
-      }),
-    tide && t('tides.card.summary', { extrema: extremaText || t('tides.card.noExtrema') }),
-  ];
-  return sentences.filter(Boolean).join('. ');
 }

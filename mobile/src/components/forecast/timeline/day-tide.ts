@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import type { ForecastView } from '@/components/forecast/forecast-view';
 import {
   listTideExtrema,
@@ -9,7 +7,7 @@ import {
 } from '@/domain/tides/tide';
 import { listTideSpans } from '@/domain/tides/tide-rule';
 import type { TimeRange } from '@/domain/time';
-import { useFormatter } from '@/hooks/use-formatter';
+import type { WindowTextContext } from '@/lib/window-text';
 
 export interface DayTide {
   curve: TidePoint[];
@@ -19,9 +17,11 @@ export interface DayTide {
 }
 
 /** Returns the selected day's tide, or undefined when it has no curve to draw. */
-export function useDayTide({ spot, forecast, day, tide }: ForecastView): DayTide | undefined {
-  const { t } = useTranslation();
-  const { formatHeight, formatTime } = useFormatter();
+export function describeDayTide(
+  { spot, forecast, day, tide }: ForecastView,
+  { t, formatter }: WindowTextContext,
+): DayTide | undefined {
+  const { formatHeight, formatTime } = formatter;
   if (!tide) return undefined;
   const range = { startTime: day.start, endTime: day.end };
   const curve = sampleTideCurve(tide, range);
