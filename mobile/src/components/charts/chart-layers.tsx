@@ -8,7 +8,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { getWindColor } from '@/lib/wind-color';
 
 import { ChartLabel } from './chart-canvas';
-import { buildHourBlocksPath, type ChartScale } from './chart-scale';
+import { buildHourBlocksPath, roundCoordinate, type ChartScale } from './chart-scale';
 
 const BAR_RADIUS = 2;
 const MIN_BAR_HEIGHT = 2 * BAR_RADIUS;
@@ -36,7 +36,7 @@ export function NightShading({ hours, scale }: LayerProps) {
 /** The bars of one colour share a path, since each SVG element is a native view. */
 export function WindBars({ hours, scale }: LayerProps) {
   const pathsByColor = new Map<string, string>();
-  const width = scale.hourWidth - BAR_GAP - 2 * BAR_RADIUS;
+  const width = roundCoordinate(scale.hourWidth - BAR_GAP - 2 * BAR_RADIUS);
   for (const { time, windKt } of hours) {
     if (windKt === null) continue;
     const color = getWindColor(Math.round(windKt / BAR_COLOR_STEP_KT) * BAR_COLOR_STEP_KT);

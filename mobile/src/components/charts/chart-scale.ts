@@ -1,4 +1,5 @@
 import type { ForecastHour } from '@/domain/forecast/forecast';
+import { groupIntoRuns } from '@/domain/forecast/hour-runs';
 import { HOUR_MS } from '@/domain/time';
 
 /** The margin for value labels. Every chart of a day has it, so that their time axes align. */
@@ -17,6 +18,11 @@ export interface ChartScale extends ChartBounds {
   getY(value: number): number;
 }
 
+/** Rounds to a quarter of a point, so that paths are short to build and to parse. */
+export function roundCoordinate(value: number): number {
+  return Math.round(value * 4) / 4;
+}
+
 /** Maps the span of `hours` to the x axis, and `minValue` to `maxValue` to the y axis. */
 export function createChartScale(
   hours: ForecastHour[],
@@ -30,8 +36,8 @@ export function createChartScale(
   return {
     ...bounds,
     hourWidth,
-    getX: (time) => left + ((time - startTime) / HOUR_MS) * hourWidth,
-    getY: (value) => bottom - ((value - minValue) / (maxValue - minValue)) * (bottom - top),
+    getX: (time) => roundCoordinate(left + ((time - startTime) / HOUR_MS) * hourWidth),
+    getY: (value) => roundCoordinate(bottom - ((value - minValue) / (maxValue - minValue)) * (bottom - top)),
   };
 }
 
@@ -53,17 +59,17 @@ export function buildHourlyLinePath(
   return path;
 }
 
-/** Returns an SVG path of one full-width rectangle per hour, from `top` to `bottom`. */
+/** Returns an SVG path of one rectangle per run of consecutive `hours`, from `top` to `bottom`. */
 export function buildHourBlocksPath(
   hours: ForecastHour[],
   scale: ChartScale,
   top: number,
   bottom: number,
 ): string {
-  return hours
+  return groupIntoRuns(hours)
     .map(
-      ({ time }) =>
-        `M${scale.getX(time)} ${top}H${scale.getX(time + HOUR_MS)}V${bottom}H${scale.getX(time)}Z`,
+      ({ start, end }) =>
+        `M${scale.getX(start)} ${top}H${scale.getX(end)}V${bottom}H${scale.getX(start)}Z`,
     )
     .join('');
 }

@@ -39,21 +39,24 @@ export function ShoreHeader(props: ShoreHeaderProps) {
 function HeaderContent({ spot, data }: ShoreHeaderProps) {
   const view = useSelectedDay(useModelData(data).overview);
   if (!view) return <ShorePicture position={spot} hour={undefined} sport={undefined} />;
-  return <CursorConditions view={view} />;
+  return <DeferredConditions view={view} />;
 }
 
-function CursorConditions({ view }: { view: ForecastView }) {
+/** The header names its own hour and holds no verdict, so the timeline does not wait for it. */
+function DeferredConditions({ view }: { view: ForecastView }) {
+  const cursor = useDeferredValue(useCursorHour(view));
+  return <CursorConditions view={useDeferredValue(view)} {...cursor} />;
+}
+
+function CursorConditions({ view, hour, isNow }: LineProps & { isNow: boolean }) {
   const { t } = useTranslation();
   const colors = useColors();
   const { formatShortTime } = useFormatter();
   const { spot, activity, forecast } = view;
-  const { hour, isNow } = useCursorHour(view);
-  // The picture is decorative, so the values do not wait for its arrows.
-  const pictureHour = useDeferredValue(hour);
   const { dateText } = useDayDescription(view);
   return (
     <>
-      <ShorePicture position={spot} hour={pictureHour} sport={activity?.sport} />
+      <ShorePicture position={spot} hour={hour} sport={activity?.sport} />
       <TextBackground>
         <AppText variant="captionStrong" isDense>
           {isNow

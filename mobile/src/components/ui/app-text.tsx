@@ -1,4 +1,4 @@
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import {
   DENSE_FONT_SCALE_LIMIT,
@@ -29,12 +29,18 @@ export function AppText({
     <Text
       maxFontSizeMultiplier={isDense ? DENSE_FONT_SCALE_LIMIT : 2}
       style={[
-        TEXT_VARIANTS[variant],
+        variantStyles[variant],
         { color: colors[color] },
-        isCentered && { textAlign: 'center' },
+        isCentered && styles.centered,
         style,
       ]}
       {...textProps}
     />
   );
 }
+
+const variantStyles = StyleSheet.create(TEXT_VARIANTS);
+
+const styles = StyleSheet.create({
+  centered: { textAlign: 'center' },
+});

@@ -1,6 +1,6 @@
 import { Path } from 'react-native-svg';
 
-import type { ChartBounds } from '@/components/charts/chart-scale';
+import { roundCoordinate, type ChartBounds } from '@/components/charts/chart-scale';
 import { WIND_ARROW_POINTS } from '@/components/ui/wind-arrow';
 import type { ForecastHour } from '@/domain/forecast/forecast';
 import { useColors } from '@/hooks/use-colors';
@@ -44,8 +44,8 @@ function buildArrowPath({ x, dirDeg }: Arrow, y: number): string {
   const cos = ARROW_SCALE * Math.cos(angle);
   const sin = ARROW_SCALE * Math.sin(angle);
   const points = WIND_ARROW_POINTS.map(([dx, dy]) => [
-    x + dx * cos - dy * sin,
-    y + dx * sin + dy * cos,
+    roundCoordinate(x + dx * cos - dy * sin),
+    roundCoordinate(y + dx * sin + dy * cos),
   ]);
   return `M${points.join('L')}Z`;
 }

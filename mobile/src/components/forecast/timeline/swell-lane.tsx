@@ -56,7 +56,7 @@ export function SwellLane({ hours, bounds, activity }: SwellLaneProps) {
   return (
     <G testID="swell-lane">
       <LaneIcon name="swell" y={labelY} />
-      <Path d={areaPaths.join('')} fill={colors.brand} opacity={0.25} />
+      <Path d={areaPaths.join('')} fill={colors.brand} fillOpacity={0.25} />
       <Path
         d={runs.map(buildLinePath).join('')}
         fill="none"

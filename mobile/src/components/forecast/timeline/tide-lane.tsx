@@ -43,13 +43,13 @@ export function TideLane({ hours, bounds, tide }: LaneProps & { tide: DayTide })
           width={scale.getX(endTime) - scale.getX(startTime)}
           height={bottom - top}
           fill={colors.go}
-          opacity={0.16}
+          fillOpacity={0.16}
         />
       ))}
       <Path
         d={`${curvePath}V${bottom}H${scale.getX(curve[0]!.time)}Z`}
         fill={colors.brand}
-        opacity={0.1}
+        fillOpacity={0.1}
       />
       <Path d={curvePath} fill="none" stroke={colors.brand} strokeWidth={1.8} />
       {(['high', 'low'] as const).flatMap((kind) => {

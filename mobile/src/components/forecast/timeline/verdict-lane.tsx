@@ -31,7 +31,7 @@ export function VerdictLane({ hours, bounds, activity, conditions }: VerdictLane
         bounds.bottom - INSETS[level],
       )}
       fill={colors[level === 'no' ? 'onNo' : LEVEL_COLORS[level].fill]}
-      opacity={level === 'no' ? 0.3 : 1}
+      fillOpacity={level === 'no' ? 0.3 : 1}
     />
   ));
 }

@@ -32,7 +32,7 @@ export function WindLane({ hours, bounds, idealWind }: WindLaneProps) {
           width={scale.right - scale.left}
           height={scale.getY(idealWind.windMinKt) - scale.getY(idealWind.windMaxKt)}
           fill={colors.go}
-          opacity={0.1}
+          fillOpacity={0.1}
         />
       )}
       <SpeedGrid scale={scale} maxKt={maxKt} />
