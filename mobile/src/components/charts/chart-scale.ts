@@ -37,7 +37,8 @@ export function createChartScale(
     ...bounds,
     hourWidth,
     getX: (time) => roundCoordinate(left + ((time - startTime) / HOUR_MS) * hourWidth),
-    getY: (value) => roundCoordinate(bottom - ((value - minValue) / (maxValue - minValue)) * (bottom - top)),
+    getY: (value) =>
+      roundCoordinate(bottom - ((value - minValue) / (maxValue - minValue)) * (bottom - top)),
   };
 }
 
