@@ -44,6 +44,11 @@ describe('a spoken summary', () => {
     expect(screen.getByText('Kitesurf · Go')).toBeOnTheScreen();
   });
 
+  test('gives the confidence of the compared models', async () => {
+    const utterances = await startSummary();
+    expect(utterances[0]?.text).toContain('This window is likely');
+  });
+
   test.each(['Stop', 'Back'])('is aborted by %s', async (buttonName) => {
     const utterances = await startSummary();
     await pressButton(buttonName);

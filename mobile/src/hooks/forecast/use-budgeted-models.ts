@@ -17,7 +17,8 @@ interface Slot {
 /**
  * Returns the compared models of `spots`, whichever screen loaded them. The first SLOT_COUNT are
  * candidates for a download, which needs a slot. A former candidate keeps its slot until an hour
- * after its last download. While `isPaused`, no slot is assigned.
+ * after its last download. While `isPaused`, no slot is assigned. `isLoading` is true
+ * while a candidate with a slot has a model pending.
  */
 export function useBudgetedModels(spots: Spot[], isPaused: boolean) {
   const candidates = spots.slice(0, SLOT_COUNT);
@@ -39,6 +40,7 @@ export function useBudgetedModels(spots: Spot[], isPaused: boolean) {
     .map((spot) => ({ spot, assignedAt: now }));
   if (keptSlots.length < slots.length || newSlots.length > 0) setSlots([...keptSlots, ...newSlots]);
 
-  useModelComparisons(candidates.filter(hasSlot));
-  return modelsBySpotId;
+  const requestedSpots = candidates.filter(hasSlot);
+  useModelComparisons(requestedSpots);
+  return { modelsBySpotId, isLoading: requestedSpots.some(({ id }) => !modelsBySpotId.has(id)) };
 }

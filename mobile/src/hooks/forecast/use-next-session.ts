@@ -31,7 +31,7 @@ export function useNextSession(states: SpotState[]): NextSession {
     ({ forecast, hasRefreshFailed }) =>
       forecast && !hasRefreshFailed && options.now - forecast.fetchedAt >= HOUR_MS,
   );
-  const modelsBySpotId = useBudgetedModels(
+  const { modelsBySpotId } = useBudgetedModels(
     pickComparedSpots(listWindows(rows, options), MAX_COMPARED_SPOT_COUNT),
     isLoading || isRefreshing,
   );
