@@ -1,7 +1,6 @@
 import { G, Path } from 'react-native-svg';
 
 import type { ForecastHour } from '@/domain/forecast/forecast';
-import { HOUR_MS } from '@/domain/time';
 import { convertFromKnots, convertToKnots } from '@/domain/units';
 import { useColors } from '@/hooks/use-colors';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -96,7 +95,7 @@ interface HourLabelsProps extends LayerProps {
   timeZone: string;
 }
 
-/** `hours` are those of `getAxisHours`. Every second label is omitted where they would touch. */
+/** Labels the start of each of `getAxisHours`, or of every second one where labels would touch. */
 export function HourLabels({ hours, scale, y, timeZone }: HourLabelsProps) {
   const { formatHour } = useFormatter();
   const labels = hours.map(({ time }) => ({ time, text: formatHour(time, timeZone) }));
@@ -105,7 +104,7 @@ export function HourLabels({ hours, scale, y, timeZone }: HourLabelsProps) {
   return labels
     .filter((_, index) => index % step === 0)
     .map(({ time, text }, index) => (
-      <ChartLabel key={index} x={scale.getX(time + HOUR_MS / 2)} y={y}>
+      <ChartLabel key={index} x={Math.min(scale.getX(time), scale.right - labelWidth / 2)} y={y}>
         {text}
       </ChartLabel>
     ));
