@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 
 import { HOUR_MS } from '@/domain/time';
 import { getWindowPath } from '@/lib/window-path';
@@ -43,6 +43,13 @@ test('a cold start opens the sheet over that day in the Forecast tab', async () 
   await pressButton('Close');
   expect(screen).toHavePathname('/forecast');
   expect(screen.getByText('Go 14:00–17:00')).toBeOnTheScreen();
+});
+
+test('a cancelled window leaves the cursor at its start', async () => {
+  await renderLink({ services: { forecast: createConstantForecastProvider({ windKt: 5 }) } });
+  await screen.findByText(/no longer says Go/);
+  await pressButton('Close');
+  expect(within(screen.getByTestId('shore-header')).getByText(/14:00/)).toBeOnTheScreen();
 });
 
 test('no verdict shows while the forecast loads', async () => {

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import {
+  moveForecastCursor,
   updateForecastSelection,
   useForecastSelection,
   type ForecastSelection,
@@ -18,6 +19,9 @@ export function selectForecast(spotId: string, selection: Partial<ForecastSelect
     openCount: useForecastSelection.getState().openCount + 1,
     ...selection,
   });
+  // A cancelled window gives the cursor no default. For a span that has started, it stays on now.
+  const { linkedSpan } = selection;
+  if (linkedSpan && linkedSpan.start > Date.now()) moveForecastCursor(linkedSpan.start);
 }
 
 export function openForecast(spotId: string, selection?: Partial<ForecastSelection>): void {
