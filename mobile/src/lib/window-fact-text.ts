@@ -11,7 +11,7 @@ import { getTideState, listTideExtrema, type TideResult } from '@/domain/tides/t
 import { formatMinutes } from './duration-text';
 import type { Formatter } from './formatter';
 
-const MAX_EXTREMUM_COUNT = 2;
+const MAX_EXTREMUM_COUNT = 4;
 
 /** Returns the highest total sea of `window`. Undefined on flat water and without sea data. */
 export function formatSea(

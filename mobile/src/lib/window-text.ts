@@ -7,7 +7,7 @@ import type { SpotWindow } from '@/domain/planner/planner';
 import { chooseWindowGear } from '@/domain/planner/window-gear';
 import { summarizeWindow, type WindowSummary } from '@/domain/planner/windows';
 import { DAY_MS } from '@/domain/time';
-import { hasDifferentUtcOffset } from '@/domain/time-zone';
+import { getCalendarDayIndex, hasDifferentUtcOffset } from '@/domain/time-zone';
 
 import type { Formatter } from './formatter';
 
@@ -23,7 +23,7 @@ interface WindowGearTexts {
 export interface WindowText extends WindowSummary, WindowGearTexts {
   /** "Sat 15 · 13:00–19:00" or "Now–19:00", in the spot's time, followed by `zoneText`. */
   timeText: string;
-  /** `timeText` without the first day and the zone: "13:00–19:00". */
+  /** `timeText` without the first day and the zone: "13:00–19:00" or "All day". */
   hoursText: string;
   /** " GMT+2", or empty if the spot's clock is the phone's. */
   zoneText: string;
@@ -63,6 +63,17 @@ function formatGear(
   };
 }
 
+/** True when the window runs from one local midnight to the next, also across a clock change. */
+function isWholeDay({ window: { start, end }, timeZone }: SpotWindow): boolean {
+  const getDayIndex = (time: number) => getCalendarDayIndex(time, timeZone);
+  const dayIndex = getDayIndex(start);
+  return (
+    getDayIndex(start - 1) < dayIndex &&
+    getDayIndex(end - 1) === dayIndex &&
+    getDayIndex(end) > dayIndex
+  );
+}
+
 export function formatWindowText(spotWindow: SpotWindow, context: WindowTextContext): WindowText {
   const { t, formatter, now } = context;
   const { formatDate, formatUtcOffset, formatShortTime, formatTimeSpan } = formatter;
@@ -75,8 +86,9 @@ export function formatWindowText(spotWindow: SpotWindow, context: WindowTextCont
   const startText = isInProgress ? t('windows.now') : formatShortTime(start, timeZone);
   const endText = formatShortTime(end, timeZone);
   const sameDayText = isInProgress ? `${startText}–${endText}` : formatTimeSpan(window, timeZone);
-  const hoursText =
+  const spanText =
     end - start >= DAY_MS ? `${startText} – ${formatDay(end)} · ${endText}` : sameDayText;
+  const hoursText = !isInProgress && isWholeDay(spotWindow) ? t('windows.allDay') : spanText;
   const dayText = dayIndex === 0 ? t('windows.today') : formatDay(start);
   const zoneText = hasDifferentUtcOffset(timeZone, start)
     ? ` ${formatUtcOffset(start, timeZone)}`

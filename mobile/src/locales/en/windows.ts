@@ -1,6 +1,7 @@
 export const windows = {
   confidences: { likely: 'Likely', possible: 'Possible', uncertain: 'Uncertain' },
   now: 'Now',
+  allDay: 'All day',
   today: 'Today',
   swell: '{{height}} at {{period}}',
   sheet: {

@@ -3,6 +3,7 @@ import type { windows as english } from '../en/windows';
 export const windows: typeof english = {
   confidences: { likely: 'Probable', possible: 'Possible', uncertain: 'Incertain' },
   now: 'Maintenant',
+  allDay: 'Toute la journée',
   today: 'Auj.',
   swell: '{{height}} à {{period}}',
   sheet: {
