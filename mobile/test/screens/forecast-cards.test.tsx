@@ -63,6 +63,12 @@ describe('thermal potential', () => {
     expect(screen.getByLabelText(/^Today, .*, moderate thermal$/)).toBeOnTheScreen();
   });
 
+  test('credits the clear sky on a day without warming', async () => {
+    await renderForecast();
+    await selectLaterDay();
+    expect(screen.getByText(/^Only the clear sky favours a breeze/)).toBeOnTheScreen();
+  });
+
   test('is neither shown nor requested inland', async () => {
     const forecast = await renderForecast({ lat: 45.76, lon: 4.84, orientationDeg: null });
     expect(screen.queryByTestId('thermal-card')).toBeNull();

@@ -47,6 +47,7 @@ function DayThermal({ view, series }: { view: ForecastView; series: LandSeries }
     thermal.riseC > 0
       ? t('forecastCards.thermal.rise', { rise: formatTemperatureRise(thermal.riseC) })
       : t('forecastCards.thermal.noRise');
+  const reason = thermal.sky === 'clear' && thermal.riseC <= 0 ? 'clearOnly' : thermal.sky;
   return (
     <>
       <View style={styles.levelRow}>
@@ -54,7 +55,7 @@ function DayThermal({ view, series }: { view: ForecastView; series: LandSeries }
         <ThermalMeter score={thermal.score} size="large" />
       </View>
       <AppText color="textSecondary">
-        {t(`forecastCards.thermal.reasons.${thermal.sky}`, { warming })}
+        {t(`forecastCards.thermal.reasons.${reason}`, { warming })}
       </AppText>
     </>
   );

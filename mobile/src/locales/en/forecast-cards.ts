@@ -10,6 +10,7 @@ export const forecastCards = {
     noRise: 'Land doesn’t warm from morning to afternoon',
     reasons: {
       clear: '{{warming}}, under clear skies.',
+      clearOnly: 'Only the clear sky favours a breeze. {{warming}}.',
       cloudy: '{{warming}}, with cloud about.',
       unknown: '{{warming}}. There is no cloud forecast.',
     },

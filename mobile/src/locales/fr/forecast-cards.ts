@@ -12,6 +12,7 @@ export const forecastCards: typeof english = {
     noRise: 'La terre ne se réchauffe pas entre le matin et l’après-midi',
     reasons: {
       clear: '{{warming}}, sous un ciel dégagé.',
+      clearOnly: 'Seul le ciel dégagé favorise une brise. {{warming}}.',
       cloudy: '{{warming}}, avec des nuages.',
       unknown: '{{warming}}. Pas de prévision de nuages.',
     },
