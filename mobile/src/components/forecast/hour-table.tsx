@@ -35,7 +35,6 @@ export function HourTable({ view }: { view: ForecastView }) {
       <View style={styles.title}>
         <SectionTitle title={title} accessory={<InfoButton title={title} info={info} />} />
       </View>
-      <ColumnHeadings hasVerdicts />
       {hiddenHourCount > 0 && (
         <TextButton
           label={t('forecast.hours.showEarly')}
@@ -43,6 +42,7 @@ export function HourTable({ view }: { view: ForecastView }) {
           style={styles.showEarly}
         />
       )}
+      <ColumnHeadings hasVerdicts />
       {hours.map((hour, index) => (
         // The index as key lets a change of day update the rows instead of remounting them.
         <Fragment key={index}>

@@ -47,7 +47,14 @@ export function SectionTitle({ title, accessory }: SectionTitleProps) {
   );
 }
 
-export function InfoButton({ title, info }: { title: string; info: string }) {
+interface InfoButtonProps {
+  title: string;
+  info: string;
+  /** A data attribution, shown as a caption under `info`. */
+  credit?: string;
+}
+
+export function InfoButton({ title, info, credit }: InfoButtonProps) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -64,6 +71,11 @@ export function InfoButton({ title, info }: { title: string; info: string }) {
           {info.split('\n\n').map((paragraph) => (
             <AppText key={paragraph}>{paragraph}</AppText>
           ))}
+          {credit && (
+            <AppText variant="caption" color="textSecondary">
+              {credit}
+            </AppText>
+          )}
           <Button variant="secondary" label={t('actions.gotIt')} onPress={() => setIsOpen(false)} />
         </Sheet>
       )}

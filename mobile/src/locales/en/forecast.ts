@@ -51,7 +51,7 @@ export const forecast = {
     now: 'Now',
     today: 'Today',
     swellFrom: 'From {{direction}}',
-    noSwell: 'Swell –',
+    noSwell: 'No swell data',
     stages: { high: 'High tide', mid: 'Mid tide', low: 'Low tide' },
     tide: { rising: '{{stage}}, rising', falling: '{{stage}}, falling' },
     air: 'Air\u00A0{{temperature}}',

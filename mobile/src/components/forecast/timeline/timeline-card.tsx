@@ -62,14 +62,17 @@ function CardNotes({ view, tideResult, hasRefreshFailed, onRetry }: TimelineCard
   const info = [
     t('forecast.timeline.info'),
     tide && t('tides.card.info', { distance: formatDistance(MAX_GAUGE_DISTANCE_M) }),
-    tide?.gauge?.attribution,
   ];
   return (
     <>
       <TideNotes view={view} tideResult={tideResult} onRetry={onRetry} />
       <View style={styles.footer}>
         <TimeNotes view={view} hasRefreshFailed={hasRefreshFailed} />
-        <InfoButton title={t('forecast.timeline.title')} info={info.filter(Boolean).join('\n\n')} />
+        <InfoButton
+          title={t('forecast.timeline.title')}
+          info={info.filter(Boolean).join('\n\n')}
+          credit={tide?.gauge?.attribution}
+        />
       </View>
     </>
   );
