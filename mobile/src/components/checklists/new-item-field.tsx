@@ -5,6 +5,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { TextButton } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
+import { Divider } from '@/components/ui/list';
 import { FieldError } from '@/components/ui/text-field';
 import { FONTS, SPACING, TEXT_VARIANTS } from '@/constants/theme';
 import { MAX_CHECKLIST_ITEM_COUNT } from '@/domain/checklist';
@@ -40,6 +41,7 @@ export function NewItemField({ isAtItemLimit, onAdd }: NewItemFieldProps) {
 
   return (
     <View style={[styles.container, errorMessage !== undefined && styles.invalid]}>
+      <Divider />
       <View style={styles.row}>
         <Icon name="add-circle-outline" size={26} color="brand" />
         <TextInput
@@ -63,7 +65,8 @@ export function NewItemField({ isAtItemLimit, onAdd }: NewItemFieldProps) {
 }
 
 const styles = StyleSheet.create({
-  container: { paddingHorizontal: SPACING.lg },
+  // The divider overlaps that of the last row when the list is scrolled to its end.
+  container: { marginTop: -1, paddingHorizontal: SPACING.lg },
   invalid: { paddingBottom: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   input: {
