@@ -29,6 +29,10 @@ test.each([
   [{ swellM: null }, 'There is no verdict, because data is missing for: swell.'],
   [{ gustKt: null }, 'There is no verdict, because data is missing for: gusts, very gusty.'],
   [{ windKt: 15, gustKt: 35 }, 'Safety stop: the wind jumps from 15 kt to 35 kt.'],
+  [
+    { dirDeg: 90, hasFog: true },
+    'Safety stops: the wind blows away from the shore; fog is forecast.',
+  ],
   [{ hasFog: true }, 'Safety stop: fog is forecast.'],
   [
     { windKt: 27, swellM: 2.1 },

@@ -100,7 +100,7 @@ describe('limits of 15–25 kt in km/h', () => {
   test.each([
     ['wind', 'You like 28–46\u00A0km/h'],
     ['gusts', 'Up to 65\u00A0km/h'],
-    ['gusty', 'Stops at twice the wind, and over 19\u00A0km/h more'],
+    ['gusty', 'Stops if gusts are twice the wind and over 19\u00A0km/h above it'],
   ] as const)('are whole numbers in the %s check', (check, expectedNote) => {
     expect(CHECK_TEXTS[check](buildKmhContext({ windKt: 20 })).note).toBe(expectedNote);
   });

@@ -29,7 +29,7 @@ export interface CheckText {
   isDirection?: boolean;
   /** The rider's limit, or why the check does not apply. */
   note: string;
-  /** The sentence that explains the check when it is out of limits. */
+  /** The sentence, or for a safety stop the clause, that explains a check out of limits. */
   reason: string;
   /** The section of the activity's or the spot's form that sets the check, if any does. */
   setting: { form: 'activity' | 'spot'; section: string } | null;

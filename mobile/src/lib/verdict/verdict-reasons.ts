@@ -2,12 +2,13 @@ import {
   CHECK_NAMES,
   isOutOfLimits,
   SAFETY_STOPS,
+  type CheckName,
   type CheckStatus,
 } from '@/domain/verdict/check-names';
 
 import { CHECK_TEXTS, type VerdictContext } from './check-texts';
 
-const CHECKS_BY_IMPORTANCE = [...new Set([...SAFETY_STOPS, ...CHECK_NAMES])];
+const OTHER_CHECKS = CHECK_NAMES.filter((check) => !SAFETY_STOPS.some((stop) => stop === check));
 
 /** Returns the sentences that explain a verdict, safety stops first. */
 export function listVerdictReasons(context: VerdictContext): string[] {
@@ -16,9 +17,17 @@ export function listVerdictReasons(context: VerdictContext): string[] {
     CHECK_NAMES.filter((check) => verdict[check] === status)
       .map((check) => t(`verdict.checks.${check}`).toLowerCase())
       .join(', ');
-  const reasons = CHECKS_BY_IMPORTANCE.filter((check) => isOutOfLimits(verdict[check])).map(
-    (check) => CHECK_TEXTS[check](context).reason,
-  );
+  const listReasons = (checks: CheckName[]) =>
+    checks
+      .filter((check) => isOutOfLimits(verdict[check]))
+      .map((check) => CHECK_TEXTS[check](context).reason);
+  const reasons = listReasons(OTHER_CHECKS);
+  // A stop's reason is a clause, and all of them share one sentence.
+  const stopClauses = listReasons(SAFETY_STOPS);
+  if (stopClauses.length > 0) {
+    const hazards = stopClauses.join(t('verdict.reasons.stopSeparator'));
+    reasons.unshift(t('verdict.reasons.stops', { count: stopClauses.length, hazards }));
+  }
 
   if (verdict.level === 'no') {
     return formatChecks('fail') ? reasons : [...reasons, t('verdict.reasons.twoOut')];
