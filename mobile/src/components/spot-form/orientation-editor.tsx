@@ -35,7 +35,7 @@ export function OrientationEditor({ orientationDeg, isCustom, onChange }: Orient
       <View style={styles.text}>
         <AppText variant="strong">{valueText}</AppText>
         <AppText variant="caption" color="textSecondary">
-          {t('spotForm.orientation.hint')}
+          {t(degrees === null ? 'spotForm.orientation.unsetHint' : 'spotForm.orientation.hint')}
         </AppText>
         {isCustom && (
           <TextButton label={t('spotForm.shore.useEstimate')} onPress={() => onChange(null)} />

@@ -1,6 +1,6 @@
 import { getUnitVector, RADIANS_PER_DEGREE, type Point } from '../geometry';
 import { getClearanceM, getHitDistanceM, type Segment } from './segments';
-import type { Exposure } from './shore';
+import type { Arc } from './shore';
 
 /** A rider who meets no land within this distance is blown out to open water. */
 export const DRIFT_RANGE_M = 2000;
@@ -13,8 +13,6 @@ const RAYS = Array.from({ length: RAY_COUNT }, (_, index) => getUnitVector(index
 /** An open bearing stands for those up to halfway to the next ray. */
 const ARC_MARGIN_DEG = RAY_STEP_DEG / 2;
 const FULL_CIRCLE: Arc = [0, 359.999];
-
-type Arc = Exposure['offshoreArcs'][number];
 
 function getRayPosition(x: number, y: number): number {
   return Math.atan2(x, y) / RADIANS_PER_DEGREE / RAY_STEP_DEG + RAY_COUNT;

@@ -26,6 +26,7 @@ export type Shore = z.infer<typeof shoreSchema>;
 
 /** The part of a shore that verdicts use. */
 export type Exposure = Pick<Shore, 'orientationDeg' | 'facingsDeg' | 'offshoreArcs'>;
+export type Arc = Shore['offshoreArcs'][number];
 
 /** Returns the exposure of a straight beach: its cross-off and offshore bands are offshore. */
 export function getStraightExposure(orientationDeg: number): Exposure {

@@ -19,6 +19,7 @@ export const spotForm = {
     value: 'Water to the {{direction}}',
     spokenValue: 'Water to {{direction}}, {{degrees}}°',
     unset: 'Not set',
+    unsetHint: 'Tap the dial on the side where the water is.',
     hint: 'Turn the handle to point from the beach to the water.',
   },
   shore: {
@@ -52,20 +53,23 @@ export const spotForm = {
     },
     inland: {
       title: 'No open water nearby',
-      message: 'No wind counts as offshore here. If you launch from a shore, adjust it.',
+      message:
+        'No wind counts as offshore here. If you launch from a shore, set where the water is.',
     },
     missing: {
       title: 'No open water nearby',
-      message: 'Small lakes, rivers and some lagoons aren’t known. If you launch here, adjust it.',
+      message:
+        'Small lakes, rivers and some lagoons aren’t known. If you launch here, set where the water is.',
     },
     distant: {
       title: 'Where do you launch?',
       message:
-        'The nearest known shore is {{distance}} away. If you launch on other water, adjust it.',
+        'The nearest known shore is {{distance}} away. If you launch on other water, set where it is.',
     },
     rough: {
       title: 'Where is the water?',
-      message: 'This lake’s outline is too rough here. Adjust it, or wind may show No data.',
+      message:
+        'This lake’s outline is too rough here. Set where the water is, or some hours get no verdict.',
     },
     movePin: 'Move the pin there',
     sea: 'Open sea to the {{direction}}',
@@ -74,7 +78,8 @@ export const spotForm = {
     offshore: 'Wind from {{ranges}} would blow you away from land, so it counts as offshore.',
     range: '{{start}} to {{end}}',
     rangeSeparator: ' or ',
-    allDirections: 'any direction',
+    offshoreExcept: 'Every wind counts as offshore, except from {{ranges}}.',
+    allOffshore: 'Every wind counts as offshore here.',
     noOffshore: 'No wind counts as offshore here.',
     markedSafe: 'You marked offshore wind as safe here, so it does not give No.',
     checkLake: 'Lake outlines are rough. Check that the arrow points to the water.',
@@ -105,7 +110,7 @@ export const spotForm = {
   sectors: {
     wind: 'Wind',
     swell: 'Swell, for surf',
-    anyWind: 'Any wind',
+    anyWind: 'Allow any wind',
     unexposed: 'No open shore known here',
     followShore: 'Follow the shore',
     empty: 'Keep at least one direction.',

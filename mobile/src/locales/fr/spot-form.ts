@@ -21,6 +21,7 @@ export const spotForm: typeof english = {
     value: 'Eau côté {{direction}}',
     spokenValue: 'Eau côté {{direction}}, {{degrees}}°',
     unset: 'Non définie',
+    unsetHint: 'Touchez le cadran du côté où se trouve l’eau.',
     hint: 'Tournez la poignée pour pointer de la plage vers l’eau.',
   },
   shore: {
@@ -54,20 +55,23 @@ export const spotForm: typeof english = {
     },
     inland: {
       title: 'Pas de plan d’eau proche',
-      message: 'Aucun vent ne compte comme vent de terre. Si vous partez d’une rive, ajustez-la.',
+      message:
+        'Aucun vent ne compte comme vent de terre. Si vous partez d’une rive, indiquez où est l’eau.',
     },
     missing: {
       title: 'Pas de plan d’eau proche',
       message:
-        'Petits lacs, rivières et certains étangs sont inconnus. Si vous partez d’ici, ajustez.',
+        'Petits lacs, rivières et certains étangs sont inconnus. Si vous partez d’ici, indiquez où est l’eau.',
     },
     distant: {
       title: 'D’où partez-vous ?',
-      message: 'Le premier rivage connu est à {{distance}}. Pour un autre plan d’eau, ajustez.',
+      message:
+        'Le premier rivage connu est à {{distance}}. Pour un autre plan d’eau, indiquez où il est.',
     },
     rough: {
       title: 'Où est l’eau ?',
-      message: 'Le contour du lac est trop imprécis ici. Ajustez, sinon le verdict peut manquer.',
+      message:
+        'Le contour du lac est trop imprécis ici. Indiquez où est l’eau, sinon le verdict peut manquer.',
     },
     movePin: 'Y placer le repère',
     sea: 'Mer ouverte côté {{direction}}',
@@ -76,11 +80,13 @@ export const spotForm: typeof english = {
     offshore: 'Un vent de secteur {{ranges}} vous pousserait au large : c’est un vent de terre.',
     range: '{{start}} à {{end}}',
     rangeSeparator: ' ou ',
-    allDirections: 'quelconque',
+    offshoreExcept: 'Tout vent compte comme vent de terre, sauf de secteur {{ranges}}.',
+    allOffshore: 'Ici, tout vent compte comme vent de terre.',
     noOffshore: 'Ici, aucun vent ne compte comme vent de terre.',
     markedSafe: 'Vous avez indiqué que le vent de terre est sans danger ici : il ne donne pas Non.',
     checkLake: 'Le contour des lacs est approximatif. Vérifiez que la flèche pointe vers l’eau.',
-    checkLakePicture: 'Le contour des lacs est approximatif. Ajustez si l’image est fausse.',
+    checkLakePicture:
+      'Le contour des lacs est approximatif. Ajustez l’orientation si l’image est fausse.',
     adjust: 'Ajuster',
     hideDial: 'Masquer',
     useEstimate: 'Revenir à l’estimation',
@@ -107,7 +113,7 @@ export const spotForm: typeof english = {
   sectors: {
     wind: 'Vent',
     swell: 'Houle, pour le surf',
-    anyWind: 'Tout vent',
+    anyWind: 'Autoriser tout vent',
     unexposed: 'Aucun rivage exposé connu',
     followShore: 'Selon le rivage',
     empty: 'Gardez au moins un secteur.',
