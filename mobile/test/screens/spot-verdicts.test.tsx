@@ -126,7 +126,12 @@ describe('a paused spot', () => {
   test('keeps its card and leaves the next session', async () => {
     await renderSpots({}, { spots });
     expect(screen.getByText('Kitesurf · Go')).toBeOnTheScreen();
-    expect(screen.getByText('All your spots are paused')).toBeOnTheScreen();
+    expect(screen.getByText('Resume a paused spot')).toBeOnTheScreen();
+  });
+
+  test('is offered for resuming when the other spots have no activities', async () => {
+    await renderSpots({}, { spots: [...spots, buildSpot({ id: 'other', activityIds: [] })] });
+    expect(screen.getByText('Resume a paused spot')).toBeOnTheScreen();
   });
 
   test('leaves the planner', async () => {

@@ -65,10 +65,18 @@ test.each([{ isOffshoreSafe: true }, { orientationDeg: 180 }, { activityIds: ['h
   },
 );
 
-test('the notice marks offshore wind as safe in one tap', async () => {
+test('the notice marks offshore wind as safe after a confirmation', async () => {
   await renderSpot(ETANG_DE_BERRE);
   await pressControl('button', 'Mark as safe');
+  await pressControl('button', 'Turn off the safety stop');
   expect(await screen.findByText('Kitesurf · Go')).toBeOnTheScreen();
+});
+
+test('a cancelled confirmation keeps the offshore stop', async () => {
+  await renderSpot(ETANG_DE_BERRE);
+  await pressControl('button', 'Mark as safe');
+  await pressControl('button', 'Cancel');
+  expect(screen.getByText('Kitesurf · No data')).toBeOnTheScreen();
 });
 
 test('the notice does not offer to mark offshore wind as safe near the open sea', async () => {

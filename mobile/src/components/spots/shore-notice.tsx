@@ -4,6 +4,7 @@ import { Banner } from '@/components/ui/banner';
 import type { Activity } from '@/domain/activity';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { SpotState } from '@/queries/spot-state';
+import { requestConfirmation } from '@/stores/confirmation';
 import { updateSpot } from '@/stores/spots';
 
 interface ShoreNoticeProps {
@@ -23,10 +24,17 @@ export function ShoreNotice({ result, activities, onSetOrientation }: ShoreNotic
   if (!shore || shore === 'loading' || !shoreUncertainty) return null;
   if (spot.isOffshoreSafe || !activities.some(({ avoidsOffshore }) => avoidsOffshore)) return null;
 
-  const markSafeAction = {
-    label: t('spots.markSafe'),
-    onPress: () => updateSpot(spot.id, { isOffshoreSafe: true }),
-  };
+  async function confirmOffshoreSafe(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('spots.confirmSafe.title'),
+      message: t('spots.confirmSafe.message'),
+      confirmLabel: t('spots.confirmSafe.action'),
+      isDestructive: true,
+    });
+    if (isConfirmed) updateSpot(spot.id, { isOffshoreSafe: true });
+  }
+
+  const markSafeAction = { label: t('spots.markSafe'), onPress: () => void confirmOffshoreSafe() };
   return (
     <Banner
       message={t(`spots.shoreUncertain.${shoreUncertainty}`, {

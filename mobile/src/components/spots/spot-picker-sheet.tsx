@@ -26,7 +26,11 @@ export function SpotPickerSheet(props: SpotPickerSheetProps) {
   const spots = useSpots();
   const Row = showsVerdicts ? VerdictRow : SpotRow;
   return (
-    <Sheet title={t('forecast.chooseSpot')} onClose={onClose}>
+    <Sheet
+      title={t('forecast.chooseSpot')}
+      subtitle={showsVerdicts ? t('spots.pickerVerdicts') : undefined}
+      onClose={onClose}
+    >
       <DividedList>
         {spots.map((spot) => (
           <Row

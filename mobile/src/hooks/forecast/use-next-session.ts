@@ -39,8 +39,10 @@ export function useNextSession(states: SpotState[]): NextSession {
   const isPartial = rows.some(({ status }) => status !== 'ready');
   if (spotWindow) return { status: 'found', spotWindow, isPartial };
   if (isLoading) return { status: 'loading' };
-  if (states.every(({ spot }) => spot.isPaused)) return { status: 'paused' };
-  if (rows.length === 0) return { status: 'noActivities' };
+  if (rows.length === 0) {
+    const canResume = states.some(({ spot }) => spot.isPaused && spot.activityIds.length > 0);
+    return { status: canResume ? 'paused' : 'noActivities' };
+  }
   if (rows.some(({ plan }) => plan?.windows.length)) return { status: 'notFree' };
   return { status: rows.some(({ plan }) => !plan || plan.hasMissingData) ? 'incomplete' : 'none' };
 }

@@ -42,6 +42,13 @@ export const spots = {
   paused: 'Paused: left out of the planner.',
   resume: 'Resume',
   markSafe: 'Mark as safe',
+  confirmSafe: {
+    title: 'Is offshore wind safe here?',
+    message:
+      'Offshore wind will no longer give No here. Only for enclosed water, or with a rescue boat.',
+    action: 'Turn off the safety stop',
+  },
+  pickerVerdicts: 'Best verdict in the next 3 hours',
   setOrientation: 'Set the orientation',
   nextSession: {
     title: 'Next session',
@@ -50,7 +57,7 @@ export const spots = {
     location: '{{activity}} at {{spot}}',
     loading: { title: 'Checking your spots…', message: 'Looking at the next 12 days' },
     none: { title: 'Nothing in the next 12 days', message: 'See what stands in the way' },
-    paused: { title: 'All your spots are paused', message: 'Resume one to plan it' },
+    paused: { title: 'Nothing to plan', message: 'Resume a paused spot' },
     notFree: { title: 'Nothing in your free hours', message: 'It works at other times' },
     incomplete: { title: 'No session found yet', message: 'Some data is missing' },
     noActivities: { title: 'No activities chosen', message: 'Choose one for your spots' },

@@ -45,6 +45,13 @@ export const spots: typeof english = {
   paused: 'En pause : absent du planning.',
   resume: 'Reprendre',
   markSafe: 'Déclarer sans danger',
+  confirmSafe: {
+    title: 'Vent de terre sans danger ici ?',
+    message:
+      'Le vent de terre ne donnera plus Non ici. Seulement sur un plan d’eau fermé, ou avec un bateau de sécurité.',
+    action: 'Désactiver l’alerte',
+  },
+  pickerVerdicts: 'Meilleur verdict des 3 prochaines heures',
   setOrientation: 'Orienter le spot',
   nextSession: {
     title: 'Prochaine session',
@@ -53,7 +60,7 @@ export const spots: typeof english = {
     location: '{{activity}} · {{spot}}',
     loading: { title: 'Recherche en cours…', message: 'Sur les 12 prochains jours' },
     none: { title: 'Rien d’ici 12 jours', message: 'Voyez ce qui bloque' },
-    paused: { title: 'Tous vos spots sont en pause', message: 'Reprenez-en un pour le planifier' },
+    paused: { title: 'Rien à planifier', message: 'Reprenez un spot en pause' },
     notFree: { title: 'Rien pendant vos heures libres', message: 'Ça marche à d’autres moments' },
     incomplete: { title: 'Rien pour l’instant', message: 'Il manque des données' },
     noActivities: { title: 'Aucune activité choisie', message: 'Choisissez-en une pour vos spots' },
