@@ -21,11 +21,11 @@ export function LimitCards() {
   const isSurf = sport === 'surf';
   return (
     <>
-      <FormSection name="wind">
+      <FormSection name="wind" isCard>
         <WindCard />
       </FormSection>
       {(isSurf || hasOnshoreLimit) && (
-        <FormSection name="onshoreWind">
+        <FormSection name="onshoreWind" isCard>
           <ListCard>
             <SwitchField name="hasOnshoreLimit" dependentNames={['onshoreWindMaxKt']}>
               <NumberField name="onshoreWindMaxKt" />
@@ -55,7 +55,7 @@ export function LimitCards() {
           </FormSection>
         </DividedList>
       </Card>
-      <FormSection name="direction">
+      <FormSection name="direction" isCard>
         <DirectionsCard />
       </FormSection>
       <ListCard>

@@ -31,6 +31,7 @@ export function ChecklistScreen() {
   return (
     <Screen
       title={title}
+      hasNarrowSides
       headerLeft={<BackButton />}
       headerRight={
         <IconButton

@@ -45,6 +45,7 @@ export function SessionScreen() {
   return (
     <Screen
       title={session ? getSpotName(session) : t('log.detail.title')}
+      hasNarrowSides
       headerLeft={<BackButton />}
       headerRight={editButton}
     >

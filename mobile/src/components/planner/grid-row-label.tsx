@@ -16,7 +16,7 @@ export function GridRowLabel({ row, now }: { row: PlannerRowState; now: number }
   const { t } = useTranslation();
   const { formatUtcOffset } = useFormatter();
   const isOnline = useIsOnline();
-  const { nameHeight, datesHeight } = useGridSizes();
+  const { nameLineCount, nameHeight, datesHeight } = useGridSizes(row.spot.name);
   const { spotTimeZone, hasOwnDates } = getRowCalendar(row, now);
   const notes = [
     spotTimeZone && formatUtcOffset(now, spotTimeZone),
@@ -26,7 +26,7 @@ export function GridRowLabel({ row, now }: { row: PlannerRowState; now: number }
   return (
     <View>
       <View style={[styles.heading, { height: nameHeight }]}>
-        <AppText variant="strong" numberOfLines={1} isDense style={styles.name}>
+        <AppText variant="strong" numberOfLines={nameLineCount} isDense style={styles.name}>
           {row.spot.name}
         </AppText>
         {notes.length > 0 && (

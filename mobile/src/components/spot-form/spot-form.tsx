@@ -158,7 +158,7 @@ export function SpotForm({ spot, otherSpots, sharedSession, trackStart }: SpotFo
           autoCorrect={false}
           returnKeyType="done"
         />
-        <FormSection name="shore">
+        <FormSection name="shore" isCard>
           <ShoreCard onMovePin={(position) => pickerRef.current?.movePin(position)} />
         </FormSection>
         {!spot && otherSpots.length === 0 && <LevelField />}

@@ -27,7 +27,7 @@ export function SpotRulesScreen({ footer }: { footer: ReactNode }) {
 
   return (
     <FormScreen title={name.trim() || t('spotForm.rules.title')} hasBackButton footer={footer}>
-      <FormSection name="tide">
+      <FormSection name="tide" isCard>
         <TideRuleCard
           position={pin}
           value={{ tideRule: tideRule.value, tideSource, tideShiftMinutes }}
@@ -37,10 +37,10 @@ export function SpotRulesScreen({ footer }: { footer: ReactNode }) {
           }}
         />
       </FormSection>
-      <FormSection name="sectors">
+      <FormSection name="sectors" isCard>
         <SectorsCard />
       </FormSection>
-      <FormSection name="offshore">
+      <FormSection name="offshore" isCard>
         <ListCard>
           <SwitchRow
             title={t('spotForm.offshoreSafe.title')}
@@ -57,7 +57,7 @@ export function SpotRulesScreen({ footer }: { footer: ReactNode }) {
         lengthLimit={MAX_SPOT_NOTE_LENGTH}
         multiline
       />
-      <FormSection name="pause">
+      <FormSection name="pause" isCard>
         <ListCard>
           <SwitchRow
             title={t('spotForm.pause.title')}

@@ -51,7 +51,11 @@ export function TideSourceSheet(props: TideSourceSheetProps) {
   }
 
   return (
-    <Sheet title={t('tides.sheet.title')} onClose={onClose}>
+    <Sheet
+      title={t('tides.sheet.title')}
+      footer={<Button variant="secondary" label={t('tides.sheet.done')} onPress={onClose} />}
+      onClose={onClose}
+    >
       <View role="radiogroup" aria-label={t('tides.sheet.title')}>
         <DividedList>
           {isInland && <ListRow title={t('tides.sheet.noTide')} {...getChoiceProps(null)} />}
@@ -96,7 +100,6 @@ export function TideSourceSheet(props: TideSourceSheetProps) {
           />
         </View>
       </View>
-      <Button variant="secondary" label={t('tides.sheet.done')} onPress={onClose} />
     </Sheet>
   );
 }

@@ -40,7 +40,11 @@ export function FormScreen({ title, footer, top, hasBackButton, children }: Form
   }
 
   return (
-    <Screen title={title} headerLeft={hasBackButton ? <BackButton /> : <CancelButton />}>
+    <Screen
+      title={title}
+      headerLeft={hasBackButton ? <BackButton /> : <CancelButton />}
+      hasNarrowSides={hasBackButton}
+    >
       <KeyboardAwareScrollView
         ref={scrollRef}
         bottomOffset={footerHeight + SPACING.xl}

@@ -15,21 +15,23 @@ export const FormScrollContext = createContext<((view: View) => void) | null>(nu
 interface FormSectionProps {
   /** The value of the route's `section` parameter that targets this section. */
   name: string;
+  /** True if `children` is one card, whose border the highlight then covers. */
+  isCard?: boolean;
   children: ReactNode;
 }
 
 /** A part of a `FormScreen` that a link scrolls to and highlights with `?section=<name>`. */
-export function FormSection({ name, children }: FormSectionProps) {
+export function FormSection({ name, isCard, children }: FormSectionProps) {
   const { section } = useLocalSearchParams<{ section?: string }>();
   return (
     <View>
-      {section === name && <SectionHighlight name={name} />}
+      {section === name && <SectionHighlight name={name} isCard={isCard} />}
       {children}
     </View>
   );
 }
 
-function SectionHighlight({ name }: { name: string }) {
+function SectionHighlight({ name, isCard }: Omit<FormSectionProps, 'children'>) {
   const { t } = useTranslation();
   const colors = useColors();
   const navigation = useNavigation<NativeStackNavigationProp<Record<string, undefined>>>();
@@ -72,7 +74,12 @@ function SectionHighlight({ name }: { name: string }) {
       />
       <Animated.View
         testID={`highlight-${name}`}
-        style={[styles.outline, { borderColor: colors.brand }, fadeStyle]}
+        style={[
+          styles.outline,
+          isCard ? styles.cardInsets : styles.rowInsets,
+          { borderColor: colors.brand },
+          fadeStyle,
+        ]}
       />
     </>
   );
@@ -80,12 +87,10 @@ function SectionHighlight({ name }: { name: string }) {
 
 const styles = StyleSheet.create({
   anchor: { position: 'absolute', top: 0, left: 0, right: 0, height: SPACING.xs },
+  cardInsets: { top: 0, bottom: 0, left: 0, right: 0 },
+  rowInsets: { top: -SPACING.xxs, bottom: -SPACING.xxs, left: -SPACING.sm, right: -SPACING.sm },
   outline: {
     position: 'absolute',
-    top: -SPACING.xxs,
-    bottom: -SPACING.xxs,
-    left: -SPACING.sm,
-    right: -SPACING.sm,
     zIndex: 1,
     borderWidth: 2,
     borderRadius: RADIUS.lg,

@@ -16,13 +16,16 @@ export interface ScreenProps {
   title: ReactNode;
   headerLeft?: ReactNode;
   headerRight?: ReactNode;
+  /** True if each side holds at most one icon, which leaves more width for a long title. */
+  hasNarrowSides?: boolean;
   children: ReactNode;
 }
 
 /** The page background under the white header. */
-export function Screen({ title, headerLeft, headerRight, children }: ScreenProps) {
+export function Screen({ title, headerLeft, headerRight, hasNarrowSides, children }: ScreenProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const sideStyle = [styles.side, hasNarrowSides && styles.narrowSide];
   return (
     <View style={[styles.screen, { backgroundColor: colors.page }]}>
       <View
@@ -31,11 +34,11 @@ export function Screen({ title, headerLeft, headerRight, children }: ScreenProps
           { paddingTop: insets.top, backgroundColor: colors.card, borderColor: colors.border },
         ]}
       >
-        <View style={[styles.side, !headerLeft && styles.emptySide]}>{headerLeft}</View>
+        <View style={[sideStyle, !headerLeft && styles.emptySide]}>{headerLeft}</View>
         <View style={styles.title}>
           {typeof title === 'string' ? <HeaderTitle title={title} /> : title}
         </View>
-        <View style={[styles.side, styles.rightSide, !headerRight && styles.emptySide]}>
+        <View style={[sideStyle, styles.rightSide, !headerRight && styles.emptySide]}>
           {headerRight}
         </View>
       </View>
@@ -107,6 +110,7 @@ const styles = StyleSheet.create({
     minWidth: 2 * MIN_TARGET_SIZE,
     minHeight: 48,
   },
+  narrowSide: { minWidth: MIN_TARGET_SIZE },
   // A title is centred while it fits, and then extends into an empty side.
   emptySide: { minWidth: SPACING.sm },
   rightSide: { justifyContent: 'flex-end' },

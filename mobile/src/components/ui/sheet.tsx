@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -15,21 +15,27 @@ import { AppText } from './app-text';
 
 const DISMISS_DISTANCE = 80;
 const ENTRY_OFFSET = 240;
+/** Above this font scale, a fixed footer would leave too little height for the content. */
+const MAX_FIXED_FOOTER_FONT_SCALE = 1.3;
 
 interface SheetProps {
   title: string;
   subtitle?: string;
   /** Drawn beside the title. */
   accessory?: ReactNode;
+  /** Actions that stay in view below the scrolling content. With large text they scroll too. */
+  footer?: ReactNode;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** A bottom sheet, open while it is mounted. iOS shows one modal at a time: never nest two. */
-export function Sheet({ title, subtitle, accessory, onClose, children }: SheetProps) {
+export function Sheet({ title, subtitle, accessory, footer, onClose, children }: SheetProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
+  const hasFixedFooter = Boolean(footer) && fontScale <= MAX_FIXED_FOOTER_FONT_SCALE;
   // A link can open another screen at any time, which the modal must not cover.
   const isFocused = useIsFocused();
   const offsetY = useSharedValue(ENTRY_OFFSET);
@@ -84,11 +90,23 @@ export function Sheet({ title, subtitle, accessory, onClose, children }: SheetPr
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[
                 styles.content,
-                { paddingBottom: insets.bottom + SPACING.lg },
+                { paddingBottom: hasFixedFooter ? SPACING.md : insets.bottom + SPACING.lg },
               ]}
             >
               {children}
+              {!hasFixedFooter && footer}
             </ScrollView>
+            {hasFixedFooter && (
+              <View
+                style={[
+                  styles.content,
+                  styles.footer,
+                  { borderColor: colors.border, paddingBottom: insets.bottom + SPACING.md },
+                ]}
+              >
+                {footer}
+              </View>
+            )}
           </Animated.View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
@@ -120,4 +138,5 @@ const styles = StyleSheet.create({
   title: { flexShrink: 1 },
   subtitle: { width: '100%', marginTop: -SPACING.xs },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  footer: { paddingTop: SPACING.md, borderTopWidth: 1 },
 });

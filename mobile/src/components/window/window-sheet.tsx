@@ -104,11 +104,28 @@ export function WindowTargetSheet(props: WindowTargetSheetProps) {
       })
     : spot.name;
   const chipText = `${formatActivityName(activity)} · ${t('levels.go')}`;
+  const footer = (
+    <>
+      {spotWindow && forecast && (
+        <WindowActions
+          spotWindow={spotWindow}
+          fetchedAt={forecast.fetchedAt}
+          onPack={() =>
+            checklists.length > 1
+              ? setIsChoosingChecklist(true)
+              : selectChecklist(checklists[0]?.id ?? createStarterChecklist())
+          }
+        />
+      )}
+      <TextButton label={t('windows.sheet.openDay')} onPress={openDay} style={styles.openDay} />
+    </>
+  );
   return (
     <Sheet
       title={timeText}
       subtitle={subtitle}
       accessory={spotWindow && <VerdictChip level="go" sport={activity.sport} text={chipText} />}
+      footer={footer}
       onClose={onClose}
     >
       <ForecastBanners states={[state]} timeZone={timeZone} onRetry={refresh} />
@@ -124,18 +141,6 @@ export function WindowTargetSheet(props: WindowTargetSheetProps) {
       ) : (
         <NoWindowNotice target={target} state={state} status={status} onRetry={refresh} />
       )}
-      {spotWindow && forecast && (
-        <WindowActions
-          spotWindow={spotWindow}
-          fetchedAt={forecast.fetchedAt}
-          onPack={() =>
-            checklists.length > 1
-              ? setIsChoosingChecklist(true)
-              : selectChecklist(checklists[0]?.id ?? createStarterChecklist())
-          }
-        />
-      )}
-      <TextButton label={t('windows.sheet.openDay')} onPress={openDay} style={styles.openDay} />
     </Sheet>
   );
 }
